@@ -1,0 +1,57 @@
+const ES_MODULE_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@?expo",
+  "@mapbox",
+  "@maplibre",
+  "@miblanchard",
+  "d3-",
+  "encoding-sniffer",
+  "flatbush",
+  "flatqueue",
+  "geojson-vt",
+  "geolib",
+  "internmap",
+  "jotai",
+  "p-limit",
+  "pbf",
+  "saxen",
+  "standard-navigation",
+  "suncalc",
+  "yocto-queue",
+];
+
+const sharedOptions = {
+  rootDir: __dirname,
+  clearMocks: true,
+  restoreMocks: true,
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@dev/(.*)$": "<rootDir>/dev/$1",
+    "^@test/(.*)$": "<rootDir>/test/$1",
+  },
+  modulePathIgnorePatterns: ["<rootDir>/output/", "<rootDir>/benchmarks/"],
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`, "@react-native/babel-preset"],
+};
+
+/** Rules, storage and services: plain Node, without React Native. */
+const logicProject = {
+  ...sharedOptions,
+  displayName: "logic",
+  testMatch: ["**/*.test.ts"],
+  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/platform/", "<rootDir>/test/(corpus|build)/"],
+  transform: { "\\.m?[jt]sx?$": "<rootDir>/test/jest-transformer.js" },
+};
+
+/** Components, the whole app and the platform adapters. */
+const appProject = {
+  ...sharedOptions,
+  displayName: "app",
+  preset: "jest-expo",
+  testMatch: ["**/*.test.tsx", "<rootDir>/src/platform/**/*.test.ts"],
+  transform: { "\\.[jt]sx?$": "<rootDir>/test/jest-transformer.js" },
+  setupFiles: ["<rootDir>/test/jest-setup.tsx"],
+};
+
+module.exports = { projects: [logicProject, appProject], testTimeout: 120_000 };
