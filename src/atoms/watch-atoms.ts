@@ -1,0 +1,3 @@
+import { atom } from "jotai";
+
+export const watchStateAtom = atom<"notPaired" | "appNotInstalled" | "notReachable" | "reachable">("notPaired");

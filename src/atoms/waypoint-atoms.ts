@@ -1,0 +1,4 @@
+import { atom } from "jotai";
+import type { Waypoint } from "@/domain/waypoints/waypoint";
+
+export const waypointsAtom = atom<Waypoint[]>([]);

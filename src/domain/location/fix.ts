@@ -1,0 +1,12 @@
+import type { Coordinates } from "@/domain/geo/coordinates";
+
+export interface Fix extends Coordinates {
+  /** Height above mean sea level. */
+  altM: number | null;
+  speedMps: number | null;
+  courseDeg: number | null;
+  hAccM: number;
+  vAccM: number | null;
+  /** Unix time of the measurement, in whole milliseconds. */
+  ts: number;
+}

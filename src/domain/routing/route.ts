@@ -1,0 +1,63 @@
+import type { Coordinates } from "@/domain/geo/coordinates";
+
+export type Maneuver =
+  | "continue"
+  | "slightLeft"
+  | "left"
+  | "sharpLeft"
+  | "slightRight"
+  | "right"
+  | "sharpRight"
+  | "uTurn"
+  | "keepLeft"
+  | "keepRight"
+  | "exitLeft"
+  | "exitRight"
+  | "merge"
+  | "roundabout"
+  | "ferry"
+  | "stairs"
+  | "leavePath"
+  | "arrive";
+
+/** A leg and the maneuver at its END: `instruction` is what the user is shown while travelling the leg. */
+export interface Step {
+  instruction: string;
+  maneuver: Maneuver;
+  /** The street or trail that follows the maneuver. */
+  name: string | null;
+  exitNumber: number | null;
+  distanceM: number;
+  /** The change of direction at the step's end, in [-180, 180). Right turns are positive. */
+  maneuverBearingDeg: number;
+  /** The index of the step's end in `Route.polyline`. */
+  endIndex: number;
+  endLat: number;
+  endLon: number;
+  /** True for a straight leg that follows no mapped path. */
+  isOffPath: boolean;
+}
+
+/** `polyline` ends at the destination, and the last step's maneuver is `arrive`. */
+export interface Route {
+  steps: Step[];
+  totalM: number;
+  durationMs: number;
+  polyline: Coordinates[];
+  /** The hardest SAC grade on the route, 1 to 6, or null when unknown. */
+  hardestGrade: number | null;
+  fetchedAt: number;
+}
+
+export type RoutingFailure = "noConnection" | "noRoute" | "tooFar" | "tooDifficult" | "notConfigured" | "invalidReply";
+
+export class RoutingError extends Error {
+  constructor(
+    readonly failure: RoutingFailure,
+    message: string,
+    /** For `tooDifficult`: the SAC grade that a route would need. */
+    readonly requiredGrade: number | null = null,
+  ) {
+    super(message);
+  }
+}

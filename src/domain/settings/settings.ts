@@ -1,0 +1,62 @@
+import { z } from "zod";
+
+export const AUTO_PAUSE_RANGE_KMH = { min: 0.5, max: 3 };
+export const LOG_INTERVAL_RANGE_SEC = { min: 1, max: 30 };
+
+/** An empty string means that no server is configured. */
+const serverUrlSchema = z.union([z.literal(""), z.url({ protocol: /^https?$/ })]);
+
+export const settingsSchema = z.object({
+  speedUnit: z.enum(["kmh", "mph", "knots", "mps"]),
+  courseUnit: z.enum(["degrees", "compassPoints"]),
+  altitudeUnit: z.enum(["m", "ft"]),
+  coordinateFormat: z.enum(["decimalDegrees", "degreesMinutes", "degreesMinutesSeconds", "utm", "mgrs", "tm35fin"]),
+  travelMode: z.enum(["walk", "drive"]),
+  /** The hardest permitted grade on the SAC hiking scale, T1 to T6. */
+  maxHikingDifficulty: z.int().min(1).max(6),
+  voiceEnabled: z.boolean(),
+  autoPauseKmh: z.number().min(AUTO_PAUSE_RANGE_KMH.min).max(AUTO_PAUSE_RANGE_KMH.max).nullable(),
+  loggingEnabled: z.boolean(),
+  logIntervalSec: z.int().min(LOG_INTERVAL_RANGE_SEC.min).max(LOG_INTERVAL_RANGE_SEC.max),
+  glassesLayout: z.enum(["data", "dataAndDirections"]),
+  theme: z.enum(["system", "light", "dark"]),
+  routerUrl: serverUrlSchema,
+  tileSourceUrl: serverUrlSchema,
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  speedUnit: "kmh",
+  courseUnit: "degrees",
+  altitudeUnit: "m",
+  coordinateFormat: "decimalDegrees",
+  travelMode: "walk",
+  maxHikingDifficulty: 3,
+  voiceEnabled: true,
+  autoPauseKmh: null,
+  loggingEnabled: true,
+  logIntervalSec: 5,
+  glassesLayout: "dataAndDirections",
+  theme: "system",
+  routerUrl: "",
+  tileSourceUrl: "",
+};
+
+/** The fields of `storedValue` that are valid settings. One invalid field does not discard the others. */
+export function pickValidSettings(storedValue: Record<string, unknown>): Partial<Settings> {
+  const validKeys = Object.entries(settingsSchema.shape)
+    .filter(([key, fieldSchema]) => fieldSchema.safeParse(storedValue[key]).success)
+    .map(([key]) => key);
+  return Object.fromEntries(validKeys.map((key) => [key, storedValue[key]]));
+}
+
+/** A server address as typed or pasted, with `https://` as the default scheme. Null when it is not an HTTP(S) URL. */
+export function parseServerUrl(text: string): string | null {
+  const trimmedText = text.trim();
+  if (trimmedText === "") return "";
+  if (/\s/.test(trimmedText)) return null;
+
+  const url = trimmedText.includes("://") ? trimmedText : `https://${trimmedText}`;
+  return serverUrlSchema.safeParse(url.replace(/^https?/i, (scheme) => scheme.toLowerCase())).data ?? null;
+}

@@ -1,0 +1,13 @@
+import type { Coordinates } from "@/domain/geo/coordinates";
+
+export interface Waypoint extends Coordinates {
+  id: string;
+  name: string;
+  /** The GPX `sym` value. An imported one is kept as it is, also when Taival has no icon for it. */
+  symbol: string;
+  /** The GPX `desc` value. */
+  note: string;
+  altM: number | null;
+  /** Unix milliseconds. Null when an imported waypoint has no time. */
+  createdAt: number | null;
+}

@@ -1,0 +1,15 @@
+import type { Coordinates } from "@/domain/geo/coordinates";
+import type { Route } from "@/domain/routing/route";
+import type { Language } from "@/domain/settings/language";
+import type { Settings } from "@/domain/settings/settings";
+
+export interface Router {
+  /** Rejects with `RoutingError`, also when a server takes over 10 s. Aborting `signal` cancels the work. */
+  route: (
+    from: Coordinates,
+    to: Coordinates,
+    mode: Settings["travelMode"],
+    lang: Language,
+    signal?: AbortSignal,
+  ) => Promise<Route>;
+}

@@ -1,0 +1,4 @@
+export interface TextSharing {
+  copyText: (text: string) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+}

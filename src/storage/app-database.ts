@@ -1,0 +1,24 @@
+import type { SqlDatabase } from "@/ports/sql-database";
+import { createDatabase, type Database } from "./database";
+import { MIGRATIONS } from "./migrations";
+
+export class UnsupportedSchemaError extends Error {}
+
+/** Configures `connection` and applies the migrations that it lacks, each in a transaction of its own. */
+export async function openAppDatabase(connection: SqlDatabase, migrations = MIGRATIONS): Promise<Database> {
+  await connection.runScript("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000;");
+  const database = createDatabase(connection);
+
+  const [row] = await database.query<{ user_version: number }>("PRAGMA user_version");
+  let version = row?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new UnsupportedSchemaError(`user_version must be at most ${migrations.length}, received ${version}`);
+  }
+  for (const migration of migrations.slice(version)) {
+    version += 1;
+    await database.runTransaction((transaction) =>
+      transaction.runScript(`${migration}; PRAGMA user_version = ${version}`),
+    );
+  }
+  return database;
+}

@@ -1,0 +1,20 @@
+import { CREATE_TRACES } from "./001-traces";
+import { CREATE_TRIP } from "./002-trip";
+import { CREATE_TRACE_SUMMARIES } from "./003-trace-summaries";
+import { CREATE_WAYPOINTS } from "./004-waypoints";
+import { CREATE_IMPORTS } from "./005-imports";
+import { CREATE_REGIONS } from "./006-regions";
+import { CREATE_PLACES } from "./007-places";
+import { CREATE_NAVIGATION } from "./008-navigation";
+
+/** `PRAGMA user_version` is the number of migrations applied. A released migration is never edited: append one. */
+export const MIGRATIONS: readonly string[] = [
+  CREATE_TRACES,
+  CREATE_TRIP,
+  CREATE_TRACE_SUMMARIES,
+  CREATE_WAYPOINTS,
+  CREATE_IMPORTS,
+  CREATE_REGIONS,
+  CREATE_PLACES,
+  CREATE_NAVIGATION,
+];

@@ -1,0 +1,4 @@
+/** Writes to the device's log only. Nothing is uploaded. */
+export function logError(error: unknown): void {
+  console.warn(error);
+}
