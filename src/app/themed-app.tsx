@@ -1,0 +1,32 @@
+import { DefaultTheme, type InitialState, NavigationContainer } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useAtomValue } from "jotai";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { TransferDialog } from "@/components/gpx/transfer-dialog";
+import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
+import { NoticeSnackbar } from "./notice-snackbar";
+import { RootNavigator } from "./root-navigator";
+
+export function ThemedApp({ initialNavigationState }: { initialNavigationState?: InitialState }) {
+  const systemScheme = useColorScheme();
+  const themeSetting = useAtomValue(settingsAtom).theme;
+  const isDark = (themeSetting === "system" ? systemScheme : themeSetting) === "dark";
+  const theme = isDark ? DARK_THEME : LIGHT_THEME;
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: theme.colors.background },
+  };
+  return (
+    <NavigationContainer theme={navigationTheme} initialState={initialNavigationState}>
+      <PaperProvider theme={theme}>
+        <StatusBar style={isDark ? "light" : "dark"} />
+        <RootNavigator />
+        <TransferDialog />
+        <NoticeSnackbar />
+      </PaperProvider>
+    </NavigationContainer>
+  );
+}

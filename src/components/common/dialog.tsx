@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SPACING } from "@/constants/layout";
+import { Button, type ButtonProps } from "./button";
+import type { IconName } from "./icon";
+import { IconTile } from "./icon-tile";
+import { ModalLayer } from "./modal-layer";
+import { Text } from "./text";
+
+interface Props {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  /** The main action comes last. */
+  actions: ButtonProps[];
+  onDismiss?: () => void;
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function Dialog({ title, message, icon, actions, onDismiss, children, testID }: Props) {
+  return (
+    <ModalLayer position="center" onDismiss={onDismiss}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+        testID={testID}
+      >
+        {icon && <IconTile icon={icon} />}
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {Boolean(message) && <Text color="secondaryText">{message}</Text>}
+        {children}
+      </ScrollView>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Button key={action.label} {...action} style={styles.action} />
+        ))}
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.screen, padding: SPACING.wide },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap, padding: SPACING.wide, paddingTop: 0 },
+  action: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
+});

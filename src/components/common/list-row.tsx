@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
+import type { ColorName } from "@/constants/palette";
+import { Icon, type IconName } from "./icon";
+import { IconTile } from "./icon-tile";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  icon?: IconName;
+  /** Short text at the row's end, such as a distance. */
+  detail?: string;
+  /** A control of its own beside the row. Without one, a pressable row ends in a chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = "secondaryText",
+  icon,
+  detail,
+  trailing,
+  onPress,
+  testID,
+}: Props) {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} size={40} />}
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{title}</Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(detail) && (
+        <Text variant="captionStrong" color="secondaryText" isTabular>
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} testID={testID} style={styles.content}>
+          {content}
+          {trailing === undefined && <Icon name="chevron-right" color="secondaryText" />}
+        </Touchable>
+      ) : (
+        <View testID={testID} style={styles.content}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, paddingHorizontal: SPACING.panel },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.screen,
+    minHeight: LARGE_TOUCH_TARGET_SIZE,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+});

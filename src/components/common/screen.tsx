@@ -1,0 +1,62 @@
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
+import { type ReactNode, use } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SINGLE_COLUMN_MAX_WIDTH, SPACING } from "@/constants/layout";
+
+interface Props {
+  header: ReactNode;
+  children: ReactNode;
+  /** Stays at thumb height below the scrolling content. */
+  footer?: ReactNode;
+  /** False when `children` scroll by themselves, as a virtualised list does. They then get no padding. */
+  isScrollable?: boolean;
+  /** True for a two-column layout. A single column is centred on a wide window. */
+  isFullWidth?: boolean;
+  testID?: string;
+}
+
+/** Keeps content clear of system bars, cut-outs and the keyboard. */
+export function Screen({ header, children, footer, isScrollable = true, isFullWidth = false, testID }: Props) {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" testID={testID} style={styles.fill}>
+      <View style={[styles.fill, safeAreaStyle]}>
+        <View style={[styles.fill, !isFullWidth && styles.singleColumn]}>
+          {header}
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  singleColumn: { alignSelf: "center", width: "100%", maxWidth: SINGLE_COLUMN_MAX_WIDTH },
+  content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tight },
+  footer: {
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.tight,
+    paddingBottom: SPACING.gap,
+  },
+});

@@ -1,0 +1,69 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { FLOATING_SHADOW, RADIUS, SPACING } from "@/constants/layout";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+const INSET = 3;
+
+interface Props<Value> {
+  /** Read by screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  isFloating?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Each option's test id is `${testID}-${value}`. */
+  testID: string;
+}
+
+export function SegmentedPicker<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isFloating,
+  style,
+  testID,
+}: Props<Value>) {
+  const { colors } = useAppTheme();
+  const trackStyle = isFloating
+    ? { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW }
+    : { backgroundColor: colors.background };
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, trackStyle, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            testID={`${testID}-${option.value}`}
+            style={styles.option}
+          >
+            <View style={[styles.fill, isSelected && { backgroundColor: colors.primary }]}>
+              <Text variant="control" color={isSelected ? "onPrimary" : "text"}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS },
+  option: { flexGrow: 1, minWidth: 44, padding: INSET },
+  fill: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.tight,
+    borderRadius: RADIUS - INSET,
+  },
+});

@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { FONTS } from "@/constants/typography";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+interface Props extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  errorText?: string | null;
+  /** A search field stands on the screen's background, has a magnifier and uses `label` as its placeholder. */
+  isSearch?: boolean;
+}
+
+export function TextField({ label, value, onChangeText, errorText, isSearch = false, ...inputProps }: Props) {
+  const { t } = useTranslation();
+  const { colors, dark } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const idleBorderColor = isSearch ? colors.surface : colors.secondaryText;
+  const validBorderColor = isFocused ? colors.primary : idleBorderColor;
+  return (
+    <View style={styles.field}>
+      {!isSearch && (
+        <Text variant="label" color="secondaryText">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: colors.surface, borderColor: errorText ? colors.error : validBorderColor },
+        ]}
+      >
+        {isSearch && <Icon name="magnify" color="secondaryText" />}
+        <TextInput
+          aria-label={label}
+          value={value}
+          onChangeText={onChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          placeholder={isSearch ? label : undefined}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.primary}
+          keyboardAppearance={dark ? "dark" : "light"}
+          returnKeyType={isSearch ? "search" : "done"}
+          maxFontSizeMultiplier={2}
+          style={[styles.input, { color: colors.text }]}
+          {...inputProps}
+        />
+        {value !== "" && (
+          <IconButton icon="close" color="secondaryText" label={t("common.clear")} onPress={() => onChangeText("")} />
+        )}
+      </View>
+      {Boolean(errorText) && (
+        <Text role="alert" variant="caption" color="error">
+          {errorText}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.tight },
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    paddingLeft: SPACING.screen,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: SPACING.screen,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+  },
+});

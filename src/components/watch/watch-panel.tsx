@@ -1,0 +1,5 @@
+/** The watch section of the Devices screen. */
+// SKELETON
+export function WatchPanel() {
+  return null;
+}

@@ -1,0 +1,41 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { RADIUS } from "./layout";
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palette";
+import { FONTS } from "./typography";
+
+function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Palette) {
+  const { surface } = palette;
+  return {
+    ...baseTheme,
+    roundness: RADIUS,
+    fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: "normal", letterSpacing: 0 } }),
+    colors: {
+      ...baseTheme.colors,
+      ...palette,
+      onPrimaryContainer: palette.text,
+      onBackground: palette.text,
+      onSurface: palette.text,
+      surfaceVariant: palette.divider,
+      onSurfaceVariant: palette.secondaryText,
+      outline: palette.secondaryText,
+      outlineVariant: palette.divider,
+      inverseSurface: inversePalette.surface,
+      inverseOnSurface: inversePalette.text,
+      inversePrimary: inversePalette.primary,
+      backdrop: "rgba(0, 0, 0, 0.6)",
+      elevation: {
+        level0: "transparent",
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  };
+}
+
+export type AppTheme = ReturnType<typeof createTheme>;
+
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE, DARK_PALETTE);
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE, LIGHT_PALETTE);

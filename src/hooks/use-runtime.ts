@@ -1,0 +1,10 @@
+import { createContext, use } from "react";
+import type { Runtime } from "@/services/runtime";
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error("useRuntime requires a RuntimeContext provider");
+  return runtime;
+}

@@ -1,0 +1,6 @@
+import type { GlassesTransport } from "@/ports/glasses-transport";
+
+// SKELETON
+export function createGlassesTransport(): GlassesTransport {
+  return {} as GlassesTransport;
+}

@@ -1,0 +1,6 @@
+import type { TraceFileStore } from "@/ports/trace-file-store";
+
+// SKELETON
+export function createTraceFileStore(): TraceFileStore {
+  return {} as TraceFileStore;
+}

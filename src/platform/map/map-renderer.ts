@@ -1,0 +1,6 @@
+import type { MapRenderer } from "@/ports/map-renderer";
+
+// SKELETON
+export function createMapRenderer(): MapRenderer {
+  return {} as MapRenderer;
+}

@@ -1,0 +1,6 @@
+import type { Announcer } from "@/ports/announcer";
+
+// SKELETON
+export function createAnnouncer(): Announcer {
+  return {} as Announcer;
+}

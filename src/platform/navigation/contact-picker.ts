@@ -1,0 +1,6 @@
+import type { ContactPicker } from "@/ports/contact-picker";
+
+// SKELETON
+export function createContactPicker(): ContactPicker {
+  return {} as ContactPicker;
+}

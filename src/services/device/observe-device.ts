@@ -1,0 +1,24 @@
+import { deviceProfileAtom, isAppActiveAtom, localeAtom, uses24HourClockAtom } from "@/atoms/device-atoms";
+import { getLanguage, resolveLocale } from "@/domain/settings/language";
+import { i18n } from "@/i18n";
+import type { ServiceContext } from "@/services/service-context";
+
+/** Keeps the device atoms and the interface language in step with the operating system. */
+export async function observeDevice({ store, device }: ServiceContext): Promise<void> {
+  function readLocale(): void {
+    const locale = resolveLocale(device.getLocale());
+    const language = getLanguage(locale);
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+    store.set(localeAtom, locale);
+    store.set(uses24HourClockAtom, device.uses24HourClock());
+  }
+
+  readLocale();
+  store.set(isAppActiveAtom, device.isAppActive());
+  device.subscribeToAppState((isAppActive) => {
+    // Android changes the language without restarting the app.
+    if (isAppActive) readLocale();
+    store.set(isAppActiveAtom, isAppActive);
+  });
+  store.set(deviceProfileAtom, await device.getProfile());
+}

@@ -1,0 +1,54 @@
+import type { Clock } from "@/ports/clock";
+import { logError } from "@/utils/log-error";
+
+export class TimeoutError extends Error {}
+
+type CancelTask = () => void;
+
+/** Replaces `setTimeout`, which does not fire while an Android app is in the background. */
+export interface Scheduler {
+  scheduleTask: (delayMs: number, run: () => void) => CancelTask;
+  /** Clock ticks call this. So should every native event handler, because ticks can be late during deep sleep. */
+  runDueTasks: () => void;
+  /** Rejects with `TimeoutError` and aborts `signal` when `work` has not settled within `timeoutMs`. */
+  runWithTimeout: <Result>(timeoutMs: number, work: (signal: AbortSignal) => Promise<Result>) => Promise<Result>;
+}
+
+export function createScheduler(clock: Clock): Scheduler {
+  const tasks = new Set<{ deadlineMs: number; run: () => void }>();
+
+  function scheduleTask(delayMs: number, run: () => void): CancelTask {
+    const task = { deadlineMs: clock.getMonotonicMs() + delayMs, run };
+    tasks.add(task);
+    return () => void tasks.delete(task);
+  }
+
+  function runDueTasks(): void {
+    const nowMs = clock.getMonotonicMs();
+    const dueTasks = [...tasks].filter((task) => task.deadlineMs <= nowMs).sort((a, b) => a.deadlineMs - b.deadlineMs);
+    for (const task of dueTasks) {
+      // An earlier task may have cancelled this one.
+      if (!tasks.delete(task)) continue;
+      try {
+        task.run();
+      } catch (error) {
+        // The caller may be recording a fix, which another feature's failure must not interrupt.
+        logError(error);
+      }
+    }
+  }
+
+  function runWithTimeout<Result>(timeoutMs: number, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const controller = new AbortController();
+      const cancelTimeout = scheduleTask(timeoutMs, () => {
+        reject(new TimeoutError(`work did not settle within timeoutMs ${timeoutMs}`));
+        controller.abort();
+      });
+      work(controller.signal).finally(cancelTimeout).then(resolve, reject);
+    });
+  }
+
+  clock.subscribeToTicks(runDueTasks);
+  return { scheduleTask, runDueTasks, runWithTimeout };
+}
