@@ -1,0 +1,3 @@
+const { name, slug, version, experiments } = require("../app.json").expo;
+
+module.exports = { name, slug, version, experiments, platforms: ["web"] };

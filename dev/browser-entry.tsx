@@ -1,0 +1,63 @@
+import "./browser/preview.css";
+import { registerRootComponent } from "expo";
+import { Suspense } from "react";
+import { App } from "@/app/app";
+import { DevPanel } from "./browser/dev-panel";
+import type { Scenario } from "./browser/feature-preview";
+import { SCENARIOS } from "./browser/feature-previews";
+import { performInteraction } from "./browser/interactions";
+import { launchPreview } from "./browser/launch-preview";
+import { runPlayback } from "./browser/playback";
+import { readPreviewOptions } from "./browser/preview-options";
+import { exposePreview } from "./browser/preview-window";
+
+function getScenario(name: string): Scenario {
+  const namedScenario = SCENARIOS.get(name);
+  if (!namedScenario)
+    throw new RangeError(`scenario must be one of ${[...SCENARIOS.keys()].join(", ")}, received ${name}`);
+  return namedScenario;
+}
+
+const options = readPreviewOptions();
+const scenario = getScenario(options.scenario);
+const playback = { speed: scenario.isClockStopped ? 0 : 1 };
+const launch = launchPreview(options, scenario);
+const launchedApp = launch.then(({ app }) => app);
+const runtime = launchedApp.then((app) => app.runtime);
+const firstRender = Promise.withResolvers<void>();
+
+const tabsRoute = { name: "Tabs", state: { routes: [{ name: scenario.tab ?? "Dashboard" }] } };
+const initialNavigationState = { routes: scenario.screen ? [tabsRoute, scenario.screen] : [tabsRoute] };
+
+async function playScenario(): Promise<void> {
+  const { app, isRestored } = await launch;
+  await firstRender.promise;
+  void runPlayback(app, playback, options.scenario);
+  if (!isRestored) {
+    for (const interaction of scenario.interactions ?? []) await performInteraction(interaction);
+  }
+  exposePreview({ app, playback, scenarioNames: [...SCENARIOS.keys()] });
+}
+
+function Preview() {
+  return (
+    <div className="preview" data-panel={options.panel}>
+      <div className="device" data-device={options.device}>
+        <App
+          runtime={runtime}
+          onReady={firstRender.resolve}
+          onRestart={() => location.reload()}
+          initialNavigationState={initialNavigationState}
+        />
+      </div>
+      {options.panel === "on" && (
+        <Suspense>
+          <DevPanel launchedApp={launchedApp} options={options} playback={playback} />
+        </Suspense>
+      )}
+    </div>
+  );
+}
+
+registerRootComponent(Preview);
+void playScenario();

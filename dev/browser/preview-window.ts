@@ -1,0 +1,19 @@
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import type { Playback } from "./playback";
+
+interface PreviewHandle {
+  app: SimulatedApp;
+  playback: Playback;
+  scenarioNames: string[];
+}
+
+declare global {
+  interface Window {
+    /** For the browser's console, the browser tests and the screenshot script. Set once the scenario is on screen. */
+    taival: PreviewHandle;
+  }
+}
+
+export function exposePreview(handle: PreviewHandle): void {
+  window.taival = handle;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function createFakeGlassesTransport(_clock: import("@/ports/clock").Clock) {
+  return {};
+}

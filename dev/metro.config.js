@@ -1,0 +1,1 @@
+module.exports = require("./create-metro-config").createMetroConfig(__dirname);

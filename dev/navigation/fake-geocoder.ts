@@ -1,0 +1,4 @@
+// SKELETON
+export function createFakeGeocoder(_network: import("@/ports/network").Network) {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function createFakeWatchLink(_clock: import("@/ports/clock").Clock) {
+  return {};
+}

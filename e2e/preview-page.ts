@@ -1,0 +1,24 @@
+import type { Page } from "@playwright/test";
+import type { PreviewOptions } from "@dev/browser/preview-options";
+
+const START_TIME = "2026-09-12T10:00:00Z";
+const LOAD_TIMEOUT_MS = 120_000;
+
+/** A window in which the dev panel appears beside the app. */
+export const DESKTOP_VIEWPORT = { width: 1100, height: 900 };
+
+/** Opens a scenario at a fixed date and waits until it is on screen. Rejects when the page throws meanwhile. */
+export async function openScenario(page: Page, scenario: string, options: Partial<PreviewOptions> = {}): Promise<void> {
+  // Without its socket to the development server, the page does not reload when a source file changes.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  const pageError = new Promise((_resolve, reject) => page.once("pageerror", reject));
+  const query = new URLSearchParams({ scenario, time: START_TIME, ...options });
+  const scenarioLoad = page
+    .goto(`/?${query.toString()}`, { timeout: LOAD_TIMEOUT_MS })
+    .then(() => page.waitForFunction(() => "taival" in window, undefined, { polling: 100, timeout: LOAD_TIMEOUT_MS }));
+  await Promise.race([scenarioLoad, pageError]);
+}
+
+export function advanceTime(page: Page, durationMs: number): Promise<void> {
+  return page.evaluate((milliseconds) => window.taival.app.advanceTime(milliseconds), durationMs);
+}

@@ -1,0 +1,103 @@
+import path from "node:path";
+import { parseArgs } from "node:util";
+import { type Browser, chromium, type Page } from "@playwright/test";
+import { z } from "zod";
+import { findChromiumPath } from "../e2e/chromium";
+import { openScenario } from "../e2e/preview-page";
+
+const DEVICES = {
+  small: { width: 320, height: 568, insets: { top: 20 }, device: "phone" },
+  phone: { width: 390, height: 844, insets: { top: 47, bottom: 24 }, device: "phone" },
+  landscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 20 }, device: "phone" },
+  tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20 }, device: "tablet" },
+  "tablet-portrait": { width: 820, height: 1180, insets: { top: 24, bottom: 20 }, device: "tablet" },
+} as const;
+
+const ANIMATION_DURATION_MS = 600;
+
+const { values, positionals: scenarioPatterns } = parseArgs({
+  allowPositionals: true,
+  options: {
+    url: { type: "string", default: "http://localhost:8081" },
+    sizes: { type: "string", default: "small,phone,tablet" },
+    languages: { type: "string", default: "en,fi" },
+    themes: { type: "string", default: "light,dark" },
+    "pixel-ratio": { type: "string", default: "1" },
+    "output-directory": { type: "string", default: "output/screenshots" },
+  },
+});
+
+function parseList<Value extends string>(text: string, allowedValues: Value[]): Value[] {
+  return z.array(z.literal(allowedValues)).parse(text.split(","));
+}
+
+const sizes = parseList(values.sizes, Object.keys(DEVICES) as (keyof typeof DEVICES)[]);
+const languages = parseList(values.languages, ["en", "fi"]);
+const themes = parseList(values.themes, ["light", "dark"]);
+
+/** The scenarios whose whole name matches one of the patterns on the command line, or all of them. */
+async function listScenarios(browser: Browser): Promise<string[]> {
+  if (scenarioPatterns.length > 0 && scenarioPatterns.every((pattern) => /^[\w-]+$/.test(pattern)))
+    return scenarioPatterns;
+  const page = await browser.newPage({ baseURL: values.url });
+  await openScenario(page, "fresh-install");
+  const names = await page.evaluate(() => window.taival.scenarioNames);
+  await page.close();
+  const namePattern = new RegExp(`^(${scenarioPatterns.join("|") || ".*"})$`);
+  return names.filter((name) => namePattern.test(name));
+}
+
+async function waitUntilDrawn(page: Page): Promise<void> {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.locator('[data-map-state="loading"]').first().waitFor({ state: "hidden" });
+}
+
+async function captureScenario(
+  browser: Browser,
+  scenario: string,
+  size: keyof typeof DEVICES,
+  language: "en" | "fi",
+): Promise<void> {
+  const { width, height, insets, device } = DEVICES[size];
+  const page = await browser.newPage({
+    baseURL: values.url,
+    viewport: { width, height },
+    deviceScaleFactor: Number(values["pixel-ratio"]),
+    timezoneId: "Europe/Helsinki",
+  });
+  page.on("console", (message) => {
+    if (message.type() === "error") console.error(`${scenario}: ${message.text().slice(0, 300)}`);
+  });
+  try {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await openScenario(page, scenario, { device, language, panel: "off" });
+    for (const theme of themes) {
+      await page.emulateMedia({ colorScheme: theme });
+      await waitUntilDrawn(page);
+      const filePath = path.join(values["output-directory"], `${scenario}.${size}.${language}.${theme}.png`);
+      await page.screenshot({ path: filePath });
+      console.log(filePath);
+    }
+  } catch (error) {
+    console.error(`${scenario}: ${String(error).slice(0, 600)}`);
+    process.exitCode = 1;
+  } finally {
+    await page.close();
+  }
+}
+
+async function captureScreenshots(): Promise<void> {
+  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  try {
+    for (const scenario of await listScenarios(browser)) {
+      for (const size of sizes) {
+        for (const language of languages) await captureScenario(browser, scenario, size, language);
+      }
+    }
+  } finally {
+    await browser.close();
+  }
+}
+
+void captureScreenshots();
