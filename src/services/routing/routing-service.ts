@@ -1,20 +1,12 @@
-import { RoutingError } from "@/domain/routing/route";
-import type { Router } from "@/ports/router";
 import type { RegionService } from "@/services/regions/region-service";
 import type { ServiceContext } from "@/services/service-context";
+import { createValhallaRouter, type ValhallaRouter } from "./valhalla-router";
 
-export interface RoutingService extends Router {
-  /** Sends no position. `unexpectedReply`: something answered, but not a Valhalla server. */
-  testServer: (routerUrl: string) => Promise<"ok" | "unreachable" | "unexpectedReply">;
-}
+export type RoutingService = ValhallaRouter;
 
-// SKELETON
 export function createRoutingService(
-  _context: ServiceContext,
+  context: ServiceContext,
   _dependencies: { regions: RegionService },
 ): RoutingService {
-  return {
-    route: () => Promise.reject(new RoutingError("notConfigured", "routerUrl is empty")),
-    testServer: async () => "unreachable",
-  };
+  return createValhallaRouter(context);
 }

@@ -1,0 +1,94 @@
+import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
+import type { RawRoute } from "../raw-route";
+import type { Route, Step } from "../route";
+import { classifyTurn, DIRECTION_SAMPLE_M } from "./classify-turn";
+import { condenseManeuvers, MIN_LEG_M } from "./condense-maneuvers";
+import { type MeasuredLine, measureLine } from "./measured-line";
+
+/** Below the 40 m at which guidance reports off route, and above the gap between a door and its street. */
+const MIN_OFF_PATH_LEG_M = 30;
+const OFF_PATH_SPEED_MPS = 3 / 3.6;
+
+/** A destination closer than this to the last point adds no segment, whose direction would be arbitrary. */
+const MIN_SEGMENT_M = 1;
+
+export type UnwordedStep = Omit<Step, "instruction">;
+type UnwordedRoute = Omit<Route, "steps" | "fetchedAt"> & { steps: UnwordedStep[] };
+
+/** The end of a step, located on the raw polyline. */
+interface StepEnd extends Pick<Step, "maneuver" | "name" | "exitNumber" | "maneuverBearingDeg" | "isOffPath"> {
+  index: number;
+  offsetM: number;
+}
+
+const PLAIN_STEP_END = { name: null, exitNumber: null, maneuverBearingDeg: 0, isOffPath: false };
+
+function describeJoin(line: MeasuredLine, offPathBearingDeg: number, name: string | null): StepEnd {
+  const maneuverBearingDeg = normalizeSignedAngleDeg(line.getDirectionDeg(0, DIRECTION_SAMPLE_M) - offPathBearingDeg);
+  const maneuver = classifyTurn(maneuverBearingDeg);
+  return { ...PLAIN_STEP_END, index: 0, offsetM: 0, maneuver, maneuverBearingDeg, name, isOffPath: true };
+}
+
+function describeTurns(rawRoute: RawRoute, line: MeasuredLine): StepEnd[] {
+  return condenseManeuvers(rawRoute, line).map(({ maneuver, name, exitNumber, startIndex, turnDeg }) => ({
+    index: startIndex,
+    offsetM: line.getOffsetM(startIndex),
+    maneuver,
+    maneuverBearingDeg: turnDeg,
+    name,
+    exitNumber,
+    isOffPath: false,
+  }));
+}
+
+function describeLeave(line: MeasuredLine, offPathBearingDeg: number, index: number): StepEnd {
+  const approachDeg = line.getDirectionDeg(line.totalM - DIRECTION_SAMPLE_M, line.totalM);
+  const maneuverBearingDeg = normalizeSignedAngleDeg(offPathBearingDeg - approachDeg);
+  return { ...PLAIN_STEP_END, index, offsetM: line.totalM, maneuver: "leavePath", maneuverBearingDeg };
+}
+
+/** Condenses `rawRoute` into steps, and adds an off-path leg at each end that it does not reach. */
+export function assembleRoute(rawRoute: RawRoute, from: Coordinates, to: Coordinates): UnwordedRoute {
+  const line = measureLine(rawRoute.polyline);
+  const lastIndex = rawRoute.polyline.length - 1;
+  const [pathStart = from, pathEnd = to] = [rawRoute.polyline[0], rawRoute.polyline[lastIndex]];
+
+  const startGapM = getDistanceM(from, pathStart);
+  const endGapM = getDistanceM(pathEnd, to);
+  const hasStartLeg = startGapM >= MIN_OFF_PATH_LEG_M;
+  const hasEndLeg = endGapM >= MIN_OFF_PATH_LEG_M;
+  const hasEndSegment = endGapM >= MIN_SEGMENT_M;
+  const hasMappedLeg = line.totalM >= MIN_LEG_M;
+  const startLegM = hasStartLeg ? startGapM : 0;
+  const endLegM = hasEndSegment ? endGapM : 0;
+  const polyline = [...(hasStartLeg ? [from] : []), ...rawRoute.polyline, ...(hasEndSegment ? [to] : [])];
+
+  const stepEnds = describeTurns(rawRoute, line);
+  if (hasMappedLeg && hasStartLeg) {
+    stepEnds.unshift(describeJoin(line, getBearingDeg(from, pathStart), rawRoute.startName));
+  }
+  if (hasMappedLeg && hasEndLeg) stepEnds.push(describeLeave(line, getBearingDeg(pathEnd, to), lastIndex));
+  stepEnds.push({
+    ...PLAIN_STEP_END,
+    index: hasEndSegment ? lastIndex + 1 : lastIndex,
+    offsetM: line.totalM + endLegM,
+    maneuver: "arrive",
+    isOffPath: hasEndLeg || (hasStartLeg && !hasMappedLeg),
+  });
+
+  const steps = stepEnds.map(({ index, offsetM, ...description }, stepIndex) => {
+    const endIndex = hasStartLeg ? index + 1 : index;
+    const { lat: endLat, lon: endLon } = polyline[endIndex] ?? to;
+    const distanceM = offsetM - (stepEnds[stepIndex - 1]?.offsetM ?? -startLegM);
+    return { ...description, distanceM, endIndex, endLat, endLon };
+  });
+
+  return {
+    steps,
+    polyline,
+    totalM: startLegM + line.totalM + endLegM,
+    durationMs: Math.round(rawRoute.durationMs + ((startLegM + endLegM) / OFF_PATH_SPEED_MPS) * 1000),
+    hardestGrade: rawRoute.hardestGrade,
+  };
+}

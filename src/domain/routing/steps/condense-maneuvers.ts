@@ -1,0 +1,99 @@
+import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import type { RawManeuver, RawRoute } from "../raw-route";
+import type { Maneuver } from "../route";
+import { classifyTurn, DIRECTION_SAMPLE_M, MIN_FULL_TURN_DEG } from "./classify-turn";
+import type { MeasuredLine } from "./measured-line";
+
+/** Guidance advances 15 m before a turn and arrives 20 m before the end, so it could not show a shorter leg. */
+export const MIN_LEG_M = 20;
+
+const MIN_DIRECTION_SAMPLE_M = 3;
+
+/** Maneuvers that a change of direction does not describe, most important first. */
+const LANDMARK_MANEUVERS: Maneuver[] = ["ferry", "roundabout", "exitLeft", "exitRight", "merge", "stairs"];
+const FORK_MANEUVERS: Maneuver[] = ["keepLeft", "keepRight"];
+
+interface CondensedManeuver extends RawManeuver {
+  turnDeg: number;
+}
+
+interface ManeuverGroup {
+  first: RawManeuver;
+  last: RawManeuver;
+  members: RawManeuver[];
+}
+
+/** Going straight on is worth an instruction only where the name changes. */
+function dropStraightManeuvers<Item extends RawManeuver>(maneuvers: Item[], startName: string | null): Item[] {
+  let lastKnownName = startName;
+  return maneuvers.filter(({ maneuver, name }) => {
+    const hasNewName = name !== null && name !== lastKnownName;
+    lastKnownName = name ?? lastKnownName;
+    return maneuver !== "continue" || hasNewName;
+  });
+}
+
+function groupNearbyManeuvers(maneuvers: RawManeuver[], line: MeasuredLine): ManeuverGroup[] {
+  const groups: ManeuverGroup[] = [];
+  for (const maneuver of maneuvers) {
+    const group = groups[groups.length - 1];
+    if (group && line.getOffsetM(maneuver.startIndex) - line.getOffsetM(group.first.startIndex) < MIN_LEG_M) {
+      // A change of name just before a turn must not move the instruction away from the turn.
+      if (group.first.maneuver === "continue") group.first = maneuver;
+      group.last = maneuver;
+      group.members.push(maneuver);
+    } else {
+      groups.push({ first: maneuver, last: maneuver, members: [maneuver] });
+    }
+  }
+  return groups;
+}
+
+function clampSampleM(availableM: number): number {
+  return Math.min(Math.max(availableM, MIN_DIRECTION_SAMPLE_M), DIRECTION_SAMPLE_M);
+}
+
+/** The net change of direction across `group`, measured without reaching past its neighbours in `maneuvers`. */
+function measureTurnDeg(line: MeasuredLine, { first, last }: ManeuverGroup, maneuvers: RawManeuver[]): number {
+  const [previous, next] = [maneuvers[maneuvers.indexOf(first) - 1], maneuvers[maneuvers.indexOf(last) + 1]];
+  const startM = line.getOffsetM(first.startIndex);
+  const endM = line.getOffsetM(last.endIndex);
+  const approachM = previous ? startM - line.getOffsetM(previous.endIndex) : Infinity;
+  const departureM = next ? line.getOffsetM(next.startIndex) - endM : Infinity;
+  const approachDeg = line.getDirectionDeg(startM - clampSampleM(approachM), startM);
+  const departureDeg = line.getDirectionDeg(endM, endM + clampSampleM(departureM));
+  return normalizeSignedAngleDeg(departureDeg - approachDeg);
+}
+
+function chooseDirection({ first, last }: ManeuverGroup, turnDeg: number): Maneuver {
+  if (FORK_MANEUVERS.includes(last.maneuver) && Math.abs(turnDeg) < MIN_FULL_TURN_DEG) return last.maneuver;
+  const direction = classifyTurn(turnDeg);
+  // The router saw the other ways at the junction, so its single turn stands even where the line barely bends.
+  return direction === "continue" && first === last ? first.maneuver : direction;
+}
+
+function mergeGroup(group: ManeuverGroup, turnDeg: number): CondensedManeuver {
+  const [landmark] = LANDMARK_MANEUVERS.flatMap((kind) => group.members.filter(({ maneuver }) => maneuver === kind));
+  return {
+    maneuver: landmark?.maneuver ?? chooseDirection(group, turnDeg),
+    startIndex: group.first.startIndex,
+    endIndex: group.last.endIndex,
+    name: group.last.name,
+    exitNumber: landmark?.exitNumber ?? null,
+    turnDeg,
+  };
+}
+
+/** The maneuvers worth an instruction, at least `MIN_LEG_M` from each other and from the ends of `line`. */
+export function condenseManeuvers({ maneuvers, startName }: RawRoute, line: MeasuredLine): CondensedManeuver[] {
+  const informativeManeuvers = dropStraightManeuvers(maneuvers, startName);
+  const innerManeuvers = informativeManeuvers.filter(({ startIndex }) => {
+    const offsetM = line.getOffsetM(startIndex);
+    return offsetM >= MIN_LEG_M && line.totalM - offsetM >= MIN_LEG_M;
+  });
+  const mergedManeuvers = groupNearbyManeuvers(innerManeuvers, line).map((group) =>
+    mergeGroup(group, measureTurnDeg(line, group, informativeManeuvers)),
+  );
+  // Opposite turns in one group cancel out.
+  return dropStraightManeuvers(mergedManeuvers, startName);
+}

@@ -1,0 +1,71 @@
+import { strFromU8 } from "fflate";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { MAX_SNAP_DISTANCE_M } from "@/domain/routing/raw-route";
+import { RoutingError } from "@/domain/routing/route";
+import { checkSnapDistances, isStatusReply, parseRouteReply } from "@/domain/routing/valhalla/valhalla-reply";
+import { createRouteRequest, getEndpointUrl } from "@/domain/routing/valhalla/valhalla-request";
+import type { Router } from "@/ports/router";
+import type { ServiceContext } from "@/services/service-context";
+import { buildRoute } from "./build-route";
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface ValhallaRouter extends Router {
+  /** Sends no position. `unexpectedReply`: something answered, but not a Valhalla server. */
+  testServer: (routerUrl: string) => Promise<"ok" | "unreachable" | "unexpectedReply">;
+}
+
+/** Null when `bytes` is not JSON, such as a proxy's error page. */
+function parseJsonBody(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(strFromU8(bytes));
+  } catch {
+    return null;
+  }
+}
+
+export function createValhallaRouter({
+  store,
+  clock,
+  scheduler,
+  network,
+}: Pick<ServiceContext, "store" | "clock" | "scheduler" | "network">): ValhallaRouter {
+  /** One attempt. `network.isOnline` is not consulted, because a server on the local network needs no internet. */
+  async function requestJson(url: string, jsonBody?: unknown, signal?: AbortSignal) {
+    const controller = new AbortController();
+    const abortRequest = () => controller.abort();
+    signal?.addEventListener("abort", abortRequest);
+    try {
+      const { status, body } = await scheduler.runWithTimeout(REQUEST_TIMEOUT_MS, (timeoutSignal) => {
+        timeoutSignal.addEventListener("abort", abortRequest);
+        return network.sendRequest({ url, jsonBody, signal: controller.signal });
+      });
+      return { status, body: parseJsonBody(body) };
+    } catch (error) {
+      throw new RoutingError("noConnection", `request to the router failed: ${String(error)}`);
+    } finally {
+      signal?.removeEventListener("abort", abortRequest);
+    }
+  }
+
+  return {
+    async route(from, to, mode, lang, signal) {
+      const { routerUrl, maxHikingDifficulty } = store.get(settingsAtom);
+      if (routerUrl === "") throw new RoutingError("notConfigured", "routerUrl is empty");
+      if (signal?.aborted) throw new RoutingError("noConnection", "signal aborted before the request was sent");
+
+      const request = createRouteRequest(from, to, mode, maxHikingDifficulty);
+      const { status, body } = await requestJson(getEndpointUrl(routerUrl, "route"), request, signal);
+      const rawRoute = parseRouteReply(status, body);
+      checkSnapDistances(rawRoute, from, to, MAX_SNAP_DISTANCE_M[mode]);
+      return buildRoute(rawRoute, { from, to, lang, fetchedAt: clock.getTimeMs() });
+    },
+
+    testServer(routerUrl) {
+      return requestJson(getEndpointUrl(routerUrl, "status")).then(
+        ({ status, body }) => (isStatusReply(status, body) ? "ok" : "unexpectedReply"),
+        () => "unreachable",
+      );
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type { TFunction } from "i18next";
+import type { UnwordedStep } from "@/domain/routing/steps/assemble-route";
+import { MIN_FULL_TURN_DEG } from "@/domain/routing/steps/classify-turn";
+
+const EXIT_ORDINALS = ["first", "second", "third", "fourth", "fifth", "sixth"] as const;
+
+type StepDescription = Pick<UnwordedStep, "maneuver" | "name" | "exitNumber" | "maneuverBearingDeg" | "isOffPath">;
+
+function wordAction(t: TFunction, { maneuver, exitNumber, maneuverBearingDeg }: StepDescription): string {
+  if (maneuver === "roundabout" && exitNumber !== null) {
+    const ordinal = EXIT_ORDINALS[exitNumber - 1];
+    return ordinal
+      ? t("routing.roundaboutOrdinalExit", { ordinal: t(`routing.exitOrdinal.${ordinal}`) })
+      : t("routing.roundaboutNumberedExit", { exitNumber });
+  }
+  if (maneuver === "stairs" && Math.abs(maneuverBearingDeg) >= MIN_FULL_TURN_DEG) {
+    return t(maneuverBearingDeg > 0 ? "routing.stairsRight" : "routing.stairsLeft");
+  }
+  return t(`routing.maneuver.${maneuver}`);
+}
+
+/**
+ * `previousName` is the street or trail before the maneuver.
+ * The Finnish phrases keep names in the nominative, because an arbitrary name cannot be inflected reliably.
+ */
+export function wordInstruction(t: TFunction, step: StepDescription, previousName: string | null): string {
+  const { maneuver, name } = step;
+  if (step.isOffPath && maneuver !== "arrive") {
+    return name === null ? t("routing.joinRoute") : t("routing.named.joinRoute", { name });
+  }
+  if (name === null) return wordAction(t, step);
+  if (maneuver === "continue" || maneuver === "ferry") return t(`routing.named.${maneuver}`, { name });
+  const action = wordAction(t, step);
+  return t(name === previousName ? "routing.named.sameWay" : "routing.named.turn", { action, name });
+}
