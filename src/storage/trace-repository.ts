@@ -1,4 +1,5 @@
-import type { Trace } from "@/domain/traces/trace";
+import { normalizeSearchText } from "@/domain/text/search-text";
+import type { Trace, TraceListItem, TraceTotals } from "@/domain/traces/trace";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 
 const TRACE_COLUMNS = [
@@ -17,18 +18,20 @@ const TRACE_COLUMNS = [
   "pointCount",
 ] as const satisfies (keyof Trace)[];
 
+const WRITTEN_COLUMNS = [...TRACE_COLUMNS, "searchName"];
+
 // INSERT OR REPLACE would delete the row first, and its points with it.
 const UPSERT_TRACE = `
-  INSERT INTO traces (${TRACE_COLUMNS.join()}) VALUES (${TRACE_COLUMNS.map(() => "?").join()})
-  ON CONFLICT (id) DO UPDATE SET ${TRACE_COLUMNS.filter((column) => column !== "id")
+  INSERT INTO traces (${WRITTEN_COLUMNS.join()}) VALUES (${WRITTEN_COLUMNS.map(() => "?").join()})
+  ON CONFLICT (id) DO UPDATE SET ${WRITTEN_COLUMNS.filter((column) => column !== "id")
     .map((column) => `${column} = excluded.${column}`)
     .join()}`;
 
 export async function saveTrace(transaction: SqlWriter, trace: Trace): Promise<void> {
-  await transaction.run(
-    UPSERT_TRACE,
-    TRACE_COLUMNS.map((column) => trace[column]),
-  );
+  await transaction.run(UPSERT_TRACE, [
+    ...TRACE_COLUMNS.map((column) => trace[column]),
+    normalizeSearchText(trace.name),
+  ]);
 }
 
 export async function findTrace(reader: SqlReader, traceId: string): Promise<Trace | null> {
@@ -36,7 +39,39 @@ export async function findTrace(reader: SqlReader, traceId: string): Promise<Tra
   return trace ?? null;
 }
 
+export async function findCompleteTrace(reader: SqlReader, traceId: string): Promise<Trace | null> {
+  const trace = await findTrace(reader, traceId);
+  return trace?.status === "complete" ? trace : null;
+}
+
+/** Does nothing when the trace is being recorded or imported, or has been deleted. */
+export async function updateCompleteTrace(
+  transaction: SqlWriter,
+  traceId: string,
+  changes: Partial<Trace>,
+): Promise<void> {
+  const trace = await findCompleteTrace(transaction, traceId);
+  if (trace) await saveTrace(transaction, { ...trace, ...changes });
+}
+
 /** Also deletes the trace's points. */
 export async function deleteTrace(transaction: SqlWriter, traceId: string): Promise<void> {
   await transaction.run("DELETE FROM traces WHERE id = ?", [traceId]);
+}
+
+/** The newest `limit` complete traces whose names contain every word of `searchText`. */
+export function searchTraces(reader: SqlReader, searchText: string, limit: number): Promise<TraceListItem[]> {
+  const words = normalizeSearchText(searchText).match(/\S+/g) ?? [];
+  return reader.query<TraceListItem>(
+    `SELECT ${TRACE_COLUMNS.join()}, thumbnailPath FROM traces LEFT JOIN traceSummaries ON traceId = id
+     WHERE status = 'complete' ${words.map(() => "AND instr(searchName, ?)").join(" ")}
+     ORDER BY createdAt DESC, traces.rowid DESC LIMIT ?`,
+    [...words, limit],
+  );
+}
+
+export async function readTraceTotals(reader: SqlReader): Promise<TraceTotals> {
+  const [totals] = await reader.query<TraceTotals>("SELECT * FROM traceTotals");
+  if (!totals) throw new Error("traceTotals must have one row, found none");
+  return totals;
 }

@@ -4,8 +4,8 @@ import type { Coordinates } from "@/domain/geo/coordinates";
 export interface Trace {
   id: string;
   name: string;
-  /** Only complete traces are listed. */
-  status: "recording" | "importing" | "complete";
+  /** Only complete traces are listed. A deleted trace is `deleting` until all its points have been purged. */
+  status: "recording" | "importing" | "complete" | "deleting";
   createdAt: number;
   endedAt: number | null;
   distanceM: number;
@@ -19,7 +19,18 @@ export interface Trace {
   pointCount: number;
 }
 
-export interface TracePoint extends Coordinates {
+/**
+ * A trace's totals up to one of its points, so that profiles, splits and trims agree with its final totals.
+ * A trim does not rewrite them, so they need not be zero at the first point.
+ */
+export interface RunningTotals {
+  distanceM: number;
+  movingMs: number;
+  ascentM: number;
+  descentM: number;
+}
+
+export interface TracePoint extends Coordinates, RunningTotals {
   /** Ascending within a trace and never negative. */
   seq: number;
   /** A new segment starts after a pause. */
@@ -29,9 +40,38 @@ export interface TracePoint extends Coordinates {
   speedMps: number | null;
   hAccM: number | null;
   vAccM: number | null;
-  /** The trace's running totals at this point, so that profiles, splits and trims agree with its final totals. */
+}
+
+/** Both ends are inclusive. */
+export interface SeqRange {
+  firstSeq: number;
+  lastSeq: number;
+}
+
+/** The ends of a trace, or of the part of it that a trim keeps. */
+export interface Endpoints {
+  firstPoint: TracePoint;
+  lastPoint: TracePoint;
+}
+
+export interface TraceListItem extends Trace {
+  /** Null until the trace's summary has been built. */
+  thumbnailPath: string | null;
+}
+
+/** Sums over all complete traces. */
+export interface TraceTotals {
+  traceCount: number;
   distanceM: number;
-  movingMs: number;
+  durationMs: number;
   ascentM: number;
-  descentM: number;
+}
+
+export function subtractTotals(end: RunningTotals, start: RunningTotals): RunningTotals {
+  return {
+    distanceM: end.distanceM - start.distanceM,
+    movingMs: end.movingMs - start.movingMs,
+    ascentM: end.ascentM - start.ascentM,
+    descentM: end.descentM - start.descentM,
+  };
 }

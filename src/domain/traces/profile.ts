@@ -1,0 +1,71 @@
+import { bisector } from "d3-array";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { getAverageSpeedMps } from "@/domain/trip/trip";
+import type { Endpoints, TracePoint } from "./trace";
+
+/** Applies to distance and to `seq` separately, so that neither a bus ride nor a night in camp takes all the samples. */
+const INTERVAL_COUNT = 200;
+export const MAX_PROFILE_SAMPLE_COUNT = 2 * INTERVAL_COUNT + 2;
+
+/** Distance is counted in steps of several metres, which makes a speed over a few seconds jagged. */
+const SPEED_WINDOW_RADIUS_MS = 20_000;
+
+/** One of the trace's own points. `distanceM` is measured from the first point, and `speedMps` is a local average. */
+export interface ProfileSample extends Coordinates {
+  seq: number;
+  distanceM: number;
+  altM: number | null;
+  speedMps: number | null;
+}
+
+export type ProfileQuantity = "altM" | "speedMps";
+
+const movingTimeBisector = bisector((point: TracePoint) => point.movingMs);
+const distanceBisector = bisector((sample: ProfileSample) => sample.distanceM);
+
+/** Averages between the nearest of `points` that are at least `SPEED_WINDOW_RADIUS_MS` before and after `point`. */
+function getLocalSpeedMps(points: TracePoint[], point: TracePoint): number | null {
+  const startIndex = movingTimeBisector.right(points, point.movingMs - SPEED_WINDOW_RADIUS_MS) - 1;
+  const endIndex = movingTimeBisector.left(points, point.movingMs + SPEED_WINDOW_RADIUS_MS);
+  const start = points[Math.max(startIndex, 0)] ?? point;
+  const end = points[Math.min(endIndex, points.length - 1)] ?? point;
+  return getAverageSpeedMps(end.distanceM - start.distanceM, end.movingMs - start.movingMs);
+}
+
+export function createProfileBuilder({ firstPoint, lastPoint }: Endpoints) {
+  const distanceIntervalM = (lastPoint.distanceM - firstPoint.distanceM) / INTERVAL_COUNT;
+  const seqInterval = (lastPoint.seq - firstPoint.seq) / INTERVAL_COUNT;
+  const sampledPoints: TracePoint[] = [];
+
+  function addPoint(point: TracePoint): void {
+    const previous = sampledPoints.at(-1);
+    const isSampleDue =
+      !previous ||
+      point.seq === lastPoint.seq ||
+      point.seq - previous.seq > seqInterval ||
+      point.distanceM - previous.distanceM > distanceIntervalM;
+    if (isSampleDue) sampledPoints.push(point);
+  }
+
+  function getSamples(): ProfileSample[] {
+    return sampledPoints.map((point) => ({
+      seq: point.seq,
+      lat: point.lat,
+      lon: point.lon,
+      distanceM: point.distanceM - firstPoint.distanceM,
+      altM: point.altM,
+      speedMps: getLocalSpeedMps(sampledPoints, point),
+    }));
+  }
+
+  return { addPoint, getSamples };
+}
+
+/** True when there are enough values of `quantity` to draw a line. */
+export function hasProfile(samples: ProfileSample[], quantity: ProfileQuantity): boolean {
+  return samples.filter((sample) => sample[quantity] !== null).length >= 2;
+}
+
+export function findNearestSample(samples: ProfileSample[], distanceM: number): ProfileSample | null {
+  return samples[distanceBisector.center(samples, distanceM)] ?? null;
+}
