@@ -1,7 +1,26 @@
 import type { Fix } from "@/domain/location/fix";
 import type { LocationAccess } from "@/domain/location/location-access";
 
+/** The text of Android's foreground service notification. */
+export interface LocationNotification {
+  title: string;
+  body: string;
+}
+
 export interface LocationProvider {
   getAccess: () => Promise<LocationAccess>;
+  requestForegroundPermission: () => Promise<void>;
+  /** On Android it also asks for permission to show the notification. */
+  requestBackgroundPermission: () => Promise<void>;
+  /**
+   * Receives unvalidated fixes from both sources, including those that arrived before this call.
+   * The system keeps a background process alive until the handler's promise settles.
+   */
   setFixHandler: (handleFix: (fix: Fix) => Promise<void>) => void;
+  /** About one fix per second while the app is active. Throws without permission. */
+  startWatching: () => void;
+  stopWatching: () => void;
+  /** Keeps fixes coming with the screen off, and outlives the process. Rejects when first called in the background. */
+  startBackgroundUpdates: (notification: LocationNotification) => Promise<void>;
+  stopBackgroundUpdates: () => Promise<void>;
 }

@@ -19,3 +19,12 @@ export function findLocationBlocker({
   if (permission === "undetermined" || permission === "denied") return permission;
   return isPrecise ? null : "approximate";
 }
+
+export function isSameAccess(a: LocationAccess, b: LocationAccess): boolean {
+  return (
+    a.permission === b.permission &&
+    a.isPrecise === b.isPrecise &&
+    a.areServicesEnabled === b.areServicesEnabled &&
+    a.canRequestBackground === b.canRequestBackground
+  );
+}

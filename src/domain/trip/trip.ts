@@ -24,6 +24,15 @@ export interface Trip {
   altitudeProfile: [distanceM: number, altM: number][];
 }
 
+/** A period in which a running trip recorded nothing. It is shown until dismissed or until the trip ends. */
+export interface TripInterruption {
+  cause: "processDeath" | "foregroundOnly";
+  gapMs: number;
+}
+
+/** A trace with fewer points is discarded. */
+export const MIN_TRACE_POINT_COUNT = 2;
+
 export const IDLE_TRIP: Trip = {
   state: "idle",
   isAutoPaused: false,

@@ -1,36 +1,99 @@
-import { gpsStatusAtom, lastKnownFixAtom, liveFixAtom, locationAccessAtom } from "@/atoms/location-atoms";
+import { isAppActiveAtom } from "@/atoms/device-atoms";
+import { locationAccessAtom } from "@/atoms/location-atoms";
 import type { Fix } from "@/domain/location/fix";
+import { type AcceptedFix, INITIAL_FIX_PIPELINE, processFix } from "@/domain/location/fix-pipeline";
+import { isSameAccess } from "@/domain/location/location-access";
 import type { LocationProvider } from "@/ports/location-provider";
 import type { Unsubscribe } from "@/ports/subscription";
 import type { ServiceContext } from "@/services/service-context";
 import { createEventEmitter } from "@/utils/event-emitter";
+import { logError } from "@/utils/log-error";
+import { createFixPublisher } from "./fix-publisher";
+import { readClock } from "./read-clock";
+import { createUpdateRequests, type UpdateScope } from "./update-requests";
+
+/** Android's quick settings switch location on and off without any event for the app. */
+const ACCESS_POLL_INTERVAL_MS = 2000;
+
+type RecordFix = (accepted: AcceptedFix) => Promise<unknown>;
 
 export interface LocationService {
   /** Updates run for as long as any request is held. A `background` request keeps them running with the screen off. */
-  requestUpdates: (scope: "foreground" | "background") => Unsubscribe;
+  requestUpdates: (scope: UpdateScope) => Unsubscribe;
+  /** False when a new request would get no fixes until the user opens the app or changes a setting. */
+  canDeliverFixes: () => boolean;
   /** Each accepted fix once, in order. A batch delivers old fixes, so compare `fix.ts` with the clock. */
   subscribeToFixes: (listener: (fix: Fix) => void) => Unsubscribe;
+  /** Called once, when the trip has been restored. Until then, fixes wait in the provider. */
+  startDelivery: (recordFix: RecordFix) => void;
   requestForegroundPermission: () => Promise<void>;
   requestBackgroundPermission: () => Promise<void>;
 }
 
-// SKELETON
 export async function createLocationService(
-  { store }: ServiceContext,
+  context: ServiceContext,
   { locationProvider }: { locationProvider: LocationProvider },
 ): Promise<LocationService> {
+  const { store, clock, scheduler } = context;
   const fixes = createEventEmitter<Fix>();
-  store.set(locationAccessAtom, await locationProvider.getAccess());
-  locationProvider.setFixHandler(async (fix) => {
-    store.set(liveFixAtom, fix);
-    store.set(lastKnownFixAtom, fix);
-    store.set(gpsStatusAtom, { state: "good", hAccM: fix.hAccM });
-    fixes.emit(fix);
+  const publisher = await createFixPublisher(context);
+  let pipeline = INITIAL_FIX_PIPELINE;
+  let hasFixSincePoll = false;
+
+  await refreshAccess();
+  const requests = createUpdateRequests(context, locationProvider);
+
+  async function refreshAccess(): Promise<void> {
+    const access = await locationProvider.getAccess().catch(logError);
+    if (access && !isSameAccess(access, store.get(locationAccessAtom))) store.set(locationAccessAtom, access);
+  }
+
+  function pollAccess(): void {
+    if (!hasFixSincePoll && requests.hasRequests()) refreshAccess().then(requests.retryRequests).catch(logError);
+    hasFixSincePoll = false;
+    scheduler.scheduleTask(ACCESS_POLL_INTERVAL_MS, pollAccess);
+  }
+
+  function notifySubscribers(accepted: AcceptedFix): void {
+    try {
+      publisher.publishFix(accepted);
+      fixes.emit(accepted.fix);
+    } catch (error) {
+      // Another feature's failure must not interrupt recording.
+      logError(error);
+    }
+  }
+
+  async function handleFix(rawFix: Fix, recordFix: RecordFix): Promise<void> {
+    const { pipeline: nextPipeline, result } = processFix(pipeline, rawFix, readClock(clock));
+    pipeline = nextPipeline;
+    let pendingWrite: Promise<unknown> | undefined;
+    if (result.type === "weak") publisher.publishWeakFix(result.hAccM);
+    if (result.type === "accepted") {
+      hasFixSincePoll = true;
+      pendingWrite = recordFix(result.accepted);
+      notifySubscribers(result.accepted);
+    }
+    scheduler.runDueTasks();
+    await pendingWrite;
+  }
+
+  store.sub(isAppActiveAtom, () => {
+    if (store.get(isAppActiveAtom)) refreshAccess().catch(logError);
   });
+  pollAccess();
+
   return {
-    requestUpdates: () => () => {},
+    requestUpdates: requests.requestUpdates,
+    canDeliverFixes: requests.canDeliverFixes,
     subscribeToFixes: fixes.subscribe,
-    requestForegroundPermission: async () => {},
-    requestBackgroundPermission: async () => {},
+    startDelivery(recordFix) {
+      locationProvider.setFixHandler((fix) => handleFix(fix, recordFix));
+      requests.applyRequests();
+    },
+    requestForegroundPermission: () =>
+      locationProvider.requestForegroundPermission().catch(logError).then(refreshAccess),
+    requestBackgroundPermission: () =>
+      locationProvider.requestBackgroundPermission().catch(logError).then(refreshAccess),
   };
 }

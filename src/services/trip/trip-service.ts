@@ -1,15 +1,33 @@
+import uuid from "react-native-uuid";
+import { isAppActiveAtom } from "@/atoms/device-atoms";
+import { locationAccessAtom } from "@/atoms/location-atoms";
+import { noticeAtom } from "@/atoms/notice-atoms";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { tripAtom, tripInterruptionAtom } from "@/atoms/trip-atoms";
+import type { Trace } from "@/domain/traces/trace";
+import type { TripEvent } from "@/domain/trip/reduce-trip";
 import type { Trip, TripAction } from "@/domain/trip/trip";
+import { i18n } from "@/i18n";
+import type { Clock } from "@/ports/clock";
 import type { Unsubscribe } from "@/ports/subscription";
 import type { LocationService } from "@/services/location/location-service";
+import { readClock } from "@/services/location/read-clock";
 import type { ServiceContext } from "@/services/service-context";
+import { createEventEmitter } from "@/utils/event-emitter";
+import { getDefaultTraceName } from "./default-trace-name";
+import { createTripRecorder } from "./trip-recorder";
+import { isTraceDiscarded } from "./trip-writer";
+
+/** A system dialog puts the app in the background for a moment, which deserves no warning. */
+const MIN_REPORTED_SUSPENSION_MS = 5000;
 
 /** `needsApp`: recording cannot begin until the user opens the app, for example from the background. */
 export type TripCommandResult = "applied" | "ignored" | "needsApp";
 
 export interface TripService {
   /**
-   * Buttons and watch commands share one queue with fixes. `precondition` is evaluated when the command's turn comes.
-   * Never rejects: a failed write is reported through `hasWriteFailedAtom` and retried.
+   * Buttons, watch commands and fixes take effect in call order, and `precondition` sees the result of all earlier
+   * ones. Never rejects: a failed write is reported through `hasWriteFailedAtom` and retried.
    */
   runCommand: (action: TripAction, precondition?: (trip: Trip) => boolean) => Promise<TripCommandResult>;
   dismissInterruption: () => void;
@@ -17,10 +35,87 @@ export interface TripService {
   subscribeToSavedTraces: (listener: (traceId: string) => void) => Unsubscribe;
 }
 
-// SKELETON
+function createCommandEvent(action: TripAction, clock: Clock): TripEvent {
+  const { timeMs: unixTimeMs, monotonicMs: timeMs } = readClock(clock);
+  switch (action) {
+    case "start": {
+      const traceName = getDefaultTraceName(unixTimeMs);
+      return { type: action, timeMs, startedAt: unixTimeMs, traceId: uuid.v4(), traceName };
+    }
+    case "stop":
+    case "reset":
+      return { type: action, timeMs, endedAt: unixTimeMs };
+    default:
+      return { type: action, timeMs };
+  }
+}
+
 export async function createTripService(
-  _context: ServiceContext,
-  _dependencies: { location: LocationService },
+  context: ServiceContext,
+  { location }: { location: LocationService },
 ): Promise<TripService> {
-  return { runCommand: async () => "ignored", dismissInterruption() {}, subscribeToSavedTraces: () => () => {} };
+  const { store, clock } = context;
+  const savedTraces = createEventEmitter<string>();
+  const recorder = await createTripRecorder(context, announceTrace);
+  let releaseUpdates: Unsubscribe | null = null;
+
+  function announceTrace(trace: Trace): void {
+    if (isTraceDiscarded(trace)) {
+      store.set(noticeAtom, { message: i18n.t("trip.traceDiscarded") });
+    } else {
+      store.set(noticeAtom, { message: i18n.t("trip.traceSaved", { name: trace.name }) });
+      savedTraces.emit(trace.id);
+    }
+  }
+
+  function dispatchNow(type: "tick" | "settingsChanged" | "suspend" | "unsuspend"): void {
+    void recorder.dispatchEvent({ type, timeMs: readClock(clock).monotonicMs });
+  }
+
+  /** A pause keeps the request, because updates could not start again when a watch resumes from the background. */
+  function updateLocationRequest(): void {
+    const { state } = store.get(tripAtom);
+    if (state === "running") releaseUpdates ??= location.requestUpdates("background");
+    if (state === "idle") {
+      releaseUpdates?.();
+      releaseUpdates = null;
+    }
+  }
+
+  function updateSuspension(): void {
+    const canRecord = store.get(isAppActiveAtom) || store.get(locationAccessAtom).permission === "background";
+    const phase = recorder.getPhase();
+    if (canRecord && phase.name === "suspended") {
+      const gapMs = readClock(clock).monotonicMs - phase.sinceMs;
+      if (gapMs >= MIN_REPORTED_SUSPENSION_MS) store.set(tripInterruptionAtom, { cause: "foregroundOnly", gapMs });
+    }
+    dispatchNow(canRecord ? "unsuspend" : "suspend");
+  }
+
+  store.sub(tripAtom, updateLocationRequest);
+  store.sub(isAppActiveAtom, updateSuspension);
+  store.sub(locationAccessAtom, updateSuspension);
+  store.sub(settingsAtom, () => dispatchNow("settingsChanged"));
+  clock.subscribeToTicks(() => dispatchNow("tick"));
+  updateLocationRequest();
+  updateSuspension();
+  location.startDelivery((accepted) => recorder.dispatchEvent({ type: "fix", accepted }));
+
+  return {
+    subscribeToSavedTraces: savedTraces.subscribe,
+    async runCommand(action, precondition) {
+      const trip = store.get(tripAtom);
+      if (precondition && !precondition(trip)) return "ignored";
+      const beginsRecording =
+        (action === "start" && trip.state === "idle") || (action === "resume" && trip.state === "paused");
+      if (beginsRecording && !location.canDeliverFixes()) return "needsApp";
+
+      const { isApplied } = await recorder.dispatchEvent(createCommandEvent(action, clock));
+      return isApplied ? "applied" : "ignored";
+    },
+    dismissInterruption() {
+      store.set(tripInterruptionAtom, null);
+      void recorder.commitChanges();
+    },
+  };
 }

@@ -1,2 +1,6 @@
-// SKELETON
-export const CREATE_TRIP = ``;
+export const CREATE_TRIP = `
+  CREATE TABLE trip (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    snapshot TEXT NOT NULL
+  );
+`;

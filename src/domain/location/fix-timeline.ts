@@ -1,0 +1,93 @@
+/** An older fix is not shown as a live value. */
+export const STALE_FIX_MS = 10_000;
+
+/** GPS broadcasts a 10-bit week number, so old firmware reports dates that are a multiple of 1,024 weeks early. */
+const WEEK_ROLLOVER_MS = 1024 * 7 * 24 * 3_600_000;
+/** No platform holds a batch of fixes back for longer. */
+const MAX_FIX_AGE_MS = 24 * 3_600_000;
+/** This many consecutive fixes, arriving in real time with the same error, show that the two clocks differ. */
+const STEADY_FIX_COUNT = 3;
+
+/** One instant on both of the device's clocks. */
+export interface ClockReading {
+  timeMs: number;
+  monotonicMs: number;
+}
+
+interface Timestamp {
+  receiverTs: number;
+  monotonicMs: number;
+}
+
+export interface FixTimeline {
+  /** The newest accepted fix, and when it was measured. */
+  lastAccepted: Timestamp | null;
+  /** The previous fix, and when it arrived. */
+  lastArrival: Timestamp | null;
+  steadyCount: number;
+  /** The device's clock minus the receiver's. */
+  clockOffsetMs: number;
+}
+
+export const INITIAL_FIX_TIMELINE: FixTimeline = {
+  lastAccepted: null,
+  lastArrival: null,
+  steadyCount: 0,
+  clockOffsetMs: 0,
+};
+
+function correctWeekRollover(ts: number, nowMs: number): number {
+  const rolloverCount = Math.round((nowMs - ts) / WEEK_ROLLOVER_MS);
+  const correctedTs = ts + rolloverCount * WEEK_ROLLOVER_MS;
+  return Math.abs(nowMs - correctedTs) <= MAX_FIX_AGE_MS ? correctedTs : ts;
+}
+
+/** True when two fixes arrived about as far apart as they were measured, which the fixes of a batch do not. */
+function isRealTimeArrival(previous: Timestamp, arrival: Timestamp): boolean {
+  const intervalMs = arrival.receiverTs - previous.receiverTs;
+  const errorMs = Math.abs(arrival.monotonicMs - previous.monotonicMs - intervalMs);
+  return errorMs < Math.min(intervalMs, STALE_FIX_MS) / 2;
+}
+
+function observeArrival(timeline: FixTimeline, receiverTs: number, now: ClockReading): FixTimeline {
+  const lastArrival = { receiverTs, monotonicMs: now.monotonicMs };
+  const isSteady = timeline.lastArrival !== null && isRealTimeArrival(timeline.lastArrival, lastArrival);
+  const steadyCount = isSteady ? timeline.steadyCount + 1 : 1;
+  const offsetMs = now.timeMs - receiverTs;
+
+  let { clockOffsetMs } = timeline;
+  if (Math.abs(offsetMs) < STALE_FIX_MS / 2) clockOffsetMs = 0;
+  else if (steadyCount >= STEADY_FIX_COUNT) clockOffsetMs = offsetMs;
+  return { lastAccepted: timeline.lastAccepted, lastArrival, steadyCount, clockOffsetMs };
+}
+
+/**
+ * Finds when a fix stamped `ts` was measured, on the device's clocks. `measuredAt` is null for a duplicate, a fix
+ * that is out of order, and a corrupt time. Order is judged on the monotonic clock, which no correction affects.
+ */
+export function resolveFixTime(
+  previous: FixTimeline,
+  ts: number,
+  now: ClockReading,
+): { timeline: FixTimeline; measuredAt: ClockReading | null } {
+  const receiverTs = correctWeekRollover(ts, now.timeMs);
+  const { lastAccepted, lastArrival } = previous;
+  const isDuplicate = receiverTs === lastArrival?.receiverTs || receiverTs === lastAccepted?.receiverTs;
+  if (isDuplicate) return { timeline: previous, measuredAt: null };
+
+  const timeline = observeArrival(previous, receiverTs, now);
+  const timeMs = receiverTs + timeline.clockOffsetMs;
+  const ageMs = now.timeMs - timeMs;
+  const monotonicMs = now.monotonicMs - Math.max(ageMs, 0);
+  const isCorrupt = ageMs <= -STALE_FIX_MS || ageMs > MAX_FIX_AGE_MS;
+  if (isCorrupt || (lastAccepted && !isNewer(lastAccepted, { receiverTs, monotonicMs }))) {
+    return { timeline, measuredAt: null };
+  }
+  return { timeline: { ...timeline, lastAccepted: { receiverTs, monotonicMs } }, measuredAt: { timeMs, monotonicMs } };
+}
+
+/** A short step back in `receiverTs` is a late delivery. A long one can be a clock correction. */
+function isNewer(previous: Timestamp, next: Timestamp): boolean {
+  const stepBackMs = previous.receiverTs - next.receiverTs;
+  return next.monotonicMs > previous.monotonicMs && (stepBackMs < 0 || stepBackMs > STALE_FIX_MS / 2);
+}

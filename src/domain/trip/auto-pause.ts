@@ -1,0 +1,36 @@
+import { getDistanceM } from "@/domain/geo/coordinates";
+import type { Fix } from "@/domain/location/fix";
+import type { AcceptedFix } from "@/domain/location/fix-pipeline";
+import { MIN_STEP_M } from "./filters/minimum-step";
+
+const AUTO_PAUSE_DELAY_MS = 10_000;
+/** A speed that stays above the threshold this long resumes the trip, however inaccurate the positions are. */
+const MAX_RESUME_DELAY_MS = 30_000;
+const KMH_PER_MPS = 3.6;
+
+/** False when auto-pause is off or the speed is unknown. */
+export function isBelowThreshold({ speedMps }: Fix, autoPauseKmh: number | null): boolean {
+  return autoPauseKmh !== null && speedMps !== null && speedMps < autoPauseKmh / KMH_PER_MPS;
+}
+
+export function isAutoPauseDue(slowSinceMs: number | null, timeMs: number): boolean {
+  return slowSinceMs !== null && timeMs - slowSinceMs >= AUTO_PAUSE_DELAY_MS;
+}
+
+/**
+ * The time at which the user set off again, or null while that is uncertain.
+ * `recentFixes` holds the last fix below the threshold and every fix since.
+ */
+export function findDepartureTimeMs(recentFixes: readonly AcceptedFix[]): number | null {
+  const [origin, firstMoving] = recentFixes;
+  const newest = recentFixes.at(-1);
+  if (!origin || !firstMoving || !newest) return null;
+
+  const hasLeftOrigin = getDistanceM(origin.fix, newest.fix) >= Math.max(MIN_STEP_M, newest.fix.hAccM);
+  if (!hasLeftOrigin && newest.sample.timeMs - firstMoving.sample.timeMs < MAX_RESUME_DELAY_MS) return null;
+
+  // iOS sends no fixes during a rest, so `origin` can be much older than the departure.
+  const { speedMps } = firstMoving.fix;
+  const travelMs = speedMps ? Math.round((1000 * getDistanceM(origin.fix, firstMoving.fix)) / speedMps) : 0;
+  return Math.max(origin.sample.timeMs, firstMoving.sample.timeMs - travelMs);
+}

@@ -1,0 +1,79 @@
+import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
+import { getIntervalSec, MAX_VELOCITY_INTERVAL_SEC, type Sample } from "../sample";
+
+/** A slower step is drift, or includes a rest. */
+const MIN_PROGRESS_SPEED_MPS = 0.25;
+
+export interface Step {
+  lengthM: number;
+  durationSec: number;
+}
+
+export interface Odometer {
+  /** The last counted position. */
+  anchor: Coordinates;
+  anchorTimeMs: number;
+  /** Reported speed, integrated since `anchor`. Null when a part of that interval has no usable speed. */
+  speedIntegralM: number | null;
+  lastStep: Step | null;
+  countedM: number;
+  /** `countedM` and the step in progress. It never decreases. */
+  distanceM: number;
+}
+
+export function createOdometer(sample: Sample): Odometer {
+  return { anchor: sample, anchorTimeMs: sample.timeMs, speedIntegralM: 0, lastStep: null, countedM: 0, distanceM: 0 };
+}
+
+function integrateSpeed(integralM: number | null, previous: Sample, sample: Sample): number | null {
+  const intervalSec = getIntervalSec(previous, sample);
+  if (integralM === null || previous.speedMps === null || sample.speedMps === null) return null;
+  // A speed without a course was not measured from the Doppler shift.
+  if (sample.courseDeg === null || intervalSec > MAX_VELOCITY_INTERVAL_SEC) return null;
+  return integralM + ((previous.speedMps + sample.speedMps) / 2) * intervalSec;
+}
+
+/** Noise lengthens a chord and corners shorten it. The speed integral has neither error, but some phones bias it. */
+function refineStepM(chordM: number, speedIntegralM: number | null): number {
+  if (speedIntegralM === null) return chordM;
+  return (chordM + Math.min(Math.max(speedIntegralM, chordM / 2), chordM * 2)) / 2;
+}
+
+/** True while the next step can be expected, judging by the pace of `lastStep`. */
+function isStepInProgress(lastStep: Step | null, elapsedSec: number): boolean {
+  if (!lastStep || lastStep.lengthM < MIN_PROGRESS_SPEED_MPS * lastStep.durationSec) return false;
+  return elapsedSec <= 2 * lastStep.durationSec;
+}
+
+interface OdometerInput {
+  previous: Sample;
+  sample: Sample;
+  /** The smoothed position of `sample`. */
+  position: Coordinates;
+  minimumStepM: number;
+  isSpeedReliable: boolean;
+}
+
+/** Counts a step each time `position` is `minimumStepM` from the last counted position. */
+export function advanceOdometer(odometer: Odometer, input: OdometerInput): Odometer {
+  const { anchor, anchorTimeMs, lastStep, countedM, distanceM } = odometer;
+  const { previous, sample, position, minimumStepM, isSpeedReliable } = input;
+  const chordM = getDistanceM(anchor, position);
+  const speedIntegralM = integrateSpeed(odometer.speedIntegralM, previous, sample);
+  const lengthM = isSpeedReliable ? refineStepM(chordM, speedIntegralM) : chordM;
+  const durationSec = (sample.timeMs - anchorTimeMs) / 1000;
+  const distanceWithStepM = Math.max(distanceM, countedM + lengthM);
+
+  if (chordM < minimumStepM) {
+    const shownM = isStepInProgress(lastStep, durationSec) ? distanceWithStepM : distanceM;
+    return { anchor, anchorTimeMs, speedIntegralM, lastStep, countedM, distanceM: shownM };
+  }
+  return {
+    anchor: position,
+    anchorTimeMs: sample.timeMs,
+    speedIntegralM: 0,
+    lastStep: { lengthM, durationSec },
+    countedM: countedM + lengthM,
+    distanceM: distanceWithStepM,
+  };
+}

@@ -1,0 +1,99 @@
+import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
+import { projectToPlane } from "@/domain/geo/local-plane";
+import type { Trace, TracePoint } from "@/domain/traces/trace";
+import { getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
+import { addTotals, ZERO_TOTALS } from "./totals";
+
+/** The altitude filters work in time, so a step that has no duration is given that of a slow walk. */
+const UNTIMED_SPEED_MPS = 0.5;
+/** Nothing that moves this fast turns back between two points. */
+const OUTLIER_SPEED_MPS = 50;
+
+export type UnmeasuredPoint = Omit<TracePoint, "seq" | "distanceM" | "movingMs" | "ascentM" | "descentM">;
+export type TraceTotals = Omit<Trace, "id" | "name" | "status" | "createdAt" | "endedAt">;
+
+export interface TraceMeter {
+  addPoint: (point: UnmeasuredPoint) => void;
+  /** Emits the last point. */
+  finishTrace: () => TraceTotals;
+}
+
+/** A single point far from two neighbours that are close to each other. */
+function isOutlier(previous: Coordinates, point: Coordinates, next: Coordinates, intervalMs: number): boolean {
+  const { x, y } = projectToPlane(previous, point);
+  const distanceM = Math.hypot(x, y);
+  return distanceM > (OUTLIER_SPEED_MPS * intervalMs) / 1000 && getDistanceM(previous, next) < distanceM / 4;
+}
+
+/** False for a single time that lies outside those of its neighbours. A clock correction moves `nextTs` too. */
+function isTimeInSequence(previousTs: number | null, ts: number, nextTs: number | null): boolean {
+  if (previousTs === null || nextTs === null || nextTs < previousTs) return true;
+  return previousTs <= ts && ts <= nextTs;
+}
+
+/**
+ * Measures points that were not recorded live, with the trip computer's filters and in constant memory.
+ * `emitPoint` receives every point once, in order, with `seq` and running totals. It runs one point behind `addPoint`.
+ */
+export function createTraceMeter(emitPoint: (point: TracePoint) => void): TraceMeter {
+  let closedTotals = ZERO_TOTALS;
+  let totals = ZERO_TOTALS;
+  let meter: SegmentMeter | null = null;
+  let segmentMs = 0;
+  let lastTs: number | null = null;
+  let hasTimes = false;
+  let pendingPoint: UnmeasuredPoint | null = null;
+  let pointCount = 0;
+
+  /** Returns the time since the previous point, or 0 when it is unknown. */
+  function advanceTime(ts: number | null, nextTs: number | null): number {
+    if (ts === null || !isTimeInSequence(lastTs, ts, nextTs)) return 0;
+    const intervalMs = Math.max(0, ts - (lastTs ?? ts));
+    hasTimes = true;
+    lastTs = ts;
+    segmentMs += intervalMs;
+    return intervalMs;
+  }
+
+  function measurePoint(point: UnmeasuredPoint, next: UnmeasuredPoint | null): void {
+    const intervalMs = advanceTime(point.ts, next?.ts ?? null);
+    const isTimed = intervalMs > 0;
+    const previous = meter?.lastSample;
+    if (isTimed && previous && next && isOutlier(previous, point, next, intervalMs)) return;
+
+    let timeMs = 0;
+    if (previous) {
+      timeMs = previous.timeMs + (isTimed ? intervalMs : (1000 * getDistanceM(previous, point)) / UNTIMED_SPEED_MPS);
+    }
+    const { lat, lon, altM, speedMps, hAccM, vAccM } = point;
+    meter = measureSample(meter, { lat, lon, timeMs, altM, speedMps, courseDeg: null, hAccM, vAccM }, !isTimed);
+  }
+
+  /** `next` is null at the end of a segment. */
+  function flushPoint(point: UnmeasuredPoint, next: UnmeasuredPoint | null): void {
+    measurePoint(point, next);
+    totals = addTotals(closedTotals, getSegmentTotals(meter, segmentMs));
+    const { segment, lat, lon, altM, ts, speedMps, hAccM, vAccM } = point;
+    const { distanceM, movingMs, ascentM, descentM } = totals;
+    const seq = pointCount++;
+    emitPoint({ seq, segment, lat, lon, altM, ts, speedMps, hAccM, vAccM, distanceM, movingMs, ascentM, descentM });
+    if (next) return;
+    closedTotals = totals;
+    meter = null;
+    segmentMs = 0;
+    lastTs = null;
+  }
+
+  return {
+    addPoint(point) {
+      if (pendingPoint) flushPoint(pendingPoint, point.segment === pendingPoint.segment ? point : null);
+      pendingPoint = point;
+    },
+    finishTrace() {
+      if (pendingPoint) flushPoint(pendingPoint, null);
+      pendingPoint = null;
+      const { movingMs, ...otherTotals } = totals;
+      return { ...otherTotals, durationMs: hasTimes ? movingMs : null, pointCount };
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { offsetCoordinates } from "@/domain/geo/coordinates";
+import type { AcceptedFix } from "@/domain/location/fix-pipeline";
+import { extendAltitudeProfile } from "./altitude-profile";
+import type { Sample } from "./sample";
+import { getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
+import { addTotals } from "./totals";
+import { getOpenTotals, type TripState, type TripUpdate } from "./trip-state";
+
+/** Fix times jitter. Without a tolerance, a fix at 4.999 s would stretch a 5 s interval to 6 s. */
+const LOG_INTERVAL_TOLERANCE_MS = 100;
+const MAX_EXTRAPOLATION_MS = 2000;
+
+export function openSegment(state: TripState, timeMs: number): TripState {
+  const segment = { startMs: timeMs, endMs: timeMs, meter: null, lastFix: null, lastPointMs: null, slowSinceMs: null };
+  return { ...state, phase: { name: "running", segment } };
+}
+
+/** Logs the open segment's newest fix, unless logging is off or that fix is logged already. */
+function logLastFix(state: TripState): TripUpdate {
+  const { phase, trace } = state;
+  if (phase.name !== "running" || !state.isLogging || !trace) return { state, points: [] };
+  const { segment } = phase;
+  if (!segment.lastFix || segment.lastFix.sample.timeMs === segment.lastPointMs) return { state, points: [] };
+
+  const { timeMs } = segment.lastFix.sample;
+  const { courseDeg, ...fixValues } = segment.lastFix.fix;
+  const segmentTotals = getSegmentTotals(segment.meter, Math.max(0, timeMs - segment.startMs));
+  const { distanceM, movingMs, ascentM, descentM } = addTotals(trace.closedTotals, segmentTotals);
+  return {
+    state: {
+      ...state,
+      phase: { name: "running", segment: { ...segment, lastPointMs: timeMs } },
+      trace: { ...trace, pointCount: trace.pointCount + 1 },
+    },
+    points: [
+      { ...fixValues, seq: trace.pointCount, segment: trace.segmentIndex, distanceM, movingMs, ascentM, descentM },
+    ],
+  };
+}
+
+/** Logs the open segment's last point, adds its totals to the trip's and the trace's, and leaves the trip paused. */
+export function closeSegment(openState: TripState): TripUpdate {
+  const { state, points } = logLastFix(openState);
+  const segmentTotals = getOpenTotals(state);
+  let { trace } = state;
+  if (trace && state.isLogging) {
+    const hasPoints = state.phase.name === "running" && state.phase.segment.lastPointMs !== null;
+    const segmentIndex = trace.segmentIndex + (hasPoints ? 1 : 0);
+    trace = { ...trace, closedTotals: addTotals(trace.closedTotals, segmentTotals), segmentIndex };
+  }
+  const closedTotals = addTotals(state.closedTotals, segmentTotals);
+  return { state: { ...state, phase: { name: "paused" }, closedTotals, trace }, points };
+}
+
+/** A segment starts between two fixes. Measuring from the position at `startMs` makes distance and time agree. */
+function createMeterAtStart(startMs: number, firstSample: Sample): SegmentMeter | null {
+  const { timeMs, speedMps, courseDeg } = firstSample;
+  const elapsedMs = timeMs - startMs;
+  if (!speedMps || courseDeg === null || elapsedMs <= 0 || elapsedMs > MAX_EXTRAPOLATION_MS) return null;
+  const startPosition = offsetCoordinates(firstSample, (speedMps * elapsedMs) / 1000, courseDeg + 180);
+  return measureSample(null, { ...firstSample, ...startPosition, altM: null, timeMs: startMs });
+}
+
+/** Measures `accepted` in the open segment, and logs it when `logIntervalSec` has passed since the last point. */
+export function recordFix(state: TripState, accepted: AcceptedFix, logIntervalSec: number): TripUpdate {
+  if (state.phase.name !== "running") return { state, points: [] };
+
+  const { segment } = state.phase;
+  const { sample } = accepted;
+  const meter = measureSample(segment.meter ?? createMeterAtStart(segment.startMs, sample), sample);
+  const endMs = Math.max(segment.endMs, sample.timeMs);
+  const distanceM = state.closedTotals.distanceM + meter.odometer.distanceM;
+  const measuredState: TripState = {
+    ...state,
+    phase: { name: "running", segment: { ...segment, endMs, meter, lastFix: accepted } },
+    lastFix: accepted.fix,
+    altitudeProfile: meter.altimeter
+      ? extendAltitudeProfile(state.altitudeProfile, distanceM, meter.altimeter.altitude.smoothedM)
+      : state.altitudeProfile,
+  };
+
+  const sinceLastPointMs = sample.timeMs - (segment.lastPointMs ?? -Infinity);
+  const isPointDue = sinceLastPointMs >= logIntervalSec * 1000 - LOG_INTERVAL_TOLERANCE_MS;
+  return isPointDue ? logLastFix(measuredState) : { state: measuredState, points: [] };
+}

@@ -1,0 +1,94 @@
+import pLimit from "p-limit";
+import { isAppActiveAtom } from "@/atoms/device-atoms";
+import { locationAccessAtom } from "@/atoms/location-atoms";
+import { findLocationBlocker } from "@/domain/location/location-access";
+import { i18n } from "@/i18n";
+import type { LocationProvider } from "@/ports/location-provider";
+import type { Unsubscribe } from "@/ports/subscription";
+import type { ServiceContext } from "@/services/service-context";
+import { logError } from "@/utils/log-error";
+
+export type UpdateScope = "foreground" | "background";
+
+interface UpdateRequests {
+  requestUpdates: (scope: UpdateScope) => Unsubscribe;
+  hasRequests: () => boolean;
+  canDeliverFixes: () => boolean;
+  /** Also ends background updates that an earlier process left running. */
+  applyRequests: () => void;
+  /** Repeats a start that failed. It does nothing in the background, where the start would fail again. */
+  retryRequests: () => void;
+}
+
+/** Runs the provider's two sources for exactly as long as they are both requested and permitted. */
+export function createUpdateRequests({ store }: ServiceContext, provider: LocationProvider): UpdateRequests {
+  const requests = new Set<{ scope: UpdateScope }>();
+  const enqueue = pLimit(1);
+  let isWatching = false;
+  let backgroundState: "unknown" | "running" | "stopped" = "unknown";
+
+  function needsBackgroundUpdates(): boolean {
+    const isRequested = [...requests].some((request) => request.scope === "background");
+    return isRequested && store.get(locationAccessAtom).permission === "background";
+  }
+
+  function updateWatcher(): void {
+    const isRequested = store.get(isAppActiveAtom) ? requests.size > 0 : needsBackgroundUpdates();
+    const shouldWatch = isRequested && !findLocationBlocker(store.get(locationAccessAtom));
+    if (shouldWatch === isWatching) return;
+    if (shouldWatch) provider.startWatching();
+    else provider.stopWatching();
+    isWatching = shouldWatch;
+  }
+
+  async function updateBackgroundUpdates(): Promise<void> {
+    const targetState = needsBackgroundUpdates() ? "running" : "stopped";
+    if (targetState === backgroundState) return;
+    // A call that rejects may have taken effect in part.
+    backgroundState = "unknown";
+    if (targetState === "running") {
+      const notification = { title: i18n.t("trip.notification.title"), body: i18n.t("trip.notification.body") };
+      await provider.startBackgroundUpdates(notification);
+    } else {
+      await provider.stopBackgroundUpdates();
+    }
+    backgroundState = targetState;
+  }
+
+  function applyRequests(): void {
+    enqueue(updateBackgroundUpdates).catch(logError);
+    try {
+      updateWatcher();
+    } catch (error) {
+      logError(error);
+    }
+  }
+
+  /** The system can end background updates without notice, and their notification can be in the wrong language. */
+  function renewRequests(): void {
+    if (backgroundState === "running" && store.get(isAppActiveAtom)) backgroundState = "unknown";
+    applyRequests();
+  }
+
+  store.sub(isAppActiveAtom, renewRequests);
+  store.sub(locationAccessAtom, renewRequests);
+
+  return {
+    applyRequests,
+    retryRequests() {
+      if (store.get(isAppActiveAtom)) applyRequests();
+    },
+    hasRequests: () => requests.size > 0,
+    canDeliverFixes: () =>
+      !findLocationBlocker(store.get(locationAccessAtom)) &&
+      (store.get(isAppActiveAtom) || backgroundState === "running"),
+    requestUpdates(scope) {
+      const request = { scope };
+      requests.add(request);
+      applyRequests();
+      return () => {
+        if (requests.delete(request)) applyRequests();
+      };
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { hasWriteFailedAtom, tripAtom, tripInterruptionAtom } from "@/atoms/trip-atoms";
+import type { Trace } from "@/domain/traces/trace";
+import { reduceTrip, type TripEvent } from "@/domain/trip/reduce-trip";
+import { createTripSnapshot, restoreTrip } from "@/domain/trip/trip-snapshot";
+import { INITIAL_TRIP_STATE, selectTrace, selectTrip, type TripPhase, type TripUpdate } from "@/domain/trip/trip-state";
+import { readClock } from "@/services/location/read-clock";
+import type { ServiceContext } from "@/services/service-context";
+import { findTrace } from "@/storage/trace-repository";
+import { completeOrphanedTraces, loadTripSnapshot } from "@/storage/trip-repository";
+import { logError } from "@/utils/log-error";
+import { createTripWriter } from "./trip-writer";
+
+/** Without fixes, this bounds the duration that process death can lose. */
+const MAX_COMMIT_INTERVAL_MS = 5000;
+
+interface TripRecorder {
+  getPhase: () => TripPhase;
+  /** Applies `event` before it returns, so events take effect in call order. Resolves after the write; never rejects. */
+  dispatchEvent: (event: TripEvent) => Promise<{ isApplied: boolean }>;
+  commitChanges: () => Promise<void>;
+}
+
+/** Owns the trip's state: restores it, reduces events into it, and keeps the atoms and the database in step with it. */
+export async function createTripRecorder(
+  context: ServiceContext,
+  onTraceFinished: (trace: Trace) => void,
+): Promise<TripRecorder> {
+  const { store, database, clock } = context;
+  const snapshot = await loadTripSnapshot(database);
+  let state = INITIAL_TRIP_STATE;
+  let committedTrace = snapshot?.trace ? await findTrace(database, snapshot.trace.id) : null;
+  let lastCommitMs = clock.getMonotonicMs();
+
+  const writer = createTripWriter(context, {
+    getSnapshot: () => createTripSnapshot(state, store.get(tripInterruptionAtom), clock.getTimeMs()),
+    onTraceCommitted(trace) {
+      committedTrace = trace;
+      if (trace.status === "complete") onTraceFinished(trace);
+      else publishTrip();
+    },
+  });
+
+  function publishTrip(): void {
+    const pointCount = committedTrace && committedTrace.id === state.trace?.id ? committedTrace.pointCount : 0;
+    try {
+      if (state.phase.name === "idle") store.set(tripInterruptionAtom, null);
+      store.set(tripAtom, selectTrip(state, pointCount));
+    } catch (error) {
+      // jotai rethrows its subscribers' errors, which must not keep the trip from being written.
+      logError(error);
+    }
+  }
+
+  function commitChanges(): Promise<void> {
+    lastCommitMs = clock.getMonotonicMs();
+    return writer.commitChanges();
+  }
+
+  function stageTrace({ points, finishedTrace }: TripUpdate): void {
+    const trace = finishedTrace ?? (points.length > 0 ? selectTrace(state) : null);
+    if (trace) writer.stageTrace(trace, points);
+  }
+
+  function isCommitDue(event: TripEvent, previousPhase: TripPhase, isApplied: boolean): boolean {
+    if (event.type !== "fix" && event.type !== "tick") return isApplied;
+    // The writer retries on its own schedule, so that a growing backlog is not rewritten for every fix.
+    if (store.get(hasWriteFailedAtom)) return false;
+
+    const { name } = state.phase;
+    if (name !== previousPhase.name || (name === "running" && event.type === "fix")) return isApplied;
+    const isRecording = name === "running" || name === "autoPaused";
+    return isRecording && clock.getMonotonicMs() - lastCommitMs >= MAX_COMMIT_INTERVAL_MS;
+  }
+
+  async function dispatchEvent(event: TripEvent): Promise<{ isApplied: boolean }> {
+    const previousState = state;
+    const update = reduceTrip(state, event, store.get(settingsAtom));
+    const isApplied = update.state !== previousState;
+    state = update.state;
+    stageTrace(update);
+    if (isApplied) publishTrip();
+    if (isCommitDue(event, previousState.phase, isApplied)) await commitChanges();
+    return { isApplied };
+  }
+
+  await database
+    .runTransaction((transaction) => completeOrphanedTraces(transaction, snapshot?.trace?.id ?? null))
+    .catch(logError);
+
+  if (snapshot) {
+    const restored = restoreTrip(snapshot, readClock(clock));
+    state = restored.state;
+    stageTrace(restored);
+    store.set(tripInterruptionAtom, restored.interruption);
+    publishTrip();
+    if (snapshot.status === "recording") await commitChanges();
+  }
+
+  return { getPhase: () => state.phase, dispatchEvent, commitChanges };
+}

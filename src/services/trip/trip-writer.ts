@@ -1,0 +1,93 @@
+import pLimit from "p-limit";
+import { hasWriteFailedAtom } from "@/atoms/trip-atoms";
+import type { Trace, TracePoint } from "@/domain/traces/trace";
+import { MIN_TRACE_POINT_COUNT } from "@/domain/trip/trip";
+import type { TripSnapshot } from "@/domain/trip/trip-snapshot";
+import type { SqlWriter } from "@/ports/sql-database";
+import type { ServiceContext } from "@/services/service-context";
+import { insertTracePoints } from "@/storage/trace-point-repository";
+import { deleteTrace, saveTrace } from "@/storage/trace-repository";
+import { saveTripSnapshot } from "@/storage/trip-repository";
+import { logError } from "@/utils/log-error";
+
+const RETRY_DELAY_MS = 5000;
+
+interface TraceWrite {
+  trace: Trace;
+  points: TracePoint[];
+}
+
+interface TripWriter {
+  /** Adds a trace's row and new points to the next commit. */
+  stageTrace: (trace: Trace, points: readonly TracePoint[]) => void;
+  /** Writes the current snapshot and all staged traces in one transaction. After a failure they stay staged. */
+  commitChanges: () => Promise<void>;
+}
+
+interface TripWriterOptions {
+  getSnapshot: () => TripSnapshot;
+  onTraceCommitted: (trace: Trace) => void;
+}
+
+export function isTraceDiscarded(trace: Trace): boolean {
+  return trace.status === "complete" && trace.pointCount < MIN_TRACE_POINT_COUNT;
+}
+
+async function writeTrace(transaction: SqlWriter, { trace, points }: TraceWrite): Promise<void> {
+  if (isTraceDiscarded(trace)) return deleteTrace(transaction, trace.id);
+  await saveTrace(transaction, trace);
+  await insertTracePoints(transaction, trace.id, points);
+}
+
+export function createTripWriter(
+  { store, database, scheduler }: ServiceContext,
+  { getSnapshot, onTraceCommitted }: TripWriterOptions,
+): TripWriter {
+  const enqueue = pLimit(1);
+  /** In order. There are several when a trip ends and another starts while the disk is full. */
+  let stagedWrites: TraceWrite[] = [];
+  let hasChanges = false;
+  let cancelRetry = () => {};
+
+  function stageTrace(trace: Trace, points: readonly TracePoint[]): void {
+    const lastWrite = stagedWrites.at(-1);
+    if (lastWrite?.trace.id === trace.id) {
+      lastWrite.trace = trace;
+      lastWrite.points.push(...points);
+    } else {
+      stagedWrites.push({ trace, points: [...points] });
+    }
+  }
+
+  async function writeChanges(): Promise<void> {
+    // An earlier call in the queue has written them, so a batch of fixes needs few transactions.
+    if (!hasChanges) return;
+    const snapshot = getSnapshot();
+    const writes = stagedWrites;
+    stagedWrites = [];
+    hasChanges = false;
+    cancelRetry();
+
+    try {
+      await database.runTransaction(async (transaction) => {
+        for (const write of writes) await writeTrace(transaction, write);
+        await saveTripSnapshot(transaction, snapshot);
+      });
+    } catch (error) {
+      stagedWrites = [...writes, ...stagedWrites];
+      cancelRetry = scheduler.scheduleTask(RETRY_DELAY_MS, () => void commitChanges());
+      if (!store.get(hasWriteFailedAtom)) logError(error);
+      store.set(hasWriteFailedAtom, true);
+      return;
+    }
+    store.set(hasWriteFailedAtom, false);
+    for (const { trace } of writes) onTraceCommitted(trace);
+  }
+
+  function commitChanges(): Promise<void> {
+    hasChanges = true;
+    return enqueue(writeChanges).catch(logError);
+  }
+
+  return { stageTrace, commitChanges };
+}

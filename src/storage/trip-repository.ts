@@ -1,0 +1,66 @@
+import { z } from "zod";
+import { MIN_TRACE_POINT_COUNT } from "@/domain/trip/trip";
+import type { TripSnapshot } from "@/domain/trip/trip-snapshot";
+import type { SqlReader, SqlWriter } from "@/ports/sql-database";
+import { fixSchema } from "./last-fix-repository";
+import { parseStoredJson } from "./stored-json";
+
+const runningTotalsShape = { distanceM: z.number(), movingMs: z.number(), ascentM: z.number(), descentM: z.number() };
+
+const totalsSchema = z.object({
+  ...runningTotalsShape,
+  maxSpeedMps: z.number(),
+  altMaxM: z.number().nullable(),
+  altMinM: z.number().nullable(),
+});
+
+/** An update can arrive during a trip, so a field that a later release adds needs a default. */
+const snapshotSchema = z.object({
+  status: z.enum(["idle", "recording", "paused"]),
+  savedAt: z.number(),
+  startedAt: z.number().nullable(),
+  closedTotals: totalsSchema,
+  isLogging: z.boolean(),
+  trace: z
+    .object({
+      id: z.string(),
+      name: z.string(),
+      createdAt: z.number(),
+      closedTotals: totalsSchema,
+      pointCount: z.int(),
+      segmentIndex: z.int(),
+    })
+    .nullable(),
+  closingPoints: z.array(
+    fixSchema.omit({ courseDeg: true }).extend({ ...runningTotalsShape, seq: z.int(), segment: z.int() }),
+  ),
+  // The trip can continue without these.
+  lastFix: fixSchema.nullable().catch(null),
+  altitudeProfile: z.array(z.tuple([z.number(), z.number()])).catch([]),
+  interruption: z
+    .object({ cause: z.enum(["processDeath", "foregroundOnly"]), gapMs: z.number() })
+    .nullable()
+    .catch(null),
+});
+
+/** Null when no trip is stored or the stored one is unreadable. */
+export async function loadTripSnapshot(reader: SqlReader): Promise<TripSnapshot | null> {
+  const [row] = await reader.query<{ snapshot: string }>("SELECT snapshot FROM trip");
+  return parseStoredJson(row?.snapshot, snapshotSchema);
+}
+
+export async function saveTripSnapshot(transaction: SqlWriter, snapshot: TripSnapshot): Promise<void> {
+  await transaction.run("INSERT OR REPLACE INTO trip (id, snapshot) VALUES (1, ?)", [JSON.stringify(snapshot)]);
+}
+
+/** Completes every recording but `activeTraceId`, so that an unreadable snapshot does not hide its trace. */
+export async function completeOrphanedTraces(transaction: SqlWriter, activeTraceId: string | null): Promise<void> {
+  const isOrphaned = "status = 'recording' AND id IS NOT ?";
+  await transaction.run(`DELETE FROM traces WHERE ${isOrphaned} AND pointCount < ?`, [
+    activeTraceId,
+    MIN_TRACE_POINT_COUNT,
+  ]);
+  await transaction.run(`UPDATE traces SET status = 'complete', endedAt = createdAt + durationMs WHERE ${isOrphaned}`, [
+    activeTraceId,
+  ]);
+}
