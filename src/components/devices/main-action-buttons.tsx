@@ -1,0 +1,38 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { glassesScanAtom } from "@/atoms/glasses-atoms";
+import { Button } from "@/components/common/button";
+import { useRuntime } from "@/hooks/use-runtime";
+
+export function ScanButton() {
+  const { t } = useTranslation();
+  const { glasses } = useRuntime();
+  const { state } = useAtomValue(glassesScanAtom);
+  const isScanning = state === "scanning";
+  const startLabel = t(state === "idle" ? "glasses.scan.start" : "glasses.scan.repeat");
+  return (
+    <Button
+      label={isScanning ? t("glasses.status.scanning") : startLabel}
+      icon="bluetooth-audio"
+      isLarge
+      isLoading={isScanning}
+      onPress={() => void glasses.scanForGlasses()}
+      testID="glasses-scan"
+    />
+  );
+}
+
+export function BluetoothSettingsButton({ problem }: { problem: "off" | "denied" }) {
+  const { t } = useTranslation();
+  const { glasses, device } = useRuntime();
+  const openSettings = problem === "off" ? glasses.openBluetoothSettings : device.openAppSettings;
+  return (
+    <Button
+      label={t("common.openSettings")}
+      icon="cog-outline"
+      isLarge
+      onPress={() => void openSettings()}
+      testID="glasses-open-settings"
+    />
+  );
+}
