@@ -2,7 +2,7 @@ import { useEffect, useReducer, useState } from "react";
 import { logError } from "@/utils/log-error";
 import { useRuntime } from "./use-runtime";
 
-interface TraceQuery<Value> {
+export interface TraceQuery<Value> {
   /** Undefined until the first result and after a failure. The previous result stays while the next one loads. */
   value: Value | undefined;
   hasFailed: boolean;

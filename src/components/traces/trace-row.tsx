@@ -64,12 +64,11 @@ export function TraceRow({ trace, isInMonthGroup = false, ...pressableProps }: P
 
 const styles = StyleSheet.create({
   row: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.screen,
-    padding: 10,
+    padding: SPACING.gap,
     paddingRight: 0,
   },
   text: { flex: 1 },

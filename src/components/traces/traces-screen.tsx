@@ -1,4 +1,63 @@
-// SKELETON
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/common/icon-button";
+import { Screen } from "@/components/common/screen";
+import { TabHeader } from "@/components/common/screen-header";
+import { SIDE_COLUMN_WIDTH } from "@/constants/layout";
+import { useRuntime } from "@/hooks/use-runtime";
+import { useTraceList } from "@/hooks/use-trace-list";
+import { useWindowLayout } from "@/hooks/use-window-layout";
+import { ExportAllButton } from "./export-all-button";
+import { TraceDetailPane } from "./trace-detail-pane";
+import { TraceList } from "./trace-list";
+
 export function TracesScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { gpx } = useRuntime();
+  const navigation = useNavigation();
+  const { hasTwoColumns } = useWindowLayout();
+  const list = useTraceList();
+  const [openedTraceId, setOpenedTraceId] = useState<string | null>(null);
+
+  const items = list.value?.items ?? [];
+  const hasDetailPane = hasTwoColumns && (list.value?.totals.traceCount ?? 0) > 0;
+  const selectedTrace = hasDetailPane ? (items.find(({ id }) => id === openedTraceId) ?? items[0]) : undefined;
+
+  function openTrace(traceId: string) {
+    setOpenedTraceId(traceId);
+    if (!hasDetailPane) navigation.navigate("TraceDetail", { traceId });
+  }
+
+  return (
+    <Screen header={null} isScrollable={false} isFullWidth={hasTwoColumns} testID="traces-screen">
+      <View style={styles.columns}>
+        <View style={[styles.column, hasDetailPane && styles.sideColumn]}>
+          <TabHeader
+            title={t("common.tabs.Traces")}
+            actions={
+              <>
+                <IconButton
+                  icon="tray-arrow-down"
+                  label={t("traces.import")}
+                  onPress={() => void gpx.importPickedFiles()}
+                  testID="import-gpx"
+                />
+                <ExportAllButton />
+              </>
+            }
+          />
+          <TraceList list={list} selectedTraceId={selectedTrace?.id} onOpenTrace={openTrace} />
+        </View>
+        {selectedTrace && <TraceDetailPane traceId={selectedTrace.id} />}
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  column: { width: "100%" },
+  sideColumn: { width: "46%", maxWidth: SIDE_COLUMN_WIDTH },
+});

@@ -1,4 +1,4 @@
-import { bisector } from "d3-array";
+import { bisector, count } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { getAverageSpeedMps } from "@/domain/trip/trip";
 import type { Endpoints, TracePoint } from "./trace";
@@ -18,7 +18,9 @@ export interface ProfileSample extends Coordinates {
   speedMps: number | null;
 }
 
-export type ProfileQuantity = "altM" | "speedMps";
+const PROFILE_QUANTITIES = ["altM", "speedMps"] as const;
+
+export type ProfileQuantity = (typeof PROFILE_QUANTITIES)[number];
 
 const movingTimeBisector = bisector((point: TracePoint) => point.movingMs);
 const distanceBisector = bisector((sample: ProfileSample) => sample.distanceM);
@@ -61,9 +63,10 @@ export function createProfileBuilder({ firstPoint, lastPoint }: Endpoints) {
   return { addPoint, getSamples };
 }
 
-/** True when there are enough values of `quantity` to draw a line. */
-export function hasProfile(samples: ProfileSample[], quantity: ProfileQuantity): boolean {
-  return samples.filter((sample) => sample[quantity] !== null).length >= 2;
+/** The quantities that have enough values to draw a line. A trace that covers no distance has none. */
+export function listProfileQuantities(samples: ProfileSample[]): ProfileQuantity[] {
+  if (samples.at(-1)?.distanceM === 0) return [];
+  return PROFILE_QUANTITIES.filter((quantity) => count(samples, (sample) => sample[quantity]) >= 2);
 }
 
 export function findNearestSample(samples: ProfileSample[], distanceM: number): ProfileSample | null {

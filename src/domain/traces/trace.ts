@@ -67,6 +67,10 @@ export interface TraceTotals {
   ascentM: number;
 }
 
+export function getSeqRange({ firstPoint, lastPoint }: Endpoints): SeqRange {
+  return { firstSeq: firstPoint.seq, lastSeq: lastPoint.seq };
+}
+
 export function subtractTotals(end: RunningTotals, start: RunningTotals): RunningTotals {
   return {
     distanceM: end.distanceM - start.distanceM,

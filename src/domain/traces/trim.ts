@@ -1,6 +1,15 @@
 import { max, min } from "d3-array";
 import type { OverviewVertex } from "./overview";
-import { type Endpoints, subtractTotals, type Trace, type TracePoint } from "./trace";
+import { type Endpoints, type SeqRange, subtractTotals, type Trace, type TracePoint } from "./trace";
+
+export type TrimHandle = keyof SeqRange;
+
+/** Moves one end of `keptRange` as near to `seq` as it can go within `fullRange` while keeping 2 points. */
+export function moveTrimHandle(keptRange: SeqRange, handle: TrimHandle, seq: number, fullRange: SeqRange): SeqRange {
+  const minSeq = handle === "firstSeq" ? fullRange.firstSeq : keptRange.firstSeq + 1;
+  const maxSeq = handle === "firstSeq" ? keptRange.lastSeq - 1 : fullRange.lastSeq;
+  return { ...keptRange, [handle]: Math.min(Math.max(Math.round(seq), minSeq), maxSeq) };
+}
 
 /** The totals of the part of `trace` between the `endpoints`. */
 export function getTrimmedTotals(trace: Trace, { firstPoint, lastPoint }: Endpoints) {

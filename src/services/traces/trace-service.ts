@@ -13,7 +13,7 @@ import { findEndpoints } from "@/storage/trace-trim-repository";
 import { createEventEmitter } from "@/utils/event-emitter";
 import { logError } from "@/utils/log-error";
 import { ensureSummary } from "./trace-summaries";
-import { commitTrim } from "./trim-trace";
+import { commitTrim, type TrimOptions } from "./trim-trace";
 
 /** Work that process death interrupted resumes this long after launch, once the first screen has been drawn. */
 export const RECOVERY_DELAY_MS = 3000;
@@ -33,11 +33,11 @@ export interface TraceService {
   loadDetail: (traceId: string) => Promise<TraceDetail | null>;
   /** The trace and its simplified segments, of bounded size. Null when the trace does not exist. */
   loadOverview: (traceId: string) => Promise<{ trace: Trace; segments: Coordinates[][] } | null>;
-  /** The points at which a trim to `keptRange` would cut. */
-  loadEndpoints: (traceId: string, keptRange: SeqRange) => Promise<Endpoints | null>;
+  /** The first and last points of the trace, or of `range` within it. */
+  loadEndpoints: (traceId: string, range?: SeqRange) => Promise<Endpoints | null>;
   /** These three reject, and change nothing, when the argument is invalid or the write fails. */
   renameTrace: (traceId: string, name: string) => Promise<void>;
-  trimTrace: (traceId: string, keptRange: SeqRange) => Promise<void>;
+  trimTrace: (traceId: string, keptRange: SeqRange, options?: TrimOptions) => Promise<void>;
   deleteTrace: (traceId: string) => Promise<void>;
   /** Frees the points of `deleting` traces and those that trims removed, in short transactions. Never rejects. */
   purgeRemovedPoints: () => Promise<void>;
@@ -101,7 +101,7 @@ export async function createTraceService(
     loadOverview: loadDetail,
     purgeRemovedPoints,
     subscribeToChanges: changes.subscribe,
-    loadEndpoints: (traceId, keptRange) => findEndpoints(database, traceId, keptRange),
+    loadEndpoints: (traceId, range) => findEndpoints(database, traceId, range),
     async listTraces(searchText, limit) {
       const [items, totals] = await Promise.all([searchTraces(database, searchText, limit), readTraceTotals(database)]);
       return { items, totals };
@@ -109,8 +109,8 @@ export async function createTraceService(
     async renameTrace(traceId, name) {
       await updateTrace(traceId, { name: parseName(name) });
     },
-    async trimTrace(traceId, keptRange) {
-      await enqueue(() => commitTrim(context, traceId, keptRange));
+    async trimTrace(traceId, keptRange, options) {
+      await enqueue(() => commitTrim(context, traceId, keptRange, options));
       changes.emit();
       void purgeRemovedPoints();
     },

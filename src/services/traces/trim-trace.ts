@@ -1,11 +1,17 @@
 import { createSummaryBuilder } from "@/domain/traces/summary";
-import type { SeqRange } from "@/domain/traces/trace";
+import { getSeqRange, type SeqRange } from "@/domain/traces/trace";
 import { createTrimStatisticsBuilder, getTrimmedTotals } from "@/domain/traces/trim";
 import type { ServiceContext } from "@/services/service-context";
 import { readTracePoints } from "@/storage/trace-point-repository";
 import { findCompleteTrace, updateCompleteTrace } from "@/storage/trace-repository";
 import { saveTraceSummary } from "@/storage/trace-summary-repository";
 import { findEndpoints, savePendingTrim } from "@/storage/trace-trim-repository";
+
+export interface TrimOptions {
+  /** Aborting rejects the trim and leaves the trace as it was. */
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
 
 /**
  * Only reads until one short transaction stores the new totals, the summary and the kept range. Process death therefore
@@ -15,6 +21,7 @@ export async function commitTrim(
   { database, clock }: ServiceContext,
   traceId: string,
   keptRange: SeqRange,
+  { signal, onProgress }: TrimOptions = {},
 ): Promise<void> {
   const trace = await findCompleteTrace(database, traceId);
   if (!trace) throw new Error(`traceId must name a complete trace, received ${traceId}`);
@@ -23,17 +30,19 @@ export async function commitTrim(
     throw new RangeError(`keptRange must contain at least 2 points, received ${JSON.stringify(keptRange)}`);
   }
 
-  const [firstSeq, lastSeq] = [endpoints.firstPoint.seq, endpoints.lastPoint.seq];
+  const { firstSeq, lastSeq } = getSeqRange(endpoints);
   const totals = getTrimmedTotals(trace, endpoints);
   const summary = createSummaryBuilder({ ...trace, ...totals }, endpoints);
   const statistics = createTrimStatisticsBuilder(trace);
   await readTracePoints(
     database,
     traceId,
-    (points) => {
+    async (points) => {
       summary.addPoints(points);
       statistics.addPoints(points);
-      return clock.yieldToEventLoop();
+      onProgress?.(statistics.getStatistics().pointCount / (lastSeq - firstSeq + 1));
+      await clock.yieldToEventLoop();
+      if (signal?.aborted) throw new Error(`the trim of traceId ${traceId} was aborted`);
     },
     firstSeq - 1,
     lastSeq,

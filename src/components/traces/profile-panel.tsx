@@ -1,0 +1,108 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import { Panel } from "@/components/common/panel";
+import { SegmentedPicker } from "@/components/common/segmented-picker";
+import { Text } from "@/components/common/text";
+import { SPACING } from "@/constants/layout";
+import {
+  findNearestSample,
+  listProfileQuantities,
+  type ProfileQuantity,
+  type ProfileSample,
+} from "@/domain/traces/profile";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useLayoutSize } from "@/hooks/use-layout-size";
+import { ProfileChart } from "./profile-chart";
+import { CHART_HEIGHT, createProfileScales } from "./profile-scales";
+import { ScrubArea } from "./scrub-area";
+
+/** The number of screen reader swipes that move the cursor through the whole trace. */
+const ACCESSIBILITY_STEP_COUNT = 20;
+
+interface Props {
+  samples: ProfileSample[];
+  cursor: ProfileSample | null;
+  onCursorChange: (cursor: ProfileSample | null) => void;
+}
+
+/** Altitude or speed over distance. The two share one chart, so that the map stays in view above either. */
+export function ProfilePanel({ samples, cursor, onCursorChange }: Props) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { width, onLayout } = useLayoutSize();
+  const [preferredQuantity, setPreferredQuantity] = useState<ProfileQuantity>("altM");
+
+  const quantities = listProfileQuantities(samples);
+  const quantity = quantities.includes(preferredQuantity) ? preferredQuantity : quantities[0];
+  if (!quantity) return null;
+
+  const scales = createProfileScales(samples, quantity, width, formatter);
+  const formatValue = quantity === "altM" ? formatter.formatAltitude : formatter.formatSpeed;
+  const valueText = cursor && formatValue(cursor[quantity]).text;
+  const positionText = cursor
+    ? t("traces.profile.atDistance", { distance: formatter.formatDistance(cursor.distanceM).text })
+    : t("traces.profile.hint");
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    const direction = nativeEvent.actionName === "increment" ? 1 : -1;
+    const index = cursor
+      ? samples.indexOf(cursor) + direction * Math.ceil(samples.length / ACCESSIBILITY_STEP_COUNT)
+      : 0;
+    onCursorChange(samples[Math.min(Math.max(index, 0), samples.length - 1)] ?? null);
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.header}>
+        {quantities.length > 1 ? (
+          <SegmentedPicker
+            label={t("traces.profile.title")}
+            options={quantities.map((value) => ({ value, label: t(`traces.profile.${value}`) }))}
+            value={quantity}
+            onChange={setPreferredQuantity}
+            style={styles.picker}
+            testID="profile"
+          />
+        ) : (
+          <Text role="heading" variant="label" color="secondaryText">
+            {t(`traces.profile.${quantity}`)}
+          </Text>
+        )}
+        <View style={styles.readout} testID="profile-readout">
+          {valueText !== null && (
+            <Text variant="subtitle" color="accent" isTabular maxFontSizeMultiplier={1.3}>
+              {valueText}
+            </Text>
+          )}
+          <Text variant="caption" color="secondaryText" isTabular maxFontSizeMultiplier={1.3} style={styles.position}>
+            {positionText}
+          </Text>
+        </View>
+      </View>
+      <ScrubArea
+        accessible
+        role="slider"
+        aria-label={t(`traces.profile.${quantity}`)}
+        aria-valuetext={valueText === null ? positionText : `${valueText} ${positionText}`}
+        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+        onAccessibilityAction={handleAccessibilityAction}
+        onScrub={(x) => onCursorChange(findNearestSample(samples, scales.getDistanceM(x)))}
+        onLayout={onLayout}
+        style={styles.chart}
+        testID="profile-chart"
+      >
+        {width > 0 && <ProfileChart samples={samples} quantity={quantity} scales={scales} cursor={cursor} />}
+      </ScrubArea>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: SPACING.gap, gap: SPACING.tight },
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.tight, minHeight: 40 },
+  picker: { minWidth: 150 },
+  readout: { flex: 1, alignItems: "flex-end" },
+  position: { textAlign: "right" },
+  chart: { height: CHART_HEIGHT },
+});

@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/common/button";
+import { LoadingMessage } from "@/components/common/loading-message";
+import { StatusMessage } from "@/components/common/status-message";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import type { TraceQuery } from "@/hooks/use-trace-query";
+
+/** Says why `query` has no trace to show. */
+export function TraceDetailStatus({ query }: { query: TraceQuery<unknown> }) {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  if (query.hasFailed) {
+    return (
+      <StatusMessage icon="alert-circle-outline" title={t("traces.detailFailed")}>
+        <Button label={t("common.retry")} onPress={query.reload} />
+      </StatusMessage>
+    );
+  }
+  if (query.value === undefined) return <LoadingMessage />;
+  return (
+    <StatusMessage icon="map-marker-path" title={t("traces.notFound")}>
+      <Button label={t("traces.openList")} onPress={() => openTab("Traces")} />
+    </StatusMessage>
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Metric } from "@/components/common/metric";
+import { MetricGrid } from "@/components/common/metric-grid";
+import { Panel } from "@/components/common/panel";
+import { Text } from "@/components/common/text";
+import { SPACING } from "@/constants/layout";
+import type { Trace } from "@/domain/traces/trace";
+import { getAverageSpeedMps } from "@/domain/trip/trip";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useFormatter } from "@/hooks/use-formatter";
+import type { Formatter } from "@/i18n/formatter";
+
+/** "12 September 2026, 10:29 – 14:10". The end has a date of its own when it falls on another day. */
+function formatPeriod(startMs: number, endMs: number, { formatDate, formatTime }: Formatter): string {
+  const [startDate, endDate] = [formatDate(startMs), formatDate(endMs)];
+  const endText = endDate === startDate ? formatTime(endMs) : `${endDate}, ${formatTime(endMs)}`;
+  return `${startDate}, ${formatTime(startMs)} – ${endText}`;
+}
+
+function getMissingDataKey(hasTimes: boolean, hasAltitude: boolean) {
+  if (hasTimes) return hasAltitude ? null : "noAltitude";
+  return hasAltitude ? "noTimes" : "noTimesOrAltitude";
+}
+
+export function TraceStatisticsPanel({ trace }: { trace: Trace }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const formatter = useFormatter();
+  const { formatAltitude, formatDistance, formatDuration, formatNumber, formatPace, formatSpeed } = formatter;
+
+  const hasTimes = trace.durationMs !== null;
+  const hasAltitude = trace.altMaxM !== null;
+  const missingDataKey = getMissingDataKey(hasTimes, hasAltitude);
+  const averageSpeedMps = getAverageSpeedMps(trace.distanceM, trace.durationMs);
+  // Duration and ascent are shown as unknown. The figures that derive from them are left out.
+  const statistics = [
+    { id: "distance", measurement: formatDistance(trace.distanceM), isShown: true },
+    { id: "duration", measurement: formatDuration(trace.durationMs), isShown: true },
+    { id: "average-speed", measurement: formatSpeed(averageSpeedMps), isShown: hasTimes },
+    { id: "ascent", measurement: formatAltitude(hasAltitude ? trace.ascentM : null), isShown: true },
+    { id: "descent", measurement: formatAltitude(trace.descentM), isShown: hasAltitude },
+    { id: "max-speed", measurement: formatSpeed(trace.maxSpeedMps), isShown: hasTimes },
+    { id: "highest", measurement: formatAltitude(trace.altMaxM), isShown: hasAltitude },
+    { id: "lowest", measurement: formatAltitude(trace.altMinM), isShown: hasAltitude },
+    { id: "average-pace", measurement: formatPace(averageSpeedMps), isShown: hasTimes },
+  ] as const;
+
+  return (
+    <Panel>
+      <MetricGrid columnCount={3}>
+        {statistics
+          .filter(({ isShown }) => isShown)
+          .map(({ id, measurement }) => (
+            <Metric key={id} label={t(`traces.statistics.${id}`)} measurement={measurement} testID={`trace-${id}`} />
+          ))}
+      </MetricGrid>
+      <View style={[styles.notes, { borderColor: colors.divider }]}>
+        {hasTimes && trace.endedAt !== null && (
+          <Text variant="caption" color="secondaryText">
+            {formatPeriod(trace.createdAt, trace.endedAt, formatter)}
+          </Text>
+        )}
+        <Text variant="caption" color="secondaryText">
+          {t("traces.statistics.points", { count: trace.pointCount, formattedCount: formatNumber(trace.pointCount) })}
+        </Text>
+      </View>
+      {missingDataKey && (
+        <Text variant="caption" color="secondaryText">
+          {t(`traces.statistics.${missingDataKey}`)}
+        </Text>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACING.gap,
+    marginTop: SPACING.tight,
+    paddingTop: SPACING.screen,
+    borderTopWidth: 1,
+  },
+});

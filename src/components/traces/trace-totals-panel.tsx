@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { Metric } from "@/components/common/metric";
+import { MetricGrid } from "@/components/common/metric-grid";
+import { Panel } from "@/components/common/panel";
+import type { TraceTotals } from "@/domain/traces/trace";
+import { useFormatter } from "@/hooks/use-formatter";
+
+const MS_PER_HOUR = 3_600_000;
+
+function getFractionDigits(value: number): number {
+  return value < 100 ? 1 : 0;
+}
+
+export function TraceTotalsPanel({ totals }: { totals: TraceTotals }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const distanceDigits = getFractionDigits(totals.distanceM / formatter.metresPerDistanceUnit);
+  const hours = totals.durationMs / MS_PER_HOUR;
+  const hoursText = formatter.formatNumber(hours, getFractionDigits(hours));
+  return (
+    <Panel color="primaryContainer">
+      <MetricGrid columnCount={3}>
+        <Metric
+          size="medium"
+          label={t("traces.totals.distance")}
+          measurement={formatter.formatDistance(totals.distanceM, distanceDigits)}
+          testID="total-distance"
+        />
+        <Metric
+          size="medium"
+          label={t("traces.totals.duration")}
+          measurement={{ value: hoursText, unit: "h", text: `${hoursText} h` }}
+          testID="total-duration"
+        />
+        <Metric
+          size="medium"
+          label={t("traces.statistics.ascent")}
+          measurement={formatter.formatAltitude(totals.ascentM)}
+          testID="total-ascent"
+        />
+      </MetricGrid>
+    </Panel>
+  );
+}

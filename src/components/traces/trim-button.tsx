@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native";
+import { useSetAtom } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { noticeAtom } from "@/atoms/notice-atoms";
+import { Button } from "@/components/common/button";
+import { ConfirmDialog } from "@/components/common/confirm-dialog";
+import { Dialog } from "@/components/common/dialog";
+import { ProgressBar } from "@/components/common/progress-bar";
+import { type Endpoints, getSeqRange, type Trace } from "@/domain/traces/trace";
+import { getTrimmedTotals } from "@/domain/traces/trim";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useRuntime } from "@/hooks/use-runtime";
+import { logError } from "@/utils/log-error";
+
+interface Props {
+  trace: Trace;
+  keptEndpoints: Endpoints;
+  isDisabled: boolean;
+}
+
+/** Asks for confirmation, trims with progress, and returns to the previous screen. */
+export function TrimButton({ trace, keptEndpoints, isDisabled }: Props) {
+  const { t } = useTranslation();
+  const { traces } = useRuntime();
+  const { formatDistance, formatRoundedDuration } = useFormatter();
+  const navigation = useNavigation();
+  const setNotice = useSetAtom(noticeAtom);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [progress, setProgress] = useState<{ fraction: number; controller: AbortController } | null>(null);
+  const kept = getTrimmedTotals(trace, keptEndpoints);
+
+  function formatPart(distanceM: number, durationMs: number): string {
+    const distanceText = formatDistance(distanceM).text;
+    return trace.durationMs === null ? distanceText : `${distanceText} (${formatRoundedDuration(durationMs)})`;
+  }
+
+  async function trimTrace() {
+    const controller = new AbortController();
+    const onProgress = (fraction: number) => setProgress({ fraction, controller });
+    onProgress(0);
+    try {
+      await traces.trimTrace(trace.id, getSeqRange(keptEndpoints), { signal: controller.signal, onProgress });
+      setNotice({ message: t("traces.trim.done") });
+      navigation.goBack();
+    } catch (error) {
+      setProgress(null);
+      if (controller.signal.aborted) return;
+      logError(error);
+      setNotice({ message: t("common.saveFailed") });
+    }
+  }
+
+  return (
+    <>
+      <Button
+        isLarge
+        label={t("traces.trim.action")}
+        icon="content-cut"
+        isDisabled={isDisabled}
+        onPress={() => setIsConfirming(true)}
+        testID="trim-trace"
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title={t("traces.trim.confirmTitle")}
+          message={t("traces.trim.confirmMessage", {
+            removed: formatPart(trace.distanceM - kept.distanceM, (trace.durationMs ?? 0) - (kept.durationMs ?? 0)),
+            kept: formatPart(kept.distanceM, kept.durationMs ?? 0),
+          })}
+          confirmLabel={t("traces.trim.action")}
+          onConfirm={() => void trimTrace()}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+      {progress && (
+        <Dialog
+          title={t("traces.trim.inProgress")}
+          actions={[{ label: t("common.cancel"), variant: "secondary", onPress: () => progress.controller.abort() }]}
+        >
+          <ProgressBar label={t("traces.trim.inProgress")} fraction={progress.fraction} />
+        </Dialog>
+      )}
+    </>
+  );
+}

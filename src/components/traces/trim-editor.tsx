@@ -1,0 +1,132 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Metric } from "@/components/common/metric";
+import { MetricGrid } from "@/components/common/metric-grid";
+import { Panel } from "@/components/common/panel";
+import { Screen } from "@/components/common/screen";
+import { StackHeader } from "@/components/common/screen-header";
+import { Text } from "@/components/common/text";
+import { TraceMap } from "@/components/map/trace-map";
+import { SPACING } from "@/constants/layout";
+import { listProfileQuantities } from "@/domain/traces/profile";
+import type { TraceDetail } from "@/domain/traces/summary";
+import { type Endpoints, getSeqRange } from "@/domain/traces/trace";
+import { getTrimmedTotals, moveTrimHandle, sliceSegments, type TrimHandle } from "@/domain/traces/trim";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useTraceEndpoints } from "@/hooks/use-trace-endpoints";
+import { useWindowLayout } from "@/hooks/use-window-layout";
+import { TrimButton } from "./trim-button";
+import { TrimHandleRow } from "./trim-handle-row";
+import { TrimTimeline } from "./trim-timeline";
+
+export function TrimEditor({
+  detail: { trace, segments, profile },
+  endpoints,
+}: {
+  detail: TraceDetail;
+  endpoints: Endpoints;
+}) {
+  const { t } = useTranslation();
+  const { formatAltitude, formatDistance, formatDuration } = useFormatter();
+  const { width, height } = useWindowLayout();
+  const fullRange = getSeqRange(endpoints);
+  const [keptRange, setKeptRange] = useState(fullRange);
+  // The handles follow the finger at once, and the preview as soon as their points have been looked up.
+  const kept = useTraceEndpoints(trace.id, keptRange).value ?? endpoints;
+
+  const totals = getTrimmedTotals(trace, kept);
+  const isUnchanged = kept.firstPoint.seq === fullRange.firstSeq && kept.lastPoint.seq === fullRange.lastSeq;
+  const quantities = listProfileQuantities(profile);
+  // Speed shows best where a walk turned into a ride.
+  const quantity = quantities.includes("speedMps") ? "speedMps" : quantities[0];
+  const isLandscape = width > height;
+
+  function moveHandle(handle: TrimHandle, seq: number) {
+    setKeptRange((range) => moveTrimHandle(range, handle, seq, fullRange));
+  }
+
+  return (
+    <Screen
+      isFullWidth
+      header={<StackHeader title={t("traces.trim.title")} />}
+      footer={<TrimButton trace={trace} keptEndpoints={kept} isDisabled={isUnchanged} />}
+      testID="trim-screen"
+    >
+      <View style={[styles.layout, isLandscape && styles.columns]}>
+        <Panel isPadded={false} style={[styles.map, isLandscape && styles.column]}>
+          <TraceMap
+            segments={sliceSegments(segments, kept.firstPoint, kept.lastPoint)}
+            dimmedSegments={[
+              ...sliceSegments(segments, endpoints.firstPoint, kept.firstPoint),
+              ...sliceSegments(segments, kept.lastPoint, endpoints.lastPoint),
+            ]}
+          />
+        </Panel>
+        <View style={[styles.controls, isLandscape && styles.column]}>
+          <Panel style={styles.timelinePanel}>
+            <View style={styles.timelineHeader}>
+              <Text variant="label" color="secondaryText">
+                {quantity ? t(`traces.profile.${quantity}`) : t("traces.detailTitle")}
+              </Text>
+              <Text variant="caption" color="secondaryText">
+                {t("traces.trim.hint")}
+              </Text>
+            </View>
+            <TrimTimeline
+              samples={profile}
+              quantity={quantity}
+              fullRange={fullRange}
+              keptRange={keptRange}
+              onMoveHandle={moveHandle}
+            />
+            <View>
+              <TrimHandleRow
+                name="start"
+                timeMs={kept.firstPoint.ts}
+                distanceM={kept.firstPoint.distanceM - endpoints.firstPoint.distanceM}
+                pointCount={trace.pointCount}
+                onMove={(seqOffset) => moveHandle("firstSeq", keptRange.firstSeq + seqOffset)}
+              />
+              <TrimHandleRow
+                name="end"
+                timeMs={kept.lastPoint.ts}
+                distanceM={kept.lastPoint.distanceM - endpoints.firstPoint.distanceM}
+                pointCount={trace.pointCount}
+                onMove={(seqOffset) => moveHandle("lastSeq", keptRange.lastSeq + seqOffset)}
+              />
+            </View>
+          </Panel>
+          <Panel color="primaryContainer">
+            <MetricGrid columnCount={3}>
+              <Metric
+                label={t("traces.statistics.distance")}
+                measurement={formatDistance(totals.distanceM)}
+                testID="trimmed-distance"
+              />
+              <Metric
+                label={t("traces.statistics.duration")}
+                measurement={formatDuration(totals.durationMs)}
+                testID="trimmed-duration"
+              />
+              <Metric
+                label={t("traces.statistics.ascent")}
+                measurement={formatAltitude(trace.altMaxM === null ? null : totals.ascentM)}
+              />
+            </MetricGrid>
+          </Panel>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flexGrow: 1, gap: SPACING.gap },
+  columns: { flexDirection: "row" },
+  column: { flexGrow: 1, flexBasis: 0 },
+  map: { flexGrow: 1, minHeight: 160, overflow: "hidden" },
+  controls: { gap: SPACING.gap },
+  timelinePanel: { paddingBottom: SPACING.gap },
+  timelineHeader: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
+});

@@ -1,0 +1,72 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/common/icon-button";
+import { Text } from "@/components/common/text";
+import { SPACING } from "@/constants/layout";
+import { useFormatter } from "@/hooks/use-formatter";
+
+/** The buttons are finer than a finger on the timeline. A screen reader's swipes stand in for dragging. */
+const STEP_COUNT = { button: 1000, accessibility: 50 };
+
+interface Props {
+  name: "start" | "end";
+  /** The time and distance at the handle. */
+  timeMs: number | null;
+  distanceM: number;
+  /** Of the whole trace. */
+  pointCount: number;
+  onMove: (seqOffset: number) => void;
+}
+
+/** Where one handle stands, with buttons that move it in small steps. */
+export function TrimHandleRow({ name, timeMs, distanceM, pointCount, onMove }: Props) {
+  const { t } = useTranslation();
+  const { formatDay, formatDistance, formatTime } = useFormatter();
+  const label = t(`traces.trim.${name}`);
+  const distanceText = formatDistance(distanceM).text;
+  const valueText = timeMs === null ? distanceText : `${formatTime(timeMs)} · ${distanceText}`;
+  const buttonStep = Math.ceil(pointCount / STEP_COUNT.button);
+  const accessibilityStep = Math.ceil(pointCount / STEP_COUNT.accessibility);
+  return (
+    <View style={styles.row}>
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onMove(nativeEvent.actionName === "increment" ? accessibilityStep : -accessibilityStep)
+        }
+        style={styles.value}
+        testID={`trim-${name}`}
+      >
+        <Text variant="label" color="secondaryText">
+          {timeMs === null ? label : `${label} · ${formatDay(timeMs)}`}
+        </Text>
+        <Text variant="subtitle" isTabular>
+          {valueText}
+        </Text>
+      </View>
+      <IconButton
+        icon="chevron-left"
+        color="primary"
+        label={t("traces.trim.moveEarlier", { handle: label })}
+        onPress={() => onMove(-buttonStep)}
+        testID={`trim-${name}-earlier`}
+      />
+      <IconButton
+        icon="chevron-right"
+        color="primary"
+        label={t("traces.trim.moveLater", { handle: label })}
+        onPress={() => onMove(buttonStep)}
+        testID={`trim-${name}-later`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.gap },
+  value: { flex: 1 },
+});
