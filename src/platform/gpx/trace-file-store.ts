@@ -1,6 +1,95 @@
-import type { TraceFileStore } from "@/ports/trace-file-store";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { shareAsync, type SharingOptions } from "expo-sharing";
+import { Dimensions } from "react-native";
+import uuid from "react-native-uuid";
+import type { ExportFile, ExportFileType, ImportFile, TraceFileStore } from "@/ports/trace-file-store";
 
-// SKELETON
+const TEMPORARY_DIRECTORY_NAME = "trace-files";
+
+const SHARED_TYPES: Record<ExportFileType, SharingOptions> = {
+  gpx: { mimeType: "application/gpx+xml", UTI: "com.topografix.gpx" },
+  zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
+};
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Each file has a directory of its own, so that it keeps its name and overwrites nothing that is still being read. */
+function createTemporaryDirectory(): Directory {
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME, uuid.v4());
+  directory.create({ intermediates: true });
+  return directory;
+}
+
+function openLocalFile(file: File, temporaryCopy: File | Directory): ImportFile {
+  const handle = file.open(FileMode.ReadOnly);
+  return {
+    name: file.name,
+    byteCount: handle.size ?? 0,
+    readBytes(offset, length) {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    },
+    close() {
+      handle.close();
+      deleteIfExists(temporaryCopy);
+    },
+  };
+}
+
+/**
+ * An Android content provider may serve a pipe, which a file handle cannot read, and its URL need not contain the
+ * file's name. A copy into a directory is seekable and gets the provider's display name.
+ */
+async function openContentUrl(url: string): Promise<ImportFile> {
+  const directory = createTemporaryDirectory();
+  try {
+    await new File(url).copy(directory);
+    const [copy] = directory.list();
+    if (!(copy instanceof File)) throw new Error(`copying url ${url} produced no file`);
+    return openLocalFile(copy, directory);
+  } catch (error) {
+    directory.delete();
+    throw error;
+  }
+}
+
+function createExportFile(fileName: string, type: ExportFileType): ExportFile {
+  const directory = createTemporaryDirectory();
+  const file = new File(directory, fileName);
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  return {
+    appendBytes: (bytes) => handle.writeBytes(bytes),
+    async share() {
+      handle.close();
+      // An iPad's popover needs an anchor, and the menu that started the export has closed by now.
+      const { width, height } = Dimensions.get("window");
+      await shareAsync(file.uri, { ...SHARED_TYPES[type], anchor: { x: width / 2, y: height / 2 } });
+    },
+    discard() {
+      handle.close();
+      directory.delete();
+    },
+  };
+}
+
 export function createTraceFileStore(): TraceFileStore {
-  return {} as TraceFileStore;
+  return {
+    async pickFiles() {
+      // No type filter: Android has no MIME type for GPX, so each provider labels it differently.
+      const { result } = await File.pickFileAsync({ multipleFiles: true });
+      return result?.map((file) => file.uri) ?? [];
+    },
+    getByteCount: (url) => new File(url).size ?? 0,
+    async openFile(url) {
+      if (url.startsWith("content:")) return openContentUrl(url);
+      const file = new File(url);
+      // For "Open with", iOS puts a copy in Documents/Inbox, which the app has to delete.
+      return openLocalFile(file, new File(Paths.document, "Inbox", file.name));
+    },
+    createExportFile,
+    deleteTemporaryFiles: () => deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)),
+  };
 }

@@ -1,19 +1,107 @@
-import type { TraceFileStore } from "@/ports/trace-file-store";
-import type { TraceService } from "@/services/traces/trace-service";
-import type { WaypointService } from "@/services/waypoints/waypoint-service";
+import pLimit from "p-limit";
+import { noticeAtom } from "@/atoms/notice-atoms";
+import { type ExportFailure, type ImportResult, transferAtom } from "@/atoms/transfer-atoms";
+import { i18n } from "@/i18n";
+import type { ExportFile } from "@/ports/trace-file-store";
 import type { ServiceContext } from "@/services/service-context";
+import { logError } from "@/utils/log-error";
+import { createExporter } from "./export-traces";
+import { discardLeftovers, type GpxDependencies, importFiles } from "./import-files";
+import { createTransfer, type Transfer, TransferCancelledError } from "./transfer";
 
+const FILE_URL_PATTERN = /^(file|content):/;
+
+/** No function rejects: progress, results and errors appear in `TransferDialog` or as notices. */
 export interface GpxService {
-  /** None of these rejects: progress, results and errors appear in `TransferDialog` or as notices. */
   importPickedFiles: () => Promise<void>;
   exportTrace: (traceId: string) => Promise<void>;
+  /** Shares a zip from which an import restores every trace and waypoint. */
   exportAll: () => Promise<void>;
+  cancelTransfer: () => void;
+  dismissResult: () => void;
 }
 
-// SKELETON
-export async function createGpxService(
-  _context: ServiceContext,
-  _dependencies: { traceFiles: TraceFileStore; traces: TraceService; waypoints: WaypointService },
-): Promise<GpxService> {
-  return { importPickedFiles: async () => {}, exportTrace: async () => {}, exportAll: async () => {} };
+function isEmptyResult({ traces, waypointCount, duplicateCount, failures }: ImportResult): boolean {
+  return traces.length + waypointCount + duplicateCount + failures.length === 0;
+}
+
+export async function createGpxService(context: ServiceContext, dependencies: GpxDependencies): Promise<GpxService> {
+  const { store, device } = context;
+  const { traceFiles, traces } = dependencies;
+  // Transfers share one dialog and one staging table, and "Open with" can start one at any moment.
+  const enqueue = pLimit(1);
+  let activeTransfer: Transfer | null = null;
+  let isPickingOrExporting = false;
+
+  function runTransfer<Result>(work: (transfer: Transfer) => Promise<Result>): Promise<Result> {
+    return enqueue(async () => {
+      // iOS suspends the app when the screen locks.
+      const allowScreenSleep = device.keepScreenAwake();
+      activeTransfer = createTransfer(context);
+      try {
+        return await work(activeTransfer);
+      } finally {
+        activeTransfer = null;
+        allowScreenSleep();
+        if (store.get(transferAtom)?.type === "progress") store.set(transferAtom, null);
+      }
+    });
+  }
+
+  /** A double tap must not open a second picker or share sheet, which both platforms reject. */
+  async function runUnlessBusy(work: () => Promise<void>): Promise<void> {
+    if (isPickingOrExporting) return;
+    isPickingOrExporting = true;
+    await work().catch(logError);
+    isPickingOrExporting = false;
+  }
+
+  function importUrls(urls: string[]): Promise<void> {
+    return runTransfer(async (transfer) => {
+      const result = await importFiles(context, dependencies, urls, transfer);
+      if (isEmptyResult(result)) store.set(noticeAtom, { message: i18n.t("gpx.importCancelled") });
+      else store.set(transferAtom, result);
+    });
+  }
+
+  async function pickAndImport(): Promise<void> {
+    const urls = await traceFiles.pickFiles();
+    if (urls.length > 0) await importUrls(urls);
+  }
+
+  function writeExport(traceId: string | null): Promise<ExportFile | null> {
+    return runTransfer((transfer) => {
+      const exporter = createExporter(context, traceFiles, transfer);
+      return traceId === null ? exporter.exportBackup() : exporter.exportTrace(traceId);
+    });
+  }
+
+  async function exportAndShare(traceId: string | null): Promise<void> {
+    let step: ExportFailure["step"] = "write";
+    try {
+      const file = await writeExport(traceId);
+      step = "share";
+      if (file) await file.share();
+      else store.set(noticeAtom, { message: i18n.t("gpx.nothingToExport") });
+    } catch (error) {
+      if (error instanceof TransferCancelledError) return;
+      logError(error);
+      store.set(transferAtom, { type: "exportFailure", step, traceId });
+    }
+  }
+
+  // Queued rather than awaited, so that launch does not wait for them and the first transfer does.
+  enqueue(() => discardLeftovers(context, traces)).catch(logError);
+  enqueue(traceFiles.deleteTemporaryFiles).catch(logError);
+  device.subscribeToOpenedUrls((url) => {
+    if (FILE_URL_PATTERN.test(url)) importUrls([url]).catch(logError);
+  });
+
+  return {
+    importPickedFiles: () => runUnlessBusy(pickAndImport),
+    exportTrace: (traceId) => runUnlessBusy(() => exportAndShare(traceId)),
+    exportAll: () => runUnlessBusy(() => exportAndShare(null)),
+    cancelTransfer: () => activeTransfer?.cancel(),
+    dismissResult: () => store.set(transferAtom, null),
+  };
 }

@@ -1,0 +1,31 @@
+import type { TraceFileStore } from "@/ports/trace-file-store";
+import type { FakeTraceFileStore, SharedFile } from "./fake-trace-file-store";
+
+function chooseBrowserFiles(): Promise<File[]> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement("input"), { type: "file", multiple: true });
+    input.addEventListener("change", () => resolve([...(input.files ?? [])]));
+    input.addEventListener("cancel", () => resolve([]));
+    input.click();
+  });
+}
+
+function downloadFile({ name, bytes }: SharedFile): void {
+  const href = URL.createObjectURL(new Blob([bytes]));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
+
+/** The in-memory store, with the browser's file chooser as its picker and a download as its share sheet. */
+export function createBrowserTraceFiles(store: FakeTraceFileStore): TraceFileStore {
+  store.onShare = downloadFile;
+  return {
+    ...store,
+    async pickFiles() {
+      // A scenario has already chosen.
+      if (store.pickedUrls.length > 0) return store.pickFiles();
+      const files = await chooseBrowserFiles();
+      return Promise.all(files.map(async (file) => store.addFile(file.name, new Uint8Array(await file.arrayBuffer()))));
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { atom } from "jotai";
+import type { ImportErrorCode } from "@/domain/gpx/import-error";
+import type { Trace } from "@/domain/traces/trace";
+import { tripAtom } from "./trip-atoms";
+
+export interface TransferProgress {
+  type: "progress";
+  /** An import that is `finishing` has been committed, and can no longer be cancelled. */
+  phase: "importing" | "finishing" | "exporting";
+  fileName: string;
+  /** From 0 to 1, or null when unknown. */
+  fraction: number | null;
+}
+
+export interface ImportFailure {
+  fileName: string;
+  code: ImportErrorCode;
+  /** Translated text. */
+  message: string;
+}
+
+export interface ImportResult {
+  type: "importResult";
+  traces: Pick<Trace, "id" | "name" | "distanceM" | "pointCount">[];
+  waypointCount: number;
+  /** Traces and waypoints that were already stored. */
+  duplicateCount: number;
+  failures: ImportFailure[];
+}
+
+export interface ExportFailure {
+  type: "exportFailure";
+  step: "write" | "share";
+  /** Null for "Export all". */
+  traceId: string | null;
+}
+
+/** What `TransferDialog` shows. */
+export const transferAtom = atom<TransferProgress | ImportResult | ExportFailure | null>(null);
+
+export const isTripRunningAtom = atom((get) => get(tripAtom).state === "running");

@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { ImportFailure, ImportResult } from "@/atoms/transfer-atoms";
+import { ListRow } from "@/components/common/list-row";
+import { Panel } from "@/components/common/panel";
+import { Text } from "@/components/common/text";
+import { SPACING } from "@/constants/layout";
+import { useFormatter } from "@/hooks/use-formatter";
+
+function FailurePanel({ failure: { fileName, message } }: { failure: ImportFailure }) {
+  return (
+    <Panel color="errorContainer" role="alert" style={styles.failure}>
+      {Boolean(fileName) && (
+        <Text variant="captionStrong" color="error" numberOfLines={2}>
+          {fileName}
+        </Text>
+      )}
+      <Text>{message}</Text>
+    </Panel>
+  );
+}
+
+/** What an import added, what it skipped, and why any of its files failed. */
+export function ImportSummary({ result }: { result: ImportResult }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatDistance } = useFormatter();
+  const { traces, waypointCount, duplicateCount, failures } = result;
+  const [firstTrace] = traces;
+  const hasAdditions = traces.length + waypointCount > 0;
+  const distanceM = traces.reduce((sum, trace) => sum + trace.distanceM, 0);
+  const getCountOptions = (count: number) => ({ count, formattedCount: formatNumber(count) });
+
+  if (!hasAdditions && failures.length === 0) return null;
+  return (
+    <View style={styles.container}>
+      {hasAdditions && (
+        <Panel color="background" isPadded={false}>
+          {firstTrace && (
+            <ListRow
+              icon="map-marker-path"
+              title={traces.length === 1 ? firstTrace.name : t("gpx.result.traces", getCountOptions(traces.length))}
+              subtitle={formatDistance(distanceM).text}
+            />
+          )}
+          {waypointCount > 0 && (
+            <ListRow icon="flag-outline" title={t("gpx.result.waypoints", getCountOptions(waypointCount))} />
+          )}
+        </Panel>
+      )}
+      {failures.map((failure, index) => (
+        <FailurePanel key={index} failure={failure} />
+      ))}
+      {duplicateCount > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {t("gpx.result.duplicates", getCountOptions(duplicateCount))}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.gap },
+  failure: { gap: SPACING.tight },
+});

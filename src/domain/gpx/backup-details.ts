@@ -1,0 +1,77 @@
+import { z } from "zod";
+import type { Trace } from "@/domain/traces/trace";
+import type { PointDetails, TraceDetails } from "./gpx-content";
+
+// A recorded trace's totals come from every fix, not only from the logged points, so a backup has to carry them.
+
+const total = z.number().nonnegative();
+const timeMs = z.int().min(0).max(Date.UTC(9999, 0));
+
+const traceDetailsSchema: z.ZodType<TraceDetails> = z.object({
+  createdAt: timeMs,
+  endedAt: timeMs.nullable(),
+  distanceM: total,
+  durationMs: total.nullable(),
+  ascentM: total,
+  descentM: total,
+  maxSpeedMps: total,
+  altMaxM: z.number().nullable(),
+  altMinM: z.number().nullable(),
+  pointCount: z.int(),
+  isUnfinished: z.boolean(),
+});
+
+type PointValues = [
+  distanceM: number,
+  movingMs: number,
+  ascentM: number,
+  descentM: number,
+  speedMps: number | null,
+  hAccM: number | null,
+  vAccM: number | null,
+];
+
+const POINT_VALUE_COUNT = 7;
+const REQUIRED_POINT_VALUE_COUNT = 4;
+
+/** Runs for each point, where a zod schema would cost more than parsing the XML does. */
+function isPointValues(values: unknown): values is PointValues {
+  return (
+    Array.isArray(values) &&
+    values.length === POINT_VALUE_COUNT &&
+    values.every((value, index) => Number.isFinite(value) || (value === null && index >= REQUIRED_POINT_VALUE_COUNT))
+  );
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+function roundToThousandths(value: number | null): number | null {
+  return value === null ? null : Math.round(value * 1000) / 1000;
+}
+
+export function formatTraceDetails({ id, name, status, ...totals }: Trace): string {
+  return JSON.stringify({ ...totals, isUnfinished: status === "recording" } satisfies TraceDetails);
+}
+
+export function parseTraceDetails(text: string): TraceDetails | null {
+  return traceDetailsSchema.safeParse(parseJson(text)).data ?? null;
+}
+
+export function formatPointDetails(point: PointDetails): string {
+  const { distanceM, movingMs, ascentM, descentM, speedMps, hAccM, vAccM } = point;
+  const values: PointValues = [distanceM, movingMs, ascentM, descentM, speedMps, hAccM, vAccM];
+  return JSON.stringify(values.map(roundToThousandths));
+}
+
+export function parsePointDetails(text: string): PointDetails | null {
+  const values = parseJson(text);
+  if (!isPointValues(values)) return null;
+  const [distanceM, movingMs, ascentM, descentM, speedMps, hAccM, vAccM] = values;
+  return { distanceM, movingMs, ascentM, descentM, speedMps, hAccM, vAccM };
+}

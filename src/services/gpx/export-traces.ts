@@ -1,0 +1,108 @@
+import { createUniqueNamer, getBackupFileName, getFileStem } from "@/domain/gpx/file-names";
+import {
+  createPointFormatter,
+  formatGpxStart,
+  formatTrackStart,
+  formatWaypoint,
+  GPX_END,
+  type GpxFormat,
+  TRACK_END,
+} from "@/domain/gpx/gpx-writer";
+import type { Trace } from "@/domain/traces/trace";
+import type { Waypoint } from "@/domain/waypoints/waypoint";
+import type { ExportFile, ExportFileType, TraceFileStore } from "@/ports/trace-file-store";
+import type { ServiceContext } from "@/services/service-context";
+import { listBackupTraces } from "@/storage/backup-repository";
+import { openPointCursor } from "@/storage/trace-point-repository";
+import { findTrace } from "@/storage/trace-repository";
+import { listWaypoints } from "@/storage/waypoint-repository";
+import type { ByteSink } from "./file-reader";
+import type { Transfer } from "./transfer";
+import { createZipWriter } from "./zip-writer";
+
+/** A smaller export is over before a dialog could be read. */
+const MIN_PROGRESS_POINT_COUNT = 3000;
+const WAYPOINTS_PER_SLICE = 200;
+
+/** Both functions resolve with a complete file that is ready to share, or with null when there is nothing to export. */
+export function createExporter({ database, clock }: ServiceContext, traceFiles: TraceFileStore, transfer: Transfer) {
+  const encoder = new TextEncoder();
+  const progress = { fileName: "", pointCount: 0, writtenPointCount: 0 };
+
+  async function writeFile(type: ExportFileType, writeContent: (sink: ByteSink) => Promise<void>): Promise<ExportFile> {
+    const file = traceFiles.createExportFile(progress.fileName, type);
+    try {
+      await writeContent(file.appendBytes);
+      await transfer.yieldOrAbort();
+      return file;
+    } catch (error) {
+      file.discard();
+      throw error;
+    }
+  }
+
+  async function advanceProgress(pointCount: number): Promise<void> {
+    progress.writtenPointCount += pointCount;
+    if (progress.pointCount >= MIN_PROGRESS_POINT_COUNT) {
+      transfer.showProgress("exporting", progress.fileName, progress.writtenPointCount / progress.pointCount);
+    }
+    await transfer.yieldOrAbort();
+  }
+
+  /** Stops at `trace.pointCount`, so that a trace which is still growing agrees with the totals written for it. */
+  async function writeTrace(trace: Trace, format: GpxFormat, sink: ByteSink): Promise<void> {
+    const formatPoints = createPointFormatter(format);
+    const readPage = await openPointCursor(database, trace.id);
+    await sink(encoder.encode(formatTrackStart(trace, format)));
+    for (let remainingCount = trace.pointCount; remainingCount > 0;) {
+      const points = (await readPage()).slice(0, remainingCount);
+      if (points.length === 0) throw new Error(`trace ${trace.id} lost ${remainingCount} points during its export`);
+      remainingCount -= points.length;
+      await sink(encoder.encode(formatPoints(points)));
+      await advanceProgress(points.length);
+    }
+    await sink(encoder.encode(TRACK_END));
+  }
+
+  async function writeWaypoints(waypoints: Waypoint[], sink: ByteSink): Promise<void> {
+    await sink(encoder.encode(formatGpxStart("standard")));
+    for (let index = 0; index < waypoints.length; index += WAYPOINTS_PER_SLICE) {
+      const elements = waypoints.slice(index, index + WAYPOINTS_PER_SLICE).map(formatWaypoint);
+      await sink(encoder.encode(elements.join("")));
+    }
+    await sink(encoder.encode(GPX_END));
+  }
+
+  async function exportTrace(traceId: string): Promise<ExportFile | null> {
+    const trace = await findTrace(database, traceId);
+    if (trace?.status !== "complete" && trace?.status !== "recording") return null;
+    progress.fileName = `${getFileStem(trace.name)}.gpx`;
+    progress.pointCount = trace.pointCount;
+    return writeFile("gpx", (sink) => writeTrace(trace, "standard", sink));
+  }
+
+  async function exportBackup(): Promise<ExportFile | null> {
+    const listedTraces = await listBackupTraces(database);
+    const waypoints = await listWaypoints(database);
+    if (listedTraces.length === 0 && waypoints.length === 0) return null;
+    progress.fileName = getBackupFileName(clock.getTimeMs());
+    progress.pointCount = listedTraces.reduce((sum, { pointCount }) => sum + pointCount, 0);
+
+    return writeFile("zip", async (fileSink) => {
+      const zip = createZipWriter(fileSink, transfer);
+      const getUniqueStem = createUniqueNamer();
+      if (waypoints.length > 0) {
+        await zip.addEntry(`${getUniqueStem("waypoints")}.gpx`, (sink) => writeWaypoints(waypoints, sink));
+      }
+      for (const { id } of listedTraces) {
+        const trace = await findTrace(database, id);
+        if (!trace) continue;
+        const path = `${getUniqueStem(getFileStem(trace.name))}.gpx`;
+        await zip.addEntry(path, (sink) => writeTrace(trace, "backup", sink));
+      }
+      await zip.end();
+    });
+  }
+
+  return { exportTrace, exportBackup };
+}
