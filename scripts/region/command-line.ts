@@ -1,0 +1,21 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+/** npm runs scripts in the project's root, and records the caller's directory in INIT_CWD. */
+export function resolveArgumentPath(argumentPath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? "", argumentPath);
+}
+
+export function resolveExistingPath(optionName: string, argumentPath: string): string {
+  const filePath = resolveArgumentPath(argumentPath);
+  if (!existsSync(filePath)) throw new Error(`${optionName} must be an existing file, received ${filePath}`);
+  return filePath;
+}
+
+/** Reports a failure without a stack trace. */
+export function runCommand(command: () => Promise<void>): void {
+  command().catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  });
+}
