@@ -1,4 +1,21 @@
 import type { FeaturePreview } from "@dev/browser/feature-preview";
+import { pickBrowserFile } from "./browser-file-picker";
+import { loadHelsinkiBytes, SAMPLE_TILE_SOURCE_URL, serveHelsinkiTiles, SAMPLE_TILE_ORIGIN } from "./helsinki-region";
+import { installRegion } from "./install-region";
 
-// SKELETON
-export const regionsPreview: FeaturePreview = { scenarios: {} };
+export const regionsPreview: FeaturePreview = {
+  scenarios: {},
+  settings: { tileSourceUrl: SAMPLE_TILE_SOURCE_URL },
+  configure({ adapters }) {
+    adapters.network.servers.set(SAMPLE_TILE_ORIGIN, serveHelsinkiTiles);
+  },
+  createAdapters: ({ adapters: { regionFiles } }) => ({
+    regionFiles: {
+      ...regionFiles,
+      pickFile: () => (regionFiles.nextPickedFile ? regionFiles.pickFile() : pickBrowserFile()),
+    },
+  }),
+  async addSampleData(app) {
+    await installRegion(app, "helsinki.mbtiles", await loadHelsinkiBytes());
+  },
+};

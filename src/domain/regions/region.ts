@@ -22,3 +22,15 @@ export interface TileAddress {
   x: number;
   y: number;
 }
+
+/** What is known about a region before its files are complete. */
+export type RegionDescription = Omit<Region, "fileName" | "sizeBytes">;
+
+/** Every file of a region, including SQLite's journals, starts with its id and a full stop. */
+export function getRegionFileNames(regionId: string): { tiles: string; placeIndex: string } {
+  return { tiles: `${regionId}.mbtiles`, placeIndex: `${regionId}.places` };
+}
+
+export function isFileOfRegion(fileName: string, regionId: string): boolean {
+  return fileName.startsWith(`${regionId}.`);
+}

@@ -1,14 +1,56 @@
-import type { Coordinates } from "@/domain/geo/coordinates";
+import { languageAtom } from "@/atoms/device-atoms";
+import { installedRegionsAtom } from "@/atoms/region-atoms";
+import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import type { Place } from "@/domain/places/place";
+import { type PlaceMatch, selectBestPlaces } from "@/domain/places/place-ranking";
+import { splitSearchTerms } from "@/domain/places/search-terms";
 import type { RegionService } from "@/services/regions/region-service";
 import type { ServiceContext } from "@/services/service-context";
+import { findPlaceMatches } from "@/storage/place-index-repository";
+import { logError } from "@/utils/log-error";
+
+/** A single letter matches too much of a country to be worth ranking. */
+const MIN_QUERY_LENGTH = 2;
+const MAX_TERM_COUNT = 10;
+const SETTLEMENT_RADIUS_M = 20_000;
 
 export interface PlaceService {
   /** Up to 10 matches from installed regions, ranked by match and by distance from `near`. */
   searchPlaces: (text: string, near: Coordinates | null) => Promise<Place[]>;
 }
 
-// SKELETON
-export function createPlaceService(_context: ServiceContext, _dependencies: { regions: RegionService }): PlaceService {
-  return { searchPlaces: async () => [] };
+export function createPlaceService({ store }: ServiceContext, { regions }: { regions: RegionService }): PlaceService {
+  async function searchRegion(regionId: string, terms: string[], near: Coordinates | null): Promise<PlaceMatch[]> {
+    try {
+      return await findPlaceMatches(await regions.getPlaceIndex(regionId), terms, near);
+    } catch (error) {
+      // One unreadable index must not hide the matches of the other regions.
+      logError(error);
+      return [];
+    }
+  }
+
+  async function searchByName(text: string, near: Coordinates | null): Promise<Place[]> {
+    const terms = splitSearchTerms(text).slice(0, MAX_TERM_COUNT);
+    if (terms.join("").length < MIN_QUERY_LENGTH) return [];
+    const matches = await Promise.all(store.get(installedRegionsAtom).map(({ id }) => searchRegion(id, terms, near)));
+    return selectBestPlaces(matches.flat(), terms, store.get(languageAtom));
+  }
+
+  /** For "Aleksanterinkatu 15, 00100 Helsinki". Tiles do not say which town an address is in, but distance does. */
+  async function searchInSettlement(text: string, near: Coordinates | null): Promise<Place[]> {
+    const [name = "", postcodeAndSettlement = ""] = text.split(",");
+    const candidates = await searchByName(postcodeAndSettlement.replace(/\S*\d\S*/g, ""), near);
+    const settlement = candidates.find((place) => place.kind === "settlement");
+    if (!settlement) return [];
+    const places = await searchByName(name, settlement);
+    return places.filter((place) => getDistanceM(place, settlement) <= SETTLEMENT_RADIUS_M);
+  }
+
+  return {
+    async searchPlaces(text, near) {
+      const places = await searchByName(text, near);
+      return places.length > 0 ? places : searchInSettlement(text, near);
+    },
+  };
 }

@@ -4,7 +4,7 @@ import { CREATE_TRACE_SUMMARIES } from "./003-trace-summaries";
 import { CREATE_WAYPOINTS } from "./004-waypoints";
 import { CREATE_IMPORTS } from "./005-imports";
 import { CREATE_REGIONS } from "./006-regions";
-import { CREATE_PLACES } from "./007-places";
+import { CREATE_REGION_DOWNLOADS } from "./007-region-downloads";
 import { CREATE_NAVIGATION } from "./008-navigation";
 
 /** `PRAGMA user_version` is the number of migrations applied. A released migration is never edited: append one. */
@@ -15,6 +15,6 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_WAYPOINTS,
   CREATE_IMPORTS,
   CREATE_REGIONS,
-  CREATE_PLACES,
+  CREATE_REGION_DOWNLOADS,
   CREATE_NAVIGATION,
 ];

@@ -1,0 +1,20 @@
+import { normalizeSearchText } from "@/domain/text/search-text";
+
+/** The words of `text`, in lower case and without diacritics or punctuation. */
+export function splitSearchTerms(text: string): string[] {
+  return normalizeSearchText(text)
+    .replace(/['’]/g, "")
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
+    .filter(Boolean);
+}
+
+/** True when each of `terms` starts a word of `name`. */
+export function matchesTerms(name: string, terms: string[]): boolean {
+  const words = splitSearchTerms(name);
+  return terms.every((term) => words.some((word) => word.startsWith(term)));
+}
+
+/** Without this rule, a street's name would list its houses in place of the street. */
+export function isAddressQuery(terms: string[]): boolean {
+  return terms.length > 1 && terms.some((term) => /^\d/.test(term));
+}

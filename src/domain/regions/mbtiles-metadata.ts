@@ -1,0 +1,75 @@
+import { z } from "zod";
+import type { Bounds } from "@/domain/geo/bounds";
+import { truncateName } from "@/domain/text/name";
+import { parseAttribution } from "./attribution";
+import type { RegionDescription } from "./region";
+import { clipBounds, declaredBoundsSchema, spansAllLongitudes } from "./region-bounds";
+import { RegionError } from "./region-error";
+import { isRoutableTileset, ROUTING_PROFILE } from "./routing-profile";
+import { getRegionFormat, type TileEncoding } from "./tile-data";
+import type { TilePyramid } from "./tile-pyramid";
+
+export type MbtilesMetadata = Record<string, string>;
+
+/** What a file's tiles show it to be. `bounds` encloses the tiles at `maxZoom`. */
+export interface TilesetSummary extends TilePyramid {
+  encoding: TileEncoding;
+}
+
+/** Other schemas share names such as `water` and `landcover`, but none of these. */
+const OPENMAPTILES_LAYER_NAMES = ["transportation", "transportation_name", "place", "water_name", "mountain_peak"];
+
+const layerListSchema = z.object({ vector_layers: z.array(z.object({ id: z.string() })) });
+
+export function checkLayerNames(layerNames: string[]): void {
+  if (!layerNames.some((layerName) => OPENMAPTILES_LAYER_NAMES.includes(layerName))) {
+    throw new RegionError("unsupportedSchema", `layerNames must follow OpenMapTiles, received ${layerNames.join()}`);
+  }
+}
+
+/** Empty when the optional `json` row is missing or invalid. */
+export function listDeclaredLayerNames(metadata: MbtilesMetadata): string[] {
+  try {
+    return layerListSchema.parse(JSON.parse(metadata.json ?? "")).vector_layers.map((layer) => layer.id);
+  } catch {
+    return [];
+  }
+}
+
+/** Declared bounds are more exact than whole tiles, but many tools omit them or declare the whole world. */
+function chooseBounds(boundsText: string | undefined, tileBounds: Bounds): Bounds {
+  const bounds = declaredBoundsSchema.safeParse(boundsText?.split(",").map(Number)).data;
+  return bounds && !spansAllLongitudes(bounds) && clipBounds(tileBounds, bounds) ? bounds : tileBounds;
+}
+
+export function describeTileset(
+  fileName: string,
+  metadata: MbtilesMetadata,
+  { encoding, bounds, minZoom, maxZoom }: TilesetSummary,
+): Omit<RegionDescription, "id"> {
+  const tileset = { format: getRegionFormat(encoding), minZoom, maxZoom };
+  const isRoutable = isRoutableTileset(tileset, metadata[ROUTING_PROFILE.metadataKey]);
+  // Other tools write their own name, such as "OpenMapTiles", into every file.
+  const names = [isRoutable ? metadata.name : "", fileName.replace(/\.mbtiles$/i, ""), metadata.name];
+  return {
+    ...tileset,
+    isRoutable,
+    name: names.map((name) => truncateName(name ?? "")).find(Boolean) ?? "MBTiles",
+    bounds: chooseBounds(metadata.bounds, bounds),
+    attribution: parseAttribution(metadata.attribution ?? ""),
+  };
+}
+
+/**
+ * The only rows that MapLibre gets to read. It would request any `tiles` URL that a file's own metadata names, and it
+ * throws in native code on a malformed number.
+ */
+export function createMetadata(region: RegionDescription, encoding: TileEncoding): MbtilesMetadata {
+  return {
+    name: region.name,
+    format: encoding,
+    bounds: region.bounds.map((degrees) => degrees.toFixed(6)).join(),
+    minzoom: String(region.minZoom),
+    maxzoom: String(region.maxZoom),
+  };
+}

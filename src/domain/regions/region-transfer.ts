@@ -1,0 +1,35 @@
+import type { RegionDescription } from "./region";
+import type { RegionFailure } from "./region-error";
+
+export type RegionImport =
+  | { status: "copying" | "checking"; fileName: string; fraction: number }
+  | { status: "failed"; fileName: string; failure: RegionFailure };
+
+/** A download as it is stored. Its tiles are requested in a fixed order, so a count is enough to resume it. */
+export interface DownloadProgress {
+  region: RegionDescription;
+  tileSourceUrl: string;
+  completedTileCount: number;
+}
+
+export interface RegionDownload extends DownloadProgress {
+  status: "downloading" | "indexing" | "paused";
+  /** Why the download paused by itself. */
+  failure: RegionFailure | null;
+  sizeBytes: number;
+}
+
+export interface DownloadPlan {
+  region: Omit<RegionDescription, "id" | "name">;
+  tileSourceUrl: string;
+  tileCount: number;
+  estimatedBytes: number;
+  /** The most prominent place in the area, when the sampled tiles name one. */
+  suggestedName: string | null;
+}
+
+export type DownloadEstimate =
+  | { status: "ready"; plan: DownloadPlan }
+  | { status: "tooManyTiles"; tileCount: number }
+  | { status: "insufficientStorage"; estimatedBytes: number; availableBytes: number }
+  | { status: "failed"; failure: RegionFailure };

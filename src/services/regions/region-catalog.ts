@@ -1,0 +1,91 @@
+import { installedRegionsAtom, regionDownloadsAtom } from "@/atoms/region-atoms";
+import { getRegionFileNames, type Region, type RegionDescription } from "@/domain/regions/region";
+import type { DownloadProgress, RegionDownload } from "@/domain/regions/region-transfer";
+import { parseName } from "@/domain/text/name";
+import type { ServiceContext } from "@/services/service-context";
+import {
+  deleteRegionRow,
+  insertRegion,
+  listCompleteRegions,
+  listDownloads,
+  saveDownloadProgress,
+  updateRegionName,
+} from "@/storage/region-repository";
+import type { RegionDirectory } from "./region-directory";
+
+export type RegionCatalog = ReturnType<typeof createRegionCatalog>;
+
+/** Keeps the region tables and atoms in step. A region's row is written after its files, and deleted before them. */
+export function createRegionCatalog({ store, database }: ServiceContext, directory: RegionDirectory) {
+  function createRegion(description: RegionDescription): Region {
+    const { id } = description;
+    return { ...description, fileName: getRegionFileNames(id).tiles, sizeBytes: directory.getSizeBytes(id) };
+  }
+
+  function createPausedDownload(progress: DownloadProgress): RegionDownload {
+    return { ...progress, status: "paused", failure: null, sizeBytes: directory.getSizeBytes(progress.region.id) };
+  }
+
+  function updateDownload(regionId: string, changes: Partial<RegionDownload>): void {
+    store.set(regionDownloadsAtom, (downloads) =>
+      downloads.map((download) => (download.region.id === regionId ? { ...download, ...changes } : download)),
+    );
+  }
+
+  function removeDownload(regionId: string): void {
+    store.set(regionDownloadsAtom, (downloads) => downloads.filter((download) => download.region.id !== regionId));
+  }
+
+  async function deleteRegion(regionId: string): Promise<void> {
+    await database.runTransaction((transaction) => deleteRegionRow(transaction, regionId));
+    store.set(installedRegionsAtom, (regions) => regions.filter((region) => region.id !== regionId));
+    removeDownload(regionId);
+    await directory.deleteFiles(regionId);
+  }
+
+  async function loadRegions(): Promise<void> {
+    // The app's database can outlive the files, for example after a transfer to another phone.
+    const regions = (await listCompleteRegions(database)).map(createRegion).filter((region) => region.sizeBytes > 0);
+    const downloads = (await listDownloads(database))
+      .map(createPausedDownload)
+      .map((download) => (download.sizeBytes > 0 ? download : { ...download, completedTileCount: 0 }));
+    store.set(installedRegionsAtom, regions);
+    store.set(regionDownloadsAtom, downloads);
+    directory.deleteOrphanedFiles([...regions, ...downloads.map(({ region }) => region)].map(({ id }) => id));
+  }
+
+  async function addCompleteRegion(description: RegionDescription): Promise<Region> {
+    const region = createRegion(description);
+    await database.runTransaction(async (transaction) => {
+      await deleteRegionRow(transaction, region.id);
+      await insertRegion(transaction, region);
+    });
+    store.set(installedRegionsAtom, (regions) => [...regions, region]);
+    removeDownload(region.id);
+    return region;
+  }
+
+  async function renameRegion(regionId: string, text: string): Promise<void> {
+    const name = parseName(text);
+    await database.runTransaction((transaction) => updateRegionName(transaction, regionId, name));
+    store.set(installedRegionsAtom, (regions) =>
+      regions.map((region) => (region.id === regionId ? { ...region, name } : region)),
+    );
+  }
+
+  async function addDownload(progress: DownloadProgress): Promise<void> {
+    await database.runTransaction(async (transaction) => {
+      await insertRegion(transaction, progress.region);
+      await saveDownloadProgress(transaction, progress);
+    });
+    store.set(regionDownloadsAtom, (downloads) => [...downloads, createPausedDownload(progress)]);
+  }
+
+  async function saveProgress(progress: DownloadProgress): Promise<void> {
+    const { region, completedTileCount } = progress;
+    await database.runTransaction((transaction) => saveDownloadProgress(transaction, progress));
+    updateDownload(region.id, { completedTileCount, sizeBytes: directory.getSizeBytes(region.id) });
+  }
+
+  return { loadRegions, addCompleteRegion, renameRegion, deleteRegion, addDownload, saveProgress, updateDownload };
+}

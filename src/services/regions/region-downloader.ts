@@ -1,0 +1,113 @@
+import { sum } from "d3-array";
+import uuid from "react-native-uuid";
+import { noticeAtom } from "@/atoms/notice-atoms";
+import { regionDownloadsAtom } from "@/atoms/region-atoms";
+import { createMetadata } from "@/domain/regions/mbtiles-metadata";
+import type { RegionDescription } from "@/domain/regions/region";
+import { getRegionFailure, RegionError } from "@/domain/regions/region-error";
+import type { DownloadPlan, DownloadProgress } from "@/domain/regions/region-transfer";
+import { listTiles } from "@/domain/regions/tile-pyramid";
+import { canSupplyRegion } from "@/domain/regions/download-area";
+import type { TileSource } from "@/domain/regions/tile-source";
+import { parseName } from "@/domain/text/name";
+import { i18n } from "@/i18n";
+import type { ServiceContext } from "@/services/service-context";
+import { createTileTable, replaceMetadata, saveTiles } from "@/storage/mbtiles-repository";
+import { logError } from "@/utils/log-error";
+import { type Job, startJob } from "./job";
+import type { RegionCatalog } from "./region-catalog";
+import type { RegionDirectory } from "./region-directory";
+import { scanTiles } from "./scan-tiles";
+import { DOWNLOAD_POLICY, type TileClient } from "./tile-client";
+
+/** Progress is committed after each batch, so an interruption repeats at most this many requests. */
+const TILES_PER_BATCH = 32;
+
+interface Dependencies {
+  tileClient: TileClient;
+  directory: RegionDirectory;
+  catalog: RegionCatalog;
+}
+
+export function createRegionDownloader(
+  { store, clock, device }: ServiceContext,
+  { tileClient, directory, catalog }: Dependencies,
+) {
+  const jobs = new Map<string, Job>();
+
+  async function fetchUnchangedSource(download: DownloadProgress, signal: AbortSignal): Promise<TileSource> {
+    const source = await tileClient.fetchTileSource(download.tileSourceUrl, DOWNLOAD_POLICY, signal);
+    if (!canSupplyRegion(source, download.region)) {
+      throw new RegionError("sourceChanged", `the tile source no longer supplies region ${download.region.id}`);
+    }
+    return source;
+  }
+
+  async function downloadTiles(download: DownloadProgress, signal: AbortSignal): Promise<void> {
+    const source = await fetchUnchangedSource(download, signal);
+    const addresses = listTiles(download.region);
+    const tileDatabase = await directory.getTileDatabase(download.region.id);
+    await tileDatabase.runTransaction(createTileTable);
+
+    for (let index = download.completedTileCount; index < addresses.length; index += TILES_PER_BATCH) {
+      const batch = addresses.slice(index, index + TILES_PER_BATCH);
+      const tiles = await tileClient.fetchTiles(source, batch, DOWNLOAD_POLICY, signal);
+      // A missing tile is an empty one only if the server still has the map. Otherwise the region would have holes.
+      if (tiles.length < batch.length) await fetchUnchangedSource(download, signal);
+
+      directory.checkStorage(sum(tiles, (tile) => tile.data.length));
+      await tileDatabase.runTransaction((transaction) => saveTiles(transaction, tiles));
+      await catalog.saveProgress({ ...download, completedTileCount: index + batch.length });
+    }
+  }
+
+  async function installRegion(region: RegionDescription, signal: AbortSignal): Promise<void> {
+    const { encoding } = await scanTiles(region.id, { clock, directory, signal });
+    const tileDatabase = await directory.getTileDatabase(region.id);
+    await tileDatabase.runTransaction((transaction) => replaceMetadata(transaction, createMetadata(region, encoding)));
+    await catalog.addCompleteRegion(region);
+    store.set(noticeAtom, { message: i18n.t("regions.installed", { name: region.name }) });
+  }
+
+  async function runDownload(download: DownloadProgress, signal: AbortSignal): Promise<void> {
+    const { region } = download;
+    try {
+      catalog.updateDownload(region.id, { status: "downloading", failure: null });
+      await downloadTiles(download, signal);
+      catalog.updateDownload(region.id, { status: "indexing" });
+      await installRegion(region, signal);
+    } catch (error) {
+      const failure = signal.aborted ? null : getRegionFailure(error);
+      if (failure === "fileAccess") logError(error);
+      catalog.updateDownload(region.id, { status: "paused", failure });
+      if (failure) store.set(noticeAtom, { message: i18n.t("regions.download.stopped", { name: region.name }) });
+    } finally {
+      jobs.delete(region.id);
+    }
+  }
+
+  async function resumeDownload(regionId: string): Promise<void> {
+    const download = store.get(regionDownloadsAtom).find(({ region }) => region.id === regionId);
+    if (!download) return;
+    const job = jobs.get(regionId) ?? startJob(device, (signal) => runDownload(download, signal));
+    jobs.set(regionId, job);
+    await job.completion;
+  }
+
+  async function startDownload({ region, tileSourceUrl }: DownloadPlan, name: string): Promise<string> {
+    const id = uuid.v4();
+    await catalog.addDownload({
+      region: { ...region, id, name: parseName(name) },
+      tileSourceUrl,
+      completedTileCount: 0,
+    });
+    void resumeDownload(id);
+    return id;
+  }
+
+  async function pauseDownload(regionId: string): Promise<void> {
+    await jobs.get(regionId)?.abort();
+  }
+
+  return { startDownload, pauseDownload, resumeDownload };
+}

@@ -1,0 +1,99 @@
+import { sum } from "d3-array";
+import { extractPlaces } from "@/domain/places/extract-places";
+import type { IndexedPlace } from "@/domain/places/place";
+import { checkLayerNames, type TilesetSummary } from "@/domain/regions/mbtiles-metadata";
+import { RegionError } from "@/domain/regions/region-error";
+import { detectTileEncoding, getRegionFormat, TILE_SIGNATURE_BYTES, verifyTile } from "@/domain/regions/tile-data";
+import { getRangeBounds } from "@/domain/regions/tile-pyramid";
+import type { Clock } from "@/ports/clock";
+import type { Database } from "@/storage/database";
+import { listZoomLevels, readTilePage } from "@/storage/mbtiles-repository";
+import { createPlaceIndex, insertPlaces } from "@/storage/place-index-repository";
+import { checkSignal, createYielder } from "./job";
+import type { RegionDirectory } from "./region-directory";
+
+/** OpenMapTiles has every name at this zoom. */
+const INDEXED_ZOOM = 14;
+const PLACES_PER_TRANSACTION = 2000;
+const PLACES_PER_STATEMENT = 100;
+const INDEX_BYTES_PER_PLACE = 120;
+
+/** A damaged image only leaves a gap in the map, so its signature is all that needs checking. */
+const PAGE_SIZES = { vector: { tileCount: 16 }, raster: { tileCount: 256, byteCount: TILE_SIGNATURE_BYTES } };
+
+interface ScanOptions {
+  clock: Clock;
+  directory: RegionDirectory;
+  signal: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+async function summarizeTiles(tiles: Database): Promise<TilesetSummary & { tileCount: number }> {
+  const [firstTile] = await readTilePage(tiles, { tileCount: 1, byteCount: TILE_SIGNATURE_BYTES });
+  const zoomLevels = await listZoomLevels(tiles);
+  const lastLevel = zoomLevels.at(-1);
+  if (!firstTile || !lastLevel) throw new RegionError("noTiles", "tiles must have at least one non-empty row");
+
+  const encoding = detectTileEncoding(firstTile.data);
+  if (!encoding) {
+    throw new RegionError("unsupportedFormat", `tile_data has the unknown signature ${firstTile.data.join()}`);
+  }
+  return {
+    encoding,
+    bounds: getRangeBounds(lastLevel),
+    minZoom: firstTile.zoom,
+    maxZoom: lastLevel.zoom,
+    tileCount: sum(zoomLevels, (level) => level.tileCount),
+  };
+}
+
+function rejectAsDamaged(error: unknown): never {
+  throw new RegionError("damaged", String(error));
+}
+
+/** Verifies every tile of a region and builds its place index, holding only one page of tiles in memory. */
+export async function scanTiles(
+  regionId: string,
+  { clock, directory, signal, onProgress }: ScanOptions,
+): Promise<TilesetSummary> {
+  const tiles = await directory.getTileDatabase(regionId);
+  const summary = await summarizeTiles(tiles);
+  const format = getRegionFormat(summary.encoding);
+  const indexedZoom = Math.min(Math.max(INDEXED_ZOOM, summary.minZoom), summary.maxZoom);
+  const placeIndex = await directory.getPlaceIndex(regionId);
+  await placeIndex.runTransaction(createPlaceIndex);
+
+  const yieldIfDue = createYielder(clock);
+  const layerNames = new Set<string>();
+  let unsavedPlaces: IndexedPlace[] = [];
+  let scannedTileCount = 0;
+
+  function savePlaces(): Promise<void> {
+    directory.checkStorage(unsavedPlaces.length * INDEX_BYTES_PER_PLACE);
+    return placeIndex.runTransaction(async (transaction) => {
+      while (unsavedPlaces.length > 0) await insertPlaces(transaction, unsavedPlaces.splice(0, PLACES_PER_STATEMENT));
+    });
+  }
+
+  let page = await readTilePage(tiles, PAGE_SIZES[format]);
+  while (page.length > 0) {
+    for (const { data, ...address } of page) {
+      checkSignal(signal);
+      const tile = await verifyTile(data, format, yieldIfDue);
+      for (const layerName of Object.keys(tile?.layers ?? {})) layerNames.add(layerName);
+      if (tile && address.zoom === indexedZoom) {
+        unsavedPlaces = unsavedPlaces.concat(await extractPlaces(tile, address, yieldIfDue).catch(rejectAsDamaged));
+      }
+      if (unsavedPlaces.length >= PLACES_PER_TRANSACTION) await savePlaces();
+    }
+    scannedTileCount += page.length;
+    onProgress?.(scannedTileCount / summary.tileCount);
+    await clock.yieldToEventLoop();
+    page = await readTilePage(tiles, { ...PAGE_SIZES[format], after: page.at(-1) });
+  }
+
+  checkSignal(signal);
+  if (format === "vector") checkLayerNames([...layerNames]);
+  await savePlaces();
+  return summary;
+}

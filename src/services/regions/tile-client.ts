@@ -1,0 +1,124 @@
+import { strFromU8 } from "fflate";
+import pLimit from "p-limit";
+import type { TileAddress } from "@/domain/regions/region";
+import { getRegionFailure, RegionError, type RegionFailure } from "@/domain/regions/region-error";
+import { verifyTile } from "@/domain/regions/tile-data";
+import { getTileUrl, parseTileJson, type TileSource } from "@/domain/regions/tile-source";
+import type { HttpResponse } from "@/ports/network";
+import type { ServiceContext } from "@/services/service-context";
+import type { StoredTile } from "@/storage/mbtiles-repository";
+import { checkSignal, createYielder } from "./job";
+
+/** `retryDelaysMs` has one entry for each further attempt. */
+interface RequestPolicy {
+  timeoutMs: number;
+  retryDelaysMs: number[];
+}
+
+/** For requests that the user is waiting on. */
+export const INTERACTIVE_POLICY: RequestPolicy = { timeoutMs: 10_000, retryDelaysMs: [] };
+export const DOWNLOAD_POLICY: RequestPolicy = { timeoutMs: 30_000, retryDelaysMs: [2000, 8000] };
+
+const MAX_CONCURRENT_REQUESTS = 4;
+const TRANSIENT_FAILURES: RegionFailure[] = ["unreachable", "serverError"];
+/** Servers use either status for a tile that has no content. */
+const EMPTY_TILE_STATUSES = [204, 404];
+
+function getStatusFailure(status: number): RegionFailure {
+  if (status === 401 || status === 403) return "refused";
+  return status === 408 || status === 429 || status >= 500 ? "serverError" : "unexpectedReply";
+}
+
+function rejectAsUnexpected(error: unknown): never {
+  throw new RegionError("unexpectedReply", String(error));
+}
+
+export type TileClient = ReturnType<typeof createTileClient>;
+
+export function createTileClient({ network, scheduler, clock }: ServiceContext) {
+  /** Calls `onEnd` after `delayMs` or when `signal` aborts. The returned function cancels both. */
+  function scheduleUntilAborted(delayMs: number, signal: AbortSignal, onEnd: () => void): () => void {
+    const cancelTask = scheduler.scheduleTask(delayMs, onEnd);
+    signal.addEventListener("abort", onEnd);
+    return () => {
+      cancelTask();
+      signal.removeEventListener("abort", onEnd);
+    };
+  }
+
+  function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+    return new Promise((resolve) => {
+      const cancelDelay = scheduleUntilAborted(delayMs, signal, () => {
+        cancelDelay();
+        resolve();
+      });
+    });
+  }
+
+  async function sendRequest(url: string, timeoutMs: number, signal: AbortSignal): Promise<HttpResponse> {
+    checkSignal(signal);
+    const controller = new AbortController();
+    const cancelTimeout = scheduleUntilAborted(timeoutMs, signal, () => controller.abort());
+    try {
+      return await network.sendRequest({ url, signal: controller.signal });
+    } catch (error) {
+      throw new RegionError("unreachable", String(error));
+    } finally {
+      cancelTimeout();
+    }
+  }
+
+  /** Null when the server has no content for `url`. */
+  async function fetchBody(url: string, policy: RequestPolicy, signal: AbortSignal): Promise<Uint8Array | null> {
+    try {
+      const { status, body } = await sendRequest(url, policy.timeoutMs, signal);
+      if (EMPTY_TILE_STATUSES.includes(status)) return null;
+      if (status !== 200) throw new RegionError(getStatusFailure(status), `status must be 200, received ${status}`);
+      return body.length > 0 ? body : null;
+    } catch (error) {
+      const [delayMs, ...retryDelaysMs] = policy.retryDelaysMs;
+      if (signal.aborted || delayMs === undefined || !TRANSIENT_FAILURES.includes(getRegionFailure(error))) throw error;
+      await waitForDelay(delayMs, signal);
+      return fetchBody(url, { ...policy, retryDelaysMs }, signal);
+    }
+  }
+
+  async function fetchTileSource(url: string, policy: RequestPolicy, signal: AbortSignal): Promise<TileSource> {
+    const body = await fetchBody(url, policy, signal);
+    try {
+      return parseTileJson(body ? strFromU8(body) : "", url);
+    } catch (error) {
+      return rejectAsUnexpected(error);
+    }
+  }
+
+  /** The verified tiles, without the empty ones. The first failure aborts the remaining requests. */
+  async function fetchTiles<Address extends TileAddress>(
+    source: TileSource,
+    addresses: Address[],
+    policy: RequestPolicy,
+    signal: AbortSignal,
+  ): Promise<(Address & StoredTile)[]> {
+    checkSignal(signal);
+    const batch = new AbortController();
+    const abortBatch = () => batch.abort();
+    signal.addEventListener("abort", abortBatch);
+
+    async function fetchTile(address: Address): Promise<(Address & StoredTile) | null> {
+      const data = await fetchBody(getTileUrl(source, address), policy, batch.signal);
+      // A captive portal answers every request with status 200 and a login page.
+      if (data) await verifyTile(data, source.format, createYielder(clock)).catch(rejectAsUnexpected);
+      return data && { ...address, data };
+    }
+
+    try {
+      const tiles = await pLimit(MAX_CONCURRENT_REQUESTS).map(addresses, fetchTile);
+      return tiles.filter((tile) => tile !== null);
+    } finally {
+      abortBatch();
+      signal.removeEventListener("abort", abortBatch);
+    }
+  }
+
+  return { fetchTileSource, fetchTiles };
+}
