@@ -1,0 +1,47 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import { parseArgs } from "node:util";
+import { z } from "zod";
+import { RoutingError } from "@/domain/routing/route";
+import type { OfflineRouter } from "@/services/routing/offline-router";
+import { openRegionFile } from "@dev/routing/region-file-router";
+
+const USAGE = "Usage: npm run -s route -- --region AREA.mbtiles --pairs FILE.json";
+
+const pairsFileSchema = z.object({ pairs: z.array(z.looseObject({ index: z.number() })) });
+const coordinatesSchema = z.object({ lat: z.number().min(-85).max(85), lon: z.number().min(-180).max(180) });
+const endsSchema = z.object({ from: coordinatesSchema, to: coordinatesSchema });
+
+/** npm runs scripts in the project's root. INIT_CWD is the directory that it was called from. */
+function readArgumentFile(filePath: string): Promise<Buffer> {
+  return readFile(path.resolve(process.env.INIT_CWD ?? "", filePath));
+}
+
+async function routePair(router: OfflineRouter, pair: unknown) {
+  const ends = endsSchema.safeParse(pair).data;
+  if (!ends) return { error: "invalidPair" };
+
+  const startMs = performance.now();
+  try {
+    const { totalM, steps } = await router.findWalkingRoute(ends.from, ends.to, "en");
+    const elapsedMs = Number((performance.now() - startMs).toFixed(2));
+    return { totalM: Math.round(totalM), stepCount: steps.length, elapsedMs };
+  } catch (error) {
+    if (error instanceof RoutingError) return { error: error.failure };
+    throw error;
+  }
+}
+
+async function printRoutes(): Promise<void> {
+  const { values } = parseArgs({ options: { region: { type: "string" }, pairs: { type: "string" } } });
+  if (!values.region || !values.pairs) throw new Error("--region and --pairs are required");
+
+  const { pairs } = pairsFileSchema.parse(JSON.parse(String(await readArgumentFile(values.pairs))));
+  const router = (await openRegionFile(await readArgumentFile(values.region))).createRouter();
+  for (const pair of pairs) console.log(JSON.stringify({ index: pair.index, ...(await routePair(router, pair)) }));
+}
+
+printRoutes().catch((error: Error) => {
+  console.error(`${error instanceof z.ZodError ? z.prettifyError(error) : error.message}\n${USAGE}`);
+  process.exitCode = 1;
+});

@@ -1,0 +1,79 @@
+import Flatbush from "flatbush";
+import type { Checkpoint, Edge, TileGraph } from "./graph";
+import { getDistanceUnits, getPoint, type GridPoint, interpolateGridPoint } from "./grid";
+import { processInBatches } from "./process-in-batches";
+
+/** The point of an edge that is nearest to a target. */
+export interface EdgePosition {
+  edge: Edge;
+  /** `point` lies between `edge.points[segmentIndex]` and the next one. */
+  segmentIndex: number;
+  point: GridPoint;
+  distanceM: number;
+}
+
+interface NearbyQuery {
+  target: GridPoint;
+  maxDistanceM: number;
+  isCandidate: (edge: Edge) => boolean;
+}
+
+/** Built on first use, because a search passes through most tiles without looking anything up in them. */
+const indexesByTile = new WeakMap<TileGraph, Flatbush>();
+
+function addBoundingBox(index: Flatbush, { points }: Edge): void {
+  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  for (const { x, y } of points) {
+    box.minX = Math.min(box.minX, x);
+    box.minY = Math.min(box.minY, y);
+    box.maxX = Math.max(box.maxX, x);
+    box.maxY = Math.max(box.maxY, y);
+  }
+  index.add(box.minX, box.minY, box.maxX, box.maxY);
+}
+
+async function buildIndex(tile: TileGraph, passCheckpoint: Checkpoint): Promise<Flatbush> {
+  const index = new Flatbush(tile.edges.length);
+  await processInBatches(tile.edges, passCheckpoint, (edge) => addBoundingBox(index, edge));
+  await passCheckpoint();
+  index.finish();
+  indexesByTile.set(tile, index);
+  return index;
+}
+
+function projectOntoSegment(target: GridPoint, start: GridPoint, end: GridPoint): GridPoint {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const fraction = ((target.x - start.x) * deltaX + (target.y - start.y) * deltaY) / (deltaX ** 2 + deltaY ** 2);
+  if (fraction >= 1) return end;
+  return fraction > 0 ? interpolateGridPoint(start, end, fraction) : start;
+}
+
+function projectOntoEdge(target: GridPoint, edge: Edge): EdgePosition {
+  const { points, tile } = edge;
+  let nearest = { edge, segmentIndex: 0, point: getPoint(points, 0), distanceM: Infinity };
+  for (let segmentIndex = 0; segmentIndex < points.length - 1; segmentIndex += 1) {
+    const point = projectOntoSegment(target, getPoint(points, segmentIndex), getPoint(points, segmentIndex + 1));
+    const distanceM = getDistanceUnits(target, point) * tile.metresPerUnit;
+    if (distanceM < nearest.distanceM) nearest = { edge, segmentIndex, point, distanceM };
+  }
+  return nearest;
+}
+
+/** The candidate edges of `tile` within `maxDistanceM` of `target`, in no particular order. */
+export async function findNearbyPositions(
+  tile: TileGraph,
+  { target, maxDistanceM, isCandidate }: NearbyQuery,
+  passCheckpoint: Checkpoint,
+): Promise<EdgePosition[]> {
+  if (tile.edges.length === 0) return [];
+
+  const index = indexesByTile.get(tile) ?? (await buildIndex(tile, passCheckpoint));
+  const radius = maxDistanceM / tile.metresPerUnit;
+  const positions: EdgePosition[] = [];
+  for (const edgeIndex of index.search(target.x - radius, target.y - radius, target.x + radius, target.y + radius)) {
+    const edge = tile.edges[edgeIndex];
+    if (edge && isCandidate(edge)) positions.push(projectOntoEdge(target, edge));
+  }
+  return positions.filter(({ distanceM }) => distanceM <= maxDistanceM);
+}

@@ -1,0 +1,46 @@
+import type { TileAddress } from "@/domain/regions/region";
+import { RoutingError } from "../route";
+import { buildTileGraph } from "./build-tile-graph";
+import type { Checkpoint, GraphSource, TileGraph } from "./graph";
+import { getTileKey, type TileCache } from "./tile-cache";
+
+export interface GraphLimits {
+  maxTileCount: number;
+  maxPointCount: number;
+}
+
+interface GraphSourceOptions {
+  /** The tile's bytes from each region that has it. */
+  readTileVersions: (address: TileAddress) => Promise<Uint8Array[]>;
+  cache: TileCache;
+  limits: GraphLimits;
+  passCheckpoint: Checkpoint;
+}
+
+/** The graph of one request. It holds on to its tiles, because the search identifies nodes and edges by reference. */
+export function createGraphSource({
+  readTileVersions,
+  cache,
+  limits,
+  passCheckpoint,
+}: GraphSourceOptions): GraphSource {
+  const tiles = new Map<number, TileGraph>();
+  let pointCount = 0;
+
+  async function loadTile(address: TileAddress): Promise<TileGraph> {
+    const loadedTile = tiles.get(getTileKey(address));
+    if (loadedTile) return loadedTile;
+    if (tiles.size >= limits.maxTileCount || pointCount >= limits.maxPointCount) {
+      throw new RoutingError("tooFar", `search stopped at tileCount ${tiles.size} and pointCount ${pointCount}`);
+    }
+
+    const tile =
+      cache.getTile(address) ?? (await buildTileGraph(address, await readTileVersions(address), passCheckpoint));
+    cache.storeTile(tile);
+    tiles.set(getTileKey(address), tile);
+    pointCount += tile.pointCount;
+    return tile;
+  }
+
+  return { loadTile, passCheckpoint };
+}

@@ -1,0 +1,49 @@
+import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from "@/domain/geo/angles";
+import type { TileAddress } from "@/domain/regions/region";
+import { getBorderSide } from "./clip-line";
+import type { Edge, GraphNode, TileGraph } from "./graph";
+import { getDistanceUnits, getGridBearingDeg, getPoint, getTileCentre } from "./grid";
+
+/**
+ * Both tiles usually hold the same segment and compute the same crossing. The tile builder shortens a segment that is
+ * longer than a tile, and rounding its new end moves the crossing by up to these amounts.
+ */
+const MAX_SIDEWAYS_OFFSET_UNITS = 2.5;
+const MAX_BORDER_OFFSET_UNITS = 200;
+const MAX_DEVIATION_DEG = 2;
+
+/** The tile that `edge` continues into at `borderNode`. */
+export function getNeighbourAddress(borderNode: GraphNode, { tile }: Edge): TileAddress {
+  const centre = getTileCentre(tile.address);
+  return {
+    zoom: tile.address.zoom,
+    x: tile.address.x + getBorderSide(borderNode.point.x - centre.x),
+    y: tile.address.y + getBorderSide(borderNode.point.y - centre.y),
+  };
+}
+
+function getOutwardBearingDeg(borderNode: GraphNode, { start, points }: Edge): number {
+  return getGridBearingDeg(getPoint(points, start === borderNode ? 1 : points.length - 2), borderNode.point);
+}
+
+/** The border node of `neighbour` at which `edge` continues, or null where the data ends. */
+export function findContinuation(borderNode: GraphNode, edge: Edge, neighbour: TileGraph): GraphNode | null {
+  const bearingDeg = getOutwardBearingDeg(borderNode, edge);
+  let nearestNode = null;
+  let nearestUnits = MAX_BORDER_OFFSET_UNITS;
+
+  for (const candidate of neighbour.borderNodes) {
+    const offsetUnits = getDistanceUnits(borderNode.point, candidate.point);
+    const candidateEdge = candidate.edges[0];
+    if (offsetUnits >= nearestUnits || candidateEdge?.way.level !== edge.way.level) continue;
+
+    const deviationDeg = normalizeSignedAngleDeg(getOutwardBearingDeg(candidate, candidateEdge) + 180 - bearingDeg);
+    const offsetAngleDeg = getGridBearingDeg(borderNode.point, candidate.point) - bearingDeg;
+    const sidewaysUnits = offsetUnits * Math.sin(offsetAngleDeg * RADIANS_PER_DEGREE);
+    if (Math.abs(deviationDeg) <= MAX_DEVIATION_DEG && Math.abs(sidewaysUnits) <= MAX_SIDEWAYS_OFFSET_UNITS) {
+      nearestNode = candidate;
+      nearestUnits = offsetUnits;
+    }
+  }
+  return nearestNode;
+}

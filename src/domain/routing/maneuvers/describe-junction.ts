@@ -1,0 +1,47 @@
+import { least } from "d3-array";
+import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import { getGridBearingDeg, getPoint, getPointAlong } from "../graph/grid";
+import type { Maneuver } from "../route";
+import { getNodeAhead, reverseTraversal, type Traversal, traverseEdge } from "../search/path";
+import { classifyTurn, DIRECTION_SAMPLE_M, MIN_FULL_TURN_DEG } from "../steps/classify-turn";
+import { isRoad } from "../walking/way";
+
+/** A way that turns this much more than the route is not mistaken for it. */
+const MIN_DISTINCT_TURN_DEG = 25;
+
+/** A kerb or a doorstep needs no instruction. */
+const MIN_STAIRS_LENGTH_M = 5;
+
+function getDepartureBearingDeg({ edge, points }: Traversal): number {
+  return getGridBearingDeg(getPoint(points, 0), getPointAlong(points, DIRECTION_SAMPLE_M / edge.tile.metresPerUnit));
+}
+
+/** The other ways out of the junction. Someone who follows a road does not mistake a path or a driveway for it. */
+function findAlternatives(incoming: Traversal, outgoing: Traversal): Traversal[] {
+  const node = getNodeAhead(incoming);
+  const [incomingWay, outgoingWay] = [incoming.edge.way, outgoing.edge.way];
+  const isFollowingRoad = isRoad(incomingWay) && isRoad(outgoingWay) && incomingWay.name === outgoingWay.name;
+  return node.edges
+    .filter((edge) => edge !== incoming.edge && edge !== outgoing.edge && (!isFollowingRoad || isRoad(edge.way)))
+    .map((edge) => traverseEdge(edge, edge.start === node ? 1 : -1));
+}
+
+/** What to do between two consecutive traversals. It is `continue` wherever there is no choice, however the way bends. */
+export function describeJunction(incoming: Traversal, outgoing: Traversal): Maneuver {
+  const { kind } = outgoing.edge.way;
+  if (kind !== incoming.edge.way.kind) {
+    if (kind === "ferry" || (kind === "stairs" && outgoing.lengthM >= MIN_STAIRS_LENGTH_M)) return kind;
+  }
+
+  const alternatives = findAlternatives(incoming, outgoing);
+  if (alternatives.length === 0) return "continue";
+
+  const approachDeg = getDepartureBearingDeg(reverseTraversal(incoming)) + 180;
+  const getTurnDeg = (traversal: Traversal) => normalizeSignedAngleDeg(getDepartureBearingDeg(traversal) - approachDeg);
+  const turnDeg = getTurnDeg(outgoing);
+  if (Math.abs(turnDeg) >= MIN_FULL_TURN_DEG) return classifyTurn(turnDeg);
+
+  const alternativeDeg = least(alternatives.map(getTurnDeg), (angleDeg) => Math.abs(angleDeg)) ?? 180;
+  if (Math.abs(alternativeDeg) - Math.abs(turnDeg) >= MIN_DISTINCT_TURN_DEG) return "continue";
+  return turnDeg > alternativeDeg ? "keepRight" : "keepLeft";
+}

@@ -1,0 +1,41 @@
+import { least } from "d3-array";
+import { RADIANS_PER_DEGREE } from "@/domain/geo/angles";
+import { type EdgePosition, findNearbyPositions } from "../graph/edge-index";
+import type { Checkpoint, Edge } from "../graph/graph";
+import { getGridBearingDeg, getPoint, getPointAlong, interpolateGridPoint } from "../graph/grid";
+import type { Traversal } from "../search/path";
+import { isRoad } from "../walking/way";
+
+const MIN_PAVEMENT_LENGTH_M = 15;
+const PAVEMENT_SAMPLE_M = 40;
+const MAX_PAVEMENT_OFFSET_M = 18;
+const MAX_PAVEMENT_DEVIATION_DEG = 15;
+
+function isParallel({ edge, segmentIndex }: EdgePosition, bearingDeg: number): boolean {
+  const streetDeg = getGridBearingDeg(getPoint(edge.points, segmentIndex), getPoint(edge.points, segmentIndex + 1));
+  const deviation = Math.abs(Math.sin((streetDeg - bearingDeg) * RADIANS_PER_DEGREE));
+  return deviation <= Math.sin(MAX_PAVEMENT_DEVIATION_DEG * RADIANS_PER_DEGREE);
+}
+
+async function findAdjacentStreetName({ edge, points }: Traversal, passCheckpoint: Checkpoint): Promise<string | null> {
+  const start = getPoint(points, 0);
+  const end = getPointAlong(points, PAVEMENT_SAMPLE_M / edge.tile.metresPerUnit);
+  const query = {
+    target: interpolateGridPoint(start, end, 0.5),
+    maxDistanceM: MAX_PAVEMENT_OFFSET_M,
+    isCandidate: ({ way }: Edge) => way.name !== null && isRoad(way) && way.level === edge.way.level,
+  };
+  const streets = await findNearbyPositions(edge.tile, query, passCheckpoint);
+  const parallelStreets = streets.filter((street) => isParallel(street, getGridBearingDeg(start, end)));
+  return least(parallelStreets, ({ distanceM }) => distanceM)?.edge.way.name ?? null;
+}
+
+/** The way's own name, else that of the street whose pavement it is, else that of its waymarked trail. */
+export async function nameTraversal(traversal: Traversal, passCheckpoint: Checkpoint): Promise<string | null> {
+  const { name, kind, trailName } = traversal.edge.way;
+  if (name !== null) return name;
+
+  const mayBePavement = kind === "footway" && traversal.lengthM >= MIN_PAVEMENT_LENGTH_M;
+  const streetName = mayBePavement ? await findAdjacentStreetName(traversal, passCheckpoint) : null;
+  return streetName ?? trailName;
+}

@@ -1,0 +1,77 @@
+import type { Coordinates } from "@/domain/geo/coordinates";
+import type { Edge, GraphSource } from "../graph/graph";
+import { projectToGrid } from "../graph/grid";
+import { RoutingError } from "../route";
+import { MAX_GRADE } from "../walking/describe-way";
+import { getHardestGrade, type Traversal } from "./path";
+import { searchGraph } from "./search-graph";
+import { snapToGraph } from "./snap-to-graph";
+
+/** A network this small that leads nowhere else is a mapping fragment, such as a platform or a courtyard path. */
+const MAX_FRAGMENT_NODE_COUNT = 100;
+const MAX_SNAP_ATTEMPTS = 20;
+
+/** An off-path leg must not replace more than this of a way that is too difficult: it would cross the same terrain. */
+const MAX_SHORTFALL_M = 50;
+
+interface Path {
+  traversals: Traversal[];
+  startGapM: number;
+  endGapM: number;
+}
+
+interface PathRequest {
+  source: GraphSource;
+  from: Coordinates;
+  to: Coordinates;
+}
+
+async function findPathWithinGrade({ source, from, to }: PathRequest, maxGrade: number): Promise<Path | null> {
+  const fragmentEdges = new Set<Edge>();
+  const isUsable = (edge: Edge) => edge.way.grade <= maxGrade && !fragmentEdges.has(edge);
+
+  for (let attempt = 0; attempt < MAX_SNAP_ATTEMPTS; attempt += 1) {
+    const start = await snapToGraph(source, projectToGrid(from), isUsable);
+    const end = start && (await snapToGraph(source, projectToGrid(to), isUsable));
+    if (!start || !end) return null;
+
+    const result = await searchGraph(source, start, end, maxGrade);
+    if (result.isFound) return { traversals: result.traversals, startGapM: start.distanceM, endGapM: end.distanceM };
+    if (result.reachableNodes.length > MAX_FRAGMENT_NODE_COUNT) return null;
+    for (const edge of result.reachableNodes.flatMap((node) => node.edges)) fragmentEdges.add(edge);
+  }
+  return null;
+}
+
+function reachesCloser(path: Path | null, baseline: Path | null): path is Path {
+  if (!path || !baseline) return path !== null;
+  return Math.max(baseline.startGapM - path.startGapM, baseline.endGapM - path.endGapM) > MAX_SHORTFALL_M;
+}
+
+/** The lowest grade at which a path gets closer to the ends than `permittedPath`, or null when none does. */
+async function findRequiredGrade(request: PathRequest, permittedPath: Path | null, maxGrade: number) {
+  let requiredGrade = null;
+  for (let trialGrade = MAX_GRADE; trialGrade > maxGrade; trialGrade = requiredGrade - 1) {
+    const path = await findPathWithinGrade(request, trialGrade);
+    if (!reachesCloser(path, permittedPath)) break;
+    requiredGrade = Math.max(maxGrade + 1, getHardestGrade(path.traversals));
+  }
+  return requiredGrade;
+}
+
+/** The cheapest path within `maxGrade`. Rejects with `RoutingError`. */
+export async function findWalkingPath(request: PathRequest, maxGrade: number): Promise<Traversal[]> {
+  const path = await findPathWithinGrade(request, maxGrade);
+  if (path && Math.max(path.startGapM, path.endGapM) <= MAX_SHORTFALL_M) return path.traversals;
+
+  const requiredGrade = await findRequiredGrade(request, path, maxGrade);
+  if (requiredGrade !== null) {
+    throw new RoutingError(
+      "tooDifficult",
+      `requiredGrade ${requiredGrade} exceeds maxGrade ${maxGrade}`,
+      requiredGrade,
+    );
+  }
+  if (!path) throw new RoutingError("noRoute", "no walkable way connects from and to");
+  return path.traversals;
+}

@@ -1,0 +1,77 @@
+import type { EdgePosition } from "../graph/edge-index";
+import type { GraphNode, GraphSource } from "../graph/graph";
+import { findContinuation, getNeighbourAddress } from "../graph/join-tiles";
+import { createFrontier, type Frontier, isWrongWay, type Label } from "./frontier";
+import { reverseTraversal, type Traversal, traverseBetweenPositions } from "./path";
+
+const NODES_PER_CHECKPOINT = 250;
+
+type SearchResult =
+  | { isFound: true; traversals: Traversal[] }
+  /** `reachableNodes` are all the nodes that can be reached from one of the ends. */
+  | { isFound: false; reachableNodes: GraphNode[] };
+
+function getLowestPriority({ queue }: Frontier): number {
+  return queue.peekValue() ?? Infinity;
+}
+
+function findDirectTraversal(start: EdgePosition, end: EdgePosition): Traversal | null {
+  if (start.edge !== end.edge) return null;
+  const traversal = traverseBetweenPositions(start, end);
+  return isWrongWay(start.edge, traversal.direction) ? null : traversal;
+}
+
+/**
+ * Bidirectional A*, which loads a tile when a frontier reaches its border. Searching from both ends detects a
+ * cut-off destination after its few nodes, where a forward search would first exhaust the region.
+ */
+export async function searchGraph(
+  source: GraphSource,
+  start: EdgePosition,
+  end: EdgePosition,
+  maxGrade: number,
+): Promise<SearchResult> {
+  const sharedOptions = { maxGrade, onNodeLabelled: checkMeeting };
+  const forward = createFrontier({ ...sharedOptions, origin: start, goal: end, travelDirection: 1 });
+  const backward = createFrontier({ ...sharedOptions, origin: end, goal: start, travelDirection: -1 });
+  const directTraversal = findDirectTraversal(start, end);
+  let bestCost = directTraversal ? directTraversal.lengthM * start.edge.way.costPerMetre : Infinity;
+  let meeting: { forwardLabel: Label; backwardLabel: Label } | undefined;
+
+  function checkMeeting(node: GraphNode): void {
+    const forwardLabel = forward.labels.get(node);
+    const backwardLabel = forwardLabel && backward.labels.get(node);
+    if (!backwardLabel) return;
+
+    const cost = forwardLabel.cost + node.barrierCost + backwardLabel.cost;
+    if (cost >= bestCost) return;
+    bestCost = cost;
+    meeting = { forwardLabel, backwardLabel };
+  }
+
+  forward.labelOrigin();
+  backward.labelOrigin();
+  for (let nodeCount = 0; getLowestPriority(forward) + getLowestPriority(backward) < bestCost; nodeCount += 1) {
+    if (nodeCount % NODES_PER_CHECKPOINT === 0) await source.passCheckpoint();
+
+    const frontier = forward.queue.length <= backward.queue.length ? forward : backward;
+    const label = frontier.queue.pop();
+    // A label that a cheaper one has replaced stays in the queue.
+    if (!label || frontier.labels.get(label.node) !== label) continue;
+
+    const { node, edge } = label;
+    if (node.isOnBorder && node.edges.includes(edge)) {
+      const continuation = findContinuation(node, edge, await source.loadTile(getNeighbourAddress(node, edge)));
+      if (continuation) frontier.crossBorder(label, continuation);
+    } else {
+      frontier.expandLabel(label);
+    }
+  }
+
+  if (meeting) {
+    const secondHalf = backward.tracePath(meeting.backwardLabel).map(reverseTraversal).reverse();
+    return { isFound: true, traversals: [...forward.tracePath(meeting.forwardLabel), ...secondHalf] };
+  }
+  if (directTraversal) return { isFound: true, traversals: [directTraversal] };
+  return { isFound: false, reachableNodes: [...(forward.queue.length === 0 ? forward : backward).labels.keys()] };
+}
