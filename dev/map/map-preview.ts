@@ -1,4 +1,10 @@
 import type { FeaturePreview } from "@dev/browser/feature-preview";
+import { createBrowserMapRenderer } from "./browser-map-renderer";
 
-// SKELETON
-export const mapPreview: FeaturePreview = { scenarios: {} };
+export const mapPreview: FeaturePreview = {
+  createAdapters: ({ adapters }) => ({ mapRenderer: createBrowserMapRenderer(adapters) }),
+  scenarios: {
+    "map-position": { tab: "Map" },
+    "map-base": { tab: "Map", isFreshInstall: true },
+  },
+};

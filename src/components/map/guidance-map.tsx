@@ -1,5 +1,33 @@
+import { useAtomValue } from "jotai";
+import { useMemo, useState } from "react";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { getLineBounds } from "@/domain/geo/bounds";
+import { NO_INSETS } from "@/domain/map/camera";
+import { getGuidanceTarget, getInitialCourseDeg, getReliableCourseDeg } from "@/domain/map/guidance-camera";
+import { useLiveOverlays } from "@/hooks/use-live-overlays";
+import { FollowingMap } from "./following-map";
+
+interface Props {
+  camera: "courseUp" | "overview";
+  insets: { top: number; bottom: number };
+}
+
 /** A map that fills its parent, with the route, destination and position. `insets` are covered by other views. */
-// SKELETON
-export function GuidanceMap(_props: { camera: "courseUp" | "overview"; insets: { top: number; bottom: number } }) {
-  return null;
+export function GuidanceMap({ camera, insets }: Props) {
+  const { overlays, fix, routeLine } = useLiveOverlays();
+  const { travelMode } = useAtomValue(settingsAtom);
+
+  // The map keeps its direction while the user stands still.
+  const [lastCourseDeg, setLastCourseDeg] = useState<number | null>(null);
+  const courseDeg = getReliableCourseDeg(fix) ?? lastCourseDeg;
+  if (courseDeg !== lastCourseDeg) setLastCourseDeg(courseDeg);
+
+  const routeBounds = useMemo(() => routeLine && getLineBounds(routeLine), [routeLine]);
+  const target = getGuidanceTarget(camera, {
+    position: fix,
+    courseDeg: courseDeg ?? getInitialCourseDeg(routeLine),
+    routeBounds,
+    travelMode,
+  });
+  return <FollowingMap target={target} overlays={overlays} insets={{ ...NO_INSETS, ...insets }} />;
 }

@@ -1,5 +1,10 @@
+import { useLiveOverlays } from "@/hooks/use-live-overlays";
+import { usePositionZoom } from "@/hooks/use-position-zoom";
+import { FollowingMap } from "./following-map";
+
 /** A map that fills its parent and follows the position, with the active trace. For the tablet Dashboard. */
-// SKELETON
 export function LiveMap() {
-  return null;
+  const { overlays, fix, routeLine, activeTraceBounds } = useLiveOverlays();
+  const zoom = usePositionZoom(fix, Boolean(activeTraceBounds ?? routeLine));
+  return <FollowingMap target={fix && { kind: "point", point: fix, zoom }} overlays={overlays} />;
 }

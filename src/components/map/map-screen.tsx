@@ -1,4 +1,71 @@
-// SKELETON
+import { useAtom, useAtomValue } from "jotai";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
+import { DownloadAreaDialog } from "@/components/regions/download-area-dialog";
+import { TracePickerSheet } from "@/components/traces/trace-picker-sheet";
+import type { Bounds } from "@/domain/geo/bounds";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { type MapViewport, POSITION_ZOOM } from "@/domain/map/camera";
+import type { FollowMode } from "@/domain/map/follow";
+import { useRuntime } from "@/hooks/use-runtime";
+import { BrowsableMap } from "./browsable-map";
+import { DroppedPinCard } from "./dropped-pin-card";
+import { FollowStatusNotice } from "./follow-status-notice";
+import { LayersSheet } from "./layers-sheet";
+import { MapControls } from "./map-controls";
+import { StoredTraceCard } from "./stored-trace-card";
+
+type Modal = { name: "layers" | "tracePicker" } | { name: "download"; bounds: Bounds };
+
 export function MapScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { map } = useRuntime();
+  const [{ mode, suspension }, dispatchFollowEvent] = useAtom(followStateAtom);
+  const shownTrace = useAtomValue(shownTraceAtom);
+  const [pin, setPin] = useState<Coordinates | null>(null);
+  const [modal, setModal] = useState<Modal | null>(null);
+  const viewportRef = useRef<MapViewport>(null);
+
+  const closeModal = () => setModal(null);
+  const openTracePicker = () => setModal({ name: "tracePicker" });
+  const openDownloadDialog = () =>
+    setModal(viewportRef.current && { name: "download", bounds: viewportRef.current.bounds });
+
+  function selectMode(newMode: FollowMode): void {
+    if (newMode === "storedTrace" && (!shownTrace || mode === "storedTrace")) openTracePicker();
+    else dispatchFollowEvent({ type: "selectMode", mode: newMode });
+  }
+
+  function renderCard() {
+    if (pin) return <DroppedPinCard pin={pin} onClose={() => setPin(null)} />;
+    if (mode === "storedTrace" && shownTrace)
+      return <StoredTraceCard trace={shownTrace.trace} onChange={openTracePicker} />;
+    return <FollowStatusNotice mode={mode} />;
+  }
+
+  return (
+    <View testID="map-screen" style={styles.screen}>
+      <BrowsableMap pin={pin} onDropPin={setPin} onViewportChange={(viewport) => (viewportRef.current = viewport)}>
+        {renderCard()}
+      </BrowsableMap>
+      <MapControls
+        mode={mode}
+        isSuspended={suspension !== null}
+        onSelectMode={selectMode}
+        onResume={() => dispatchFollowEvent({ type: "resume", zoom: viewportRef.current?.zoom ?? POSITION_ZOOM })}
+        onOpenLayers={() => setModal({ name: "layers" })}
+      />
+      {modal?.name === "layers" && <LayersSheet onDownloadArea={openDownloadDialog} onClose={closeModal} />}
+      {modal?.name === "download" && <DownloadAreaDialog bounds={modal.bounds} onClose={closeModal} />}
+      {modal?.name === "tracePicker" && (
+        <TracePickerSheet title={t("map.storedTrace.pickerTitle")} onPick={map.showStoredTrace} onClose={closeModal} />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

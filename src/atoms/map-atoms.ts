@@ -1,0 +1,25 @@
+import { atom } from "jotai";
+import { atomWithReducer } from "jotai/utils";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { EMPTY_ACTIVE_TRACE_LINE } from "@/domain/map/active-trace-line";
+import type { DetailSource } from "@/domain/map/detail-sources";
+import { INITIAL_FOLLOW_STATE, reduceFollowState } from "@/domain/map/follow";
+import type { MapAssets } from "@/domain/map/map-assets";
+import type { Trace } from "@/domain/traces/trace";
+import { tripAtom } from "./trip-atoms";
+
+export const mapAssetsAtom = atom<MapAssets | "pending" | "failed">("pending");
+
+/** What the Map tab's camera follows. */
+export const followStateAtom = atomWithReducer(INITIAL_FOLLOW_STATE, reduceFollowState);
+
+/** Up to date only while a map is visible. */
+export const activeTraceLineAtom = atom(EMPTY_ACTIVE_TRACE_LINE);
+
+export const isLoggingAtom = atom((get) => get(tripAtom).state === "running" && get(tripAtom).activeTraceId !== null);
+
+/** The stored trace that the Map tab draws, in every follow mode. */
+export const shownTraceAtom = atom<{ trace: Trace; segments: Coordinates[][] } | null>(null);
+
+/** The outcome of the latest check of the configured tile source. `source` is null until its TileJSON has loaded. */
+export const tileSourceCheckAtom = atom<{ source: DetailSource | null } | null>(null);

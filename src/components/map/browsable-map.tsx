@@ -1,0 +1,62 @@
+import { useAtom, useAtomValue } from "jotai";
+import { type ReactNode, useMemo } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
+import { getLineBounds } from "@/domain/geo/bounds";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import type { MapViewport } from "@/domain/map/camera";
+import { getFollowTarget } from "@/domain/map/follow";
+import { createLineFeatures, createPointFeatures, createTraceEndFeatures } from "@/domain/map/overlay-features";
+import { useLiveOverlays } from "@/hooks/use-live-overlays";
+import { usePositionZoom } from "@/hooks/use-position-zoom";
+import { useRuntime } from "@/hooks/use-runtime";
+import { MapCanvas } from "./map-canvas";
+import { MAP_CONTROLS_INSET } from "./map-controls";
+
+/** Room for one card. It is constant, so that the map does not move when a card appears. */
+const CARD_INSET = 96;
+
+interface Props {
+  pin: Coordinates | null;
+  onDropPin: (point: Coordinates) => void;
+  onViewportChange: (viewport: MapViewport) => void;
+  children: ReactNode;
+}
+
+/** The part of the Map tab that renders with each fix. */
+export function BrowsableMap({ pin, onDropPin, onViewportChange, children }: Props) {
+  const { map, waypoints } = useRuntime();
+  const { top, left, right } = useSafeAreaInsets();
+  const [followState, dispatchFollowEvent] = useAtom(followStateAtom);
+  const shownTrace = useAtomValue(shownTraceAtom);
+  const { overlays, fix, routeLine, activeTraceBounds } = useLiveOverlays();
+  const defaultZoom = usePositionZoom(fix, Boolean(activeTraceBounds ?? routeLine ?? shownTrace));
+
+  const { storedTraceBounds, storedTrace, traceEnds } = useMemo(() => {
+    const segments = shownTrace?.segments ?? [];
+    return {
+      storedTraceBounds: getLineBounds(segments.flat()),
+      storedTrace: createLineFeatures(segments),
+      traceEnds: createTraceEndFeatures(segments),
+    };
+  }, [shownTrace]);
+
+  const target = getFollowTarget(followState, { position: fix, activeTraceBounds, storedTraceBounds, defaultZoom });
+  // A position stays in the middle of the screen. A trace also has to stay clear of the buttons.
+  const rightPadding = target?.kind === "bounds" ? right + MAP_CONTROLS_INSET : right;
+  return (
+    <MapCanvas
+      target={target}
+      overlays={{ ...overlays, storedTrace, traceEnds, droppedPin: createPointFeatures(pin) }}
+      insets={{ top, left, right, bottom: 0 }}
+      cameraPadding={{ top: top + MAP_CONTROLS_INSET, left, right: rightPadding, bottom: CARD_INSET }}
+      hasDetailNotice={!pin}
+      onGestureStart={() => dispatchFollowEvent({ type: "gesture" })}
+      onViewportChange={onViewportChange}
+      onPress={map.isPressSupported ? onDropPin : undefined}
+      onWaypointPress={waypoints.openWaypoint}
+    >
+      {children}
+    </MapCanvas>
+  );
+}

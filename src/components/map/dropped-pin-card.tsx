@@ -1,0 +1,98 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
+import { liveFixAtom } from "@/atoms/location-atoms";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { Button } from "@/components/common/button";
+import { IconButton } from "@/components/common/icon-button";
+import { Panel } from "@/components/common/panel";
+import { Text } from "@/components/common/text";
+import { SPACING } from "@/constants/layout";
+import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
+import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useLiveValue } from "@/hooks/use-live-value";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { useRuntime } from "@/hooks/use-runtime";
+
+function PinDistance({ pin }: { pin: Coordinates }) {
+  const { t } = useTranslation();
+  const { formatRoundedDistance, formatCourse } = useFormatter();
+  const fix = useLiveValue(liveFixAtom);
+  if (!fix) return null;
+
+  const bearingDeg = getBearingDeg(fix, pin);
+  return (
+    <Text variant="captionStrong" isTabular>
+      {t("map.pin.distance", {
+        distance: formatRoundedDistance(getDistanceM(fix, pin)).text,
+        bearing: `${formatCourse(bearingDeg, "degrees").text} ${formatCourse(bearingDeg, "compassPoints").text}`,
+      })}
+    </Text>
+  );
+}
+
+export function DroppedPinCard({ pin, onClose }: { pin: Coordinates; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { destinations, waypoints } = useRuntime();
+  const openTab = useOpenTab();
+  const { coordinateFormat } = useAtomValue(settingsAtom);
+  const isNavigationSupported = useAtomValue(isNavigationSupportedAtom);
+
+  function navigateToPin(): void {
+    destinations.selectDestination({ ...pin, label: t("map.pin.title"), source: "map" });
+    onClose();
+    openTab("Navigate");
+  }
+
+  function saveAsWaypoint(): void {
+    void waypoints.markMapPoint(pin);
+    onClose();
+  }
+
+  return (
+    <Panel isFloating testID="map-pin-card">
+      <View style={styles.header}>
+        <View style={styles.text}>
+          <Text role="heading" variant="title">
+            {t("map.pin.title")}
+          </Text>
+          <PinDistance pin={pin} />
+          <Text variant="caption" color="secondaryText" selectable>
+            {formatCoordinates(pin, coordinateFormat).text}
+          </Text>
+        </View>
+        <View style={styles.close}>
+          <IconButton icon="close" label={t("map.pin.remove")} onPress={onClose} testID="map-pin-remove" />
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t("map.pin.save")}
+          variant={isNavigationSupported ? "secondary" : "primary"}
+          onPress={saveAsWaypoint}
+          testID="map-pin-save"
+          style={styles.action}
+        />
+        {isNavigationSupported && (
+          <Button
+            label={t("map.pin.navigate")}
+            icon="navigation-variant"
+            onPress={navigateToPin}
+            testID="map-pin-navigate"
+            style={styles.action}
+          />
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "flex-start" },
+  text: { flex: 1 },
+  close: { marginTop: -SPACING.screen, marginRight: -SPACING.screen },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/constants/layout";
+import { type CameraTarget, type MapInsets, NO_INSETS } from "@/domain/map/camera";
+import type { OverlayFeatures } from "@/domain/map/style/overlay-layers";
+import { MapCanvas } from "./map-canvas";
+import { ResumeButton } from "./resume-button";
+
+interface Props {
+  target: CameraTarget | null;
+  overlays: OverlayFeatures;
+  insets?: MapInsets;
+}
+
+/** A gesture suspends following until the button is pressed or the kind of `target` changes. */
+export function FollowingMap({ target, overlays, insets = NO_INSETS }: Props) {
+  const [suspendedKind, setSuspendedKind] = useState<CameraTarget["kind"]>();
+  if (suspendedKind && suspendedKind !== target?.kind) setSuspendedKind(undefined);
+
+  return (
+    <View style={styles.fill}>
+      <MapCanvas
+        target={suspendedKind ? null : target}
+        overlays={overlays}
+        insets={insets}
+        onGestureStart={() => setSuspendedKind(target?.kind)}
+      />
+      {suspendedKind && (
+        <View style={[styles.control, { top: insets.top }]}>
+          <ResumeButton onPress={() => setSuspendedKind(undefined)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  control: { position: "absolute", left: 0, margin: SPACING.screen },
+});

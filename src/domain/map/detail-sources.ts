@@ -1,0 +1,72 @@
+import { sort } from "d3-array";
+import type { Bounds } from "@/domain/geo/bounds";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import type { Region } from "@/domain/regions/region";
+import { BASE_MAX_ZOOM } from "./map-assets";
+import { containsPoint, doBoundsIntersect, getBoundsAreaDeg2, getDistanceToBoundsDeg } from "./map-bounds";
+
+/** Each vector source adds a copy of every detail layer to the style. */
+export const MAX_DRAWN_REGION_COUNT = 8;
+
+/** A user who zooms out until a region fills less of the view than this is looking at its surroundings. */
+const MIN_REGION_VIEW_FRACTION = 0.25;
+
+/** The lowest zoom for which the base has no tiles of its own. */
+export const DETAIL_MIN_ZOOM = BASE_MAX_ZOOM + 1;
+
+const BASE_CREDIT = "Natural Earth, GeoNames";
+const VECTOR_SCHEMA_CREDIT = "© OpenMapTiles © OpenStreetMap contributors";
+
+/** An installed region or the configured tile source. */
+export interface DetailSource extends Pick<Region, "id" | "format" | "bounds" | "minZoom" | "maxZoom" | "attribution"> {
+  location: { url: string } | { tiles: string[]; scheme: "xyz" | "tms" };
+  /** False while the tile source fails. Tiles that the renderer has cached are still drawn. */
+  isAvailable: boolean;
+}
+
+export interface MapFocus {
+  center: Coordinates;
+  zoom: number;
+  /** The visible area, when the user has moved the map there. Null while the map follows something. */
+  browsedBounds: Bounds | null;
+}
+
+export function createRegionSource(region: Region, filePath: string): DetailSource {
+  const { id, format, bounds, minZoom, maxZoom, attribution } = region;
+  const location = { url: `mbtiles://${encodeURI(filePath)}` };
+  return { id: `region-${id}`, format, bounds, minZoom, maxZoom, attribution, location, isAvailable: true };
+}
+
+/** The regions nearest to `center`, from the largest to the smallest, so that a local map covers a national one. */
+export function selectDrawnRegions(regions: Region[], center: Coordinates): Region[] {
+  const nearestRegions = sort(regions, ({ bounds }) => getDistanceToBoundsDeg(bounds, center));
+  return sort(
+    nearestRegions.slice(0, MAX_DRAWN_REGION_COUNT),
+    ({ bounds }) => -getBoundsAreaDeg2(bounds),
+    ({ id }) => id,
+  );
+}
+
+function doesRegionCover({ bounds, minZoom }: Region, { center, zoom, browsedBounds }: MapFocus): boolean {
+  if (!containsPoint(bounds, center)) return false;
+  if (!browsedBounds) return true;
+  return zoom >= minZoom && getBoundsAreaDeg2(bounds) >= MIN_REGION_VIEW_FRACTION * getBoundsAreaDeg2(browsedBounds);
+}
+
+/** A tile request tells the server where the user is, so a map that follows anything inside a region makes none. */
+export function isTileSourceNeeded(regions: Region[], focus: MapFocus): boolean {
+  return focus.zoom >= DETAIL_MIN_ZOOM && !regions.some((region) => doesRegionCover(region, focus));
+}
+
+export function isDetailMissing(sources: DetailSource[], { center, zoom }: MapFocus): boolean {
+  const hasDetail = sources.some(({ bounds, isAvailable }) => isAvailable && containsPoint(bounds, center));
+  return zoom >= DETAIL_MIN_ZOOM && !hasDetail;
+}
+
+export function getCredit(sources: DetailSource[], visibleBounds: Bounds, zoom: number): string {
+  const credits = sources
+    .filter(({ bounds, isAvailable }) => isAvailable && doBoundsIntersect(bounds, visibleBounds))
+    .map(({ attribution, format }) => attribution || (format === "vector" ? VECTOR_SCHEMA_CREDIT : BASE_CREDIT));
+  if (credits.length === 0 || zoom < DETAIL_MIN_ZOOM) credits.push(BASE_CREDIT);
+  return [...new Set(credits)].join(" · ");
+}

@@ -1,0 +1,44 @@
+import type { Language } from "@/domain/settings/language";
+import { getLocalizedName, interpolateByZoom } from "./expressions";
+import {
+  createFillLayer,
+  createLabelLayer,
+  createLineLayer,
+  type LayerTemplate,
+  selectFeatures,
+} from "./layer-builders";
+import type { MapColors } from "./map-colors";
+
+/** The bundled world. Its geometry has no `maxzoom`, so it shows wherever detail is missing. */
+export function createBaseLayers(colors: MapColors, language: Language): LayerTemplate[] {
+  const labelOptions = { text: getLocalizedName(language), haloColor: colors.halo };
+  return [
+    createFillLayer("land", selectFeatures("land", 0), colors.land),
+    createLineLayer("river", selectFeatures("river", 3), {
+      color: colors.water,
+      width: interpolateByZoom({ 3: 0.8, 9: 2.5 }),
+    }),
+    createFillLayer("lake", selectFeatures("lake", 0), colors.water),
+    createLineLayer("border", selectFeatures("border", 0), {
+      color: colors.boundary,
+      width: interpolateByZoom({ 0: 0.5, 6: 1.2 }),
+    }),
+    createLabelLayer("city", selectFeatures("city", 3), {
+      ...labelOptions,
+      size: interpolateByZoom({ 3: 11, 7: ["match", ["get", "minZoom"], 3, 16, 13] }),
+      color: colors.label,
+      layout: { "symbol-sort-key": ["get", "minZoom"], "text-padding": 8 },
+    }),
+    createLabelLayer(
+      "country",
+      { ...selectFeatures("country", 1), maxzoom: 7 },
+      {
+        ...labelOptions,
+        size: interpolateByZoom({ 1: 10, 6: 15 }),
+        color: colors.minorLabel,
+        font: "bold",
+        layout: { "symbol-sort-key": ["get", "minZoom"], "text-transform": "uppercase", "text-letter-spacing": 0.1 },
+      },
+    ),
+  ];
+}

@@ -1,0 +1,119 @@
+import type { FeatureCollection } from "geojson";
+import { MAP_FONTS } from "@/domain/map/map-assets";
+import type { Expression } from "./expressions";
+import { createLineLayer, type LayerTemplate } from "./layer-builders";
+import type { MapColors } from "./map-colors";
+
+/** In drawing order. Each is one GeoJSON source. */
+export const OVERLAY_IDS = [
+  "dimmedTrace",
+  "storedTrace",
+  "route",
+  "activeTraceHistory",
+  "activeTraceTail",
+  "traceEnds",
+  "waypoints",
+  "cursor",
+  "position",
+  "destination",
+  "droppedPin",
+] as const;
+
+export type OverlayId = (typeof OVERLAY_IDS)[number];
+export type OverlayFeatures = Partial<Record<OverlayId, FeatureCollection>>;
+export type OverlayLayer = LayerTemplate & { source: OverlayId };
+
+const CASING_WIDTH = 1.5;
+
+/** The style has a hidden layer of this id, below which a renderer inserts `layer`. */
+export function getAnchorId(layer: OverlayLayer): string {
+  return `${layer.id}-anchor`;
+}
+
+/** Every casing lies below every line, so that `sources` join without a seam. */
+function createCasedLines(sources: OverlayId[], color: string, width: number, colors: MapColors): OverlayLayer[] {
+  const casingOptions = { color: colors.overlayCasing, width: width + 2 * CASING_WIDTH };
+  return [
+    ...sources.map((source) => ({ source, ...createLineLayer(`${source}-casing`, {}, casingOptions) })),
+    ...sources.map((source) => ({ source, ...createLineLayer(source, {}, { color, width }) })),
+  ];
+}
+
+function createIconLayer(source: OverlayId, icon: string | Expression, anchor: "center" | "bottom"): OverlayLayer {
+  return {
+    id: source,
+    source,
+    type: "symbol",
+    layout: { "icon-image": icon, "icon-anchor": anchor, "icon-allow-overlap": true },
+  };
+}
+
+function getDotPaint(color: string, strokeColor: string) {
+  return { "circle-radius": 7, "circle-color": color, "circle-stroke-width": 3, "circle-stroke-color": strokeColor };
+}
+
+function getHaloPaint(color: string) {
+  return { "circle-radius": 15, "circle-color": color, "circle-opacity": 0.2 };
+}
+
+function createPositionLayers(colors: MapColors): OverlayLayer[] {
+  const selectPart = (part: string) => ({
+    id: `position-${part}`,
+    source: "position" as const,
+    filter: ["==", ["get", "part"], part] as Expression,
+  });
+  return [
+    { ...selectPart("accuracy"), type: "fill", paint: { "fill-color": colors.position, "fill-opacity": 0.15 } },
+    { ...selectPart("dot"), id: "position-halo", type: "circle", paint: getHaloPaint(colors.position) },
+    {
+      ...selectPart("course"),
+      type: "symbol",
+      layout: {
+        "icon-image": "course",
+        "icon-rotate": ["get", "courseDeg"],
+        "icon-rotation-alignment": "map",
+        "icon-allow-overlap": true,
+        "icon-ignore-placement": true,
+      },
+    },
+    { ...selectPart("dot"), type: "circle", paint: getDotPaint(colors.position, colors.positionRing) },
+    { ...selectPart("stale-dot"), type: "circle", paint: getDotPaint(colors.inactive, colors.positionRing) },
+  ];
+}
+
+export function createLineOverlayLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    ...createCasedLines(["dimmedTrace"], colors.inactive, 2.5, colors),
+    ...createCasedLines(["storedTrace"], colors.storedTrace, 4, colors),
+    ...createCasedLines(["route"], colors.route, 7, colors),
+    ...createCasedLines(["activeTraceHistory", "activeTraceTail"], colors.activeTrace, 4, colors),
+  ];
+}
+
+export function createMarkerOverlayLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    createIconLayer("traceEnds", ["get", "icon"], "center"),
+    {
+      id: "waypoints",
+      source: "waypoints",
+      type: "symbol",
+      layout: {
+        "icon-image": "waypoint",
+        "icon-allow-overlap": true,
+        "text-field": ["get", "name"],
+        // The Android bridge reads any array that starts with a string as an expression.
+        "text-font": ["literal", [MAP_FONTS.bold]],
+        "text-size": 12,
+        "text-anchor": "top",
+        "text-offset": [0, 1.15],
+        "text-optional": true,
+      },
+      paint: { "text-color": colors.waypoint, "text-halo-color": colors.halo, "text-halo-width": 1.5 },
+    },
+    { id: "cursor-halo", source: "cursor", type: "circle", paint: getHaloPaint(colors.accent) },
+    { id: "cursor", source: "cursor", type: "circle", paint: getDotPaint(colors.accent, colors.overlayCasing) },
+    ...createPositionLayers(colors),
+    createIconLayer("destination", "destination", "bottom"),
+    createIconLayer("droppedPin", "dropped-pin", "bottom"),
+  ];
+}

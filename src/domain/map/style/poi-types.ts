@@ -1,0 +1,42 @@
+import type { MapColors } from "./map-colors";
+
+/** `icon` names a Material Community icon. `subclasses` are values of the `poi` layer's attribute. */
+function definePoiType<Icon extends string>(icon: Icon, color: keyof MapColors, minZoom: number, subclasses: string[]) {
+  return { icon, color, minZoom, subclasses, isProminent: minZoom <= 12 };
+}
+
+export type PoiType = ReturnType<typeof definePoiType>;
+
+/** These win a collision with a street name. In ascending `minZoom`, which is also descending priority. */
+export const LANDMARK_POI_TYPES = [
+  definePoiType("home", "shelter", 11, ["alpine_hut", "wilderness_hut"]),
+  definePoiType("tent", "natureLabel", 12, ["camp_site"]),
+  definePoiType("home-roof", "shelter", 13, ["shelter"]),
+  definePoiType("water", "waterLabel", 13, ["spring"]),
+  definePoiType("waterfall", "waterLabel", 13, ["waterfall"]),
+  definePoiType("binoculars", "natureLabel", 14, ["viewpoint"]),
+  definePoiType("campfire", "shelter", 14, ["firepit", "bbq"]),
+  definePoiType("tunnel", "terrainLabel", 14, ["cave_entrance"]),
+  definePoiType("castle", "amenity", 14, ["castle", "ruins"]),
+  definePoiType("train", "transport", 14, ["station", "halt"]),
+  definePoiType("ferry", "transport", 14, ["ferry_terminal"]),
+  definePoiType("hospital", "mountainTrail", 14, ["hospital"]),
+];
+
+/** These lose a collision with a street name. */
+export const SERVICE_POI_TYPES = [
+  definePoiType("cup-water", "waterLabel", 15, ["drinking_water"]),
+  definePoiType("table-picnic", "natureLabel", 15, ["picnic_site"]),
+  definePoiType("tree", "natureLabel", 15, ["park"]),
+  definePoiType("bank", "amenity", 15, ["museum"]),
+  definePoiType("star", "amenity", 15, ["attraction"]),
+  definePoiType("cart", "amenity", 16, ["supermarket", "convenience"]),
+  definePoiType("pill", "amenity", 16, ["pharmacy"]),
+  definePoiType("human-male-female", "amenity", 16, ["toilets"]),
+  definePoiType("bed", "amenity", 16, ["hotel", "hostel", "guest_house", "motel", "chalet"]),
+  definePoiType("bus", "transport", 16, ["bus_stop", "bus_station"]),
+  definePoiType("tram", "transport", 16, ["tram_stop"]),
+  definePoiType("parking", "transport", 16, ["parking"]),
+  definePoiType("silverware-fork-knife", "amenity", 17, ["restaurant", "fast_food"]),
+  definePoiType("coffee", "amenity", 17, ["cafe"]),
+];
