@@ -1,18 +1,107 @@
-import type { Destination } from "@/domain/navigation/destination";
-import type { ContactPicker } from "@/ports/contact-picker";
-import type { Geocoder } from "@/ports/geocoder";
-import type { PlaceService } from "@/services/places/place-service";
+import pLimit from "p-limit";
+import {
+  destinationSearchAtom,
+  EMPTY_SEARCH,
+  hasOpenedGeoUrlAtom,
+  pendingContactAtom,
+  recentDestinationsAtom,
+  type SearchFailure,
+  selectedDestinationAtom,
+} from "@/atoms/destination-atoms";
+import { noticeAtom } from "@/atoms/notice-atoms";
+import { addRecentDestination, type Destination } from "@/domain/navigation/destination";
+import { i18n } from "@/i18n";
+import type { Contact, ContactPicker, PostalAddress } from "@/ports/contact-picker";
 import type { ServiceContext } from "@/services/service-context";
+import { loadRecentDestinations, saveRecentDestinations } from "@/storage/recent-destination-repository";
+import { logError } from "@/utils/log-error";
+import { createDestinationSearcher, type SearchDependencies } from "./destination-search";
 
+/** No method rejects: a failure is reported through `destinationSearchAtom`. */
 export interface DestinationService {
   /** Fills in the Navigate screen. */
   selectDestination: (destination: Destination | null) => void;
+  changeSearchText: (text: string) => Promise<void>;
+  /** Selects coordinates at once. Anything else is searched for. */
+  submitSearch: (text: string) => Promise<void>;
+  pickContact: () => Promise<void>;
+  selectContactAddress: (contact: Contact, address: PostalAddress) => Promise<void>;
+  dismissContact: () => void;
+  /** Called once guidance has started: moves `destination` to the recents and empties the Navigate screen. */
+  completeSelection: (destination: Destination) => void;
+  clearRecents: () => void;
 }
 
-// SKELETON
 export async function createDestinationService(
-  _context: ServiceContext,
-  _dependencies: { geocoder: Geocoder; contactPicker: ContactPicker; places: PlaceService },
+  context: ServiceContext,
+  { contactPicker, ...searchDependencies }: SearchDependencies & { contactPicker: ContactPicker },
 ): Promise<DestinationService> {
-  return { selectDestination() {} };
+  const { store, keyValueStore, device } = context;
+  const searcher = createDestinationSearcher(context, searchDependencies);
+  const enqueueWrite = pLimit(1);
+
+  function selectDestination(destination: Destination | null): void {
+    store.set(selectedDestinationAtom, destination);
+  }
+
+  function setRecents(recents: Destination[]): void {
+    store.set(recentDestinationsAtom, recents);
+    enqueueWrite(() => saveRecentDestinations(keyValueStore, recents)).catch((error: unknown) => {
+      logError(error);
+      store.set(noticeAtom, { message: i18n.t("common.saveFailed") });
+    });
+  }
+
+  function reportFailure(failure: SearchFailure): void {
+    store.set(destinationSearchAtom, { ...EMPTY_SEARCH, failure });
+  }
+
+  async function submitSearch(text: string): Promise<void> {
+    const [match] = await searcher.searchMatches(text);
+    if (match?.source === "coordinates") selectDestination(match);
+  }
+
+  async function selectContactAddress({ name }: Contact, { text }: PostalAddress): Promise<void> {
+    store.set(pendingContactAtom, null);
+    const matches = await searcher.searchMatches(text);
+    const [match, otherMatch] = matches.filter(({ source }) => source === "address");
+    // An ambiguous address stays in the list of matches, for the user to choose from.
+    if (match && !otherMatch)
+      selectDestination({ ...match, label: name || match.label, detail: text, source: "contact" });
+  }
+
+  async function pickContact(): Promise<void> {
+    const result = await contactPicker.pickContact().catch(logError);
+    if (!result || result.outcome === "unreadable") return reportFailure("contactUnreadable");
+    if (result.outcome === "denied") return reportFailure("contactsDenied");
+    if (result.outcome !== "picked") return;
+
+    const [address, otherAddress] = result.contact.addresses;
+    if (!address) return reportFailure("contactHasNoAddress");
+    if (otherAddress) return store.set(pendingContactAtom, result.contact);
+    await selectContactAddress(result.contact, address);
+  }
+
+  store.set(recentDestinationsAtom, (await loadRecentDestinations(keyValueStore).catch(logError)) ?? []);
+  device.subscribeToOpenedUrls((url) => {
+    if (!/^geo:/i.test(url)) return;
+    selectDestination(null);
+    store.set(hasOpenedGeoUrlAtom, true);
+    submitSearch(url).catch(logError);
+  });
+
+  return {
+    selectDestination,
+    changeSearchText: searcher.suggestMatches,
+    submitSearch,
+    pickContact,
+    selectContactAddress,
+    dismissContact: () => store.set(pendingContactAtom, null),
+    completeSelection(destination) {
+      setRecents(addRecentDestination(store.get(recentDestinationsAtom), destination));
+      selectDestination(null);
+      store.set(destinationSearchAtom, EMPTY_SEARCH);
+    },
+    clearRecents: () => setRecents([]),
+  };
 }

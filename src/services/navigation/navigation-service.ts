@@ -1,14 +1,132 @@
-import type { Announcer } from "@/ports/announcer";
-import type { Router } from "@/ports/router";
-import type { LocationService } from "@/services/location/location-service";
+import { selectedDestinationAtom } from "@/atoms/destination-atoms";
+import { languageAtom } from "@/atoms/device-atoms";
+import { liveFixAtom } from "@/atoms/location-atoms";
+import { type RouteRequest, routeRequestAtom } from "@/atoms/navigation-atoms";
+import { noticeAtom } from "@/atoms/notice-atoms";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { tripAtom } from "@/atoms/trip-atoms";
+import type { Fix } from "@/domain/location/fix";
+import type { Destination } from "@/domain/navigation/destination";
+import { createRoutePlan, createStraightLinePlan, type GuidancePlan } from "@/domain/navigation/guidance-plan";
+import type { TraceDirection } from "@/domain/navigation/trace-plan";
+import { RoutingError } from "@/domain/routing/route";
+import { i18n } from "@/i18n";
+import { TimeoutError } from "@/services/scheduler/scheduler";
 import type { ServiceContext } from "@/services/service-context";
+import { logError } from "@/utils/log-error";
+import { createGuidanceRunner, type GuidanceDependencies } from "./guidance-runner";
+import { loadTracePlan, type TraceRequest, TraceTooShortError } from "./load-trace-plan";
 
-export interface NavigationService {}
+const FIX_TIMEOUT_MS = 10_000;
 
-// SKELETON
+/**
+ * Each way of starting resolves to whether guidance started, and cancels any earlier start that is still pending.
+ * A failure is reported through `routeRequestAtom` for a destination, and as a notice for a trace.
+ */
+export interface NavigationService {
+  startRoute: (destination: Destination) => Promise<boolean>;
+  startStraightLine: (destination: Destination) => Promise<boolean>;
+  followTrace: (traceId: string, direction: TraceDirection) => Promise<boolean>;
+  /** Follows the active trace in reverse. */
+  retraceToStart: () => Promise<boolean>;
+  cancelStart: () => void;
+  endNavigation: () => void;
+}
+
+function toFailedRequest(error: unknown): RouteRequest {
+  if (error instanceof RoutingError) {
+    return { state: "failed", failure: error.failure, requiredGrade: error.requiredGrade };
+  }
+  if (error instanceof TimeoutError) return { state: "failed", failure: "noFix", requiredGrade: null };
+  logError(error);
+  return { state: "failed", failure: "invalidReply", requiredGrade: null };
+}
+
 export async function createNavigationService(
-  _context: ServiceContext,
-  _dependencies: { location: LocationService; router: Router; announcer: Announcer },
+  context: ServiceContext,
+  dependencies: GuidanceDependencies,
 ): Promise<NavigationService> {
-  return {};
+  const { store, scheduler } = context;
+  const runner = await createGuidanceRunner(context, dependencies);
+  let startController = new AbortController();
+
+  function cancelStart(): void {
+    startController.abort();
+    startController = new AbortController();
+    store.set(routeRequestAtom, { state: "none" });
+  }
+
+  async function startPlan(
+    loadPlan: (signal: AbortSignal) => Promise<GuidancePlan>,
+    reportFailure: (error: unknown) => void = (error) => store.set(routeRequestAtom, toFailedRequest(error)),
+  ): Promise<boolean> {
+    cancelStart();
+    const { signal } = startController;
+    try {
+      const plan = await loadPlan(signal);
+      if (signal.aborted) return false;
+      runner.startGuidance(plan);
+      store.set(routeRequestAtom, { state: "none" });
+      return true;
+    } catch (error) {
+      if (!signal.aborted) reportFailure(error);
+      return false;
+    }
+  }
+
+  /** Rejects with `TimeoutError`. */
+  async function waitForFix(): Promise<Fix> {
+    const liveFix = store.get(liveFixAtom);
+    if (liveFix) return liveFix;
+
+    store.set(routeRequestAtom, { state: "locating" });
+    const cleanups = [dependencies.location.requestUpdates("foreground")];
+    const nextFix = new Promise<Fix>((resolve) => cleanups.push(dependencies.location.subscribeToFixes(resolve)));
+    try {
+      return await scheduler.runWithTimeout(FIX_TIMEOUT_MS, () => nextFix);
+    } finally {
+      for (const cleanUp of cleanups) cleanUp();
+    }
+  }
+
+  async function loadRoutePlan(destination: Destination, signal: AbortSignal): Promise<GuidancePlan> {
+    const origin = await waitForFix();
+    if (signal.aborted) throw new Error("signal was aborted before the route was requested");
+    store.set(routeRequestAtom, { state: "routing" });
+    const { travelMode } = store.get(settingsAtom);
+    const route = await dependencies.router.route(origin, destination, travelMode, store.get(languageAtom), signal);
+    return createRoutePlan(route, destination, travelMode);
+  }
+
+  function startTrace(request: TraceRequest): Promise<boolean> {
+    return startPlan(
+      (signal) => loadTracePlan(context, request, signal),
+      (error) => {
+        const isTooShort = error instanceof TraceTooShortError;
+        if (!isTooShort) logError(error);
+        store.set(noticeAtom, { message: i18n.t(`navigation.trace.${isTooShort ? "tooShort" : "unreadable"}`) });
+      },
+    );
+  }
+
+  // A failure or a late reply belongs to the destination that it was requested for.
+  store.sub(selectedDestinationAtom, cancelStart);
+
+  return {
+    startRoute: (destination) => startPlan((signal) => loadRoutePlan(destination, signal)),
+    startStraightLine: (destination) =>
+      startPlan(async () =>
+        createStraightLinePlan(await waitForFix(), destination, store.get(settingsAtom).travelMode),
+      ),
+    followTrace: (traceId, direction) => startTrace({ traceId, direction }),
+    async retraceToStart() {
+      const traceId = store.get(tripAtom).activeTraceId;
+      return traceId !== null && startTrace({ traceId, direction: "reverse", label: i18n.t("navigation.trace.start") });
+    },
+    cancelStart,
+    endNavigation() {
+      cancelStart();
+      runner.endGuidance();
+    },
+  };
 }

@@ -1,0 +1,134 @@
+import { max } from "d3-array";
+import type { Fix } from "@/domain/location/fix";
+import { parsePath, simulateGuidance } from "@dev/navigation/simulate-guidance";
+import { WALKING_SPEED_MPS } from "@dev/simulation/walker";
+import { createReceiverNoise } from "@dev/trip/receiver-noise";
+import { fc } from "@test/seeded-properties";
+import { createPlan, type GuidancePlan } from "../guidance-plan";
+import { createVertices } from "../line";
+import type { NavState } from "../nav-state";
+import { getTarget } from "../target";
+import { addWhiteNoise, applyFixes, createFix, createTestPlan, walkThrough } from "./guidance-fixtures";
+
+/** Of a walk along the whole of `plan` at `WALKING_SPEED_MPS`. */
+function getMaxProgressErrorM(plan: GuidancePlan, fixes: Fix[]): number {
+  const states = simulateGuidance(plan, fixes).filter(({ state }) => state !== "arrived");
+  return max(states, ({ progressM }, index) => Math.abs(progressM - (index + 1) * WALKING_SPEED_MPS)) ?? 0;
+}
+
+function hasAlarm(states: NavState[]): boolean {
+  return states.some(({ state, direction }) => state === "offRoute" || direction.isWrongWay);
+}
+
+function assertForSeeds(assertSeed: (seed: number) => void): void {
+  fc.assert(fc.property(fc.noShrink(fc.integer({ min: 1 })), assertSeed), { numRuns: 20 });
+}
+
+describe("a 2 km loop whose ends are 8 m apart", () => {
+  const LOOP = "0,0 0,500 500,500 500,0 8,0";
+  const plan = createTestPlan(LOOP);
+
+  it("has its whole length remaining when the first fix is nearer its end", () => {
+    expect(applyFixes(plan, [createFix([7, 0])]).remainingM).toBeCloseTo(1992, 0);
+  });
+
+  it("arrives only at the end of the walk around it", () => {
+    const states = simulateGuidance(plan, walkThrough(`7,0 ${LOOP}`));
+
+    expect(states.findIndex(({ state }) => state === "arrived") * WALKING_SPEED_MPS).toBeGreaterThan(1970);
+  });
+
+  it("does not arrive when the user sets off the wrong way and comes back", () => {
+    expect(applyFixes(plan, walkThrough("0,0 100,0 0,0")).remainingM).toBeCloseTo(1992, 0);
+  });
+
+  it("counts laps", () => {
+    const lap = "0,100 100,100 100,0 0,0";
+    const lapsPlan = createTestPlan(`0,0 ${lap} ${lap} ${lap}`);
+
+    expect(applyFixes(lapsPlan, walkThrough(`0,0 ${lap} 0,50`)).remainingM).toBeCloseTo(750, 0);
+  });
+});
+
+describe("1 km out and back on one line, with ±8 m of noise", () => {
+  const plan = createTestPlan("0,0 0,1000 0,0");
+
+  it("has 1,700 m remaining after 300 m", () => {
+    assertForSeeds((seed) => {
+      const { remainingM } = applyFixes(plan, addWhiteNoise(walkThrough("0,0 0,300"), 8, seed));
+
+      expect(Math.abs(remainingM - 1700)).toBeLessThan(9);
+    });
+  });
+
+  it("rejoins the return leg after a 60 m detour from it", () => {
+    const fixes = walkThrough("0,0 0,1000 0,700 60,700 60,600 0,600 0,590");
+    assertForSeeds((seed) => {
+      expect(Math.abs(applyFixes(plan, addWhiteNoise(fixes, 8, seed)).remainingM - 590)).toBeLessThan(9);
+    });
+  });
+
+  it("moves to the return leg when the user turns back early", () => {
+    expect(applyFixes(plan, walkThrough("0,0 0,600 0,300")).remainingM).toBeCloseTo(300, 0);
+  });
+});
+
+describe("six 80 m switchback legs 15 m apart", () => {
+  const SWITCHBACKS = "0,0 80,0 80,15 0,15 0,30 80,30 80,45 0,45 0,60 80,60 80,75 0,75";
+  const plan = createTestPlan(SWITCHBACKS);
+  const fixes = walkThrough(SWITCHBACKS, { hAccM: 10 });
+
+  it("skips no leg with ±10 m of noise", () => {
+    assertForSeeds((seed) => expect(getMaxProgressErrorM(plan, addWhiteNoise(fixes, 10, seed))).toBeLessThan(60));
+  });
+
+  it("raises no alarm with ±10 m of noise", () => {
+    assertForSeeds((seed) => expect(hasAlarm(simulateGuidance(plan, addWhiteNoise(fixes, 10, seed)))).toBe(false));
+  });
+
+  it("raises no alarm with the correlated noise of a forest", () => {
+    assertForSeeds((seed) => {
+      expect(hasAlarm(simulateGuidance(plan, fixes.map(createReceiverNoise("forest", seed))))).toBe(false);
+    });
+  });
+
+  it("skips no leg when every fix is nearer the next one", () => {
+    const biasedFixes = walkThrough("0,10 80,10 80,25 0,25 0,40 80,40 80,55 0,55");
+
+    expect(getMaxProgressErrorM(plan, biasedFixes)).toBeLessThan(60);
+  });
+
+  it("skips no leg during a long rest", () => {
+    const restFixes = Array.from({ length: 1800 }, () => createFix([30, 14], { speedMps: 0 }));
+
+    expect(applyFixes(plan, [...walkThrough("0,0 30,0"), ...restFixes]).progressM).toBeCloseTo(30, 0);
+  });
+
+  it("gives the bearing and distance to the route from 200 m beside it", () => {
+    const navState = applyFixes(plan, [createFix([0, 0]), ...walkThrough("0,-200 40,-200")]);
+
+    expect(getTarget(plan, navState, createFix([40, -200]))).toMatchObject({
+      reason: "offRoute",
+      distanceM: expect.closeTo(200, 0),
+    });
+  });
+});
+
+describe.each([18, -18])("a pavement %d m beside two turns that are 12 m apart", (driftM) => {
+  const JOG = "0,0 0,100 12,100 12,200";
+  const { destination } = createTestPlan(JOG);
+  const steps = [1, 2, 3].map((endIndex) => ({ endIndex, isOffPath: false }));
+  const plan = createPlan({ kind: "trace", destination, travelMode: "walk", steps }, createVertices(parsePath(JOG)));
+  const pavement = `${driftM},0 ${driftM},${100 - driftM} ${12 + driftM},${100 - driftM} ${12 + driftM},170`;
+  const states = simulateGuidance(plan, walkThrough(pavement));
+
+  it("shows the turns in order", () => {
+    const stepIndices = states.map(({ stepIndex }) => stepIndex);
+
+    expect(stepIndices.filter((stepIndex, index) => stepIndex !== stepIndices[index - 1])).toEqual([0, 1, 2]);
+  });
+
+  it("raises no alarm", () => {
+    expect(hasAlarm(states)).toBe(false);
+  });
+});

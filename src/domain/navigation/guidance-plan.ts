@@ -1,0 +1,59 @@
+import type { Coordinates } from "@/domain/geo/coordinates";
+import type { Route, Step } from "@/domain/routing/route";
+import type { Settings } from "@/domain/settings/settings";
+import type { Destination } from "./destination";
+import { getVertex, type LineVertex, createVertices } from "./line";
+import { createLineIndex, type LineIndex } from "./line-index";
+
+/** A step without a maneuver. Traces and straight lines have no known junctions, so they have no turns. */
+export type Leg = Pick<Step, "endIndex" | "isOffPath">;
+
+export type PlanDetails = { destination: Destination; travelMode: Settings["travelMode"] } & (
+  | ({ kind: "route" } & Pick<Route, "steps" | "durationMs" | "hardestGrade">)
+  | { kind: "trace" | "straightLine"; steps: Leg[] }
+);
+
+/** What is being followed. It never changes: a reroute makes a new plan. */
+export type GuidancePlan = PlanDetails & { vertices: LineVertex[]; lineIndex: LineIndex };
+
+export type RoutePlan = Extract<GuidancePlan, { kind: "route" }>;
+
+export function createPlan(details: PlanDetails, vertices: LineVertex[]): GuidancePlan {
+  return { ...details, vertices, lineIndex: createLineIndex(vertices) };
+}
+
+export function createRoutePlan(
+  { steps, durationMs, hardestGrade, polyline }: Route,
+  destination: Destination,
+  travelMode: Settings["travelMode"],
+): GuidancePlan {
+  // A route between identical points can consist of that one point.
+  const vertices = createVertices(polyline.length > 1 ? polyline : [destination, destination]);
+  return createPlan({ kind: "route", destination, travelMode, steps, durationMs, hardestGrade }, vertices);
+}
+
+export function createStraightLinePlan(
+  origin: Coordinates,
+  destination: Destination,
+  travelMode: Settings["travelMode"],
+): GuidancePlan {
+  const steps = [{ endIndex: 1, isOffPath: true }];
+  return createPlan({ kind: "straightLine", destination, travelMode, steps }, createVertices([origin, destination]));
+}
+
+/** The step's maneuver, or null when `plan` has no turns or no such step. */
+export function findTurn(plan: GuidancePlan, stepIndex: number): Step | null {
+  return plan.kind === "route" ? (plan.steps[stepIndex] ?? null) : null;
+}
+
+export function isOffPathStep(plan: GuidancePlan, stepIndex: number): boolean {
+  return plan.steps[stepIndex]?.isOffPath ?? false;
+}
+
+export function getStepStart(plan: GuidancePlan, stepIndex: number): LineVertex {
+  return getVertex(plan.vertices, plan.steps[stepIndex - 1]?.endIndex ?? 0);
+}
+
+export function getStepEnd(plan: GuidancePlan, stepIndex: number): LineVertex {
+  return getStepStart(plan, stepIndex + 1);
+}

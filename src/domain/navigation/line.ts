@@ -1,0 +1,60 @@
+import { bisector } from "d3-array";
+import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
+import { projectToPlane } from "@/domain/geo/local-plane";
+
+/** Up to this length, a planar distance is within 0.1 % of the haversine distance and far cheaper. */
+const MAX_PLANAR_DISTANCE_M = 2000;
+
+/** `progressM` and `ascentM` accumulate from the start of the line. */
+export interface LineVertex extends Coordinates {
+  progressM: number;
+  ascentM: number;
+}
+
+const progressBisector = bisector((vertex: LineVertex) => vertex.progressM);
+
+export function getSegmentLengthM(from: Coordinates, to: Coordinates): number {
+  const { x, y } = projectToPlane(from, to);
+  const planarDistanceM = Math.hypot(x, y);
+  return planarDistanceM <= MAX_PLANAR_DISTANCE_M ? planarDistanceM : getDistanceM(from, to);
+}
+
+export function appendVertex(vertices: LineVertex[], point: Coordinates, ascentM = 0): void {
+  const previous = vertices[vertices.length - 1];
+  const progressM = previous ? previous.progressM + getSegmentLengthM(previous, point) : 0;
+  vertices.push({ lat: point.lat, lon: point.lon, progressM, ascentM });
+}
+
+export function createVertices(points: readonly Coordinates[]): LineVertex[] {
+  const vertices: LineVertex[] = [];
+  for (const point of points) appendVertex(vertices, point);
+  return vertices;
+}
+
+export function getVertex(vertices: readonly LineVertex[], index: number): LineVertex {
+  const vertex = vertices[index];
+  if (!vertex) throw new RangeError(`index must be between 0 and ${vertices.length - 1}, received ${index}`);
+  return vertex;
+}
+
+export function getLastVertex(vertices: readonly LineVertex[]): LineVertex {
+  return getVertex(vertices, vertices.length - 1);
+}
+
+/** The point at `progressM`, which is clamped to the line. */
+export function interpolateVertex(vertices: readonly LineVertex[], progressM: number): LineVertex {
+  const endIndex = progressBisector.right(vertices, progressM);
+  const start = vertices[endIndex - 1];
+  const end = vertices[endIndex];
+  if (!start) return getVertex(vertices, 0);
+  if (!end) return start;
+
+  const fraction = (progressM - start.progressM) / (end.progressM - start.progressM);
+  return {
+    lat: start.lat + fraction * (end.lat - start.lat),
+    lon: normalizeSignedAngleDeg(start.lon + fraction * normalizeSignedAngleDeg(end.lon - start.lon)),
+    progressM,
+    ascentM: start.ascentM + fraction * (end.ascentM - start.ascentM),
+  };
+}

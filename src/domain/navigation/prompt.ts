@@ -1,0 +1,58 @@
+import type { Fix } from "@/domain/location/fix";
+import type { Step } from "@/domain/routing/route";
+import { findTurn, getStepStart, type GuidancePlan } from "./guidance-plan";
+import type { NavState } from "./nav-state";
+import { getTarget, type Target } from "./target";
+
+/** A turn is announced as it becomes the next one, again at `NEAR` on a long leg, and finally at `NOW`. */
+const URGENCY = { far: 0, near: 1, now: 2 };
+const NEAR = { minDistanceM: 120, leadTimeSec: 30 };
+const NOW = { minDistanceM: 30, leadTimeSec: 7 };
+
+/** Off route, the alert repeats at twice this distance and at every doubling after that. */
+const OFF_ROUTE_REPEAT_BASE_M = 50;
+
+/** `subject` identifies what the prompt is about. Each subject is announced once for each rise in `urgency`. */
+export type Prompt = { subject: string; urgency: number } & (
+  | { kind: "turnAhead"; turn: Step; distanceM: number }
+  | { kind: "turnNow"; turn: Step; closeNextTurn: Step | null }
+  | { kind: "target"; target: Target }
+  | { kind: "arrived" }
+);
+
+function getLeadDistanceM({ minDistanceM, leadTimeSec }: typeof NOW, fix: Fix): number {
+  return Math.max(minDistanceM, leadTimeSec * (fix.speedMps ?? 0));
+}
+
+function findTurnPrompt(plan: GuidancePlan, navState: NavState, fix: Fix, turn: Step): Prompt | null {
+  const { stepIndex, distToStepM, progressM } = navState;
+  // The step advances before its turn is made. The next instruction, spoken then, would be taken for that turn.
+  if (progressM < getStepStart(plan, stepIndex).progressM) return null;
+
+  const subject = `turn-${stepIndex}`;
+  const nowDistanceM = getLeadDistanceM(NOW, fix);
+  if (distToStepM <= nowDistanceM && turn.maneuver !== "arrive") {
+    const nextTurn = findTurn(plan, stepIndex + 1);
+    const closeNextTurn = nextTurn && nextTurn.distanceM <= 2 * nowDistanceM ? nextTurn : null;
+    return { kind: "turnNow", subject, urgency: URGENCY.now, turn, closeNextTurn };
+  }
+  const nearDistanceM = getLeadDistanceM(NEAR, fix);
+  const isNear = distToStepM <= nearDistanceM && turn.distanceM > 2 * nearDistanceM;
+  return { kind: "turnAhead", subject, urgency: isNear ? URGENCY.near : URGENCY.far, turn, distanceM: distToStepM };
+}
+
+/** What there is to say at this moment, whether or not it has been said. */
+export function findPrompt(plan: GuidancePlan, navState: NavState, fix: Fix): Prompt | null {
+  if (navState.state === "arrived") return { kind: "arrived", subject: "arrived", urgency: 0 };
+
+  const target = getTarget(plan, navState, fix);
+  const turn = findTurn(plan, navState.stepIndex);
+  if (turn && target.reason === "followLine") return findTurnPrompt(plan, navState, fix, turn);
+
+  const doublingCount = Math.max(0, Math.floor(Math.log2(target.distanceM / OFF_ROUTE_REPEAT_BASE_M)));
+  return { kind: "target", subject: target.reason, urgency: target.reason === "offRoute" ? doublingCount : 0, target };
+}
+
+export function isNewPrompt(prompt: Prompt, lastPrompt: Prompt | null): boolean {
+  return prompt.subject !== lastPrompt?.subject || prompt.urgency > lastPrompt.urgency;
+}

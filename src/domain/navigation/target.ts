@@ -1,0 +1,61 @@
+import { normalizeBearingDeg, normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
+import type { Fix } from "@/domain/location/fix";
+import { getStepEnd, type GuidancePlan, isOffPathStep } from "./guidance-plan";
+import { interpolateVertex } from "./line";
+import type { NavState } from "./nav-state";
+
+/** Far enough that a few metres of position error do not swing the arrow. */
+const LOOK_AHEAD_M = 30;
+
+/** Below this speed, a receiver's course is noise. */
+const MIN_COURSE_SPEED_MPS = 0.5;
+
+const CARDINAL_DIRECTIONS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"] as const;
+
+/** A point that an arrow leads to where no turn instruction applies. */
+export interface Target {
+  reason: "offRoute" | "straightLine" | "offPath" | "wrongWay" | "followLine";
+  bearingDeg: number;
+  distanceM: number;
+}
+
+export function getTarget(plan: GuidancePlan, navState: NavState, position: Coordinates): Target {
+  const { stepIndex, progressM, distToStepM } = navState;
+  if (navState.state === "offRoute") {
+    const point = interpolateVertex(plan.vertices, progressM);
+    return { reason: "offRoute", bearingDeg: getBearingDeg(position, point), distanceM: getDistanceM(position, point) };
+  }
+  if (isOffPathStep(plan, stepIndex)) {
+    return {
+      reason: plan.kind === "straightLine" ? "straightLine" : "offPath",
+      bearingDeg: getBearingDeg(position, getStepEnd(plan, stepIndex)),
+      distanceM: distToStepM,
+    };
+  }
+  return {
+    reason: navState.direction.isWrongWay ? "wrongWay" : "followLine",
+    bearingDeg: getBearingDeg(position, interpolateVertex(plan.vertices, progressM + LOOK_AHEAD_M)),
+    distanceM: distToStepM,
+  };
+}
+
+/** Null while standing still. */
+export function getReliableCourseDeg({ speedMps, courseDeg }: Fix): number | null {
+  return (speedMps ?? 0) >= MIN_COURSE_SPEED_MPS ? courseDeg : null;
+}
+
+/** `bearingDeg` relative to `headingDeg`; right is positive. */
+export function getArrowDeg(bearingDeg: number, headingDeg: number | null): number | null {
+  return headingDeg === null ? null : normalizeSignedAngleDeg(bearingDeg - headingDeg);
+}
+
+export function classifyCorrectiveTurn(arrowDeg: number): "ahead" | "left" | "right" | "around" {
+  if (Math.abs(arrowDeg) < 30) return "ahead";
+  if (Math.abs(arrowDeg) > 150) return "around";
+  return arrowDeg < 0 ? "left" : "right";
+}
+
+export function getCardinalDirection(bearingDeg: number): (typeof CARDINAL_DIRECTIONS)[number] {
+  return CARDINAL_DIRECTIONS[Math.round(normalizeBearingDeg(bearingDeg) / 45)] ?? "n";
+}

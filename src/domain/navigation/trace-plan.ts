@@ -1,0 +1,91 @@
+import { simplifySegments } from "@/domain/traces/overview";
+import type { TracePoint } from "@/domain/traces/trace";
+import { createPlan, type GuidancePlan, type Leg } from "./guidance-plan";
+import { appendVertex, getLastVertex, getSegmentLengthM, type LineVertex } from "./line";
+
+/** Below a receiver's error, so no real bend is lost. */
+const SIMPLIFICATION_TOLERANCE_M = 3;
+
+/** A vertex is kept after this much climbing, so that remaining ascent is right on straight stretches too. */
+const ASCENT_RESOLUTION_M = 10;
+
+/** Nothing is known of the way between two segments that are farther apart than this. */
+const MIN_GAP_M = 100;
+
+export type TraceDirection = "forward" | "reverse";
+
+interface TracePlanBuilder {
+  /** Takes the trace's points in recorded order, one page at a time. */
+  addPoints: (points: readonly TracePoint[]) => void;
+  /** Null when the trace does not leave its first point. */
+  buildPlan: (label: string) => GuidancePlan | null;
+}
+
+function reverseVertices(vertices: readonly LineVertex[]): LineVertex[] {
+  const end = getLastVertex(vertices);
+  return vertices
+    .map(({ lat, lon, progressM, ascentM }) => ({
+      lat,
+      lon,
+      progressM: end.progressM - progressM,
+      ascentM: end.ascentM - ascentM,
+    }))
+    .reverse();
+}
+
+/** A gap runs from the vertex before its end index to that index. */
+function createLegs(gapEndIndices: readonly number[], lastIndex: number): Leg[] {
+  const legs = gapEndIndices.flatMap((endIndex) => [
+    { endIndex: endIndex - 1, isOffPath: false },
+    { endIndex, isOffPath: true },
+  ]);
+  legs.push({ endIndex: lastIndex, isOffPath: false });
+  return legs.filter((leg, index) => leg.endIndex > (legs[index - 1]?.endIndex ?? 0));
+}
+
+/** Keeps only the simplified line in memory, so a trace of any size can be followed. */
+export function createTracePlanBuilder(direction: TraceDirection): TracePlanBuilder {
+  const isReversed = direction === "reverse";
+  const getClimbM = (point: TracePoint) => (isReversed ? point.descentM : point.ascentM);
+  const vertices: LineVertex[] = [];
+  const gapEndIndices: number[] = [];
+  let run: TracePoint[] = [];
+  let previousPoint: TracePoint | undefined;
+
+  function flushRun(): void {
+    const keptPoints = simplifySegments([run], SIMPLIFICATION_TOLERANCE_M).flat();
+    for (const point of keptPoints) appendVertex(vertices, point, getClimbM(point));
+    run = [];
+  }
+
+  function addPoint(point: TracePoint): void {
+    if (previousPoint && previousPoint.segment !== point.segment) {
+      flushRun();
+      if (getSegmentLengthM(previousPoint, point) > MIN_GAP_M) gapEndIndices.push(vertices.length);
+    } else if (previousPoint?.distanceM === point.distanceM) {
+      // The trace counted no distance for this point, so it is scatter during a rest.
+      return;
+    }
+    previousPoint = point;
+    run.push(point);
+    if (getClimbM(point) - getClimbM(run[0] ?? point) >= ASCENT_RESOLUTION_M) flushRun();
+  }
+
+  return {
+    addPoints(points) {
+      points.forEach(addPoint);
+      flushRun();
+    },
+    buildPlan(label) {
+      if (vertices.length < 2) return null;
+      const planVertices = isReversed ? reverseVertices(vertices) : vertices;
+      const planGaps = isReversed ? gapEndIndices.map((index) => vertices.length - index).reverse() : gapEndIndices;
+      const { lat, lon } = getLastVertex(planVertices);
+      const steps = createLegs(planGaps, vertices.length - 1);
+      return createPlan(
+        { kind: "trace", destination: { label, lat, lon, source: "trace" }, travelMode: "walk", steps },
+        planVertices,
+      );
+    },
+  };
+}

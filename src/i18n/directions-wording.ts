@@ -1,0 +1,49 @@
+import type { Fix } from "@/domain/location/fix";
+import type { Directions } from "@/domain/navigation/directions";
+import type { Guidance } from "@/domain/navigation/guidance";
+import { findTurn } from "@/domain/navigation/guidance-plan";
+import {
+  classifyCorrectiveTurn,
+  getArrowDeg,
+  getCardinalDirection,
+  getReliableCourseDeg,
+  getTarget,
+  type Target,
+} from "@/domain/navigation/target";
+import type { Language } from "@/domain/settings/language";
+import { i18n } from "./index";
+
+const DIRECTIONS_KINDS = {
+  offRoute: "offRoute",
+  straightLine: "straightLine",
+  offPath: "straightLine",
+  wrongWay: "alongLine",
+  followLine: "alongLine",
+} as const satisfies Record<Target["reason"], Directions["kind"]>;
+
+/** Left and right need a known heading. Without one, the way back is given as a compass direction. */
+export function wordCorrectiveTurn(arrowDeg: number | null, bearingDeg: number, lng: Language): string {
+  if (arrowDeg !== null) return i18n.t(`navigation.correctiveTurn.${classifyCorrectiveTurn(arrowDeg)}`, { lng });
+  const direction = i18n.t(`navigation.towards.${getCardinalDirection(bearingDeg)}`, { lng });
+  return i18n.t("navigation.correctiveTurn.cardinal", { direction, lng });
+}
+
+/** `fix` is null when there is no current position. */
+export function wordDirections({ plan, navState }: Guidance, fix: Fix | null, lng: Language): Directions {
+  if (navState.state === "arrived") return { kind: "arrived" };
+  if (!fix) return { kind: "noFix" };
+
+  const { reason, bearingDeg, distanceM } = getTarget(plan, navState, fix);
+  const turn = findTurn(plan, navState.stepIndex);
+  if (turn && reason === "followLine") {
+    const { maneuver, maneuverBearingDeg: arrowDeg, instruction, name, exitNumber } = turn;
+    return { kind: "turn", maneuver, arrowDeg, distToStepM: distanceM, instruction, name, exitNumber };
+  }
+
+  const arrowDeg = getArrowDeg(bearingDeg, getReliableCourseDeg(fix));
+  const instruction =
+    reason === "offRoute"
+      ? wordCorrectiveTurn(arrowDeg, bearingDeg, lng)
+      : i18n.t(`navigation.instruction.${reason}`, { label: plan.destination.label, lng });
+  return { kind: DIRECTIONS_KINDS[reason], bearingDeg, arrowDeg, distanceM, instruction };
+}

@@ -1,0 +1,112 @@
+import { type DestinationSearch, destinationSearchAtom, EMPTY_SEARCH } from "@/atoms/destination-atoms";
+import { languageAtom } from "@/atoms/device-atoms";
+import { lastKnownFixAtom } from "@/atoms/location-atoms";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { waypointsAtom } from "@/atoms/waypoint-atoms";
+import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
+import { parseCoordinates } from "@/domain/coordinates/parse-coordinates";
+import type { ParsedCoordinates } from "@/domain/coordinates/parsed-coordinates";
+import type { Destination } from "@/domain/navigation/destination";
+import {
+  findWaypointMatches,
+  getSearchQuery,
+  mergeMatches,
+  toAddressDestination,
+  toPlaceDestination,
+} from "@/domain/navigation/destination-matches";
+import { type Geocoder, GeocodingError, type GeocodingFailure } from "@/ports/geocoder";
+import type { PlaceService } from "@/services/places/place-service";
+import type { ServiceContext } from "@/services/service-context";
+import { logError } from "@/utils/log-error";
+
+const GEOCODING_TIMEOUT_MS = 10_000;
+const MIN_LOCAL_QUERY_LENGTH = 2;
+
+export interface SearchDependencies {
+  geocoder: Geocoder;
+  places: PlaceService;
+}
+
+interface DestinationSearcher {
+  /** Lists what the device itself knows. Nothing is sent. */
+  suggestMatches: (text: string) => Promise<void>;
+  /** Also asks the geocoder. Resolves to the matches, or to none when a newer search has replaced this one. */
+  searchMatches: (text: string) => Promise<Destination[]>;
+}
+
+export function createDestinationSearcher(
+  { store, scheduler, network }: ServiceContext,
+  { geocoder, places }: SearchDependencies,
+): DestinationSearcher {
+  function toCoordinateMatches(parsed: ParsedCoordinates): Destination[] {
+    if ("error" in parsed) return [];
+    const { text } = formatCoordinates(parsed.coordinates, store.get(settingsAtom).coordinateFormat);
+    const naming = parsed.label ? { label: parsed.label, detail: text } : { label: text };
+    return [{ ...parsed.coordinates, ...naming, source: "coordinates" }];
+  }
+
+  async function findLocalMatches(query: string): Promise<Destination[]> {
+    if (query.length < MIN_LOCAL_QUERY_LENGTH) return [];
+    const foundPlaces = (await places.searchPlaces(query, store.get(lastKnownFixAtom)).catch(logError)) ?? [];
+    return mergeMatches(findWaypointMatches(store.get(waypointsAtom), query), foundPlaces.map(toPlaceDestination));
+  }
+
+  async function findAddresses(query: string): Promise<{ matches: Destination[]; failure: GeocodingFailure | null }> {
+    try {
+      const addresses = await scheduler.runWithTimeout(GEOCODING_TIMEOUT_MS, () => {
+        const reply = geocoder.search(query, store.get(languageAtom));
+        // Offline, Android's geocoder never answers. The check runs beside it, because iOS can take 5 s to answer that.
+        const replyIfOnline = network.isOnline().then((isOnline) => {
+          if (!isOnline) throw new GeocodingError("noConnection", "network is offline");
+          return reply;
+        });
+        return Promise.race([reply, replyIfOnline]);
+      });
+      return { matches: addresses.map(toAddressDestination), failure: null };
+    } catch (error) {
+      return { matches: [], failure: error instanceof GeocodingError ? error.failure : "noConnection" };
+    }
+  }
+
+  /** Returns a function that applies the search's result, and says whether the search was still the latest. */
+  function beginSearch(search: DestinationSearch): (result: Partial<DestinationSearch>) => boolean {
+    store.set(destinationSearchAtom, search);
+    return (result) => {
+      const isLatest = store.get(destinationSearchAtom) === search;
+      if (isLatest) store.set(destinationSearchAtom, { ...search, ...result });
+      return isLatest;
+    };
+  }
+
+  return {
+    async suggestMatches(text) {
+      // The previous matches stay until the new ones are ready, so that the list does not flicker.
+      const finishSearch = beginSearch({ ...EMPTY_SEARCH, text, matches: store.get(destinationSearchAtom).matches });
+      const parsed = parseCoordinates(text);
+      finishSearch({ matches: parsed ? toCoordinateMatches(parsed) : await findLocalMatches(getSearchQuery(text)) });
+    },
+
+    async searchMatches(text) {
+      const parsed = parseCoordinates(text);
+      if (parsed) {
+        const matches = toCoordinateMatches(parsed);
+        const coordinateError = "error" in parsed ? parsed.error : null;
+        store.set(destinationSearchAtom, { text, state: "finished", matches, failure: null, coordinateError });
+        return matches;
+      }
+
+      const query = getSearchQuery(text);
+      if (query === "") {
+        store.set(destinationSearchAtom, EMPTY_SEARCH);
+        return [];
+      }
+      const previousSearch = store.get(destinationSearchAtom);
+      const suggestions = previousSearch.text === text ? previousSearch.matches : [];
+      const finishSearch = beginSearch({ ...EMPTY_SEARCH, text: query, state: "searching", matches: suggestions });
+      const [addresses, localMatches] = await Promise.all([findAddresses(query), findLocalMatches(query)]);
+      const matches = mergeMatches(addresses.matches, localMatches);
+      const failure = addresses.failure ?? (matches.length === 0 ? "noMatch" : null);
+      return finishSearch({ state: "finished", matches, failure }) ? matches : [];
+    },
+  };
+}

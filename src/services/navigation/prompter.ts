@@ -1,0 +1,98 @@
+import { languageAtom } from "@/atoms/device-atoms";
+import { formatterAtom, settingsAtom } from "@/atoms/settings-atoms";
+import type { Fix } from "@/domain/location/fix";
+import type { Guidance } from "@/domain/navigation/guidance";
+import { findPrompt, isNewPrompt, type Prompt } from "@/domain/navigation/prompt";
+import { getArrowDeg, getCardinalDirection, getReliableCourseDeg, type Target } from "@/domain/navigation/target";
+import { DISTANCE_UNITS } from "@/domain/units/units";
+import { i18n } from "@/i18n";
+import { wordCorrectiveTurn } from "@/i18n/directions-wording";
+import type { Announcer, VibrationSignal } from "@/ports/announcer";
+import type { ServiceContext } from "@/services/service-context";
+import { logError } from "@/utils/log-error";
+
+/** An older fix comes from a delayed batch, and its turn may already be behind the user. */
+const MAX_PROMPT_FIX_AGE_MS = 5000;
+
+interface Prompter {
+  /** Speaks and vibrates when `guidance` has something new to say. */
+  announceGuidance: (guidance: Guidance, fix: Fix) => void;
+  /** Stops speaking and forgets what has been said. */
+  resetPrompts: () => void;
+}
+
+function findVibration(prompt: Prompt, { navState }: Guidance): VibrationSignal | null {
+  if (prompt.kind === "turnNow") return "turn";
+  if (prompt.kind === "arrived") return "arrived";
+  const hasStrayed = prompt.kind === "target" && ["offRoute", "wrongWay"].includes(prompt.target.reason);
+  return hasStrayed && navState.hasJoined ? "offRoute" : null;
+}
+
+export function createPrompter({ store, clock }: ServiceContext, announcer: Announcer): Prompter {
+  let lastPrompt: Prompt | null = null;
+
+  /** Units are written out, because speech engines misread abbreviations and do not inflect them in Finnish. */
+  function wordDistance(distanceM: number): string {
+    const { value, unit } = store.get(formatterAtom).formatRoundedDistance(distanceM);
+    const { short, long } = DISTANCE_UNITS[store.get(settingsAtom).speedUnit];
+    return i18n.t(`navigation.speech.units.${unit === i18n.t(`common.units.${short}`) ? short : long}`, { value });
+  }
+
+  function wordTarget({ reason, bearingDeg, distanceM }: Target, { navState }: Guidance, fix: Fix): string {
+    const distance = wordDistance(distanceM);
+    if (reason !== "offRoute") {
+      const direction = i18n.t(`navigation.towards.${getCardinalDirection(bearingDeg)}`);
+      return i18n.t(`navigation.speech.${reason}`, { distance, direction });
+    }
+    const arrowDeg = getArrowDeg(bearingDeg, getReliableCourseDeg(fix));
+    const instruction = wordCorrectiveTurn(arrowDeg, bearingDeg, store.get(languageAtom));
+    return i18n.t(`navigation.speech.${navState.hasJoined ? "offRoute" : "join"}`, { distance, instruction });
+  }
+
+  function wordPrompt(prompt: Prompt, guidance: Guidance, fix: Fix): string {
+    switch (prompt.kind) {
+      case "turnAhead": {
+        const { instruction } = prompt.turn;
+        return i18n.t("navigation.speech.turnAhead", { distance: wordDistance(prompt.distanceM), instruction });
+      }
+      case "turnNow": {
+        const { instruction } = prompt.turn;
+        const nextInstruction = prompt.closeNextTurn?.instruction;
+        return nextInstruction ? i18n.t("navigation.speech.twoTurns", { instruction, nextInstruction }) : instruction;
+      }
+      case "target":
+        return wordTarget(prompt.target, guidance, fix);
+      case "arrived":
+        return i18n.t("navigation.arrived");
+    }
+  }
+
+  function stopSpeech(): void {
+    announcer.stopSpeech().catch(logError);
+  }
+
+  store.sub(settingsAtom, () => {
+    if (lastPrompt && !store.get(settingsAtom).voiceEnabled) stopSpeech();
+  });
+
+  return {
+    announceGuidance(guidance, fix) {
+      if (clock.getTimeMs() - fix.ts > MAX_PROMPT_FIX_AGE_MS) return;
+      const prompt = findPrompt(guidance.plan, guidance.navState, fix);
+      if (!prompt || !isNewPrompt(prompt, lastPrompt)) return;
+      const hasRejoined = lastPrompt?.subject === "offRoute" && guidance.navState.state === "active";
+      lastPrompt = prompt;
+
+      const vibration = findVibration(prompt, guidance);
+      if (vibration) announcer.playVibration(vibration);
+      if (!store.get(settingsAtom).voiceEnabled) return;
+      const text = wordPrompt(prompt, guidance, fix);
+      const fullText = hasRejoined ? i18n.t("navigation.speech.rejoined", { text }) : text;
+      announcer.speakText(fullText, store.get(languageAtom)).catch(logError);
+    },
+    resetPrompts() {
+      if (lastPrompt) stopSpeech();
+      lastPrompt = null;
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { languageAtom } from "@/atoms/device-atoms";
+import { rerouteStateAtom } from "@/atoms/navigation-atoms";
+import type { Fix } from "@/domain/location/fix";
+import type { Guidance } from "@/domain/navigation/guidance";
+import { createRoutePlan, type GuidancePlan } from "@/domain/navigation/guidance-plan";
+import { RoutingError } from "@/domain/routing/route";
+import type { Router } from "@/ports/router";
+import type { ServiceContext } from "@/services/service-context";
+import { logError } from "@/utils/log-error";
+
+const MIN_REROUTE_INTERVAL_MS = 30_000;
+
+/** A walker gets time to hear the corrective turn and take it. A driver cannot turn on the spot. */
+const REROUTE_DELAY_MS = { walk: 10_000, drive: 0 };
+
+interface Rerouter {
+  /** Requests a new route when one is due, and abandons the request when the user has rejoined the old one. */
+  checkGuidance: (guidance: Guidance, fix: Fix) => void;
+  cancelReroute: () => void;
+}
+
+export function createRerouter(
+  { store, clock }: ServiceContext,
+  router: Router,
+  onRerouted: (plan: GuidancePlan) => void,
+): Rerouter {
+  let controller: AbortController | null = null;
+  let offRouteSinceMs: number | null = null;
+  let lastRequestMs = -Infinity;
+
+  function cancelReroute(): void {
+    controller?.abort();
+    controller = null;
+    offRouteSinceMs = null;
+    store.set(rerouteStateAtom, "none");
+  }
+
+  async function requestRoute({ destination, travelMode }: GuidancePlan, fix: Fix): Promise<void> {
+    controller = new AbortController();
+    const { signal } = controller;
+    store.set(rerouteStateAtom, "routing");
+    try {
+      const route = await router.route(fix, destination, travelMode, store.get(languageAtom), signal);
+      if (!signal.aborted) onRerouted(createRoutePlan(route, destination, travelMode));
+    } catch (error) {
+      if (!(error instanceof RoutingError)) logError(error);
+      if (!signal.aborted) store.set(rerouteStateAtom, "failed");
+    }
+  }
+
+  return {
+    cancelReroute,
+    checkGuidance({ plan, navState }, fix) {
+      if (plan.kind !== "route" || navState.state !== "offRoute") return cancelReroute();
+
+      const nowMs = clock.getMonotonicMs();
+      offRouteSinceMs ??= nowMs;
+      const isDue =
+        nowMs - offRouteSinceMs >= REROUTE_DELAY_MS[plan.travelMode] &&
+        nowMs - lastRequestMs >= MIN_REROUTE_INTERVAL_MS;
+      if (!isDue || store.get(rerouteStateAtom) === "routing") return;
+      lastRequestMs = nowMs;
+      void requestRoute(plan, fix);
+    },
+  };
+}
