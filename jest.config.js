@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   "@react-native",
   "@react-navigation",
   "@?expo",
+  "@exodus",
   "@mapbox",
   "@maplibre",
   "@miblanchard",
@@ -22,6 +23,8 @@ const ES_MODULE_PACKAGES = [
   "yocto-queue",
 ];
 
+const TRANSFORMER = "<rootDir>/test/jest-transformer.js";
+
 const sharedOptions = {
   rootDir: __dirname,
   clearMocks: true,
@@ -32,6 +35,7 @@ const sharedOptions = {
     "^@test/(.*)$": "<rootDir>/test/$1",
   },
   modulePathIgnorePatterns: ["<rootDir>/output/", "<rootDir>/benchmarks/"],
+  transform: { "\\.[jt]sx?$": TRANSFORMER, "\\.mjs$": TRANSFORMER },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`, "@react-native/babel-preset"],
 };
 
@@ -41,7 +45,6 @@ const logicProject = {
   displayName: "logic",
   testMatch: ["**/*.test.ts"],
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/platform/", "<rootDir>/test/(corpus|build)/"],
-  transform: { "\\.m?[jt]sx?$": "<rootDir>/test/jest-transformer.js" },
 };
 
 /** Components, the whole app and the platform adapters. */
@@ -50,7 +53,6 @@ const appProject = {
   displayName: "app",
   preset: "jest-expo",
   testMatch: ["**/*.test.tsx", "<rootDir>/src/platform/**/*.test.ts"],
-  transform: { "\\.[jt]sx?$": "<rootDir>/test/jest-transformer.js" },
   setupFiles: ["<rootDir>/test/jest-setup.tsx"],
 };
 

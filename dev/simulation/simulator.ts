@@ -36,15 +36,16 @@ export type Simulator = Awaited<ReturnType<typeof createSimulator>>;
 export async function createSimulator(snapshot: Partial<Snapshot> = {}) {
   const clock = createFakeClock(snapshot.timeMs ?? DEFAULT_START_TIME_MS);
   const network = createFakeNetwork();
+  const device = createFakeDevice();
   const walker = snapshot.walker ?? createWalker();
   const adapters = {
     buildDefaults: {} as Adapters["buildDefaults"],
     clock,
     sqlDatabase: await openSqlJsDatabase(snapshot.databaseBytes),
     keyValueStore: createFakeKeyValueStore(snapshot.keyValueItems),
-    device: createFakeDevice(),
+    device,
     network,
-    locationProvider: createFakeLocationProvider(),
+    locationProvider: createFakeLocationProvider(device),
     compass: createFakeCompass(),
     mapRenderer: createFakeMapRenderer(),
     regionFiles: createFakeRegionFileStore(snapshot.regionFiles),

@@ -5,6 +5,7 @@ import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { TransferDialog } from "@/components/gpx/transfer-dialog";
+import { OpenedWaypoint } from "@/components/waypoints/opened-waypoint";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 import { NoticeSnackbar } from "./notice-snackbar";
 import { RootNavigator } from "./root-navigator";
@@ -25,6 +26,7 @@ export function ThemedApp({ initialNavigationState }: { initialNavigationState?:
         <StatusBar style={isDark ? "light" : "dark"} />
         <RootNavigator />
         <TransferDialog />
+        <OpenedWaypoint />
         <NoticeSnackbar />
       </PaperProvider>
     </NavigationContainer>

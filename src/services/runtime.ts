@@ -34,16 +34,17 @@ export async function createRuntime(adapters: Adapters) {
   await observeDevice(context);
   const settings = await createSettingsService(context, adapters.buildDefaults);
   const location = await createLocationService(context, { locationProvider });
+  const regions = await createRegionService(context, { regionFiles });
+  const routing = createRoutingService(context, { regions });
+  const navigation = await createNavigationService(context, { location, router: routing, announcer });
+  // The trip service ends background updates that nothing has requested, so restored guidance has to precede it.
   const trip = await createTripService(context, { location });
   const traces = await createTraceService(context, { trip });
   const waypoints = await createWaypointService(context);
   const gpx = await createGpxService(context, { traceFiles, traces, waypoints });
-  const regions = await createRegionService(context, { regionFiles });
   const places = createPlaceService(context, { regions });
   const map = createMapService(context, { mapRenderer, regions, traces });
-  const routing = createRoutingService(context, { regions });
   const destinations = await createDestinationService(context, { geocoder, contactPicker, places });
-  const navigation = await createNavigationService(context, { location, router: routing, announcer });
   const glasses = await createGlassesService(context, { glassesTransport, location });
   const watch = createWatchService(context, { watchLink, location, trip });
 

@@ -1,0 +1,66 @@
+import { createScheduler, TimeoutError } from "@/services/scheduler/scheduler";
+import { createFakeClock } from "@dev/simulation/fake-clock";
+
+function createTestScheduler() {
+  const clock = createFakeClock(0);
+  function advanceTime(durationMs: number) {
+    clock.advanceTime(durationMs);
+    clock.emitTick();
+  }
+  return { clock, scheduler: createScheduler(clock), advanceTime, task: jest.fn() };
+}
+
+it.each([
+  [999, 0],
+  [1000, 1],
+])("after %d ms has run a 1000 ms task %d times", (elapsedMs, expectedCount) => {
+  const { scheduler, advanceTime, task } = createTestScheduler();
+  scheduler.scheduleTask(1000, task);
+
+  advanceTime(elapsedMs);
+  scheduler.runDueTasks();
+
+  expect(task).toHaveBeenCalledTimes(expectedCount);
+});
+
+it("ignores a correction of the wall clock", () => {
+  const { clock, scheduler, advanceTime, task } = createTestScheduler();
+  scheduler.scheduleTask(1000, task);
+
+  clock.shiftWallClock(600_000);
+  advanceTime(1);
+
+  expect(task).not.toHaveBeenCalled();
+});
+
+it("skips a due task that an earlier one cancels", () => {
+  const { scheduler, advanceTime, task } = createTestScheduler();
+  const cancelTask = scheduler.scheduleTask(2000, task);
+  scheduler.scheduleTask(1000, cancelTask);
+
+  advanceTime(5000);
+
+  expect(task).not.toHaveBeenCalled();
+});
+
+it("runs the remaining tasks after one throws", () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const { scheduler, advanceTime, task } = createTestScheduler();
+  scheduler.scheduleTask(1, () => {
+    throw new Error("task failed");
+  });
+  scheduler.scheduleTask(2, task);
+
+  advanceTime(2);
+
+  expect(task).toHaveBeenCalledTimes(1);
+});
+
+it("rejects work that outlasts its timeout", async () => {
+  const { scheduler, advanceTime } = createTestScheduler();
+  const result = scheduler.runWithTimeout(10_000, () => new Promise(() => undefined));
+
+  advanceTime(10_000);
+
+  await expect(result).rejects.toThrow(TimeoutError);
+});
