@@ -1,4 +1,69 @@
-import type { FeaturePreview } from "@dev/browser/feature-preview";
+import type { Waypoint } from "@/domain/waypoints/waypoint";
+import { WAYPOINT_SYMBOLS } from "@/domain/waypoints/waypoint-symbols";
+import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
+import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
 
-// SKELETON
-export const trekPreview: FeaturePreview = { scenarios: {} };
+const SAMPLE_WAYPOINTS: Omit<Waypoint, "id" | "createdAt">[] = [
+  {
+    name: "Cathedral steps",
+    symbol: WAYPOINT_SYMBOLS.view,
+    note: "View over Senate Square",
+    lat: 60.16995,
+    lon: 24.9522,
+    altM: 18,
+  },
+  {
+    name: "Water post",
+    symbol: WAYPOINT_SYMBOLS.water,
+    note: "Open from May to September",
+    lat: 60.17385,
+    lon: 24.9455,
+    altM: 6,
+  },
+  { name: "Car", symbol: WAYPOINT_SYMBOLS.parking, note: "", lat: 60.16585, lon: 24.94885, altM: 11 },
+];
+
+const recordShortWalk = (app: SimulatedApp) => recordHelsinkiWalk(app, 5);
+const WAYPOINT_LIST: Scenario = { prepare: recordShortWalk, screen: { name: "Waypoints" } };
+const HEADS_UP: Scenario = { prepare: recordShortWalk, screen: { name: "HeadsUp" } };
+
+export const trekPreview: FeaturePreview = {
+  createAdapters: () => ({
+    textSharing: {
+      copyText: (text) => navigator.clipboard.writeText(text),
+      shareText: async (text) => alert(text),
+    },
+  }),
+  connectApp({ adapters, walker }) {
+    adapters.clock.subscribeToTicks(() => adapters.compass.setHeading(Math.round(walker.courseDeg)));
+  },
+  async addSampleData({ runtime }) {
+    for (const [index, waypoint] of SAMPLE_WAYPOINTS.entries()) {
+      await runtime.waypoints.updateWaypoint({
+        ...waypoint,
+        id: `sample-${index}`,
+        createdAt: runtime.clock.getTimeMs(),
+      });
+    }
+  },
+  scenarios: {
+    position: { prepare: recordShortWalk, interactions: ["position-row"] },
+    "position-last-known": {
+      settings: { coordinateFormat: "degreesMinutesSeconds" },
+      async prepare(app) {
+        await recordShortWalk(app);
+        app.walker.hasSignal = false;
+        await app.advanceTime(4 * 60_000);
+      },
+      interactions: ["position-row"],
+    },
+    waypoints: WAYPOINT_LIST,
+    "waypoints-empty": { ...WAYPOINT_LIST, isFreshInstall: true },
+    "waypoints-details": { ...WAYPOINT_LIST, interactions: ["waypoint-row"] },
+    "waypoints-editor": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-edit"] },
+    "waypoints-delete": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-delete"] },
+    "heads-up": HEADS_UP,
+    "heads-up-locked": { ...HEADS_UP, interactions: ["heads-up-lock"] },
+  },
+};

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
-import { Button, type ButtonProps } from "./button";
+import type { ButtonProps } from "./button";
+import { ButtonRow } from "./button-row";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { ModalLayer } from "./modal-layer";
@@ -35,9 +36,7 @@ export function Dialog({ title, message, icon, actions, onDismiss, children, tes
         {children}
       </ScrollView>
       <View style={styles.actions}>
-        {actions.map((action) => (
-          <Button key={action.label} {...action} style={styles.action} />
-        ))}
+        <ButtonRow buttons={actions} />
       </View>
     </ModalLayer>
   );
@@ -45,6 +44,5 @@ export function Dialog({ title, message, icon, actions, onDismiss, children, tes
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.screen, padding: SPACING.wide },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap, padding: SPACING.wide, paddingTop: 0 },
-  action: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
+  actions: { padding: SPACING.wide, paddingTop: 0 },
 });

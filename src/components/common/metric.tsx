@@ -8,26 +8,60 @@ import { Text } from "./text";
 const SIZES = {
   small: { fontSize: 20, unitFontSize: 13, maxScale: 2 },
   medium: { fontSize: 28, unitFontSize: 13, maxScale: 1.5 },
-  large: { fontSize: 42, unitFontSize: 14, maxScale: 1.2 },
+  large: { fontSize: 42, unitFontSize: 14, maxScale: 1 },
   extraLarge: { fontSize: 56, unitFontSize: 18, maxScale: 1 },
   hero: { fontSize: 78, unitFontSize: 22, maxScale: 1 },
+  fullScreen: { fontSize: 220, unitFontSize: 24, maxScale: 1 },
 };
+
+const LINE_HEIGHT_EM = 1.15;
+const LETTER_SPACING_EM = -0.035;
+
+/** Inter's advance widths. Measuring the text instead would draw one frame at the wrong size. */
+function estimateWidthEm(text: string): number {
+  const narrowCount = text.match(/[.,:\s/°]/g)?.length ?? 0;
+  const wideCount = text.match(/[—A-Zm]/g)?.length ?? 0;
+  return (text.length - narrowCount - wideCount) * 0.62 + narrowCount * 0.32 + wideCount * 0.95;
+}
 
 export interface MetricProps {
   label: string;
   measurement: Measurement;
   size?: keyof typeof SIZES;
+  /** The value shrinks until it fits these limits together with its unit. */
+  maxWidth?: number;
+  maxValueHeight?: number;
   style?: StyleProp<ViewStyle>;
   /** Set on the value alone, without label or unit. */
   testID?: string;
 }
 
 /** A large value with its label above and its unit beside it. */
-export function Metric({ label, measurement, size = "small", style, testID }: MetricProps) {
-  const { fontSize, unitFontSize, maxScale } = SIZES[size];
-  const isAvailable = measurement.value !== UNAVAILABLE_VALUE;
+export function Metric({
+  label,
+  measurement,
+  size = "small",
+  maxWidth = Infinity,
+  maxValueHeight = Infinity,
+  style,
+  testID,
+}: MetricProps) {
+  const { value, unit, text } = measurement;
+  const { unitFontSize, maxScale } = SIZES[size];
+  const maxValueWidth = maxWidth - SPACING.tight - estimateWidthEm(unit) * unitFontSize;
+  const fontSize = Math.max(
+    unitFontSize,
+    Math.min(SIZES[size].fontSize, maxValueWidth / estimateWidthEm(value), maxValueHeight / LINE_HEIGHT_EM),
+  );
+  const isAvailable = value !== UNAVAILABLE_VALUE;
+  const valueStyle = {
+    fontFamily: isAvailable ? FONTS.semiBold : FONTS.regular,
+    fontSize,
+    lineHeight: fontSize * LINE_HEIGHT_EM,
+    letterSpacing: fontSize * LETTER_SPACING_EM,
+  };
   return (
-    <View accessible role="group" aria-label={`${label} ${measurement.text}`} style={style}>
+    <View accessible role="group" aria-label={`${label} ${text}`} style={style}>
       <Text variant="label" color="secondaryText">
         {label}
       </Text>
@@ -37,21 +71,16 @@ export function Metric({ label, measurement, size = "small", style, testID }: Me
           testID={testID}
           color={isAvailable ? "text" : "secondaryText"}
           maxFontSizeMultiplier={maxScale}
-          style={{
-            fontFamily: isAvailable ? FONTS.semiBold : FONTS.regular,
-            fontSize,
-            lineHeight: fontSize * 1.15,
-            letterSpacing: fontSize * -0.035,
-          }}
+          style={valueStyle}
         >
-          {measurement.value}
+          {value}
         </Text>
         <Text
           color="secondaryText"
           maxFontSizeMultiplier={maxScale}
-          style={{ fontSize: unitFontSize, lineHeight: unitFontSize * 1.3 }}
+          style={{ fontSize: unitFontSize, lineHeight: unitFontSize * LINE_HEIGHT_EM }}
         >
-          {measurement.unit}
+          {unit}
         </Text>
       </View>
     </View>

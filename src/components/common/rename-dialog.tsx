@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { findNameError, MAX_NAME_LENGTH } from "@/domain/text/name";
 import { logError } from "@/utils/log-error";
@@ -11,9 +11,13 @@ interface Props {
   /** When it rejects, the dialog stays open with the typed name and an error. */
   onSave: (name: string) => Promise<void>;
   onClose: () => void;
+  /** Further fields below the name. */
+  children?: ReactNode;
+  /** While anything has changed, a stray tap on the backdrop does not close the dialog. */
+  hasOtherChanges?: boolean;
 }
 
-export function RenameDialog({ title, initialName, onSave, onClose }: Props) {
+export function RenameDialog({ title, initialName, onSave, onClose, children, hasOtherChanges = false }: Props) {
   const { t } = useTranslation();
   const [name, setName] = useState(initialName);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
@@ -31,14 +35,14 @@ export function RenameDialog({ title, initialName, onSave, onClose }: Props) {
   return (
     <Dialog
       title={title}
-      onDismiss={name === initialName ? onClose : undefined}
+      onDismiss={name === initialName && !hasOtherChanges ? onClose : undefined}
       actions={[
         { label: t("common.cancel"), variant: "secondary", onPress: onClose, testID: "dialog-cancel" },
         { label: t("common.save"), isDisabled: nameError !== null, onPress: saveName, testID: "dialog-confirm" },
       ]}
     >
       <TextField
-        autoFocus
+        autoFocus={!children}
         selectTextOnFocus
         label={t("common.name")}
         value={name}
@@ -47,6 +51,7 @@ export function RenameDialog({ title, initialName, onSave, onClose }: Props) {
         errorText={nameError ? t(`common.${nameError}`, { maxLength: MAX_NAME_LENGTH }) : saveErrorText}
         testID="name-input"
       />
+      {children}
     </Dialog>
   );
 }

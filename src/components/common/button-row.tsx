@@ -1,0 +1,19 @@
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/constants/layout";
+import { Button, type ButtonProps } from "./button";
+
+/** Two buttons to a row, or one when their labels need the width. */
+export function ButtonRow({ buttons }: { buttons: ButtonProps[] }) {
+  return (
+    <View style={styles.row}>
+      {buttons.map((button) => (
+        <Button key={button.testID ?? button.label} {...button} style={styles.button} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
+  button: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+});

@@ -1,0 +1,49 @@
+import { getPosition } from "suncalc";
+import { getDaylight, isDarkAt } from "@/domain/daylight/daylight";
+import { fc } from "@test/seeded-properties";
+
+const HELSINKI = { lat: 60.17, lon: 24.94 };
+const UTSJOKI = { lat: 69.91, lon: 27.03 };
+
+function expectWithinTwoMinutesOf(isoTime: string) {
+  return expect.closeTo(Date.parse(isoTime), -Math.log10(4 * 60_000));
+}
+
+it("ends Helsinki's longest day at 22:50", () => {
+  expect(getDaylight(HELSINKI, Date.parse("2026-06-21T12:00+03:00"))).toEqual({
+    state: "day",
+    endsAt: expectWithinTwoMinutesOf("2026-06-21T22:50+03:00"),
+  });
+});
+
+it("gives the next morning's sunrise after sunset", () => {
+  expect(getDaylight(HELSINKI, Date.parse("2026-12-21T18:00+02:00"))).toEqual({
+    state: "night",
+    endsAt: expectWithinTwoMinutesOf("2026-12-22T09:24+02:00"),
+  });
+});
+
+it("reports polar day at midnight", () => {
+  expect(getDaylight(UTSJOKI, Date.parse("2026-06-21T00:00+03:00"))).toEqual({ state: "polarDay" });
+});
+
+it("reports polar night at noon", () => {
+  expect(getDaylight(UTSJOKI, Date.parse("2026-12-21T12:00+02:00"))).toEqual({ state: "polarNight" });
+});
+
+it("agrees with the sun's altitude wherever the sun is not at the horizon", () => {
+  const coordinatesArbitrary = fc.record({
+    lat: fc.integer({ min: -89, max: 89 }),
+    lon: fc.integer({ min: -180, max: 180 }),
+  });
+  const timeArbitrary = fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2027, 0) });
+  fc.assert(
+    fc.property(coordinatesArbitrary, timeArbitrary, (coordinates, timeMs) => {
+      const { altitude } = getPosition(new Date(timeMs), coordinates.lat, coordinates.lon);
+      fc.pre(Math.abs(altitude) > 0.5);
+
+      expect(isDarkAt(coordinates, timeMs)).toBe(altitude < 0);
+    }),
+    { numRuns: 3000 },
+  );
+});

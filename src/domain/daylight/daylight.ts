@@ -1,0 +1,27 @@
+import { least } from "d3-array";
+import { getTimes } from "suncalc";
+import type { Coordinates } from "@/domain/geo/coordinates";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export type Daylight = { state: "day" | "night"; endsAt: number } | { state: "polarDay" | "polarNight" };
+
+/** A day ends at sunset and a night at sunrise, on a level horizon. Either is polar when it outlasts 24 hours. */
+export function getDaylight({ lat, lon }: Coordinates, timeMs: number): Daylight {
+  const today = getTimes(new Date(timeMs), lat, lon);
+  const tomorrow = getTimes(new Date(timeMs + DAY_MS), lat, lon);
+  const upcomingEnds = [today, tomorrow]
+    .flatMap(({ sunrise, sunset }) => [
+      { state: "night" as const, endsAt: sunrise?.getTime() ?? Infinity },
+      { state: "day" as const, endsAt: sunset?.getTime() ?? Infinity },
+    ])
+    .filter(({ endsAt }) => endsAt > timeMs && endsAt <= timeMs + DAY_MS);
+
+  const isSunStayingUp = today.sunset === null && !today.alwaysDown;
+  return least(upcomingEnds, ({ endsAt }) => endsAt) ?? { state: isSunStayingUp ? "polarDay" : "polarNight" };
+}
+
+export function isDarkAt(coordinates: Coordinates, timeMs: number): boolean {
+  const { state } = getDaylight(coordinates, timeMs);
+  return state === "night" || state === "polarNight";
+}
