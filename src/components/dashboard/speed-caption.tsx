@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { accuracyTextAtom, gpsStateAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
+import { measurementAtoms } from "@/atoms/measurement-atoms";
+import { Text } from "@/components/common/text";
+import { useLiveValue } from "@/hooks/use-live-value";
+
+function Pace() {
+  const { text } = useLiveValue(measurementAtoms.pace);
+  return (
+    <Text variant="caption" color="secondaryText" isTabular>
+      {text}
+    </Text>
+  );
+}
+
+/** The pace, unless there is something more urgent to say. */
+export function SpeedCaption() {
+  const { t } = useTranslation();
+  const gpsState = useLiveValue(gpsStateAtom);
+  const accuracy = useLiveValue(accuracyTextAtom);
+  const tripStatus = useLiveValue(tripStatusAtom);
+
+  function getWarning(): string | null {
+    if (gpsState === "waiting") return t("dashboard.waitingForGps");
+    if (gpsState === "weak") return t("dashboard.weakFix", { accuracy });
+    return tripStatus === "paused" || tripStatus === "autoPaused" ? t(`dashboard.status.${tripStatus}`) : null;
+  }
+
+  const warning = getWarning();
+  if (!warning) return <Pace />;
+  return (
+    <Text variant="control" color="accent" aria-live="polite" testID="speed-warning">
+      {warning}
+    </Text>
+  );
+}

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+import { Icon, type IconName } from "@/components/common/icon";
+import { Panel } from "@/components/common/panel";
+import { Text } from "@/components/common/text";
+import { Touchable } from "@/components/common/touchable";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import type { ColorName } from "@/constants/palette";
+
+interface Props {
+  /** Screen readers say it before `text`, in place of the icon. */
+  name: string;
+  text: string;
+  icon: IconName;
+  color: ColorName;
+  onPress?: () => void;
+  testID: string;
+}
+
+export function StatusChip({ name, text, icon, color, onPress, testID }: Props) {
+  const targetProps = { "aria-label": `${name}: ${text}`, testID, style: styles.target };
+  const chip = (
+    <Panel isPadded={false} style={styles.chip}>
+      <Icon name={icon} size={17} color={color} />
+      <Text variant="captionStrong" isTabular maxFontSizeMultiplier={1.4}>
+        {text}
+      </Text>
+    </Panel>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} {...targetProps}>
+      {chip}
+    </Touchable>
+  ) : (
+    <View accessible role="group" {...targetProps}>
+      {chip}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The gap below the chip is part of its touch target.
+  target: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, paddingTop: 2, paddingBottom: SPACING.gap },
+  chip: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.tight,
+    paddingHorizontal: SPACING.tight,
+  },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from "react-native";
+import { Panel } from "@/components/common/panel";
+import { SPACING } from "@/constants/layout";
+import { LiveAltitudeProfile } from "./live-altitude-profile";
+import { LiveMetric } from "./live-metric";
+
+export function TotalsPanels() {
+  return (
+    <>
+      <Panel style={[styles.panel, styles.row]}>
+        <LiveMetric name="duration" style={styles.thirdCell} testID="duration-value" />
+        <LiveMetric name="averageSpeed" style={styles.thirdCell} testID="average-speed-value" />
+        <LiveMetric name="maxSpeed" style={styles.thirdCell} testID="max-speed-value" />
+      </Panel>
+      <Panel style={[styles.panel, styles.altitudePanel]}>
+        <View style={styles.row}>
+          <View style={styles.pair}>
+            <LiveMetric name="ascent" style={styles.halfCell} testID="ascent-value" />
+            <LiveMetric name="descent" style={styles.halfCell} testID="descent-value" />
+          </View>
+          <View style={styles.pair}>
+            <LiveMetric name="highest" style={styles.halfCell} testID="highest-value" />
+            <LiveMetric name="lowest" style={styles.halfCell} testID="lowest-value" />
+          </View>
+        </View>
+        <LiveAltitudeProfile />
+      </Panel>
+    </>
+  );
+}
+
+// Cells are equally wide until a value needs more than its share. Then the others give way, and finally wrap.
+const styles = StyleSheet.create({
+  panel: { paddingVertical: SPACING.screen },
+  altitudePanel: { flexGrow: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
+  pair: { flexDirection: "row", flexGrow: 1, minWidth: "45%", gap: SPACING.gap },
+  thirdCell: { flexGrow: 1, minWidth: "27%" },
+  halfCell: { flexGrow: 1, minWidth: "42%" },
+});

@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { hasActiveTraceAtom, hasTripTotalsAtom, isTripActiveAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
+import { locationAccessAtom } from "@/atoms/location-atoms";
+import { Button } from "@/components/common/button";
+import { ConfirmDialog } from "@/components/common/confirm-dialog";
+import { SPACING } from "@/constants/layout";
+import { useLiveValue } from "@/hooks/use-live-value";
+import { useRuntime } from "@/hooks/use-runtime";
+import { BackgroundPermissionDialog } from "./background-permission-dialog";
+
+export function TripControls() {
+  const { t } = useTranslation();
+  const { trip } = useRuntime();
+  const status = useLiveValue(tripStatusAtom);
+  const isTripActive = useLiveValue(isTripActiveAtom);
+  const hasTotals = useLiveValue(hasTripTotalsAtom);
+  const hasActiveTrace = useLiveValue(hasActiveTraceAtom);
+  const access = useLiveValue(locationAccessAtom);
+  const [openDialog, setOpenDialog] = useState<"reset" | "backgroundPermission" | null>(null);
+  const pauseAction = status === "paused" || status === "autoPaused" ? "resume" : "pause";
+  const closeDialog = () => setOpenDialog(null);
+  const resetTrip = () => void trip.runCommand("reset");
+  const startTrip = () => void trip.runCommand("start");
+  const canUpgradePermission = access.permission === "foreground" && access.canRequestBackground;
+
+  return (
+    <View style={styles.row}>
+      {hasTotals && (
+        <Button
+          isLarge
+          variant="secondary"
+          icon="restore"
+          label={t("dashboard.controls.reset")}
+          onPress={isTripActive ? () => setOpenDialog("reset") : resetTrip}
+          style={styles.sideButton}
+          testID="trip-reset"
+        />
+      )}
+      {isTripActive ? (
+        <>
+          <Button
+            isLarge
+            icon={pauseAction === "pause" ? "pause" : "play"}
+            label={t(`dashboard.controls.${pauseAction}`)}
+            onPress={() => void trip.runCommand(pauseAction)}
+            style={styles.mainButton}
+            testID={`trip-${pauseAction}`}
+          />
+          <Button
+            isLarge
+            variant="secondary"
+            icon="stop"
+            iconColor="error"
+            label={t("dashboard.controls.stop")}
+            onPress={() => void trip.runCommand("stop")}
+            style={styles.sideButton}
+            testID="trip-stop"
+          />
+        </>
+      ) : (
+        <Button
+          isLarge
+          icon="play"
+          label={t(status === "ready" ? "dashboard.controls.startTrace" : "dashboard.controls.startTrip")}
+          onPress={canUpgradePermission ? () => setOpenDialog("backgroundPermission") : startTrip}
+          style={styles.mainButton}
+          testID="trip-start"
+        />
+      )}
+      {openDialog === "reset" && (
+        <ConfirmDialog
+          title={t("dashboard.resetDialog.title")}
+          message={t(hasActiveTrace ? "dashboard.resetDialog.traceMessage" : "dashboard.resetDialog.tripMessage")}
+          confirmLabel={t("dashboard.controls.reset")}
+          onConfirm={resetTrip}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === "backgroundPermission" && (
+        <BackgroundPermissionDialog onAnswered={startTrip} onClose={closeDialog} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
+  mainButton: { flexGrow: 4, paddingHorizontal: SPACING.tight },
+  sideButton: { flexGrow: 1, paddingHorizontal: 6 },
+});
