@@ -1,6 +1,6 @@
-import { max, min } from "d3-array";
 import { type Coordinates, offsetCoordinates } from "@/domain/geo/coordinates";
-import type { RunningTotals, Trace, TracePoint } from "@/domain/traces/trace";
+import type { Trace, TracePoint } from "@/domain/traces/trace";
+import { createTraceMeter, type UnmeasuredPoint } from "@/domain/trip/trace-meter";
 import { insertTracePoints } from "@/storage/trace-point-repository";
 import { saveTrace } from "@/storage/trace-repository";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
@@ -11,10 +11,10 @@ const DEFAULT_START_TIME_MS = Date.UTC(2026, 8, 6, 9, 0, 0);
 /** The defaults give a level kilometre at 5 km/h. */
 export interface WalkOptions {
   path?: Coordinates[];
-  /** Null gives points without times or speeds. */
+  /** Null gives points without times. */
   startTimeMs?: number | null;
   intervalSec?: number;
-  getSpeedMps?: (totals: RunningTotals) => number;
+  getSpeedMps?: (distanceM: number) => number;
   getAltitudeM?: (position: Coordinates, distanceM: number) => number | null;
 }
 
@@ -22,73 +22,50 @@ export function createStraightPath(distanceM: number): Coordinates[] {
   return [HELSINKI_START, offsetCoordinates(HELSINKI_START, distanceM, 0)];
 }
 
-/** The points, with exact running totals, of a walk along `path`. It is far quicker than simulating the recording. */
-export function generatePoints({
+/** The exact positions of a walk along `path`. */
+export function generateWalk({
   path = createStraightPath(1000),
   startTimeMs = DEFAULT_START_TIME_MS,
   intervalSec = 5,
   getSpeedMps = () => WALKING_SPEED_MPS,
   getAltitudeM = () => 12,
-}: WalkOptions = {}): TracePoint[] {
+}: WalkOptions = {}): UnmeasuredPoint[] {
   const walker = { ...createWalker(), position: path[0] ?? HELSINKI_START, path: path.slice(1) };
-  const totals = { distanceM: 0, movingMs: 0, ascentM: 0, descentM: 0 };
-  const points: TracePoint[] = [];
+  const points: UnmeasuredPoint[] = [];
+  let distanceM = 0;
 
   function appendPoint(): void {
-    const altM = getAltitudeM(walker.position, totals.distanceM);
-    const climbM = altM === null ? 0 : altM - (points.at(-1)?.altM ?? altM);
-    totals.ascentM += Math.max(climbM, 0);
-    totals.descentM += Math.max(-climbM, 0);
-    walker.speedMps = getSpeedMps(totals);
-    const timing =
-      startTimeMs === null
-        ? { ts: null, speedMps: null, movingMs: 0 }
-        : { ts: startTimeMs + totals.movingMs, speedMps: walker.speedMps };
-    points.push({
-      seq: points.length,
-      segment: 0,
-      altM,
-      hAccM: null,
-      vAccM: null,
-      ...walker.position,
-      ...totals,
-      ...timing,
-    });
+    const { lat, lon } = walker.position;
+    const altM = getAltitudeM(walker.position, distanceM);
+    const ts = startTimeMs === null ? null : startTimeMs + points.length * intervalSec * 1000;
+    points.push({ segment: 0, lat, lon, altM, ts, speedMps: null, hAccM: null, vAccM: null });
   }
 
   appendPoint();
   while (walker.path.length > 0) {
-    const fix = advanceWalker(walker, intervalSec * 1000, 0);
-    totals.distanceM += (fix?.speedMps ?? 0) * intervalSec;
-    totals.movingMs += intervalSec * 1000;
+    walker.speedMps = getSpeedMps(distanceM);
+    distanceM += (advanceWalker(walker, intervalSec * 1000, 0)?.speedMps ?? 0) * intervalSec;
     appendPoint();
   }
   return points;
 }
 
-/** The complete trace that consists of `points`. */
-export function createTrace(id: string, name: string, points: TracePoint[]): Trace {
-  const lastPoint = points.at(-1);
-  if (!lastPoint) throw new RangeError("points must not be empty");
-  return {
-    id,
-    name,
-    status: "complete",
-    createdAt: points[0]?.ts ?? DEFAULT_START_TIME_MS,
-    endedAt: lastPoint.ts,
-    distanceM: lastPoint.distanceM,
-    durationMs: lastPoint.ts === null ? null : lastPoint.movingMs,
-    ascentM: lastPoint.ascentM,
-    descentM: lastPoint.descentM,
-    maxSpeedMps: max(points, (point) => point.speedMps) ?? 0,
-    altMaxM: max(points, (point) => point.altM) ?? null,
-    altMinM: min(points, (point) => point.altM) ?? null,
-    pointCount: points.length,
-  };
+export interface GeneratedTrace {
+  trace: Trace;
+  points: TracePoint[];
+}
+
+/** Measures `walk` as an import does, which is far quicker than simulating its recording. */
+export function measureWalk(walk: UnmeasuredPoint[], id: string, name = id): GeneratedTrace {
+  const points: TracePoint[] = [];
+  const meter = createTraceMeter((point) => points.push(point));
+  walk.forEach(meter.addPoint);
+  const times = { createdAt: walk[0]?.ts ?? DEFAULT_START_TIME_MS, endedAt: walk.at(-1)?.ts ?? null };
+  return { trace: { id, name, status: "complete", ...times, ...meter.finishTrace() }, points };
 }
 
 /** Commits a trace without a summary, which is what process death right after Stop leaves. */
-export function insertTrace({ runtime }: SimulatedApp, trace: Trace, points: TracePoint[]): Promise<void> {
+export function insertTrace({ runtime }: SimulatedApp, { trace, points }: GeneratedTrace): Promise<void> {
   return runtime.database.runTransaction(async (transaction) => {
     await saveTrace(transaction, trace);
     await insertTracePoints(transaction, trace.id, points);
@@ -101,10 +78,9 @@ export interface TraceOptions extends WalkOptions {
 }
 
 /** Generates a walk and stores it as a listed trace. */
-export async function storeGeneratedTrace(app: SimulatedApp, { id, name = id, ...walk }: TraceOptions): Promise<Trace> {
-  const points = generatePoints(walk);
-  const trace = createTrace(id, name, points);
-  await insertTrace(app, trace, points);
+export async function storeGeneratedTrace(app: SimulatedApp, { id, name, ...walk }: TraceOptions): Promise<Trace> {
+  const generatedTrace = measureWalk(generateWalk(walk), id, name);
+  await insertTrace(app, generatedTrace);
   await app.runtime.traces.registerTraces([id]);
-  return trace;
+  return generatedTrace.trace;
 }

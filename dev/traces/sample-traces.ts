@@ -1,4 +1,3 @@
-import type { RunningTotals } from "@/domain/traces/trace";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "./generate-trace";
 import {
@@ -52,8 +51,8 @@ const SAMPLES = [
 ];
 
 /** Varies around `speedKmh` by up to a fifth, slowly enough for the splits to differ. */
-export function createVaryingSpeed(speedKmh: number): (totals: RunningTotals) => number {
-  return ({ distanceM }) =>
+export function createVaryingSpeed(speedKmh: number): (distanceM: number) => number {
+  return (distanceM) =>
     (speedKmh / 3.6) *
     (1 + 0.11 * Math.sin(distanceM / 510) + 0.06 * Math.sin(distanceM / 83) + 0.03 * Math.sin(distanceM / 31));
 }

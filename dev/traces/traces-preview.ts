@@ -38,8 +38,8 @@ const suspendQueries = interceptSummaryQueries(() => new Promise(() => undefined
 
 const trimScenario = createTraceScenario("TrimTrace", {
   name: "Walk, then the bus home",
-  getSpeedMps: (totals) =>
-    totals.distanceM < BUS_STOP_DISTANCE_M ? getWalkingSpeedMps(totals) : getBusSpeedMps(totals),
+  getSpeedMps: (distanceM) =>
+    distanceM < BUS_STOP_DISTANCE_M ? getWalkingSpeedMps(distanceM) : getBusSpeedMps(distanceM),
 });
 
 export const tracesPreview: FeaturePreview = {

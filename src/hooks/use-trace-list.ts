@@ -3,7 +3,7 @@ import { useRuntime } from "./use-runtime";
 import { useTraceQuery } from "./use-trace-query";
 
 /** Fills the tallest tablet screen. */
-const FIRST_PAGE_SIZE = 12;
+export const FIRST_PAGE_SIZE = 12;
 
 /** The stored traces, newest first. Each `loadMore` doubles the number read, so the whole list costs two passes. */
 export function useTraceList() {

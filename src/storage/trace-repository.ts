@@ -1,5 +1,5 @@
 import { normalizeSearchText } from "@/domain/text/search-text";
-import type { Trace, TraceListItem, TraceTotals } from "@/domain/traces/trace";
+import type { Trace, TraceListItem, TraceListTotals } from "@/domain/traces/trace";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 
 const TRACE_COLUMNS = [
@@ -70,8 +70,8 @@ export function searchTraces(reader: SqlReader, searchText: string, limit: numbe
   );
 }
 
-export async function readTraceTotals(reader: SqlReader): Promise<TraceTotals> {
-  const [totals] = await reader.query<TraceTotals>("SELECT * FROM traceTotals");
+export async function readTraceTotals(reader: SqlReader): Promise<TraceListTotals> {
+  const [totals] = await reader.query<TraceListTotals>("SELECT * FROM traceTotals");
   if (!totals) throw new Error("traceTotals must have one row, found none");
   return totals;
 }

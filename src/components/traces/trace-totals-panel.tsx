@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Metric } from "@/components/common/metric";
 import { MetricGrid } from "@/components/common/metric-grid";
 import { Panel } from "@/components/common/panel";
-import type { TraceTotals } from "@/domain/traces/trace";
+import type { TraceListTotals } from "@/domain/traces/trace";
 import { useFormatter } from "@/hooks/use-formatter";
 
 const MS_PER_HOUR = 3_600_000;
@@ -11,7 +11,7 @@ function getFractionDigits(value: number): number {
   return value < 100 ? 1 : 0;
 }
 
-export function TraceTotalsPanel({ totals }: { totals: TraceTotals }) {
+export function TraceTotalsPanel({ totals }: { totals: TraceListTotals }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const distanceDigits = getFractionDigits(totals.distanceM / formatter.metresPerDistanceUnit);

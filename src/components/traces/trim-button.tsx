@@ -27,7 +27,8 @@ export function TrimButton({ trace, keptEndpoints, isDisabled }: Props) {
   const navigation = useNavigation();
   const setNotice = useSetAtom(noticeAtom);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [progress, setProgress] = useState<{ fraction: number; controller: AbortController } | null>(null);
+  const [runningTrim, setRunningTrim] = useState<AbortController | null>(null);
+  const [progressPercent, setProgressPercent] = useState(0);
   const kept = getTrimmedTotals(trace, keptEndpoints);
 
   function formatPart(distanceM: number, durationMs: number): string {
@@ -37,14 +38,17 @@ export function TrimButton({ trace, keptEndpoints, isDisabled }: Props) {
 
   async function trimTrace() {
     const controller = new AbortController();
-    const onProgress = (fraction: number) => setProgress({ fraction, controller });
-    onProgress(0);
+    setProgressPercent(0);
+    setRunningTrim(controller);
     try {
-      await traces.trimTrace(trace.id, getSeqRange(keptEndpoints), { signal: controller.signal, onProgress });
+      await traces.trimTrace(trace.id, getSeqRange(keptEndpoints), {
+        signal: controller.signal,
+        onProgress: setProgressPercent,
+      });
       setNotice({ message: t("traces.trim.done") });
       navigation.goBack();
     } catch (error) {
-      setProgress(null);
+      setRunningTrim(null);
       if (controller.signal.aborted) return;
       logError(error);
       setNotice({ message: t("common.saveFailed") });
@@ -74,12 +78,12 @@ export function TrimButton({ trace, keptEndpoints, isDisabled }: Props) {
           onClose={() => setIsConfirming(false)}
         />
       )}
-      {progress && (
+      {runningTrim && (
         <Dialog
           title={t("traces.trim.inProgress")}
-          actions={[{ label: t("common.cancel"), variant: "secondary", onPress: () => progress.controller.abort() }]}
+          actions={[{ label: t("common.cancel"), variant: "secondary", onPress: () => runningTrim.abort() }]}
         >
-          <ProgressBar label={t("traces.trim.inProgress")} fraction={progress.fraction} />
+          <ProgressBar label={t("traces.trim.inProgress")} fraction={progressPercent / 100} />
         </Dialog>
       )}
     </>

@@ -1,7 +1,7 @@
 import { bisector, count } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { getAverageSpeedMps } from "@/domain/trip/trip";
-import type { Endpoints, TracePoint } from "./trace";
+import { clampAltitudeM, type Endpoints, type Trace, type TracePoint } from "./trace";
 
 /** Applies to distance and to `seq` separately, so that neither a bus ride nor a night in camp takes all the samples. */
 const INTERVAL_COUNT = 200;
@@ -9,6 +9,9 @@ export const MAX_PROFILE_SAMPLE_COUNT = 2 * INTERVAL_COUNT + 2;
 
 /** Distance is counted in steps of several metres, which makes a speed over a few seconds jagged. */
 const SPEED_WINDOW_RADIUS_MS = 20_000;
+
+/** Points are stored unfiltered. One this far outside the trace's filtered extremes would flatten the whole chart. */
+const ALTITUDE_SPIKE_MARGIN_M = 50;
 
 /** One of the trace's own points. `distanceM` is measured from the first point, and `speedMps` is a local average. */
 export interface ProfileSample extends Coordinates {
@@ -34,7 +37,11 @@ function getLocalSpeedMps(points: TracePoint[], point: TracePoint): number | nul
   return getAverageSpeedMps(end.distanceM - start.distanceM, end.movingMs - start.movingMs);
 }
 
-export function createProfileBuilder({ firstPoint, lastPoint }: Endpoints) {
+function getPlausibleAltitudeM({ altM }: TracePoint, trace: Trace): number | null {
+  return altM !== null && Math.abs(altM - clampAltitudeM(altM, trace)) <= ALTITUDE_SPIKE_MARGIN_M ? altM : null;
+}
+
+export function createProfileBuilder(trace: Trace, { firstPoint, lastPoint }: Endpoints) {
   const distanceIntervalM = (lastPoint.distanceM - firstPoint.distanceM) / INTERVAL_COUNT;
   const seqInterval = (lastPoint.seq - firstPoint.seq) / INTERVAL_COUNT;
   const sampledPoints: TracePoint[] = [];
@@ -55,7 +62,7 @@ export function createProfileBuilder({ firstPoint, lastPoint }: Endpoints) {
       lat: point.lat,
       lon: point.lon,
       distanceM: point.distanceM - firstPoint.distanceM,
-      altM: point.altM,
+      altM: getPlausibleAltitudeM(point, trace),
       speedMps: getLocalSpeedMps(sampledPoints, point),
     }));
   }

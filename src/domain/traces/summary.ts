@@ -37,7 +37,7 @@ function getTotalsRange(trace: Trace, { firstPoint, lastPoint }: Endpoints): [Ru
 export function createSummaryBuilder(trace: Trace, endpoints: Endpoints) {
   const [start, end] = getTotalsRange(trace, endpoints);
   const overview = createOverviewBuilder();
-  const profile = createProfileBuilder(endpoints);
+  const profile = createProfileBuilder(trace, endpoints);
   const kmSplits = createSplitBuilder(start, end, METRES_PER_UNIT.km);
   const miSplits = createSplitBuilder(start, end, METRES_PER_UNIT.mi);
   const nmiSplits = createSplitBuilder(start, end, METRES_PER_UNIT.nmi);

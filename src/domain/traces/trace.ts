@@ -60,11 +60,15 @@ export interface TraceListItem extends Trace {
 }
 
 /** Sums over all complete traces. */
-export interface TraceTotals {
+export interface TraceListTotals {
   traceCount: number;
   distanceM: number;
   durationMs: number;
   ascentM: number;
+}
+
+export function clampAltitudeM(altM: number, { altMinM, altMaxM }: Trace): number {
+  return Math.min(Math.max(altM, altMinM ?? altM), altMaxM ?? altM);
 }
 
 export function getSeqRange({ firstPoint, lastPoint }: Endpoints): SeqRange {

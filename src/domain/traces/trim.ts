@@ -1,6 +1,6 @@
-import { max, min } from "d3-array";
+import { createTraceMeter } from "@/domain/trip/trace-meter";
 import type { OverviewVertex } from "./overview";
-import { type Endpoints, type SeqRange, subtractTotals, type Trace, type TracePoint } from "./trace";
+import { clampAltitudeM, type Endpoints, type SeqRange, subtractTotals, type Trace } from "./trace";
 
 export type TrimHandle = keyof SeqRange;
 
@@ -17,38 +17,32 @@ export function getTrimmedTotals(trace: Trace, { firstPoint, lastPoint }: Endpoi
   return { ...totals, durationMs: trace.durationMs === null ? null : movingMs };
 }
 
-/** Collects, from the points that a trim keeps, the fields of a trace that running totals cannot give. */
+/**
+ * Measures, from the points that a trim keeps, the fields of a trace that running totals cannot give.
+ * The trip computer's filters do it, so that a spike that they once rejected does not become an extreme.
+ */
 export function createTrimStatisticsBuilder(trace: Trace) {
-  let pointCount = 0;
-  let maxSpeedMps = 0;
-  let altMaxM: number | undefined;
-  let altMinM: number | undefined;
-  let firstTimeMs: number | undefined;
-  let lastTimeMs: number | undefined;
+  let firstTimeMs: number | null = null;
+  let lastTimeMs: number | null = null;
+  const meter = createTraceMeter(({ ts }) => {
+    firstTimeMs ??= ts;
+    lastTimeMs = ts ?? lastTimeMs;
+  });
 
-  function addPoints(points: TracePoint[]): void {
-    const altitudes = points.map((point) => point.altM);
-    const times = points.map((point) => point.ts).filter((ts) => ts !== null);
-    pointCount += points.length;
-    maxSpeedMps = Math.max(maxSpeedMps, max(points, (point) => point.speedMps) ?? 0);
-    altMaxM = max([altMaxM, ...altitudes], (altM) => altM);
-    altMinM = min([altMinM, ...altitudes], (altM) => altM);
-    firstTimeMs ??= times[0];
-    lastTimeMs = times.at(-1) ?? lastTimeMs;
-  }
-
-  function getStatistics() {
+  function finishStatistics(): Partial<Trace> {
+    const { pointCount, maxSpeedMps, altMaxM, altMinM } = meter.finishTrace();
+    // A recording was measured from every fix, not only from the stored ones, so its extremes remain the limits.
     return {
       pointCount,
-      maxSpeedMps,
-      altMaxM: altMaxM ?? null,
-      altMinM: altMinM ?? null,
+      maxSpeedMps: Math.min(maxSpeedMps, trace.maxSpeedMps),
+      altMaxM: altMaxM === null ? null : clampAltitudeM(altMaxM, trace),
+      altMinM: altMinM === null ? null : clampAltitudeM(altMinM, trace),
       createdAt: firstTimeMs ?? trace.createdAt,
       endedAt: lastTimeMs ?? trace.endedAt,
     };
   }
 
-  return { addPoints, getStatistics };
+  return { addPoint: meter.addPoint, finishStatistics };
 }
 
 /** The part of an overview between two of its trace's points, which need not be vertices of the overview. */

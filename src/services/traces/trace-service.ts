@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { parseName } from "@/domain/text/name";
 import type { TraceDetail } from "@/domain/traces/summary";
-import type { Endpoints, SeqRange, Trace, TraceListItem, TraceTotals } from "@/domain/traces/trace";
+import type { Endpoints, SeqRange, Trace, TraceListItem, TraceListTotals } from "@/domain/traces/trace";
 import type { Unsubscribe } from "@/ports/subscription";
 import type { ServiceContext } from "@/services/service-context";
 import type { TripService } from "@/services/trip/trip-service";
@@ -21,7 +21,7 @@ export const RECOVERY_DELAY_MS = 3000;
 export interface TraceList {
   items: TraceListItem[];
   /** Of all traces, whatever the search. */
-  totals: TraceTotals;
+  totals: TraceListTotals;
 }
 
 export interface TraceService {

@@ -1,16 +1,16 @@
 import { createSummaryBuilder } from "@/domain/traces/summary";
-import { getSeqRange, type SeqRange } from "@/domain/traces/trace";
+import { getSeqRange, type SeqRange, type TracePoint } from "@/domain/traces/trace";
 import { createTrimStatisticsBuilder, getTrimmedTotals } from "@/domain/traces/trim";
 import type { ServiceContext } from "@/services/service-context";
-import { readTracePoints } from "@/storage/trace-point-repository";
 import { findCompleteTrace, updateCompleteTrace } from "@/storage/trace-repository";
 import { saveTraceSummary } from "@/storage/trace-summary-repository";
 import { findEndpoints, savePendingTrim } from "@/storage/trace-trim-repository";
+import { scanPoints } from "./scan-points";
 
 export interface TrimOptions {
   /** Aborting rejects the trim and leaves the trace as it was. */
   signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
+  onProgress?: (percent: number) => void;
 }
 
 /**
@@ -18,11 +18,12 @@ export interface TrimOptions {
  * leaves the trace either untouched or trimmed. The caller purges the points outside the range afterwards.
  */
 export async function commitTrim(
-  { database, clock }: ServiceContext,
+  context: ServiceContext,
   traceId: string,
   keptRange: SeqRange,
   { signal, onProgress }: TrimOptions = {},
 ): Promise<void> {
+  const { database } = context;
   const trace = await findCompleteTrace(database, traceId);
   if (!trace) throw new Error(`traceId must name a complete trace, received ${traceId}`);
   const endpoints = await findEndpoints(database, traceId, keptRange);
@@ -34,22 +35,18 @@ export async function commitTrim(
   const totals = getTrimmedTotals(trace, endpoints);
   const summary = createSummaryBuilder({ ...trace, ...totals }, endpoints);
   const statistics = createTrimStatisticsBuilder(trace);
-  await readTracePoints(
-    database,
-    traceId,
-    async (points) => {
-      summary.addPoints(points);
-      statistics.addPoints(points);
-      onProgress?.(statistics.getStatistics().pointCount / (lastSeq - firstSeq + 1));
-      await clock.yieldToEventLoop();
-      if (signal?.aborted) throw new Error(`the trim of traceId ${traceId} was aborted`);
-    },
-    firstSeq - 1,
-    lastSeq,
-  );
+  let readPointCount = 0;
 
+  function handleSlice(points: TracePoint[]): void {
+    summary.addPoints(points);
+    points.forEach(statistics.addPoint);
+    readPointCount += points.length;
+    onProgress?.(Math.floor((100 * readPointCount) / (lastSeq - firstSeq + 1)));
+  }
+
+  await scanPoints(context, traceId, keptRange, handleSlice, signal);
   await database.runTransaction(async (transaction) => {
-    await updateCompleteTrace(transaction, traceId, { ...totals, ...statistics.getStatistics() });
+    await updateCompleteTrace(transaction, traceId, { ...totals, ...statistics.finishStatistics() });
     await saveTraceSummary(transaction, traceId, summary.getSummary());
     await savePendingTrim(transaction, traceId, { firstSeq, lastSeq });
   });

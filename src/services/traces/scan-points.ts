@@ -1,0 +1,23 @@
+import type { SeqRange, TracePoint } from "@/domain/traces/trace";
+import type { ServiceContext } from "@/services/service-context";
+import { readTracePoints } from "@/storage/trace-point-repository";
+
+/** Points handled between two yields, so that touches and fixes are served while a long trace is read. */
+export const SLICE_SIZE = 250;
+
+export function scanPoints(
+  { database, clock }: ServiceContext,
+  traceId: string,
+  { firstSeq, lastSeq }: SeqRange,
+  handleSlice: (points: TracePoint[]) => void,
+  signal?: AbortSignal,
+): Promise<void> {
+  async function handlePage(points: TracePoint[]): Promise<void> {
+    for (let offset = 0; offset < points.length; offset += SLICE_SIZE) {
+      handleSlice(points.slice(offset, offset + SLICE_SIZE));
+      await clock.yieldToEventLoop();
+      if (signal?.aborted) throw new Error(`the scan of traceId ${traceId} was aborted`);
+    }
+  }
+  return readTracePoints(database, traceId, handlePage, firstSeq - 1, lastSeq);
+}
