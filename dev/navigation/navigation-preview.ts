@@ -1,4 +1,27 @@
+import { routeLineAtom } from "@/atoms/navigation-atoms";
+import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { FeaturePreview } from "@dev/browser/feature-preview";
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import { GUIDANCE_SCENARIOS } from "./guidance-scenarios";
+import { NAVIGATE_SCENARIOS } from "./navigate-scenarios";
+import { NavigationPanelSection } from "./navigation-panel-section";
+import { SAMPLE_RECENTS } from "./sample-destinations";
+import { followGuidance } from "./start-guidance";
 
-// SKELETON
-export const navigationPreview: FeaturePreview = { scenarios: {} };
+function followNewRoute(app: SimulatedApp): void {
+  if (!app.runtime.store.get(routeLineAtom)) return;
+  // A new route starts where the drift has led, so the walker is now really there.
+  const { walker } = app;
+  walker.position = offsetCoordinates(walker.position, walker.driftM, walker.courseDeg + 90);
+  walker.driftM = 0;
+  followGuidance(app);
+}
+
+export const navigationPreview: FeaturePreview = {
+  scenarios: { ...NAVIGATE_SCENARIOS, ...GUIDANCE_SCENARIOS },
+  connectApp: (app) => app.runtime.store.sub(routeLineAtom, () => followNewRoute(app)),
+  async addSampleData({ runtime }) {
+    for (const destination of SAMPLE_RECENTS) runtime.destinations.completeSelection(destination);
+  },
+  PanelSection: NavigationPanelSection,
+};

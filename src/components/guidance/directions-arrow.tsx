@@ -1,7 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "@/components/common/text";
+import { SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/palette";
 import type { Directions } from "@/domain/navigation/directions";
+import { useArrowHeading } from "@/hooks/use-arrow-heading";
+import { DirectionsSymbol } from "./directions-symbol";
 
-// SKELETON
-export function DirectionsArrow(_props: { directions: Directions; size: number; color: ColorName }) {
-  return null;
+interface Props {
+  directions: Directions;
+  size: number;
+  color: ColorName;
+  /** False where there is no room for the caption that names a bearing arrow's source. */
+  hasCaption?: boolean;
 }
+
+/** The next turn, or a bearing arrow that follows the course while moving and the compass while standing still. */
+export function DirectionsArrow({ directions, size, color, hasCaption = true }: Props) {
+  const { t } = useTranslation();
+  const heading = useArrowHeading(directions);
+  return (
+    <View style={styles.arrow}>
+      <DirectionsSymbol directions={directions} heading={heading} size={size} color={color} />
+      {heading && hasCaption && (
+        <Text variant="caption" color={color} maxFontSizeMultiplier={1.2} style={[styles.caption, { width: size }]}>
+          {t(`navigation.guidance.arrowSource.${heading.source}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  arrow: { alignItems: "center", gap: SPACING.tight },
+  caption: { minWidth: 88, textAlign: "center" },
+});

@@ -1,4 +1,116 @@
-// SKELETON
-export function GuidanceScreen() {
-  return null;
+import { useIsFocused } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { guidancePlanAtom } from "@/atoms/navigation-atoms";
+import { Panel } from "@/components/common/panel";
+import { Sheet } from "@/components/common/sheet";
+import { LocationBanner } from "@/components/navigate/location-banner";
+import { RADIUS, SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
+import type { Step } from "@/domain/routing/route";
+import { useKeepScreenAwake } from "@/hooks/use-keep-screen-awake";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { useWindowLayout } from "@/hooks/use-window-layout";
+import { GuidanceMapArea } from "./guidance-map-area";
+import { GuidanceSummary } from "./guidance-summary";
+import { InstructionCard } from "./instruction-card";
+import { StepList } from "./step-list";
+
+const INLINE_STEPS_MIN_HEIGHT = 700;
+
+function StackedLayout({ onOpenSteps }: { onOpenSteps: () => void }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <GuidanceMapArea bottomInset={RADIUS}>
+        <InstructionCard onOpenSteps={onOpenSteps} />
+        <LocationBanner />
+      </GuidanceMapArea>
+      <Panel isFloating isPadded={false} style={[styles.bottomPanel, { paddingBottom: insets.bottom }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
+          <GuidanceSummary />
+        </ScrollView>
+      </Panel>
+    </>
+  );
 }
+
+function SideBySideLayout({ steps, onOpenSteps }: { steps: Step[] | null; onOpenSteps: () => void }) {
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowLayout();
+  const inlineSteps = height / fontScale >= INLINE_STEPS_MIN_HEIGHT ? steps : null;
+  const summary = (
+    <Panel>
+      <GuidanceSummary />
+    </Panel>
+  );
+  return (
+    <View style={styles.columns}>
+      <View
+        style={[styles.sideColumn, { marginTop: insets.top, marginBottom: insets.bottom, marginLeft: insets.left }]}
+      >
+        {inlineSteps ? (
+          <View style={[styles.sideContent, styles.fill]}>
+            <InstructionCard />
+            <Panel isPadded={false} style={styles.inlineSteps}>
+              <StepList steps={inlineSteps} />
+            </Panel>
+            {summary}
+          </View>
+        ) : (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.sideContent}>
+            <InstructionCard onOpenSteps={onOpenSteps} />
+            {summary}
+          </ScrollView>
+        )}
+      </View>
+      <GuidanceMapArea bottomInset={insets.bottom}>
+        <LocationBanner />
+      </GuidanceMapArea>
+    </View>
+  );
+}
+
+export function GuidanceScreen() {
+  const { t } = useTranslation();
+  const { width, height, hasTwoColumns } = useWindowLayout();
+  const openTab = useOpenTab();
+  const isFocused = useIsFocused();
+  const plan = useAtomValue(guidancePlanAtom);
+  const [areStepsOpen, setAreStepsOpen] = useState(false);
+  useKeepScreenAwake();
+
+  const shouldClose = isFocused && !plan;
+  useEffect(() => {
+    if (shouldClose) openTab("Dashboard");
+  }, [shouldClose, openTab]);
+
+  const steps = plan?.kind === "route" ? plan.steps : null;
+  const openSteps = () => setAreStepsOpen(true);
+  return (
+    <View style={styles.fill} testID="guidance-screen">
+      {hasTwoColumns || width > height ? (
+        <SideBySideLayout steps={steps} onOpenSteps={openSteps} />
+      ) : (
+        <StackedLayout onOpenSteps={openSteps} />
+      )}
+      {areStepsOpen && steps && (
+        <Sheet title={t("navigation.guidance.steps")} isScrollable={false} onClose={() => setAreStepsOpen(false)}>
+          <StepList steps={steps} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bottomPanel: { maxHeight: "45%", marginTop: -RADIUS, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  summary: { gap: SPACING.gap, padding: SPACING.panel },
+  columns: { flex: 1, flexDirection: "row" },
+  sideColumn: { width: SIDE_COLUMN_WIDTH, maxWidth: "55%" },
+  sideContent: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
+  inlineSteps: { flex: 1, overflow: "hidden" },
+});

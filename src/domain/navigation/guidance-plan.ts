@@ -16,8 +16,6 @@ export type PlanDetails = { destination: Destination; travelMode: Settings["trav
 /** What is being followed. It never changes: a reroute makes a new plan. */
 export type GuidancePlan = PlanDetails & { vertices: LineVertex[]; lineIndex: LineIndex };
 
-export type RoutePlan = Extract<GuidancePlan, { kind: "route" }>;
-
 export function createPlan(details: PlanDetails, vertices: LineVertex[]): GuidancePlan {
   return { ...details, vertices, lineIndex: createLineIndex(vertices) };
 }

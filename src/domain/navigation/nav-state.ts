@@ -46,7 +46,9 @@ function findStepIndex(plan: GuidancePlan, previousIndex: number, progressM: num
     const alongLineM = stepEnd.progressM - progressM;
     const isNear =
       alongLineM <= MAX_STEP_ADVANCE_ALONG_LINE_M && getSegmentLengthM(position, stepEnd) <= STEP_ADVANCE_DISTANCE_M;
-    if (alongLineM >= 0 && !isNear) break;
+    // Seen from the far pavement, two close turns can be passed by one fix. The second is still shown.
+    const isUnseen = stepIndex === previousIndex + 1 && alongLineM > -MAX_STEP_ADVANCE_ALONG_LINE_M;
+    if (isUnseen || (alongLineM > 0 && !isNear)) break;
   }
   return stepIndex;
 }
@@ -75,7 +77,7 @@ export function createNavState(plan: GuidancePlan, progressM = 0): NavState {
 /** A fix whose `hAccM` exceeds its distance from the line may still be on the line. */
 function matchLine(plan: GuidancePlan, navState: NavState, fix: Fix) {
   const radiusM = navState.state === "offRoute" ? REJOIN_DISTANCE_M : Math.max(OFF_ROUTE_DISTANCE_M, fix.hAccM);
-  return trackProgress(navState.tracker, fix, plan.lineIndex.findProjections(fix, radiusM));
+  return trackProgress(navState.tracker, fix, (position) => plan.lineIndex.findProjections(position, radiusM));
 }
 
 /** An off-path step has no line to keep to: any way towards its end is on route. */
@@ -97,7 +99,7 @@ function reduceOffRouteFix(plan: GuidancePlan, navState: NavState, fix: Fix): Na
   const projections = plan.lineIndex.findNearestProjections(fix);
   const nearestOffsetM = min(projections, ({ offsetM }) => offsetM) ?? 0;
   const nearestProjections = projections.filter(({ offsetM }) => offsetM <= nearestOffsetM + REJOIN_TIE_DISTANCE_M);
-  const { progressM } = trackProgress(navState.tracker, fix, nearestProjections) ?? navState;
+  const { progressM } = trackProgress(navState.tracker, fix, () => nearestProjections) ?? navState;
   const remainingM = nearestOffsetM + getLastVertex(plan.vertices).progressM - progressM;
   return { ...navState, state: "offRoute", offRouteFixCount, progressM, remainingM };
 }

@@ -28,6 +28,7 @@ function findTurnPrompt(plan: GuidancePlan, navState: NavState, fix: Fix, turn: 
   const { stepIndex, distToStepM, progressM } = navState;
   // The step advances before its turn is made. The next instruction, spoken then, would be taken for that turn.
   if (progressM < getStepStart(plan, stepIndex).progressM) return null;
+  if (distToStepM === 0) return null;
 
   const subject = `turn-${stepIndex}`;
   const nowDistanceM = getLeadDistanceM(NOW, fix);

@@ -79,7 +79,7 @@ describe("six 80 m switchback legs 15 m apart", () => {
   const fixes = walkThrough(SWITCHBACKS, { hAccM: 10 });
 
   it("skips no leg with ±10 m of noise", () => {
-    assertForSeeds((seed) => expect(getMaxProgressErrorM(plan, addWhiteNoise(fixes, 10, seed))).toBeLessThan(60));
+    assertForSeeds((seed) => expect(getMaxProgressErrorM(plan, addWhiteNoise(fixes, 10, seed))).toBeLessThan(30));
   });
 
   it("raises no alarm with ±10 m of noise", () => {

@@ -1,0 +1,96 @@
+import { guidanceAtom } from "@/atoms/navigation-atoms";
+import { isDarkAt } from "@/domain/daylight/daylight";
+import { interpolateVertex } from "@/domain/navigation/line";
+import type { NavState } from "@/domain/navigation/nav-state";
+import type { Scenario } from "@dev/browser/feature-preview";
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
+import { LIBRARY, NATIONAL_PARK } from "./sample-destinations";
+import { followGuidance, startGuidance } from "./start-guidance";
+
+const MAX_WALK_SEC = 3600;
+const HOUR_MS = 3_600_000;
+
+async function walkUntil(app: SimulatedApp, isReached: (navState: NavState) => boolean): Promise<void> {
+  for (let elapsedSec = 0; elapsedSec < MAX_WALK_SEC; elapsedSec += 1) {
+    const guidance = app.runtime.store.get(guidanceAtom);
+    if (guidance && isReached(guidance.navState)) return;
+    await app.advanceTime(1000);
+  }
+  throw new Error(`isReached was still false after ${MAX_WALK_SEC} s`);
+}
+
+async function walkTowardsTurn(app: SimulatedApp): Promise<void> {
+  await startGuidance(app, LIBRARY);
+  await walkUntil(app, ({ progressM, distToStepM }) => progressM > 150 && distToStepM > 78 && distToStepM < 82);
+}
+
+async function leaveRoute(app: SimulatedApp): Promise<void> {
+  app.walker.driftM = 60;
+  await walkUntil(app, ({ state }) => state === "offRoute");
+}
+
+/** Runs `stages` in order, then shows the Guidance screen. */
+function createScenario(stages: ((app: SimulatedApp) => Promise<unknown>)[], changes: Scenario = {}): Scenario {
+  async function prepare(app: SimulatedApp): Promise<void> {
+    for (const runStage of stages) await runStage(app);
+  }
+  return { tab: "Navigate", screen: { name: "Guidance" }, prepare, ...changes };
+}
+
+async function failReroute(app: SimulatedApp): Promise<void> {
+  const server = await startGuidance(app, NATIONAL_PARK);
+  await app.advanceTime(60_000);
+  server.behaviour = "refuse";
+  await leaveRoute(app);
+  await app.advanceTime(12_000);
+}
+
+async function loseSignal(app: SimulatedApp): Promise<void> {
+  app.walker.hasSignal = false;
+  await app.advanceTime(11_000);
+}
+
+async function waitForDarkness({ adapters: { clock } }: SimulatedApp): Promise<void> {
+  while (!isDarkAt(LIBRARY, clock.getTimeMs())) clock.shiftWallClock(HOUR_MS);
+}
+
+async function startTrace(app: SimulatedApp): Promise<void> {
+  await app.runtime.navigation.followTrace(SAMPLE_TRACE_ID, "forward");
+}
+
+async function joinTrace(app: SimulatedApp): Promise<void> {
+  app.walker.position = interpolateVertex(app.runtime.store.get(guidanceAtom)?.plan.vertices ?? [], 1000);
+  app.walker.path = [];
+  await app.advanceTime(10_000);
+  followGuidance(app);
+  await app.advanceTime(120_000);
+}
+
+async function standWithCompass(app: SimulatedApp): Promise<void> {
+  await Promise.all([app.runtime.navigation.startStraightLine(LIBRARY), app.advanceTime(30_000)]);
+  app.walker.path = [];
+  app.adapters.compass.setHeading(275);
+  await app.advanceTime(3000);
+}
+
+export const GUIDANCE_SCENARIOS: Record<string, Scenario> = {
+  "guidance-turn": createScenario([walkTowardsTurn]),
+  "guidance-steps": createScenario([walkTowardsTurn], { interactions: ["open-steps"] }),
+  "guidance-overview": createScenario([walkTowardsTurn], { interactions: ["toggle-overview", "toggle-voice"] }),
+  "guidance-minimised": createScenario([walkTowardsTurn], { screen: undefined }),
+  "guidance-off-route": createScenario([walkTowardsTurn, leaveRoute], { isClockStopped: true }),
+  "guidance-reroute-failed": createScenario([failReroute]),
+  "guidance-no-fix": createScenario([walkTowardsTurn, loseSignal]),
+  "guidance-arrived": createScenario([walkTowardsTurn, (app) => walkUntil(app, ({ state }) => state === "arrived")]),
+  "guidance-trace": createScenario([startTrace, joinTrace]),
+  "guidance-after-dark": createScenario([waitForDarkness, startTrace, joinTrace]),
+  "guidance-not-joined": createScenario([startTrace, (app) => app.advanceTime(10_000)], {
+    configure: ({ walker }) => (walker.position = { lat: 60.1785, lon: 24.9505 }),
+  }),
+  "guidance-straight-line": createScenario([standWithCompass]),
+  "guidance-foreground-only": createScenario([walkTowardsTurn], {
+    configure: ({ adapters }) =>
+      adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true }),
+  }),
+};

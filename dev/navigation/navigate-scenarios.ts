@@ -1,0 +1,91 @@
+import { routeRequestAtom } from "@/atoms/navigation-atoms";
+import type { Destination } from "@/domain/navigation/destination";
+import type { Scenario } from "@dev/browser/feature-preview";
+import { type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
+import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
+import { CONTACT_PICK_RESULTS } from "./fake-contact-picker";
+import { LIBRARY, NATIONAL_PARK } from "./sample-destinations";
+
+function createSearchScenario(text: string, configure?: Scenario["configure"]): Scenario {
+  return { tab: "Navigate", configure, interactions: [{ testId: "destination-search", text }, "submit-search"] };
+}
+
+function createContactScenario(name: keyof typeof CONTACT_PICK_RESULTS): Scenario {
+  return {
+    tab: "Navigate",
+    configure: ({ adapters }) => (adapters.contactPicker.result = CONTACT_PICK_RESULTS[name]),
+    interactions: ["source-contact"],
+  };
+}
+
+function createSelectionScenario(destination: Destination, changes: Scenario = {}): Scenario {
+  const prepare = async ({ runtime }: SimulatedApp) => runtime.destinations.selectDestination(destination);
+  return { tab: "Navigate", prepare, ...changes };
+}
+
+/** The destination is outside the installed region, so only a server can answer. */
+function createGoScenario(changes: Scenario): Scenario {
+  return createSelectionScenario(NATIONAL_PARK, { interactions: ["go"], ...changes });
+}
+
+function createServerScenario(behaviour: FakeValhallaServer["behaviour"]): Scenario {
+  return createGoScenario({
+    configure: ({ adapters }) => (startFakeValhallaServer(adapters.network).behaviour = behaviour),
+  });
+}
+
+export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
+  "navigate-empty": { tab: "Navigate", isFreshInstall: true },
+  "navigate-recents": {
+    tab: "Navigate",
+    async prepare(app) {
+      await app.runtime.trip.runCommand("start");
+      await app.walkStraight(150, 268);
+    },
+  },
+  "navigate-typing": { tab: "Navigate", interactions: [{ testId: "destination-search", text: "kai" }] },
+  "navigate-matches": createSearchScenario("Mannerheimintie"),
+  "navigate-searching": createSearchScenario("Kaivokatu", ({ adapters }) => (adapters.geocoder.behaviour = "stall")),
+  "navigate-no-match": createSearchScenario("Atlantis 404"),
+  "navigate-search-offline": createSearchScenario("Kaivokatu", ({ adapters }) => adapters.network.setOnline(false)),
+  "navigate-coordinates": { tab: "Navigate", interactions: [{ testId: "destination-search", text: "60,1737 24,938" }] },
+  "navigate-coordinates-invalid": createSearchScenario("95.5 N 24.9 E"),
+  "navigate-contact": createContactScenario("oneAddress"),
+  "navigate-contact-addresses": createContactScenario("severalAddresses"),
+  "navigate-contact-no-address": createContactScenario("noAddress"),
+  "navigate-contacts-denied": createContactScenario("denied"),
+  "navigate-trace-direction": { tab: "Navigate", interactions: ["pick-trace", `pick-trace-${SAMPLE_TRACE_ID}`] },
+  "navigate-destination": createSelectionScenario(LIBRARY),
+  "navigate-location-denied": createSelectionScenario(LIBRARY, {
+    configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "denied" }),
+  }),
+  "navigate-routing": createServerScenario("stall"),
+  "navigate-no-route": createServerScenario("noRoute"),
+  "navigate-too-far": createServerScenario("tooFar"),
+  "navigate-invalid-reply": createServerScenario("invalidReply"),
+  "navigate-offline": createGoScenario({ configure: ({ adapters }) => adapters.network.setOnline(false) }),
+  "navigate-no-router": createGoScenario({ settings: { routerUrl: "" } }),
+  "navigate-no-fix": {
+    tab: "Navigate",
+    async prepare(app) {
+      app.walker.hasSignal = false;
+      await app.advanceTime(10_000);
+      app.runtime.destinations.selectDestination(LIBRARY);
+      await Promise.all([app.runtime.navigation.startRoute(LIBRARY), app.advanceTime(10_000)]);
+    },
+  },
+  "navigate-too-difficult": {
+    tab: "Navigate",
+    // Helsinki has no mountain paths, so the router's answer is set directly.
+    async prepare({ runtime }) {
+      runtime.destinations.selectDestination(NATIONAL_PARK);
+      runtime.store.set(routeRequestAtom, { state: "failed", failure: "tooDifficult", requiredGrade: 4 });
+    },
+  },
+  "navigate-unsupported": {
+    tab: "Navigate",
+    configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES["wifi-tablet"]),
+  },
+};

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { directionsAtom } from "@/atoms/navigation-atoms";
+import { Icon } from "@/components/common/icon";
+import { Text } from "@/components/common/text";
+import { Touchable } from "@/components/common/touchable";
+import { SPACING } from "@/constants/layout";
+import type { Directions } from "@/domain/navigation/directions";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useArrowHeading } from "@/hooks/use-arrow-heading";
+import { useDirectionsText } from "@/hooks/use-directions-text";
+import { useLiveValue } from "@/hooks/use-live-value";
+import { DirectionsSymbol } from "./directions-symbol";
+
+const MAX_TEXT_SCALE = 1.3;
+
+function BarContent({ directions }: { directions: Directions }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const heading = useArrowHeading(directions);
+  const { headline, instruction } = useDirectionsText(directions, heading);
+  const isOffRoute = directions.kind === "offRoute";
+  const barStyle = {
+    backgroundColor: isOffRoute ? colors.errorContainer : colors.primaryContainer,
+    paddingLeft: SPACING.panel + insets.left,
+    paddingRight: SPACING.panel + insets.right,
+  };
+  return (
+    <Touchable
+      accessibilityHint={t("navigation.guidance.resume")}
+      onPress={() => navigation.navigate("Guidance")}
+      testID="guidance-bar"
+      style={[styles.bar, barStyle]}
+    >
+      <DirectionsSymbol directions={directions} heading={heading} size={22} color={isOffRoute ? "error" : "primary"} />
+      <Text variant="control" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {headline}
+      </Text>
+      <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.instruction}>
+        {instruction}
+      </Text>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+/** Stands above the tabs while guidance runs, and leads back to its screen. */
+export function GuidanceBar() {
+  const directions = useLiveValue(directionsAtom);
+  return directions && <BarContent directions={directions} />;
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  instruction: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "@/components/common/icon-button";
+import { GuidanceMap } from "@/components/map/guidance-map";
+import { SPACING } from "@/constants/layout";
+import { useLayoutSize } from "@/hooks/use-layout-size";
+import { useSetting } from "@/hooks/use-setting";
+
+interface Props {
+  /** Floats above the top of the map. */
+  children?: ReactNode;
+  /** The height at the bottom that another view or the system covers. */
+  bottomInset: number;
+}
+
+/** The map with its floating controls. */
+export function GuidanceMapArea({ children, bottomInset }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { height: topInset, onLayout } = useLayoutSize();
+  const [isOverview, setIsOverview] = useState(false);
+  const [isVoiceEnabled, setIsVoiceEnabled] = useSetting("voiceEnabled");
+  return (
+    <View style={styles.area}>
+      <View style={StyleSheet.absoluteFill}>
+        <GuidanceMap camera={isOverview ? "overview" : "courseUp"} insets={{ top: topInset, bottom: bottomInset }} />
+      </View>
+      <View onLayout={onLayout} style={[styles.top, { paddingTop: insets.top + SPACING.tight }]}>
+        {children}
+      </View>
+      <View style={[styles.controls, { marginBottom: bottomInset, marginRight: insets.right }]}>
+        <View style={styles.firstControl}>
+          <IconButton
+            icon="arrow-collapse"
+            label={t("navigation.guidance.minimise")}
+            isFloating
+            onPress={() => navigation.goBack()}
+            testID="minimise-guidance"
+          />
+        </View>
+        <IconButton
+          icon={isOverview ? "navigation" : "map-marker-path"}
+          label={t(isOverview ? "navigation.guidance.recentre" : "navigation.guidance.overview")}
+          isFloating
+          onPress={() => setIsOverview(!isOverview)}
+          testID="toggle-overview"
+        />
+        <IconButton
+          icon={isVoiceEnabled ? "volume-high" : "volume-off"}
+          color={isVoiceEnabled ? "text" : "error"}
+          label={t(isVoiceEnabled ? "navigation.guidance.mute" : "navigation.guidance.unmute")}
+          isFloating
+          onPress={() => setIsVoiceEnabled(!isVoiceEnabled)}
+          testID="toggle-voice"
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  top: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, pointerEvents: "box-none" },
+  // A second column forms when large text leaves too little height for one.
+  controls: {
+    flex: 1,
+    flexWrap: "wrap-reverse",
+    alignContent: "flex-start",
+    gap: SPACING.gap,
+    padding: SPACING.screen,
+    paddingTop: SPACING.gap,
+    pointerEvents: "box-none",
+  },
+  firstControl: { flexGrow: 1, pointerEvents: "box-none" },
+});

@@ -1,0 +1,108 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { guidanceAtom, travelledDistanceAtom } from "@/atoms/navigation-atoms";
+import { Button } from "@/components/common/button";
+import { Metric } from "@/components/common/metric";
+import { MetricGrid } from "@/components/common/metric-grid";
+import { LiveMetric } from "@/components/dashboard/live-metric";
+import { SPACING } from "@/constants/layout";
+import type { Guidance } from "@/domain/navigation/guidance";
+import { estimateRemainingMs } from "@/domain/navigation/travel-time";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useCurrentTime } from "@/hooks/use-current-time";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useLiveValue } from "@/hooks/use-live-value";
+import { useRuntime } from "@/hooks/use-runtime";
+import { RouteNotes } from "./route-notes";
+
+/** A time of day alone is ambiguous for an arrival that is further off than this. */
+const MAX_TIME_ONLY_MS = 18 * 3_600_000;
+
+function ProgressSummary({ guidance }: { guidance: Guidance }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { navigation } = useRuntime();
+  const { formatDistance, formatRoundedDistance, formatTime, formatDay } = useFormatter();
+  const travelledM = useLiveValue(travelledDistanceAtom);
+  const remainingMs = estimateRemainingMs(guidance.plan, guidance.navState, guidance.movingSpeedMps);
+  const arrivalTimeMs = useCurrentTime(1000) + remainingMs;
+  const arrival = remainingMs > MAX_TIME_ONLY_MS ? formatDay(arrivalTimeMs) : formatTime(arrivalTimeMs);
+  return (
+    <>
+      <View style={styles.row}>
+        <Metric
+          label={t("navigation.guidance.remaining")}
+          measurement={formatRoundedDistance(guidance.navState.remainingM)}
+          size="large"
+          testID="guidance-remaining"
+        />
+        <Button
+          label={t("navigation.guidance.end")}
+          variant="destructiveSecondary"
+          isLarge
+          onPress={navigation.endNavigation}
+          testID="end-navigation"
+        />
+      </View>
+      <RouteNotes guidance={guidance} arrivalTimeMs={arrivalTimeMs} />
+      <View style={[styles.totals, { borderColor: colors.divider }]}>
+        <MetricGrid columnCount={3}>
+          <Metric
+            label={t("navigation.guidance.travelled")}
+            measurement={formatDistance(travelledM)}
+            testID="guidance-travelled"
+          />
+          <LiveMetric name="speed" testID="guidance-speed" />
+          <Metric
+            label={t("navigation.guidance.arrival")}
+            measurement={{ value: arrival, unit: "", text: arrival }}
+            testID="guidance-arrival"
+          />
+        </MetricGrid>
+      </View>
+    </>
+  );
+}
+
+function ArrivalSummary() {
+  const { t } = useTranslation();
+  const { navigation } = useRuntime();
+  const { formatDistance } = useFormatter();
+  const travelledM = useLiveValue(travelledDistanceAtom);
+  return (
+    <View style={styles.row}>
+      <Metric
+        label={t("navigation.guidance.travelled")}
+        measurement={formatDistance(travelledM)}
+        size="large"
+        testID="guidance-travelled"
+      />
+      <Button
+        label={t("common.done")}
+        icon="check"
+        isLarge
+        onPress={navigation.endNavigation}
+        testID="finish-navigation"
+        style={styles.doneButton}
+      />
+    </View>
+  );
+}
+
+export function GuidanceSummary() {
+  const guidance = useLiveValue(guidanceAtom);
+  if (!guidance) return null;
+  return guidance.navState.state === "arrived" ? <ArrivalSummary /> : <ProgressSummary guidance={guidance} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.gap,
+  },
+  totals: { borderTopWidth: 1, paddingTop: SPACING.gap },
+  doneButton: { minWidth: "45%" },
+});

@@ -1,0 +1,112 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { directionsAtom, guidanceAtom, rerouteStateAtom } from "@/atoms/navigation-atoms";
+import { Panel } from "@/components/common/panel";
+import { Text } from "@/components/common/text";
+import { RADIUS, SPACING } from "@/constants/layout";
+import type { ColorName } from "@/constants/palette";
+import { FONTS } from "@/constants/typography";
+import type { Directions } from "@/domain/navigation/directions";
+import type { Guidance } from "@/domain/navigation/guidance";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useArrowHeading } from "@/hooks/use-arrow-heading";
+import { useDirectionsText } from "@/hooks/use-directions-text";
+import { useLiveValue } from "@/hooks/use-live-value";
+import { useWindowLayout } from "@/hooks/use-window-layout";
+import { DirectionsSymbol } from "./directions-symbol";
+import { InstructionFooter } from "./instruction-footer";
+
+const COMPACT_MAX_HEIGHT = 640;
+
+const TONES = {
+  normal: { fill: "primary", content: "onPrimary" },
+  alert: { fill: "error", content: "onError" },
+  waiting: { fill: "warningContainer", content: "warning" },
+} satisfies Record<string, { fill: ColorName; content: ColorName }>;
+
+const OFF_ROUTE_KEYS = { none: "offRoute", routing: "rerouting", failed: "rerouteFailed" } as const;
+
+function getTone({ kind }: Directions, { navState }: Guidance) {
+  if (kind === "noFix") return TONES.waiting;
+  if (kind === "offRoute") return navState.hasJoined ? TONES.alert : TONES.waiting;
+  return kind === "alongLine" && navState.direction.isWrongWay ? TONES.alert : TONES.normal;
+}
+
+interface Props {
+  /** Omitted when the steps are already on screen. */
+  onOpenSteps?: () => void;
+}
+
+function CardContent({ directions, guidance, onOpenSteps }: Props & { directions: Directions; guidance: Guidance }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const isCompact = useWindowLayout().height < COMPACT_MAX_HEIGHT;
+  const rerouteState = useLiveValue(rerouteStateAtom);
+  const heading = useArrowHeading(directions);
+  const { headline, instruction } = useDirectionsText(directions, heading);
+  const { fill, content } = getTone(directions, guidance);
+
+  const hasDistance = directions.kind !== "arrived" && directions.kind !== "noFix";
+  const hasFooter = directions.kind !== "arrived" && (heading !== null || guidance.plan.kind === "route");
+  return (
+    <Panel isPadded={false} isFloating testID="instruction-card">
+      <View style={[styles.main, hasFooter && styles.aboveFooter, { backgroundColor: colors[fill] }]}>
+        <DirectionsSymbol directions={directions} heading={heading} size={isCompact ? 48 : 64} color={content} />
+        <View style={styles.text}>
+          {directions.kind === "offRoute" && (
+            <Text role="alert" variant="control" color={content} maxFontSizeMultiplier={1.4} testID="off-route-status">
+              {t(`navigation.guidance.${guidance.navState.hasJoined ? OFF_ROUTE_KEYS[rerouteState] : "notJoined"}`)}
+            </Text>
+          )}
+          <Text
+            variant="screenTitle"
+            color={content}
+            isTabular={hasDistance}
+            maxFontSizeMultiplier={1.2}
+            testID="guidance-headline"
+            style={hasDistance && (isCompact ? styles.compactDistance : styles.distance)}
+          >
+            {headline}
+          </Text>
+          <Text
+            variant={isCompact || !hasDistance ? "subtitle" : "title"}
+            color={content}
+            aria-live="polite"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+            testID="guidance-instruction"
+            style={!hasDistance && styles.message}
+          >
+            {instruction}
+          </Text>
+        </View>
+      </View>
+      {hasFooter && (
+        <InstructionFooter directions={directions} heading={heading} guidance={guidance} onOpenSteps={onOpenSteps} />
+      )}
+    </Panel>
+  );
+}
+
+export function InstructionCard({ onOpenSteps }: Props) {
+  const directions = useLiveValue(directionsAtom);
+  const guidance = useLiveValue(guidanceAtom);
+  return (
+    directions && guidance && <CardContent directions={directions} guidance={guidance} onOpenSteps={onOpenSteps} />
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.panel,
+    padding: SPACING.panel,
+    borderRadius: RADIUS,
+  },
+  aboveFooter: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  text: { flex: 1 },
+  distance: { fontSize: 46, lineHeight: 52, letterSpacing: -1.6 },
+  compactDistance: { fontSize: 34, lineHeight: 38, letterSpacing: -1.2 },
+  message: { fontFamily: FONTS.medium },
+});

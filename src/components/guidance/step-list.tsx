@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { guidanceAtom, stepIndexAtom } from "@/atoms/navigation-atoms";
+import { Text } from "@/components/common/text";
+import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
+import type { Step } from "@/domain/routing/route";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useLiveValue } from "@/hooks/use-live-value";
+import { ManeuverIcon } from "./maneuver-icon";
+
+function StepDistance({ distanceM }: { distanceM: number | null }) {
+  const { formatRoundedDistance } = useFormatter();
+  return (
+    <Text variant="captionStrong" color="secondaryText" isTabular>
+      {formatRoundedDistance(distanceM).text}
+    </Text>
+  );
+}
+
+function CurrentStepDistance() {
+  return <StepDistance distanceM={useLiveValue(guidanceAtom)?.navState.distToStepM ?? null} />;
+}
+
+function StepRow({ step, isCurrent }: { step: Step; isCurrent: boolean }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <View accessible testID="step-row" style={[styles.row, isCurrent && { backgroundColor: colors.primaryContainer }]}>
+      <ManeuverIcon
+        maneuver={step.maneuver}
+        turnDeg={step.maneuverBearingDeg}
+        size={26}
+        color={isCurrent ? "primary" : "text"}
+      />
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{step.instruction}</Text>
+        {step.isOffPath && (
+          <Text variant="caption" color="secondaryText">
+            {t("navigation.guidance.offPath")}
+          </Text>
+        )}
+      </View>
+      {isCurrent ? <CurrentStepDistance /> : <StepDistance distanceM={step.distanceM} />}
+    </View>
+  );
+}
+
+/** The steps that are still ahead, each with the distance to it from the one before. */
+export function StepList({ steps }: { steps: Step[] }) {
+  const stepIndex = useLiveValue(stepIndexAtom);
+  return (
+    <FlatList
+      data={steps.slice(stepIndex)}
+      keyExtractor={(_step, index) => String(stepIndex + index)}
+      renderItem={({ item, index }) => <StepRow step={item} isCurrent={index === 0} />}
+      initialNumToRender={16}
+      tabIndex={0}
+      testID="step-list"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.panel,
+    minHeight: LARGE_TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.panel,
+    paddingVertical: SPACING.gap,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,92 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet } from "react-native";
+import { type DestinationSearch, destinationSearchAtom } from "@/atoms/destination-atoms";
+import { ListRow } from "@/components/common/list-row";
+import { Panel } from "@/components/common/panel";
+import { ProgressBar } from "@/components/common/progress-bar";
+import { Text } from "@/components/common/text";
+import { TextField } from "@/components/common/text-field";
+import { LiveMap } from "@/components/map/live-map";
+import { useRuntime } from "@/hooks/use-runtime";
+import { ContactAddressSheet } from "./contact-address-sheet";
+import { DestinationList } from "./destination-list";
+import { NavigateLayout } from "./navigate-layout";
+import { RecentDestinations } from "./recent-destinations";
+import { SearchFailureBanner } from "./search-failure-banner";
+import { SourceButtons } from "./source-buttons";
+import { TraceOptions } from "./trace-options";
+
+function SearchResults({ search, onSubmit }: { search: DestinationSearch; onSubmit: () => void }) {
+  const { t } = useTranslation();
+  const { state, text, matches } = search;
+  return (
+    <>
+      {state === "typing" && matches[0]?.source !== "coordinates" && (
+        <Panel isPadded={false}>
+          <ListRow
+            icon="magnify"
+            title={t("navigation.search.submit", { text: text.trim() })}
+            onPress={onSubmit}
+            testID="submit-search"
+          />
+        </Panel>
+      )}
+      {state === "searching" && (
+        <Panel>
+          <Text variant="captionStrong" color="secondaryText">
+            {t("navigation.search.searching")}
+          </Text>
+          <ProgressBar label={t("navigation.search.searching")} fraction={null} />
+        </Panel>
+      )}
+      {matches.length > 0 && <DestinationList items={matches} testID="match" />}
+    </>
+  );
+}
+
+export function DestinationChooser() {
+  const { t } = useTranslation();
+  const { destinations } = useRuntime();
+  const search = useAtomValue(destinationSearchAtom);
+
+  function submitSearch(): void {
+    Keyboard.dismiss();
+    void destinations.submitSearch(search.text);
+  }
+
+  const map = (
+    <Panel isPadded={false} style={styles.map}>
+      <LiveMap />
+    </Panel>
+  );
+  return (
+    <NavigateLayout sideMap={map}>
+      <TextField
+        isSearch
+        label={t("navigation.search.label")}
+        value={search.text}
+        onChangeText={(text) => void destinations.changeSearchText(text)}
+        onSubmitEditing={submitSearch}
+        errorText={search.coordinateError && t(`trek.coordinateErrors.${search.coordinateError}`)}
+        autoCorrect={false}
+        testID="destination-search"
+      />
+      {search.failure && <SearchFailureBanner failure={search.failure} searchText={search.text} />}
+      {search.text.trim() === "" ? (
+        <>
+          <SourceButtons />
+          <TraceOptions />
+          <RecentDestinations />
+        </>
+      ) : (
+        <SearchResults search={search} onSubmit={submitSearch} />
+      )}
+      <ContactAddressSheet />
+    </NavigateLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: "hidden" },
+});

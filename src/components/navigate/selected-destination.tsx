@@ -1,0 +1,157 @@
+import { useAtomValue } from "jotai";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, StyleSheet, View } from "react-native";
+import { routeRequestAtom } from "@/atoms/navigation-atoms";
+import { Button } from "@/components/common/button";
+import { IconButton } from "@/components/common/icon-button";
+import { Panel } from "@/components/common/panel";
+import { SegmentedPicker } from "@/components/common/segmented-picker";
+import { SPACING } from "@/constants/layout";
+import type { Destination } from "@/domain/navigation/destination";
+import { useGuidanceStart } from "@/hooks/use-guidance-start";
+import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
+import { useRuntime } from "@/hooks/use-runtime";
+import { useSetting } from "@/hooks/use-setting";
+import { useWindowLayout } from "@/hooks/use-window-layout";
+import { DestinationMap } from "./destination-map";
+import { DestinationRow } from "./destination-row";
+import { LocationBanner } from "./location-banner";
+import { NavigateLayout } from "./navigate-layout";
+import { StartFailureBanner } from "./start-failure-banner";
+
+const TRAVEL_MODES = ["walk", "drive"] as const;
+
+function DestinationPanel({ destination }: { destination: Destination }) {
+  const { t } = useTranslation();
+  const { destinations, navigation } = useRuntime();
+  const isVisible = useIsScreenVisible();
+  const [travelMode, setTravelMode] = useSetting("travelMode");
+
+  // Android's back button returns to the search, as the close button does.
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      destinations.selectDestination(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [destinations, isVisible]);
+
+  function changeTravelMode(mode: typeof travelMode): void {
+    navigation.cancelStart();
+    setTravelMode(mode);
+  }
+
+  return (
+    <Panel isPadded={false}>
+      <DestinationRow
+        destination={destination}
+        testID="selected-destination"
+        trailing={
+          <View style={styles.closeButton}>
+            <IconButton
+              icon="close"
+              label={t("navigation.destination.change")}
+              onPress={() => destinations.selectDestination(null)}
+              testID="change-destination"
+            />
+          </View>
+        }
+      />
+      <SegmentedPicker
+        label={t("navigation.destination.travelMode")}
+        options={TRAVEL_MODES.map((value) => ({ value, label: t(`navigation.destination.${value}`) }))}
+        value={travelMode}
+        onChange={changeTravelMode}
+        style={styles.travelMode}
+        testID="navigate-mode"
+      />
+    </Panel>
+  );
+}
+
+export function SelectedDestination({ destination }: { destination: Destination }) {
+  const { t } = useTranslation();
+  const { destinations, navigation } = useRuntime();
+  const { openWhenStarted } = useGuidanceStart();
+  const { hasTwoColumns } = useWindowLayout();
+  const request = useAtomValue(routeRequestAtom);
+
+  async function startGuidance(start: (destination: Destination) => Promise<boolean>): Promise<void> {
+    if (await openWhenStarted(start(destination))) destinations.completeSelection(destination);
+  }
+
+  const startRoute = () => void startGuidance(navigation.startRoute);
+  const startStraightLine = () => void startGuidance(navigation.startStraightLine);
+  const map = <DestinationMap destination={destination} />;
+  const footer =
+    request.state === "locating" || request.state === "routing" ? (
+      <View style={styles.footer}>
+        <Button
+          label={t("common.cancel")}
+          variant="secondary"
+          isLarge
+          onPress={navigation.cancelStart}
+          testID="cancel-start"
+          style={styles.secondaryButton}
+        />
+        <Button
+          label={t(`navigation.destination.${request.state}`)}
+          isLarge
+          isLoading
+          onPress={startRoute}
+          style={styles.primaryButton}
+        />
+      </View>
+    ) : (
+      <View style={styles.footer}>
+        <Button
+          label={t("navigation.destination.straightLine")}
+          icon="compass-outline"
+          variant="secondary"
+          isLarge
+          onPress={startStraightLine}
+          testID="go-straight-line"
+          style={styles.secondaryButton}
+        />
+        <Button
+          label={t("navigation.destination.go")}
+          icon="navigation-variant"
+          isLarge
+          onPress={startRoute}
+          testID="go"
+          style={styles.primaryButton}
+        />
+      </View>
+    );
+  return (
+    <NavigateLayout sideMap={map} footer={footer}>
+      {request.state === "failed" && (
+        <StartFailureBanner
+          failure={request.failure}
+          requiredGrade={request.requiredGrade}
+          onRetry={startRoute}
+          onStartStraightLine={startStraightLine}
+        />
+      )}
+      <DestinationPanel destination={destination} />
+      <LocationBanner />
+      {!hasTwoColumns && map}
+    </NavigateLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  closeButton: { marginRight: -SPACING.screen },
+  travelMode: { marginHorizontal: SPACING.panel, marginBottom: SPACING.panel },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.screen,
+    paddingBottom: SPACING.gap,
+  },
+  secondaryButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 12 },
+});

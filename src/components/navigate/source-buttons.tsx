@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { noticeAtom } from "@/atoms/notice-atoms";
+import { Icon, type IconName } from "@/components/common/icon";
+import { Text } from "@/components/common/text";
+import { Touchable } from "@/components/common/touchable";
+import { RADIUS, SPACING } from "@/constants/layout";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { useRuntime } from "@/hooks/use-runtime";
+
+interface SourceButtonProps {
+  source: "contact" | "map" | "waypoints";
+  icon: IconName;
+  onPress: () => void;
+}
+
+function SourceButton({ source, icon, onPress }: SourceButtonProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      testID={`source-${source}`}
+      style={[styles.button, { backgroundColor: colors.surface }]}
+    >
+      <Icon name={icon} size={26} color="primary" />
+      <Text variant="captionStrong">{t(`navigation.sources.${source}`)}</Text>
+    </Touchable>
+  );
+}
+
+/** The ways to choose a destination without typing. */
+export function SourceButtons() {
+  const { t } = useTranslation();
+  const { destinations } = useRuntime();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const showNotice = useSetAtom(noticeAtom);
+
+  function openMap(): void {
+    openTab("Map");
+    showNotice({ message: t("navigation.sources.mapHint") });
+  }
+
+  return (
+    <View style={styles.row}>
+      <SourceButton source="contact" icon="account-outline" onPress={() => void destinations.pickContact()} />
+      <SourceButton source="map" icon="map-marker-plus-outline" onPress={openMap} />
+      <SourceButton source="waypoints" icon="flag-outline" onPress={() => navigation.navigate("Waypoints")} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
+  button: {
+    flexGrow: 1,
+    minWidth: "31%",
+    alignItems: "center",
+    gap: SPACING.tight,
+    paddingHorizontal: SPACING.tight,
+    paddingVertical: SPACING.screen,
+    borderRadius: RADIUS,
+  },
+});

@@ -1,0 +1,33 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { languageAtom } from "@/atoms/device-atoms";
+import { guidancePlanAtom } from "@/atoms/navigation-atoms";
+import type { Directions } from "@/domain/navigation/directions";
+import { wordCorrectiveTurn } from "@/i18n/directions-wording";
+import type { ArrowHeading } from "./use-arrow-heading";
+import { useFormatter } from "./use-formatter";
+
+/** The headline is a distance wherever there is one. A corrective turn is worded to agree with `heading`. */
+export function useDirectionsText(directions: Directions, heading: ArrowHeading | null) {
+  const { t } = useTranslation();
+  const { formatRoundedDistance } = useFormatter();
+  const language = useAtomValue(languageAtom);
+  const plan = useAtomValue(guidancePlanAtom);
+
+  switch (directions.kind) {
+    case "arrived":
+      return { headline: t("navigation.arrived"), instruction: plan?.destination.label ?? "" };
+    case "noFix":
+      return { headline: t("navigation.guidance.noFix"), instruction: t("navigation.guidance.noFixDetail") };
+    case "turn":
+      return { headline: formatRoundedDistance(directions.distToStepM).text, instruction: directions.instruction };
+    default: {
+      const { kind, distanceM, bearingDeg, instruction } = directions;
+      const isCompassTurn = kind === "offRoute" && heading?.source === "compass";
+      return {
+        headline: formatRoundedDistance(distanceM).text,
+        instruction: isCompassTurn ? wordCorrectiveTurn(heading.arrowDeg, bearingDeg, language) : instruction,
+      };
+    }
+  }
+}
