@@ -1,11 +1,11 @@
 import { toByteArray } from "base64-js";
+import { range } from "d3-array";
 import { inflateSync } from "fflate";
 import font from "./emulator-font.json";
 
-/** `coverage` has one value from 0 to 1 per pixel, row by row. */
 interface Glyph {
   width: number;
-  coverage: number[];
+  litPixels: { x: number; y: number; greyLevel: number }[];
 }
 
 const SAMPLE_OFFSETS = [1 / 6, 3 / 6, 5 / 6];
@@ -13,30 +13,32 @@ const SAMPLE_OFFSETS = [1 / 6, 3 / 6, 5 / 6];
 const encodedGlyphs: Record<string, string> = font.glyphs;
 const glyphCache = new Map<string, Glyph>();
 
-function scaleGlyph(character: string, height: number): Glyph {
+function scaleGlyph(character: string, height: number, greyLevel: number): Glyph {
   // The glasses draw a missing character as a space.
   const bitmap = inflateSync(toByteArray(encodedGlyphs[character] ?? font.glyphs[" "]));
   const bitmapWidth = bitmap.length / font.height;
   const scale = height / font.height;
-  const width = Math.floor(bitmapWidth * scale);
+  const width = Math.ceil(bitmapWidth * scale);
 
-  function getCoverage(x: number, y: number): number {
-    const samples = SAMPLE_OFFSETS.flatMap((offsetY) => {
-      const rowIndex = Math.floor((y + offsetY) / scale) * bitmapWidth;
-      return SAMPLE_OFFSETS.map((offsetX) => bitmap[rowIndex + Math.floor((x + offsetX) / scale)]);
-    });
-    return samples.filter(Boolean).length / samples.length;
-  }
+  const getSampleIndices = (index: number) => SAMPLE_OFFSETS.map((offset) => Math.floor((index + offset) / scale));
+  const sampleColumns = range(width).map(getSampleIndices);
+  const sampleRows = range(height).map(getSampleIndices);
 
-  const coverage = Array.from({ length: width * height }, (_, index) =>
-    getCoverage(index % width, Math.floor(index / width)),
+  const litPixels = sampleRows.flatMap((rows, y) =>
+    sampleColumns.flatMap((columns, x) => {
+      const samples = rows.flatMap((row) =>
+        columns.map((column) => column < bitmapWidth && bitmap[row * bitmapWidth + column]),
+      );
+      const coverage = samples.filter((sample) => sample).length / samples.length;
+      return coverage > 0 ? [{ x, y, greyLevel: Math.round(coverage * greyLevel) }] : [];
+    }),
   );
-  return { width, coverage };
+  return { width, litPixels };
 }
 
-export function getGlyph(character: string, height: number): Glyph {
-  const cacheKey = `${height}${character}`;
-  const glyph = glyphCache.get(cacheKey) ?? scaleGlyph(character, height);
+export function getGlyph(character: string, height: number, greyLevel: number): Glyph {
+  const cacheKey = `${height} ${greyLevel} ${character}`;
+  const glyph = glyphCache.get(cacheKey) ?? scaleGlyph(character, height, greyLevel);
   glyphCache.set(cacheKey, glyph);
   return glyph;
 }

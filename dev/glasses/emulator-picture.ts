@@ -1,3 +1,4 @@
+import { cross, range } from "d3-array";
 import {
   areOverlapping,
   DISPLAY_HEIGHT,
@@ -8,14 +9,12 @@ import {
 } from "@/domain/glasses/display/glasses-screen";
 import { getGlyph } from "./emulator-glyphs";
 
-function getDistanceToSegment(point: Point, start: Point, end: Point): number {
-  const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
-  const projection = ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
-  const fraction = Math.min(1, Math.max(0, projection));
-  return Math.hypot(point.x - start.x - fraction * deltaX, point.y - start.y - fraction * deltaY);
+/** The offsets of the pixels of a disc. */
+function createBrush(thickness: number): Point[] {
+  const radius = Math.floor(thickness / 2);
+  const offsets = range(-radius, radius + 1);
+  return cross(offsets, offsets, (x, y) => ({ x, y })).filter(({ x, y }) => x ** 2 + y ** 2 <= radius ** 2);
 }
-
-export type EmulatorPicture = ReturnType<typeof createEmulatorPicture>;
 
 /** The display as the wearer sees it, with the origin at the top left. Shapes are clipped at its edges. */
 export function createEmulatorPicture() {
@@ -27,12 +26,13 @@ export function createEmulatorPicture() {
     if (x >= 0 && x < DISPLAY_WIDTH && y >= 0 && y < DISPLAY_HEIGHT) pixels[y * DISPLAY_WIDTH + x] = greyLevel;
   }
 
-  function drawSegment(start: Point, end: Point, thickness: number, greyLevel: number): void {
-    const { left, top, right, bottom } = getPointBounds([start, end], Math.ceil(thickness / 2));
-    for (let y = top; y <= bottom; y += 1) {
-      for (let x = left; x <= right; x += 1) {
-        if (getDistanceToSegment({ x, y }, start, end) <= thickness / 2) setPixel(x, y, greyLevel);
-      }
+  function drawSegment(start: Point, end: Point, brush: Point[], greyLevel: number): void {
+    const { abs, max, round } = Math;
+    const stepCount = max(abs(end.x - start.x), abs(end.y - start.y), 1);
+    for (let stepIndex = 0; stepIndex <= stepCount; stepIndex += 1) {
+      const x = round(start.x + ((end.x - start.x) * stepIndex) / stepCount);
+      const y = round(start.y + ((end.y - start.y) * stepIndex) / stepCount);
+      for (const offset of brush) setPixel(x + offset.x, y + offset.y, greyLevel);
     }
   }
 
@@ -63,7 +63,8 @@ export function createEmulatorPicture() {
     },
 
     drawPolyline: (points: Point[], thickness: number, greyLevel: number): void => {
-      points.forEach((end, index) => drawSegment(points[index - 1] ?? end, end, thickness, greyLevel));
+      const brush = createBrush(thickness);
+      points.forEach((end, index) => drawSegment(points[index - 1] ?? end, end, brush, greyLevel));
       polylines = [...polylines, points];
     },
 
@@ -71,11 +72,8 @@ export function createEmulatorPicture() {
     drawText: (topLeft: Point, text: string, height: number, greyLevel: number): void => {
       let left = topLeft.x;
       for (const character of text) {
-        const { width, coverage } = getGlyph(character, height);
-        coverage.forEach((fraction, index) => {
-          if (fraction === 0) return;
-          setPixel(left + (index % width), topLeft.y + Math.floor(index / width), Math.round(fraction * greyLevel));
-        });
+        const { width, litPixels } = getGlyph(character, height, greyLevel);
+        for (const pixel of litPixels) setPixel(left + pixel.x, topLeft.y + pixel.y, pixel.greyLevel);
         left += width;
       }
       texts.push({

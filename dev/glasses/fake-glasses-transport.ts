@@ -3,7 +3,7 @@ import type { Clock } from "@/ports/clock";
 import type { Advertisement, GlassesTransport } from "@/ports/glasses-transport";
 import { createScheduler } from "@/services/scheduler/scheduler";
 import { createEventEmitter } from "@/utils/event-emitter";
-import { createGlassesEmulator } from "./glasses-emulator";
+import { createGlassesEmulator, type GlassesEmulator } from "./glasses-emulator";
 
 export const EMULATED_GLASSES: FoundGlasses = { deviceId: "80:CF:41:00:04:17", name: "ENGO 2 000417" };
 
@@ -17,7 +17,7 @@ const NEARBY_DEVICES: Advertisement[] = [
 
 interface FakeGlassesTransport extends GlassesTransport {
   /** Answers for whichever device is connected to. */
-  emulator: ReturnType<typeof createGlassesEmulator>;
+  emulator: GlassesEmulator;
   bluetoothState: BluetoothState;
   isInRange: boolean;
   scanFailure: ScanFailure | null;

@@ -1,3 +1,4 @@
+import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
@@ -35,6 +36,26 @@ function createPairingScenario(prepare: (transport: FakeTransport) => unknown): 
   return { ...createScanScenario(1000, prepare), interactions: ["glasses-pair-0"] };
 }
 
+/** As `createScenario`, during a trip. */
+function createTripScenario(prepare?: (app: SimulatedApp) => unknown, durationMs?: number): Scenario {
+  return createScenario(async (app) => {
+    await app.runtime.trip.runCommand("start");
+    app.walker.path = [offsetCoordinates(app.walker.position, 5000, 322)];
+    await app.advanceTime(300_000);
+    await prepare?.(app);
+  }, durationMs);
+}
+
+/** Driving routes come from the fake server, which can refuse the reroute that would end an off-route state. */
+function createGuidanceScenario(durationMs: number, driftM = 0): Scenario {
+  const scenario = createScenario(async (app) => {
+    const server = await startGuidance(app);
+    server.behaviour = "refuse";
+    app.walker.driftM = driftM;
+  }, durationMs);
+  return { ...scenario, settings: { travelMode: "drive" } };
+}
+
 export const glassesPreview: FeaturePreview = {
   addSampleData: async (app) => void (await pairEmulatedGlasses(app)),
   PanelSection: GlassesPanelSection,
@@ -50,20 +71,20 @@ export const glassesPreview: FeaturePreview = {
     "glasses-connecting": createPairingScenario((transport) => (transport.connectDelayMs = 3000)),
     "glasses-pairing-failed": createPairingScenario(({ emulator }) => (emulator.firmwareVersion = "v4.6.0b")),
 
-    "glasses-connected": { tab: "Devices" },
+    "glasses-connected": { ...createTripScenario(), isClockStopped: false },
     "glasses-low-battery": createScenario((_app, { emulator }) => emulator.setBatteryPercent(12)),
     "glasses-bluetooth-off": createScenario((_app, transport) => transport.setBluetoothState("off")),
     "glasses-reconnecting": createScenario((_app, transport) => transport.setInRange(false), 7000),
     "glasses-powered-off": createScenario((_app, transport) => transport.setInRange(false), 200_000),
 
-    "glasses-paused": createScenario((app) => app.runtime.trip.runCommand("pause")),
-    "glasses-no-fix": createScenario((app) => (app.walker.hasSignal = false), 12_000),
-    "glasses-directions": { ...createScenario((app) => startGuidance(app), 86_000), isClockStopped: false },
-    "glasses-arrived": createScenario((app) => startGuidance(app), 430_000),
-    "glasses-off-route": createScenario(async (app) => {
-      const server = await startGuidance(app);
-      server.behaviour = "refuse";
-      app.walker.driftM = 60;
-    }, 15_000),
+    "glasses-paused": createTripScenario((app) => app.runtime.trip.runCommand("pause")),
+    "glasses-no-fix": createTripScenario((app) => (app.walker.hasSignal = false), 12_000),
+    "glasses-foreground-only": {
+      tab: "Devices",
+      configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "foreground" }),
+    },
+    "glasses-directions": createGuidanceScenario(86_000),
+    "glasses-off-route": createGuidanceScenario(15_000, 60),
+    "glasses-arrived": createGuidanceScenario(425_000),
   },
 };

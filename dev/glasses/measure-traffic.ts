@@ -1,4 +1,5 @@
 import { glassesScreenAtom } from "@/atoms/glasses-atoms";
+import { encodeFactoryConfiguration } from "@/domain/glasses/activelook/commands";
 import { encodeScreenChanges, encodeWholeScreen } from "@/domain/glasses/activelook/screen-encoder";
 import type { GlassesScreen } from "@/domain/glasses/display/glasses-screen";
 import { unprojectFromPlane } from "@/domain/geo/local-plane";
@@ -10,13 +11,16 @@ import { createEmulatorFirmware } from "./emulator-firmware";
 const SECONDS_PER_HOUR = 3600;
 
 /** The screen of each second of an hour's walk with noisy fixes, from the real runtime. */
-export async function recordHourOfScreens(reception: Reception, isNavigating: boolean): Promise<GlassesScreen[]> {
+export async function recordHourOfScreens(
+  reception: Reception,
+  display: "data" | "directions",
+): Promise<GlassesScreen[]> {
   const app = await launchApp({ settings: { loggingEnabled: false } });
   const destination = unprojectFromPlane(app.walker.position, { x: 2400, y: 2800 });
   app.receiver.transformFix = createReceiverNoise(reception, 1);
   app.walker.path = [destination];
   await app.runtime.trip.runCommand("start");
-  if (isNavigating) await startGuidance(app, { ...destination, label: "Kumpula", source: "map" });
+  if (display === "directions") await startGuidance(app, { ...destination, label: "Kumpula", source: "map" });
 
   const screens: GlassesScreen[] = [];
   while (screens.length < SECONDS_PER_HOUR) {
@@ -26,10 +30,16 @@ export async function recordHourOfScreens(reception: Reception, isNavigating: bo
   return screens;
 }
 
+function createConfiguredFirmware() {
+  const firmware = createEmulatorFirmware();
+  firmware.receiveBytes(Uint8Array.from(encodeFactoryConfiguration()));
+  return firmware;
+}
+
 /** Sends `screens` to two emulators, as changes and as whole screens, and compares their pictures after each. */
 export function measureTraffic(screens: GlassesScreen[]) {
-  const changesFirmware = createEmulatorFirmware();
-  const wholeScreenFirmware = createEmulatorFirmware();
+  const changesFirmware = createConfiguredFirmware();
+  const wholeScreenFirmware = createConfiguredFirmware();
   const result = { changesByteCount: 0, wholeScreenByteCount: 0, differingPictureCount: 0 };
 
   screens.forEach((screen, index) => {

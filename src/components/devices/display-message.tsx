@@ -27,7 +27,7 @@ export function DisplayMessage({ icon, title, message, children }: Props) {
           <ActivityIndicator size="large" color={colors.primary} aria-hidden />
         )}
         <View style={styles.texts}>
-          <Text role="heading" variant="subtitle" isTabular style={styles.centered}>
+          <Text role="heading" variant="subtitle" isTabular={/\d/.test(title)} style={styles.centered}>
             {title}
           </Text>
           <Text variant="caption" color="secondaryText" style={styles.centered}>

@@ -13,6 +13,8 @@ import {
   getScreenTexts,
   GREY_LEVELS,
   type PolylineElement,
+  type Rectangle,
+  SAFE_AREA,
   type TextElement,
 } from "@/domain/glasses/display/glasses-screen";
 import { MAX_BRIGHTNESS } from "@/domain/glasses/glasses";
@@ -21,11 +23,11 @@ import { useLiveValue } from "@/hooks/use-live-value";
 import { useLocationUpdates } from "@/hooks/use-location-updates";
 import { DisplayFrame } from "./display-frame";
 
-/** At this fraction of the line's height, Inter's digits are as wide as those of the glasses' font. */
-const FONT_SIZE_RATIO = 0.8;
+/** At this fraction of the line's height, Inter's digits fill the width that the layout reserves for them. */
+const FONT_SIZE_RATIO = 0.85;
 
 /** The dimmest setting still has a contrast of 4.5:1. */
-const MIN_OPACITY = 0.6;
+const MIN_OPACITY = 0.7;
 
 function PreviewPolyline({ points, thickness, greyLevel }: PolylineElement) {
   return (
@@ -41,19 +43,32 @@ function PreviewPolyline({ points, thickness, greyLevel }: PolylineElement) {
   );
 }
 
-/** The box is as wide as the display and centred on the element, so that no difference between the fonts wraps it. */
+/** The fraction of a box's spare width that lies before its text. */
+const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+
+/** An element's bounds are only an estimate of its text, so text at an edge of the safe area is aligned with that edge. */
+function getTextAlignment({ left, right }: Rectangle): keyof typeof ALIGNMENT_FRACTIONS {
+  if (left === SAFE_AREA.left) return "left";
+  return right === SAFE_AREA.right ? "right" : "center";
+}
+
+/** The box is as wide as the display, so that no difference between the fonts wraps the text. */
 function PreviewText({ element, scale }: { element: TextElement; scale: number }) {
-  const { left, top, right } = getElementBounds(element);
+  const bounds = getElementBounds(element);
+  const textAlign = getTextAlignment(bounds);
+  const spareWidth = DISPLAY_WIDTH - (bounds.right - bounds.left);
   const lineHeight = FONT_HEIGHTS[element.font] * scale;
   const layoutStyle = {
-    left: ((left + right - DISPLAY_WIDTH) / 2) * scale,
-    top: top * scale,
+    left: (bounds.left - spareWidth * ALIGNMENT_FRACTIONS[textAlign]) * scale,
+    top: bounds.top * scale,
     width: DISPLAY_WIDTH * scale,
     fontSize: lineHeight * FONT_SIZE_RATIO,
     lineHeight,
+    textAlign,
+    opacity: element.greyLevel / GREY_LEVELS.full,
   };
   return (
-    <Text isTabular allowFontScaling={false} style={[styles.text, layoutStyle]}>
+    <Text isTabular={/\d/.test(element.text)} allowFontScaling={false} style={[styles.text, layoutStyle]}>
       {element.text}
     </Text>
   );
@@ -96,5 +111,5 @@ export function DisplayPreview({ brightness = MAX_BRIGHTNESS }: { brightness?: n
 
 const styles = StyleSheet.create({
   display: { position: "absolute" },
-  text: { position: "absolute", color: GLASSES_COLORS.foreground, fontFamily: FONTS.semiBold, textAlign: "center" },
+  text: { position: "absolute", color: GLASSES_COLORS.foreground, fontFamily: FONTS.semiBold },
 });

@@ -6,6 +6,7 @@ import { Panel } from "@/components/common/panel";
 import type { GlassesConnection, PairedGlasses } from "@/domain/glasses/glasses";
 import { useCountdown } from "@/hooks/use-countdown";
 import { useRuntime } from "@/hooks/use-runtime";
+import { BackgroundLocationBanner } from "./background-location-banner";
 import { BluetoothMessage } from "./bluetooth-message";
 import { BrightnessControl, LayoutControl } from "./display-controls";
 import { DisplayMessage } from "./display-message";
@@ -51,6 +52,7 @@ export function PairedGlassesPanel({ pairedGlasses }: { pairedGlasses: PairedGla
   return (
     <Panel>
       <PairedGlassesHeader {...pairedGlasses} />
+      {connection.state === "connected" && <BackgroundLocationBanner />}
       <ConnectionDisplay connection={connection} />
       {connection.state === "connected" && <BrightnessControl />}
       <LayoutControl />

@@ -2,7 +2,7 @@ import {
   COMMAND_IDS,
   encodeBrightness,
   encodeClear,
-  encodeConfigurationSelection,
+  encodeFactoryConfiguration,
   encodeDisplayPowerOn,
   encodeHoldFlush,
   encodeSettingsQuery,
@@ -22,9 +22,6 @@ import type { GlassesLink, GlassesLinkOptions } from "@/ports/glasses-link";
 import type { GattCharacteristic, GattConnection, GlassesTransport } from "@/ports/glasses-transport";
 import type { Scheduler } from "@/services/scheduler/scheduler";
 import { createChunkWriter } from "./chunk-writer";
-
-/** The factory configuration, whose font heights the layouts assume. Another app may have selected its own. */
-const CONFIGURATION_NAME = "ALooK";
 
 async function assertCompatible(connection: GattConnection): Promise<void> {
   if (!connection.serviceUuids.includes(COMMAND_SERVICE_UUID)) {
@@ -95,11 +92,7 @@ export async function openActiveLookLink(
     if (activeWrite) return;
     const bytes = deviceState.screen
       ? encodeScreenChanges(deviceState.screen, screen)
-      : [
-          ...encodeHoldFlush("reset"),
-          ...encodeConfigurationSelection(CONFIGURATION_NAME),
-          ...encodeWholeScreen(screen),
-        ];
+      : [...encodeHoldFlush("reset"), ...encodeFactoryConfiguration(), ...encodeWholeScreen(screen)];
     deviceState.screen = screen;
     if (requestedBrightness !== null && requestedBrightness !== deviceState.brightness) {
       bytes.push(...encodeBrightness(requestedBrightness));

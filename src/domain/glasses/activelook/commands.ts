@@ -2,7 +2,6 @@ import type { Font } from "@/domain/glasses/display/display-text";
 import {
   DISPLAY_HEIGHT,
   DISPLAY_WIDTH,
-  GREY_LEVELS,
   type Point,
   type Rectangle,
   type TextElement,
@@ -52,8 +51,9 @@ export function encodeBrightness(brightness: number): number[] {
   return encodeFrame(COMMAND_IDS.luma, [brightness]);
 }
 
-export function encodeConfigurationSelection(name: string): number[] {
-  return encodeFrame(COMMAND_IDS.cfgSet, encodeString(name));
+/** Selects the factory fonts, whose heights the layouts assume. Another app may have selected its own. */
+export function encodeFactoryConfiguration(): number[] {
+  return encodeFrame(COMMAND_IDS.cfgSet, encodeString("ALooK"));
 }
 
 export function encodeHoldFlush(action: keyof typeof HOLD_FLUSH_ACTIONS): number[] {
@@ -69,8 +69,8 @@ export function encodeFilledRectangle({ left, top, right, bottom }: Rectangle): 
   return encodeFrame(COMMAND_IDS.rectf, [...encodePoint({ x: right, y: bottom }), ...encodePoint({ x: left, y: top })]);
 }
 
-export function encodeText({ x, y, font, text }: TextElement): number[] {
-  const style = [UPRIGHT_ROTATION, FONT_IDS[font], GREY_LEVELS.full];
+export function encodeText({ x, y, font, greyLevel, text }: TextElement): number[] {
+  const style = [UPRIGHT_ROTATION, FONT_IDS[font], greyLevel];
   return encodeFrame(COMMAND_IDS.txt, [...encodePoint({ x, y }), ...style, ...encodeString(text)]);
 }
 

@@ -9,6 +9,8 @@ import type { DirectionSymbol } from "./symbols";
 
 /** Translated texts, short enough for one line of the display. */
 interface DisplayLabels extends Record<Exclude<Directions["kind"], "turn">, string> {
+  altitude: string;
+  course: string;
   paused: string;
   exit: string;
   maneuvers: Record<Maneuver, string>;
@@ -26,8 +28,10 @@ export interface DisplayInput {
   labels: DisplayLabels;
 }
 
-export type MainContent =
-  | { kind: "data"; speed: Readout; altitude: Readout; course: Readout }
+export type Pair<Item> = [left: Item, right: Item];
+
+type MainContent =
+  | { kind: "data"; headerLabels: Pair<string>; header: Pair<Readout>; speed: Readout }
   | { kind: "arrow"; symbol: DirectionSymbol; distance: Readout }
   /** An arrow is relative to the course, so a compass point replaces it while the course is unknown. */
   | { kind: "compassPoint"; compassPoint: string; distance: Readout }
@@ -40,7 +44,7 @@ export interface DisplayContent {
   /** Wordings of one message, longest first. The first that fits is shown. */
   messageVariants: string[];
   tripStatus: string | null;
-  footer: [left: Readout, right: Readout];
+  footer: Pair<Readout>;
 }
 
 type Turn = Extract<Directions, { kind: "turn" }>;
@@ -115,9 +119,9 @@ export function getDisplayContent(input: DisplayInput): DisplayContent {
     return {
       main: {
         kind: "data",
+        headerLabels: [labels.altitude, labels.course],
+        header: [readouts.formatAltitude(fix?.altM ?? null), readouts.formatCourse(fix?.courseDeg ?? null)],
         speed: readouts.formatSpeed(speedMps),
-        altitude: readouts.formatAltitude(fix?.altM ?? null),
-        course: readouts.formatCourse(fix?.courseDeg ?? null),
       },
       messageVariants: fix ? [] : [labels.noFix],
       tripStatus,

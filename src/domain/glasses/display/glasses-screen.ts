@@ -20,13 +20,14 @@ export const DISPLAY_HEIGHT = 256;
 /** The part of the display that is visible however the glasses sit on the face. */
 export const SAFE_AREA: Rectangle = { left: 30, top: 25, right: 273, bottom: 230 };
 
-export const GREY_LEVELS = { black: 0, dim: 6, full: 15 };
+export const GREY_LEVELS = { black: 0, divider: 6, label: 12, full: 15 };
 
 /** `x` and `y` are the top left corner. `text` is printable ASCII. */
 export interface TextElement extends Point {
   kind: "text";
   text: string;
   font: Font;
+  greyLevel: number;
 }
 
 export interface PolylineElement {
