@@ -14,19 +14,19 @@ interface FakeLocationProvider extends LocationProvider {
   shownPrompts: ("foreground" | "background")[];
   /** Changes the system's settings. As on a phone, the app is not told. */
   setAccess: (changes: Partial<LocationAccess>) => void;
+  failWatcher: () => void;
   /** Delivers `fix` if a phone would, and resolves once the app has handled it. */
   emitFix: (fix: Fix) => Promise<void>;
 }
 
-export function createFakeLocationProvider(
-  device: Pick<Device, "isAppActive"> = { isAppActive: () => true },
-): FakeLocationProvider {
+export function createFakeLocationProvider(device: Pick<Device, "isAppActive">): FakeLocationProvider {
   let access: LocationAccess = {
     permission: "background",
     isPrecise: true,
     areServicesEnabled: true,
     canRequestBackground: false,
   };
+  let handleWatcherError = (_error: unknown) => {};
   const earlyFixes: Fix[] = [];
   let handleFix = async (fix: Fix): Promise<void> => void earlyFixes.push(fix);
 
@@ -61,9 +61,14 @@ export function createFakeLocationProvider(
       handleFix = handler;
       for (const fix of earlyFixes.splice(0)) void handler(fix);
     },
-    startWatching() {
+    startWatching(onError) {
       assertPermission();
+      handleWatcherError = onError;
       provider.isWatching = true;
+    },
+    failWatcher() {
+      provider.isWatching = false;
+      handleWatcherError(new Error("the location provider ended the watcher"));
     },
     stopWatching() {
       provider.isWatching = false;

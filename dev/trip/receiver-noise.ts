@@ -36,7 +36,8 @@ export type Reception = keyof typeof RECEPTIONS;
 /** Adds seeded first-order Gauss-Markov errors to a sequence of exact fixes. It fits `receiver.transformFix`. */
 export function createReceiverNoise(reception: Reception, seed: number): (exactFix: Fix) => Fix {
   const model = RECEPTIONS[reception];
-  const getUniform = randomLcg(seed);
+  // Consecutive integer seeds would start the generator with nearly equal values.
+  const getUniform = randomLcg((seed * Math.SQRT2) % 1);
   const getNormal = randomNormal.source(getUniform)();
 
   function createErrorProcess(sigma: number, correlationTimeSec: number, whiteSigma = 0) {

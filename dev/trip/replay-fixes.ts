@@ -3,7 +3,7 @@ import type { Fix } from "@/domain/location/fix";
 import type { Trip } from "@/domain/trip/trip";
 import { findTrace } from "@/storage/trace-repository";
 import { launchApp } from "@dev/simulation/simulated-app";
-import { getStartTimeMs, scheduleFixes } from "./fix-log";
+import { getStartTimeMs, scheduleFixes } from "./fix-schedule";
 
 type ReplayResult = Pick<Trip, "distanceM" | "ascentM" | "descentM" | "movingMs" | "maxSpeedMps" | "pointCount">;
 

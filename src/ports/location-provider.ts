@@ -17,8 +17,8 @@ export interface LocationProvider {
    * The system keeps a background process alive until the handler's promise settles.
    */
   setFixHandler: (handleFix: (fix: Fix) => Promise<void>) => void;
-  /** About one fix per second while the app is active. Throws without permission. */
-  startWatching: () => void;
+  /** About one fix per second while the app is active. After a throw or `onError`, stop it and start it again. */
+  startWatching: (onError: (error: unknown) => void) => void;
   stopWatching: () => void;
   /** Keeps fixes coming with the screen off, and outlives the process. Rejects when first called in the background. */
   startBackgroundUpdates: (notification: LocationNotification) => Promise<void>;

@@ -1,17 +1,17 @@
-import { filterJump, type JumpFilter } from "@/domain/trip/filters/position-jump";
 import type { Sample } from "@/domain/trip/sample";
 import { deriveVelocity, updateSampleWindow } from "./derived-velocity";
 import type { Fix } from "./fix";
 import { type ClockReading, type FixTimeline, INITIAL_FIX_TIMELINE, resolveFixTime } from "./fix-timeline";
 import { isWeakFix, sanitizeFix } from "./fix-validation";
+import { filterJump, type JumpFilter } from "./position-jump";
 
 export interface AcceptedFix {
   /** With `ts` on the device's clock, and with speed and course derived where the receiver gave none. */
   fix: Fix;
   /** The reported values, with `timeMs` on the monotonic clock. */
   sample: Sample;
-  /** True when the previous fixes proved wrong, so that the step from them was never travelled. */
-  isRelocation: boolean;
+  /** Set when the step from the previous fix was never travelled. Measuring starts again from this sample. */
+  relocatedFrom: Sample | null;
 }
 
 export interface FixPipeline {
@@ -48,11 +48,11 @@ export function processFix(
   const jumpFilter = filterJump(pipeline.jumpFilter, sample);
   if (jumpFilter.result === "rejected") return { pipeline: { ...pipeline, timeline, jumpFilter }, result: REJECTED };
 
-  const isRelocation = jumpFilter.result === "relocated";
-  const recentSamples = updateSampleWindow(isRelocation ? [] : pipeline.recentSamples, sample);
+  const relocatedFrom = jumpFilter.result === "relocated" ? jumpFilter.accepted.firstSample : null;
+  const recentSamples = updateSampleWindow(relocatedFrom ? [] : pipeline.recentSamples, sample);
   const fix = { ...values, ...deriveVelocity(recentSamples, sample), ts: measuredAt.timeMs };
   return {
     pipeline: { timeline, jumpFilter, recentSamples },
-    result: { type: "accepted", accepted: { fix, sample, isRelocation } },
+    result: { type: "accepted", accepted: { fix, sample, relocatedFrom } },
   };
 }

@@ -1,5 +1,5 @@
 import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
-import { MAX_SPEED_MPS } from "@/domain/trip/filters/position-jump";
+import { MAX_SPEED_MPS } from "@/domain/trip/sample";
 import type { Fix } from "./fix";
 
 const MAX_HORIZONTAL_ACCURACY_M = 50;

@@ -27,7 +27,12 @@ function createAltimeter(reading: AltitudeReading, ascentM: number, descentM: nu
 }
 
 /** The vertical filters, in order. Ascent is counted only with a horizontal step, so that a rest adds none. */
-export function advanceAltimeter(altimeter: Altimeter | null, reading: AltitudeReading, hasStep: boolean): Altimeter {
+export function advanceAltimeter(
+  altimeter: Altimeter | null,
+  reading: AltitudeReading | null,
+  hasStep: boolean,
+): Altimeter | null {
+  if (!reading) return altimeter;
   if (!altimeter) return createAltimeter(reading, 0, 0);
 
   const { counter, acceptedCount, spikeCount } = altimeter;
@@ -41,8 +46,8 @@ export function advanceAltimeter(altimeter: Altimeter | null, reading: AltitudeR
   return {
     altitude,
     counter: hasStep ? countAscent(counter, altitude.smoothedM, reading.vAccM) : counter,
-    altMaxM: Math.max(altimeter.altMaxM, altitude.meanM),
-    altMinM: Math.min(altimeter.altMinM, altitude.meanM),
+    altMaxM: Math.max(altimeter.altMaxM, reading.altM),
+    altMinM: Math.min(altimeter.altMinM, reading.altM),
     acceptedCount: acceptedCount + 1,
     spikeCount: 0,
   };

@@ -37,7 +37,8 @@ function enterPhase(state: TripState, phase: TripPhase, timeMs: number): TripUpd
 function splitSegment(state: TripState, timeMs: number): TripUpdate {
   if (state.phase.name !== "running") return createUpdate(state);
   const closed = closeSegment(advanceTime(state, timeMs));
-  return { state: openSegment(closed.state, Math.max(timeMs, state.phase.segment.endMs)), points: closed.points };
+  const { endMs, earliestFixMs } = state.phase.segment;
+  return { state: openSegment(closed.state, Math.max(timeMs, endMs), earliestFixMs), points: closed.points };
 }
 
 function stopTrip(activeState: TripState, timeMs: number, endedAt: number): TripUpdate {
@@ -69,19 +70,19 @@ function reduceFix(state: TripState, accepted: AcceptedFix, settings: TripSettin
   const appendFix = (update: TripUpdate, nextFix: AcceptedFix) =>
     chainUpdate(update, (current) => recordFix(current, nextFix, settings.logIntervalSec));
 
-  // A fix from before Start or Resume comes from the platform's cache.
-  if (phase.name === "running" && (phase.segment.lastFix || timeMs >= phase.segment.startMs)) {
-    const recorded = appendFix(accepted.isRelocation ? splitSegment(state, timeMs) : createUpdate(state), accepted);
+  if (phase.name === "running" && timeMs >= phase.segment.earliestFixMs) {
+    const recorded = appendFix(accepted.relocatedFrom ? splitSegment(state, timeMs) : createUpdate(state), accepted);
     const slowSinceMs = isSlow ? (phase.segment.slowSinceMs ?? timeMs) : null;
     return chainUpdate(recorded, (current) => pauseIfDue(setSlowSince(current, slowSinceMs), timeMs));
   }
   if (phase.name !== "autoPaused") return createUpdate(state);
 
-  const recentFixes = isSlow || accepted.isRelocation ? [accepted] : [...phase.recentFixes, accepted];
+  const recentFixes = isSlow || accepted.relocatedFrom ? [accepted] : [...phase.recentFixes, accepted];
   const departureTimeMs = findDepartureTimeMs(recentFixes);
   if (departureTimeMs === null) return createUpdate({ ...state, phase: { ...phase, recentFixes } });
   // Resuming from the departure keeps the first metres and their time.
-  return recentFixes.reduce(appendFix, createUpdate(openSegment(state, Math.max(departureTimeMs, phase.sinceMs))));
+  const resumedState = openSegment(state, Math.max(departureTimeMs, phase.sinceMs), departureTimeMs);
+  return recentFixes.reduce(appendFix, createUpdate(resumedState));
 }
 
 function applySettings(state: TripState, timeMs: number, { autoPauseKmh, loggingEnabled }: TripSettings): TripUpdate {

@@ -11,6 +11,9 @@ export interface Sample extends Coordinates {
   vAccM: number | null;
 }
 
+/** An airliner in a jet stream. */
+export const MAX_SPEED_MPS = 400;
+
 /** A reported velocity says little about a longer interval between two samples. */
 export const MAX_VELOCITY_INTERVAL_SEC = 10;
 

@@ -1,11 +1,11 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { advanceAltimeter, type Altimeter } from "./altimeter";
+import type { AltitudeReading } from "./filters/altitude-spike";
 import { addReportedSpeed, addStepSpeed, INITIAL_MAX_SPEED, type MaxSpeed } from "./filters/max-speed";
 import { getMinimumStepM } from "./filters/minimum-step";
-import { detectMotion, updateMeanVelocity } from "./filters/motion-detector";
-import { advanceOdometer, createOdometer, type Odometer } from "./filters/odometer";
+import { detectMotion, INITIAL_MOTION_DETECTOR, isInMotion, type MotionDetector } from "./filters/motion-detector";
+import { advanceOdometer, createOdometer, type Odometer, type Step } from "./filters/odometer";
 import { smoothPosition } from "./filters/position-smoother";
-import { type Velocity, ZERO_VELOCITY } from "./filters/velocity";
 import type { Sample } from "./sample";
 import { type Totals, ZERO_TOTALS } from "./totals";
 
@@ -15,31 +15,28 @@ const DEFAULT_VERTICAL_ACCURACY_M = 3;
 export interface SegmentMeter {
   lastSample: Sample;
   position: Coordinates;
-  meanVelocity: Velocity;
+  motionDetector: MotionDetector;
   odometer: Odometer;
   maxSpeed: MaxSpeed;
   altimeter: Altimeter | null;
 }
 
-function measureAltitude(altimeter: Altimeter | null, sample: Sample, odometer: Odometer, hasStep: boolean) {
+function readAltitude(sample: Sample, lastStep: Step | null, isExact: boolean): AltitudeReading | null {
   const { timeMs, altM, vAccM, speedMps } = sample;
-  if (altM === null) return altimeter;
-  const { lastStep } = odometer;
+  if (altM === null) return null;
   const stepSpeedMps = lastStep?.durationSec ? lastStep.lengthM / lastStep.durationSec : 0;
   const groundSpeedMps = Math.max(speedMps ?? 0, stepSpeedMps);
-  const reading = { timeMs, altM, vAccM: vAccM ?? DEFAULT_VERTICAL_ACCURACY_M, groundSpeedMps };
-  return advanceAltimeter(altimeter, reading, hasStep);
+  return { timeMs, altM, vAccM: vAccM ?? DEFAULT_VERTICAL_ACCURACY_M, groundSpeedMps, isExact };
 }
 
 function createSegmentMeter(sample: Sample): SegmentMeter {
-  const odometer = createOdometer(sample);
   return {
     lastSample: sample,
     position: sample,
-    meanVelocity: ZERO_VELOCITY,
-    odometer,
+    motionDetector: INITIAL_MOTION_DETECTOR,
+    odometer: createOdometer(sample),
     maxSpeed: INITIAL_MAX_SPEED,
-    altimeter: measureAltitude(null, sample, odometer, false),
+    altimeter: advanceAltimeter(null, readAltitude(sample, null, false), false),
   };
 }
 
@@ -52,10 +49,9 @@ export function measureSample(meter: SegmentMeter | null, sample: Sample, isExac
 
   const previous = meter.lastSample;
   const position = smoothPosition(meter.position, previous, sample);
-  const meanVelocity = updateMeanVelocity(meter.meanVelocity, previous, sample);
-  const motion = detectMotion(meanVelocity, sample);
-  const isSpeedReliable = motion === "moving" || motion === "slow";
-  const minimumStepM = isExact ? 0 : getMinimumStepM(motion, sample.hAccM);
+  const motionDetector = detectMotion(meter.motionDetector, previous, sample);
+  const isSpeedReliable = sample.speedMps !== null && isInMotion(motionDetector.motion);
+  const minimumStepM = isExact ? 0 : getMinimumStepM(motionDetector.motion, sample.hAccM);
   const odometer = advanceOdometer(meter.odometer, { previous, sample, position, minimumStepM, isSpeedReliable });
   const step = odometer.lastStep === meter.odometer.lastStep ? null : odometer.lastStep;
 
@@ -63,8 +59,8 @@ export function measureSample(meter: SegmentMeter | null, sample: Sample, isExac
   if (isSpeedReliable) maxSpeed = addReportedSpeed(maxSpeed, previous, sample);
   else if (step && !isExact) maxSpeed = addStepSpeed(maxSpeed, step);
 
-  const altimeter = measureAltitude(meter.altimeter, sample, odometer, step !== null);
-  return { lastSample: sample, position, meanVelocity, odometer, maxSpeed, altimeter };
+  const altimeter = advanceAltimeter(meter.altimeter, readAltitude(sample, odometer.lastStep, isExact), step !== null);
+  return { lastSample: sample, position, motionDetector, odometer, maxSpeed, altimeter };
 }
 
 export function getSegmentTotals(meter: SegmentMeter | null, movingMs: number): Totals {

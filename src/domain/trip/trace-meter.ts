@@ -1,13 +1,15 @@
-import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
+import type { Coordinates } from "@/domain/geo/coordinates";
 import { projectToPlane } from "@/domain/geo/local-plane";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
+import { MAX_SPEED_MPS } from "./sample";
 import { getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
 import { addTotals, ZERO_TOTALS } from "./totals";
 
 /** The altitude filters work in time, so a step that has no duration is given that of a slow walk. */
 const UNTIMED_SPEED_MPS = 0.5;
-/** Nothing that moves this fast turns back between two points. */
+/** A point is an outlier when the track reaches it this fast, and the next point is most of the way back. */
 const OUTLIER_SPEED_MPS = 50;
+const OUTLIER_RETURN_RATIO = 0.25;
 
 export type UnmeasuredPoint = Omit<TracePoint, "seq" | "distanceM" | "movingMs" | "ascentM" | "descentM">;
 export type TraceTotals = Omit<Trace, "id" | "name" | "status" | "createdAt" | "endedAt">;
@@ -18,11 +20,10 @@ export interface TraceMeter {
   finishTrace: () => TraceTotals;
 }
 
-/** A single point far from two neighbours that are close to each other. */
-function isOutlier(previous: Coordinates, point: Coordinates, next: Coordinates, intervalMs: number): boolean {
-  const { x, y } = projectToPlane(previous, point);
-  const distanceM = Math.hypot(x, y);
-  return distanceM > (OUTLIER_SPEED_MPS * intervalMs) / 1000 && getDistanceM(previous, next) < distanceM / 4;
+/** Cheaper than the haversine formula, and used only for thresholds. */
+function estimateDistanceM(from: Coordinates, to: Coordinates): number {
+  const { x, y } = projectToPlane(from, to);
+  return Math.hypot(x, y);
 }
 
 /** False for a single time that lies outside those of its neighbours. A clock correction moves `nextTs` too. */
@@ -57,14 +58,15 @@ export function createTraceMeter(emitPoint: (point: TracePoint) => void): TraceM
 
   function measurePoint(point: UnmeasuredPoint, next: UnmeasuredPoint | null): void {
     const intervalMs = advanceTime(point.ts, next?.ts ?? null);
-    const isTimed = intervalMs > 0;
-    const previous = meter?.lastSample;
-    if (isTimed && previous && next && isOutlier(previous, point, next, intervalMs)) return;
+    const previous = meter?.lastSample ?? { ...point, timeMs: 0 };
+    const stepM = estimateDistanceM(previous, point);
+    const stepSpeedMps = intervalMs > 0 ? (1000 * stepM) / intervalMs : null;
+    const isTooFast = stepSpeedMps !== null && stepSpeedMps > OUTLIER_SPEED_MPS;
+    if (isTooFast && next && estimateDistanceM(previous, next) < stepM * OUTLIER_RETURN_RATIO) return;
 
-    let timeMs = 0;
-    if (previous) {
-      timeMs = previous.timeMs + (isTimed ? intervalMs : (1000 * getDistanceM(previous, point)) / UNTIMED_SPEED_MPS);
-    }
+    // Some planners stamp each point with the time at which it was drawn.
+    const isTimed = stepSpeedMps !== null && stepSpeedMps <= MAX_SPEED_MPS;
+    const timeMs = previous.timeMs + (isTimed ? intervalMs : (1000 * stepM) / UNTIMED_SPEED_MPS);
     const { lat, lon, altM, speedMps, hAccM, vAccM } = point;
     meter = measureSample(meter, { lat, lon, timeMs, altM, speedMps, courseDeg: null, hAccM, vAccM }, !isTimed);
   }

@@ -1,7 +1,6 @@
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { extendAltitudeProfile } from "./altitude-profile";
-import type { Sample } from "./sample";
 import { getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
 import { addTotals } from "./totals";
 import { getOpenTotals, type TripState, type TripUpdate } from "./trip-state";
@@ -10,8 +9,16 @@ import { getOpenTotals, type TripState, type TripUpdate } from "./trip-state";
 const LOG_INTERVAL_TOLERANCE_MS = 100;
 const MAX_EXTRAPOLATION_MS = 2000;
 
-export function openSegment(state: TripState, timeMs: number): TripState {
-  const segment = { startMs: timeMs, endMs: timeMs, meter: null, lastFix: null, lastPointMs: null, slowSinceMs: null };
+export function openSegment(state: TripState, startMs: number, earliestFixMs = startMs): TripState {
+  const segment = {
+    startMs,
+    endMs: startMs,
+    earliestFixMs,
+    meter: null,
+    lastFix: null,
+    lastPointMs: null,
+    slowSinceMs: null,
+  };
   return { ...state, phase: { name: "running", segment } };
 }
 
@@ -53,12 +60,13 @@ export function closeSegment(openState: TripState): TripUpdate {
 }
 
 /** A segment starts between two fixes. Measuring from the position at `startMs` makes distance and time agree. */
-function createMeterAtStart(startMs: number, firstSample: Sample): SegmentMeter | null {
-  const { timeMs, speedMps, courseDeg } = firstSample;
+function createMeterAtStart(startMs: number, { sample, relocatedFrom }: AcceptedFix): SegmentMeter | null {
+  if (relocatedFrom) return measureSample(null, relocatedFrom);
+  const { timeMs, speedMps, courseDeg } = sample;
   const elapsedMs = timeMs - startMs;
   if (!speedMps || courseDeg === null || elapsedMs <= 0 || elapsedMs > MAX_EXTRAPOLATION_MS) return null;
-  const startPosition = offsetCoordinates(firstSample, (speedMps * elapsedMs) / 1000, courseDeg + 180);
-  return measureSample(null, { ...firstSample, ...startPosition, altM: null, timeMs: startMs });
+  const startPosition = offsetCoordinates(sample, (speedMps * elapsedMs) / 1000, courseDeg + 180);
+  return measureSample(null, { ...sample, ...startPosition, altM: null, timeMs: startMs });
 }
 
 /** Measures `accepted` in the open segment, and logs it when `logIntervalSec` has passed since the last point. */
@@ -67,7 +75,7 @@ export function recordFix(state: TripState, accepted: AcceptedFix, logIntervalSe
 
   const { segment } = state.phase;
   const { sample } = accepted;
-  const meter = measureSample(segment.meter ?? createMeterAtStart(segment.startMs, sample), sample);
+  const meter = measureSample(segment.meter ?? createMeterAtStart(segment.startMs, accepted), sample);
   const endMs = Math.max(segment.endMs, sample.timeMs);
   const distanceM = state.closedTotals.distanceM + meter.odometer.distanceM;
   const measuredState: TripState = {

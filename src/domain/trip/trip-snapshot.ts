@@ -1,3 +1,4 @@
+import type { ClockReading } from "@/domain/location/fix-timeline";
 import type { TracePoint } from "@/domain/traces/trace";
 import type { TripInterruption } from "./trip";
 import { closeSegment, openSegment } from "./trip-segment";
@@ -37,7 +38,7 @@ export function createTripSnapshot(
 /** The trip after process death. Neither the time nor the distance of the gap is counted. */
 export function restoreTrip(
   snapshot: TripSnapshot,
-  now: { timeMs: number; monotonicMs: number },
+  now: ClockReading,
 ): TripUpdate & Pick<TripSnapshot, "interruption"> {
   const { status, savedAt, closingPoints: points, interruption, ...fields } = snapshot;
   if (status !== "recording") return { state: { ...fields, phase: { name: status } }, points, interruption };
@@ -45,8 +46,11 @@ export function restoreTrip(
   const pausedState: TripState = { ...fields, phase: { name: "paused" } };
   // Negative when the clock was set back, as it can be after a flat battery.
   const gapMs = now.timeMs - savedAt;
+  // The fix that woke this process is older than the launch.
+  const earliestFixMs = now.monotonicMs - Math.max(gapMs, 0);
+  const canContinue = Math.abs(gapMs) <= MAX_CONTINUATION_GAP_MS;
   return {
-    state: Math.abs(gapMs) <= MAX_CONTINUATION_GAP_MS ? openSegment(pausedState, now.monotonicMs) : pausedState,
+    state: canContinue ? openSegment(pausedState, now.monotonicMs, earliestFixMs) : pausedState,
     points,
     interruption: { cause: "processDeath", gapMs: Math.max(gapMs, 0) + (interruption?.gapMs ?? 0) },
   };

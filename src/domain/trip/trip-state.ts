@@ -10,6 +10,8 @@ import type { Trip } from "./trip";
 export interface Segment {
   startMs: number;
   endMs: number;
+  /** An older fix comes from the platform's cache, and is ignored. */
+  earliestFixMs: number;
   meter: SegmentMeter | null;
   lastFix: AcceptedFix | null;
   /** Null until the segment's first point has been logged. */

@@ -13,7 +13,7 @@ import { readClock } from "./read-clock";
 import { createUpdateRequests, type UpdateScope } from "./update-requests";
 
 /** Android's quick settings switch location on and off without any event for the app. */
-const ACCESS_POLL_INTERVAL_MS = 2000;
+const POLL_INTERVAL_MS = 2000;
 
 type RecordFix = (accepted: AcceptedFix) => Promise<unknown>;
 
@@ -48,10 +48,11 @@ export async function createLocationService(
     if (access && !isSameAccess(access, store.get(locationAccessAtom))) store.set(locationAccessAtom, access);
   }
 
-  function pollAccess(): void {
-    if (!hasFixSincePoll && requests.hasRequests()) refreshAccess().then(requests.retryRequests).catch(logError);
+  function pollProvider(): void {
+    if (!hasFixSincePoll && requests.hasRequests()) refreshAccess().catch(logError);
+    requests.retryRequests();
     hasFixSincePoll = false;
-    scheduler.scheduleTask(ACCESS_POLL_INTERVAL_MS, pollAccess);
+    scheduler.scheduleTask(POLL_INTERVAL_MS, pollProvider);
   }
 
   function notifySubscribers(accepted: AcceptedFix): void {
@@ -81,7 +82,7 @@ export async function createLocationService(
   store.sub(isAppActiveAtom, () => {
     if (store.get(isAppActiveAtom)) refreshAccess().catch(logError);
   });
-  pollAccess();
+  pollProvider();
 
   return {
     requestUpdates: requests.requestUpdates,

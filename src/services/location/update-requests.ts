@@ -32,13 +32,23 @@ export function createUpdateRequests({ store }: ServiceContext, provider: Locati
     return isRequested && store.get(locationAccessAtom).permission === "background";
   }
 
+  function handleWatcherError(error: unknown): void {
+    logError(error);
+    provider.stopWatching();
+    isWatching = false;
+  }
+
   function updateWatcher(): void {
     const isRequested = store.get(isAppActiveAtom) ? requests.size > 0 : needsBackgroundUpdates();
     const shouldWatch = isRequested && !findLocationBlocker(store.get(locationAccessAtom));
     if (shouldWatch === isWatching) return;
-    if (shouldWatch) provider.startWatching();
-    else provider.stopWatching();
     isWatching = shouldWatch;
+    try {
+      if (shouldWatch) provider.startWatching(handleWatcherError);
+      else provider.stopWatching();
+    } catch (error) {
+      handleWatcherError(error);
+    }
   }
 
   async function updateBackgroundUpdates(): Promise<void> {
@@ -57,11 +67,7 @@ export function createUpdateRequests({ store }: ServiceContext, provider: Locati
 
   function applyRequests(): void {
     enqueue(updateBackgroundUpdates).catch(logError);
-    try {
-      updateWatcher();
-    } catch (error) {
-      logError(error);
-    }
+    updateWatcher();
   }
 
   /** The system can end background updates without notice, and their notification can be in the wrong language. */

@@ -52,6 +52,13 @@ export async function createTripRecorder(
     }
   }
 
+  /** Ticks come several times a second, but the duration is shown in whole seconds. */
+  function isTickVisible(): boolean {
+    const shownTrip = store.get(tripAtom);
+    const trip = selectTrip(state, shownTrip.pointCount);
+    return trip.state !== shownTrip.state || Math.floor(trip.movingMs / 1000) !== Math.floor(shownTrip.movingMs / 1000);
+  }
+
   function commitChanges(): Promise<void> {
     lastCommitMs = clock.getMonotonicMs();
     return writer.commitChanges();
@@ -79,7 +86,7 @@ export async function createTripRecorder(
     const isApplied = update.state !== previousState;
     state = update.state;
     stageTrace(update);
-    if (isApplied) publishTrip();
+    if (isApplied && (event.type !== "tick" || isTickVisible())) publishTrip();
     if (isCommitDue(event, previousState.phase, isApplied)) await commitChanges();
     return { isApplied };
   }

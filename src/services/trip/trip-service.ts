@@ -99,6 +99,8 @@ export async function createTripService(
   clock.subscribeToTicks(() => dispatchNow("tick"));
   updateLocationRequest();
   updateSuspension();
+  // The process may have died between storing a setting and storing the trip.
+  dispatchNow("settingsChanged");
   location.startDelivery((accepted) => recorder.dispatchEvent({ type: "fix", accepted }));
 
   return {

@@ -3,7 +3,7 @@ import type { AltitudeReading } from "./altitude-spike";
 
 const WINDOW_SIZE = 5;
 /** In a sparse log, an older reading belongs to other terrain. */
-const MAX_WINDOW_SEC = 30;
+const MAX_WINDOW_SEC = 600;
 const TIME_CONSTANT_SEC_PER_ERROR_M = 4;
 const MAX_TIME_CONSTANT_SEC = 20;
 /** Above this speed the time constant shrinks, so that the mean spans the same length of ground. */
@@ -12,9 +12,7 @@ const WALKING_SPEED_MPS = 2;
 export interface SmoothedAltitude {
   /** Newest first. */
   readings: [AltitudeReading, ...AltitudeReading[]];
-  /** The mean of `readings`. */
-  meanM: number;
-  /** An exponential mean of `meanM`, which is the slower the larger the reported error is. */
+  /** The mean of `readings`, passed through an exponential mean whose time constant grows with the reported error. */
   smoothedM: number;
 }
 
@@ -24,7 +22,7 @@ function getTimeConstantSec({ vAccM, groundSpeedMps }: AltitudeReading): number 
 }
 
 export function smoothAltitude(state: SmoothedAltitude | null, reading: AltitudeReading): SmoothedAltitude {
-  if (!state) return { readings: [reading], meanM: reading.altM, smoothedM: reading.altM };
+  if (!state || reading.isExact) return { readings: [reading], smoothedM: reading.altM };
 
   const readings: SmoothedAltitude["readings"] = [reading];
   let sumM = reading.altM;
@@ -35,5 +33,5 @@ export function smoothAltitude(state: SmoothedAltitude | null, reading: Altitude
   }
   const meanM = sumM / readings.length;
   const gain = getSmoothingGain(getIntervalSec(state.readings[0], reading), getTimeConstantSec(reading));
-  return { readings, meanM, smoothedM: state.smoothedM + gain * (meanM - state.smoothedM) };
+  return { readings, smoothedM: state.smoothedM + gain * (meanM - state.smoothedM) };
 }

@@ -12,6 +12,8 @@ export interface AltitudeReading {
   altM: number;
   vAccM: number;
   groundSpeedMps: number;
+  /** Read from a terrain model, as in a planned route. */
+  isExact: boolean;
 }
 
 /** The limit grows with the time since `lastAccepted`, so a lasting change of altitude is accepted in the end. */

@@ -1,36 +1,52 @@
 import { projectToPlane } from "@/domain/geo/local-plane";
 import { getIntervalSec, getSmoothingGain, type Sample } from "../sample";
-import { getReportedVelocity, type Velocity, ZERO_VELOCITY } from "./velocity";
+import { getReportedVelocity, type Velocity } from "./velocity";
 
 /** A receiver at rest rarely reports more than this. */
 const MOVING_SPEED_MPS = 0.7;
 /** Noise points in all directions and cancels in the mean velocity. A slow walk does not. */
-const SLOW_MEAN_SPEED_MPS = 0.25;
+const SLOW_MEAN_SPEED_MPS = { fromRest: 0.33, inMotion: 0.2 };
 const TIME_CONSTANT_SEC = 10;
+const ZERO_VELOCITY: Velocity = { eastMps: 0, northMps: 0 };
 
-/** `unknown`: the source reports no speed. */
+/** `unknown`: there is no speed to judge by. */
 export type Motion = "moving" | "slow" | "stationary" | "unknown";
 
-/** Without a reported course, the direction is that of the displacement. */
+export interface MotionDetector {
+  motion: Motion;
+  meanVelocity: Velocity;
+}
+
+export const INITIAL_MOTION_DETECTOR: MotionDetector = { motion: "unknown", meanVelocity: ZERO_VELOCITY };
+
+export function isInMotion(motion: Motion): boolean {
+  return motion === "moving" || motion === "slow";
+}
+
+/** For a sample that lacks a course or a speed. A position with a reported error is too noisy to give the speed. */
 function estimateVelocity(previous: Sample, sample: Sample): Velocity {
-  if (!sample.speedMps) return ZERO_VELOCITY;
   const { x, y } = projectToPlane(previous, sample);
   const lengthM = Math.hypot(x, y);
-  if (lengthM === 0) return ZERO_VELOCITY;
-  return { eastMps: (sample.speedMps * x) / lengthM, northMps: (sample.speedMps * y) / lengthM };
+  const intervalSec = getIntervalSec(previous, sample);
+  if (lengthM === 0 || intervalSec === 0) return ZERO_VELOCITY;
+  const speedMps = sample.speedMps ?? (sample.hAccM === null ? lengthM / intervalSec : 0);
+  return { eastMps: (speedMps * x) / lengthM, northMps: (speedMps * y) / lengthM };
 }
 
-export function updateMeanVelocity(mean: Velocity, previous: Sample, sample: Sample): Velocity {
+function classifyMotion(previousMotion: Motion, meanVelocity: Velocity, speedMps: number | null): Motion {
+  if (speedMps !== null && speedMps > MOVING_SPEED_MPS) return "moving";
+  const thresholdMps = isInMotion(previousMotion) ? SLOW_MEAN_SPEED_MPS.inMotion : SLOW_MEAN_SPEED_MPS.fromRest;
+  if (Math.hypot(meanVelocity.eastMps, meanVelocity.northMps) > thresholdMps) return "slow";
+  return speedMps === null ? "unknown" : "stationary";
+}
+
+export function detectMotion(detector: MotionDetector, previous: Sample, sample: Sample): MotionDetector {
   const velocity = getReportedVelocity(sample) ?? estimateVelocity(previous, sample);
   const gain = getSmoothingGain(getIntervalSec(previous, sample), TIME_CONSTANT_SEC);
-  return {
-    eastMps: mean.eastMps + gain * (velocity.eastMps - mean.eastMps),
-    northMps: mean.northMps + gain * (velocity.northMps - mean.northMps),
+  const { eastMps, northMps } = detector.meanVelocity;
+  const meanVelocity = {
+    eastMps: eastMps + gain * (velocity.eastMps - eastMps),
+    northMps: northMps + gain * (velocity.northMps - northMps),
   };
-}
-
-export function detectMotion(meanVelocity: Velocity, { speedMps }: Sample): Motion {
-  if (speedMps === null) return "unknown";
-  if (speedMps > MOVING_SPEED_MPS) return "moving";
-  return Math.hypot(meanVelocity.eastMps, meanVelocity.northMps) > SLOW_MEAN_SPEED_MPS ? "slow" : "stationary";
+  return { motion: classifyMotion(detector.motion, meanVelocity, sample.speedMps), meanVelocity };
 }

@@ -3,6 +3,7 @@ import { getIntervalSec, MAX_VELOCITY_INTERVAL_SEC, type Sample } from "../sampl
 
 /** A slower step is drift, or includes a rest. */
 const MIN_PROGRESS_SPEED_MPS = 0.25;
+const EQUAL_WEIGHT_ACCURACY_M = 7.5;
 
 export interface Step {
   lengthM: number;
@@ -33,10 +34,15 @@ function integrateSpeed(integralM: number | null, previous: Sample, sample: Samp
   return integralM + ((previous.speedMps + sample.speedMps) / 2) * intervalSec;
 }
 
-/** Noise lengthens a chord and corners shorten it. The speed integral has neither error, but some phones bias it. */
-function refineStepM(chordM: number, speedIntegralM: number | null): number {
-  if (speedIntegralM === null) return chordM;
-  return (chordM + Math.min(Math.max(speedIntegralM, chordM / 2), chordM * 2)) / 2;
+/**
+ * Position noise lengthens a chord. The speed integral is free of that error, but some phones bias it.
+ * So the less accurate the positions are, the more the integral weighs.
+ */
+function refineStepM(chordM: number, speedIntegralM: number | null, hAccM: number | null): number {
+  if (speedIntegralM === null || hAccM === null) return chordM;
+  const integralWeight = hAccM / (hAccM + EQUAL_WEIGHT_ACCURACY_M);
+  const boundedIntegralM = Math.min(Math.max(speedIntegralM, chordM / 2), chordM * 2);
+  return chordM + integralWeight * (boundedIntegralM - chordM);
 }
 
 /** True while the next step can be expected, judging by the pace of `lastStep`. */
@@ -60,7 +66,7 @@ export function advanceOdometer(odometer: Odometer, input: OdometerInput): Odome
   const { previous, sample, position, minimumStepM, isSpeedReliable } = input;
   const chordM = getDistanceM(anchor, position);
   const speedIntegralM = integrateSpeed(odometer.speedIntegralM, previous, sample);
-  const lengthM = isSpeedReliable ? refineStepM(chordM, speedIntegralM) : chordM;
+  const lengthM = isSpeedReliable ? refineStepM(chordM, speedIntegralM, sample.hAccM) : chordM;
   const durationSec = (sample.timeMs - anchorTimeMs) / 1000;
   const distanceWithStepM = Math.max(distanceM, countedM + lengthM);
 

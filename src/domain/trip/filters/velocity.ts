@@ -6,8 +6,6 @@ export interface Velocity {
   northMps: number;
 }
 
-export const ZERO_VELOCITY: Velocity = { eastMps: 0, northMps: 0 };
-
 /** Null unless `sample` has both a speed and a course. */
 export function getReportedVelocity({ speedMps, courseDeg }: Sample): Velocity | null {
   if (speedMps === null || courseDeg === null) return null;

@@ -1,8 +1,6 @@
 import { getDistanceM } from "@/domain/geo/coordinates";
-import { getIntervalSec, type Sample } from "../sample";
+import { getIntervalSec, MAX_SPEED_MPS, type Sample } from "@/domain/trip/sample";
 
-/** An airliner in a jet stream. */
-export const MAX_SPEED_MPS = 400;
 const MAX_ACCELERATION_MPS2 = 2;
 /** Reported speed lags behind, and some phones report too little. */
 const SPEED_FACTOR = 1.5;
@@ -11,6 +9,7 @@ const MAX_REJECTED_COUNT = 5;
 
 /** Consecutive samples that are plausible steps from one another. */
 interface SampleRun {
+  firstSample: Sample;
   lastSample: Sample;
   /** Reported, or else that of the last step. */
   speedMps: number | null;
@@ -25,17 +24,22 @@ export interface JumpFilter {
 }
 
 function startRun(sample: Sample): SampleRun {
-  return { lastSample: sample, speedMps: sample.speedMps, sampleCount: 1 };
+  return { firstSample: sample, lastSample: sample, speedMps: sample.speedMps, sampleCount: 1 };
 }
 
 /** Null when `sample` is out of reach. The reach grows with time, so the step across a tunnel is plausible. */
-function extendRun({ lastSample, speedMps, sampleCount }: SampleRun, sample: Sample): SampleRun | null {
+function extendRun({ firstSample, lastSample, speedMps, sampleCount }: SampleRun, sample: Sample): SampleRun | null {
   const intervalSec = getIntervalSec(lastSample, sample);
   const distanceM = getDistanceM(lastSample, sample);
   const knownSpeedMps = Math.max(speedMps ?? sample.speedMps ?? MAX_SPEED_MPS, sample.speedMps ?? 0);
   const maxSpeedMps = Math.min(SPEED_FACTOR * knownSpeedMps + (MAX_ACCELERATION_MPS2 * intervalSec) / 2, MAX_SPEED_MPS);
   if (distanceM > maxSpeedMps * intervalSec + (lastSample.hAccM ?? 0) + (sample.hAccM ?? 0)) return null;
-  return { lastSample: sample, speedMps: sample.speedMps ?? distanceM / intervalSec, sampleCount: sampleCount + 1 };
+  return {
+    firstSample,
+    lastSample: sample,
+    speedMps: sample.speedMps ?? distanceM / intervalSec,
+    sampleCount: sampleCount + 1,
+  };
 }
 
 /** `sample.timeMs` must be greater than that of every earlier sample. */

@@ -1,0 +1,68 @@
+import { measureFixes } from "@dev/trip/measure-fixes";
+import { createReceiverNoise } from "@dev/trip/receiver-noise";
+import { createLeg, generateFixes, type Leg } from "@dev/trip/synthetic-fixes";
+
+const WALK = createLeg(100, 5);
+
+function createRest(durationSec: number): Leg {
+  return { durationSec, speedMps: 0 };
+}
+
+it.each([
+  [9, false],
+  [10, true],
+])("%d s after the first slow fix, isAutoPaused is %s", (elapsedSec, expected) => {
+  const fixes = generateFixes([WALK, createRest(1 + elapsedSec)]);
+
+  expect(measureFixes(fixes, { autoPauseKmh: 1 }).isAutoPaused).toBe(expected);
+});
+
+it.each([
+  [2.9, true],
+  [3, false],
+])("at %d km/h with a threshold of 3 km/h, isAutoPaused is %s", (speedKmh, expected) => {
+  const fixes = generateFixes([{ durationSec: 30, speedMps: speedKmh / 3.6 }]);
+
+  expect(measureFixes(fixes, { autoPauseKmh: 3 }).isAutoPaused).toBe(expected);
+});
+
+it("does not pause when auto-pause is off", () => {
+  expect(measureFixes(generateFixes([WALK, createRest(60)])).state).toBe("running");
+});
+
+it("keeps the first metres and their time when it resumes", () => {
+  const trip = measureFixes(generateFixes([WALK, createRest(120), WALK]), { autoPauseKmh: 1 });
+
+  expect(trip).toMatchObject({ state: "running", distanceM: expect.closeTo(200, 0), movingMs: (72 + 11 + 72) * 1000 });
+});
+
+it("pauses only for the rest in a slow walk whose speed is reported as 0", () => {
+  const legs = [{ durationSec: 600, speedMps: 0.4 }, createRest(120), { durationSec: 500, speedMps: 0.4 }];
+
+  const trip = measureFixes(generateFixes(legs, { speedMps: 0, courseDeg: null }), { autoPauseKmh: 0.5 });
+
+  expect(trip.points.at(-1)?.segment).toBe(1);
+  expect(Math.abs(trip.distanceM - 440)).toBeLessThan(5);
+});
+
+it("stays paused through a noisy rest", () => {
+  const fixes = generateFixes([WALK, createRest(900)]).map(createReceiverNoise("open", 1));
+
+  const trip = measureFixes(fixes, { autoPauseKmh: 1 });
+
+  expect(trip.isAutoPaused).toBe(true);
+  expect(trip.points.at(-1)?.segment).toBe(0);
+});
+
+it("excludes a rest during which the platform sent no fixes", () => {
+  const fixes = generateFixes([WALK, createRest(1800), WALK]);
+  fixes.splice(100, 1773);
+
+  expect(measureFixes(fixes, { autoPauseKmh: 1 }).movingMs).toBe((72 + 11 + 72) * 1000);
+});
+
+it("counts neither the distance nor the time of a stretch below the threshold", () => {
+  const trip = measureFixes(generateFixes([WALK, createLeg(300, 1.8), WALK]), { autoPauseKmh: 3 });
+
+  expect(trip).toMatchObject({ distanceM: expect.closeTo(200 + 11 * 0.5, 0), movingMs: (72 + 11 + 72) * 1000 });
+});

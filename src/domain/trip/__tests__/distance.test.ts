@@ -1,0 +1,150 @@
+import { randomLcg } from "d3-random";
+import { offsetCoordinates } from "@/domain/geo/coordinates";
+import type { Fix } from "@/domain/location/fix";
+import { measureFixes } from "@dev/trip/measure-fixes";
+import { createFix, createLeg, generateFixes, ORIGIN, START_TIME_MS } from "@dev/trip/synthetic-fixes";
+
+const RECEIVERS: [string, Partial<Fix>][] = [
+  ["speed and course", {}],
+  ["no course", { courseDeg: null }],
+  ["no speed", { speedMps: null, courseDeg: null }],
+  ["a speed stuck at 0", { speedMps: 0, courseDeg: null }],
+];
+
+function getRelativeError(actual: number, expected: number): number {
+  return Math.abs(actual / expected - 1);
+}
+
+function createFixesAt(positions: [lat: number, lon: number][], intervalMs: number): Fix[] {
+  return positions.map(([lat, lon], index) => createFix({ lat, lon, ts: START_TIME_MS + index * intervalMs }));
+}
+
+describe.each(RECEIVERS)("an exact 1 km walk with %s", (_name, overrides) => {
+  it.each([1.5, 2, 4, 4.6, 5, 6])("is within 0.5 percent at %d km/h", (speedKmh) => {
+    const { distanceM } = measureFixes(generateFixes([createLeg(1000, speedKmh)], overrides));
+
+    expect(getRelativeError(distanceM, 1000)).toBeLessThan(0.005);
+  });
+});
+
+describe.each(RECEIVERS.slice(0, 3))("a vehicle with %s", (_name, overrides) => {
+  it.each([
+    ["bicycle", 7],
+    ["train", 80],
+    ["airliner", 250],
+  ])("is measured within 0.2 percent from standstill: %s", (_vehicle, cruiseSpeedMps) => {
+    const legs = Array.from({ length: 600 }, (_, second) => ({
+      durationSec: 1,
+      speedMps: Math.min(second, cruiseSpeedMps),
+      courseDeg: second / 10,
+    }));
+    const expectedM = legs.reduce((sumM, leg) => sumM + leg.speedMps, 0);
+
+    expect(getRelativeError(measureFixes(generateFixes(legs, overrides)).distanceM, expectedM)).toBeLessThan(0.002);
+  });
+});
+
+it.each([2, 5, 30, 120])("measures the same walk with one fix every %d s", (intervalSec) => {
+  const fixes = generateFixes([createLeg(1000, 5)]).filter((_, index) => index % intervalSec === 0);
+
+  expect(measureFixes(fixes).distanceM).toBeCloseTo(1000, 0);
+});
+
+it.each([
+  [2.99, 0],
+  [3.01, 3.01],
+])("counts a single step of %d m as %d m", (stepM, expectedM) => {
+  expect(measureFixes(generateFixes([{ durationSec: 1, speedMps: stepM }])).distanceM).toBeCloseTo(expectedM);
+});
+
+it("follows switchbacks", () => {
+  const legs = Array.from({ length: 20 }, (_, index) => createLeg(41, 3, { courseDeg: index % 2 ? 285 : 75 }));
+
+  expect(getRelativeError(measureFixes(generateFixes(legs)).distanceM, 820)).toBeLessThan(0.04);
+});
+
+it.each([0, null])("adds nothing within 4 m of one point when speedMps is %s", (speedMps) => {
+  const getUniform = randomLcg(0.5);
+  const fixes = generateFixes([{ durationSec: 1800, speedMps: 0 }], { speedMps }).map((fix) => ({
+    ...fix,
+    ...offsetCoordinates(ORIGIN, 4 * getUniform(), 360 * getUniform()),
+  }));
+
+  expect(measureFixes(fixes).distanceM).toBe(0);
+});
+
+it("counts a tunnel as a straight line", () => {
+  const fixes = generateFixes([createLeg(500, 5), { durationSec: 300, speedMps: 400 / 300 }, createLeg(500, 5)]);
+  fixes.splice(361, 299);
+
+  expect(measureFixes(fixes).distanceM).toBeCloseTo(1400, 0);
+});
+
+it("counts an underground ride between two walks", () => {
+  const fixes = generateFixes([createLeg(100, 5), { durationSec: 600, speedMps: 15 }, createLeg(100, 5)]);
+  fixes.splice(73, 600);
+
+  expect(measureFixes(fixes).distanceM).toBeCloseTo(9200, 0);
+});
+
+it("takes the short way across the antimeridian", () => {
+  const fixes = [createFix({ lat: 0, lon: 179.999 }), createFix({ lat: 0, lon: -179.999, ts: START_TIME_MS + 60_000 })];
+
+  expect(measureFixes(fixes).distanceM).toBeCloseTo(222.6, 0);
+});
+
+describe.each<[string, [number, number]]>([
+  ["(0, 0)", [0, 0]],
+  ["another continent", [10, 10]],
+])("a wrong position at %s", (_name, wrongPosition) => {
+  const from: [number, number] = [68.4, 23.6];
+  const to: [number, number] = [68.4001, 23.6];
+
+  it.each([
+    ["between two good fixes", [from, wrongPosition, to]],
+    ["before two good fixes", [wrongPosition, from, to]],
+  ])("adds no distance or speed %s", (_order, positions) => {
+    const trip = measureFixes(createFixesAt(positions, 5000));
+
+    expect(trip.distanceM).toBeCloseTo(11.1, 0);
+    expect(trip.maxSpeedMps).toBeLessThan(3);
+  });
+});
+
+it.each([1, 5])("ignores a 60 m jump that lasts %d fixes", (fixCount) => {
+  const fixes = generateFixes([createLeg(200, 5)]).map((fix, index) =>
+    index >= 50 && index < 50 + fixCount ? { ...fix, ...offsetCoordinates(fix, 60, 90) } : fix,
+  );
+
+  expect(measureFixes(fixes).distanceM).toBeCloseTo(200, 0);
+});
+
+it("keeps measuring after a lasting jump that nobody could have travelled", () => {
+  const fixes = generateFixes([createLeg(1000, 5)]).map((fix, index) =>
+    index >= 100 ? { ...fix, ...offsetCoordinates(fix, 50_000, 0) } : fix,
+  );
+
+  expect(getRelativeError(measureFixes(fixes).distanceM, 1000)).toBeLessThan(0.01);
+});
+
+describe("maximum speed", () => {
+  it("is the highest reported speed", () => {
+    const fixes = generateFixes([createLeg(100, 5), { durationSec: 3, speedMps: 4 }, createLeg(100, 5)]);
+
+    expect(measureFixes(fixes).maxSpeedMps).toBe(4);
+  });
+
+  it("ignores a spike in one fix", () => {
+    const fixes = generateFixes([{ durationSec: 60, speedMps: 1.5 }]);
+
+    expect(measureFixes(fixes.map((fix, index) => (index === 30 ? { ...fix, speedMps: 25 } : fix))).maxSpeedMps).toBe(
+      1.5,
+    );
+  });
+
+  it("is distance ÷ time without a reported speed", () => {
+    const fixes = generateFixes([{ durationSec: 60, speedMps: 1.5 }], { speedMps: null, courseDeg: null });
+
+    expect(measureFixes(fixes).maxSpeedMps).toBeCloseTo(1.5);
+  });
+});

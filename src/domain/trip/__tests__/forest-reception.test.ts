@@ -1,0 +1,20 @@
+import { FOREST_WALKS, measureForestErrors } from "@dev/trip/forest-walks";
+
+const SEED_COUNT = 20;
+
+describe("the 95th percentile of error under forest reception", () => {
+  it("is within 4 percent on a straight 1 km walk", () => {
+    expect(measureForestErrors(FOREST_WALKS.straight, SEED_COUNT).distanceM).toBeLessThan(40);
+  });
+
+  it("is within 12 percent of distance and 8 percent of ascent on a climb at 1.5 km/h", () => {
+    const errors = measureForestErrors(FOREST_WALKS.slowClimb, SEED_COUNT);
+
+    expect(errors.distanceM).toBeLessThan(0.12 * 1000);
+    expect(errors.ascentM).toBeLessThan(0.08 * 350);
+  });
+
+  it("is within 25 m in a 30-minute rest", () => {
+    expect(measureForestErrors(FOREST_WALKS.rest, SEED_COUNT).distanceM).toBeLessThan(25);
+  });
+});

@@ -1,0 +1,75 @@
+import { noticeAtom } from "@/atoms/notice-atoms";
+import { hasWriteFailedAtom } from "@/atoms/trip-atoms";
+import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { getTrip, readPoints, readTraces, startWalk } from "./trip-fixtures";
+
+/** 100 m that were committed, then 100 m that were not. */
+async function walkUntilDiskIsFull(): Promise<SimulatedApp> {
+  jest.spyOn(console, "warn").mockImplementation();
+  const app = await startWalk();
+  app.adapters.sqlDatabase.setDiskFull(true);
+  await app.walkStraight(100);
+  return app;
+}
+
+async function freeDisk(app: SimulatedApp): Promise<void> {
+  app.adapters.sqlDatabase.setDiskFull(false);
+  app.walker.hasSignal = false;
+  await app.advanceTime(5000);
+}
+
+it("reports the failure and keeps measuring", async () => {
+  const app = await walkUntilDiskIsFull();
+
+  expect(app.runtime.store.get(hasWriteFailedAtom)).toBe(true);
+  expect(getTrip(app)).toMatchObject({ distanceM: expect.closeTo(200), pointCount: 15 });
+});
+
+it("writes every point once there is space", async () => {
+  const app = await walkUntilDiskIsFull();
+
+  await freeDisk(app);
+
+  expect(app.runtime.store.get(hasWriteFailedAtom)).toBe(false);
+  expect(await readPoints(app)).toHaveLength(29);
+});
+
+it("says that a trace is saved only once it is", async () => {
+  const app = await walkUntilDiskIsFull();
+
+  await app.runtime.trip.runCommand("stop");
+  expect(app.runtime.store.get(noticeAtom)).toBeNull();
+
+  await freeDisk(app);
+  expect(app.runtime.store.get(noticeAtom)?.message).toMatch(/^Saved as/);
+});
+
+it("saves two trips that both ended while the disk was full", async () => {
+  const app = await walkUntilDiskIsFull();
+  await app.runtime.trip.runCommand("stop");
+  await app.runtime.trip.runCommand("start");
+  await app.walkStraight(100);
+  await app.runtime.trip.runCommand("stop");
+
+  await freeDisk(app);
+
+  expect(await readTraces(app)).toMatchObject([
+    { status: "complete", pointCount: 30 },
+    { status: "complete", pointCount: 16 },
+  ]);
+  expect(await readPoints(app)).toHaveLength(46);
+});
+
+it("returns to the last commit when the process dies meanwhile", async () => {
+  const app = await (await walkUntilDiskIsFull()).relaunchApp();
+
+  expect(getTrip(app)).toMatchObject({ distanceM: expect.closeTo(100), pointCount: 16 });
+});
+
+it("restores the trip when the disk is full at launch", async () => {
+  const snapshot = (await walkUntilDiskIsFull()).takeSnapshot();
+
+  const app = await launchApp({ snapshot, configure: ({ adapters }) => adapters.sqlDatabase.setDiskFull(true) });
+
+  expect(getTrip(app)).toMatchObject({ state: "running", distanceM: expect.closeTo(100) });
+});
