@@ -1,10 +1,11 @@
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace, type TraceOptions } from "./generate-trace";
-import { CENTRAL_PARKS, getHelsinkiAltitudeM } from "./helsinki-paths";
+import { CENTRAL_PARKS, getHelsinkiAltitudeM, STATION_TO_HAKANIEMI } from "./helsinki-paths";
 import { createLongTrek } from "./long-trek";
 import { addSampleTraces, createVaryingSpeed, SAMPLE_TRACE_ID } from "./sample-traces";
 
+const DAY_MS = 86_400_000;
 const BUS_STOP_DISTANCE_M = 1500;
 const getWalkingSpeedMps = createVaryingSpeed(4.8);
 const getBusSpeedMps = createVaryingSpeed(22);
@@ -23,6 +24,19 @@ function createTraceScenario(screenName: "TraceDetail" | "TrimTrace", options: O
       await storeGeneratedTrace(app, { id, ...defaults, ...options });
     },
   };
+}
+
+async function addManyTraces(app: SimulatedApp): Promise<void> {
+  for (let ageDays = 1; ageDays <= 100; ageDays += 1) {
+    await storeGeneratedTrace(app, {
+      id: `walk-${ageDays}`,
+      name: "Walk to work",
+      path: STATION_TO_HAKANIEMI,
+      startTimeMs: app.runtime.clock.getTimeMs() - ageDays * DAY_MS,
+      intervalSec: 30,
+      getAltitudeM: getHelsinkiAltitudeM,
+    });
+  }
 }
 
 /** Replaces the result of the queries behind the list and the detail. */
@@ -46,6 +60,7 @@ export const tracesPreview: FeaturePreview = {
   addSampleData: addSampleTraces,
   scenarios: {
     "traces-list": { tab: "Traces" },
+    "traces-many": { tab: "Traces", isFreshInstall: true, prepare: addManyTraces },
     "traces-empty": { tab: "Traces", isFreshInstall: true },
     "traces-loading": { tab: "Traces", prepare: suspendQueries },
     "traces-failed": { tab: "Traces", prepare: failQueries },

@@ -20,6 +20,9 @@ import { TrimButton } from "./trim-button";
 import { TrimHandleRow } from "./trim-handle-row";
 import { TrimTimeline } from "./trim-timeline";
 
+/** The controls stand below the map wherever both fit, because a wider timeline gives a finer cut. */
+const STACKED_MIN_HEIGHT = 640;
+
 export function TrimEditor({
   detail: { trace, segments, profile },
   endpoints,
@@ -29,7 +32,7 @@ export function TrimEditor({
 }) {
   const { t } = useTranslation();
   const { formatAltitude, formatDistance, formatDuration } = useFormatter();
-  const { width, height } = useWindowLayout();
+  const { height, hasTwoColumns } = useWindowLayout();
   const fullRange = getSeqRange(endpoints);
   const [keptRange, setKeptRange] = useState(fullRange);
   // The handles follow the finger at once, and the preview as soon as their points have been looked up.
@@ -40,7 +43,7 @@ export function TrimEditor({
   const quantities = listProfileQuantities(profile);
   // Speed shows best where a walk turned into a ride.
   const quantity = quantities.includes("speedMps") ? "speedMps" : quantities[0];
-  const isLandscape = width > height;
+  const isSideBySide = hasTwoColumns && height < STACKED_MIN_HEIGHT;
 
   function moveHandle(handle: TrimHandle, seq: number) {
     setKeptRange((range) => moveTrimHandle(range, handle, seq, fullRange));
@@ -53,8 +56,8 @@ export function TrimEditor({
       footer={<TrimButton trace={trace} keptEndpoints={kept} isDisabled={isUnchanged} />}
       testID="trim-screen"
     >
-      <View style={[styles.layout, isLandscape && styles.columns]}>
-        <Panel isPadded={false} style={[styles.map, isLandscape && styles.column]}>
+      <View style={[styles.layout, isSideBySide && styles.columns]}>
+        <Panel isPadded={false} style={[styles.map, isSideBySide && styles.column]}>
           <TraceMap
             segments={sliceSegments(segments, kept.firstPoint, kept.lastPoint)}
             dimmedSegments={[
@@ -63,7 +66,7 @@ export function TrimEditor({
             ]}
           />
         </Panel>
-        <View style={[styles.controls, isLandscape && styles.column]}>
+        <View style={[styles.controls, isSideBySide && styles.column]}>
           <Panel style={styles.timelinePanel}>
             <View style={styles.timelineHeader}>
               <Text variant="label" color="secondaryText">
