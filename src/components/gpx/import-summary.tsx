@@ -47,14 +47,14 @@ export function ImportSummary({ result }: { result: ImportResult }) {
           )}
         </Panel>
       )}
-      {failures.map((failure, index) => (
-        <FailurePanel key={index} failure={failure} />
-      ))}
       {duplicateCount > 0 && (
         <Text variant="caption" color="secondaryText">
           {t("gpx.result.duplicates", getCountOptions(duplicateCount))}
         </Text>
       )}
+      {failures.map((failure, index) => (
+        <FailurePanel key={index} failure={failure} />
+      ))}
     </View>
   );
 }

@@ -13,7 +13,7 @@ const ALTITUDE_SCALE = 1e3;
 
 const XML_ESCAPES: Record<string, string> = { "&": "&amp;", "<": "&lt;", ">": "&gt;", "\r": "&#13;" };
 /** XML 1.0 cannot represent these, not even as character references. */
-const FORBIDDEN_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+const FORBIDDEN_CHARACTERS = /[^\t\n\r\u0020-\ufffd]/g;
 
 export const GPX_END = "</gpx>\n";
 export const TRACK_END = `</trkseg>\n</trk>\n${GPX_END}`;

@@ -15,7 +15,7 @@ import { type ByteSink, forEachSlice, readRange, streamRange } from "./file-read
 import type { Transfer } from "./transfer";
 
 /** Deflate expands at most 1,032-fold, so this also bounds the time and memory that one slice can take. */
-const INFLATE_SLICE_SIZE = 2048;
+const INFLATE_SLICE_SIZE = 1024;
 const ENTRIES_PER_SLICE = 200;
 
 /** Reads only the zip's directory, so a zip that exceeds a limit is refused before anything is decompressed. */

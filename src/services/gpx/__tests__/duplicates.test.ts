@@ -1,0 +1,83 @@
+import { createGpx, createPointElement, createTrackElement, createWaypointElement } from "@dev/gpx/sample-gpx";
+import { exportTrace, importFiles } from "@dev/gpx/transfer-files";
+import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { storeGeneratedTrace } from "@dev/traces/generate-trace";
+import { countRows, getOnlyTrace } from "./stored-content";
+
+const HIKE = createGpx(createWaypointElement("Hut") + createTrackElement(600));
+const LATE_POINT = createPointElement(550);
+
+let app: SimulatedApp;
+let traceId: string;
+beforeEach(async () => {
+  app = await launchApp();
+  await importFiles(app, { "hike.gpx": HIKE });
+  traceId = (await getOnlyTrace(app)).id;
+});
+
+async function countAddedTraces(content: string | Uint8Array): Promise<number> {
+  const { traces, failures } = await importFiles(app, { "again.gpx": content });
+  if (failures[0]) throw new Error(failures[0].message);
+  return traces.length;
+}
+
+it("adds nothing from a file that is imported again", async () => {
+  const rowCounts = await countRows(app);
+
+  expect(await importFiles(app, { "copy.gpx": HIKE })).toMatchObject({
+    traces: [],
+    waypointCount: 0,
+    duplicateCount: 2,
+  });
+  expect(await countRows(app)).toEqual(rowCounts);
+});
+
+it("recognises a trace that has been renamed", async () => {
+  await app.runtime.traces.renameTrace(traceId, "Day 1");
+
+  expect(await countAddedTraces(HIKE)).toBe(0);
+});
+
+it("recognises the export of a trace with unrounded coordinates", async () => {
+  await storeGeneratedTrace(app, { id: "recorded" });
+
+  expect(await countAddedTraces((await exportTrace(app, "recorded")).bytes)).toBe(0);
+});
+
+it("recognises the export of a trimmed trace", async () => {
+  await app.runtime.traces.trimTrace(traceId, { firstSeq: 30, lastSeq: 590 });
+
+  expect(await countAddedTraces((await exportTrace(app, traceId)).bytes)).toBe(0);
+});
+
+it("imports the original of a trimmed trace", async () => {
+  await app.runtime.traces.trimTrace(traceId, { firstSeq: 0, lastSeq: 590 });
+
+  expect(await countAddedTraces(HIKE)).toBe(1);
+});
+
+it("imports a trace again after its deletion", async () => {
+  await app.runtime.traces.deleteTrace(traceId);
+
+  expect(await countAddedTraces(HIKE)).toBe(1);
+});
+
+it("adds only the new track of a file that has grown", async () => {
+  expect(await countAddedTraces(HIKE.replace("</gpx>", `${createTrackElement(5)}</gpx>`))).toBe(1);
+});
+
+it.each([
+  ["position", LATE_POINT.replace('lon="24.', 'lon="24.0')],
+  ["altitude", LATE_POINT.replace("<ele>", "<ele>1")],
+  ["time", LATE_POINT.replace("Z<", ".5Z<")],
+  ["segment", `</trkseg><trkseg>${LATE_POINT}`],
+])("imports a track that differs in one point's %s", async (_field, changedPoint) => {
+  expect(await countAddedTraces(HIKE.replace(LATE_POINT, changedPoint))).toBe(1);
+});
+
+it.each([
+  ["name", createWaypointElement("Sauna")],
+  ["position", createWaypointElement("Hut", 1)],
+])("imports a waypoint that has another %s", async (_field, element) => {
+  expect((await importFiles(app, { "more.gpx": createGpx(element) })).waypointCount).toBe(1);
+});
