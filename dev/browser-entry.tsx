@@ -10,6 +10,7 @@ import { launchPreview } from "./browser/launch-preview";
 import { runPlayback } from "./browser/playback";
 import { readPreviewOptions } from "./browser/preview-options";
 import { exposePreview } from "./browser/preview-window";
+import { simulateTextScale } from "./browser/text-scale";
 
 function getScenario(name: string): Scenario {
   const namedScenario = SCENARIOS.get(name);
@@ -59,5 +60,6 @@ function Preview() {
   );
 }
 
+if (options.textScale !== "1") simulateTextScale(Number(options.textScale));
 registerRootComponent(Preview);
 void playScenario();

@@ -8,6 +8,7 @@ import { openScenario } from "../e2e/preview-page";
 const DEVICES = {
   small: { width: 320, height: 568, insets: { top: 20 }, device: "phone" },
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 24 }, device: "phone" },
+  "large-text": { width: 390, height: 844, insets: { top: 47, bottom: 24 }, device: "phone" },
   landscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 20 }, device: "phone" },
   tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20 }, device: "tablet" },
   "tablet-portrait": { width: 820, height: 1180, insets: { top: 24, bottom: 20 }, device: "tablet" },
@@ -71,7 +72,12 @@ async function captureScenario(
   try {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
-    await openScenario(page, scenario, { device, language, panel: "off" });
+    await openScenario(page, scenario, {
+      device,
+      language,
+      panel: "off",
+      textScale: size === "large-text" ? "2" : "1",
+    });
     for (const theme of themes) {
       await page.emulateMedia({ colorScheme: theme });
       await waitUntilDrawn(page);

@@ -4,6 +4,7 @@ const previewOptionsSchema = z.object({
   scenario: z.string().default("helsinki-walk"),
   device: z.enum(["phone", "tablet", "wifi-tablet"]).default("phone"),
   language: z.enum(["en", "fi"]).default("en"),
+  textScale: z.enum(["1", "2"]).default("1"),
   panel: z.enum(["on", "off"]).default("on"),
   /** The ISO 8601 time at which the scenario starts. The default is the present. */
   time: z.iso.datetime().optional(),

@@ -3,7 +3,7 @@ import initSqlJs from "sql.js/dist/sql-wasm-inline.js";
 import type { SqlDatabase, SqlValue } from "@/ports/sql-database";
 
 export interface SqlJsDatabase extends SqlDatabase {
-  /** The committed content as a file. It rolls back an open transaction, as process death does. */
+  /** The content as a file. It throws while a transaction is open. */
   exportBytes: () => Uint8Array;
   /** While true, every COMMIT fails. */
   setDiskFull: (isDiskFull: boolean) => void;

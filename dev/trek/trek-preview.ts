@@ -2,6 +2,7 @@ import type { Waypoint } from "@/domain/waypoints/waypoint";
 import { WAYPOINT_SYMBOLS } from "@/domain/waypoints/waypoint-symbols";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
+import { startGuidance } from "@dev/navigation/start-guidance";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 
 const SAMPLE_WAYPOINTS: Omit<Waypoint, "id" | "createdAt">[] = [
@@ -64,6 +65,14 @@ export const trekPreview: FeaturePreview = {
     "waypoints-editor": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-edit"] },
     "waypoints-delete": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-delete"] },
     "heads-up": HEADS_UP,
+    "heads-up-navigating": {
+      ...HEADS_UP,
+      async prepare(app) {
+        await recordShortWalk(app);
+        await startGuidance(app);
+        await app.advanceTime(10_000);
+      },
+    },
     "heads-up-locked": { ...HEADS_UP, interactions: ["heads-up-lock"] },
   },
 };

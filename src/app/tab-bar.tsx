@@ -5,9 +5,11 @@ import { Icon, type IconName } from "@/components/common/icon";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { TripStatusBar } from "@/components/dashboard/trip-status-bar";
+import { GuidanceBar } from "@/components/guidance/guidance-bar";
 import { LARGE_TOUCH_TARGET_SIZE, SINGLE_COLUMN_MAX_WIDTH } from "@/constants/layout";
 import { FONTS } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useGeoUrlRedirect } from "@/hooks/use-geo-url-redirect";
 import type { TabParamList } from "./route-types";
 
 const TABS: { name: keyof TabParamList; icon: IconName }[] = [
@@ -22,8 +24,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const selectedName = state.routeNames[state.index];
+  useGeoUrlRedirect();
   return (
     <View>
+      <GuidanceBar />
       {selectedName !== "Dashboard" && <TripStatusBar />}
       <View
         style={[

@@ -15,5 +15,5 @@ export function ButtonRow({ buttons }: { buttons: ButtonProps[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
-  button: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+  button: { flexGrow: 1, minWidth: "48%", maxWidth: "100%" },
 });

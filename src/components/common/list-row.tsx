@@ -14,7 +14,7 @@ interface Props {
   icon?: IconName;
   /** Short text at the row's end, such as a distance. */
   detail?: string;
-  /** A control of its own beside the row. Without one, a pressable row ends in a chevron. */
+  /** A control of its own beside the row. Without it or `detail`, a pressable row ends in a chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
   testID?: string;
@@ -53,7 +53,7 @@ export function ListRow({
       {onPress ? (
         <Touchable onPress={() => onPress()} testID={testID} style={styles.content}>
           {content}
-          {trailing === undefined && <Icon name="chevron-right" color="secondaryText" />}
+          {trailing === undefined && !detail && <Icon name="chevron-right" color="secondaryText" />}
         </Touchable>
       ) : (
         <View testID={testID} style={styles.content}>

@@ -42,7 +42,7 @@ export function SegmentedPicker<Value extends string | number>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             testID={`${testID}-${option.value}`}
-            style={styles.option}
+            style={[styles.option, options.length === 2 && styles.halfOption]}
           >
             <View style={[styles.fill, isSelected && { backgroundColor: colors.primary }]}>
               <Text variant="control" color={isSelected ? "onPrimary" : "text"}>
@@ -59,6 +59,7 @@ export function SegmentedPicker<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS },
   option: { flexGrow: 1, minWidth: 44, padding: INSET },
+  halfOption: { minWidth: "45%" },
   fill: {
     flexGrow: 1,
     alignItems: "center",

@@ -1,0 +1,56 @@
+import { screen } from "@testing-library/react-native";
+import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
+import { startGuidance } from "@dev/navigation/start-guidance";
+import { launchApp } from "@dev/simulation/simulated-app";
+import { pressTestId, renderApp, user } from "@test/render-app";
+
+async function openHeadsUp() {
+  const app = await launchApp();
+  await recordHelsinkiWalk(app, 1);
+  await renderApp(app);
+  await pressTestId("main-panel");
+  return app;
+}
+
+it("shows the main values after a tap on the main panel", async () => {
+  await openHeadsUp();
+
+  expect(screen.getByTestId("heads-up")).toHaveTextContent(/Speed5\.0km\/hDistance0\.08kmCourse\d+°Altitude12m/);
+});
+
+it("shows the next turn while navigating", async () => {
+  const app = await launchApp();
+  await startGuidance(app);
+  await renderApp(app);
+
+  await pressTestId("main-panel");
+
+  expect(screen.getByTestId("heads-up")).toHaveTextContent(/Turn right onto Mikonkatu/);
+});
+
+it("keeps the screen awake only while it is open", async () => {
+  const { device } = (await openHeadsUp()).adapters;
+  expect(device.keepAwakeCount).toBe(1);
+
+  await pressTestId("heads-up-close");
+
+  expect(device.keepAwakeCount).toBe(0);
+});
+
+it("stays locked after a short tap", async () => {
+  await openHeadsUp();
+  await pressTestId("heads-up-lock");
+
+  await pressTestId("heads-up-unlock");
+
+  expect(screen.queryByTestId("heads-up-close")).not.toBeOnTheScreen();
+});
+
+it("unlocks after a long press", async () => {
+  await openHeadsUp();
+  await pressTestId("heads-up-lock");
+
+  await user.longPress(screen.getByTestId("heads-up-unlock"), { duration: 900 });
+
+  expect(screen.getByTestId("heads-up-close")).toBeOnTheScreen();
+});
