@@ -1,0 +1,40 @@
+import { expect, type Page, test } from "@playwright/test";
+import { advanceTime, DESKTOP_VIEWPORT, openScenario } from "./preview-page";
+
+async function readDistanceKm(page: Page): Promise<number> {
+  return Number(await page.getByTestId("distance-value").textContent());
+}
+
+test("records a first trace on a fresh install", async ({ page }) => {
+  await openScenario(page, "fresh-install");
+
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByRole("button", { name: "Start trace" }).click();
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByRole("button", { name: "Pause" }).waitFor();
+  await advanceTime(page, 12 * 60_000);
+  await page.getByRole("button", { name: "Stop" }).click();
+  await page.getByRole("tab", { name: "Traces" }).click();
+
+  await expect(page.getByRole("button", { name: /Saturday.*1\.0 km/ })).toBeVisible();
+});
+
+test("continues a trip after a reload, which acts as process death", async ({ page }) => {
+  await openScenario(page, "helsinki-walk");
+  const distanceBeforeKm = await readDistanceKm(page);
+  await expect(page.getByTestId("duration-value")).toHaveText(/0:22:(0[3-9]|[1-5]\d)/);
+
+  await page.reload();
+
+  await expect(page.getByTestId("recovery-banner")).toBeVisible();
+  expect(await readDistanceKm(page)).toBeGreaterThanOrEqual(distanceBeforeKm);
+});
+
+test("shows the dev panel only in a wide window", async ({ page }) => {
+  await openScenario(page, "fresh-install");
+  await expect(page.getByLabel("Replay speed")).toBeHidden();
+
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+
+  await expect(page.getByLabel("Replay speed")).toBeVisible();
+});
