@@ -1,5 +1,5 @@
 import type { PickedRegionFile } from "@/ports/region-file-store";
-import { createPickedFile } from "./fake-region-file-store";
+import { createPickedFile } from "./picked-file";
 
 export async function pickBrowserFile(): Promise<PickedRegionFile | null> {
   const input = Object.assign(document.createElement("input"), { type: "file" });

@@ -16,20 +16,6 @@ interface FakeRegionFileStore extends RegionFileStore {
   exportFiles: () => Record<string, Uint8Array>;
 }
 
-export function createPickedFile(name: string, bytes: Uint8Array): PickedRegionFile {
-  let offset = 0;
-  return {
-    name,
-    sizeBytes: bytes.length,
-    async readBytes(maxByteCount) {
-      const chunk = bytes.subarray(offset, offset + maxByteCount);
-      offset += chunk.length;
-      return chunk;
-    },
-    close() {},
-  };
-}
-
 export function createFakeRegionFileStore(initialFiles: Record<string, Uint8Array> = {}): FakeRegionFileStore {
   const files = new Map(Object.entries(initialFiles));
 

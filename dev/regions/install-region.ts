@@ -3,7 +3,7 @@ import { installedRegionsAtom, regionImportAtom } from "@/atoms/region-atoms";
 import type { Region } from "@/domain/regions/region";
 import type { PickedRegionFile } from "@/ports/region-file-store";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
-import { createPickedFile } from "./fake-region-file-store";
+import { createPickedFile } from "./picked-file";
 
 /** Chooses `file` in the picker, and resolves when the import has ended in any way. */
 export function importPickedFile(app: SimulatedApp, file: PickedRegionFile): Promise<void> {

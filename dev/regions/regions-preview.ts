@@ -1,10 +1,12 @@
 import type { FeaturePreview } from "@dev/browser/feature-preview";
 import { pickBrowserFile } from "./browser-file-picker";
-import { loadHelsinkiBytes, SAMPLE_TILE_SOURCE_URL, serveHelsinkiTiles, SAMPLE_TILE_ORIGIN } from "./helsinki-region";
+import { loadHelsinkiBytes } from "./helsinki-asset";
+import { SAMPLE_TILE_SOURCE_URL, serveHelsinkiTiles, SAMPLE_TILE_ORIGIN } from "./helsinki-region";
 import { installRegion } from "./install-region";
+import { REGION_SCENARIOS } from "./region-scenarios";
 
 export const regionsPreview: FeaturePreview = {
-  scenarios: {},
+  scenarios: REGION_SCENARIOS,
   settings: { tileSourceUrl: SAMPLE_TILE_SOURCE_URL },
   configure({ adapters }) {
     adapters.network.servers.set(SAMPLE_TILE_ORIGIN, serveHelsinkiTiles);

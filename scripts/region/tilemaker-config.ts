@@ -16,6 +16,8 @@ export function createTilemakerConfig({ name, seaPolygonsPath }: Options) {
   const simplifiedLayer = { ...layer, ...SIMPLIFICATION };
   return {
     layers: {
+      // First, because the router inflates a tile only up to the end of this layer.
+      routing: { ...layer, minzoom: MAX_ZOOM },
       landcover: simplifiedLayer,
       landuse: simplifiedLayer,
       park: simplifiedLayer,
@@ -32,7 +34,6 @@ export function createTilemakerConfig({ name, seaPolygonsPath }: Options) {
       poi: layer,
       mountain_peak: layer,
       place: layer,
-      routing: { ...layer, minzoom: MAX_ZOOM },
     },
     settings: {
       ...layer,

@@ -10,3 +10,6 @@ export const regionDownloadsAtom = atom<RegionDownload[]>([]);
 
 /** The running import, or the last one if it failed. */
 export const regionImportAtom = atom<RegionImport | null>(null);
+
+/** The free storage that maps may use, as last measured. */
+export const availableStorageBytesAtom = atom(0);

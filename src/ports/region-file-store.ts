@@ -2,6 +2,7 @@ import type { SqlDatabase } from "./sql-database";
 
 /** A file that the user chose. It may be far larger than memory. */
 export interface PickedRegionFile {
+  /** Empty when the platform does not reveal it. */
   name: string;
   sizeBytes: number;
   /** Continues from the previous read. The result is empty at the end of the file. */

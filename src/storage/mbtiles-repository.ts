@@ -30,8 +30,8 @@ function getTileKey({ zoom, x, y }: TileAddress): number[] {
   return [zoom, x, flipTileRow(y, zoom)];
 }
 
-async function explainQuery(reader: SqlReader, sql: string, parameters: number[] = []): Promise<string> {
-  const steps = await reader.query<{ detail: string }>(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+async function explainQuery(reader: SqlReader, sql: string): Promise<string> {
+  const steps = await reader.query<{ detail: string }>(`EXPLAIN QUERY PLAN ${sql}`);
   return steps.map((step) => step.detail).join("; ");
 }
 
@@ -43,11 +43,14 @@ async function getObjectType(reader: SqlReader, name: string): Promise<"table" |
   return row?.type;
 }
 
-/** `tiles` and `metadata` may be views. A recursive one might never end, and without an index each tile is a scan. */
+/** `tiles` and `metadata` may be views. A recursive one might never end, and without an index each read is a sort. */
 export async function prepareImportedSchema(transaction: SqlWriter): Promise<void> {
-  const tilePlan = await explainQuery(transaction, SELECT_TILE, [0, 0, 0]);
+  const tilePlan = await explainQuery(
+    transaction,
+    `SELECT tile_data FROM tiles WHERE (${TILE_KEY}) > (0, 0, 0) ORDER BY ${TILE_KEY} LIMIT 1`,
+  );
   const metadataPlan = await explainQuery(transaction, SELECT_METADATA);
-  const isIndexed = !/SCAN|AUTOMATIC/.test(tilePlan);
+  const isIndexed = !/RECURSIVE|AUTOMATIC|TEMP B-TREE/.test(tilePlan);
   if (metadataPlan.includes("RECURSIVE") || (!isIndexed && (await getObjectType(transaction, "tiles")) === "view")) {
     throw new RegionError("notMbtiles", `views must be indexed and finite, received ${tilePlan}; ${metadataPlan}`);
   }

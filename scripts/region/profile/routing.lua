@@ -6,7 +6,7 @@ local routing = {}
 local EXCLUDED_HIGHWAYS = attributes.create_set({ "motorway", "motorway_link", "proposed", "construction" })
 local WAY_TAGS = {
   "highway", "route", "name", "ref", "foot", "access", "sac_scale", "via_ferrata_scale", "service", "footway",
-  "junction", "area", "motorroad", "motor_vehicle", "smoothness", "bridge", "tunnel", "layer", "conveying",
+  "junction", "area", "motorroad", "smoothness", "bridge", "tunnel", "layer", "conveying",
   "oneway:foot",
 }
 local BARRIER_TAGS = { "barrier", "foot", "access", "locked" }

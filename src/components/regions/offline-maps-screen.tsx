@@ -1,4 +1,91 @@
-// SKELETON
+import { useFocusEffect } from "@react-navigation/native";
+import { sum } from "d3-array";
+import { useAtomValue, useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { noticeAtom } from "@/atoms/notice-atoms";
+import {
+  availableStorageBytesAtom,
+  installedRegionsAtom,
+  regionDownloadsAtom,
+  regionImportAtom,
+} from "@/atoms/region-atoms";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { Button } from "@/components/common/button";
+import { Screen } from "@/components/common/screen";
+import { StackHeader } from "@/components/common/screen-header";
+import { SectionLabel } from "@/components/common/section-label";
+import { StatusMessage } from "@/components/common/status-message";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { useRuntime } from "@/hooks/use-runtime";
+import { DownloadCard } from "./download-card";
+import { ImportCard } from "./import-card";
+import { RegionCard } from "./region-card";
+import { StoragePanel } from "./storage-panel";
+
 export function OfflineMapsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { regions } = useRuntime();
+  const installedRegions = useAtomValue(installedRegionsAtom);
+  const downloads = useAtomValue(regionDownloadsAtom);
+  const regionImport = useAtomValue(regionImportAtom);
+  const availableBytes = useAtomValue(availableStorageBytesAtom);
+  const { tileSourceUrl } = useAtomValue(settingsAtom);
+  const showNotice = useSetAtom(noticeAtom);
+  const openTab = useOpenTab();
+  useFocusEffect(regions.measureStorage);
+
+  const isEmpty = installedRegions.length === 0 && downloads.length === 0;
+  const isImporting = regionImport !== null && regionImport.status !== "failed";
+
+  function chooseAreaOnMap() {
+    openTab("Map");
+    showNotice({ message: t("regions.downloadHint") });
+  }
+
+  // The import is shown in place of the button that started it, where a long list cannot scroll it out of view.
+  const footer = (
+    <>
+      {regionImport && <ImportCard regionImport={regionImport} />}
+      {!regionImport && tileSourceUrl !== "" && (
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label={t("regions.downloadArea")}
+          onPress={chooseAreaOnMap}
+          testID="choose-download-area"
+        />
+      )}
+      {!isImporting && (
+        <Button
+          isLarge
+          icon="file-import-outline"
+          label={t("regions.importFile")}
+          onPress={() => void regions.importRegion()}
+          testID="import-region"
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader title={t("regions.title")} />} footer={footer} testID="offline-maps-screen">
+      {isEmpty ? (
+        <StatusMessage icon="map-plus" title={t("regions.empty.title")} message={t("regions.empty.message")} />
+      ) : (
+        <StoragePanel
+          regionCount={installedRegions.length}
+          usedBytes={sum([...installedRegions, ...downloads], ({ sizeBytes }) => sizeBytes)}
+          availableBytes={availableBytes}
+        />
+      )}
+      {downloads.length > 0 && <SectionLabel>{t("regions.sections.incomplete")}</SectionLabel>}
+      {downloads.map((download) => (
+        <DownloadCard key={download.region.id} download={download} />
+      ))}
+      {installedRegions.length > 0 && <SectionLabel>{t("regions.sections.installed")}</SectionLabel>}
+      {[...installedRegions].reverse().map((region) => (
+        <RegionCard key={region.id} region={region} />
+      ))}
+    </Screen>
+  );
 }

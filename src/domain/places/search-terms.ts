@@ -1,9 +1,9 @@
 import { normalizeSearchText } from "@/domain/text/search-text";
 
-/** The words of `text`, in lower case and without diacritics or punctuation. */
+/** The words of `text`, in lower case and without diacritics or punctuation. A possessive "s" stays in its word. */
 export function splitSearchTerms(text: string): string[] {
   return normalizeSearchText(text)
-    .replace(/['’]/g, "")
+    .replace(/['’](?=s\b)/g, "")
     .split(/[^\p{L}\p{M}\p{N}]+/u)
     .filter(Boolean);
 }

@@ -17,7 +17,7 @@ export interface TilesetSummary extends TilePyramid {
 }
 
 /** Other schemas share names such as `water` and `landcover`, but none of these. */
-const OPENMAPTILES_LAYER_NAMES = ["transportation", "transportation_name", "place", "water_name", "mountain_peak"];
+const OPENMAPTILES_LAYER_NAMES = ["transportation", "place", "poi", "water_name", "mountain_peak"];
 
 const layerListSchema = z.object({ vector_layers: z.array(z.object({ id: z.string() })) });
 

@@ -17,6 +17,7 @@ export const TILE_MEDIA_TYPES: Record<TileEncoding, string> = {
 
 export const TILE_SIGNATURE_BYTES = 12;
 const GZIP_SIGNATURE = [0x1f, 0x8b];
+const GZIP_FLAGS = { offset: 3, maxValue: 0x1f };
 const GZIP_TRAILER_BYTES = 8;
 const INFLATE_CHUNK_BYTES = 16_384;
 /** The Protocol Buffers key of a vector tile's only field, `layers`. */
@@ -53,8 +54,11 @@ export function checkTileSize(sizeBytes: number): void {
   }
 }
 
-/** MapLibre throws in native code on a wrong gzip checksum, which fflate's decompressors ignore. */
+/** MapLibre throws in native code on a wrong gzip checksum or flag, both of which fflate ignores. */
 async function inflateAndVerify(data: Uint8Array, yieldIfDue: () => Promise<void>): Promise<Uint8Array> {
+  const flags = data[GZIP_FLAGS.offset] ?? 0;
+  if (flags > GZIP_FLAGS.maxValue) throw new Error(`gzip flags must have no reserved bits, received ${flags}`);
+
   const trailer = new DataView(data.buffer, data.byteOffset + data.length - GZIP_TRAILER_BYTES);
   const [expectedCrc, expectedBytes] = [trailer.getInt32(0, true), trailer.getUint32(4, true)];
   const chunks: Uint8Array[] = [];

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { parseAttribution } from "./attribution";
+import { checkLayerNames } from "./mbtiles-metadata";
 import type { Region, TileAddress } from "./region";
 import { declaredBoundsSchema, WORLD_BOUNDS } from "./region-bounds";
 import { MAX_TILE_ZOOM } from "./region-limits";
@@ -24,7 +25,7 @@ const tileJsonSchema = z.object({
   tiles: z.tuple([z.string().includes("{z}").includes("{x}").includes("{y}")], z.string()),
   scheme: z.enum(["xyz", "tms"]).catch("xyz"),
   format: z.string().catch(""),
-  vector_layers: z.array(z.unknown()).nullable().catch(null),
+  vector_layers: z.array(z.object({ id: z.string() })).catch([]),
   minzoom: zoomSchema.catch(0),
   maxzoom: zoomSchema.catch(MAX_TILE_ZOOM),
   bounds: declaredBoundsSchema.catch(WORLD_BOUNDS),
@@ -44,8 +45,10 @@ export function parseTileJson(text: string, tileSourceUrl: string): TileSource {
   const { tiles, scheme, bounds, minzoom: minZoom, maxzoom: maxZoom } = tileJson;
   if (minZoom > maxZoom) throw new RangeError(`minzoom must be at most maxzoom ${maxZoom}, received ${minZoom}`);
 
-  const isVector =
-    tileJson.vector_layers !== null || /^(pbf|mvt)$/.test(tileJson.format) || /\.(pbf|mvt)(\?|$)/.test(tiles[0]);
+  const layerNames = tileJson.vector_layers.map((layer) => layer.id);
+  if (layerNames.length > 0) checkLayerNames(layerNames);
+
+  const isVector = layerNames.length > 0 || /^(pbf|mvt)$/.test(tileJson.format) || /\.(pbf|mvt)(\?|$)/.test(tiles[0]);
   const format = isVector ? "vector" : "raster";
   return {
     urlTemplate: resolveUrlTemplate(tiles[0], tileSourceUrl),

@@ -19,10 +19,15 @@ function convertUriToPath(fileUri: string): string {
   return decodeURIComponent(fileUri.replace(/^file:\/\//, ""));
 }
 
+/** An Android URI ends in a document id, which is "primary:alps.mbtiles" for some providers and "msf:42" for others. */
+function getDisplayName(file: File): string {
+  return /[^:]+\.\w+$/.exec(file.name)?.[0] ?? "";
+}
+
 function openPickedFile(file: File): PickedRegionFile {
   const handle = file.open(FileMode.ReadOnly);
   const pickedFile: PickedRegionFile = {
-    name: file.name,
+    name: getDisplayName(file),
     sizeBytes: file.size,
     readBytes: (maxByteCount) => handle.readBytes(maxByteCount),
     close: () => handle.close(),

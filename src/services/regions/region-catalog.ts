@@ -1,4 +1,4 @@
-import { installedRegionsAtom, regionDownloadsAtom } from "@/atoms/region-atoms";
+import { availableStorageBytesAtom, installedRegionsAtom, regionDownloadsAtom } from "@/atoms/region-atoms";
 import { getRegionFileNames, type Region, type RegionDescription } from "@/domain/regions/region";
 import type { DownloadProgress, RegionDownload } from "@/domain/regions/region-transfer";
 import { parseName } from "@/domain/text/name";
@@ -11,11 +11,12 @@ import {
   saveDownloadProgress,
   updateRegionName,
 } from "@/storage/region-repository";
+import { logError } from "@/utils/log-error";
 import type { RegionDirectory } from "./region-directory";
 
 export type RegionCatalog = ReturnType<typeof createRegionCatalog>;
 
-/** Keeps the region tables and atoms in step. A region's row is written after its files, and deleted before them. */
+/** Keeps the region tables and atoms in step. A region exists only while it has both its row and its files. */
 export function createRegionCatalog({ store, database }: ServiceContext, directory: RegionDirectory) {
   function createRegion(description: RegionDescription): Region {
     const { id } = description;
@@ -24,6 +25,10 @@ export function createRegionCatalog({ store, database }: ServiceContext, directo
 
   function createPausedDownload(progress: DownloadProgress): RegionDownload {
     return { ...progress, status: "paused", failure: null, sizeBytes: directory.getSizeBytes(progress.region.id) };
+  }
+
+  function measureStorage(): void {
+    store.set(availableStorageBytesAtom, directory.getAvailableBytes());
   }
 
   function updateDownload(regionId: string, changes: Partial<RegionDownload>): void {
@@ -36,19 +41,27 @@ export function createRegionCatalog({ store, database }: ServiceContext, directo
     store.set(regionDownloadsAtom, (downloads) => downloads.filter((download) => download.region.id !== regionId));
   }
 
+  /** The files go first, because on a full disk the database cannot commit until they have. */
   async function deleteRegion(regionId: string): Promise<void> {
-    await database.runTransaction((transaction) => deleteRegionRow(transaction, regionId));
     store.set(installedRegionsAtom, (regions) => regions.filter((region) => region.id !== regionId));
     removeDownload(regionId);
     await directory.deleteFiles(regionId);
+    await database.runTransaction((transaction) => deleteRegionRow(transaction, regionId)).catch(logError);
+    measureStorage();
   }
 
   async function loadRegions(): Promise<void> {
-    // The app's database can outlive the files, for example after a transfer to another phone.
-    const regions = (await listCompleteRegions(database)).map(createRegion).filter((region) => region.sizeBytes > 0);
+    // A row outlives its files when the process dies during a deletion.
+    const regions = (await listCompleteRegions(database))
+      .map(createRegion)
+      .filter(({ id }) => Object.values(getRegionFileNames(id)).every(directory.hasFile));
     const downloads = (await listDownloads(database))
       .map(createPausedDownload)
-      .map((download) => (download.sizeBytes > 0 ? download : { ...download, completedTileCount: 0 }));
+      .map((download) =>
+        directory.hasFile(getRegionFileNames(download.region.id).tiles)
+          ? download
+          : { ...download, completedTileCount: 0 },
+      );
     store.set(installedRegionsAtom, regions);
     store.set(regionDownloadsAtom, downloads);
     directory.deleteOrphanedFiles([...regions, ...downloads.map(({ region }) => region)].map(({ id }) => id));
@@ -62,6 +75,7 @@ export function createRegionCatalog({ store, database }: ServiceContext, directo
     });
     store.set(installedRegionsAtom, (regions) => [...regions, region]);
     removeDownload(region.id);
+    measureStorage();
     return region;
   }
 
@@ -85,7 +99,17 @@ export function createRegionCatalog({ store, database }: ServiceContext, directo
     const { region, completedTileCount } = progress;
     await database.runTransaction((transaction) => saveDownloadProgress(transaction, progress));
     updateDownload(region.id, { completedTileCount, sizeBytes: directory.getSizeBytes(region.id) });
+    measureStorage();
   }
 
-  return { loadRegions, addCompleteRegion, renameRegion, deleteRegion, addDownload, saveProgress, updateDownload };
+  return {
+    loadRegions,
+    measureStorage,
+    addCompleteRegion,
+    renameRegion,
+    deleteRegion,
+    addDownload,
+    saveProgress,
+    updateDownload,
+  };
 }

@@ -46,14 +46,15 @@ export function createRegionDirectory(regionFiles: RegionFileStore) {
     getTileDatabase: (regionId: string) => getDatabase(getRegionFileNames(regionId).tiles),
     getPlaceIndex: (regionId: string) => getDatabase(getRegionFileNames(regionId).placeIndex),
     getSizeBytes: (regionId: string) => sum(listRegionFiles(regionId), (file) => file.sizeBytes),
+    hasFile: (fileName: string) => regionFiles.listFiles().some(({ name }) => name === fileName),
     getAvailableBytes,
 
     checkStorage(requiredBytes: number): void {
       const availableBytes = getAvailableBytes();
-      if (requiredBytes > availableBytes) {
+      if (requiredBytes >= availableBytes) {
         throw new RegionError(
           "storageFull",
-          `requiredBytes must be at most ${availableBytes}, received ${requiredBytes}`,
+          `requiredBytes must be below ${availableBytes}, received ${requiredBytes}`,
         );
       }
     },

@@ -47,6 +47,8 @@ export function createRegionImporter(
     const { name, sizeBytes } = file;
     reportProgress("copying", name, 0);
     let chunk = await file.readBytes(SQLITE_HEADER_BYTES);
+    // A cloud provider may offer a file that it can only stream, which reads as empty.
+    if (chunk.length === 0 && sizeBytes > 0) throw new RegionError("fileAccess", `file ${name} returned no bytes`);
     checkSqliteHeader(chunk, sizeBytes);
     if (sizeBytes > MAX_REGION_FILE_BYTES) {
       throw new RegionError(
@@ -56,9 +58,9 @@ export function createRegionImporter(
     }
 
     const storedFileName = getRegionFileNames(regionId).tiles;
+    directory.checkStorage(file.moveToStore ? 0 : sizeBytes);
     if (file.moveToStore) return file.moveToStore(storedFileName);
 
-    directory.checkStorage(sizeBytes);
     let copiedBytes = 0;
     while (chunk.length > 0) {
       checkSignal(signal);

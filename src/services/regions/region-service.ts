@@ -1,5 +1,4 @@
 import { installedRegionsAtom } from "@/atoms/region-atoms";
-import { noticeAtom } from "@/atoms/notice-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import type { Bounds } from "@/domain/geo/bounds";
 import type { Region, TileAddress } from "@/domain/regions/region";
@@ -8,7 +7,6 @@ import type { RegionThumbnail } from "@/domain/regions/region-thumbnail";
 import type { DownloadEstimate, DownloadPlan } from "@/domain/regions/region-transfer";
 import { decompressTile } from "@/domain/regions/tile-data";
 import type { TileSource } from "@/domain/regions/tile-source";
-import { i18n } from "@/i18n";
 import type { RegionFileStore } from "@/ports/region-file-store";
 import type { SqlReader } from "@/ports/sql-database";
 import type { ServiceContext } from "@/services/service-context";
@@ -23,16 +21,18 @@ import { createRegionImporter } from "./region-importer";
 import { createTileClient, INTERACTIVE_POLICY } from "./tile-client";
 
 export interface RegionService {
-  /** The tile's uncompressed bytes, or null when the region has no such tile or has been deleted. */
+  /** The tile's bytes, which may be gzipped. Null when the region has no such tile or has been deleted. */
+  readStoredTile: (region: Region, address: TileAddress) => Promise<Uint8Array | null>;
+  /** As `readStoredTile`, but uncompressed. */
   readTile: (region: Region, address: TileAddress) => Promise<Uint8Array | null>;
   /** The absolute path of the region's MBTiles file, without a URL scheme. */
   getFilePath: (region: Region) => string;
   getPlaceIndex: (regionId: string) => Promise<SqlReader>;
   getThumbnail: (region: Region) => Promise<RegionThumbnail>;
-  /** The free storage that maps may use. */
-  getAvailableBytes: () => number;
+  /** Updates `availableStorageBytesAtom`, which other apps change too. */
+  measureStorage: () => void;
   renameRegion: (regionId: string, name: string) => Promise<void>;
-  /** Also cancels and discards a download. A failure is shown as a notice. */
+  /** Also cancels and discards a download. */
   deleteRegion: (regionId: string) => Promise<void>;
 
   /** Opens the file picker, and resolves when the import has ended. `regionImportAtom` has its progress or failure. */
@@ -65,6 +65,12 @@ export async function createRegionService(
   const thumbnails = new Map<string, RegionThumbnail>();
   await catalog.loadRegions().catch(logError);
 
+  async function readStoredTile(region: Region, address: TileAddress): Promise<Uint8Array | null> {
+    // Opening a deleted region's file would create it again.
+    if (!store.get(installedRegionsAtom).some(({ id }) => id === region.id)) return null;
+    return readTileData(await directory.getTileDatabase(region.id), address);
+  }
+
   function loadTileSource(tileSourceUrl: string): Promise<TileSource> {
     return tileClient.fetchTileSource(tileSourceUrl, INTERACTIVE_POLICY, new AbortController().signal);
   }
@@ -72,16 +78,15 @@ export async function createRegionService(
   return {
     ...importer,
     ...downloader,
+    readStoredTile,
     loadTileSource,
     renameRegion: catalog.renameRegion,
     getPlaceIndex: directory.getPlaceIndex,
-    getAvailableBytes: directory.getAvailableBytes,
+    measureStorage: catalog.measureStorage,
     getFilePath: (region) => regionFiles.getPath(region.fileName),
 
     async readTile(region, address) {
-      // Opening a deleted region's file would create it again.
-      if (!store.get(installedRegionsAtom).some(({ id }) => id === region.id)) return null;
-      const data = await readTileData(await directory.getTileDatabase(region.id), address);
+      const data = await readStoredTile(region, address);
       return data && decompressTile(data);
     },
 
@@ -92,14 +97,9 @@ export async function createRegionService(
     },
 
     async deleteRegion(regionId) {
-      try {
-        await downloader.pauseDownload(regionId);
-        await catalog.deleteRegion(regionId);
-        thumbnails.delete(regionId);
-      } catch (error) {
-        logError(error);
-        store.set(noticeAtom, { message: i18n.t("regions.region.deleteFailed") });
-      }
+      await downloader.pauseDownload(regionId);
+      await catalog.deleteRegion(regionId);
+      thumbnails.delete(regionId);
     },
 
     testTileSource: (tileSourceUrl) =>

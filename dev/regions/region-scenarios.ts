@@ -1,0 +1,107 @@
+import { noticeAtom } from "@/atoms/notice-atoms";
+import type { Bounds } from "@/domain/geo/bounds";
+import { RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
+import { ROUTING_PROFILE } from "@/domain/regions/routing-profile";
+import type { Scenario } from "@dev/browser/feature-preview";
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import { editMbtiles } from "./create-mbtiles";
+import { createPickedFile } from "./picked-file";
+import {
+  createFakeTileSource,
+  FAKE_TILE_SOURCE_URL,
+  type FakeTileSource,
+  replyWithStatus,
+  startAreaDownload,
+} from "./fake-tile-source";
+import { loadHelsinkiBytes } from "./helsinki-asset";
+import { SAMPLE_TILE_ORIGIN, serveHelsinkiTiles } from "./helsinki-region";
+import { importPickedFile, installRegion } from "./install-region";
+
+const NUUKSIO_BOUNDS: Bounds = [24.4, 60.24, 24.7, 60.36];
+const FINLAND_BOUNDS: Bounds = [20, 59.7, 31.6, 70.1];
+
+const OFFLINE_MAPS: Scenario = { screen: { name: "OfflineMaps" }, isClockStopped: true };
+const OPEN_DOWNLOAD_DIALOG = ["map-layers", "download-area"];
+const DOWNLOAD_DIALOG: Scenario = { tab: "Map", interactions: OPEN_DOWNLOAD_DIALOG };
+
+async function selectWorldTileSource(app: SimulatedApp, behaviour: Partial<FakeTileSource> = {}): Promise<void> {
+  const { body } = await serveHelsinkiTiles({ url: `${SAMPLE_TILE_ORIGIN}/12/2331/1185` });
+  Object.assign(createFakeTileSource(body), behaviour).connect(app);
+  await app.runtime.settings.updateSettings({ tileSourceUrl: FAKE_TILE_SOURCE_URL });
+}
+
+export const REGION_SCENARIOS: Record<string, Scenario> = {
+  "regions-empty": { ...OFFLINE_MAPS, isFreshInstall: true },
+  "regions-list": {
+    ...OFFLINE_MAPS,
+    async prepare(app) {
+      const sql = `DELETE FROM metadata WHERE name = '${ROUTING_PROFILE.metadataKey}';
+        UPDATE metadata SET value = '24.936,60.171,24.953,60.179' WHERE name = 'bounds'`;
+      await installRegion(app, "Kaisaniemi.mbtiles", await editMbtiles(await loadHelsinkiBytes(), sql));
+    },
+  },
+  "regions-details": { ...OFFLINE_MAPS, interactions: ["region-actions"] },
+  "regions-delete": { ...OFFLINE_MAPS, interactions: ["region-actions", "delete-region"] },
+  "regions-importing": {
+    ...OFFLINE_MAPS,
+    async prepare(app) {
+      const file = createPickedFile("Pallas-Yllästunturi.mbtiles", await loadHelsinkiBytes());
+      async function readSlowly(maxByteCount: number): Promise<Uint8Array> {
+        await new Promise((resolve) => setTimeout(resolve, 300));
+        return file.readBytes(Math.min(maxByteCount, 4000));
+      }
+      void importPickedFile(app, { ...file, readBytes: readSlowly });
+    },
+  },
+  "regions-import-failed": {
+    ...OFFLINE_MAPS,
+    async prepare(app) {
+      const truncatedBytes = (await loadHelsinkiBytes()).subarray(0, 50_000);
+      await importPickedFile(app, createPickedFile("Pallas-Yllästunturi.mbtiles", truncatedBytes));
+    },
+  },
+  "regions-downloading": {
+    ...OFFLINE_MAPS,
+    async prepare(app) {
+      await selectWorldTileSource(app, { remainingTileCount: 200 });
+      await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio");
+    },
+  },
+  "regions-download-interrupted": {
+    ...OFFLINE_MAPS,
+    async prepare(app) {
+      await selectWorldTileSource(app, { remainingTileCount: 150, onFault: replyWithStatus(503) });
+      await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio");
+      await app.advanceTime(15_000);
+      app.runtime.store.set(noticeAtom, null);
+    },
+  },
+  "regions-area-estimate": DOWNLOAD_DIALOG,
+  "regions-area-estimating": {
+    ...DOWNLOAD_DIALOG,
+    prepare: (app) => selectWorldTileSource(app, { remainingTileCount: 0 }),
+  },
+  "regions-area-downloading": {
+    ...DOWNLOAD_DIALOG,
+    interactions: [...OPEN_DOWNLOAD_DIALOG, { testId: "name-input", text: "Nuuksio" }, "start-download"],
+    async prepare(app) {
+      await selectWorldTileSource(app, { remainingTileCount: 300 });
+      app.runtime.map.showBounds(NUUKSIO_BOUNDS);
+    },
+  },
+  "regions-area-too-large": {
+    ...DOWNLOAD_DIALOG,
+    async prepare(app) {
+      await selectWorldTileSource(app, { remainingTileCount: 0, onFault: replyWithStatus(204) });
+      app.runtime.map.showBounds(FINLAND_BOUNDS);
+    },
+  },
+  "regions-area-no-storage": {
+    ...DOWNLOAD_DIALOG,
+    async prepare({ adapters: { regionFiles } }) {
+      regionFiles.capacityBytes -= regionFiles.getFreeBytes() - RESERVED_STORAGE_BYTES - 90_000;
+    },
+  },
+  "regions-area-no-source": { ...DOWNLOAD_DIALOG, settings: { tileSourceUrl: "" } },
+  "regions-area-offline": { ...DOWNLOAD_DIALOG, configure: ({ adapters }) => adapters.network.setOnline(false) },
+};

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/common/banner";
+import type { RegionDownload } from "@/domain/regions/region-transfer";
+import { countTiles } from "@/domain/regions/tile-pyramid";
+import { useRegionFormatter } from "@/hooks/use-region-formatter";
+import { TransferProgress } from "./transfer-progress";
+
+/** A download that has all its tiles is still incomplete until it has been indexed. */
+const MAX_INCOMPLETE_FRACTION = 0.99;
+
+export function DownloadProgressView({ download }: { download: RegionDownload }) {
+  const { t } = useTranslation();
+  const { formatBytes, formatNumber, describeFailure } = useRegionFormatter();
+  const { status, failure, completedTileCount } = download;
+  const tileCount = countTiles(download.region);
+  return (
+    <>
+      <TransferProgress
+        status={t(`regions.download.status.${status}`)}
+        statusColor={status === "paused" ? "accent" : "text"}
+        fraction={status === "indexing" ? null : Math.min(completedTileCount / tileCount, MAX_INCOMPLETE_FRACTION)}
+        detail={t("regions.download.progress", {
+          completedTileCount: formatNumber(completedTileCount),
+          tileCount: formatNumber(tileCount),
+          size: formatBytes(download.sizeBytes).text,
+        })}
+      />
+      {failure && (
+        <Banner tone="warning" icon="alert-outline" message={describeFailure(failure)} testID="download-failure" />
+      )}
+    </>
+  );
+}

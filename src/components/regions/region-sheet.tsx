@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/common/button";
+import { Sheet } from "@/components/common/sheet";
+import { Text } from "@/components/common/text";
+import { SPACING } from "@/constants/layout";
+import type { Region } from "@/domain/regions/region";
+import { useRegionFormatter } from "@/hooks/use-region-formatter";
+import { RegionCapability } from "./region-capability";
+import { RegionThumbnailView } from "./region-thumbnail-view";
+
+interface Props {
+  region: Region;
+  onShow: () => void;
+  onRename: () => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+export function RegionSheet({ region, onShow, onRename, onDelete, onClose }: Props) {
+  const { t } = useTranslation();
+  const { formatBytes, formatExtent } = useRegionFormatter();
+  const { name, format, minZoom, maxZoom, attribution } = region;
+  return (
+    <Sheet title={name} onClose={onClose} testID="region-sheet">
+      <View style={styles.summary}>
+        <RegionThumbnailView region={region} size={96} />
+        <View style={styles.details}>
+          <Text variant="subtitle">{`${formatBytes(region.sizeBytes).text} · ${formatExtent(region.bounds).text}`}</Text>
+          <Text variant="caption" color="secondaryText">
+            {t(`regions.region.${format}`, { minZoom, maxZoom })}
+          </Text>
+          <RegionCapability region={region} />
+        </View>
+      </View>
+      {!region.isRoutable && <Text color="secondaryText">{t("regions.region.notRoutable")}</Text>}
+      {attribution !== "" && (
+        <Text variant="caption" color="secondaryText">
+          {attribution}
+        </Text>
+      )}
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          icon="pencil-outline"
+          label={t("common.rename")}
+          onPress={onRename}
+          testID="rename-region"
+          style={styles.action}
+        />
+        <Button
+          variant="destructiveSecondary"
+          icon="trash-can-outline"
+          label={t("common.delete")}
+          onPress={onDelete}
+          testID="delete-region"
+          style={styles.action}
+        />
+      </View>
+      <Button isLarge icon="map-outline" label={t("regions.region.show")} onPress={onShow} testID="show-region" />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.screen },
+  details: { flex: 1, gap: SPACING.tight },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
+  action: { flexGrow: 1, minWidth: "40%" },
+});

@@ -1,0 +1,186 @@
+import { installedRegionsAtom, regionDownloadsAtom } from "@/atoms/region-atoms";
+import type { RegionFailure } from "@/domain/regions/region-error";
+import { RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
+import { getRangeBounds, listTiles } from "@/domain/regions/tile-pyramid";
+import {
+  createFakeTileSource,
+  FAKE_TILE_SOURCE_URL,
+  type FakeTileSource,
+  replyWithStatus,
+  type RequestHandler,
+  stallRequest,
+  startAreaDownload,
+} from "@dev/regions/fake-tile-source";
+import { PNG_TILE_DATA, VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
+import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+
+/** 100 tiles at the source's only zoom. */
+const AREA = getRangeBounds({ zoom: 14, minX: 9000, minY: 4000, maxX: 9009, maxY: 4009 });
+/** Longer than three timeouts and the delays between them. */
+const ALL_ATTEMPTS_MS = 110_000;
+
+let app: SimulatedApp;
+let source: FakeTileSource;
+
+async function launchWithSource(tileData: Uint8Array, format: string): Promise<void> {
+  source = createFakeTileSource(tileData);
+  source.tileJson = { ...source.tileJson, minzoom: 14, format };
+  app = await launchApp({ settings: { tileSourceUrl: FAKE_TILE_SOURCE_URL }, configure: source.connect });
+}
+
+beforeEach(() => launchWithSource(VECTOR_TILE_DATA, "pbf"));
+
+const getRegions = () => app.runtime.store.get(installedRegionsAtom);
+const getDownloads = () => app.runtime.store.get(regionDownloadsAtom);
+
+/** The server answers 70 tiles, of which two batches of 32 are saved, and then `onFault` takes over. */
+async function startFaultyDownload(onFault: RequestHandler = stallRequest): Promise<string> {
+  const regionId = await startAreaDownload(app, AREA, "Sarek");
+  Object.assign(source, { remainingTileCount: 70, onFault });
+  await app.adapters.clock.yieldToEventLoop();
+  return regionId;
+}
+
+function repairServer(): void {
+  Object.assign(source, { remainingTileCount: Infinity, servedTileUrls: [] });
+}
+
+async function expectCompleteRegion(tileData = VECTOR_TILE_DATA): Promise<void> {
+  const tiles = getRegions().flatMap((region) =>
+    listTiles(region).map((address) => app.runtime.regions.readTile(region, address)),
+  );
+  expect(await Promise.all(tiles)).toEqual(Array(100).fill(tileData));
+  expect(getDownloads()).toEqual([]);
+}
+
+function expectPausedDownload(failure: RegionFailure | null): void {
+  expect(getDownloads()).toMatchObject([{ status: "paused", failure, completedTileCount: 64 }]);
+  expect(getRegions()).toEqual([]);
+}
+
+it("installs every tile of the area", async () => {
+  await app.runtime.regions.resumeDownload(await startAreaDownload(app, AREA, "Sarek"));
+
+  await expectCompleteRegion();
+});
+
+it("installs raster tiles", async () => {
+  await launchWithSource(PNG_TILE_DATA, "png");
+
+  await app.runtime.regions.resumeDownload(await startAreaDownload(app, AREA, "Sarek"));
+
+  await expectCompleteRegion(PNG_TILE_DATA);
+});
+
+it.each([204, 404])("treats status %d as an empty tile", async (status) => {
+  await app.runtime.regions.resumeDownload(await startFaultyDownload(replyWithStatus(status)));
+
+  expect(getRegions()).toMatchObject([{ name: "Sarek" }]);
+});
+
+it("does not take tiles for empty when the server has lost the whole map", async () => {
+  await startFaultyDownload((request) => {
+    source.tileJson = null;
+    return replyWithStatus(404)(request);
+  });
+
+  expectPausedDownload("unexpectedReply");
+});
+
+it.each<[string, RegionFailure, RequestHandler]>([
+  ["stalls", "unreachable", stallRequest],
+  ["drops the connection", "unreachable", () => Promise.reject(new TypeError("connection reset"))],
+  ["fails", "serverError", replyWithStatus(500)],
+  ["limits the request rate", "serverError", replyWithStatus(429)],
+  ["rejects the key", "refused", replyWithStatus(403)],
+  ["is replaced by a login page", "unexpectedReply", replyWithStatus(200, "<html>Sign in</html>")],
+])("pauses when the server %s, with failure %s", async (_description, expectedFailure, onFault) => {
+  await startFaultyDownload(onFault);
+
+  await app.advanceTime(ALL_ATTEMPTS_MS);
+
+  expectPausedDownload(expectedFailure);
+});
+
+it("completes by itself after a brief server failure", async () => {
+  await startFaultyDownload(replyWithStatus(503));
+  repairServer();
+
+  await app.advanceTime(30_000);
+
+  await expectCompleteRegion();
+});
+
+it("has at most four requests open", async () => {
+  const onFault = jest.fn(stallRequest);
+
+  await startFaultyDownload(onFault);
+
+  expect(onFault).toHaveBeenCalledTimes(4);
+});
+
+it.each([
+  ["a stalled request", stallRequest],
+  ["the delay before a retry", replyWithStatus(503)],
+])("pauses at once during %s", async (_description, onFault) => {
+  await app.runtime.regions.pauseDownload(await startFaultyDownload(onFault));
+
+  expectPausedDownload(null);
+});
+
+it("keeps the screen awake only while it runs", async () => {
+  const regionId = await startFaultyDownload();
+  expect(app.adapters.device.keepAwakeCount).toBe(1);
+
+  await app.runtime.regions.pauseDownload(regionId);
+
+  expect(app.adapters.device.keepAwakeCount).toBe(0);
+});
+
+it("leaves nothing behind when it is cancelled", async () => {
+  await app.runtime.regions.deleteRegion(await startFaultyDownload());
+
+  expect(app.adapters.regionFiles.listFiles()).toEqual([]);
+  app = await app.relaunchApp();
+  expect(getDownloads()).toEqual([]);
+});
+
+describe("after process death", () => {
+  let regionId: string;
+
+  beforeEach(async () => {
+    regionId = await startFaultyDownload();
+    app = await app.relaunchApp();
+    repairServer();
+  });
+
+  it("returns paused", () => {
+    expectPausedDownload(null);
+  });
+
+  it("resumes with only the tiles that it lacks", async () => {
+    await app.runtime.regions.resumeDownload(regionId);
+
+    await expectCompleteRegion();
+    expect(source.servedTileUrls).toHaveLength(36);
+  });
+
+  it("does not mix in tiles of a different map", async () => {
+    source.tileJson = { ...source.tileJson, taival_profile: undefined };
+
+    await app.runtime.regions.resumeDownload(regionId);
+
+    expectPausedDownload("sourceChanged");
+  });
+
+  it.each([
+    ["the disk is full", { isDiskFull: true }],
+    ["only the storage reserved for recording is left", { capacityBytes: RESERVED_STORAGE_BYTES }],
+  ])("pauses again when %s", async (_description, storageState) => {
+    Object.assign(app.adapters.regionFiles, storageState);
+
+    await app.runtime.regions.resumeDownload(regionId);
+
+    expectPausedDownload("storageFull");
+  });
+});
