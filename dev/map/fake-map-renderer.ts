@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import type { MapRenderer, MapViewProps } from "@/ports/map-renderer";
+import { BASE_STYLE_OPTIONS } from "./map-fixtures";
 
 interface FakeMapRenderer extends MapRenderer {
   /** Committed renders of all map views. */
@@ -20,7 +21,7 @@ export function createFakeMapRenderer(): FakeMapRenderer {
   const renderer: FakeMapRenderer = {
     renderCount: 0,
     isPressSupported: true,
-    prepareAssets: async () => ({ baseTilesUrl: "mbtiles:///map/base.mbtiles", resourcesUrl: "file:///map/" }),
+    prepareAssets: async () => BASE_STYLE_OPTIONS.assets,
     MapView: function FakeMapView(props) {
       useEffect(() => recordRender(props));
       return null;

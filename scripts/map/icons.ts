@@ -1,9 +1,12 @@
 import codePoints from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
+import { WAYPOINT_ICONS } from "@/components/waypoints/waypoint-icons";
 import type { MapColors } from "@/domain/map/style/map-colors";
-import { LANDMARK_POI_TYPES, SERVICE_POI_TYPES } from "@/domain/map/style/poi-types";
+import { LANDMARK_POI_TYPES, OVERNIGHT_POI_TYPES, SERVICE_POI_TYPES } from "@/domain/map/style/poi-types";
 
 export const ICON_FONT_PATH =
   require.resolve("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf");
+
+type GlyphName = keyof typeof codePoints;
 
 /** A square image. `size` is in density-independent pixels. */
 interface Icon {
@@ -11,12 +14,12 @@ interface Icon {
   svg: string;
 }
 
-function drawGlyph(name: keyof typeof codePoints, centerX: number, centerY: number, size: number, color: string) {
+function drawGlyph(name: GlyphName, centerX: number, centerY: number, size: number, color: string) {
   const baselineY = centerY + size * 0.375;
   return `<text x="${centerX - size / 2}" y="${baselineY}" font-size="${size}" fill="${color}">&#${codePoints[name]};</text>`;
 }
 
-function drawBadge(name: keyof typeof codePoints, size: number, color: string, contrastColor: string): Icon {
+function drawBadge(name: GlyphName, size: number, color: string, contrastColor: string): Icon {
   const center = size / 2;
   const disc = `<circle cx="${center}" cy="${center}" r="${center - 1}" fill="${color}" stroke="${contrastColor}" stroke-width="${size / 16}"/>`;
   return { size, svg: disc + drawGlyph(name, center, center, size * 0.6, contrastColor) };
@@ -37,12 +40,16 @@ function drawStrokes(path: string, color: string, width: number): string {
 
 export function drawIcons(colors: MapColors): Record<string, Icon> {
   const { halo, overlayCasing } = colors;
-  const poiIcons = [...LANDMARK_POI_TYPES, ...SERVICE_POI_TYPES].map(({ icon, color, isProminent }): [string, Icon] => [
-    icon,
-    drawBadge(icon, isProminent ? 22 : 18, colors[color], halo),
-  ]);
+  const drawPoiIcons = (poiTypes: { icon: GlyphName; color: keyof MapColors }[], size: number) =>
+    Object.fromEntries(poiTypes.map(({ icon, color }) => [icon, drawBadge(icon, size, colors[color], halo)]));
+  const waypointIcons = Object.entries(WAYPOINT_ICONS).map(
+    ([kind, icon]) => [`waypoint-${kind}`, drawBadge(icon, 26, colors.waypoint, overlayCasing)] as const,
+  );
   return {
-    ...Object.fromEntries(poiIcons),
+    ...drawPoiIcons(OVERNIGHT_POI_TYPES, 22),
+    ...drawPoiIcons([...LANDMARK_POI_TYPES, ...SERVICE_POI_TYPES], 18),
+    ...Object.fromEntries(waypointIcons),
+    city: { size: 8, svg: `<circle cx="4" cy="4" r="2.8" fill="${colors.minorLabel}" stroke="${halo}"/>` },
     peak: {
       size: 14,
       svg: `<path d="M7 1.5 13 12H1Z" fill="${colors.terrainLabel}" stroke="${halo}" stroke-linejoin="round"/>`,
@@ -62,7 +69,6 @@ export function drawIcons(colors: MapColors): Record<string, Icon> {
       size: 48,
       svg: `<path d="M24 2 32 14Q24 10 16 14Z" fill="${colors.position}" stroke="${colors.positionRing}" stroke-width="1.5" stroke-linejoin="round"/>`,
     },
-    waypoint: drawBadge("flag-variant", 26, colors.waypoint, overlayCasing),
     "trace-start": drawBadge("play", 20, colors.storedTrace, overlayCasing),
     "trace-end": drawBadge("flag-checkered", 20, colors.storedTrace, overlayCasing),
     "dropped-pin": drawPin(

@@ -21,5 +21,7 @@ export const isLoggingAtom = atom((get) => get(tripAtom).state === "running" && 
 /** The stored trace that the Map tab draws, in every follow mode. */
 export const shownTraceAtom = atom<{ trace: Trace; segments: Coordinates[][] } | null>(null);
 
+export const droppedPinAtom = atom<Coordinates | null>(null);
+
 /** The outcome of the latest check of the configured tile source. `source` is null until its TileJSON has loaded. */
 export const tileSourceCheckAtom = atom<{ source: DetailSource | null } | null>(null);

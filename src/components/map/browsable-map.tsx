@@ -1,9 +1,8 @@
 import { useAtom, useAtomValue } from "jotai";
 import { type ReactNode, useMemo } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
+import { droppedPinAtom, followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
 import { getLineBounds } from "@/domain/geo/bounds";
-import type { Coordinates } from "@/domain/geo/coordinates";
 import type { MapViewport } from "@/domain/map/camera";
 import { getFollowTarget } from "@/domain/map/follow";
 import { createLineFeatures, createPointFeatures, createTraceEndFeatures } from "@/domain/map/overlay-features";
@@ -17,17 +16,16 @@ import { MAP_CONTROLS_INSET } from "./map-controls";
 const CARD_INSET = 96;
 
 interface Props {
-  pin: Coordinates | null;
-  onDropPin: (point: Coordinates) => void;
   onViewportChange: (viewport: MapViewport) => void;
   children: ReactNode;
 }
 
 /** The part of the Map tab that renders with each fix. */
-export function BrowsableMap({ pin, onDropPin, onViewportChange, children }: Props) {
+export function BrowsableMap({ onViewportChange, children }: Props) {
   const { map, waypoints } = useRuntime();
   const { top, left, right } = useSafeAreaInsets();
   const [followState, dispatchFollowEvent] = useAtom(followStateAtom);
+  const [pin, setPin] = useAtom(droppedPinAtom);
   const shownTrace = useAtomValue(shownTraceAtom);
   const { overlays, fix, routeLine, activeTraceBounds } = useLiveOverlays();
   const defaultZoom = usePositionZoom(fix, Boolean(activeTraceBounds ?? routeLine ?? shownTrace));
@@ -53,7 +51,7 @@ export function BrowsableMap({ pin, onDropPin, onViewportChange, children }: Pro
       hasDetailNotice={!pin}
       onGestureStart={() => dispatchFollowEvent({ type: "gesture" })}
       onViewportChange={onViewportChange}
-      onPress={map.isPressSupported ? onDropPin : undefined}
+      onPress={map.isPressSupported ? setPin : undefined}
       onWaypointPress={waypoints.openWaypoint}
     >
       {children}

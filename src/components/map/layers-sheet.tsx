@@ -11,7 +11,13 @@ import { SPACING } from "@/constants/layout";
 import { useRuntime } from "@/hooks/use-runtime";
 import { TrailLegend } from "./trail-legend";
 
-export function LayersSheet({ onDownloadArea, onClose }: { onDownloadArea: () => void; onClose: () => void }) {
+interface Props {
+  /** Absent until the map has reported a visible area. */
+  onDownloadArea?: () => void;
+  onClose: () => void;
+}
+
+export function LayersSheet({ onDownloadArea, onClose }: Props) {
   const { t } = useTranslation();
   const { map } = useRuntime();
   const navigation = useNavigation();
@@ -25,13 +31,15 @@ export function LayersSheet({ onDownloadArea, onClose }: { onDownloadArea: () =>
 
   return (
     <Sheet title={t("map.layers.title")} onClose={onClose} isPadded={false} testID="map-layers-sheet">
-      <ListRow
-        icon="download-outline"
-        title={t("map.layers.downloadArea")}
-        subtitle={t("map.layers.downloadAreaHint")}
-        onPress={onDownloadArea}
-        testID="map-download-area"
-      />
+      {onDownloadArea && (
+        <ListRow
+          icon="download-outline"
+          title={t("map.layers.downloadArea")}
+          subtitle={t("map.layers.downloadAreaHint")}
+          onPress={onDownloadArea}
+          testID="download-area"
+        />
+      )}
       <ListRow
         icon="map-outline"
         title={t("map.layers.offlineMaps")}

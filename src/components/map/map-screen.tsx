@@ -2,11 +2,10 @@ import { useAtom, useAtomValue } from "jotai";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
+import { droppedPinAtom, followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
 import { DownloadAreaDialog } from "@/components/regions/download-area-dialog";
 import { TracePickerSheet } from "@/components/traces/trace-picker-sheet";
 import type { Bounds } from "@/domain/geo/bounds";
-import type { Coordinates } from "@/domain/geo/coordinates";
 import { type MapViewport, POSITION_ZOOM } from "@/domain/map/camera";
 import type { FollowMode } from "@/domain/map/follow";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -24,14 +23,20 @@ export function MapScreen() {
   const { map } = useRuntime();
   const [{ mode, suspension }, dispatchFollowEvent] = useAtom(followStateAtom);
   const shownTrace = useAtomValue(shownTraceAtom);
-  const [pin, setPin] = useState<Coordinates | null>(null);
+  const [pin, setPin] = useAtom(droppedPinAtom);
   const [modal, setModal] = useState<Modal | null>(null);
+  const [hasViewport, setHasViewport] = useState(false);
   const viewportRef = useRef<MapViewport>(null);
 
   const closeModal = () => setModal(null);
   const openTracePicker = () => setModal({ name: "tracePicker" });
   const openDownloadDialog = () =>
     setModal(viewportRef.current && { name: "download", bounds: viewportRef.current.bounds });
+
+  function handleViewportChange(viewport: MapViewport): void {
+    viewportRef.current = viewport;
+    setHasViewport(true);
+  }
 
   function selectMode(newMode: FollowMode): void {
     if (newMode === "storedTrace" && (!shownTrace || mode === "storedTrace")) openTracePicker();
@@ -47,9 +52,7 @@ export function MapScreen() {
 
   return (
     <View testID="map-screen" style={styles.screen}>
-      <BrowsableMap pin={pin} onDropPin={setPin} onViewportChange={(viewport) => (viewportRef.current = viewport)}>
-        {renderCard()}
-      </BrowsableMap>
+      <BrowsableMap onViewportChange={handleViewportChange}>{renderCard()}</BrowsableMap>
       <MapControls
         mode={mode}
         isSuspended={suspension !== null}
@@ -57,7 +60,9 @@ export function MapScreen() {
         onResume={() => dispatchFollowEvent({ type: "resume", zoom: viewportRef.current?.zoom ?? POSITION_ZOOM })}
         onOpenLayers={() => setModal({ name: "layers" })}
       />
-      {modal?.name === "layers" && <LayersSheet onDownloadArea={openDownloadDialog} onClose={closeModal} />}
+      {modal?.name === "layers" && (
+        <LayersSheet onDownloadArea={hasViewport ? openDownloadDialog : undefined} onClose={closeModal} />
+      )}
       {modal?.name === "download" && <DownloadAreaDialog bounds={modal.bounds} onClose={closeModal} />}
       {modal?.name === "tracePicker" && (
         <TracePickerSheet title={t("map.storedTrace.pickerTitle")} onPick={map.showStoredTrace} onClose={closeModal} />

@@ -27,7 +27,7 @@ export function TrailLegend() {
               y2={SAMPLE_WIDTH}
               stroke={colors[kind]}
               strokeWidth={SAMPLE_WIDTH}
-              strokeDasharray={TRAIL_DASHES[kind].map((length) => length * SAMPLE_WIDTH)}
+              strokeDasharray={TRAIL_DASHES[kind]?.map((length) => length * SAMPLE_WIDTH)}
             />
           </Svg>
           <Text variant="caption" style={styles.label}>

@@ -44,8 +44,8 @@ export type CameraTarget =
   | { kind: "bounds"; bounds: Bounds };
 
 export const WORLD_CAMERA: MapCamera = {
-  center: { lat: 45, lon: 15 },
-  zoom: 1.5,
+  center: { lat: 52, lon: 15 },
+  zoom: 2.5,
   bearingDeg: 0,
   pitchDeg: 0,
   padding: NO_INSETS,

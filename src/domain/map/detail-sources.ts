@@ -2,6 +2,7 @@ import { sort } from "d3-array";
 import type { Bounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { Region } from "@/domain/regions/region";
+import type { TileSource } from "@/domain/regions/tile-source";
 import { BASE_MAX_ZOOM } from "./map-assets";
 import { containsPoint, doBoundsIntersect, getBoundsAreaDeg2, getDistanceToBoundsDeg } from "./map-bounds";
 
@@ -35,6 +36,12 @@ export function createRegionSource(region: Region, filePath: string): DetailSour
   const { id, format, bounds, minZoom, maxZoom, attribution } = region;
   const location = { url: `mbtiles://${encodeURI(filePath)}` };
   return { id: `region-${id}`, format, bounds, minZoom, maxZoom, attribution, location, isAvailable: true };
+}
+
+export function createOnlineSource(tileSource: TileSource, isAvailable: boolean): DetailSource {
+  const { urlTemplate, scheme, format, bounds, minZoom, maxZoom, attribution } = tileSource;
+  const location = { tiles: [urlTemplate], scheme };
+  return { id: "online", format, bounds, minZoom, maxZoom, attribution, location, isAvailable };
 }
 
 /** The regions nearest to `center`, from the largest to the smallest, so that a local map covers a national one. */

@@ -3,6 +3,7 @@ import type { Feature, FeatureCollection, GeoJsonProperties, Position } from "ge
 import { type Coordinates, offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
+import { getWaypointKind } from "@/domain/waypoints/waypoint-symbols";
 import { unwrapLongitude } from "./map-bounds";
 
 const ACCURACY_CIRCLE_STEP_DEG = 10;
@@ -50,7 +51,11 @@ export function createTraceEndFeatures(segments: Coordinates[][]): FeatureCollec
 }
 
 export function createWaypointFeatures(waypoints: Waypoint[]): FeatureCollection {
-  return collectFeatures(waypoints.map((waypoint) => createPoint(waypoint, { id: waypoint.id, name: waypoint.name })));
+  return collectFeatures(
+    waypoints.map(({ lat, lon, id, name, symbol }) =>
+      createPoint({ lat, lon }, { id, name, icon: `waypoint-${getWaypointKind(symbol)}` }),
+    ),
+  );
 }
 
 /** A fix that is not live keeps its dot, but has neither accuracy nor course. */

@@ -1,6 +1,7 @@
 import type { MapRenderer } from "@/ports/map-renderer";
+import { installMapAssets } from "./install-map-assets";
+import { NativeMapView } from "./native-map-view";
 
-// SKELETON
 export function createMapRenderer(): MapRenderer {
-  return {} as MapRenderer;
+  return { MapView: NativeMapView, isPressSupported: true, prepareAssets: installMapAssets };
 }

@@ -9,25 +9,42 @@ import {
 } from "./layer-builders";
 import type { MapColors } from "./map-colors";
 
-/** The bundled world. Its geometry has no `maxzoom`, so it shows wherever detail is missing. */
+/** The base's rivers and borders can be kilometres out, which would mislead at a walking scale. */
+const LINE_MAX_ZOOM = 10;
+
+/** The bundled world. Its areas have no `maxzoom`, so they show wherever detail is missing. */
 export function createBaseLayers(colors: MapColors, language: Language): LayerTemplate[] {
   const labelOptions = { text: getLocalizedName(language), haloColor: colors.halo };
   return [
     createFillLayer("land", selectFeatures("land", 0), colors.land),
-    createLineLayer("river", selectFeatures("river", 3), {
-      color: colors.water,
-      width: interpolateByZoom({ 3: 0.8, 9: 2.5 }),
-    }),
+    createLineLayer(
+      "river",
+      { ...selectFeatures("river", 3), maxzoom: LINE_MAX_ZOOM },
+      {
+        color: colors.water,
+        width: interpolateByZoom({ 3: 0.8, 9: 2.5 }),
+      },
+    ),
     createFillLayer("lake", selectFeatures("lake", 0), colors.water),
-    createLineLayer("border", selectFeatures("border", 0), {
-      color: colors.boundary,
-      width: interpolateByZoom({ 0: 0.5, 6: 1.2 }),
-    }),
+    createLineLayer(
+      "border",
+      { ...selectFeatures("border", 0), maxzoom: LINE_MAX_ZOOM },
+      {
+        color: colors.boundary,
+        width: interpolateByZoom({ 0: 0.5, 6: 1.2 }),
+      },
+    ),
     createLabelLayer("city", selectFeatures("city", 3), {
       ...labelOptions,
       size: interpolateByZoom({ 3: 11, 7: ["match", ["get", "minZoom"], 3, 16, 13] }),
       color: colors.label,
-      layout: { "symbol-sort-key": ["get", "minZoom"], "text-padding": 8 },
+      layout: {
+        "symbol-sort-key": ["get", "minZoom"],
+        "icon-image": "city",
+        "text-anchor": "bottom",
+        "text-offset": [0, -0.6],
+        "text-padding": 6,
+      },
     }),
     createLabelLayer(
       "country",

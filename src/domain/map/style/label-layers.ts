@@ -12,12 +12,12 @@ import {
 } from "./expressions";
 import { createLabelLayer, type LayerTemplate, selectFeatures } from "./layer-builders";
 import type { MapColors } from "./map-colors";
-import { LANDMARK_POI_TYPES, type PoiType, SERVICE_POI_TYPES } from "./poi-types";
+import { LANDMARK_POI_TYPES, OVERNIGHT_POI_TYPES, type PoiType, SERVICE_POI_TYPES } from "./poi-types";
 
 const BY_RANK = { "symbol-sort-key": ["to-number", ["get", "rank"]] as Expression };
 const ALONG_LINE = { "symbol-placement": "line", "text-pitch-alignment": "viewport", "text-max-angle": 35 } as const;
 
-function createPoiLayers(poiTypes: PoiType[], colors: MapColors, name: Expression): LayerTemplate[] {
+function createPoiLayers(id: string, poiTypes: PoiType[], colors: MapColors, name: Expression): LayerTemplate[] {
   const layers = groups(poiTypes, (type) => type.minZoom).map(([minZoom, types]) => {
     const mapSubclass = (getValue: (type: PoiType) => string, defaultValue: string) =>
       types.reduce<Expression | string>(
@@ -25,20 +25,25 @@ function createPoiLayers(poiTypes: PoiType[], colors: MapColors, name: Expressio
         defaultValue,
       );
     const subclasses = types.flatMap((type) => type.subclasses);
-    return createLabelLayer(`poi-z${minZoom}`, selectFeatures("poi", minZoom, matchAttribute("subclass", subclasses)), {
-      text: ["step", ["zoom"], "", 12, name],
-      size: 11,
-      color: mapSubclass((type) => colors[type.color], colors.label),
-      haloColor: colors.halo,
-      layout: {
-        ...BY_RANK,
-        "icon-image": mapSubclass((type) => type.icon, ""),
-        "icon-padding": 6,
-        "text-anchor": "top",
-        "text-offset": [0, 1.05],
-        "text-optional": true,
+    return createLabelLayer(
+      `${id}-z${minZoom}`,
+      selectFeatures("poi", minZoom, matchAttribute("subclass", subclasses)),
+      {
+        text: ["step", ["zoom"], "", 12, name],
+        size: 11,
+        color: mapSubclass((type) => colors[type.color], colors.label),
+        haloColor: colors.halo,
+        layout: {
+          ...BY_RANK,
+          "icon-image": mapSubclass((type) => type.icon, ""),
+          "icon-padding": 4,
+          "text-variable-anchor": ["bottom", "top", "left", "right"],
+          "text-radial-offset": 1.2,
+          "text-justify": "auto",
+          "text-optional": true,
+        },
       },
-    });
+    );
   });
   return layers.reverse();
 }
@@ -115,7 +120,7 @@ export function createLabelLayers(
       color: colors.terrainLabel,
       layout: { ...ALONG_LINE, "text-offset": [0, 0.8] },
     }),
-    ...createPoiLayers(SERVICE_POI_TYPES, colors, name),
+    ...createPoiLayers("service", SERVICE_POI_TYPES, colors, name),
     createLabelLayer("road-name", selectFeatures("transportation_name", 13, ["!", isPath]), {
       ...minor,
       size: interpolateByZoom({ 13: 10, 18: 13 }),
@@ -129,8 +134,9 @@ export function createLabelLayers(
       },
       { ...settlement, color: colors.minorLabel, size: interpolateByZoom({ 12: 11.5, 15: 14 }) },
     ),
-    ...createPoiLayers(LANDMARK_POI_TYPES, colors, name),
+    ...createPoiLayers("landmark", LANDMARK_POI_TYPES, colors, name),
     ...createPeakLayers(colors, name, altitudeUnit),
+    ...createPoiLayers("overnight", OVERNIGHT_POI_TYPES, colors, name),
     createLabelLayer(
       "village",
       { ...selectFeatures("place", 9, matchClass("village")), maxzoom: 16 },

@@ -75,6 +75,6 @@ export function createLabelLayer(
     type: "symbol",
     ...selection,
     layout: { "text-field": text, "text-font": [MAP_FONTS[font]], "text-size": size, "text-max-width": 8, ...layout },
-    paint: { "text-color": color, "text-halo-color": haloColor, "text-halo-width": 1.3 },
+    paint: { "text-color": color, "text-halo-color": haloColor, "text-halo-width": 1.5 },
   };
 }

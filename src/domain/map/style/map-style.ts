@@ -15,7 +15,7 @@ import { createTransportLayers } from "./transport-layers";
 const RASTER_TILE_SIZE = 256;
 
 /** From this zoom, the base's coast and lakes are visibly wrong beside detail. */
-const LAND_COVER_MIN_ZOOM = 8;
+const LAND_COVER_MIN_ZOOM = 9;
 
 export interface MapStyleOptions {
   assets: MapAssets;

@@ -98,7 +98,7 @@ export function createMarkerOverlayLayers(colors: MapColors): OverlayLayer[] {
       source: "waypoints",
       type: "symbol",
       layout: {
-        "icon-image": "waypoint",
+        "icon-image": ["get", "icon"],
         "icon-allow-overlap": true,
         "text-field": ["get", "name"],
         // The Android bridge reads any array that starts with a string as an expression.

@@ -2,16 +2,22 @@ import type { MapColors } from "./map-colors";
 
 /** `icon` names a Material Community icon. `subclasses` are values of the `poi` layer's attribute. */
 function definePoiType<Icon extends string>(icon: Icon, color: keyof MapColors, minZoom: number, subclasses: string[]) {
-  return { icon, color, minZoom, subclasses, isProminent: minZoom <= 12 };
+  return { icon, color, minZoom, subclasses };
 }
 
 export type PoiType = ReturnType<typeof definePoiType>;
 
-/** These win a collision with a street name. In ascending `minZoom`, which is also descending priority. */
-export const LANDMARK_POI_TYPES = [
+// Each list is in ascending `minZoom`, which is also descending priority.
+
+/** These win a collision with a peak or a saddle, beside which a hut often stands. */
+export const OVERNIGHT_POI_TYPES = [
   definePoiType("home", "shelter", 11, ["alpine_hut", "wilderness_hut"]),
   definePoiType("tent", "natureLabel", 12, ["camp_site"]),
   definePoiType("home-roof", "shelter", 13, ["shelter"]),
+];
+
+/** These win a collision with a street name. */
+export const LANDMARK_POI_TYPES = [
   definePoiType("water", "waterLabel", 13, ["spring"]),
   definePoiType("waterfall", "waterLabel", 13, ["waterfall"]),
   definePoiType("binoculars", "natureLabel", 14, ["viewpoint"]),

@@ -86,8 +86,8 @@ export function createTerrainLayers(colors: MapColors): LayerTemplate[] {
     // A wide, faint band cannot be mistaken for a trail.
     createLineLayer("country-boundary", countryBoundaries, {
       color: colors.boundary,
-      width: interpolateByZoom({ 6: 1.5, 10: 3, 16: 8 }),
-      opacity: interpolateByZoom({ 8: 0.7, 13: 0.35 }),
+      width: interpolateByZoom({ 6: 1.5, 10: 2, 13: 4, 16: 8 }),
+      opacity: interpolateByZoom({ 8: 0.7, 10: 0.5, 13: 0.35 }),
     }),
     createLineLayer("runway", selectFeatures("aeroway", 10, matchClass("runway"), matchGeometry("LineString")), {
       color: colors.buildingOutline,

@@ -2,13 +2,13 @@ import { type Expression, interpolateByZoom, matchAttribute, matchClass, matchGe
 import { createLineLayer, type LayerTemplate, selectFeatures } from "./layer-builders";
 import type { MapColors } from "./map-colors";
 
-/** Dash and gap lengths in line widths. Each kind differs in pattern as well as in colour. */
+/** Dash and gap lengths in line widths; a track is solid. Each kind differs in pattern as well as in colour. */
 export const TRAIL_DASHES = {
   easyTrail: [4, 1.5],
   mountainTrail: [2.2, 1.3],
   alpineTrail: [1, 1.2],
-  track: [7, 1.5],
-} satisfies Partial<Record<keyof MapColors, number[]>>;
+  track: undefined,
+};
 
 const IS_TUNNEL: Expression = ["==", ["get", "brunnel"], "tunnel"];
 const IS_SIDEWALK: Expression = ["any", ["has", "footway"], ["==", ["get", "subclass"], "platform"]];
@@ -56,13 +56,13 @@ const ROAD_TYPES: RoadType[] = [
     id: "main-road",
     condition: matchClass("secondary", "tertiary"),
     color: "mainRoad",
-    widthsByZoom: { 9: 0.8, 14: 4.2, 19: 36 },
+    widthsByZoom: { 9: 1, 14: 4.2, 19: 36 },
   },
   {
     id: "major-road",
     condition: matchClass("motorway", "trunk", "primary"),
     color: "majorRoad",
-    widthsByZoom: { 6: 0.6, 10: 1.8, 14: 5, 19: 40 },
+    widthsByZoom: { 6: 0.6, 10: 2.2, 14: 5, 19: 40 },
   },
 ];
 
@@ -88,14 +88,14 @@ function createRoadLayers(colors: MapColors): LayerTemplate[] {
 }
 
 function createTrailLayers(colors: MapColors): LayerTemplate[] {
-  const width = interpolateByZoom({ 11: 0.8, 13: 1.3, 16: 2.2, 19: 4 });
+  const width = interpolateByZoom({ 11: 0.9, 13: 1.5, 16: 2.3, 19: 4 });
   const selectTrails = (...conditions: Expression[]) => selectWays(11, matchClass("path"), IS_TRAIL, ...conditions);
   const getOptions = (kind: keyof typeof TRAIL_DASHES) => ({ color: colors[kind], width, dashes: TRAIL_DASHES[kind] });
   return [
     createLineLayer("trail-casing", selectWays(13, ["any", matchClass("track"), IS_TRAIL]), {
       color: colors.trailCasing,
-      width: interpolateByZoom({ 13: 2.8, 16: 4.6, 19: 8 }),
-      opacity: 0.7,
+      width: interpolateByZoom({ 13: 3, 16: 4.6, 19: 8 }),
+      opacity: 0.6,
     }),
     createLineLayer("track", selectWays(12, matchClass("track")), getOptions("track")),
     createLineLayer(

@@ -1,0 +1,133 @@
+import { expect, type Page, test } from "@playwright/test";
+import type { GeoJSONSource } from "maplibre-gl";
+import type { MapContainer } from "@dev/map/browser-map-view";
+import { advanceTime, openScenario } from "./preview-page";
+
+const MAP_CENTER = { x: 195, y: 350 };
+
+function locateMap(page: Page) {
+  return page.locator('[data-map-state="idle"]:visible');
+}
+
+/** The names of the features on screen, empty for unnamed ones, in the layers whose id matches `layerIdPattern`. */
+function listRenderedNames(page: Page, layerIdPattern: RegExp): Promise<string[]> {
+  return locateMap(page).evaluate(
+    ({ map }: MapContainer, pattern) =>
+      map
+        .queryRenderedFeatures({ layers: map.getLayersOrder().filter((id) => pattern.test(id)) })
+        .map(({ properties }) => String(properties.name ?? "")),
+    layerIdPattern,
+  );
+}
+
+async function expectRendered(page: Page, ...layerIdPatterns: RegExp[]): Promise<void> {
+  for (const pattern of layerIdPatterns) {
+    await expect.poll(() => listRenderedNames(page, pattern), `features in ${pattern}`).not.toEqual([]);
+  }
+}
+
+function isOverlayInView(page: Page, overlayId: string): Promise<boolean> {
+  return locateMap(page).evaluate(async ({ map }: MapContainer, id) => {
+    const bounds = await map.getSource<GeoJSONSource>(id)?.getBounds();
+    return bounds?.toArray().every((corner) => map.getBounds().contains(corner)) ?? false;
+  }, overlayId);
+}
+
+async function dragMap(page: Page): Promise<void> {
+  await locateMap(page).hover({ position: { x: 20, y: MAP_CENTER.y } });
+  await page.mouse.down();
+  await page.mouse.move(370, MAP_CENTER.y, { steps: 4 });
+  await page.mouse.up();
+}
+
+test("draws the bundled base with its labels on a fresh install", async ({ page }) => {
+  await openScenario(page, "map-base");
+
+  await expect.poll(() => listRenderedNames(page, /^base\/city$/)).toContain("Tallinn");
+});
+
+test("draws the base, the overlays and a notice while the tile source fails", async ({ page }) => {
+  await openScenario(page, "map-tile-source-failing");
+
+  await expectRendered(page, /^base\/land$/, /^activeTraceTail$/, /^position-dot$/);
+  await expect(page.getByTestId("map-missing-detail")).toContainText("Map detail isn’t loading");
+});
+
+test("draws streets from the tile source", async ({ page }) => {
+  await openScenario(page, "map-tile-source");
+
+  await expectRendered(page, /^online\/minor-road$/, /^online\/road-name$/);
+});
+
+test("draws an installed region without a network request", async ({ page }) => {
+  await openScenario(page, "map-position");
+
+  await expectRendered(page, /^region-.*\/building$/, /^region-.*\/road-name$/);
+  expect(await page.evaluate(() => window.taival.app.adapters.network.requests.length)).toBe(0);
+});
+
+test("keeps the position on screen during a walk of several screen widths", async ({ page }) => {
+  await openScenario(page, "map-position");
+
+  await page.evaluate(() => window.taival.app.walkStraight(800, 180));
+
+  await expectRendered(page, /^position-dot$/);
+});
+
+test("keeps the whole active trace on screen", async ({ page }) => {
+  await openScenario(page, "map-active-trace");
+
+  await advanceTime(page, 10 * 60_000);
+
+  await expectRendered(page, /^activeTraceHistory$/, /^activeTraceTail$/);
+  await expect.poll(() => isOverlayInView(page, "activeTraceHistory")).toBe(true);
+  await expect.poll(() => isOverlayInView(page, "activeTraceTail")).toBe(true);
+});
+
+test("shows the whole stored trace that is picked", async ({ page }) => {
+  await openScenario(page, "map-stored-trace");
+
+  await expectRendered(page, /^storedTrace$/, /^traceEnds$/);
+  await expect.poll(() => isOverlayInView(page, "storedTrace")).toBe(true);
+});
+
+test("stays where it is dragged until following is resumed", async ({ page }) => {
+  await openScenario(page, "map-position");
+
+  await dragMap(page);
+  await advanceTime(page, 3000);
+  await expect.poll(() => listRenderedNames(page, /^position-dot$/)).toEqual([]);
+
+  await page.getByTestId("map-resume").click();
+  await expectRendered(page, /^position-dot$/);
+});
+
+test("draws a pin where the map is tapped", async ({ page }) => {
+  await openScenario(page, "map-base");
+
+  await locateMap(page).click({ position: MAP_CENTER });
+
+  await expectRendered(page, /^droppedPin$/);
+  await expect(page.getByTestId("map-pin-card")).toBeVisible();
+});
+
+test("marks a pin as the destination once it is sent to Navigate", async ({ page }) => {
+  await openScenario(page, "map-dropped-pin");
+
+  await page.getByTestId("map-pin-navigate").click();
+  await expect(page.getByTestId("selected-destination")).toContainText("Dropped pin");
+  await page.getByTestId("tab-Map").click();
+
+  await expectRendered(page, /^destination$/);
+});
+
+test("keeps detail and overlays after a theme change", async ({ page }) => {
+  await openScenario(page, "map-position");
+
+  await page.emulateMedia({ colorScheme: "dark" });
+
+  await expect
+    .poll(() => locateMap(page).evaluate(({ map }: MapContainer) => map.getSprite()[0]?.url))
+    .toMatch(/dark$/);
+  await expectRendered(page, /^region-.*\/building$/, /^activeTraceTail$/, /^position-course$/);
+});

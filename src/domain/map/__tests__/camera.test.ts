@@ -1,0 +1,87 @@
+import type { Bounds } from "@/domain/geo/bounds";
+import { projectToTileGrid } from "@/domain/regions/tile-pyramid";
+import { createFix } from "@dev/trip/synthetic-fixes";
+import { fc } from "@test/seeded-properties";
+import { type MapCamera, NO_INSETS, resolveCamera } from "../camera";
+import { getGuidanceTarget, getReliableCourseDeg } from "../guidance-camera";
+
+const SIZE = { width: 390, height: 700 };
+const PADDING = { top: 100, right: 56, bottom: 96, left: 0 };
+const TILE_SIZE = 512;
+
+function fitBounds(bounds: Bounds, size = SIZE): MapCamera {
+  return resolveCamera({ kind: "bounds", bounds }, size, PADDING);
+}
+
+/** Pixels from the camera's centre. */
+function getScreenOffset({ center, zoom }: MapCamera, lon: number, lat: number) {
+  const [origin, point] = [projectToTileGrid(center.lon, center.lat, zoom), projectToTileGrid(lon, lat, zoom)];
+  return { x: Math.abs(point.x - origin.x) * TILE_SIZE, y: Math.abs(point.y - origin.y) * TILE_SIZE };
+}
+
+describe("fitting bounds", () => {
+  it("keeps both corners inside the padded area", () => {
+    const spanDeg = fc.double({ min: 0, max: 10, noNaN: true });
+    const corner = fc.record({ west: fc.integer({ min: -170, max: 160 }), south: fc.integer({ min: -80, max: 70 }) });
+    fc.assert(
+      fc.property(corner, spanDeg, spanDeg, ({ west, south }, widthDeg, heightDeg) => {
+        const [east, north] = [west + widthDeg, south + heightDeg];
+        const camera = fitBounds([west, south, east, north]);
+
+        for (const { x, y } of [getScreenOffset(camera, west, south), getScreenOffset(camera, east, north)]) {
+          expect(x).toBeLessThan((SIZE.width - PADDING.left - PADDING.right) / 2);
+          expect(y).toBeLessThan((SIZE.height - PADDING.top - PADDING.bottom) / 2);
+        }
+      }),
+    );
+  });
+
+  it("fills the padded width but for a margin of 28 pixels", () => {
+    expect(getScreenOffset(fitBounds([24, 60, 25, 60]), 25, 60).x).toBeCloseTo((390 - 56) / 2 - 28);
+  });
+
+  it("shows a single point at zoom 16", () => {
+    expect(fitBounds([24, 60, 24, 60]).zoom).toBe(16);
+  });
+
+  it("gives a valid longitude for bounds beyond the antimeridian", () => {
+    expect(fitBounds([179.999, 0, 180.003, 0]).center.lon).toBeCloseTo(-179.999, 6);
+  });
+
+  it("has a valid zoom in a view that is smaller than its padding", () => {
+    expect(fitBounds([24, 60, 25, 61], { width: 40, height: 40 }).zoom).toBeGreaterThanOrEqual(1);
+  });
+});
+
+describe("guidance", () => {
+  const position = { lat: 60, lon: 26 };
+  const routeBounds: Bounds = [24, 60, 25, 61];
+  const subjects = { position, courseDeg: 90, routeBounds, travelMode: "walk" } as const;
+
+  it("turns the map to the course and lowers the position", () => {
+    const target = { kind: "course", point: position, zoom: 16, courseDeg: 90 } as const;
+
+    expect(resolveCamera(target, { width: 390, height: 600 }, NO_INSETS)).toMatchObject({
+      bearingDeg: 90,
+      padding: { top: 200 },
+    });
+  });
+
+  it("includes the position in the overview", () => {
+    expect(getGuidanceTarget("overview", subjects)).toEqual({ kind: "bounds", bounds: [24, 60, 26, 61] });
+  });
+
+  it("shows the route until there is a position", () => {
+    expect(getGuidanceTarget("courseUp", { ...subjects, position: null })).toEqual({
+      kind: "bounds",
+      bounds: routeBounds,
+    });
+  });
+
+  it.each([
+    [0.49, null],
+    [0.5, 90],
+  ])("reads a course of 90° at %f m/s as %s", (speedMps, expectedCourseDeg) => {
+    expect(getReliableCourseDeg(createFix({ speedMps, courseDeg: 90 }))).toBe(expectedCourseDeg);
+  });
+});
