@@ -41,9 +41,10 @@ export function wordDirections({ plan, navState }: Guidance, fix: Fix | null, ln
   }
 
   const arrowDeg = getArrowDeg(bearingDeg, getReliableCourseDeg(fix));
-  const instruction =
-    reason === "offRoute"
-      ? wordCorrectiveTurn(arrowDeg, bearingDeg, lng)
-      : i18n.t(`navigation.instruction.${reason}`, { label: plan.destination.label, lng });
-  return { kind: DIRECTIONS_KINDS[reason], bearingDeg, arrowDeg, distanceM, instruction };
+  const arrow = { kind: DIRECTIONS_KINDS[reason], bearingDeg, arrowDeg, distanceM };
+  if (reason === "offRoute") return { ...arrow, instruction: wordCorrectiveTurn(arrowDeg, bearingDeg, lng) };
+  if (reason === "offPath" && turn && turn.maneuver !== "arrive") {
+    return { ...arrow, instruction: i18n.t("navigation.instruction.joinPath", { instruction: turn.instruction, lng }) };
+  }
+  return { ...arrow, instruction: i18n.t(`navigation.instruction.${reason}`, { label: plan.destination.label, lng }) };
 }

@@ -21,15 +21,18 @@ const COMPACT_MAX_HEIGHT = 640;
 const TONES = {
   normal: { fill: "primary", content: "onPrimary" },
   alert: { fill: "error", content: "onError" },
+  // The dark theme's error colour is too close to its primary colour to tell apart at a glance.
+  darkAlert: { fill: "errorContainer", content: "error" },
   waiting: { fill: "warningContainer", content: "warning" },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
 const OFF_ROUTE_KEYS = { none: "offRoute", routing: "rerouting", failed: "rerouteFailed" } as const;
 
-function getTone({ kind }: Directions, { navState }: Guidance) {
+function getTone({ kind }: Directions, { navState }: Guidance, isDark: boolean) {
+  const alertTone = isDark ? TONES.darkAlert : TONES.alert;
   if (kind === "noFix") return TONES.waiting;
-  if (kind === "offRoute") return navState.hasJoined ? TONES.alert : TONES.waiting;
-  return kind === "alongLine" && navState.direction.isWrongWay ? TONES.alert : TONES.normal;
+  if (kind === "offRoute") return navState.hasJoined ? alertTone : TONES.waiting;
+  return kind === "alongLine" && navState.direction.isWrongWay ? alertTone : TONES.normal;
 }
 
 interface Props {
@@ -39,12 +42,12 @@ interface Props {
 
 function CardContent({ directions, guidance, onOpenSteps }: Props & { directions: Directions; guidance: Guidance }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const isCompact = useWindowLayout().height < COMPACT_MAX_HEIGHT;
   const rerouteState = useLiveValue(rerouteStateAtom);
   const heading = useArrowHeading(directions);
   const { headline, instruction } = useDirectionsText(directions, heading);
-  const { fill, content } = getTone(directions, guidance);
+  const { fill, content } = getTone(directions, guidance, dark);
 
   const hasDistance = directions.kind !== "arrived" && directions.kind !== "noFix";
   const hasFooter = directions.kind !== "arrived" && (heading !== null || guidance.plan.kind === "route");

@@ -42,9 +42,14 @@ export function getLastVertex(vertices: readonly LineVertex[]): LineVertex {
   return getVertex(vertices, vertices.length - 1);
 }
 
+/** The index of the first vertex beyond `progressM`, or the vertex count when there is none. */
+export function findNextVertexIndex(vertices: readonly LineVertex[], progressM: number): number {
+  return progressBisector.right(vertices, progressM);
+}
+
 /** The point at `progressM`, which is clamped to the line. */
 export function interpolateVertex(vertices: readonly LineVertex[], progressM: number): LineVertex {
-  const endIndex = progressBisector.right(vertices, progressM);
+  const endIndex = findNextVertexIndex(vertices, progressM);
   const start = vertices[endIndex - 1];
   const end = vertices[endIndex];
   if (!start) return getVertex(vertices, 0);

@@ -34,7 +34,7 @@ function reverseVertices(vertices: readonly LineVertex[]): LineVertex[] {
 }
 
 /** A gap runs from the vertex before its end index to that index. */
-function createLegs(gapEndIndices: readonly number[], lastIndex: number): Leg[] {
+export function createLegs(gapEndIndices: readonly number[], lastIndex: number): Leg[] {
   const legs = gapEndIndices.flatMap((endIndex) => [
     { endIndex: endIndex - 1, isOffPath: false },
     { endIndex, isOffPath: true },

@@ -6,7 +6,7 @@ import { findTrace } from "@/storage/trace-repository";
 
 export class TraceTooShortError extends Error {}
 
-export interface TraceRequest {
+interface TraceRequest {
   traceId: string;
   direction: TraceDirection;
   /** The destination's name. The default is the trace's name. */

@@ -8,6 +8,7 @@ import { tripAtom } from "@/atoms/trip-atoms";
 import type { Fix } from "@/domain/location/fix";
 import type { Destination } from "@/domain/navigation/destination";
 import { createRoutePlan, createStraightLinePlan, type GuidancePlan } from "@/domain/navigation/guidance-plan";
+import { removeSideTrips } from "@/domain/navigation/side-trips";
 import type { TraceDirection } from "@/domain/navigation/trace-plan";
 import { RoutingError } from "@/domain/routing/route";
 import { i18n } from "@/i18n";
@@ -15,7 +16,7 @@ import { TimeoutError } from "@/services/scheduler/scheduler";
 import type { ServiceContext } from "@/services/service-context";
 import { logError } from "@/utils/log-error";
 import { createGuidanceRunner, type GuidanceDependencies } from "./guidance-runner";
-import { loadTracePlan, type TraceRequest, TraceTooShortError } from "./load-trace-plan";
+import { loadTracePlan, TraceTooShortError } from "./load-trace-plan";
 
 const FIX_TIMEOUT_MS = 10_000;
 
@@ -27,7 +28,7 @@ export interface NavigationService {
   startRoute: (destination: Destination) => Promise<boolean>;
   startStraightLine: (destination: Destination) => Promise<boolean>;
   followTrace: (traceId: string, direction: TraceDirection) => Promise<boolean>;
-  /** Follows the active trace in reverse. */
+  /** Follows the active trace in reverse, without its side trips. */
   retraceToStart: () => Promise<boolean>;
   cancelStart: () => void;
   endNavigation: () => void;
@@ -46,7 +47,7 @@ export async function createNavigationService(
   context: ServiceContext,
   dependencies: GuidanceDependencies,
 ): Promise<NavigationService> {
-  const { store, scheduler } = context;
+  const { store, clock, scheduler } = context;
   const runner = await createGuidanceRunner(context, dependencies);
   let startController = new AbortController();
 
@@ -98,15 +99,16 @@ export async function createNavigationService(
     return createRoutePlan(route, destination, travelMode);
   }
 
-  function startTrace(request: TraceRequest): Promise<boolean> {
-    return startPlan(
-      (signal) => loadTracePlan(context, request, signal),
-      (error) => {
-        const isTooShort = error instanceof TraceTooShortError;
-        if (!isTooShort) logError(error);
-        store.set(noticeAtom, { message: i18n.t(`navigation.trace.${isTooShort ? "tooShort" : "unreadable"}`) });
-      },
-    );
+  async function loadReturnPlan(traceId: string, signal: AbortSignal): Promise<GuidancePlan> {
+    const label = i18n.t("navigation.trace.start");
+    const plan = await loadTracePlan(context, { traceId, direction: "reverse", label }, signal);
+    return removeSideTrips(plan, clock.yieldToEventLoop);
+  }
+
+  function reportTraceFailure(error: unknown): void {
+    const isTooShort = error instanceof TraceTooShortError;
+    if (!isTooShort) logError(error);
+    store.set(noticeAtom, { message: i18n.t(`navigation.trace.${isTooShort ? "tooShort" : "unreadable"}`) });
   }
 
   // A failure or a late reply belongs to the destination that it was requested for.
@@ -118,10 +120,11 @@ export async function createNavigationService(
       startPlan(async () =>
         createStraightLinePlan(await waitForFix(), destination, store.get(settingsAtom).travelMode),
       ),
-    followTrace: (traceId, direction) => startTrace({ traceId, direction }),
+    followTrace: (traceId, direction) =>
+      startPlan((signal) => loadTracePlan(context, { traceId, direction }, signal), reportTraceFailure),
     async retraceToStart() {
       const traceId = store.get(tripAtom).activeTraceId;
-      return traceId !== null && startTrace({ traceId, direction: "reverse", label: i18n.t("navigation.trace.start") });
+      return traceId !== null && startPlan((signal) => loadReturnPlan(traceId, signal), reportTraceFailure);
     },
     cancelStart,
     endNavigation() {

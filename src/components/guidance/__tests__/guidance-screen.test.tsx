@@ -1,0 +1,146 @@
+import { screen } from "@testing-library/react-native";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
+import { startGuidance } from "@dev/navigation/start-guidance";
+import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
+import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { advanceTime, pressButton, pressTestId, renderApp } from "@test/render-app";
+
+const HOUR_MS = 3_600_000;
+
+let app: SimulatedApp;
+
+async function openGuidance(): Promise<void> {
+  await renderApp(app);
+  await pressTestId("guidance-bar");
+}
+
+async function startStraightLineEast(distanceM: number): Promise<void> {
+  void app.runtime.navigation.startStraightLine({ ...toCoordinates([distanceM, 0]), label: "Hut", source: "map" });
+  await app.advanceTime(1000);
+}
+
+beforeEach(async () => {
+  app = await launchApp();
+});
+
+describe("100 m along a 600 m route", () => {
+  beforeEach(async () => {
+    await startGuidance(app);
+    await app.advanceTime(72_000);
+    await openGuidance();
+  });
+
+  it("shows the distance to the turn, the distance remaining, the distance travelled and the speed", () => {
+    expect(screen.getByTestId("guidance-headline")).toHaveTextContent("100 m");
+    expect(screen.getByLabelText("Remaining 500 m")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Travelled 0.10 km")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Speed 5.0 km/h")).toBeOnTheScreen();
+  });
+
+  it("shows the following turn", () => {
+    expect(screen.getByLabelText("Then, after 200 m: Turn left onto Aleksanterinkatu")).toBeOnTheScreen();
+  });
+
+  it("keeps the screen awake", () => {
+    expect(app.adapters.device.keepAwakeCount).toBe(1);
+  });
+
+  it("mutes speech", async () => {
+    await pressButton("Mute spoken instructions");
+
+    expect(app.runtime.store.get(settingsAtom).voiceEnabled).toBe(false);
+  });
+
+  it("keeps guiding above the tabs when minimised", async () => {
+    await pressTestId("minimise-guidance");
+    await advanceTime(app, 36_000);
+
+    expect(screen.getByTestId("guidance-bar")).toHaveTextContent("50 mTurn right onto Mikonkatu");
+  });
+
+  it("returns to the Dashboard when navigation is ended", async () => {
+    await pressButton("End navigation");
+
+    expect(await screen.findByRole("tab", { name: "Dashboard" })).toBeSelected();
+    expect(screen.queryByTestId("guidance-bar")).not.toBeOnTheScreen();
+  });
+
+  it("replaces the turn when the fix is lost", async () => {
+    app.walker.hasSignal = false;
+
+    await advanceTime(app, 10_000);
+
+    expect(screen.getByTestId("guidance-headline")).toHaveTextContent("Waiting for GPS");
+  });
+});
+
+it("names the destination on arrival", async () => {
+  await startGuidance(app);
+  await app.advanceTime(430_000);
+
+  await openGuidance();
+
+  expect(screen.getByTestId("instruction-card")).toHaveTextContent("You have arrivedKirkkokatu 18");
+});
+
+it("shows the route's hardest grade", async () => {
+  const route = { ...buildRouteFromPolyline(parsePath("0,0 200,400")), hardestGrade: 3 };
+  jest.spyOn(app.runtime.routing, "route").mockResolvedValue(route);
+  await startGuidance(app);
+
+  await openGuidance();
+
+  expect(screen.getByText("Hardest section T3")).toBeOnTheScreen();
+});
+
+it.each([
+  [1000, 0],
+  [20_000, 1],
+])("two hours before sunset, a walk of %d m gets %d warnings of darkness", async (distanceM, expectedCount) => {
+  app.adapters.clock.shiftWallClock(5 * HOUR_MS);
+  await startStraightLineEast(distanceM);
+
+  await openGuidance();
+
+  expect(screen.queryAllByText("Arrival after dark")).toHaveLength(expectedCount);
+});
+
+it.each([
+  { caption: "Arrow by GPS course", path: parsePath("0,-100"), compassDeg: 45, rotate: "-90deg" },
+  { caption: "Arrow by compass", path: [], compassDeg: 45, rotate: "45deg" },
+  { caption: "North is up", path: [], compassDeg: null, rotate: "90deg" },
+])("turns an arrow to the east by $rotate and says $caption", async ({ caption, path, compassDeg, rotate }) => {
+  app.walker.path = path;
+  app.adapters.compass.setHeading(compassDeg);
+  await startStraightLineEast(1000);
+
+  await openGuidance();
+
+  expect(screen.getByTestId("bearing-arrow")).toHaveStyle({ transform: [{ rotate }] });
+  expect(screen.getByText(caption)).toBeOnTheScreen();
+});
+
+it("words the corrective turn by the compass while standing still", async () => {
+  await startGuidance(app);
+  await app.walkStraight(45, 270);
+  await app.advanceTime(2000);
+  app.adapters.compass.setHeading(180);
+
+  await openGuidance();
+
+  expect(screen.getByTestId("guidance-instruction")).toHaveTextContent("Turn left to reach the route");
+});
+
+it("offers background permission when guidance would stop with the screen off", async () => {
+  app = await launchApp({
+    configure: ({ adapters }) =>
+      adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true }),
+  });
+  await startGuidance(app);
+  await openGuidance();
+
+  await pressButton("Allow location all the time");
+
+  expect(app.adapters.locationProvider.shownPrompts).toEqual(["background"]);
+});

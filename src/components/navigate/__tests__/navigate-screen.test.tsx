@@ -1,0 +1,113 @@
+import { screen } from "@testing-library/react-native";
+import { RoutingError } from "@/domain/routing/route";
+import { CONTACT_PICK_RESULTS } from "@dev/navigation/fake-contact-picker";
+import { LIBRARY } from "@dev/navigation/sample-destinations";
+import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
+import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { storeGeneratedTrace } from "@dev/traces/generate-trace";
+import { advanceTime, openTab, pressButton, pressTestId, renderApp, user } from "@test/render-app";
+
+let app: SimulatedApp;
+
+async function openNavigate(): Promise<void> {
+  await renderApp(app);
+  await openTab("Navigate");
+  await advanceTime(app, 1000);
+}
+
+beforeEach(async () => {
+  app = await launchApp();
+});
+
+it("lists address matches with their distance", async () => {
+  await openNavigate();
+
+  await user.paste(screen.getByTestId("destination-search"), "Töölönlahdenkatu");
+  await pressTestId("submit-search");
+
+  expect(await screen.findByTestId("match-0")).toHaveTextContent("Töölönlahdenkatu 400100 Helsinki880 m");
+});
+
+it("explains how to allow contacts after a refusal", async () => {
+  app.adapters.contactPicker.result = CONTACT_PICK_RESULTS.denied;
+  await openNavigate();
+
+  await pressButton("Contact");
+  await pressButton("Open settings");
+
+  expect(screen.getByText(/Open settings and allow Contacts/)).toBeOnTheScreen();
+  expect(app.adapters.device.openedSettings).toEqual(["app"]);
+});
+
+it("lets the user choose among a contact's addresses", async () => {
+  app.adapters.contactPicker.result = CONTACT_PICK_RESULTS.severalAddresses;
+  await openNavigate();
+
+  await pressButton("Contact");
+  await pressButton(/Work/);
+
+  expect(await screen.findByTestId("selected-destination")).toHaveTextContent(/^Eero MäkinenKaivokatu 2/);
+});
+
+it("clears the recent destinations after confirmation", async () => {
+  app.runtime.destinations.completeSelection(LIBRARY);
+  await openNavigate();
+
+  await pressTestId("clear-recents");
+  await pressTestId("dialog-confirm");
+
+  expect(screen.getByText("Places you navigate to appear here.")).toBeOnTheScreen();
+});
+
+it.each([
+  ["noRoute", /^No route found/],
+  ["tooFar", /too far for one route/],
+  ["notConfigured", /^No router is set up/],
+  ["tooDifficult", /graded T4, and your limit is T3/],
+] as const)("has a message of its own for %s", async (failure, expectedMessage) => {
+  jest.spyOn(app.runtime.routing, "route").mockRejectedValue(new RoutingError(failure, failure, 4));
+  app.runtime.destinations.selectDestination(LIBRARY);
+  await openNavigate();
+
+  await pressButton("Go");
+
+  expect(await screen.findByTestId("start-failure")).toHaveTextContent(expectedMessage);
+});
+
+it("follows a picked trace", async () => {
+  await storeGeneratedTrace(app, { id: "ridge" });
+  await openNavigate();
+
+  await pressTestId("pick-trace");
+  await pressTestId("pick-trace-ridge");
+  await pressButton(/^Start to finish/);
+
+  expect(await screen.findByTestId("instruction-card")).toHaveTextContent(/^1.0 kmFollow the trace/);
+});
+
+it("goes back to the start of the active trace", async () => {
+  await app.runtime.trip.runCommand("start");
+  await app.walkStraight(200);
+  await openNavigate();
+
+  await pressTestId("back-to-start");
+
+  expect(await screen.findByTestId("instruction-card")).toHaveTextContent(/^(190|200) mFollow the trace/);
+});
+
+it("opens with the destination of a geo: URL that launched the app", async () => {
+  await renderApp(
+    await launchApp({ configure: ({ adapters }) => (adapters.device.launchUrl = "geo:60.17,24.94?q=Oodi") }),
+  );
+
+  expect(await screen.findByTestId("selected-destination")).toHaveTextContent(/^Oodi/);
+});
+
+it("is replaced by a message on a tablet without cellular hardware", async () => {
+  app = await launchApp({ configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES["wifi-tablet"]) });
+
+  await openNavigate();
+
+  expect(screen.getByText("Navigation needs a cellular-capable tablet")).toBeOnTheScreen();
+  expect(screen.queryByTestId("destination-search")).not.toBeOnTheScreen();
+});

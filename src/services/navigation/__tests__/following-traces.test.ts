@@ -1,0 +1,144 @@
+import { directionsAtom, guidanceAtom } from "@/atoms/navigation-atoms";
+import { noticeAtom } from "@/atoms/notice-atoms";
+import type { TraceDirection } from "@/domain/navigation/trace-plan";
+import { getRemainingAscentM } from "@/domain/navigation/travel-time";
+import { deleteTrace } from "@/storage/trace-repository";
+import { type Offset, toCoordinates } from "@dev/navigation/simulate-guidance";
+import { FAKE_ROUTER_URL } from "@dev/routing/fake-valhalla-server";
+import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { createStraightPath, storeGeneratedTrace } from "@dev/traces/generate-trace";
+
+let app: SimulatedApp;
+
+const getDirections = () => app.runtime.store.get(directionsAtom);
+
+function getAscentM(): number | null {
+  const guidance = app.runtime.store.get(guidanceAtom);
+  return guidance && getRemainingAscentM(guidance.plan, guidance.navState);
+}
+
+beforeEach(async () => {
+  app = await launchApp({ settings: { routerUrl: FAKE_ROUTER_URL } });
+});
+
+describe("a 5 km trace that climbs 300 m in 3 km and then descends 200 m", () => {
+  async function followFrom(offset: Offset, direction: TraceDirection): Promise<void> {
+    app.walker.position = toCoordinates(offset);
+    await app.runtime.navigation.followTrace("ridge", direction);
+    await app.advanceTime(1000);
+  }
+
+  beforeEach(() =>
+    storeGeneratedTrace(app, {
+      id: "ridge",
+      path: createStraightPath(5000),
+      getAltitudeM: (_position, distanceM) => 300 - Math.abs(distanceM - 3000) / 10,
+    }),
+  );
+
+  it.each([
+    ["forward", 3000],
+    ["reverse", 2000],
+  ] as const)("joined at 2 km and followed %s has %d m remaining", async (direction, expectedM) => {
+    await followFrom([0, 2000], direction);
+
+    expect(getDirections()).toMatchObject({ kind: "alongLine", distanceM: expect.closeTo(expectedM, -1) });
+  });
+
+  it.each([
+    ["forward", 2000, 100],
+    ["reverse", 4500, 150],
+  ] as const)("followed %s from %d m has %d m of ascent remaining", async (direction, joinM, expectedM) => {
+    await followFrom([0, joinM], direction);
+
+    expect(getAscentM()).toBeCloseTo(expectedM, -1);
+  });
+
+  it("points the arrow along the reversed line", async () => {
+    await followFrom([0, 2000], "reverse");
+
+    expect(getDirections()).toMatchObject({ bearingDeg: expect.closeTo(180, 0) });
+  });
+
+  it("leads to its nearest point, without an alarm, from far beside it", async () => {
+    await followFrom([800, 2000], "forward");
+
+    expect(getDirections()).toMatchObject({ bearingDeg: expect.closeTo(270, 0), distanceM: expect.closeTo(800, -1) });
+    expect(app.adapters.announcer.vibrations).toEqual([]);
+  });
+
+  it("alerts off route without touching the network", async () => {
+    await followFrom([0, 2000], "reverse");
+
+    await app.walkStraight(90, 90);
+
+    expect(app.adapters.announcer.vibrations).toEqual(["offRoute"]);
+    expect(app.adapters.network.requests).toEqual([]);
+  });
+
+  it("continues after process death, even when the trace has been deleted", async () => {
+    await followFrom([0, 4500], "reverse");
+    await app.runtime.database.runTransaction((transaction) => deleteTrace(transaction, "ridge"));
+
+    app = await app.relaunchApp();
+    await app.advanceTime(1000);
+
+    expect(getAscentM()).toBeCloseTo(150, -1);
+  });
+
+  it("does not start when it is cancelled while loading", async () => {
+    const hasStarted = app.runtime.navigation.followTrace("ridge", "forward");
+
+    app.runtime.navigation.cancelStart();
+
+    expect(await hasStarted).toBe(false);
+  });
+});
+
+describe("back to start", () => {
+  beforeEach(() => app.runtime.trip.runCommand("start"));
+
+  async function walkCornerAndTurnBack(): Promise<void> {
+    await app.walkStraight(200);
+    await app.walkStraight(200, 90);
+    await app.runtime.navigation.retraceToStart();
+  }
+
+  it("retraces the way that was walked and not the direct line", async () => {
+    await walkCornerAndTurnBack();
+
+    expect(getDirections()).toMatchObject({
+      bearingDeg: expect.closeTo(270, -1),
+      distanceM: expect.closeTo(400, -1.5),
+    });
+  });
+
+  it("arrives at the start", async () => {
+    await walkCornerAndTurnBack();
+
+    await app.walkStraight(200, 270);
+    await app.walkStraight(190, 180);
+
+    expect(getDirections()).toEqual({ kind: "arrived" });
+  });
+
+  it("does not repeat a part that has already been walked back", async () => {
+    await app.walkStraight(400);
+    await app.walkStraight(200, 180);
+
+    await app.runtime.navigation.retraceToStart();
+
+    expect(getDirections()).toMatchObject({
+      bearingDeg: expect.closeTo(180, -1),
+      distanceM: expect.closeTo(200, -1.5),
+    });
+  });
+
+  it("says so when nothing has been walked yet", async () => {
+    await app.advanceTime(20_000);
+
+    await app.runtime.navigation.retraceToStart();
+
+    expect(app.runtime.store.get(noticeAtom)?.message).toBe("This trace is too short to follow.");
+  });
+});

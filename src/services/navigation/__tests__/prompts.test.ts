@@ -1,0 +1,135 @@
+import type { Fix } from "@/domain/location/fix";
+import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
+import { followGuidance, startGuidance } from "@dev/navigation/start-guidance";
+import { launchApp, type LaunchOptions } from "@dev/simulation/simulated-app";
+
+const WALK_100_M_MS = 72_000;
+
+async function launchGuidance(options?: LaunchOptions) {
+  const app = await launchApp(options);
+  const server = await startGuidance(app);
+  return { app, server, announcer: app.adapters.announcer };
+}
+
+it("speaks each turn in advance and again just before it", async () => {
+  const { app, announcer } = await launchGuidance();
+
+  await app.advanceTime(6 * WALK_100_M_MS);
+
+  expect(announcer.spokenTexts).toEqual([
+    "In 200 metres: Turn right onto Mikonkatu",
+    "Turn right onto Mikonkatu",
+    "In 200 metres: Turn left onto Aleksanterinkatu",
+    "Turn left onto Aleksanterinkatu",
+    "In 200 metres: Arrive at your destination",
+    "You have arrived",
+  ]);
+});
+
+it("vibrates before each turn and on arrival, but does not speak, when muted", async () => {
+  const { app, announcer } = await launchGuidance({ settings: { voiceEnabled: false } });
+
+  await app.advanceTime(6 * WALK_100_M_MS);
+
+  expect(announcer).toMatchObject({ vibrations: ["turn", "turn", "arrived"], spokenTexts: [] });
+});
+
+it("stops speaking at once when muted", async () => {
+  const { app, announcer } = await launchGuidance();
+
+  await app.runtime.settings.updateSettings({ voiceEnabled: false });
+
+  expect(announcer.isSpeaking).toBe(false);
+});
+
+it("speaks Finnish on a Finnish device", async () => {
+  const { announcer } = await launchGuidance({ configure: ({ adapters }) => (adapters.device.locale = "fi-FI") });
+
+  expect(announcer).toMatchObject({
+    spokenLanguage: "fi",
+    spokenTexts: [expect.stringMatching(/^200 metrin päästä: Käänny oikealle/)],
+  });
+});
+
+it("speaks distances in the user's units", async () => {
+  const { announcer } = await launchGuidance({ settings: { speedUnit: "mph" } });
+
+  expect(announcer.spokenTexts).toEqual(["In 660 feet: Turn right onto Mikonkatu"]);
+});
+
+it("speaks two close turns together", async () => {
+  const { app, server, announcer } = await launchGuidance();
+  server.createPolyline = () => parsePath("0,0 0,100 50,100 50,300");
+  await app.runtime.navigation.startRoute({ ...toCoordinates([50, 300]), label: "Hut", source: "map" });
+  followGuidance(app);
+
+  await app.advanceTime(0.8 * WALK_100_M_MS);
+
+  expect(announcer.spokenTexts.at(-1)).toBe("Turn right onto Mikonkatu. Then: Turn left onto Aleksanterinkatu");
+});
+
+it("warns a driver earlier than a walker", async () => {
+  const { app, announcer } = await launchGuidance();
+  app.walker.speedMps = 14;
+
+  await app.advanceTime(8000);
+
+  expect(announcer.vibrations).toEqual(["turn"]);
+});
+
+it("gives no prompt for a turn that was passed in a delayed batch of fixes", async () => {
+  const { app, announcer } = await launchGuidance();
+  const delayedFixes: Fix[] = [];
+  app.receiver.transformFix = (fix) => {
+    delayedFixes.push(fix);
+    return null;
+  };
+  await app.advanceTime(180_000);
+
+  for (const fix of delayedFixes) await app.adapters.locationProvider.emitFix(fix);
+
+  expect(announcer.spokenTexts.slice(1)).toEqual(["In 160 metres: Turn left onto Aleksanterinkatu"]);
+  expect(announcer.vibrations).toEqual([]);
+});
+
+describe("off route, with no new route available", () => {
+  async function leaveRoute(distanceM: number) {
+    const { app, server, announcer } = await launchGuidance();
+    server.behaviour = "refuse";
+    await app.walkStraight(distanceM, 270);
+    return { app, announcer };
+  }
+
+  it("alerts once and speaks no turns while walking parallel to the route", async () => {
+    const { app, announcer } = await leaveRoute(60);
+
+    await app.walkStraight(220);
+
+    expect(announcer.spokenTexts.slice(1)).toEqual([
+      "Off route. Turn around to reach the route. It is 45 metres away.",
+    ]);
+  });
+
+  it("vibrates again as the distance doubles", async () => {
+    const { announcer } = await leaveRoute(210);
+
+    expect(announcer.vibrations).toEqual(["offRoute", "offRoute", "offRoute"]);
+  });
+
+  it("confirms the return to the route", async () => {
+    const { app, announcer } = await leaveRoute(60);
+
+    await app.walkStraight(60, 90);
+
+    expect(announcer.spokenTexts.at(-1)).toBe("You are on the route. In 200 metres: Turn right onto Mikonkatu");
+  });
+});
+
+it("alerts a user who walks back along the route", async () => {
+  const { app, announcer } = await launchGuidance();
+  await app.walkStraight(100);
+
+  await app.walkStraight(60, 180);
+
+  expect(announcer.spokenTexts.at(-1)).toBe("You are going the wrong way. Turn around.");
+});
