@@ -10,7 +10,8 @@ import { getStartTimeMs, scheduleFixes } from "./fix-schedule";
 export function playFixLog({ adapters, receiver, walker }: Simulator, fixes: readonly Fix[]): Unsubscribe {
   const { clock, locationProvider } = adapters;
   const remainingFixes = scheduleFixes(fixes, getStartTimeMs(fixes));
-  const startTimeMs = clock.getTimeMs();
+  // The walker's last fix already has the current time.
+  const startTimeMs = clock.getTimeMs() + 1000;
   const { transformFix } = receiver;
   const unsubscribeFromTicks = clock.subscribeToTicks(emitDueFixes);
   receiver.transformFix = () => null;

@@ -18,7 +18,7 @@ function hasReliableSpeed(sample: Sample): boolean {
 
 /** The samples of the last `WINDOW_SEC`, or the last two of a sparse log. A reported halt empties the window. */
 export function updateSampleWindow(samples: readonly Sample[], sample: Sample): Sample[] {
-  const previous = samples.at(-1);
+  const previous = samples[samples.length - 1];
   if (previous && hasReliableSpeed(previous) && sample.speedMps !== null && !hasReliableSpeed(sample)) return [sample];
   return [...samples.filter((older) => older === previous || getIntervalSec(older, sample) <= WINDOW_SEC), sample];
 }

@@ -5,6 +5,8 @@ import { type ClockReading, type FixTimeline, INITIAL_FIX_TIMELINE, resolveFixTi
 import { isWeakFix, sanitizeFix } from "./fix-validation";
 import { filterJump, type JumpFilter } from "./position-jump";
 
+const PROVISIONAL_FIX_COUNT = 3;
+
 export interface AcceptedFix {
   /** With `ts` on the device's clock, and with speed and course derived where the receiver gave none. */
   fix: Fix;
@@ -18,17 +20,34 @@ export interface FixPipeline {
   timeline: FixTimeline;
   jumpFilter: JumpFilter | null;
   recentSamples: Sample[];
+  /** The latest fixes that `jumpFilter` rejected, as long as they agree with one another. */
+  jumpedFixes: AcceptedFix[];
 }
 
 export const INITIAL_FIX_PIPELINE: FixPipeline = {
   timeline: INITIAL_FIX_TIMELINE,
   jumpFilter: null,
   recentSamples: [],
+  jumpedFixes: [],
 };
 
-type FixResult = { type: "rejected" } | { type: "weak"; hAccM: number } | { type: "accepted"; accepted: AcceptedFix };
+type FixResult =
+  | { type: "rejected" }
+  | { type: "weak"; hAccM: number }
+  /** For display and guidance, but not for recording. */
+  | { type: "provisional"; fixes: AcceptedFix[] }
+  | { type: "accepted"; accepted: AcceptedFix };
 
 const REJECTED: FixResult = { type: "rejected" };
+
+/** Guidance must notice a displacement after three fixes. Recording waits longer, because distance is never retracted. */
+function getJumpResult(jumpedFixes: AcceptedFix[]): FixResult {
+  if (jumpedFixes.length < PROVISIONAL_FIX_COUNT) return REJECTED;
+  return {
+    type: "provisional",
+    fixes: jumpedFixes.length === PROVISIONAL_FIX_COUNT ? jumpedFixes : jumpedFixes.slice(-1),
+  };
+}
 
 /** Decides whether a fix from the platform is used at all: by its values, accuracy, time and position, in that order. */
 export function processFix(
@@ -46,13 +65,17 @@ export function processFix(
 
   const sample = { ...values, timeMs: measuredAt.monotonicMs };
   const jumpFilter = filterJump(pipeline.jumpFilter, sample);
-  if (jumpFilter.result === "rejected") return { pipeline: { ...pipeline, timeline, jumpFilter }, result: REJECTED };
+  if (jumpFilter.rejected) {
+    const jumpedFix = { fix: { ...values, ts: measuredAt.timeMs }, sample, relocatedFrom: null };
+    const jumpedFixes = jumpFilter.rejected.sampleCount > 1 ? [...pipeline.jumpedFixes, jumpedFix] : [jumpedFix];
+    return { pipeline: { ...pipeline, timeline, jumpFilter, jumpedFixes }, result: getJumpResult(jumpedFixes) };
+  }
 
-  const relocatedFrom = jumpFilter.result === "relocated" ? jumpFilter.accepted.firstSample : null;
+  const relocatedFrom = jumpFilter.isRelocation ? jumpFilter.accepted.firstSample : null;
   const recentSamples = updateSampleWindow(relocatedFrom ? [] : pipeline.recentSamples, sample);
   const fix = { ...values, ...deriveVelocity(recentSamples, sample), ts: measuredAt.timeMs };
   return {
-    pipeline: { timeline, jumpFilter, recentSamples },
+    pipeline: { timeline, jumpFilter, recentSamples, jumpedFixes: [] },
     result: { type: "accepted", accepted: { fix, sample, relocatedFrom } },
   };
 }

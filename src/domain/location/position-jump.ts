@@ -18,9 +18,10 @@ interface SampleRun {
 
 export interface JumpFilter {
   accepted: SampleRun;
+  /** Null when the newest sample was accepted. */
   rejected: SampleRun | null;
-  /** The result for the newest sample. `relocated`: it is accepted, but the step to it was not travelled. */
-  result: "accepted" | "rejected" | "relocated";
+  /** True when `accepted` has just replaced another run, and the step between the two was not travelled. */
+  isRelocation: boolean;
 }
 
 function startRun(sample: Sample): SampleRun {
@@ -44,17 +45,17 @@ function extendRun({ firstSample, lastSample, speedMps, sampleCount }: SampleRun
 
 /** `sample.timeMs` must be greater than that of every earlier sample. */
 export function filterJump(filter: JumpFilter | null, sample: Sample): JumpFilter {
-  if (!filter) return { accepted: startRun(sample), rejected: null, result: "accepted" };
+  if (!filter) return { accepted: startRun(sample), rejected: null, isRelocation: false };
 
   const { accepted } = filter;
   const extended = extendRun(accepted, sample);
-  if (extended) return { accepted: extended, rejected: null, result: "accepted" };
+  if (extended) return { accepted: extended, rejected: null, isRelocation: false };
 
   const rejected = (filter.rejected && extendRun(filter.rejected, sample)) ?? startRun(sample);
   // The first positions were the outliers.
-  if (rejected.sampleCount > accepted.sampleCount) return { accepted: rejected, rejected: null, result: "relocated" };
-  if (rejected.sampleCount <= MAX_REJECTED_COUNT) return { accepted, rejected, result: "rejected" };
+  if (rejected.sampleCount > accepted.sampleCount) return { accepted: rejected, rejected: null, isRelocation: true };
+  if (rejected.sampleCount <= MAX_REJECTED_COUNT) return { accepted, rejected, isRelocation: false };
 
   const speedMps = getDistanceM(accepted.lastSample, sample) / getIntervalSec(accepted.lastSample, sample);
-  return { accepted: rejected, rejected: null, result: speedMps > MAX_SPEED_MPS ? "relocated" : "accepted" };
+  return { accepted: rejected, rejected: null, isRelocation: speedMps > MAX_SPEED_MPS };
 }

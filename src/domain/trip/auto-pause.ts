@@ -23,7 +23,7 @@ export function isAutoPauseDue(slowSinceMs: number | null, timeMs: number): bool
  */
 export function findDepartureTimeMs(recentFixes: readonly AcceptedFix[]): number | null {
   const [origin, firstMoving] = recentFixes;
-  const newest = recentFixes.at(-1);
+  const newest = recentFixes[recentFixes.length - 1];
   if (!origin || !firstMoving || !newest) return null;
 
   const hasLeftOrigin = getDistanceM(origin.fix, newest.fix) >= Math.max(MIN_STEP_M, newest.fix.hAccM);

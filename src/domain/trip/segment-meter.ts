@@ -6,13 +6,17 @@ import { getMinimumStepM } from "./filters/minimum-step";
 import { detectMotion, INITIAL_MOTION_DETECTOR, isInMotion, type MotionDetector } from "./filters/motion-detector";
 import { advanceOdometer, createOdometer, type Odometer, type Step } from "./filters/odometer";
 import { smoothPosition } from "./filters/position-smoother";
-import type { Sample } from "./sample";
+import { isConvergence } from "./filters/receiver-convergence";
+import { getIntervalSec, MAX_VELOCITY_INTERVAL_SEC, type Sample } from "./sample";
 import { type Totals, ZERO_TOTALS } from "./totals";
 
 const DEFAULT_VERTICAL_ACCURACY_M = 3;
+/** Longer than the motion detector takes to notice a slow walk. */
+const MIN_WAIT_SEC = 30;
 
 /** The filters' state over one unbroken run of samples. Its size is constant. */
 export interface SegmentMeter {
+  firstSample: Sample;
   lastSample: Sample;
   position: Coordinates;
   motionDetector: MotionDetector;
@@ -31,6 +35,7 @@ function readAltitude(sample: Sample, lastStep: Step | null, isExact: boolean): 
 
 function createSegmentMeter(sample: Sample): SegmentMeter {
   return {
+    firstSample: sample,
     lastSample: sample,
     position: sample,
     motionDetector: INITIAL_MOTION_DETECTOR,
@@ -40,6 +45,11 @@ function createSegmentMeter(sample: Sample): SegmentMeter {
   };
 }
 
+/** The altitude converges too, so its changes during such a wait are discarded. */
+function hasWaitedAtStart({ firstSample, lastSample, motionDetector }: SegmentMeter): boolean {
+  return motionDetector.motion === "stationary" && getIntervalSec(firstSample, lastSample) >= MIN_WAIT_SEC;
+}
+
 /**
  * Passes `sample` through every filter. Live, saved and imported totals all come from here.
  * An `isExact` sample was drawn, not measured: its step counts however short it is, and it has no speed.
@@ -47,20 +57,26 @@ function createSegmentMeter(sample: Sample): SegmentMeter {
 export function measureSample(meter: SegmentMeter | null, sample: Sample, isExact = false): SegmentMeter {
   if (!meter) return createSegmentMeter(sample);
 
-  const previous = meter.lastSample;
-  const position = smoothPosition(meter.position, previous, sample);
+  const { firstSample, lastSample: previous } = meter;
   const motionDetector = detectMotion(meter.motionDetector, previous, sample);
   const isSpeedReliable = sample.speedMps !== null && isInMotion(motionDetector.motion);
+  const isAtStart = meter.odometer.lastStep === null;
+  if (isAtStart && !isSpeedReliable && !isExact && isConvergence(firstSample, sample))
+    return createSegmentMeter(sample);
+
+  const position = smoothPosition(meter.position, previous, sample);
   const minimumStepM = isExact ? 0 : getMinimumStepM(motionDetector.motion, sample.hAccM);
   const odometer = advanceOdometer(meter.odometer, { previous, sample, position, minimumStepM, isSpeedReliable });
   const step = odometer.lastStep === meter.odometer.lastStep ? null : odometer.lastStep;
 
-  let { maxSpeed } = meter;
-  if (isSpeedReliable) maxSpeed = addReportedSpeed(maxSpeed, previous, sample);
-  else if (step && !isExact) maxSpeed = addStepSpeed(maxSpeed, step);
+  let maxSpeed = isSpeedReliable ? addReportedSpeed(meter.maxSpeed, previous, sample) : meter.maxSpeed;
+  const isAfterGap = getIntervalSec(previous, sample) > MAX_VELOCITY_INTERVAL_SEC;
+  if (step && !isExact && (!isSpeedReliable || isAfterGap)) maxSpeed = addStepSpeed(maxSpeed, step);
 
-  const altimeter = advanceAltimeter(meter.altimeter, readAltitude(sample, odometer.lastStep, isExact), step !== null);
-  return { lastSample: sample, position, motionDetector, odometer, maxSpeed, altimeter };
+  const isDeparture = isAtStart && isSpeedReliable && hasWaitedAtStart(meter);
+  const reading = readAltitude(sample, odometer.lastStep, isExact);
+  const altimeter = advanceAltimeter(isDeparture ? null : meter.altimeter, reading, step !== null);
+  return { firstSample, lastSample: sample, position, motionDetector, odometer, maxSpeed, altimeter };
 }
 
 export function getSegmentTotals(meter: SegmentMeter | null, movingMs: number): Totals {

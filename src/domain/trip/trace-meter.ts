@@ -12,7 +12,7 @@ const OUTLIER_SPEED_MPS = 50;
 const OUTLIER_RETURN_RATIO = 0.25;
 
 export type UnmeasuredPoint = Omit<TracePoint, "seq" | "distanceM" | "movingMs" | "ascentM" | "descentM">;
-export type TraceTotals = Omit<Trace, "id" | "name" | "status" | "createdAt" | "endedAt">;
+type TraceTotals = Omit<Trace, "id" | "name" | "status" | "createdAt" | "endedAt">;
 
 export interface TraceMeter {
   addPoint: (point: UnmeasuredPoint) => void;

@@ -7,7 +7,7 @@ import { addTotals, type Totals, ZERO_TOTALS } from "./totals";
 import type { Trip } from "./trip";
 
 /** An unbroken period of recording. Its times are on the monotonic clock. */
-export interface Segment {
+interface Segment {
   startMs: number;
   endMs: number;
   /** An older fix comes from the platform's cache, and is ignored. */
@@ -29,7 +29,7 @@ export type TripPhase =
   | { name: "suspended"; sinceMs: number };
 
 /** The logged parts of a trip. */
-export interface TraceDraft {
+interface TraceDraft {
   id: string;
   name: string;
   createdAt: number;

@@ -70,6 +70,7 @@ export async function createLocationService(
     pipeline = nextPipeline;
     let pendingWrite: Promise<unknown> | undefined;
     if (result.type === "weak") publisher.publishWeakFix(result.hAccM);
+    if (result.type === "provisional") result.fixes.forEach(notifySubscribers);
     if (result.type === "accepted") {
       hasFixSincePoll = true;
       pendingWrite = recordFix(result.accepted);

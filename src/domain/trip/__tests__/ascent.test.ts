@@ -72,6 +72,12 @@ it("forgets a wrong first altitude", () => {
   expect(measureFixes(fixes)).toMatchObject({ ascentM: 0, altMinM: 400 });
 });
 
+it("forgets how the altitude converged while the user waited at the start", () => {
+  const fixes = generateFixes([{ durationSec: 120, speedMps: 0 }, createLeg(200, 5)]);
+
+  expect(measureFixes(addAltitudeError(fixes, (second) => Math.min(0, second - 60))).ascentM).toBe(0);
+});
+
 it("adds nothing during a rest", () => {
   const rest = generateFixes([{ durationSec: 900, speedMps: 0 }]);
 

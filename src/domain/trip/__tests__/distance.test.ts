@@ -73,6 +73,20 @@ it.each([0, null])("adds nothing within 4 m of one point when speedMps is %s", (
   expect(measureFixes(fixes).distanceM).toBe(0);
 });
 
+it("adds nothing while a receiver that has just started converges", () => {
+  const fixes = generateFixes([{ durationSec: 60, speedMps: 0 }]).map((fix, second) =>
+    second < 5 ? { ...fix, ...offsetCoordinates(fix, 35, 0), hAccM: 40 } : fix,
+  );
+
+  expect(measureFixes(fixes).distanceM).toBe(0);
+});
+
+it("adds no drift when one fix of a rest reports a walking speed", () => {
+  const fixes = generateFixes([{ durationSec: 100, speedMps: 0.08 }], { speedMps: 0 });
+
+  expect(measureFixes(fixes.map((fix, second) => (second === 90 ? { ...fix, speedMps: 1 } : fix))).distanceM).toBe(0);
+});
+
 it("counts a tunnel as a straight line", () => {
   const fixes = generateFixes([createLeg(500, 5), { durationSec: 300, speedMps: 400 / 300 }, createLeg(500, 5)]);
   fixes.splice(361, 299);
@@ -84,7 +98,7 @@ it("counts an underground ride between two walks", () => {
   const fixes = generateFixes([createLeg(100, 5), { durationSec: 600, speedMps: 15 }, createLeg(100, 5)]);
   fixes.splice(73, 600);
 
-  expect(measureFixes(fixes).distanceM).toBeCloseTo(9200, 0);
+  expect(measureFixes(fixes)).toMatchObject({ distanceM: expect.closeTo(9200, 0), maxSpeedMps: expect.closeTo(15, 0) });
 });
 
 it("takes the short way across the antimeridian", () => {

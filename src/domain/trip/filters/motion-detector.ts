@@ -33,11 +33,16 @@ function estimateVelocity(previous: Sample, sample: Sample): Velocity {
   return { eastMps: (speedMps * x) / lengthM, northMps: (speedMps * y) / lengthM };
 }
 
-function classifyMotion(previousMotion: Motion, meanVelocity: Velocity, speedMps: number | null): Motion {
-  if (speedMps !== null && speedMps > MOVING_SPEED_MPS) return "moving";
-  const thresholdMps = isInMotion(previousMotion) ? SLOW_MEAN_SPEED_MPS.inMotion : SLOW_MEAN_SPEED_MPS.fromRest;
+function hasMovingSpeed({ speedMps }: Sample): boolean {
+  return speedMps !== null && speedMps > MOVING_SPEED_MPS;
+}
+
+function classifyMotion(wasInMotion: boolean, meanVelocity: Velocity, previous: Sample, sample: Sample): Motion {
+  // One fast sample during a rest is a spike.
+  if (hasMovingSpeed(sample) && (wasInMotion || hasMovingSpeed(previous))) return "moving";
+  const thresholdMps = wasInMotion ? SLOW_MEAN_SPEED_MPS.inMotion : SLOW_MEAN_SPEED_MPS.fromRest;
   if (Math.hypot(meanVelocity.eastMps, meanVelocity.northMps) > thresholdMps) return "slow";
-  return speedMps === null ? "unknown" : "stationary";
+  return sample.speedMps === null ? "unknown" : "stationary";
 }
 
 export function detectMotion(detector: MotionDetector, previous: Sample, sample: Sample): MotionDetector {
@@ -48,5 +53,5 @@ export function detectMotion(detector: MotionDetector, previous: Sample, sample:
     eastMps: eastMps + gain * (velocity.eastMps - eastMps),
     northMps: northMps + gain * (velocity.northMps - northMps),
   };
-  return { motion: classifyMotion(detector.motion, meanVelocity, sample.speedMps), meanVelocity };
+  return { motion: classifyMotion(isInMotion(detector.motion), meanVelocity, previous, sample), meanVelocity };
 }

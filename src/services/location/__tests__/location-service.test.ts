@@ -46,6 +46,22 @@ describe("live values", () => {
   });
 });
 
+it.each([
+  [2, 0],
+  [3, 3],
+  [8, 8],
+])("after %d fixes at a position 60 m away, has passed %d of them to subscribers", async (fixCount, expectedCount) => {
+  const { app } = await launchWithRequest("foreground");
+  await app.advanceTime(10_000);
+  const listener = jest.fn();
+  app.runtime.location.subscribeToFixes(listener);
+
+  app.walker.driftM = 60;
+  await app.advanceTime(fixCount * 1000);
+
+  expect(listener).toHaveBeenCalledTimes(expectedCount);
+});
+
 it("remembers the last known fix after a restart", async () => {
   const { app, store } = await launchWithRequest("foreground");
   await app.walkStraight(20);
