@@ -39,5 +39,5 @@ test("reconnects after the dev panel drops the link", async ({ page }) => {
   await expect(page.getByText("Reconnecting in 2 s")).toBeVisible();
 
   await advanceTime(page, 2000);
-  await expect(page.getByTestId("glasses-status")).toHaveText("Connected · battery 82%");
+  await expect(page.getByText("Connected · battery 82%")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { pairs } from "d3-array";
 import { DISPLAY_WIDTH } from "@/domain/glasses/display/glasses-screen";
 import { pairEmulatedGlasses } from "@dev/glasses/pair-emulated-glasses";
@@ -31,8 +31,9 @@ describe("after Go to a typed address", () => {
   it("shows the arrow and the instruction on the phone", async () => {
     await navigateToAddress();
 
-    expect(screen.getByTestId("turn-arrow-right", { includeHiddenElements: true })).toBeOnTheScreen();
-    expect(screen.getByTestId("guidance-instruction")).toHaveTextContent("Turn right onto Mikonkatu");
+    const card = within(screen.getByTestId("instruction-card"));
+    expect(card.getByTestId("turn-arrow-right", { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(card.getByTestId("guidance-instruction")).toHaveTextContent("Turn right onto Mikonkatu");
   });
 
   it("lists the route's steps", async () => {

@@ -1,13 +1,30 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { bluetoothProblemAtom, pairedGlassesAtom } from "@/atoms/glasses-atoms";
+import { Panel } from "@/components/common/panel";
 import { Screen } from "@/components/common/screen";
 import { TabHeader } from "@/components/common/screen-header";
+import { Text } from "@/components/common/text";
 import { WatchPanel } from "@/components/watch/watch-panel";
+import { SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
 import type { BluetoothProblem } from "@/domain/glasses/glasses";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { BluetoothSettingsButton, ScanButton } from "./main-action-buttons";
 import { PairedGlassesPanel } from "./paired-glasses-panel";
 import { PairingPanel } from "./pairing-panel";
+
+function SupportedGlassesPanel() {
+  const { t } = useTranslation();
+  return (
+    <Panel style={styles.supportedGlasses}>
+      <Text role="heading" variant="label" color="secondaryText">
+        {t("glasses.supported.title")}
+      </Text>
+      <Text>{t("glasses.supported.message")}</Text>
+    </Panel>
+  );
+}
 
 function renderMainAction(bluetoothProblem: BluetoothProblem | null, isPaired: boolean) {
   if (bluetoothProblem === "unsupported") return null;
@@ -17,16 +34,34 @@ function renderMainAction(bluetoothProblem: BluetoothProblem | null, isPaired: b
 
 export function DevicesScreen() {
   const { t } = useTranslation();
+  const { hasTwoColumns } = useWindowLayout();
   const pairedGlasses = useAtomValue(pairedGlassesAtom);
-  const bluetoothProblem = useAtomValue(bluetoothProblemAtom);
+  const mainAction = renderMainAction(useAtomValue(bluetoothProblemAtom), pairedGlasses !== null);
   return (
     <Screen
       header={<TabHeader title={t("common.tabs.Devices")} />}
-      footer={renderMainAction(bluetoothProblem, pairedGlasses !== null)}
+      footer={mainAction && <View style={hasTwoColumns && styles.centeredAction}>{mainAction}</View>}
+      isFullWidth={hasTwoColumns}
       testID="devices-screen"
     >
-      {pairedGlasses ? <PairedGlassesPanel pairedGlasses={pairedGlasses} /> : <PairingPanel />}
-      <WatchPanel />
+      <View style={[styles.stack, hasTwoColumns && styles.columns]}>
+        <View style={hasTwoColumns && styles.mainColumn}>
+          {pairedGlasses ? <PairedGlassesPanel pairedGlasses={pairedGlasses} /> : <PairingPanel />}
+        </View>
+        <View style={[styles.stack, hasTwoColumns && styles.sideColumn]}>
+          {(!pairedGlasses || hasTwoColumns) && <SupportedGlassesPanel />}
+          <WatchPanel />
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.gap },
+  columns: { flexDirection: "row" },
+  mainColumn: { flex: 3 },
+  sideColumn: { flex: 2 },
+  centeredAction: { alignSelf: "center", width: SIDE_COLUMN_WIDTH },
+  supportedGlasses: { gap: SPACING.tight },
+});

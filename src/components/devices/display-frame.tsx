@@ -2,7 +2,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { RADIUS } from "@/constants/layout";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 
-const MIN_HEIGHTS = { singleColumn: 224, twoColumns: 320 };
+const MIN_HEIGHTS = { singleColumn: 224, twoColumns: 360 };
 const TALL_WINDOW_MIN_HEIGHT = 600;
 
 /** Gives the preview and the messages that replace it one size, so that the controls below do not move. */

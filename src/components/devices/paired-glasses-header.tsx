@@ -10,7 +10,7 @@ import type { ColorName } from "@/constants/palette";
 import type { PairedGlasses } from "@/domain/glasses/glasses";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
-import { GlassesHeader } from "./glasses-header";
+import { DeviceHeader } from "./device-header";
 
 const LOW_BATTERY_PERCENT = 15;
 
@@ -45,7 +45,8 @@ export function PairedGlassesHeader({ name, lastConnectedAt }: PairedGlasses) {
       : { label: t("glasses.forget.action"), onPress: () => setIsConfirming(true), testID: "glasses-forget" };
   return (
     <>
-      <GlassesHeader
+      <DeviceHeader
+        icon="sunglasses"
         name={name}
         {...connectionStatus}
         action={<Button {...action} variant="text" style={styles.action} />}

@@ -1,17 +1,15 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { bluetoothProblemAtom, glassesScanAtom, pairingFailureAtom } from "@/atoms/glasses-atoms";
 import { Banner } from "@/components/common/banner";
 import type { IconName } from "@/components/common/icon";
 import { Panel } from "@/components/common/panel";
-import { SectionLabel } from "@/components/common/section-label";
 import { Text } from "@/components/common/text";
 import type { GlassesScan } from "@/domain/glasses/glasses";
 import { BluetoothMessage } from "./bluetooth-message";
 import { DisplayMessage } from "./display-message";
 import { DisplayPreview } from "./display-preview";
-import { GlassesHeader } from "./glasses-header";
+import { DeviceHeader } from "./device-header";
 import { ScanResults } from "./scan-results";
 
 const EMPTY_SCAN_ICONS = {
@@ -49,17 +47,11 @@ export function PairingPanel() {
   const pairingFailure = useAtomValue(pairingFailureAtom);
   return (
     <Panel>
-      <GlassesHeader name={t("glasses.title")} status={t("glasses.status.notPaired")} />
+      <DeviceHeader icon="sunglasses" name={t("glasses.title")} status={t("glasses.status.notPaired")} />
       {pairingFailure && (
         <Banner tone="error" icon="alert-circle-outline" message={t(`glasses.pairingFailure.${pairingFailure}`)} />
       )}
       {bluetoothProblem ? <BluetoothMessage problem={bluetoothProblem} /> : <ScanContent {...scan} />}
-      <View>
-        <SectionLabel>{t("glasses.supported.title")}</SectionLabel>
-        <Text variant="caption" color="secondaryText">
-          {t("glasses.supported.message")}
-        </Text>
-      </View>
     </Panel>
   );
 }

@@ -11,7 +11,7 @@ export interface FoundGlasses {
 }
 
 export interface PairedGlasses extends FoundGlasses {
-  /** Unix time at which the link was last up. Null until pairing has succeeded. */
+  /** Unix time at which the link was last made or lost. Null until pairing has succeeded. */
   lastConnectedAt: number | null;
 }
 

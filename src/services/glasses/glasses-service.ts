@@ -22,7 +22,7 @@ import { openActiveLookLink } from "./activelook-link";
 import { createGlassesScanner } from "./glasses-scanner";
 import { type GlassesSession, startGlassesSession } from "./glasses-session";
 
-export interface GlassesService {
+interface GlassesService {
   /** Asks for permission if needed. While Bluetooth is unavailable, the scan waits for it. */
   scanForGlasses: () => Promise<void>;
   /** Starts connecting. The glasses are stored once that has succeeded. */

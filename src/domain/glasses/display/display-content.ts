@@ -16,7 +16,7 @@ interface DisplayLabels extends Record<Exclude<Directions["kind"], "turn">, stri
   maneuvers: Record<Maneuver, string>;
 }
 
-export interface DisplayInput {
+interface DisplayInput {
   /** Null when the newest fix is stale. */
   fix: Fix | null;
   trip: Trip;

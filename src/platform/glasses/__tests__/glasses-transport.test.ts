@@ -145,7 +145,7 @@ describe("a connection", () => {
 
     await connection.write(CHARACTERISTIC, Uint8Array.of(0xff, 0x01, 0x00, 0x05, 0xaa));
 
-    const expectedParameters = [DEVICE_ID, "service", "characteristic", "/wEABao=", true];
+    const expectedParameters: unknown[] = [DEVICE_ID, "service", "characteristic", "/wEABao=", true];
     expect(nativeModule.writeCharacteristicForDevice).toHaveBeenCalledWith(...expectedParameters, expect.any(String));
   });
 
