@@ -3,6 +3,7 @@ import { openScenario } from "./preview-page";
 
 /** Drags between two fractions of the element's width. */
 async function dragAcross(element: Locator, startFraction: number, endFraction: number): Promise<void> {
+  // Hovering waits until the element has stopped moving.
   await element.hover();
   const box = await element.boundingBox();
   if (!box) throw new Error("element has no bounding box");
@@ -67,14 +68,14 @@ test("dragging across the profile moves its cursor along the trace", async ({ pa
 
   await dragAcross(page.getByTestId("profile-chart"), 0.2, 0.65);
 
-  await expect(page.getByTestId("profile-readout")).toHaveText(/^\d+ mat 2\.\d\d km$/);
+  await expect(page.getByTestId("profile-readout")).toHaveText(/^\d+ mat 1\.\d\d km$/);
 });
 
 test("dragging the end handle back past a bus ride trims it from the trace", async ({ page }) => {
   await openScenario(page, "traces-trim");
 
   await dragAcross(page.getByTestId("trim-timeline"), 0.98, 0.7);
-  await expect(page.getByTestId("trimmed-distance")).toHaveText(/^1\.[34]\d$/);
+  await expect(page.getByTestId("trimmed-distance")).toHaveText(/^0\.6\d$/);
   await page.getByTestId("trim-trace").click();
   await page.getByTestId("dialog-confirm").click();
   await page.getByTestId("trace-row-scenario-trace").click();

@@ -25,8 +25,9 @@ export const STATION_TO_HAKANIEMI = decodePath(
   "sfgnJ}_gwCAoAaADUGOU?EU@?BeCN?R[@MLkAHQPi@bBQ^aAB}FXUA}@ZWBe@Cw@Uj@iJNFHiAWK`@iHRuF?cDQ?IEES?QyCLAD[HiGTMJB|Ck@BFlL_AFGRKJBF",
 );
 
-export const OLD_CHURCH_TO_KRUUNUNHAKA = decodePath(
-  "cffnJg}ewCBOEa@t@iABm@EqE@}@tD}FBKEg@BCCaBc@BU_Ag@HKcA}DPICkAuESgTIiN?KDIAq@_@C@r@BL?H}BFAICCgETAEEVK@?IEMC??Dk@DMYa@DKVkUnACVUd@EV?\\AZQS",
+/** Wider than it is tall, so that a map fitted to it stays inside the sample region. */
+export const OLD_CHURCH_TO_ESPLANADI = decodePath(
+  "cffnJg}ewCBOEa@g@y@UTYkAGEUc@aFpHr@xCA^_@l@I]mExGsCiKNWk@qBI@w@kCAKIuQKeJ[qA\\c@hBK?w@DA?WS@Yo_@dAGJW`@ELXj@E?EB?DL?HJADW@DfEUBB@HbAEP|Q",
 );
 
 export const MARKET_SQUARE_TO_TOOLONLAHTI = decodePath(

@@ -1,3 +1,4 @@
+import type { Coordinates } from "@/domain/geo/coordinates";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "./generate-trace";
 import {
@@ -6,48 +7,22 @@ import {
   HELSINKI_LOOP,
   KAISANIEMI_LOOP,
   MARKET_SQUARE_TO_TOOLONLAHTI,
-  OLD_CHURCH_TO_KRUUNUNHAKA,
+  OLD_CHURCH_TO_ESPLANADI,
   STATION_TO_HAKANIEMI,
 } from "./helsinki-paths";
 
-/** The newest and longest sample. It ends in Esplanadi, where the simulated walker starts. */
-export const SAMPLE_TRACE_ID = "sample-parks";
+/** The newest sample. It ends in Esplanadi, where the simulated walker starts. */
+export const SAMPLE_TRACE_ID = "sample-centre";
 
-const SAMPLES = [
-  { id: SAMPLE_TRACE_ID, name: "Five parks walk", path: CENTRAL_PARKS, speedKmh: 4.7, ageDays: 1, startHour: 10.48 },
-  {
-    id: "sample-run",
-    name: "Kaisaniemi laps",
-    path: [...KAISANIEMI_LOOP, ...KAISANIEMI_LOOP],
-    speedKmh: 9.6,
-    ageDays: 4,
-    startHour: 18.09,
-  },
-  {
-    id: "sample-bay",
-    name: "Market Square to Töölönlahti",
-    path: MARKET_SQUARE_TO_TOOLONLAHTI,
-    speedKmh: 5.1,
-    ageDays: 9,
-    startHour: 8.2,
-  },
-  { id: "sample-loop", name: "Esplanadi loop", path: HELSINKI_LOOP, speedKmh: 4.9, ageDays: 25, startHour: 9.67 },
-  {
-    id: "sample-market",
-    name: "To Hakaniemi market",
-    path: STATION_TO_HAKANIEMI,
-    speedKmh: 5.3,
-    ageDays: 34,
-    startHour: 11.25,
-  },
-  {
-    id: "sample-church",
-    name: "Old Church to Kruununhaka",
-    path: OLD_CHURCH_TO_KRUUNUNHAKA,
-    speedKmh: 4.2,
-    ageDays: 41,
-    startHour: 19.53,
-  },
+type Sample = [id: string, name: string, path: Coordinates[], speedKmh: number, ageDays: number, startHour: number];
+
+const SAMPLES: Sample[] = [
+  [SAMPLE_TRACE_ID, "Old Church to Esplanadi", OLD_CHURCH_TO_ESPLANADI, 4.4, 1, 10.5],
+  ["sample-run", "Kaisaniemi laps", [...KAISANIEMI_LOOP, ...KAISANIEMI_LOOP], 9.6, 4, 18.1],
+  ["sample-parks", "Five parks walk", CENTRAL_PARKS, 4.7, 9, 13.2],
+  ["sample-bay", "Market Square to Töölönlahti", MARKET_SQUARE_TO_TOOLONLAHTI, 5.1, 25, 9.7],
+  ["sample-loop", "Esplanadi loop", HELSINKI_LOOP, 4.9, 34, 19.55],
+  ["sample-market", "To Hakaniemi market", STATION_TO_HAKANIEMI, 5.3, 41, 11.25],
 ];
 
 /** Varies around `speedKmh` by up to a fifth, slowly enough for the splits to differ. */
@@ -64,9 +39,11 @@ function getStartTimeMs(nowMs: number, ageDays: number, startHour: number): numb
 }
 
 export async function addSampleTraces(app: SimulatedApp): Promise<void> {
-  for (const { speedKmh, ageDays, startHour, ...sample } of SAMPLES) {
+  for (const [id, name, path, speedKmh, ageDays, startHour] of SAMPLES) {
     await storeGeneratedTrace(app, {
-      ...sample,
+      id,
+      name,
+      path,
       startTimeMs: getStartTimeMs(app.runtime.clock.getTimeMs(), ageDays, startHour),
       getSpeedMps: createVaryingSpeed(speedKmh),
       getAltitudeM: getHelsinkiAltitudeM,

@@ -1,12 +1,12 @@
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace, type TraceOptions } from "./generate-trace";
-import { CENTRAL_PARKS, getHelsinkiAltitudeM, STATION_TO_HAKANIEMI } from "./helsinki-paths";
+import { getHelsinkiAltitudeM, OLD_CHURCH_TO_ESPLANADI, STATION_TO_HAKANIEMI } from "./helsinki-paths";
 import { createLongTrek } from "./long-trek";
 import { addSampleTraces, createVaryingSpeed, SAMPLE_TRACE_ID } from "./sample-traces";
 
 const DAY_MS = 86_400_000;
-const BUS_STOP_DISTANCE_M = 1500;
+const BUS_STOP_DISTANCE_M = 700;
 const getWalkingSpeedMps = createVaryingSpeed(4.8);
 const getBusSpeedMps = createVaryingSpeed(22);
 
@@ -16,7 +16,11 @@ const SAMPLE_ACTIONS = `trace-actions-${SAMPLE_TRACE_ID}`;
 /** Stores one more trace and opens it on `screenName`. */
 function createTraceScenario(screenName: "TraceDetail" | "TrimTrace", options: Omit<TraceOptions, "id">): Scenario {
   const id = "scenario-trace";
-  const defaults = { path: CENTRAL_PARKS, getSpeedMps: getWalkingSpeedMps, getAltitudeM: getHelsinkiAltitudeM };
+  const defaults = {
+    path: OLD_CHURCH_TO_ESPLANADI,
+    getSpeedMps: getWalkingSpeedMps,
+    getAltitudeM: getHelsinkiAltitudeM,
+  };
   return {
     tab: "Traces",
     screen: { name: screenName, params: { traceId: id } },

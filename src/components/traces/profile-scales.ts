@@ -10,6 +10,7 @@ export const AXIS_FONT_SIZE = 11;
 const MARGIN = { top: 8, right: 6, bottom: 22 };
 const AXIS_CHARACTER_WIDTH = 6.5;
 const AXIS_LABEL_GAP = 8;
+const VALUE_TICK_COUNT = 4;
 const DISTANCE_TICK_SPACING = 75;
 
 /** A smaller range would draw the noise of a level walk as mountains. */
@@ -50,8 +51,8 @@ export function createProfileScales(
   const [top, right, bottom] = [MARGIN.top, width - MARGIN.right, CHART_HEIGHT - MARGIN.bottom];
 
   const valueDomain = getValueDomain(samples, quantity).map((value) => value / valueUnit);
-  const valueScale = scaleLinear(valueDomain, [bottom, top]).nice(3);
-  const valueTicks = createTicks(valueScale.ticks(3), valueScale, formatter);
+  const valueScale = scaleLinear(valueDomain, [bottom, top]).nice(VALUE_TICK_COUNT);
+  const valueTicks = createTicks(valueScale.ticks(VALUE_TICK_COUNT), valueScale, formatter);
 
   const left = Math.max(...valueTicks.map(({ label }) => label.length)) * AXIS_CHARACTER_WIDTH + AXIS_LABEL_GAP;
   const distanceScale = scaleLinear([0, (samples.at(-1)?.distanceM ?? 0) / distanceUnit], [left, right]);

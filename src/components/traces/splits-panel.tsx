@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: 22 },
   distance: { width: 52 },
   barTrack: { flex: 1 },
-  bar: { height: SPACING.screen, borderRadius: 3 },
-  cell: { width: 62, textAlign: "right" },
+  bar: { height: SPACING.gap, borderRadius: SPACING.tight },
+  cell: { width: "20%", minWidth: 62, maxWidth: 80, textAlign: "right" },
 });

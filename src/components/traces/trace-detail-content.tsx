@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { settingsAtom } from "@/atoms/settings-atoms";
-import { Button } from "@/components/common/button";
+import { ButtonRow } from "@/components/common/button-row";
 import { Panel } from "@/components/common/panel";
 import { TraceMap } from "@/components/map/trace-map";
 import { FollowTraceButton } from "@/components/navigate/follow-trace-button";
@@ -11,6 +11,7 @@ import { SPACING } from "@/constants/layout";
 import type { ProfileSample } from "@/domain/traces/profile";
 import { SPLIT_UNITS } from "@/domain/traces/splits";
 import type { TraceDetail } from "@/domain/traces/summary";
+import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
@@ -20,6 +21,10 @@ import { TraceStatisticsPanel } from "./trace-statistics-panel";
 
 const MAP_HEIGHT_FRACTION = 0.3;
 const MAP_MIN_HEIGHT = 170;
+
+/** From this width, at normal text size, the statistics stand beside the map and the buttons share a row. */
+const WIDE_MIN_WIDTH = 600;
+const THREE_COLUMN_MIN_WIDTH = 360;
 
 /** The window heights, at normal text size, below which buttons scroll with the content instead of covering it. */
 const PINNED_MIN_HEIGHT = { primary: 400, secondary: 700 };
@@ -35,55 +40,63 @@ function SecondaryButtons({ traceId }: { traceId: string }) {
   }
 
   return (
-    <View style={styles.buttonRow}>
-      <Button
-        label={t("traces.showOnMap")}
-        icon="map-outline"
-        variant="secondary"
-        onPress={showOnMap}
-        style={styles.button}
-        testID="show-trace-on-map"
-      />
-      <Button
-        label={t("traces.exportGpx")}
-        icon="export-variant"
-        variant="secondary"
-        onPress={() => void gpx.exportTrace(traceId)}
-        style={styles.button}
-        testID="export-gpx"
-      />
-    </View>
+    <ButtonRow
+      buttons={[
+        {
+          label: t("traces.showOnMap"),
+          icon: "map-outline",
+          variant: "secondary",
+          onPress: showOnMap,
+          testID: "show-trace-on-map",
+        },
+        {
+          label: t("traces.exportGpx"),
+          icon: "export-variant",
+          variant: "secondary",
+          onPress: () => void gpx.exportTrace(traceId),
+          testID: "export-gpx",
+        },
+      ]}
+    />
   );
 }
 
 export function TraceDetailContent({ detail: { trace, segments, profile, splits } }: { detail: TraceDetail }) {
   const { speedUnit } = useAtomValue(settingsAtom);
-  const { height, fontScale } = useWindowLayout();
+  const { width: windowWidth, height, fontScale } = useWindowLayout();
+  const { width, onLayout } = useLayoutSize();
   const [touchedSample, setTouchedSample] = useState<ProfileSample | null>(null);
 
   // The sample may belong to the previously selected trace, or to a part that has since been trimmed.
   const cursor = touchedSample && profile.includes(touchedSample) ? touchedSample : null;
   const isPrimaryPinned = height / fontScale >= PINNED_MIN_HEIGHT.primary;
   const isSecondaryPinned = height / fontScale >= PINNED_MIN_HEIGHT.secondary;
+  const isWide = width / fontScale >= WIDE_MIN_WIDTH;
+  const isNarrow = windowWidth / fontScale < THREE_COLUMN_MIN_WIDTH;
+  const mapMinHeight = Math.max(height * MAP_HEIGHT_FRACTION, MAP_MIN_HEIGHT);
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content} testID="trace-detail">
-        <Panel
-          isPadded={false}
-          style={[styles.map, { minHeight: Math.max(height * MAP_HEIGHT_FRACTION, MAP_MIN_HEIGHT) }]}
-        >
-          <TraceMap segments={segments} cursor={cursor} />
-        </Panel>
+      <ScrollView onLayout={onLayout} contentContainerStyle={styles.content} testID="trace-detail">
+        <View style={styles.mapRow}>
+          <Panel isPadded={false} style={[styles.map, { minHeight: mapMinHeight }]}>
+            <TraceMap segments={segments} cursor={cursor} />
+          </Panel>
+          {isWide && <TraceStatisticsPanel trace={trace} columnCount={2} style={styles.sidePanel} />}
+        </View>
         <ProfilePanel samples={profile} cursor={cursor} onCursorChange={setTouchedSample} />
-        <TraceStatisticsPanel trace={trace} />
+        {!isWide && <TraceStatisticsPanel trace={trace} columnCount={isNarrow ? 2 : 3} />}
         {!isSecondaryPinned && <SecondaryButtons traceId={trace.id} />}
         {!isPrimaryPinned && <FollowTraceButton traceId={trace.id} />}
         <SplitsPanel key={trace.id} trace={trace} splits={splits[SPLIT_UNITS[speedUnit]]} />
       </ScrollView>
       {isPrimaryPinned && (
-        <View style={styles.footer}>
-          {isSecondaryPinned && <SecondaryButtons traceId={trace.id} />}
+        <View style={[styles.footer, isWide && styles.wideFooter]}>
+          {isSecondaryPinned && (
+            <View style={isWide && styles.fill}>
+              <SecondaryButtons traceId={trace.id} />
+            </View>
+          )}
           <FollowTraceButton traceId={trace.id} />
         </View>
       )}
@@ -93,8 +106,10 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen },
-  map: { flexGrow: 1, overflow: "hidden" },
+  mapRow: { flexGrow: 1, flexDirection: "row", gap: SPACING.gap },
+  map: { flex: 1, overflow: "hidden" },
+  sidePanel: { width: "38%", minWidth: 270, justifyContent: "space-between" },
   footer: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
-  buttonRow: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
-  button: { flexGrow: 1, minWidth: "40%" },
+  wideFooter: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
+  fill: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Metric } from "@/components/common/metric";
 import { MetricGrid } from "@/components/common/metric-grid";
 import { Panel } from "@/components/common/panel";
@@ -23,7 +23,13 @@ function getMissingDataKey(hasTimes: boolean, hasAltitude: boolean) {
   return hasAltitude ? "noTimes" : "noTimesOrAltitude";
 }
 
-export function TraceStatisticsPanel({ trace }: { trace: Trace }) {
+interface Props {
+  trace: Trace;
+  columnCount: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TraceStatisticsPanel({ trace, columnCount, style }: Props) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const formatter = useFormatter();
@@ -47,8 +53,8 @@ export function TraceStatisticsPanel({ trace }: { trace: Trace }) {
   ] as const;
 
   return (
-    <Panel>
-      <MetricGrid columnCount={3}>
+    <Panel style={style}>
+      <MetricGrid columnCount={columnCount}>
         {statistics
           .filter(({ isShown }) => isShown)
           .map(({ id, measurement }) => (

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Metric } from "@/components/common/metric";
-import { MetricGrid } from "@/components/common/metric-grid";
 import { Panel } from "@/components/common/panel";
 import type { TraceListTotals } from "@/domain/traces/trace";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -18,27 +18,33 @@ export function TraceTotalsPanel({ totals }: { totals: TraceListTotals }) {
   const hours = totals.durationMs / MS_PER_HOUR;
   const hoursText = formatter.formatNumber(hours, getFractionDigits(hours));
   return (
-    <Panel color="primaryContainer">
-      <MetricGrid columnCount={3}>
-        <Metric
-          size="medium"
-          label={t("traces.totals.distance")}
-          measurement={formatter.formatDistance(totals.distanceM, distanceDigits)}
-          testID="total-distance"
-        />
-        <Metric
-          size="medium"
-          label={t("traces.totals.duration")}
-          measurement={{ value: hoursText, unit: "h", text: `${hoursText} h` }}
-          testID="total-duration"
-        />
-        <Metric
-          size="medium"
-          label={t("traces.statistics.ascent")}
-          measurement={formatter.formatAltitude(totals.ascentM)}
-          testID="total-ascent"
-        />
-      </MetricGrid>
+    <Panel color="primaryContainer" style={styles.panel}>
+      <Metric
+        size="medium"
+        style={styles.metric}
+        label={t("traces.totals.distance")}
+        measurement={formatter.formatDistance(totals.distanceM, distanceDigits)}
+        testID="total-distance"
+      />
+      <Metric
+        size="medium"
+        style={styles.metric}
+        label={t("traces.totals.duration")}
+        measurement={{ value: hoursText, unit: "h", text: `${hoursText} h` }}
+        testID="total-duration"
+      />
+      <Metric
+        size="medium"
+        style={styles.metric}
+        label={t("traces.statistics.ascent")}
+        measurement={formatter.formatAltitude(totals.ascentM)}
+        testID="total-ascent"
+      />
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: "row", flexWrap: "wrap" },
+  metric: { flexGrow: 1 },
+});
