@@ -4,7 +4,9 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 import { RoutingError } from "@/domain/routing/route";
 import type { OfflineRouter } from "@/services/routing/offline-router";
-import { openRegionFile } from "@dev/routing/region-file-router";
+import { openRegionFile } from "@dev/routing/open-region-file";
+import { createStandaloneRouter } from "@dev/routing/standalone-router";
+import { createFakeClock } from "@dev/simulation/fake-clock";
 
 const USAGE = "Usage: npm run -s route -- --region AREA.mbtiles --pairs FILE.json";
 
@@ -13,8 +15,8 @@ const coordinatesSchema = z.object({ lat: z.number().min(-85).max(85), lon: z.nu
 const endsSchema = z.object({ from: coordinatesSchema, to: coordinatesSchema });
 
 /** npm runs scripts in the project's root. INIT_CWD is the directory that it was called from. */
-function readArgumentFile(filePath: string): Promise<Buffer> {
-  return readFile(path.resolve(process.env.INIT_CWD ?? "", filePath));
+function resolveArgumentPath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? "", filePath);
 }
 
 async function routePair(router: OfflineRouter, pair: unknown) {
@@ -36,8 +38,9 @@ async function printRoutes(): Promise<void> {
   const { values } = parseArgs({ options: { region: { type: "string" }, pairs: { type: "string" } } });
   if (!values.region || !values.pairs) throw new Error("--region and --pairs are required");
 
-  const { pairs } = pairsFileSchema.parse(JSON.parse(String(await readArgumentFile(values.pairs))));
-  const router = (await openRegionFile(await readArgumentFile(values.region))).createRouter();
+  const { pairs } = pairsFileSchema.parse(JSON.parse(await readFile(resolveArgumentPath(values.pairs), "utf8")));
+  const region = await openRegionFile(resolveArgumentPath(values.region));
+  const router = createStandaloneRouter([region], createFakeClock(0));
   for (const pair of pairs) console.log(JSON.stringify({ index: pair.index, ...(await routePair(router, pair)) }));
 }
 

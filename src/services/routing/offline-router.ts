@@ -34,7 +34,7 @@ export interface OfflineRouter {
 
 export function createOfflineRouter(
   { store, clock }: Pick<ServiceContext, "store" | "clock">,
-  regions: Pick<RegionService, "readTile">,
+  regions: Pick<RegionService, "readStoredTile">,
 ): OfflineRouter {
   let cached: { regions: Region[]; tiles: TileCache } | undefined;
 
@@ -67,7 +67,7 @@ export function createOfflineRouter(
     const tileVersions: Uint8Array[] = [];
     for (const region of listRoutableRegions([west, south, east, north])) {
       await passCheckpoint();
-      const tileBytes = await regions.readTile(region, address);
+      const tileBytes = await regions.readStoredTile(region, address);
       if (tileBytes) tileVersions.push(tileBytes);
     }
     return tileVersions;

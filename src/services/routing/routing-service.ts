@@ -17,7 +17,7 @@ function convertToRoutingError(error: unknown): RoutingError {
 /** Walks inside installed regions are routed on the device, and everything else by the server. */
 export function createRoutingService(
   context: Pick<ServiceContext, "store" | "clock" | "scheduler" | "network">,
-  { regions }: { regions: Pick<RegionService, "readTile"> },
+  { regions }: { regions: Pick<RegionService, "readStoredTile"> },
 ): RoutingService {
   const offlineRouter = createOfflineRouter(context, regions);
   const serverRouter = createValhallaRouter(context);

@@ -1,5 +1,5 @@
 import type { TileAddress } from "@/domain/regions/region";
-import { isInsideTile } from "./clip-line";
+import type { Way } from "../walking/way";
 import { decodeTile, type TileContent, type WayLine } from "./decode-tile";
 import type { Checkpoint, GraphNode, TileGraph } from "./graph";
 import { getLengthUnits, getMetresPerUnit, getPoint, getTileCentre, type GridPoint, TILE_UNITS } from "./grid";
@@ -7,8 +7,23 @@ import { processInBatches } from "./process-in-batches";
 
 const CELL_COUNT = TILE_UNITS * TILE_UNITS;
 
-/** What is at a grid cell: a point along one line, points along several, or a line's end. */
-type CellUse = "single" | "shared" | "end";
+/** Points are counted in a table that repeats across the tile, which is much faster than a `Map` of every cell. */
+const COUNT_TABLE_SIZE = 256;
+
+type RegisteredLine = WayLine & { start: GraphNode; end: GraphNode };
+
+function getCountIndex({ x, y }: GridPoint): number {
+  return (y % COUNT_TABLE_SIZE) * COUNT_TABLE_SIZE + (x % COUNT_TABLE_SIZE);
+}
+
+function getOrCreateNode(nodes: Map<number, GraphNode>, key: number, point: GridPoint): GraphNode {
+  let node = nodes.get(key);
+  if (!node) {
+    node = { point, edges: [], barrierCost: 0, isOnBorder: false };
+    nodes.set(key, node);
+  }
+  return node;
+}
 
 /** Regions that overlap or adjoin hold the same tile, each with some or all of its ways. */
 async function mergeLines(contents: TileContent[], passCheckpoint: Checkpoint): Promise<WayLine[]> {
@@ -25,73 +40,75 @@ async function mergeLines(contents: TileContent[], passCheckpoint: Checkpoint): 
 
 /** Tiles hold no OSM node ids, so ways are joined where they have a point in the same grid cell. */
 function createGraphBuilder(address: TileAddress) {
-  const centre = getTileCentre(address);
-  const metresPerUnit = getMetresPerUnit(centre);
+  const metresPerUnit = getMetresPerUnit(getTileCentre(address));
   const tile: TileGraph = { address, metresPerUnit, edges: [], borderNodes: [], pointCount: 0 };
-  const cellUses = new Map<number, CellUse>();
-  const barrierCosts = new Map<number, number>();
-  const nodes = new Map<number, GraphNode>();
+  const lines: RegisteredLine[] = [];
+  // Where two cells share a table entry, a way gets a node that joins nothing, which is harmless.
+  const pointCounts = new Uint8ClampedArray(COUNT_TABLE_SIZE * COUNT_TABLE_SIZE);
+  /** At barriers and the ends of ways, by cell. Only these join different levels. */
+  const endNodes = new Map<number, GraphNode>();
+  /** By cell and level, because a bridge and the road below it can share a cell. */
+  const innerNodes = new Map<number, GraphNode>();
 
   function getCell({ x, y }: GridPoint): number {
-    return (y - address.y * TILE_UNITS) * TILE_UNITS + (x - address.x * TILE_UNITS);
+    return (y % TILE_UNITS) * TILE_UNITS + (x % TILE_UNITS);
   }
 
-  function registerBarrier({ point, cost }: TileContent["barriers"][number]): void {
-    if (!isInsideTile(point, centre)) return;
-    barrierCosts.set(getCell(point), cost);
-    cellUses.set(getCell(point), "single");
-  }
-
-  function registerLine({ points }: WayLine): void {
-    points.forEach((point, index) => {
-      const cell = getCell(point);
-      if (index > 0 && index < points.length - 1) {
-        const use = cellUses.get(cell);
-        if (use !== "end") cellUses.set(cell, use ? "shared" : "single");
-      } else if (isInsideTile(point, centre)) {
-        cellUses.set(cell, "end");
-      }
-    });
-  }
-
-  function getNode(point: GridPoint, level: number): GraphNode {
-    if (!isInsideTile(point, centre)) {
+  function getEndNode(point: GridPoint): GraphNode {
+    // Clipping makes the only points between cells.
+    if (!Number.isInteger(point.x) || !Number.isInteger(point.y)) {
       const borderNode = { point, edges: [], barrierCost: 0, isOnBorder: true };
       tile.borderNodes.push(borderNode);
       return borderNode;
     }
+    countPoint(point);
+    return getOrCreateNode(endNodes, getCell(point), point);
+  }
 
-    // Levels meet only where a way ends. Elsewhere a bridge and the road below it merely share a cell.
+  function getInnerNode(point: GridPoint, level: number): GraphNode {
     const cell = getCell(point);
-    const key = level === 0 || cellUses.get(cell) === "end" ? cell : cell + level * CELL_COUNT;
-    let node = nodes.get(key);
-    if (!node) {
-      node = { point, edges: [], barrierCost: barrierCosts.get(key) ?? 0, isOnBorder: false };
-      nodes.set(key, node);
-    }
-    return node;
+    return endNodes.get(cell) ?? getOrCreateNode(innerNodes, cell + level * CELL_COUNT, point);
   }
 
-  function splitIntoEdges({ way, points: linePoints }: WayLine): void {
-    let startIndex = 0;
-    let start = getNode(getPoint(linePoints, 0), way.level);
-    for (let index = 1; index < linePoints.length; index += 1) {
-      const point = getPoint(linePoints, index);
-      if (index < linePoints.length - 1 && cellUses.get(getCell(point)) === "single") continue;
-
-      const end = getNode(point, way.level);
-      const points = linePoints.slice(startIndex, index + 1);
-      const edge = { start, end, points, lengthM: getLengthUnits(points) * metresPerUnit, way, tile };
-      tile.edges.push(edge);
-      tile.pointCount += points.length;
-      start.edges.push(edge);
-      end.edges.push(edge);
-      start = end;
-      startIndex = index;
-    }
+  function countPoint(point: GridPoint): void {
+    const countIndex = getCountIndex(point);
+    pointCounts[countIndex] = (pointCounts[countIndex] ?? 0) + 1;
   }
 
-  return { tile, registerBarrier, registerLine, splitIntoEdges };
+  function registerBarrier({ point, cost }: TileContent["barriers"][number]): void {
+    getEndNode(point).barrierCost = cost;
+  }
+
+  function registerLine({ way, points }: WayLine): void {
+    const lastIndex = points.length - 1;
+    points.forEach((point, index) => {
+      if (index > 0 && index < lastIndex) countPoint(point);
+    });
+    lines.push({ way, points, start: getEndNode(getPoint(points, 0)), end: getEndNode(getPoint(points, lastIndex)) });
+  }
+
+  function addEdge(start: GraphNode, end: GraphNode, points: GridPoint[], way: Way): void {
+    const edge = { start, end, points, lengthM: getLengthUnits(points) * metresPerUnit, way, tile };
+    tile.edges.push(edge);
+    tile.pointCount += points.length;
+    start.edges.push(edge);
+    end.edges.push(edge);
+  }
+
+  function splitIntoEdges({ way, points, start, end }: RegisteredLine): void {
+    let edgeStart = start;
+    let edgeStartIndex = 0;
+    points.forEach((point, index) => {
+      if (index === 0 || index === points.length - 1 || pointCounts[getCountIndex(point)] === 1) return;
+      const node = getInnerNode(point, way.level);
+      addEdge(edgeStart, node, points.slice(edgeStartIndex, index + 1), way);
+      edgeStart = node;
+      edgeStartIndex = index;
+    });
+    addEdge(edgeStart, end, points.slice(edgeStartIndex), way);
+  }
+
+  return { tile, lines, registerBarrier, registerLine, splitIntoEdges };
 }
 
 /** `tileVersions` holds the tile's bytes from each region that has it. */
@@ -107,6 +124,6 @@ export async function buildTileGraph(
   const builder = createGraphBuilder(address);
   for (const { barriers } of contents) barriers.forEach(builder.registerBarrier);
   await processInBatches(lines, passCheckpoint, builder.registerLine);
-  await processInBatches(lines, passCheckpoint, builder.splitIntoEdges);
+  await processInBatches(builder.lines, passCheckpoint, builder.splitIntoEdges);
   return builder.tile;
 }

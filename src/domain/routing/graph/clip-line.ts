@@ -10,7 +10,7 @@ export function getBorderSide(offsetUnits: number): number {
   return Math.abs(offsetUnits) < HALF_TILE_UNITS - BORDER_TOLERANCE_UNITS ? 0 : Math.sign(offsetUnits);
 }
 
-export function isInsideTile(point: GridPoint, centre: GridPoint): boolean {
+function isInsideTile(point: GridPoint, centre: GridPoint): boolean {
   return getBorderSide(point.x - centre.x) === 0 && getBorderSide(point.y - centre.y) === 0;
 }
 

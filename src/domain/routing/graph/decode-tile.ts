@@ -1,6 +1,5 @@
-import { VectorTileFeature, VectorTileLayer } from "@mapbox/vector-tile";
+import { VectorTileFeature } from "@mapbox/vector-tile";
 import { range } from "d3-array";
-import { PbfReader } from "pbf";
 import type { TileAddress } from "@/domain/regions/region";
 import { describeWay } from "../walking/describe-way";
 import { getBarrierCost } from "../walking/walking-costs";
@@ -9,12 +8,7 @@ import { clipLine } from "./clip-line";
 import type { Checkpoint } from "./graph";
 import { getTileCentre, type GridPoint, TILE_UNITS } from "./grid";
 import { processInBatches } from "./process-in-batches";
-
-const ROUTING_LAYER_NAME = "routing";
-
-/** Field numbers in the vector tile specification. */
-const TILE_LAYER_FIELD = 3;
-const LAYER_NAME_FIELD = 1;
+import { readRoutingLayer } from "./read-routing-layer";
 
 export interface WayLine {
   way: Way;
@@ -27,23 +21,16 @@ export interface TileContent {
   barriers: { point: GridPoint; cost: number }[];
 }
 
-function readLayerName(layerBytes: Uint8Array): string | null {
-  const reader = new PbfReader(layerBytes);
-  for (let field = reader.nextField(); field !== 0; field = reader.nextField()) {
-    if (field === LAYER_NAME_FIELD) return reader.readString();
+/** Moves `points` in place from tile to grid coordinates. Returns false when any of them is outside the tile. */
+function moveToGrid(points: GridPoint[], { x, y }: TileAddress): boolean {
+  const size = TILE_UNITS;
+  let isInside = true;
+  for (const point of points) {
+    isInside &&= point.x >= 0 && point.y >= 0 && point.x < size && point.y < size;
+    point.x += x * size;
+    point.y += y * size;
   }
-  return null;
-}
-
-/** `VectorTile` would also decode the strings of every layer that the map draws. */
-function findRoutingLayer(tileBytes: Uint8Array): VectorTileLayer | null {
-  const reader = new PbfReader(tileBytes);
-  for (let field = reader.nextField(); field !== 0; field = reader.nextField()) {
-    if (field !== TILE_LAYER_FIELD) continue;
-    const layerBytes = reader.readBytes();
-    if (readLayerName(layerBytes) === ROUTING_LAYER_NAME) return new VectorTileLayer(new PbfReader(layerBytes));
-  }
-  return null;
+  return isInside;
 }
 
 export async function decodeTile(
@@ -52,23 +39,23 @@ export async function decodeTile(
   passCheckpoint: Checkpoint,
 ): Promise<TileContent> {
   const content: TileContent = { lines: [], barriers: [] };
-  const layer = findRoutingLayer(tileBytes);
+  const layer = await readRoutingLayer(tileBytes, passCheckpoint);
   if (!layer) return content;
-
-  const centre = getTileCentre(address);
-  const moveToGrid = ({ x, y }: GridPoint) => ({ x: address.x * TILE_UNITS + x, y: address.y * TILE_UNITS + y });
 
   function addBarrier(feature: VectorTileFeature): void {
     const cost = getBarrierCost(feature.properties as Tags);
     const point = feature.loadGeometry()[0]?.[0];
-    if (point && cost > 0) content.barriers.push({ point: moveToGrid(point), cost });
+    if (point && cost > 0 && moveToGrid([point], address)) content.barriers.push({ point, cost });
   }
 
   function addWay(feature: VectorTileFeature): void {
     const way = describeWay(feature.properties as Tags);
     if (!way) return;
     for (const line of feature.loadGeometry()) {
-      for (const points of clipLine(line.map(moveToGrid), centre)) content.lines.push({ way, points });
+      if (line.length < 2) continue;
+      const isInside = moveToGrid(line, address);
+      if (isInside) content.lines.push({ way, points: line });
+      else content.lines.push(...clipLine(line, getTileCentre(address)).map((points) => ({ way, points })));
     }
   }
 

@@ -2,7 +2,7 @@ import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from "@/domain/geo/angles
 import type { TileAddress } from "@/domain/regions/region";
 import { getBorderSide } from "./clip-line";
 import type { Edge, GraphNode, TileGraph } from "./graph";
-import { getDistanceUnits, getGridBearingDeg, getPoint, getTileCentre } from "./grid";
+import { getGridBearingDeg, getPoint, getTileCentre } from "./grid";
 
 /**
  * Both tiles usually hold the same segment and compute the same crossing. The tile builder shortens a segment that is
@@ -29,13 +29,16 @@ function getOutwardBearingDeg(borderNode: GraphNode, { start, points }: Edge): n
 /** The border node of `neighbour` at which `edge` continues, or null where the data ends. */
 export function findContinuation(borderNode: GraphNode, edge: Edge, neighbour: TileGraph): GraphNode | null {
   const bearingDeg = getOutwardBearingDeg(borderNode, edge);
+  const { x, y } = borderNode.point;
   let nearestNode = null;
   let nearestUnits = MAX_BORDER_OFFSET_UNITS;
 
   for (const candidate of neighbour.borderNodes) {
-    const offsetUnits = getDistanceUnits(borderNode.point, candidate.point);
+    // Along one border, one of the two differences is 0.
+    const offsetUnits = Math.abs(candidate.point.x - x) + Math.abs(candidate.point.y - y);
+    if (offsetUnits >= nearestUnits) continue;
     const candidateEdge = candidate.edges[0];
-    if (offsetUnits >= nearestUnits || candidateEdge?.way.level !== edge.way.level) continue;
+    if (candidateEdge?.way.level !== edge.way.level) continue;
 
     const deviationDeg = normalizeSignedAngleDeg(getOutwardBearingDeg(candidate, candidateEdge) + 180 - bearingDeg);
     const offsetAngleDeg = getGridBearingDeg(borderNode.point, candidate.point) - bearingDeg;

@@ -1,5 +1,6 @@
 import { least } from "d3-array";
 import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import type { Edge } from "../graph/graph";
 import { getGridBearingDeg, getPoint, getPointAlong } from "../graph/grid";
 import type { Maneuver } from "../route";
 import { getNodeAhead, reverseTraversal, type Traversal, traverseEdge } from "../search/path";
@@ -12,8 +13,16 @@ const MIN_DISTINCT_TURN_DEG = 25;
 /** A kerb or a doorstep needs no instruction. */
 const MIN_STAIRS_LENGTH_M = 5;
 
+const SAME_LENGTH_TOLERANCE_M = 0.001;
+
 function getDepartureBearingDeg({ edge, points }: Traversal): number {
   return getGridBearingDeg(getPoint(points, 0), getPointAlong(points, DIRECTION_SAMPLE_M / edge.tile.metresPerUnit));
+}
+
+/** Overlapping regions, or a square drawn along a street, put a second edge on the same ground. */
+function isSameStretch(edge: Edge, other: Edge): boolean {
+  const hasSameEnds = [edge.start, edge.end].every((node) => node === other.start || node === other.end);
+  return hasSameEnds && Math.abs(edge.lengthM - other.lengthM) < SAME_LENGTH_TOLERANCE_M;
 }
 
 /** The other ways out of the junction. Someone who follows a road does not mistake a path or a driveway for it. */
@@ -22,7 +31,8 @@ function findAlternatives(incoming: Traversal, outgoing: Traversal): Traversal[]
   const [incomingWay, outgoingWay] = [incoming.edge.way, outgoing.edge.way];
   const isFollowingRoad = isRoad(incomingWay) && isRoad(outgoingWay) && incomingWay.name === outgoingWay.name;
   return node.edges
-    .filter((edge) => edge !== incoming.edge && edge !== outgoing.edge && (!isFollowingRoad || isRoad(edge.way)))
+    .filter((edge) => !isSameStretch(edge, incoming.edge) && !isSameStretch(edge, outgoing.edge))
+    .filter((edge) => !isFollowingRoad || isRoad(edge.way))
     .map((edge) => traverseEdge(edge, edge.start === node ? 1 : -1));
 }
 

@@ -5,6 +5,9 @@ import { getDistanceUnits } from "../graph/grid";
 import { getTransitionCost } from "../walking/walking-costs";
 import { getNodeAhead, type Traversal, traverseEdge, traverseFromPosition } from "./path";
 
+/** No long walk is straight. Expecting a detour saves tiles, and rarely misses the cheapest path by over 2 %. */
+const LONG_WALK = { minDistanceM: 3000, detourFactor: 1.2 };
+
 /** The cheapest known way to `node`, which arrives along `edge`. */
 export interface Label {
   node: GraphNode;
@@ -12,6 +15,8 @@ export interface Label {
   direction: number;
   cost: number;
   previous: Label | null;
+  /** True once it has been expanded, or replaced by a cheaper label. */
+  isClosed: boolean;
 }
 
 interface FrontierOptions {
@@ -21,7 +26,7 @@ interface FrontierOptions {
   travelDirection: number;
   maxGrade: number;
   /** Called after a node has received its first label or a cheaper one. */
-  onNodeLabelled: (node: GraphNode) => void;
+  onLabel: (label: Label) => void;
 }
 
 export type Frontier = ReturnType<typeof createFrontier>;
@@ -31,22 +36,27 @@ export function isWrongWay({ way }: Edge, direction: number): boolean {
 }
 
 /** One half of a bidirectional A* search. */
-export function createFrontier({ origin, goal, travelDirection, maxGrade, onNodeLabelled }: FrontierOptions) {
+export function createFrontier({ origin, goal, travelDirection, maxGrade, onLabel }: FrontierOptions) {
   const labels = new Map<GraphNode, Label>();
   const queue = new FlatQueue<Label>();
   const metresPerUnit = Math.min(origin.edge.tile.metresPerUnit, goal.edge.tile.metresPerUnit);
+  const isLongWalk = getDistanceUnits(origin.point, goal.point) * metresPerUnit >= LONG_WALK.minDistanceM;
+  const costPerUnit = isLongWalk ? metresPerUnit * LONG_WALK.detourFactor : metresPerUnit;
 
   /** The two frontiers' estimates for a node add up to 0, so their priorities add up to a whole path's cost. */
   function estimateCost({ point }: GraphNode): number {
-    return ((getDistanceUnits(point, goal.point) - getDistanceUnits(point, origin.point)) * metresPerUnit) / 2;
+    return ((getDistanceUnits(point, goal.point) - getDistanceUnits(point, origin.point)) * costPerUnit) / 2;
   }
 
   function offerLabel(node: GraphNode, edge: Edge, direction: number, cost: number, previous: Label | null): void {
-    if (cost >= (labels.get(node)?.cost ?? Infinity)) return;
-    const label = { node, edge, direction, cost, previous };
+    const oldLabel = labels.get(node);
+    if (cost >= (oldLabel?.cost ?? Infinity) || oldLabel?.isClosed) return;
+    if (oldLabel) oldLabel.isClosed = true;
+
+    const label = { node, edge, direction, cost, previous, isClosed: false };
     labels.set(node, label);
     queue.push(label, cost + estimateCost(node));
-    onNodeLabelled(node);
+    onLabel(label);
   }
 
   function labelOrigin(): void {

@@ -31,19 +31,27 @@ export async function searchGraph(
   end: EdgePosition,
   maxGrade: number,
 ): Promise<SearchResult> {
-  const sharedOptions = { maxGrade, onNodeLabelled: checkMeeting };
-  const forward = createFrontier({ ...sharedOptions, origin: start, goal: end, travelDirection: 1 });
-  const backward = createFrontier({ ...sharedOptions, origin: end, goal: start, travelDirection: -1 });
+  const forward: Frontier = createFrontier({
+    origin: start,
+    goal: end,
+    travelDirection: 1,
+    maxGrade,
+    onLabel: (label) => checkMeeting(label, backward.labels.get(label.node)),
+  });
+  const backward: Frontier = createFrontier({
+    origin: end,
+    goal: start,
+    travelDirection: -1,
+    maxGrade,
+    onLabel: (label) => checkMeeting(forward.labels.get(label.node), label),
+  });
   const directTraversal = findDirectTraversal(start, end);
   let bestCost = directTraversal ? directTraversal.lengthM * start.edge.way.costPerMetre : Infinity;
   let meeting: { forwardLabel: Label; backwardLabel: Label } | undefined;
 
-  function checkMeeting(node: GraphNode): void {
-    const forwardLabel = forward.labels.get(node);
-    const backwardLabel = forwardLabel && backward.labels.get(node);
-    if (!backwardLabel) return;
-
-    const cost = forwardLabel.cost + node.barrierCost + backwardLabel.cost;
+  function checkMeeting(forwardLabel?: Label, backwardLabel?: Label): void {
+    if (!forwardLabel || !backwardLabel) return;
+    const cost = forwardLabel.cost + forwardLabel.node.barrierCost + backwardLabel.cost;
     if (cost >= bestCost) return;
     bestCost = cost;
     meeting = { forwardLabel, backwardLabel };
@@ -54,10 +62,11 @@ export async function searchGraph(
   for (let nodeCount = 0; getLowestPriority(forward) + getLowestPriority(backward) < bestCost; nodeCount += 1) {
     if (nodeCount % NODES_PER_CHECKPOINT === 0) await source.passCheckpoint();
 
-    const frontier = forward.queue.length <= backward.queue.length ? forward : backward;
+    // Growing both at the same rate makes the smaller network run out first.
+    const frontier = forward.labels.size <= backward.labels.size ? forward : backward;
     const label = frontier.queue.pop();
-    // A label that a cheaper one has replaced stays in the queue.
-    if (!label || frontier.labels.get(label.node) !== label) continue;
+    if (!label || label.isClosed) continue;
+    label.isClosed = true;
 
     const { node, edge } = label;
     if (node.isOnBorder && node.edges.includes(edge)) {

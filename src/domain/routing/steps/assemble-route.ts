@@ -57,6 +57,15 @@ export function assembleRoute(rawRoute: RawRoute, from: Coordinates, to: Coordin
   const startGapM = getDistanceM(from, pathStart);
   const endGapM = getDistanceM(pathEnd, to);
   const hasStartLeg = startGapM >= MIN_OFF_PATH_LEG_M;
+  if (hasStartLeg && getDistanceM(from, to) <= startGapM + endGapM) {
+    // Walking straight there means less walking off-path than going to the nearest way and leaving it again.
+    return assembleRoute(
+      { polyline: [from], startName: null, maneuvers: [], durationMs: 0, hardestGrade: null },
+      from,
+      to,
+    );
+  }
+
   const hasEndLeg = endGapM >= MIN_OFF_PATH_LEG_M;
   const hasEndSegment = endGapM >= MIN_SEGMENT_M;
   const hasMappedLeg = line.totalM >= MIN_LEG_M;

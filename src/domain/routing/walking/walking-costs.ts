@@ -9,6 +9,8 @@ import { isRoad, type Tags, type Way, type WayKind } from "./way";
 const GRADE_FACTORS = [1, 1.39, 2.19, 3.47, 7.5, 14, 26.7];
 
 const DRIVEWAY_FACTOR = 5;
+/** A square is mapped as its outline, which nobody follows unless it is the only connection. */
+const AREA_OUTLINE_FACTOR = 5;
 const ALLEY_FACTOR = 2;
 const ROUNDABOUT_FACTOR = 2;
 const BESIDE_PAVEMENT_FACTOR = 1.3;
@@ -27,6 +29,7 @@ const GATES = new Set<string | undefined>(["gate", "lift_gate", "swing_gate", "s
 
 function getUseFactor(tags: Tags, kind: WayKind): number {
   if (tags.service === "driveway") return DRIVEWAY_FACTOR;
+  if (tags.area === "yes") return AREA_OUTLINE_FACTOR;
   if (tags.service === "alley") return ALLEY_FACTOR;
   if (!isRoad({ kind })) return 1;
 
@@ -45,7 +48,7 @@ export function getTransitionCost(previous: Way, next: Way): number {
   if (next.kind === "ferry" && previous.kind !== "ferry") return FERRY_COST;
 
   const restrictionCost = next.isRestricted && !previous.isRestricted ? RESTRICTED_COST : 0;
-  if (next.kind === "stairs") return restrictionCost + STAIRS_COST;
+  if (next.kind === "stairs" && next !== previous) return restrictionCost + STAIRS_COST;
   return next.name === previous.name ? restrictionCost : restrictionCost + NAME_CHANGE_COST;
 }
 

@@ -1,0 +1,33 @@
+import { range } from "d3-array";
+import { gzipSync } from "fflate";
+import { fromGeojsonVt } from "vt-pbf";
+import { readRoutingLayer } from "../read-routing-layer";
+
+/** Enough for each layer to span several inflate chunks. */
+const FEATURE_COUNT = 6000;
+
+function createStoredTile(layerNames: string[]): Uint8Array {
+  const features = range(FEATURE_COUNT).map((index) => ({ type: 1, geometry: [[index, index]], tags: {} }));
+  const layers = Object.fromEntries(layerNames.map((name) => [name, { features }]));
+  return gzipSync(fromGeojsonVt(layers as never));
+}
+
+const passCheckpoint = async () => {};
+
+it("finds the layer after other layers", async () => {
+  const layer = await readRoutingLayer(createStoredTile(["water", "building", "routing"]), passCheckpoint);
+
+  expect(layer).toMatchObject({ name: "routing", length: FEATURE_COUNT });
+});
+
+it("does not need the bytes that follow the layer", async () => {
+  const storedTile = createStoredTile(["routing", "water", "building"]);
+
+  const layer = await readRoutingLayer(storedTile.subarray(0, storedTile.length / 2), passCheckpoint);
+
+  expect(layer).toHaveLength(FEATURE_COUNT);
+});
+
+it("returns null for a tile without the layer", async () => {
+  expect(await readRoutingLayer(createStoredTile(["water"]), passCheckpoint)).toBeNull();
+});

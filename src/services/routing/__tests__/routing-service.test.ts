@@ -1,0 +1,117 @@
+import { createStore } from "jotai";
+import { installedRegionsAtom } from "@/atoms/region-atoms";
+import { settingsAtom } from "@/atoms/settings-atoms";
+import { DEFAULT_SETTINGS } from "@/domain/settings/settings";
+import { createScheduler } from "@/services/scheduler/scheduler";
+import { installRegionFile } from "@dev/regions/install-region-file";
+import { createRegionTiles } from "@dev/routing/create-region-tiles";
+import { FAKE_ROUTER_URL, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
+import { describeRegion } from "@dev/routing/standalone-router";
+import { createFakeClock } from "@dev/simulation/fake-clock";
+import { createFakeNetwork } from "@dev/simulation/fake-network";
+import { launchApp } from "@dev/simulation/simulated-app";
+import { createRoutingService } from "../routing-service";
+import { createWay, expectLengthM, getBounds, getCoordinates, type Position } from "./test-map";
+
+const ON_PATH: Position = [400, 0];
+const ON_ALPINE_PATH: Position = [400, 400];
+const FAR_FROM_WAYS: Position = [4000, 4000];
+const OUTSIDE_REGION: Position = [6000, 0];
+
+const regionTiles = createRegionTiles(
+  [createWay({}, [0, 0], ON_PATH), createWay({ sac_scale: "alpine_hiking" }, ON_PATH, ON_ALPINE_PATH)],
+  getBounds([-5000, -5000], [5000, 5000]),
+);
+
+function createService({ routerUrl = FAKE_ROUTER_URL, isRoutable = true, readTile = regionTiles.readTile } = {}) {
+  const [store, clock, network] = [createStore(), createFakeClock(0), createFakeNetwork()];
+  store.set(settingsAtom, { ...DEFAULT_SETTINGS, routerUrl });
+  store.set(installedRegionsAtom, [{ ...describeRegion(regionTiles, 0), isRoutable }]);
+  const routing = createRoutingService(
+    { store, clock, network, scheduler: createScheduler(clock) },
+    { regions: { readStoredTile: (_region, address) => readTile(address) } },
+  );
+  const requestRoute = (to: Position, mode: "walk" | "drive" = "walk", signal?: AbortSignal) =>
+    routing.route(getCoordinates([0, 0]), getCoordinates(to), mode, "en", signal);
+  return { network, server: startFakeValhallaServer(network), requestRoute };
+}
+
+it("routes a walk inside a region without a request", async () => {
+  const { requestRoute, network } = createService();
+
+  expectLengthM(await requestRoute(ON_PATH), 400);
+  expect(network.requests).toEqual([]);
+});
+
+describe("the server", () => {
+  it.each<[string, Position, "walk" | "drive"]>([
+    ["a drive", ON_PATH, "drive"],
+    ["a walk that leaves the region", OUTSIDE_REGION, "walk"],
+    ["a walk for which the region has no way", FAR_FROM_WAYS, "walk"],
+  ])("routes %s", async (_description, to, mode) => {
+    const { requestRoute, server } = createService();
+
+    await requestRoute(to, mode);
+
+    expect(server.routeRequests).toHaveLength(1);
+  });
+
+  it("routes a walk in a region that was built with another profile", async () => {
+    const { requestRoute, server } = createService({ isRoutable: false });
+
+    await requestRoute(ON_PATH);
+
+    expect(server.routeRequests).toHaveLength(1);
+  });
+
+  it("is not asked about a walk that is too difficult", async () => {
+    await expect(createService().requestRoute(ON_ALPINE_PATH)).rejects.toMatchObject({ failure: "tooDifficult" });
+  });
+
+  it("is not asked about a cancelled walk", async () => {
+    const { requestRoute, network } = createService();
+
+    await expect(requestRoute(ON_PATH, "walk", AbortSignal.abort())).rejects.toThrow("signal aborted");
+    expect(network.requests).toEqual([]);
+  });
+});
+
+describe("in airplane mode", () => {
+  it.each([
+    [OUTSIDE_REGION, "noConnection"],
+    [FAR_FROM_WAYS, "noRoute"],
+  ])("a walk to %j fails as %s", async (to, failure) => {
+    const { requestRoute, network } = createService();
+    network.setOnline(false);
+
+    await expect(requestRoute(to)).rejects.toMatchObject({ failure });
+  });
+
+  it("a walk across the installed Helsinki region follows named streets", async () => {
+    const app = await launchApp();
+    await installRegionFile(app);
+    app.adapters.network.setOnline(false);
+    const [station, marketSquare] = [
+      { lat: 60.1708, lon: 24.9414 },
+      { lat: 60.1676, lon: 24.952 },
+    ];
+
+    const route = await app.runtime.routing.route(station, marketSquare, "walk", "en");
+
+    expect(route.steps.map(({ name }) => name)).toContain("Kaivokatu");
+  });
+});
+
+it("reports a missing address for a walk outside the regions", async () => {
+  const { requestRoute } = createService({ routerUrl: "" });
+
+  await expect(requestRoute(OUTSIDE_REGION)).rejects.toMatchObject({ failure: "notConfigured" });
+});
+
+it("reports a damaged tile as no route, and logs the cause", async () => {
+  const logWarning = jest.spyOn(console, "warn").mockImplementation();
+  const { requestRoute } = createService({ routerUrl: "", readTile: async () => new Uint8Array(40).fill(0x1f) });
+
+  await expect(requestRoute(ON_PATH)).rejects.toMatchObject({ failure: "noRoute" });
+  expect(logWarning).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,38 @@
+import { i18n } from "@/i18n";
+import { wordInstruction } from "../word-instruction";
+
+type StepDescription = Parameters<typeof wordInstruction>[1];
+
+const PLAIN_STEP = { maneuver: "left", name: null, exitNumber: null, maneuverBearingDeg: 0, isOffPath: false } as const;
+const PREVIOUS_NAME = "Kaivokatu";
+
+describe.each<[Partial<StepDescription>, string, string]>([
+  [{}, "Turn left", "Käänny vasemmalle"],
+  [{ name: "Rue d'Ostende" }, "Turn left onto Rue d'Ostende", "Käänny vasemmalle: Rue d'Ostende"],
+  [{ name: PREVIOUS_NAME }, "Turn left to stay on Kaivokatu", "Käänny vasemmalle, Kaivokatu jatkuu"],
+  [{ maneuver: "continue", name: "Bulevardi" }, "Continue onto Bulevardi", "Jatka suoraan: Bulevardi"],
+  [
+    { maneuver: "roundabout", exitNumber: 3, name: "Ring I" },
+    "At the roundabout, take the third exit onto Ring I",
+    "Poistu liikenneympyrästä kolmannesta liittymästä: Ring I",
+  ],
+  [
+    { maneuver: "roundabout", exitNumber: 7 },
+    "At the roundabout, take exit 7",
+    "Poistu liikenneympyrästä liittymästä numero 7",
+  ],
+  [{ maneuver: "stairs", maneuverBearingDeg: 90 }, "Turn right and take the steps", "Käänny oikealle portaisiin"],
+  [{ maneuver: "ferry", name: "Suomenlinna" }, "Take the ferry: Suomenlinna", "Jatka lautalla: Suomenlinna"],
+  [{ isOffPath: true, name: "Bulevardi" }, "Head to Bulevardi", "Siirry reitin alkuun: Bulevardi"],
+  [{ maneuver: "arrive", isOffPath: true }, "Arrive at your destination", "Saavut määränpäähän"],
+])("a step with %j", (fields, expectedEnglish, expectedFinnish) => {
+  const step = { ...PLAIN_STEP, ...fields };
+
+  it(`reads "${expectedEnglish}" in English`, () => {
+    expect(wordInstruction(i18n.getFixedT("en"), step, PREVIOUS_NAME)).toBe(expectedEnglish);
+  });
+
+  it(`reads "${expectedFinnish}" in Finnish`, () => {
+    expect(wordInstruction(i18n.getFixedT("fi"), step, PREVIOUS_NAME)).toBe(expectedFinnish);
+  });
+});
