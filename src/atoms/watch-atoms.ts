@@ -1,3 +1,4 @@
 import { atom } from "jotai";
+import type { WatchState } from "@/domain/watch/watch-state";
 
-export const watchStateAtom = atom<"notPaired" | "appNotInstalled" | "notReachable" | "reachable">("notPaired");
+export const watchStateAtom = atom<WatchState>("notPaired");

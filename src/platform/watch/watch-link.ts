@@ -1,6 +1,9 @@
+import { Platform } from "react-native";
 import type { WatchLink } from "@/ports/watch-link";
+import { createAppleWatchLink } from "./apple-watch-link";
+import { createWearOsLink } from "./wear-os-link";
 
-// SKELETON
 export function createWatchLink(): WatchLink {
-  return {} as WatchLink;
+  if (Platform.OS === "android") return createWearOsLink();
+  return createAppleWatchLink(() => import("react-native-watch-connectivity"));
 }
