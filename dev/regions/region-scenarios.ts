@@ -11,6 +11,7 @@ import {
   FAKE_TILE_SOURCE_URL,
   type FakeTileSource,
   replyWithStatus,
+  stallRequest,
   startAreaDownload,
 } from "./fake-tile-source";
 import { loadHelsinkiBytes } from "./helsinki-asset";
@@ -85,7 +86,11 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
     ...DOWNLOAD_DIALOG,
     interactions: [...OPEN_DOWNLOAD_DIALOG, { testId: "name-input", text: "Nuuksio" }, "start-download"],
     async prepare(app) {
-      await selectWorldTileSource(app, { remainingTileCount: 300 });
+      await selectWorldTileSource(app, {
+        remainingTileCount: 300,
+        // The map behind the dialog requests lower zooms, and must finish loading.
+        onFault: (request) => (request.url.includes("/14/") ? stallRequest(request) : replyWithStatus(204)(request)),
+      });
       app.runtime.map.showBounds(NUUKSIO_BOUNDS);
     },
   },

@@ -8,6 +8,7 @@ import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 
 /** Leaves ten results after the entries of long streets and rivers have been merged. */
 const MAX_MATCH_COUNT = 100;
+const PLACES_PER_STATEMENT = 100;
 
 const COLUMNS = [
   "kind",
@@ -52,10 +53,13 @@ function createSearchText(place: IndexedPlace): string {
 
 export async function insertPlaces(transaction: SqlWriter, places: IndexedPlace[]): Promise<void> {
   const rowPlaceholders = `(${COLUMNS.map(() => "?").join()}, ?)`;
-  await transaction.run(
-    `INSERT INTO places (${COLUMNS.join()}, searchText) VALUES ${places.map(() => rowPlaceholders).join()}`,
-    places.flatMap((place) => [...COLUMNS.map((column) => place[column]), createSearchText(place)]),
-  );
+  for (let index = 0; index < places.length; index += PLACES_PER_STATEMENT) {
+    const batch = places.slice(index, index + PLACES_PER_STATEMENT);
+    await transaction.run(
+      `INSERT INTO places (${COLUMNS.join()}, searchText) VALUES ${batch.map(() => rowPlaceholders).join()}`,
+      batch.flatMap((place) => [...COLUMNS.map((column) => place[column]), createSearchText(place)]),
+    );
+  }
 }
 
 /** `terms` comes from `splitSearchTerms`, so it has no query operators. Costs are squared, as SQLite may lack sqrt. */

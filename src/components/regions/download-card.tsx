@@ -1,11 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/common/button";
+import { ButtonRow } from "@/components/common/button-row";
 import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
-import { SPACING } from "@/constants/layout";
 import type { RegionDownload } from "@/domain/regions/region-transfer";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -23,34 +21,31 @@ export function DownloadCard({ download }: { download: RegionDownload }) {
         {name}
       </Text>
       <DownloadProgressView download={download} />
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          label={t("regions.download.discard")}
-          onPress={() => setIsConfirmingDiscard(true)}
-          testID="discard-download"
-          style={styles.action}
-        />
-        {download.status === "paused" ? (
-          <Button
-            variant="tonal"
-            icon="play"
-            label={t("regions.download.resume")}
-            onPress={() => void regions.resumeDownload(id)}
-            testID="resume-download"
-            style={styles.action}
-          />
-        ) : (
-          <Button
-            variant="tonal"
-            icon="pause"
-            label={t("regions.download.pause")}
-            onPress={() => void regions.pauseDownload(id)}
-            testID="pause-download"
-            style={styles.action}
-          />
-        )}
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            variant: "secondary",
+            label: t("regions.download.discard"),
+            onPress: () => setIsConfirmingDiscard(true),
+            testID: "discard-download",
+          },
+          download.status === "paused"
+            ? {
+                variant: "tonal",
+                icon: "play",
+                label: t("regions.download.resume"),
+                onPress: () => void regions.resumeDownload(id),
+                testID: "resume-download",
+              }
+            : {
+                variant: "tonal",
+                icon: "pause",
+                label: t("regions.download.pause"),
+                onPress: () => void regions.pauseDownload(id),
+                testID: "pause-download",
+              },
+        ]}
+      />
       {isConfirmingDiscard && (
         <ConfirmDialog
           isDestructive
@@ -64,8 +59,3 @@ export function DownloadCard({ download }: { download: RegionDownload }) {
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
-  action: { flexGrow: 1, minWidth: "40%" },
-});

@@ -17,10 +17,14 @@ import { SectionLabel } from "@/components/common/section-label";
 import { StatusMessage } from "@/components/common/status-message";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { DownloadCard } from "./download-card";
 import { ImportCard } from "./import-card";
 import { RegionCard } from "./region-card";
 import { StoragePanel } from "./storage-panel";
+
+/** In a shorter window, or with larger text, fixed actions would leave no room for the list, so they scroll with it. */
+const FOOTER_MIN_WINDOW_HEIGHT = 500;
 
 export function OfflineMapsScreen() {
   const { t } = useTranslation();
@@ -32,8 +36,10 @@ export function OfflineMapsScreen() {
   const { tileSourceUrl } = useAtomValue(settingsAtom);
   const showNotice = useSetAtom(noticeAtom);
   const openTab = useOpenTab();
+  const { height, fontScale } = useWindowLayout();
   useFocusEffect(regions.measureStorage);
 
+  const hasFooter = height / fontScale >= FOOTER_MIN_WINDOW_HEIGHT;
   const isEmpty = installedRegions.length === 0 && downloads.length === 0;
   const isImporting = regionImport !== null && regionImport.status !== "failed";
 
@@ -43,7 +49,7 @@ export function OfflineMapsScreen() {
   }
 
   // The import is shown in place of the button that started it, where a long list cannot scroll it out of view.
-  const footer = (
+  const actions = (
     <>
       {regionImport && <ImportCard regionImport={regionImport} />}
       {!regionImport && tileSourceUrl !== "" && (
@@ -68,7 +74,12 @@ export function OfflineMapsScreen() {
   );
 
   return (
-    <Screen header={<StackHeader title={t("regions.title")} />} footer={footer} testID="offline-maps-screen">
+    <Screen
+      header={<StackHeader title={t("regions.title")} />}
+      footer={hasFooter && actions}
+      testID="offline-maps-screen"
+    >
+      {!hasFooter && actions}
       {isEmpty ? (
         <StatusMessage icon="map-plus" title={t("regions.empty.title")} message={t("regions.empty.message")} />
       ) : (

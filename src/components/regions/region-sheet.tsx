@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/button";
+import { ButtonRow } from "@/components/common/button-row";
 import { Sheet } from "@/components/common/sheet";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
@@ -39,24 +40,24 @@ export function RegionSheet({ region, onShow, onRename, onDelete, onClose }: Pro
           {attribution}
         </Text>
       )}
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          icon="pencil-outline"
-          label={t("common.rename")}
-          onPress={onRename}
-          testID="rename-region"
-          style={styles.action}
-        />
-        <Button
-          variant="destructiveSecondary"
-          icon="trash-can-outline"
-          label={t("common.delete")}
-          onPress={onDelete}
-          testID="delete-region"
-          style={styles.action}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            variant: "secondary",
+            icon: "pencil-outline",
+            label: t("common.rename"),
+            onPress: onRename,
+            testID: "rename-region",
+          },
+          {
+            variant: "destructiveSecondary",
+            icon: "trash-can-outline",
+            label: t("common.delete"),
+            onPress: onDelete,
+            testID: "delete-region",
+          },
+        ]}
+      />
       <Button isLarge icon="map-outline" label={t("regions.region.show")} onPress={onShow} testID="show-region" />
     </Sheet>
   );
@@ -65,6 +66,4 @@ export function RegionSheet({ region, onShow, onRename, onDelete, onClose }: Pro
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.screen },
   details: { flex: 1, gap: SPACING.tight },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
-  action: { flexGrow: 1, minWidth: "40%" },
 });

@@ -24,7 +24,13 @@ export function RegionThumbnailView({ region, size }: { region: Region; size: nu
     <View aria-hidden testID="region-thumbnail" style={[styles.frame, { backgroundColor: colors.builtUp }]}>
       <Svg width={size} height={size} viewBox={`0 0 ${THUMBNAIL_UNITS} ${THUMBNAIL_UNITS}`}>
         {images.map(({ left, top, size: side, dataUri }) => (
-          <Image key={`${left},${top}`} x={left} y={top} width={side} height={side} href={{ uri: dataUri }} />
+          <Image
+            key={`${left},${top}`}
+            transform={`translate(${left} ${top})`}
+            width={side}
+            height={side}
+            href={{ uri: dataUri }}
+          />
         ))}
         <Path d={paths.vegetation ?? ""} fill={colors.forest} />
         <Path d={paths.water ?? ""} fill={colors.water} />

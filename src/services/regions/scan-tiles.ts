@@ -15,7 +15,6 @@ import type { RegionDirectory } from "./region-directory";
 /** OpenMapTiles has every name at this zoom. */
 const INDEXED_ZOOM = 14;
 const PLACES_PER_TRANSACTION = 2000;
-const PLACES_PER_STATEMENT = 100;
 const INDEX_BYTES_PER_PLACE = 120;
 
 /** A damaged image only leaves a gap in the map, so its signature is all that needs checking. */
@@ -68,11 +67,10 @@ export async function scanTiles(
   let unsavedPlaces: IndexedPlace[] = [];
   let scannedTileCount = 0;
 
-  function savePlaces(): Promise<void> {
+  async function savePlaces(): Promise<void> {
     directory.checkStorage(unsavedPlaces.length * INDEX_BYTES_PER_PLACE);
-    return placeIndex.runTransaction(async (transaction) => {
-      while (unsavedPlaces.length > 0) await insertPlaces(transaction, unsavedPlaces.splice(0, PLACES_PER_STATEMENT));
-    });
+    await placeIndex.runTransaction((transaction) => insertPlaces(transaction, unsavedPlaces));
+    unsavedPlaces = [];
   }
 
   let page = await readTilePage(tiles, PAGE_SIZES[format]);

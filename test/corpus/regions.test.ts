@@ -1,0 +1,139 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { range, sum } from "d3-array";
+import type { Region } from "@/domain/regions/region";
+import { verifyTile } from "@/domain/regions/tile-data";
+import { listTiles } from "@/domain/regions/tile-pyramid";
+import { installRegionFile } from "@dev/regions/install-region-file";
+import { createTileServer } from "@dev/regions/tile-server";
+import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { buildRegion } from "../../scripts/region/region-builder";
+import { getCorpusPath } from "./corpus-path";
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), "taival-regions-"));
+const outputPath = path.join(outputDirectory, "area.mbtiles");
+
+let app: SimulatedApp;
+let region: Region;
+
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+async function buildAndImport(inputPath: string, seaPolygonsPath?: string): Promise<void> {
+  await buildRegion({ inputPath, outputPath, seaPolygonsPath });
+  app = await launchApp({ settings: { tileSourceUrl: "https://tiles.test/tiles.json" } });
+  region = await installRegionFile(app, outputPath);
+}
+
+/** The attributes of every feature of a layer at zoom 14. */
+async function readLayer(layerName: string) {
+  const features = listTiles({ ...region, minZoom: 14 }).map(async (address) => {
+    const data = await app.runtime.regions.readTile(region, address);
+    const layer = data?.length ? (await verifyTile(data, "vector", async () => {}))?.layers[layerName] : null;
+    return layer ? range(layer.length).map((index) => ({ ...layer.feature(index).properties })) : [];
+  });
+  return (await Promise.all(features)).flat();
+}
+
+async function findBestPlace(text: string) {
+  return (await app.runtime.places.searchPlaces(text, null))[0];
+}
+
+describe("Liechtenstein", () => {
+  beforeAll(() => buildAndImport(getCorpusPath("osm", "liechtenstein.osm.pbf")));
+
+  it("is routable within the extract's bounds", () => {
+    expect(region).toMatchObject({ isRoutable: true, bounds: [9.471078, 47.04774, 9.636217, 47.27128] });
+  });
+
+  it.each([
+    ["landcover", { class: "wood" }],
+    ["landcover", { class: "rock", subclass: "scree" }],
+    ["landcover", { class: "wetland" }],
+    ["waterway", { class: "stream" }],
+    ["boundary", { admin_level: 2 }],
+    ["mountain_peak", { class: "peak", name: "Vorder Grauspitz", ele: 2599 }],
+    ["mountain_peak", { class: "saddle" }],
+    ["mountain_peak", { class: "cliff" }],
+    ["poi", { subclass: "alpine_hut" }],
+    ["transportation", { class: "path", sac_scale: "alpine_hiking" }],
+    ["routing", { highway: "path", sac_scale: "alpine_hiking" }],
+    ["routing", { access: "private" }],
+    ["routing", { bridge: "yes", layer: "1" }],
+  ])("has a feature in %s with %j", async (layerName, attributes) => {
+    expect(await readLayer(layerName)).toContainEqual(expect.objectContaining(attributes));
+  });
+
+  it.each([
+    ["pfalzer", "Pfälzerhütte", "hut"],
+    ["vorder grau", "Vorder Grauspitz", "peak"],
+    ["vaduz", "Vaduz", "settlement"],
+    ["rhein", "Rhein", "water"],
+  ])("finds %j as %s, a %s", async (text, label, kind) => {
+    expect(await findBestPlace(text)).toMatchObject({ label, kind });
+  });
+
+  it("has a download estimate within 30 % of the size of its tiles", async () => {
+    app.adapters.network.servers.set("https://tiles.test", await createTileServer(readFileSync(outputPath)));
+    const tiles = await Promise.all(listTiles(region).map((address) => app.runtime.regions.readTile(region, address)));
+
+    const estimate = await app.runtime.regions.estimateDownload(region.bounds, new AbortController().signal);
+
+    const estimatedBytes = estimate.status === "ready" ? estimate.plan.estimatedBytes : 0;
+    expect(Math.abs(estimatedBytes / sum(tiles, (tile) => tile?.length) - 1)).toBeLessThan(0.3);
+  });
+});
+
+describe("Monaco", () => {
+  // One rectangle off the coast: 7.43 to 7.46° E, 43.71 to 43.73° N.
+  const seaPolygonsPath = path.join(__dirname, "../fixtures/sea-polygon/sea.shp");
+
+  beforeAll(() => buildAndImport(getCorpusPath("osm", "monaco.osm.pbf"), seaPolygonsPath));
+
+  it("has the sea from the shapefile", async () => {
+    expect(await readLayer("water")).toContainEqual({ class: "ocean" });
+  });
+
+  it.each([
+    { highway: "steps" },
+    { footway: "crossing" },
+    { tunnel: "yes" },
+    { junction: "roundabout" },
+    { route: "ferry" },
+  ])("keeps ways with %j for routing", async (attributes) => {
+    expect(await readLayer("routing")).toContainEqual(expect.objectContaining(attributes));
+  });
+
+  it("finds a name typed without its accents", async () => {
+    expect((await findBestPlace("musee oceano"))?.label).toMatch(/^Musée Océanographique/i);
+  });
+});
+
+describe("an unsorted extract with missing nodes and no bounding box", () => {
+  beforeAll(() => {
+    const inputPath = path.join(outputDirectory, "clipped.opl");
+    const nodes = [1, 2, 4, 5].map((nodeId) => `n${nodeId} x24.00${nodeId} y68.00${nodeId}`);
+    writeFileSync(inputPath, ["w1 Thighway=path Nn1,n2,n3,n4,n5", ...nodes, ""].join("\n"));
+    return buildAndImport(inputPath);
+  });
+
+  it("gets the bounds of its nodes", () => {
+    expect(region.bounds).toEqual([24.001, 68.001, 24.005, 68.005]);
+  });
+
+  it("keeps the parts of a way on both sides of the gap", async () => {
+    expect(await readLayer("routing")).toEqual([{ highway: "path" }, { highway: "path" }]);
+  });
+});
+
+it("leaves no file when the input is not an extract", async () => {
+  const inputPath = path.join(outputDirectory, "invalid.osm.pbf");
+  const emptyDirectory = path.join(outputDirectory, "failed");
+  writeFileSync(inputPath, "not an extract");
+
+  await expect(buildRegion({ inputPath, outputPath: path.join(emptyDirectory, "area.mbtiles") })).rejects.toThrow(
+    "osmium",
+  );
+
+  expect(readdirSync(emptyDirectory)).toEqual([]);
+});
