@@ -12,7 +12,10 @@ test("guides from a typed address to arrival along Helsinki's streets", async ({
   await expect(page.getByTestId("step-row").last()).toContainText("Arrive at your destination");
   await page.getByTestId("sheet-close").click();
 
+  // The walk passes with the screen off, which also spares the browser from drawing a map for each fix.
+  await page.evaluate(() => window.taival.app.adapters.device.setAppActive(false));
   await advanceTime(page, 600_000);
+  await page.evaluate(() => window.taival.app.adapters.device.setAppActive(true));
 
   await expect(page.getByTestId("guidance-headline")).toHaveText("You have arrived");
   await page.getByTestId("finish-navigation").click();
@@ -25,7 +28,7 @@ test("the dev panel's drift raises the off-route banner until a new route is fou
   await page.getByLabel("Replay speed").selectOption("0");
 
   await page.getByRole("button", { name: "Drift 60 m off route" }).click();
-  await advanceTime(page, 8000);
+  await advanceTime(page, 3000);
   await expect(page.getByTestId("off-route-status")).toHaveText("Off route");
 
   await advanceTime(page, 20_000);

@@ -70,7 +70,7 @@ async function joinTrace(app: SimulatedApp): Promise<void> {
 async function standWithCompass(app: SimulatedApp): Promise<void> {
   await Promise.all([app.runtime.navigation.startStraightLine(LIBRARY), app.advanceTime(30_000)]);
   app.walker.path = [];
-  app.adapters.compass.setHeading(275);
+  app.walker.courseDeg = 275;
   await app.advanceTime(3000);
 }
 

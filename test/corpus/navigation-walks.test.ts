@@ -23,6 +23,7 @@ function filterFixes(rawFixes: Fix[]): Fix[] {
   return rawFixes.flatMap((rawFix) => {
     const output = processFix(pipeline, rawFix, { timeMs: rawFix.ts, monotonicMs: rawFix.ts });
     pipeline = output.pipeline;
+    if (output.result.type === "provisional") return output.result.fixes.map(({ fix }) => fix);
     return output.result.type === "accepted" ? output.result.accepted.fix : [];
   });
 }

@@ -11,7 +11,7 @@ interface Props {
   directions: Directions;
   size: number;
   color: ColorName;
-  /** False where there is no room for the caption that names a bearing arrow's source. */
+  /** False where the screen names a bearing arrow's source elsewhere. */
   hasCaption?: boolean;
 }
 

@@ -5,9 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/common/icon-button";
 import { GuidanceMap } from "@/components/map/guidance-map";
-import { SPACING } from "@/constants/layout";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useSetting } from "@/hooks/use-setting";
+
+const CONTROL_COLUMN_HEIGHT = 3 * (TOUCH_TARGET_SIZE + SPACING.gap) + SPACING.screen;
 
 interface Props {
   /** Floats above the top of the map. */
@@ -22,6 +24,8 @@ export function GuidanceMapArea({ children, bottomInset }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height: topInset, onLayout } = useLayoutSize();
+  const controlsSize = useLayoutSize();
+  const isCramped = controlsSize.height > 0 && controlsSize.height < CONTROL_COLUMN_HEIGHT;
   const [isOverview, setIsOverview] = useState(false);
   const [isVoiceEnabled, setIsVoiceEnabled] = useSetting("voiceEnabled");
   return (
@@ -32,8 +36,15 @@ export function GuidanceMapArea({ children, bottomInset }: Props) {
       <View onLayout={onLayout} style={[styles.top, { paddingTop: insets.top + SPACING.tight }]}>
         {children}
       </View>
-      <View style={[styles.controls, { marginBottom: bottomInset, marginRight: insets.right }]}>
-        <View style={styles.firstControl}>
+      <View
+        onLayout={controlsSize.onLayout}
+        style={[
+          styles.controls,
+          isCramped ? styles.controlRow : styles.controlColumn,
+          { marginBottom: bottomInset, marginRight: insets.right },
+        ]}
+      >
+        <View style={!isCramped && styles.topControl}>
           <IconButton
             icon="arrow-collapse"
             label={t("navigation.guidance.minimise")}
@@ -65,15 +76,14 @@ export function GuidanceMapArea({ children, bottomInset }: Props) {
 const styles = StyleSheet.create({
   area: { flex: 1 },
   top: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, pointerEvents: "box-none" },
-  // A second column forms when large text leaves too little height for one.
   controls: {
     flex: 1,
-    flexWrap: "wrap-reverse",
-    alignContent: "flex-start",
     gap: SPACING.gap,
     padding: SPACING.screen,
     paddingTop: SPACING.gap,
     pointerEvents: "box-none",
   },
-  firstControl: { flexGrow: 1, pointerEvents: "box-none" },
+  controlColumn: { alignItems: "flex-end" },
+  controlRow: { flexDirection: "row-reverse", alignItems: "flex-start" },
+  topControl: { marginBottom: "auto" },
 });

@@ -4,21 +4,32 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { guidancePlanAtom } from "@/atoms/navigation-atoms";
+import { directionsAtom, guidancePlanAtom } from "@/atoms/navigation-atoms";
 import { Panel } from "@/components/common/panel";
 import { Sheet } from "@/components/common/sheet";
 import { LocationBanner } from "@/components/navigate/location-banner";
 import { RADIUS, SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
 import type { Step } from "@/domain/routing/route";
 import { useKeepScreenAwake } from "@/hooks/use-keep-screen-awake";
+import { useLiveValue } from "@/hooks/use-live-value";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useWindowLayout } from "@/hooks/use-window-layout";
+import { DirectionsArrow } from "./directions-arrow";
 import { GuidanceMapArea } from "./guidance-map-area";
 import { GuidanceSummary } from "./guidance-summary";
 import { InstructionCard } from "./instruction-card";
 import { StepList } from "./step-list";
 
-const INLINE_STEPS_MIN_HEIGHT = 700;
+const TALL_COLUMN_MIN_HEIGHT = 700;
+
+function LargeArrow() {
+  const directions = useLiveValue(directionsAtom);
+  return (
+    <View style={styles.largeArrow}>
+      {directions && <DirectionsArrow directions={directions} size={200} color="primary" hasCaption={false} />}
+    </View>
+  );
+}
 
 function StackedLayout({ onOpenSteps }: { onOpenSteps: () => void }) {
   const insets = useSafeAreaInsets();
@@ -40,29 +51,28 @@ function StackedLayout({ onOpenSteps }: { onOpenSteps: () => void }) {
 function SideBySideLayout({ steps, onOpenSteps }: { steps: Step[] | null; onOpenSteps: () => void }) {
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowLayout();
-  const inlineSteps = height / fontScale >= INLINE_STEPS_MIN_HEIGHT ? steps : null;
-  const summary = (
-    <Panel>
-      <GuidanceSummary />
-    </Panel>
-  );
+  const isTall = height / fontScale >= TALL_COLUMN_MIN_HEIGHT;
   return (
     <View style={styles.columns}>
       <View
         style={[styles.sideColumn, { marginTop: insets.top, marginBottom: insets.bottom, marginLeft: insets.left }]}
       >
-        {inlineSteps ? (
+        {isTall ? (
           <View style={[styles.sideContent, styles.fill]}>
             <InstructionCard />
-            <Panel isPadded={false} style={styles.inlineSteps}>
-              <StepList steps={inlineSteps} />
+            <Panel isPadded={false} style={styles.middlePanel}>
+              {steps ? <StepList steps={steps} /> : <LargeArrow />}
             </Panel>
-            {summary}
+            <Panel>
+              <GuidanceSummary />
+            </Panel>
           </View>
         ) : (
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.sideContent}>
             <InstructionCard onOpenSteps={onOpenSteps} />
-            {summary}
+            <Panel style={styles.stretchedSummary}>
+              <GuidanceSummary />
+            </Panel>
           </ScrollView>
         )}
       </View>
@@ -111,6 +121,8 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.gap, padding: SPACING.panel },
   columns: { flex: 1, flexDirection: "row" },
   sideColumn: { width: SIDE_COLUMN_WIDTH, maxWidth: "55%" },
-  sideContent: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
-  inlineSteps: { flex: 1, overflow: "hidden" },
+  sideContent: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
+  middlePanel: { flex: 1, overflow: "hidden" },
+  largeArrow: { flex: 1, justifyContent: "center" },
+  stretchedSummary: { flexGrow: 1, justifyContent: "space-around" },
 });

@@ -13,6 +13,7 @@ import { useCurrentTime } from "@/hooks/use-current-time";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { RouteNotes } from "./route-notes";
 
 /** A time of day alone is ambiguous for an arrival that is further off than this. */
@@ -24,6 +25,7 @@ function ProgressSummary({ guidance }: { guidance: Guidance }) {
   const { navigation } = useRuntime();
   const { formatDistance, formatRoundedDistance, formatTime, formatDay } = useFormatter();
   const travelledM = useLiveValue(travelledDistanceAtom);
+  const { hasLargeText } = useWindowLayout();
   const remainingMs = estimateRemainingMs(guidance.plan, guidance.navState, guidance.movingSpeedMps);
   const arrivalTimeMs = useCurrentTime(1000) + remainingMs;
   const arrival = remainingMs > MAX_TIME_ONLY_MS ? formatDay(arrivalTimeMs) : formatTime(arrivalTimeMs);
@@ -42,11 +44,12 @@ function ProgressSummary({ guidance }: { guidance: Guidance }) {
           isLarge
           onPress={navigation.endNavigation}
           testID="end-navigation"
+          style={hasLargeText && styles.wideButton}
         />
       </View>
       <RouteNotes guidance={guidance} arrivalTimeMs={arrivalTimeMs} />
       <View style={[styles.totals, { borderColor: colors.divider }]}>
-        <MetricGrid columnCount={3}>
+        <MetricGrid columnCount={hasLargeText ? 2 : 3}>
           <Metric
             label={t("navigation.guidance.travelled")}
             measurement={formatDistance(travelledM)}
@@ -104,5 +107,6 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
   },
   totals: { borderTopWidth: 1, paddingTop: SPACING.gap },
+  wideButton: { flexGrow: 1 },
   doneButton: { minWidth: "45%" },
 });

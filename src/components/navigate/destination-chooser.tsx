@@ -9,6 +9,7 @@ import { Text } from "@/components/common/text";
 import { TextField } from "@/components/common/text-field";
 import { LiveMap } from "@/components/map/live-map";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ContactAddressSheet } from "./contact-address-sheet";
 import { DestinationList } from "./destination-list";
 import { NavigateLayout } from "./navigate-layout";
@@ -48,6 +49,7 @@ function SearchResults({ search, onSubmit }: { search: DestinationSearch; onSubm
 export function DestinationChooser() {
   const { t } = useTranslation();
   const { destinations } = useRuntime();
+  const { hasLargeText } = useWindowLayout();
   const search = useAtomValue(destinationSearchAtom);
 
   function submitSearch(): void {
@@ -64,7 +66,7 @@ export function DestinationChooser() {
     <NavigateLayout sideMap={map}>
       <TextField
         isSearch
-        label={t("navigation.search.label")}
+        label={t(hasLargeText ? "navigation.search.shortLabel" : "navigation.search.label")}
         value={search.text}
         onChangeText={(text) => void destinations.changeSearchText(text)}
         onSubmitEditing={submitSearch}

@@ -11,6 +11,7 @@ import type { Destination } from "@/domain/navigation/destination";
 import type { PlaceKind } from "@/domain/places/place";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 
 const ICONS: Record<Destination["source"] | PlaceKind, IconName> = {
   map: "map-marker-outline",
@@ -46,17 +47,18 @@ interface Props {
 }
 
 /** A destination's name, kind and straight-line distance. */
-export function DestinationRow({ destination, trailing = null, ...rowProps }: Props) {
+export function DestinationRow({ destination, ...rowProps }: Props) {
   const { formatRoundedDistance } = useFormatter();
   const fix = useLiveValue(lastKnownFixAtom);
+  const { hasLargeText } = useWindowLayout();
   const subtitle = useDestinationDetail(destination);
+  const distance = fix ? formatRoundedDistance(getDistanceM(fix, destination)).text : undefined;
   return (
     <ListRow
       icon={ICONS[destination.placeKind ?? destination.source]}
       title={destination.label}
-      subtitle={subtitle}
-      detail={fix ? formatRoundedDistance(getDistanceM(fix, destination)).text : undefined}
-      trailing={trailing}
+      subtitle={hasLargeText ? [distance, subtitle].filter(Boolean).join(" · ") : subtitle}
+      detail={hasLargeText ? undefined : distance}
       {...rowProps}
     />
   );

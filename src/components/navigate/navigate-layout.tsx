@@ -28,7 +28,7 @@ export function NavigateLayout({ children, footer, sideMap }: Props) {
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && styles.aboveTabs]}
           >
             {children}
           </ScrollView>
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flex: 1, flexDirection: "row" },
   sideColumn: { width: SIDE_COLUMN_WIDTH },
-  content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.gap },
+  content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen },
+  aboveTabs: { paddingBottom: SPACING.gap },
   mapColumn: { flex: 1, paddingRight: SPACING.screen, paddingBottom: SPACING.gap },
 });

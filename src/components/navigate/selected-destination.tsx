@@ -150,7 +150,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     gap: SPACING.gap,
     paddingHorizontal: SPACING.screen,
-    paddingBottom: SPACING.gap,
+    paddingVertical: SPACING.gap,
   },
   secondaryButton: { flexGrow: 1 },
   primaryButton: { flexGrow: 12 },

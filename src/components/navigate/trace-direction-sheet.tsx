@@ -7,8 +7,8 @@ import { useGuidanceStart } from "@/hooks/use-guidance-start";
 import { useRuntime } from "@/hooks/use-runtime";
 
 const DIRECTIONS = [
-  { direction: "forward", icon: "ray-start-arrow" },
-  { direction: "reverse", icon: "ray-end-arrow" },
+  { direction: "forward", icon: "arrow-right" },
+  { direction: "reverse", icon: "arrow-left" },
 ] as const;
 
 /** Asks which way to follow a trace, then starts guidance and opens its screen. */

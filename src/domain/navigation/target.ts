@@ -41,8 +41,8 @@ export function getTarget(plan: GuidancePlan, navState: NavState, position: Coor
 }
 
 /** Null while standing still. */
-export function getReliableCourseDeg({ speedMps, courseDeg }: Fix): number | null {
-  return (speedMps ?? 0) >= MIN_COURSE_SPEED_MPS ? courseDeg : null;
+export function getReliableCourseDeg(fix: Fix | null): number | null {
+  return fix && (fix.speedMps ?? 0) >= MIN_COURSE_SPEED_MPS ? fix.courseDeg : null;
 }
 
 /** `bearingDeg` relative to `headingDeg`; right is positive. */

@@ -8,6 +8,7 @@ import {
   type SearchFailure,
   selectedDestinationAtom,
 } from "@/atoms/destination-atoms";
+import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { addRecentDestination, type Destination } from "@/domain/navigation/destination";
 import { i18n } from "@/i18n";
@@ -87,7 +88,7 @@ export async function createDestinationService(
     if (!/^geo:/i.test(url)) return;
     selectDestination(null);
     store.set(hasOpenedGeoUrlAtom, true);
-    submitSearch(url).catch(logError);
+    if (store.get(isNavigationSupportedAtom)) submitSearch(url).catch(logError);
   });
 
   return {

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { settingsAtom } from "@/atoms/settings-atoms";
+import { formatterAtom, settingsAtom } from "@/atoms/settings-atoms";
 import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
@@ -40,6 +40,12 @@ describe("100 m along a 600 m route", () => {
 
   it("shows the following turn", () => {
     expect(screen.getByLabelText("Then, after 200 m: Turn left onto Aleksanterinkatu")).toBeOnTheScreen();
+  });
+
+  it("shows the arrival time", () => {
+    const expectedTime = app.runtime.store.get(formatterAtom).formatTime(app.adapters.clock.getTimeMs() + 360_000);
+
+    expect(screen.getByTestId("guidance-arrival")).toHaveTextContent(expectedTime);
   });
 
   it("keeps the screen awake", () => {
