@@ -34,13 +34,6 @@ export const gpxPreview: FeaturePreview = {
       selectFiles(app, { [FILE_NAME]: createHike() });
       await stallTransfer(app, 400_000, app.runtime.gpx.importPickedFiles);
     }),
-    "gpx-finishing": createScenario(async (app) => {
-      selectFiles(app, { [FILE_NAME]: createHike() });
-      await new Promise<void>((resolve) => {
-        app.runtime.traces.registerTraces = () => new Promise(() => resolve());
-        void app.runtime.gpx.importPickedFiles();
-      });
-    }),
     "gpx-imported": createScenario((app) => importFiles(app, { [FILE_NAME]: createHike() })),
     "gpx-already-imported": createScenario(async (app) => {
       await importFiles(app, { [FILE_NAME]: createHike() });

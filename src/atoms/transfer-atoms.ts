@@ -5,8 +5,7 @@ import { tripAtom } from "./trip-atoms";
 
 export interface TransferProgress {
   type: "progress";
-  /** An import that is `finishing` has been committed, and can no longer be cancelled. */
-  phase: "importing" | "finishing" | "exporting";
+  phase: "importing" | "exporting";
   fileName: string;
   /** From 0 to 1, or null when unknown. */
   fraction: number | null;

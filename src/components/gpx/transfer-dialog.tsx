@@ -47,13 +47,13 @@ export function TransferDialog() {
   }
 
   function getProgressProps(progress: Progress): DialogProps {
-    const isDisabled = progress.phase === "finishing";
-    const onPress = gpx.cancelTransfer;
     return {
       icon: progress.phase === "exporting" ? "tray-arrow-up" : "tray-arrow-down",
       title: t(`gpx.progress.${progress.phase}`),
       children: <TransferProgress progress={progress} />,
-      actions: [{ label: t("common.cancel"), variant: "secondary", isDisabled, onPress, testID: "transfer-cancel" }],
+      actions: [
+        { label: t("common.cancel"), variant: "secondary", onPress: gpx.cancelTransfer, testID: "transfer-cancel" },
+      ],
     };
   }
 

@@ -5,7 +5,7 @@ import type { PointDetails, TraceDetails } from "./gpx-content";
 // A recorded trace's totals come from every fix, not only from the logged points, so a backup has to carry them.
 
 const total = z.number().nonnegative();
-const timeMs = z.int().min(0).max(Date.UTC(9999, 0));
+const timeMs = z.number().min(0).max(Date.UTC(9999, 0));
 
 const traceDetailsSchema: z.ZodType<TraceDetails> = z.object({
   createdAt: timeMs,

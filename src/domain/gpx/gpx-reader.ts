@@ -5,7 +5,7 @@ import { assertWithinLimit, ImportError } from "./import-error";
 import { parseAltitude, parseLatitude, parseLongitude, parseTime } from "./parse-values";
 import { createXmlStream, type TextSink, type XmlAttributes } from "./xml-stream";
 
-export interface GpxHandlers {
+interface GpxHandlers {
   /** `segment` counts from 0 within the track and skips empty segments. */
   onPoint: (point: ParsedPoint) => void;
   /** Follows the points of each track or route. */

@@ -5,6 +5,9 @@ import { ImportError, type ImportErrorCode } from "./import-error";
 const MAX_QUOTED_LENGTH = 30;
 const TIME_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:Z|UTC|([+-]\d\d)(?::?(\d\d))?)?$/i;
+/** The format for which `Date.parse` is specified. It checks the ranges, since Hermes would accept a 13th month. */
+const NORMALIZED_TIME_PATTERN =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?(?:Z|[+-]\d\d:\d\d)$/;
 
 function createValueError(code: ImportErrorCode, requirement: string, text: string): ImportError {
   const value = text.trim().slice(0, MAX_QUOTED_LENGTH);
@@ -44,7 +47,6 @@ export function parseAltitude(text: string, hasDecimalCommas: boolean): number |
   return isPlausibleAltitude(altM) ? altM : null;
 }
 
-/** `Date.parse` is specified for one format only, and reads a time without a zone as local time. */
 function normalizeTime(text: string): string {
   const match = TIME_PATTERN.exec(text.trim());
   if (!match) return "";
@@ -54,7 +56,9 @@ function normalizeTime(text: string): string {
 
 /** Unix milliseconds, or null for a corrupt time. A time without a zone is UTC, as the GPX schema says. */
 export function parseTime(text: string): number | null {
-  const isNormalized = text[10] === "T" && (text.length === 20 || text.length === 24) && text.endsWith("Z");
-  const timeMs = Date.parse(isNormalized ? text : normalizeTime(text));
+  const isNormalized = NORMALIZED_TIME_PATTERN.test(text);
+  const normalizedText = isNormalized ? text : normalizeTime(text);
+  if (!isNormalized && !NORMALIZED_TIME_PATTERN.test(normalizedText)) return null;
+  const timeMs = Date.parse(normalizedText);
   return isPlausibleTime(timeMs) ? timeMs : null;
 }

@@ -24,6 +24,11 @@ function decodeEntities(text: string): string {
   return decode(withSupplementaryCharacters);
 }
 
+/** QGIS and GDAL name elements after the user's fields, as in `<ogr:päivä>`, and saxen refuses non-ASCII names. */
+function renameGdalFields(xml: string): string {
+  return xml.includes("ogr:") ? xml.replace(/<(\/?)ogr:[^\s<>/]+/g, "<$1ogr:field") : xml;
+}
+
 /** Parses XML that arrives in chunks of any size, in bounded memory. `write` and `end` throw `ImportError`. */
 export function createXmlStream({ openElement, closeElement }: XmlHandlers): TextSink {
   const parser = new Parser();
@@ -31,24 +36,29 @@ export function createXmlStream({ openElement, closeElement }: XmlHandlers): Tex
   let hasEnded = false;
   let unparsedText = "";
   let lengthSinceStartTag = 0;
-  let isCollectingText = false;
+  /** 1 in an element whose text is collected, and more in markup within it, such as HTML in a description. */
+  let textDepth = 0;
   let elementText = "";
 
   parser.on("openTag", (name, getAttributes) => {
+    if (textDepth > 0) {
+      textDepth += 1;
+      return;
+    }
     lengthSinceStartTag = 0;
     elementText = "";
     const prefixLength = name.indexOf(":") + 1;
-    isCollectingText = openElement(prefixLength === 0 ? name : name.slice(prefixLength), getAttributes);
+    if (openElement(prefixLength === 0 ? name : name.slice(prefixLength), getAttributes)) textDepth = 1;
   });
   parser.on("closeTag", () => {
-    isCollectingText = false;
-    closeElement(elementText);
+    if (textDepth > 0) textDepth -= 1;
+    if (textDepth === 0) closeElement(elementText);
   });
   parser.on("text", (text) => {
-    if (isCollectingText) elementText += decodeEntities(text);
+    if (textDepth > 0) elementText += decodeEntities(text);
   });
   parser.on("cdata", (text) => {
-    if (isCollectingText) elementText += text;
+    if (textDepth > 0) elementText += text;
   });
   parser.on("error", (error) => {
     throw new ImportError(hasEnded ? "truncated" : "malformed", `XML is not well-formed: ${error.message}`);
@@ -71,7 +81,7 @@ export function createXmlStream({ openElement, closeElement }: XmlHandlers): Tex
       if (lastTagIndex === -1) {
         unparsedText += text;
       } else {
-        parser.write(unparsedText + text.slice(0, lastTagIndex));
+        parser.write(renameGdalFields(unparsedText + text.slice(0, lastTagIndex)));
         unparsedText = text.slice(lastTagIndex);
       }
       assertWithinLimit("textLength", lengthSinceStartTag);

@@ -24,6 +24,10 @@ import { createZipWriter } from "./zip-writer";
 const MIN_PROGRESS_POINT_COUNT = 3000;
 const WAYPOINTS_PER_SLICE = 200;
 
+function isExportable(trace: Trace | null): trace is Trace {
+  return trace?.status === "complete" || trace?.status === "recording";
+}
+
 /** Both functions resolve with a complete file that is ready to share, or with null when there is nothing to export. */
 export function createExporter({ database, clock }: ServiceContext, traceFiles: TraceFileStore, transfer: Transfer) {
   const encoder = new TextEncoder();
@@ -69,13 +73,14 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
     for (let index = 0; index < waypoints.length; index += WAYPOINTS_PER_SLICE) {
       const elements = waypoints.slice(index, index + WAYPOINTS_PER_SLICE).map(formatWaypoint);
       await sink(encoder.encode(elements.join("")));
+      await advanceProgress(elements.length);
     }
     await sink(encoder.encode(GPX_END));
   }
 
   async function exportTrace(traceId: string): Promise<ExportFile | null> {
     const trace = await findTrace(database, traceId);
-    if (trace?.status !== "complete" && trace?.status !== "recording") return null;
+    if (!isExportable(trace)) return null;
     progress.fileName = `${getFileStem(trace.name)}.gpx`;
     progress.pointCount = trace.pointCount;
     return writeFile("gpx", (sink) => writeTrace(trace, "standard", sink));
@@ -86,7 +91,7 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
     const waypoints = await listWaypoints(database);
     if (listedTraces.length === 0 && waypoints.length === 0) return null;
     progress.fileName = getBackupFileName(clock.getTimeMs());
-    progress.pointCount = listedTraces.reduce((sum, { pointCount }) => sum + pointCount, 0);
+    progress.pointCount = listedTraces.reduce((sum, { pointCount }) => sum + pointCount, waypoints.length);
 
     return writeFile("zip", async (fileSink) => {
       const zip = createZipWriter(fileSink, transfer);
@@ -96,7 +101,7 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
       }
       for (const { id } of listedTraces) {
         const trace = await findTrace(database, id);
-        if (!trace) continue;
+        if (!isExportable(trace)) continue;
         const path = `${getUniqueStem(getFileStem(trace.name))}.gpx`;
         await zip.addEntry(path, (sink) => writeTrace(trace, "backup", sink));
       }

@@ -56,12 +56,15 @@ export async function createGpxService(context: ServiceContext, dependencies: Gp
     isPickingOrExporting = false;
   }
 
-  function importUrls(urls: string[]): Promise<void> {
-    return runTransfer(async (transfer) => {
+  async function importUrls(urls: string[]): Promise<void> {
+    const importedTraces = await runTransfer(async (transfer) => {
       const result = await importFiles(context, dependencies, urls, transfer);
       if (isEmptyResult(result)) store.set(noticeAtom, { message: i18n.t("gpx.importCancelled") });
       else store.set(transferAtom, result);
+      return result.traces;
     });
+    // The result is already on screen while the summaries are built.
+    await traces.registerTraces(importedTraces.map(({ id }) => id));
   }
 
   async function pickAndImport(): Promise<void> {

@@ -12,7 +12,7 @@ import { isDuplicateTrace } from "./duplicate-traces";
 import { createStagedTrace, type StagedTrace } from "./staged-trace";
 import type { Transfer } from "./transfer";
 
-export interface ImportedContent {
+interface ImportedContent {
   traces: Trace[];
   waypointCount: number;
   duplicateCount: number;

@@ -118,9 +118,5 @@ export async function importFiles(
 
   await discardLeftovers(context, traces).catch(logError);
   if (result.waypointCount > 0) await waypoints.reloadWaypoints().catch(logError);
-  if (result.traces.length > 0) {
-    transfer.showProgress("finishing", fileName, null);
-    await traces.registerTraces(result.traces.map(({ id }) => id));
-  }
   return result;
 }

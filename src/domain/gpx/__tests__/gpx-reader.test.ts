@@ -1,7 +1,7 @@
 import { range } from "d3-array";
 import { createGpx, createTrackElement } from "@dev/gpx/sample-gpx";
 import { IMPORT_LIMITS } from "../import-error";
-import { readGpx, readPoint, readTrack } from "./read-gpx";
+import { catchError, readGpx, readPoint, readTrack } from "./read-gpx";
 
 const POINT = '<trkpt lat="68" lon="24"/>';
 const MIXED_DOCUMENT = createGpx(`<!-- a <comment> -->
@@ -58,6 +58,10 @@ describe("structure", () => {
     expect(readGpx('<g:gpx xmlns:g="x"><g:wpt lat="1" lon="2"/></g:gpx>').waypoints).toHaveLength(1);
   });
 
+  it("accepts the non-ASCII field names that QGIS writes", () => {
+    expect(readTrack(`<extensions><ogr:päivä>1</ogr:päivä></extensions>${POINT}`)?.points).toHaveLength(1);
+  });
+
   it("ignores elements with GPX names inside extensions", () => {
     const point = readPoint('lat="1" lon="2"', "<ele>5</ele><extensions><x:ele>99</x:ele></extensions>");
 
@@ -70,6 +74,7 @@ describe("structure", () => {
     ["&amp;#127956;", "&#127956;"],
     ["<![CDATA[A &amp; <B>]]>", "A &amp; <B>"],
     ["Fish & chips", "Fish & chips"],
+    ["A <b>long</b> day", "A long day"],
   ])("decodes the name %s", (text, expectedName) => {
     expect(readTrack(`<name>${text}</name>`)?.name).toBe(expectedName);
   });
@@ -96,12 +101,12 @@ describe("refusals", () => {
     ["<!DOCTYPE html><html><body>Sign in<br></body></html>", "notGpx"],
     ["<gpx><trk></rte></gpx>", "malformed"],
   ])("refuses %j as %s", (text, code) => {
-    expect(() => readGpx(text)).toThrow(expect.objectContaining({ code }));
+    expect(catchError(() => readGpx(text))).toMatchObject({ code });
   });
 
   it("reports truncation wherever the document is cut", () => {
     for (const length of range(1, MIXED_DOCUMENT.trimEnd().length)) {
-      expect(() => readGpx(MIXED_DOCUMENT.slice(0, length))).toThrow(expect.objectContaining({ code: "truncated" }));
+      expect(catchError(() => readGpx(MIXED_DOCUMENT.slice(0, length)))).toMatchObject({ code: "truncated" });
     }
   });
 

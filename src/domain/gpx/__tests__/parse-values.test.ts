@@ -1,4 +1,4 @@
-import { readPoint } from "./read-gpx";
+import { catchError, readPoint } from "./read-gpx";
 
 const POSITION = 'lat="68.1" lon="24.1"';
 
@@ -21,7 +21,7 @@ describe("coordinates", () => {
     ['lat=" " lon="24"', "missingCoordinate", ""],
     ['lat="68"', "missingCoordinate", ""],
   ])("refuses %s as %s", (attributes, code, value) => {
-    expect(() => readPoint(attributes)).toThrow(expect.objectContaining({ code, value }));
+    expect(catchError(() => readPoint(attributes))).toMatchObject({ code, value });
   });
 });
 
@@ -44,7 +44,7 @@ describe("altitudes", () => {
     ["1,234.5", "invalidAltitude"],
     ["120 ft", "invalidAltitude"],
   ])("refuses %j as %s", (value, code) => {
-    expect(() => readPoint(POSITION, `<ele>${value}</ele>`)).toThrow(expect.objectContaining({ code, value }));
+    expect(catchError(() => readPoint(POSITION, `<ele>${value}</ele>`))).toMatchObject({ code, value });
   });
 
   it("reads 1,234 as a decimal when the coordinates have decimal commas", () => {

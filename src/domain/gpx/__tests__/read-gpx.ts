@@ -24,3 +24,12 @@ export function readTrack(content: string) {
 export function readPoint(attributes: string, content = "") {
   return readTrack(`<trkseg><trkpt ${attributes}>${content}</trkpt></trkseg>`)?.points[0];
 }
+
+export function catchError(read: () => unknown): unknown {
+  try {
+    read();
+    return null;
+  } catch (error) {
+    return error;
+  }
+}

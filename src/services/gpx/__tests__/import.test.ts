@@ -98,6 +98,7 @@ describe("content", () => {
   it.each([
     ["UTF-8 with a byte order mark", Buffer.from(`\ufeff${HIKE}`)],
     ["UTF-8 without a declaration", Buffer.from(HIKE.replace(/<\?.*\?>/, ""))],
+    ["UTF-8 that is declared as UTF-16", Buffer.from(HIKE.replace("UTF-8", "utf-16"))],
     ["UTF-16LE", Buffer.from(`\ufeff${HIKE}`, "utf16le")],
     ["UTF-16BE", Buffer.from(`\ufeff${HIKE}`, "utf16le").swap16()],
     ["Latin-1", Buffer.from(HIKE.replace("UTF-8", "ISO-8859-1"), "latin1")],

@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
 import { strToU8, Zip, ZipPassThrough, zipSync } from "fflate";
 import { IMPORT_LIMITS } from "@/domain/gpx/import-error";
 import { createGpx, createTrackElement } from "@dev/gpx/sample-gpx";
@@ -45,6 +47,12 @@ it("imports a streamed entry whose data contains a zip signature", async () => {
   zip.end();
 
   expect((await importFiles(app, { "trek.zip": Buffer.concat(chunks) })).traces).toHaveLength(1);
+});
+
+it("imports a Zip64 archive with a comment, written by Python's zipfile", async () => {
+  const zip = readFileSync(path.join(__dirname, "zip64.zip"));
+
+  expect((await importFiles(app, { "trek.zip": zip })).waypointCount).toBe(1);
 });
 
 it("names the entry that fails, and stores none of the others", async () => {
