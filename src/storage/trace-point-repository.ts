@@ -2,7 +2,7 @@ import type { TracePoint } from "@/domain/traces/trace";
 import type { SqlReader, SqlValue, SqlWriter } from "@/ports/sql-database";
 import { findKeptSeqRange } from "./trace-trim-repository";
 
-export const POINT_COLUMNS = [
+const POINT_COLUMNS = [
   "seq",
   "segment",
   "lat",
