@@ -1,7 +1,7 @@
 import type { WatchState } from "@/domain/watch/watch-state";
 import type { WatchLink, WatchLinkHandlers } from "@/ports/watch-link";
 
-export interface FakeWatchLink extends WatchLink {
+interface FakeWatchLink extends WatchLink {
   state: WatchState;
   setState: (state: WatchState) => void;
   isListening: () => boolean;
@@ -9,7 +9,7 @@ export interface FakeWatchLink extends WatchLink {
   sendRequest: (json: string) => Promise<string | null>;
 }
 
-export function createFakeWatchLink(_clock?: unknown): FakeWatchLink {
+export function createFakeWatchLink(): FakeWatchLink {
   let handlers: WatchLinkHandlers | null = null;
 
   const link: FakeWatchLink = {

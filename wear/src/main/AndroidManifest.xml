@@ -1,0 +1,18 @@
+<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+  <uses-feature android:name="android.hardware.type.watch" />
+
+  <application
+    android:allowBackup="false"
+    android:icon="@mipmap/launcher"
+    android:label="Taival"
+    android:theme="@style/AppTheme">
+    <meta-data android:name="com.google.android.wearable.standalone" android:value="false" />
+
+    <activity android:name=".TripActivity" android:exported="true" android:taskAffinity="">
+      <intent-filter>
+        <action android:name="android.intent.action.MAIN" />
+        <category android:name="android.intent.category.LAUNCHER" />
+      </intent-filter>
+    </activity>
+  </application>
+</manifest>
