@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 import { useRuntime } from "./use-runtime";
 import { useTraceQuery } from "./use-trace-query";
 
-/** Fills the tallest tablet screen. */
+/** About one screenful on a tablet in portrait. */
 export const FIRST_PAGE_SIZE = 12;
 
 /** The stored traces, newest first. Each `loadMore` doubles the number read, so the whole list costs two passes. */

@@ -30,7 +30,7 @@ function ProfilePlot({ samples, quantity, scales }: PlotProps) {
       {valueTicks.map(({ position, label }) => (
         <G key={label}>
           <Line x1={plot.left} x2={plot.right} y1={position} y2={position} stroke={colors.divider} />
-          <SvgText x={plot.left - 6} y={position + 4} textAnchor="end" {...labelProps}>
+          <SvgText transform={`translate(${plot.left - 6} ${position + 4})`} textAnchor="end" {...labelProps}>
             {label}
           </SvgText>
         </G>
@@ -38,8 +38,7 @@ function ProfilePlot({ samples, quantity, scales }: PlotProps) {
       {distanceTicks.map(({ position, label }, index) => (
         <SvgText
           key={label}
-          x={position}
-          y={CHART_HEIGHT - 4}
+          transform={`translate(${position} ${CHART_HEIGHT - 4})`}
           textAnchor={position > plot.right - LABEL_HALF_WIDTH ? "end" : "middle"}
           {...labelProps}
         >

@@ -13,6 +13,7 @@ import {
 } from "@/domain/traces/profile";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLayoutSize } from "@/hooks/use-layout-size";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ProfileChart } from "./profile-chart";
 import { CHART_HEIGHT, createProfileScales } from "./profile-scales";
 import { ScrubArea } from "./scrub-area";
@@ -31,6 +32,7 @@ export function ProfilePanel({ samples, cursor, onCursorChange }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { width, onLayout } = useLayoutSize();
+  const { hasLargeText } = useWindowLayout();
   const [preferredQuantity, setPreferredQuantity] = useState<ProfileQuantity>("altM");
 
   const quantities = listProfileQuantities(samples);
@@ -54,7 +56,7 @@ export function ProfilePanel({ samples, cursor, onCursorChange }: Props) {
 
   return (
     <Panel style={styles.panel}>
-      <View style={styles.header}>
+      <View style={hasLargeText ? styles.stackedHeader : styles.header}>
         {quantities.length > 1 ? (
           <SegmentedPicker
             label={t("traces.profile.title")}
@@ -69,7 +71,7 @@ export function ProfilePanel({ samples, cursor, onCursorChange }: Props) {
             {t(`traces.profile.${quantity}`)}
           </Text>
         )}
-        <View style={styles.readout} testID="profile-readout">
+        <View style={hasLargeText ? styles.readoutRow : styles.readout} testID="profile-readout">
           {valueText !== null && (
             <Text variant="subtitle" color="accent" isTabular maxFontSizeMultiplier={1.3}>
               {valueText}
@@ -101,8 +103,10 @@ export function ProfilePanel({ samples, cursor, onCursorChange }: Props) {
 const styles = StyleSheet.create({
   panel: { paddingVertical: SPACING.gap, gap: SPACING.tight },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.tight, minHeight: 40 },
+  stackedHeader: { gap: SPACING.tight },
   picker: { minWidth: 150 },
   readout: { flex: 1, alignItems: "flex-end" },
+  readoutRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, minHeight: 30 },
   position: { textAlign: "right" },
   chart: { height: CHART_HEIGHT },
 });

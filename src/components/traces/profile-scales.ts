@@ -11,7 +11,7 @@ const MARGIN = { top: 8, right: 6, bottom: 22 };
 const AXIS_CHARACTER_WIDTH = 6.5;
 const AXIS_LABEL_GAP = 8;
 const VALUE_TICK_COUNT = 4;
-const DISTANCE_TICK_SPACING = 75;
+const DISTANCE_TICK_SPACING = 85;
 
 /** A smaller range would draw the noise of a level walk as mountains. */
 const MIN_RANGE = { altM: 20, speedMps: 1 };

@@ -33,6 +33,11 @@ export function TraceList({ list, selectedTraceId, onOpenTrace }: Props) {
   const items = list.value?.items ?? [];
   const totals = list.value?.totals;
 
+  function openTrace(traceId: string) {
+    setSwipedTraceId(null);
+    onOpenTrace(traceId);
+  }
+
   function startAction(trace: Trace, action: TraceAction) {
     setSwipedTraceId(null);
     setRequest({ trace, action });
@@ -55,7 +60,7 @@ export function TraceList({ list, selectedTraceId, onOpenTrace }: Props) {
           isSwiped={item.id === swipedTraceId}
           onSwipeStart={() => setSwipedTraceId(item.id)}
           onSwipeClose={() => setSwipedTraceId((traceId) => (traceId === item.id ? null : traceId))}
-          onOpen={() => onOpenTrace(item.id)}
+          onOpen={() => openTrace(item.id)}
           onAction={(action) => startAction(item, action)}
         />
       </View>

@@ -11,6 +11,12 @@ import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormatter } from "@/hooks/use-formatter";
 import type { Formatter } from "@/i18n/formatter";
 
+/** Related figures are neighbours in either layout. */
+const ORDER_BY_COLUMN_COUNT = {
+  2: ["distance", "duration", "average-speed", "max-speed", "ascent", "descent", "highest", "lowest", "average-pace"],
+  3: ["distance", "duration", "average-speed", "ascent", "descent", "max-speed", "highest", "lowest", "average-pace"],
+} as const;
+
 /** "12 September 2026, 10:29 – 14:10". The end has a date of its own when it falls on another day. */
 function formatPeriod(startMs: number, endMs: number, { formatDate, formatTime }: Formatter): string {
   const [startDate, endDate] = [formatDate(startMs), formatDate(endMs)];
@@ -25,7 +31,7 @@ function getMissingDataKey(hasTimes: boolean, hasAltitude: boolean) {
 
 interface Props {
   trace: Trace;
-  columnCount: number;
+  columnCount: 2 | 3;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,26 +46,33 @@ export function TraceStatisticsPanel({ trace, columnCount, style }: Props) {
   const missingDataKey = getMissingDataKey(hasTimes, hasAltitude);
   const averageSpeedMps = getAverageSpeedMps(trace.distanceM, trace.durationMs);
   // Duration and ascent are shown as unknown. The figures that derive from them are left out.
-  const statistics = [
-    { id: "distance", measurement: formatDistance(trace.distanceM), isShown: true },
-    { id: "duration", measurement: formatDuration(trace.durationMs), isShown: true },
-    { id: "average-speed", measurement: formatSpeed(averageSpeedMps), isShown: hasTimes },
-    { id: "ascent", measurement: formatAltitude(hasAltitude ? trace.ascentM : null), isShown: true },
-    { id: "descent", measurement: formatAltitude(trace.descentM), isShown: hasAltitude },
-    { id: "max-speed", measurement: formatSpeed(trace.maxSpeedMps), isShown: hasTimes },
-    { id: "highest", measurement: formatAltitude(trace.altMaxM), isShown: hasAltitude },
-    { id: "lowest", measurement: formatAltitude(trace.altMinM), isShown: hasAltitude },
-    { id: "average-pace", measurement: formatPace(averageSpeedMps), isShown: hasTimes },
-  ] as const;
+  const measurements = {
+    distance: formatDistance(trace.distanceM),
+    duration: formatDuration(trace.durationMs),
+    ascent: formatAltitude(hasAltitude ? trace.ascentM : null),
+    ...(hasTimes && {
+      "average-speed": formatSpeed(averageSpeedMps),
+      "max-speed": formatSpeed(trace.maxSpeedMps),
+      "average-pace": formatPace(averageSpeedMps),
+    }),
+    ...(hasAltitude && {
+      descent: formatAltitude(trace.descentM),
+      highest: formatAltitude(trace.altMaxM),
+      lowest: formatAltitude(trace.altMinM),
+    }),
+  };
 
   return (
     <Panel style={style}>
       <MetricGrid columnCount={columnCount}>
-        {statistics
-          .filter(({ isShown }) => isShown)
-          .map(({ id, measurement }) => (
-            <Metric key={id} label={t(`traces.statistics.${id}`)} measurement={measurement} testID={`trace-${id}`} />
-          ))}
+        {ORDER_BY_COLUMN_COUNT[columnCount].map((id) => {
+          const measurement = measurements[id];
+          return (
+            measurement && (
+              <Metric key={id} label={t(`traces.statistics.${id}`)} measurement={measurement} testID={`trace-${id}`} />
+            )
+          );
+        })}
       </MetricGrid>
       <View style={[styles.notes, { borderColor: colors.divider }]}>
         {hasTimes && trace.endedAt !== null && (

@@ -3,9 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/common/icon-button";
+import { Panel } from "@/components/common/panel";
 import { Screen } from "@/components/common/screen";
 import { TabHeader } from "@/components/common/screen-header";
-import { SIDE_COLUMN_WIDTH } from "@/constants/layout";
+import { Text } from "@/components/common/text";
+import { SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useTraceList } from "@/hooks/use-trace-list";
 import { useWindowLayout } from "@/hooks/use-window-layout";
@@ -51,6 +53,11 @@ export function TracesScreen() {
           <TraceList list={list} selectedTraceId={selectedTrace?.id} onOpenTrace={openTrace} />
         </View>
         {selectedTrace && <TraceDetailPane traceId={selectedTrace.id} />}
+        {hasDetailPane && !selectedTrace && (
+          <Panel style={styles.emptyPane}>
+            <Text color="secondaryText">{t("traces.noSelection")}</Text>
+          </Panel>
+        )}
       </View>
     </Screen>
   );
@@ -60,4 +67,5 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row" },
   column: { width: "100%" },
   sideColumn: { width: "46%", maxWidth: SIDE_COLUMN_WIDTH },
+  emptyPane: { flex: 1, alignItems: "center", justifyContent: "center", margin: SPACING.screen, marginLeft: 0 },
 });

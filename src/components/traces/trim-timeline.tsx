@@ -76,22 +76,27 @@ export function TrimTimeline({ samples, quantity, fullRange, keptRange, onMoveHa
           <Rect width={width} height={HEIGHT} rx={5} fill={colors.background} />
           {plot}
           <Rect width={startX} height={HEIGHT} fill={colors.surface} opacity={0.6} />
-          <Rect x={endX} width={width - endX} height={HEIGHT} fill={colors.surface} opacity={0.6} />
           <Rect
-            x={startX - HANDLE_WIDTH / 2}
-            y={1}
+            transform={`translate(${endX} 0)`}
+            width={width - endX}
+            height={HEIGHT}
+            fill={colors.surface}
+            opacity={0.6}
+          />
+          <Rect
+            transform={`translate(${startX - HANDLE_WIDTH / 2} 1)`}
             width={endX - startX + HANDLE_WIDTH}
             height={HEIGHT - 2}
             fill="none"
             stroke={colors.accent}
             strokeWidth={2}
           />
-          {[startX - HANDLE_WIDTH / 2, endX + HANDLE_WIDTH / 2].map((centerX, index) => (
-            <G key={index}>
-              <Rect x={centerX - HANDLE_WIDTH / 2} width={HANDLE_WIDTH} height={HEIGHT} rx={5} fill={colors.accent} />
+          {[startX - HANDLE_WIDTH, endX].map((handleX, index) => (
+            <G key={index} transform={`translate(${handleX} 0)`}>
+              <Rect width={HANDLE_WIDTH} height={HEIGHT} rx={5} fill={colors.accent} />
               <Line
-                x1={centerX}
-                x2={centerX}
+                x1={HANDLE_WIDTH / 2}
+                x2={HANDLE_WIDTH / 2}
                 y1={HEIGHT * 0.36}
                 y2={HEIGHT * 0.64}
                 stroke={colors.surface}
