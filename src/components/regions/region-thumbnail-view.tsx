@@ -10,6 +10,9 @@ import { useAppTheme } from "@/hooks/use-app-theme";
 import { useRuntime } from "@/hooks/use-runtime";
 import { logError } from "@/utils/log-error";
 
+/** Hides the antialiased seam between adjacent images. */
+const IMAGE_OVERLAP = 2;
+
 export function RegionThumbnailView({ region, size }: { region: Region; size: number }) {
   const { regions } = useRuntime();
   const colors = MAP_COLORS[useAppTheme().dark ? "dark" : "light"];
@@ -27,8 +30,8 @@ export function RegionThumbnailView({ region, size }: { region: Region; size: nu
           <Image
             key={`${left},${top}`}
             transform={`translate(${left} ${top})`}
-            width={side}
-            height={side}
+            width={side + IMAGE_OVERLAP}
+            height={side + IMAGE_OVERLAP}
             href={{ uri: dataUri }}
           />
         ))}

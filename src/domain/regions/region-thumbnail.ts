@@ -12,7 +12,7 @@ export interface TileFrame {
   size: number;
 }
 
-export type ThumbnailLayer = "vegetation" | "water" | "river" | "minorRoad" | "majorRoad";
+type ThumbnailLayer = "vegetation" | "water" | "river" | "minorRoad" | "majorRoad";
 
 export interface RegionThumbnail {
   /** SVG path data. */
