@@ -9,7 +9,7 @@ import type { MapRenderer } from "@/ports/map-renderer";
 import type { Network } from "@/ports/network";
 import type { SqlReader } from "@/ports/sql-database";
 import { openSqlJsDatabase } from "@dev/simulation/sql-js-database";
-import { BrowserMapView } from "./browser-map-view";
+import { BrowserMapView, NETWORK_URL_PREFIX } from "./browser-map-view";
 
 const BASE_FILE_NAME = "base.mbtiles";
 const ASSETS: MapAssets = { baseTilesUrl: `mbtiles:///${BASE_FILE_NAME}`, resourcesUrl: "bundled://resources/" };
@@ -53,12 +53,11 @@ function serveMbtiles(openFile: (fileName: string) => Promise<SqlReader>): void 
 
 /** Tile requests go through the simulated network, so that its fake servers, offline switch and log apply. */
 function serveTileSource(network: Network): void {
-  for (const scheme of ["http", "https"]) {
-    addProtocol(scheme, async ({ url }, { signal }) => {
-      const response = await network.sendRequest({ url, signal }).catch(() => null);
-      return { data: response?.status === 200 ? copyToBuffer(response.body) : new ArrayBuffer(0) };
-    });
-  }
+  addProtocol("network", async (request, { signal }) => {
+    const url = request.url.slice(NETWORK_URL_PREFIX.length);
+    const response = await network.sendRequest({ url, signal }).catch(() => null);
+    return { data: response?.status === 200 ? copyToBuffer(response.body) : new ArrayBuffer(0) };
+  });
 }
 
 export function createBrowserMapRenderer({

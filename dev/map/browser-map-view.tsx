@@ -6,9 +6,16 @@ import { NO_FEATURES } from "@/domain/map/overlay-features";
 import type { MapStyle } from "@/domain/map/style/map-style";
 import { getAnchorId, OVERLAY_IDS, type OverlayFeatures } from "@/domain/map/style/overlay-layers";
 import type { MapViewProps } from "@/ports/map-renderer";
+import { useThrottledValue } from "./use-throttled-value";
 
 /** The element that has `data-map-state`. Browser tests query rendered features through `map`. */
 export type MapContainer = HTMLDivElement & { map: MapLibreMap };
+
+/** maplibre-gl calls a protocol handler only for a scheme other than HTTP. */
+export const NETWORK_URL_PREFIX = "network://";
+
+/** Fast-forwarded time would otherwise wait for one frame per fix. */
+const MIN_UPDATE_INTERVAL_MS = 150;
 
 function composeStyle({ specification, overlayLayers }: MapStyle, overlays: OverlayFeatures): StyleSpecification {
   const overlaySources = OVERLAY_IDS.map((id) => [id, { type: "geojson", data: overlays[id] ?? NO_FEATURES }] as const);
@@ -32,7 +39,8 @@ function OverlaySource({ map, id, features }: { map: MapLibreMap; id: string; fe
 
 /** Nothing is animated, because browser tests draw every frame in software. */
 export function BrowserMapView(props: MapViewProps) {
-  const { mapStyle, overlays, camera, isInteractive } = props;
+  const { mapStyle, isInteractive } = props;
+  const { overlays, camera } = useThrottledValue(props, MIN_UPDATE_INTERVAL_MS);
   const containerRef = useRef<MapContainer>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
   const getProps = useEffectEvent(() => props);
@@ -51,6 +59,7 @@ export function BrowserMapView(props: MapViewProps) {
       touchPitch: false,
       fadeDuration: 0,
       reduceMotion: true,
+      transformRequest: (url) => ({ url: url.startsWith("http") ? NETWORK_URL_PREFIX + url : url }),
     });
     container.map = map;
     map.touchZoomRotate.disableRotation();
@@ -71,6 +80,7 @@ export function BrowserMapView(props: MapViewProps) {
     }
 
     map.on("style.load", () => setLoadedMap(map));
+    map.on("sourcedataloading", ({ source }) => source.type !== "geojson" && setMapState(map, "loading"));
     map.on("idle", () => setMapState(map, "idle"));
     map.on("movestart", (event) => event.originalEvent && getProps().onGestureStart?.());
     map.on("wheel", () => getProps().onGestureStart?.());

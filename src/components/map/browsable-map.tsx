@@ -9,11 +9,15 @@ import { createLineFeatures, createPointFeatures, createTraceEndFeatures } from 
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { usePositionZoom } from "@/hooks/use-position-zoom";
 import { useRuntime } from "@/hooks/use-runtime";
-import { MapCanvas } from "./map-canvas";
+import { useWindowLayout } from "@/hooks/use-window-layout";
+import { MAP_PANEL_MAX_WIDTH, MapCanvas } from "./map-canvas";
 import { MAP_CONTROLS_INSET } from "./map-controls";
 
 /** Room for one card. It is constant, so that the map does not move when a card appears. */
-const CARD_INSET = 96;
+const CARD_INSET = 112;
+
+/** In a lower window, such as a phone on its side, there is more room beside the panels than between them. */
+const MIN_STACKED_HEIGHT = 500;
 
 interface Props {
   onViewportChange: (viewport: MapViewport) => void;
@@ -24,6 +28,7 @@ interface Props {
 export function BrowsableMap({ onViewportChange, children }: Props) {
   const { map, waypoints } = useRuntime();
   const { top, left, right } = useSafeAreaInsets();
+  const { height, hasTwoColumns, hasLargeText } = useWindowLayout();
   const [followState, dispatchFollowEvent] = useAtom(followStateAtom);
   const [pin, setPin] = useAtom(droppedPinAtom);
   const shownTrace = useAtomValue(shownTraceAtom);
@@ -42,12 +47,17 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
   const target = getFollowTarget(followState, { position: fix, activeTraceBounds, storedTraceBounds, defaultZoom });
   // A position stays in the middle of the screen. A trace also has to stay clear of the buttons.
   const rightPadding = target?.kind === "bounds" ? right + MAP_CONTROLS_INSET : right;
+  const panelScale = hasLargeText ? 1.75 : 1;
+  const panelPadding =
+    hasTwoColumns && height < MIN_STACKED_HEIGHT
+      ? { top, left: left + MAP_PANEL_MAX_WIDTH, bottom: 0 }
+      : { top: top + MAP_CONTROLS_INSET * panelScale, left, bottom: CARD_INSET * panelScale };
   return (
     <MapCanvas
       target={target}
       overlays={{ ...overlays, storedTrace, traceEnds, droppedPin: createPointFeatures(pin) }}
       insets={{ top, left, right, bottom: 0 }}
-      cameraPadding={{ top: top + MAP_CONTROLS_INSET, left, right: rightPadding, bottom: CARD_INSET }}
+      cameraPadding={{ ...panelPadding, right: rightPadding }}
       hasDetailNotice={!pin}
       onGestureStart={() => dispatchFollowEvent({ type: "gesture" })}
       onViewportChange={onViewportChange}

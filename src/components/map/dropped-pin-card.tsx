@@ -1,10 +1,11 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
 import { liveFixAtom } from "@/atoms/location-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
-import { Button } from "@/components/common/button";
+import type { ButtonProps } from "@/components/common/button";
+import { ButtonRow } from "@/components/common/button-row";
 import { IconButton } from "@/components/common/icon-button";
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
@@ -16,6 +17,9 @@ import { useLiveValue } from "@/hooks/use-live-value";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRuntime } from "@/hooks/use-runtime";
 
+/** Larger text would wrap, and the card would cover most of the map. */
+const MAX_TEXT_SCALE = 1.6;
+
 function PinDistance({ pin }: { pin: Coordinates }) {
   const { t } = useTranslation();
   const { formatRoundedDistance, formatCourse } = useFormatter();
@@ -24,7 +28,7 @@ function PinDistance({ pin }: { pin: Coordinates }) {
 
   const bearingDeg = getBearingDeg(fix, pin);
   return (
-    <Text variant="captionStrong" isTabular>
+    <Text variant="captionStrong" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE}>
       {t("map.pin.distance", {
         distance: formatRoundedDistance(getDistanceM(fix, pin)).text,
         bearing: `${formatCourse(bearingDeg, "degrees").text} ${formatCourse(bearingDeg, "compassPoints").text}`,
@@ -33,7 +37,12 @@ function PinDistance({ pin }: { pin: Coordinates }) {
   );
 }
 
-export function DroppedPinCard({ pin, onClose }: { pin: Coordinates; onClose: () => void }) {
+interface Props extends Pick<ViewProps, "onLayout"> {
+  pin: Coordinates;
+  onClose: () => void;
+}
+
+export function DroppedPinCard({ pin, onLayout, onClose }: Props) {
   const { t } = useTranslation();
   const { destinations, waypoints } = useRuntime();
   const openTab = useOpenTab();
@@ -51,15 +60,27 @@ export function DroppedPinCard({ pin, onClose }: { pin: Coordinates; onClose: ()
     onClose();
   }
 
+  const saveButton: ButtonProps = {
+    label: t("common.save"),
+    icon: "flag-plus-outline",
+    onPress: saveAsWaypoint,
+    testID: "map-pin-save",
+  };
+  const navigateButton: ButtonProps = {
+    label: t("map.pin.navigate"),
+    icon: "navigation-variant",
+    onPress: navigateToPin,
+    testID: "map-pin-navigate",
+  };
   return (
-    <Panel isFloating testID="map-pin-card">
+    <Panel isFloating onLayout={onLayout} testID="map-pin-card">
       <View style={styles.header}>
         <View style={styles.text}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {t("map.pin.title")}
           </Text>
           <PinDistance pin={pin} />
-          <Text variant="caption" color="secondaryText" selectable>
+          <Text variant="caption" color="secondaryText" selectable maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {formatCoordinates(pin, coordinateFormat).text}
           </Text>
         </View>
@@ -67,24 +88,9 @@ export function DroppedPinCard({ pin, onClose }: { pin: Coordinates; onClose: ()
           <IconButton icon="close" label={t("map.pin.remove")} onPress={onClose} testID="map-pin-remove" />
         </View>
       </View>
-      <View style={styles.actions}>
-        <Button
-          label={t("map.pin.save")}
-          variant={isNavigationSupported ? "secondary" : "primary"}
-          onPress={saveAsWaypoint}
-          testID="map-pin-save"
-          style={styles.action}
-        />
-        {isNavigationSupported && (
-          <Button
-            label={t("map.pin.navigate")}
-            icon="navigation-variant"
-            onPress={navigateToPin}
-            testID="map-pin-navigate"
-            style={styles.action}
-          />
-        )}
-      </View>
+      <ButtonRow
+        buttons={isNavigationSupported ? [{ ...saveButton, variant: "secondary" }, navigateButton] : [saveButton]}
+      />
     </Panel>
   );
 }
@@ -93,6 +99,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "flex-start" },
   text: { flex: 1 },
   close: { marginTop: -SPACING.screen, marginRight: -SPACING.screen },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
-  action: { flexGrow: 1 },
 });

@@ -3,7 +3,8 @@ import { useMemo, useState } from "react";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { getLineBounds } from "@/domain/geo/bounds";
 import { NO_INSETS } from "@/domain/map/camera";
-import { getGuidanceTarget, getInitialCourseDeg, getReliableCourseDeg } from "@/domain/map/guidance-camera";
+import { getGuidanceTarget, getInitialCourseDeg } from "@/domain/map/guidance-camera";
+import { getReliableCourseDeg } from "@/domain/navigation/target";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { FollowingMap } from "./following-map";
 

@@ -1,12 +1,13 @@
 import { useAtom, useAtomValue } from "jotai";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { droppedPinAtom, followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
 import { DownloadAreaDialog } from "@/components/regions/download-area-dialog";
 import { TracePickerSheet } from "@/components/traces/trace-picker-sheet";
+import { SPACING } from "@/constants/layout";
 import type { Bounds } from "@/domain/geo/bounds";
-import { type MapViewport, POSITION_ZOOM } from "@/domain/map/camera";
+import { getPixelsAboveBottomEdge, type MapViewport, POSITION_ZOOM } from "@/domain/map/camera";
 import type { FollowMode } from "@/domain/map/follow";
 import { useRuntime } from "@/hooks/use-runtime";
 import { BrowsableMap } from "./browsable-map";
@@ -43,8 +44,17 @@ export function MapScreen() {
     else dispatchFollowEvent({ type: "selectMode", mode: newMode });
   }
 
+  function revealCoveredPin({ nativeEvent }: LayoutChangeEvent): void {
+    const viewport = viewportRef.current;
+    if (!pin || !viewport || getPixelsAboveBottomEdge(viewport, pin) > nativeEvent.layout.height + SPACING.wide) return;
+    dispatchFollowEvent({ type: "showTarget", target: { kind: "point", point: pin, zoom: viewport.zoom } });
+  }
+
   function renderCard() {
-    if (pin) return <DroppedPinCard pin={pin} onClose={() => setPin(null)} />;
+    if (pin) {
+      // The key causes a layout event for each new pin.
+      return <DroppedPinCard key={pin.lat} pin={pin} onLayout={revealCoveredPin} onClose={() => setPin(null)} />;
+    }
     if (mode === "storedTrace" && shownTrace)
       return <StoredTraceCard trace={shownTrace.trace} onChange={openTracePicker} />;
     return <FollowStatusNotice mode={mode} />;

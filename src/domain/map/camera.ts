@@ -65,6 +65,11 @@ export function getMetresPerPixel(lat: number, zoom: number): number {
   return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE)) / (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom);
 }
 
+/** For a map with north up. */
+export function getPixelsAboveBottomEdge({ bounds: [, south], zoom }: MapViewport, point: Coordinates): number {
+  return (projectLatitude(point.lat) - projectLatitude(south)) * WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+}
+
 /** Computed here because the native `fitBounds` has no maximum zoom. */
 function fitBounds([west, south, east, north]: Bounds, width: number, height: number) {
   const [bottom, top] = [projectLatitude(south), projectLatitude(north)];

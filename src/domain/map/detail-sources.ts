@@ -72,7 +72,9 @@ export function isDetailMissing(sources: DetailSource[], { center, zoom }: MapFo
 
 export function getCredit(sources: DetailSource[], visibleBounds: Bounds, zoom: number): string {
   const credits = sources
-    .filter(({ bounds, isAvailable }) => isAvailable && doBoundsIntersect(bounds, visibleBounds))
+    .filter(
+      ({ bounds, minZoom, isAvailable }) => isAvailable && zoom >= minZoom && doBoundsIntersect(bounds, visibleBounds),
+    )
     .map(({ attribution, format }) => attribution || (format === "vector" ? VECTOR_SCHEMA_CREDIT : BASE_CREDIT));
   if (credits.length === 0 || zoom < DETAIL_MIN_ZOOM) credits.push(BASE_CREDIT);
   return [...new Set(credits)].join(" · ");

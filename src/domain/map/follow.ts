@@ -12,8 +12,8 @@ const MIN_KEPT_ZOOM = 11;
 
 export interface FollowState {
   mode: FollowMode;
-  /** Null while following. `bounds` is an area that another screen asked to show, or null after a gesture. */
-  suspension: { bounds: Bounds | null } | null;
+  /** Null while following. `target` is what is shown instead, or null after a gesture. */
+  suspension: { target: CameraTarget | null } | null;
   /** Null until the user has chosen a zoom. */
   positionZoom: number | null;
 }
@@ -23,7 +23,7 @@ export const INITIAL_FOLLOW_STATE: FollowState = { mode: "position", suspension:
 export type FollowEvent =
   | { type: "selectMode"; mode: FollowMode }
   | { type: "gesture" }
-  | { type: "showBounds"; bounds: Bounds }
+  | { type: "showTarget"; target: CameraTarget }
   | { type: "resume"; zoom: number };
 
 export function reduceFollowState(state: FollowState, event: FollowEvent): FollowState {
@@ -31,9 +31,9 @@ export function reduceFollowState(state: FollowState, event: FollowEvent): Follo
     case "selectMode":
       return { ...state, mode: event.mode, suspension: null };
     case "gesture":
-      return { ...state, suspension: { bounds: null } };
-    case "showBounds":
-      return { ...state, suspension: { bounds: event.bounds } };
+      return { ...state, suspension: { target: null } };
+    case "showTarget":
+      return { ...state, suspension: { target: event.target } };
     case "resume":
       if (state.mode !== "position") return { ...state, suspension: null };
       return { ...state, suspension: null, positionZoom: event.zoom >= MIN_KEPT_ZOOM ? event.zoom : null };
@@ -50,7 +50,7 @@ export interface FollowSubjects {
 /** Null leaves the camera where it is. A trace mode follows the position for as long as it has no trace. */
 export function getFollowTarget(state: FollowState, subjects: FollowSubjects): CameraTarget | null {
   const { position, activeTraceBounds, storedTraceBounds, defaultZoom } = subjects;
-  if (state.suspension) return state.suspension.bounds && { kind: "bounds", bounds: state.suspension.bounds };
+  if (state.suspension) return state.suspension.target;
   if (state.mode === "storedTrace" && storedTraceBounds) return { kind: "bounds", bounds: storedTraceBounds };
   if (state.mode === "activeTrace" && activeTraceBounds) {
     return { kind: "bounds", bounds: position ? extendBounds(activeTraceBounds, position) : activeTraceBounds };

@@ -1,18 +1,10 @@
 import type { Bounds } from "@/domain/geo/bounds";
 import { type Coordinates, getBearingDeg } from "@/domain/geo/coordinates";
-import type { Fix } from "@/domain/location/fix";
 import type { Settings } from "@/domain/settings/settings";
 import type { CameraTarget } from "./camera";
 import { extendBounds } from "./map-bounds";
 
 const GUIDANCE_ZOOMS: Record<Settings["travelMode"], number> = { walk: 16.5, drive: 15 };
-
-/** Below this speed, a receiver's course is noise that would spin the map. */
-const MIN_COURSE_SPEED_MPS = 0.5;
-
-export function getReliableCourseDeg(fix: Fix | null): number | null {
-  return fix && (fix.speedMps ?? 0) >= MIN_COURSE_SPEED_MPS ? fix.courseDeg : null;
-}
 
 /** The direction in which the route sets off, or north without a route. */
 export function getInitialCourseDeg(routeLine: Coordinates[] | null): number {

@@ -70,7 +70,7 @@ export function createMapService(
     MapView: mapRenderer.MapView,
     isPressSupported: mapRenderer.isPressSupported,
     showStoredTrace: (traceId) => void enqueueTraceLoad(() => followStoredTrace(traceId)),
-    showBounds: (bounds) => store.set(followStateAtom, { type: "showBounds", bounds }),
+    showBounds: (bounds) => store.set(followStateAtom, { type: "showTarget", target: { kind: "bounds", bounds } }),
     loadAssets: () => enqueueAssetLoad(loadAssets),
     ...createActiveTraceReader(context),
     ...createTileSourceMonitor(context, regions),

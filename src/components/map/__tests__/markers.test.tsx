@@ -34,7 +34,7 @@ describe("a dropped pin", () => {
   it("can be saved as a waypoint", async () => {
     const { listFeatures } = await dropPin();
 
-    await pressButton("Save as waypoint");
+    await pressButton("Save");
 
     expect(listFeatures("waypoints")).toMatchObject([{ geometry: { coordinates: [PIN.lon, PIN.lat] } }]);
   });

@@ -63,13 +63,14 @@ it.each([
   expect(getTargetAfter([{ type: "gesture" }, { type: "resume", zoom }])).toMatchObject({ zoom: expectedZoom });
 });
 
-it("shows a requested area instead of following", () => {
-  expect(getTargetAfter([{ type: "showBounds", bounds: [1, 2, 3, 4] }])).toEqual({
-    kind: "bounds",
-    bounds: [1, 2, 3, 4],
-  });
-});
+describe("a requested target", () => {
+  const target = { kind: "point", point: { lat: 47, lon: 9 }, zoom: 12 } as const;
 
-it("lets a gesture leave a requested area", () => {
-  expect(getTargetAfter([{ type: "showBounds", bounds: [1, 2, 3, 4] }, { type: "gesture" }])).toBeNull();
+  it("is shown instead of the position", () => {
+    expect(getTargetAfter([{ type: "showTarget", target }])).toBe(target);
+  });
+
+  it("is released by a gesture", () => {
+    expect(getTargetAfter([{ type: "showTarget", target }, { type: "gesture" }])).toBeNull();
+  });
 });
