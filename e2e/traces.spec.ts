@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page, test } from "@playwright/test";
+import type { MapContainer } from "@dev/map/browser-map-view";
 import { openScenario } from "./preview-page";
 
 /** Drags between two fractions of the element's width. */
@@ -69,6 +70,19 @@ test("dragging across the profile moves its cursor along the trace", async ({ pa
   await dragAcross(page.getByTestId("profile-chart"), 0.2, 0.65);
 
   await expect(page.getByTestId("profile-readout")).toHaveText(/^\d+ mat 1\.\d\d km$/);
+});
+
+test("a tap on the profile draws the cursor on the map", async ({ page }) => {
+  await openScenario(page, "traces-detail");
+  const mapElement = page.getByTestId("trace-detail").locator("[data-map-state]");
+
+  await page.getByTestId("profile-chart").click();
+
+  await expect
+    .poll(() =>
+      mapElement.evaluate(({ map }: MapContainer) => map.queryRenderedFeatures().map(({ layer }) => layer.id)),
+    )
+    .toContain("cursor");
 });
 
 test("dragging the end handle back past a bus ride trims it from the trace", async ({ page }) => {

@@ -2,7 +2,7 @@ import { pairs } from "d3-array";
 import type { Settings } from "@/domain/settings/settings";
 import { type RunningTotals, subtractTotals } from "./trace";
 
-export const MAX_SPLIT_COUNT = 100;
+const MAX_SPLIT_COUNT = 100;
 
 /** A shorter remainder joins the split before it, because its pace would be noise. */
 const MIN_LAST_SPLIT_M = 10;
