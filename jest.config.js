@@ -44,7 +44,7 @@ const logicProject = {
   ...sharedOptions,
   displayName: "logic",
   testMatch: ["**/*.test.ts"],
-  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/platform/", "<rootDir>/test/(corpus|build)/"],
+  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/platform/", "<rootDir>/test/(corpus|build|native)/"],
 };
 
 /** Components, the whole app and the platform adapters. */

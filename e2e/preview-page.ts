@@ -19,6 +19,13 @@ export async function openScenario(page: Page, scenario: string, options: Partia
   await Promise.race([scenarioLoad, pageError]);
 }
 
+/** Much faster than `advanceTime` on a screen with a map, because nothing is drawn meanwhile. */
+export async function advanceTimeInBackground(page: Page, durationMs: number): Promise<void> {
+  await page.evaluate(() => window.taival.app.adapters.device.setAppActive(false));
+  await advanceTime(page, durationMs);
+  await page.evaluate(() => window.taival.app.adapters.device.setAppActive(true));
+}
+
 export function advanceTime(page: Page, durationMs: number): Promise<void> {
   return page.evaluate((milliseconds) => window.taival.app.advanceTime(milliseconds), durationMs);
 }

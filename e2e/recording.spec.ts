@@ -1,5 +1,5 @@
 import { expect, type Page, test } from "@playwright/test";
-import { advanceTime, DESKTOP_VIEWPORT, openScenario } from "./preview-page";
+import { advanceTimeInBackground, DESKTOP_VIEWPORT, openScenario } from "./preview-page";
 
 async function readDistanceKm(page: Page): Promise<number> {
   return Number(await page.getByTestId("distance-value").textContent());
@@ -12,7 +12,7 @@ test("records a first trace on a fresh install", async ({ page }) => {
   await page.getByRole("button", { name: "Start trace" }).click();
   await page.getByRole("button", { name: "Continue" }).click();
   await page.getByRole("button", { name: "Pause" }).waitFor();
-  await advanceTime(page, 12 * 60_000);
+  await advanceTimeInBackground(page, 12 * 60_000);
   await page.getByRole("button", { name: "Stop" }).click();
   await page.getByRole("tab", { name: "Traces" }).click();
 

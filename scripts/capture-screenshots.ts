@@ -2,6 +2,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { type Browser, chromium, type Page } from "@playwright/test";
 import { z } from "zod";
+import { auditScreen } from "../e2e/audit-screen";
 import { findChromiumPath } from "../e2e/chromium";
 import { openScenario } from "../e2e/preview-page";
 
@@ -84,6 +85,7 @@ async function captureScenario(
       const filePath = path.join(values["output-directory"], `${scenario}.${size}.${language}.${theme}.png`);
       await page.screenshot({ path: filePath });
       console.log(filePath);
+      for (const problem of await auditScreen(page)) console.error(`${path.basename(filePath)}: ${problem}`);
     }
   } catch (error) {
     console.error(`${scenario}: ${String(error).slice(0, 600)}`);

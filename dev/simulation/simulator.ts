@@ -55,7 +55,7 @@ export async function createSimulator(snapshot: Partial<Snapshot> = {}) {
     contactPicker: createFakeContactPicker(),
     announcer: createFakeAnnouncer(),
     glassesTransport: createFakeGlassesTransport(clock),
-    watchLink: createFakeWatchLink(clock),
+    watchLink: createFakeWatchLink(),
   } satisfies Adapters;
 
   /** Replace `transformFix` to add noise or terrain to the walker's fixes, or to play a log in their place. */
