@@ -1,23 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { gpsStateAtom } from "@/atoms/dashboard-atoms";
-import { lastKnownFixAtom } from "@/atoms/location-atoms";
+import { coarseLatAtom, coarseLonAtom, livePositionTextAtom } from "@/atoms/position-atoms";
 import { Icon } from "@/components/common/icon";
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
-import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
 import { useLiveValue } from "@/hooks/use-live-value";
-import { useSetting } from "@/hooks/use-setting";
 import { DaylightSummary } from "./daylight-summary";
 import { PositionSheet } from "./position-sheet";
-
-/** A hundredth of a degree moves sunset by seconds, so sun times need not be computed at every fix. */
-function roundToHundredth(angleDeg: number): number {
-  return Math.round(angleDeg * 100) / 100;
-}
 
 function PositionText({ children }: { children: string }) {
   return (
@@ -32,12 +24,12 @@ function PositionText({ children }: { children: string }) {
 
 export function PositionRow() {
   const { t } = useTranslation();
-  const fix = useLiveValue(lastKnownFixAtom);
-  const isLive = useLiveValue(gpsStateAtom) === "good";
-  const [format] = useSetting("coordinateFormat");
+  const positionText = useLiveValue(livePositionTextAtom);
+  const lat = useLiveValue(coarseLatAtom);
+  const lon = useLiveValue(coarseLonAtom);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  if (!fix) {
+  if (lat === null || lon === null) {
     return (
       <Panel isPadded={false} style={styles.row}>
         <PositionText>{t("dashboard.openSkyHint")}</PositionText>
@@ -47,10 +39,10 @@ export function PositionRow() {
   return (
     <Panel isPadded={false}>
       <Touchable onPress={() => setIsSheetOpen(true)} testID="position-row" style={styles.row}>
-        <PositionText>{isLive ? formatCoordinates(fix, format).text : t("trek.position.lastKnown")}</PositionText>
-        <DaylightSummary lat={roundToHundredth(fix.lat)} lon={roundToHundredth(fix.lon)} />
+        <PositionText>{positionText ?? t("trek.position.lastKnown")}</PositionText>
+        <DaylightSummary lat={lat} lon={lon} />
       </Touchable>
-      {isSheetOpen && <PositionSheet fix={fix} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <PositionSheet onClose={() => setIsSheetOpen(false)} />}
     </Panel>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { liveFixAtom } from "@/atoms/location-atoms";
+import { lastKnownFixAtom, liveFixAtom } from "@/atoms/location-atoms";
 import { Banner } from "@/components/common/banner";
 import { Button } from "@/components/common/button";
 import { ButtonRow } from "@/components/common/button-row";
@@ -12,7 +12,6 @@ import { Sheet } from "@/components/common/sheet";
 import { Text } from "@/components/common/text";
 import { FONTS } from "@/constants/typography";
 import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
-import type { Fix } from "@/domain/location/fix";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
@@ -25,7 +24,7 @@ import { logError } from "@/utils/log-error";
 const FONT_SIZE_PER_WIDTH = 0.098;
 const MAX_FONT_SIZE = 48;
 
-export function PositionSheet({ fix, onClose }: { fix: Fix; onClose: () => void }) {
+export function PositionSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { textSharing, waypoints } = useRuntime();
   const navigation = useNavigation();
@@ -33,9 +32,12 @@ export function PositionSheet({ fix, onClose }: { fix: Fix; onClose: () => void 
   const [preferredFormat] = useSetting("coordinateFormat");
   const [isCopied, setIsCopied] = useState(false);
   const isLive = useLiveValue(liveFixAtom) !== null;
-  const age = formatter.formatRoundedDuration(Math.max(0, useCurrentTime(1000) - fix.ts));
+  const fix = useLiveValue(lastKnownFixAtom);
+  const timeMs = useCurrentTime(1000);
   const fontSize = Math.min(MAX_FONT_SIZE, useWindowLayout().width * FONT_SIZE_PER_WIDTH);
+  if (!fix) return null;
 
+  const age = formatter.formatRoundedDuration(Math.max(0, timeMs - fix.ts));
   const { format, lines, text } = formatCoordinates(fix, preferredFormat);
   const formatName = format === "tm35fin" ? t("trek.formats.tm35fin") : `${t(`trek.formats.${format}`)}, WGS 84`;
   const accuracy = formatter.formatAltitude(fix.hAccM);
@@ -44,7 +46,7 @@ export function PositionSheet({ fix, onClose }: { fix: Fix; onClose: () => void 
     textSharing.copyText(text).then(() => setIsCopied(true), logError);
   }
 
-  function sharePosition() {
+  const sharePosition = () => {
     const time = { date: formatter.formatDate(fix.ts), time: formatter.formatTime(fix.ts) };
     const description = t("trek.position.shareText", {
       coordinates: text,
@@ -53,7 +55,7 @@ export function PositionSheet({ fix, onClose }: { fix: Fix; onClose: () => void 
       ...time,
     });
     textSharing.shareText(`${description}\ngeo:${fix.lat.toFixed(5)},${fix.lon.toFixed(5)}`).catch(logError);
-  }
+  };
 
   function openWaypoints() {
     onClose();
