@@ -8,6 +8,8 @@ import type { RegionTiles } from "./standalone-router";
 
 export async function openRegionFile(filePath: string): Promise<RegionTiles> {
   const database = await openSqlJsDatabase(await readFile(filePath));
+  // The copy in memory has no other user, so SQLite need not lock and check it again for every tile.
+  await database.runScript("PRAGMA locking_mode = EXCLUSIVE");
   const { zoom } = ROUTING_PROFILE;
   const tileRange = (await listZoomLevels(database)).find((level) => level.zoom === zoom);
   if (!tileRange) throw new Error(`${filePath} must have tiles at zoom ${zoom}`);

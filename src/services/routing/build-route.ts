@@ -6,6 +6,9 @@ import type { Language } from "@/domain/settings/language";
 import { i18n } from "@/i18n";
 import { wordInstruction } from "./word-instruction";
 
+/** The function from `getFixedT` takes twice as long per call, which adds up over a long route. */
+const TRANSLATORS = { en: i18n.cloneInstance({ lng: "en" }), fi: i18n.cloneInstance({ lng: "fi" }) };
+
 interface RouteOptions {
   from: Coordinates;
   to: Coordinates;
@@ -15,7 +18,7 @@ interface RouteOptions {
 
 /** The last stage of both routers, so that their steps are condensed and worded alike. */
 export function buildRoute(rawRoute: RawRoute, { from, to, lang, fetchedAt }: RouteOptions): Route {
-  const t = i18n.getFixedT(lang);
+  const { t } = TRANSLATORS[lang];
   const route = assembleRoute(rawRoute, from, to);
   const steps = route.steps.map((step, index) => {
     const previousStep = route.steps[index - 1];

@@ -17,8 +17,8 @@ import type { ServiceContext } from "@/services/service-context";
 import { buildRoute } from "./build-route";
 
 const MAX_DIRECT_DISTANCE_M = 50_000;
-const GRAPH_LIMITS: GraphLimits = { maxTileCount: 1000, maxPointCount: 600_000 };
-const MAX_CACHED_POINT_COUNT = 200_000;
+const GRAPH_LIMITS: GraphLimits = { maxTileCount: 1000, maxPointCount: 400_000 };
+const MAX_CACHED_POINT_COUNT = 150_000;
 
 /** About 20 m, so that the error of a fix does not put a walker on the boundary outside the region. */
 const COVERAGE_MARGIN_DEG = 0.0002;

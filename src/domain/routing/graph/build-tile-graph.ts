@@ -1,20 +1,15 @@
+import { sum } from "d3-array";
 import type { TileAddress } from "@/domain/regions/region";
 import type { Way } from "../walking/way";
 import { decodeTile, type TileContent, type WayLine } from "./decode-tile";
 import type { Checkpoint, GraphNode, TileGraph } from "./graph";
 import { getLengthUnits, getMetresPerUnit, getPoint, getTileCentre, type GridPoint, TILE_UNITS } from "./grid";
+import { createPointCounter } from "./point-counter";
 import { processInBatches } from "./process-in-batches";
 
 const CELL_COUNT = TILE_UNITS * TILE_UNITS;
 
-/** Points are counted in a table that repeats across the tile, which is much faster than a `Map` of every cell. */
-const COUNT_TABLE_SIZE = 256;
-
 type RegisteredLine = WayLine & { start: GraphNode; end: GraphNode };
-
-function getCountIndex({ x, y }: GridPoint): number {
-  return (y % COUNT_TABLE_SIZE) * COUNT_TABLE_SIZE + (x % COUNT_TABLE_SIZE);
-}
 
 function getOrCreateNode(nodes: Map<number, GraphNode>, key: number, point: GridPoint): GraphNode {
   let node = nodes.get(key);
@@ -39,12 +34,11 @@ async function mergeLines(contents: TileContent[], passCheckpoint: Checkpoint): 
 }
 
 /** Tiles hold no OSM node ids, so ways are joined where they have a point in the same grid cell. */
-function createGraphBuilder(address: TileAddress) {
+function createGraphBuilder(address: TileAddress, pointCount: number) {
   const metresPerUnit = getMetresPerUnit(getTileCentre(address));
   const tile: TileGraph = { address, metresPerUnit, edges: [], borderNodes: [], pointCount: 0 };
   const lines: RegisteredLine[] = [];
-  // Where two cells share a table entry, a way gets a node that joins nothing, which is harmless.
-  const pointCounts = new Uint8ClampedArray(COUNT_TABLE_SIZE * COUNT_TABLE_SIZE);
+  const { countPoint, mayBeShared } = createPointCounter(pointCount);
   /** At barriers and the ends of ways, by cell. Only these join different levels. */
   const endNodes = new Map<number, GraphNode>();
   /** By cell and level, because a bridge and the road below it can share a cell. */
@@ -68,11 +62,6 @@ function createGraphBuilder(address: TileAddress) {
   function getInnerNode(point: GridPoint, level: number): GraphNode {
     const cell = getCell(point);
     return endNodes.get(cell) ?? getOrCreateNode(innerNodes, cell + level * CELL_COUNT, point);
-  }
-
-  function countPoint(point: GridPoint): void {
-    const countIndex = getCountIndex(point);
-    pointCounts[countIndex] = (pointCounts[countIndex] ?? 0) + 1;
   }
 
   function registerBarrier({ point, cost }: TileContent["barriers"][number]): void {
@@ -99,13 +88,13 @@ function createGraphBuilder(address: TileAddress) {
     let edgeStart = start;
     let edgeStartIndex = 0;
     points.forEach((point, index) => {
-      if (index === 0 || index === points.length - 1 || pointCounts[getCountIndex(point)] === 1) return;
+      if (index === 0 || index === points.length - 1 || !mayBeShared(point)) return;
       const node = getInnerNode(point, way.level);
       addEdge(edgeStart, node, points.slice(edgeStartIndex, index + 1), way);
       edgeStart = node;
       edgeStartIndex = index;
     });
-    addEdge(edgeStart, end, points.slice(edgeStartIndex), way);
+    addEdge(edgeStart, end, edgeStartIndex === 0 ? points : points.slice(edgeStartIndex), way);
   }
 
   return { tile, lines, registerBarrier, registerLine, splitIntoEdges };
@@ -121,7 +110,8 @@ export async function buildTileGraph(
   for (const tileBytes of tileVersions) contents.push(await decodeTile(tileBytes, address, passCheckpoint));
   const lines = await mergeLines(contents, passCheckpoint);
 
-  const builder = createGraphBuilder(address);
+  const pointCount = sum(lines, ({ points }) => points.length);
+  const builder = createGraphBuilder(address, pointCount);
   for (const { barriers } of contents) barriers.forEach(builder.registerBarrier);
   await processInBatches(lines, passCheckpoint, builder.registerLine);
   await processInBatches(builder.lines, passCheckpoint, builder.splitIntoEdges);

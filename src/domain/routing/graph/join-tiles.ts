@@ -46,6 +46,7 @@ export function findContinuation(borderNode: GraphNode, edge: Edge, neighbour: T
     if (Math.abs(deviationDeg) <= MAX_DEVIATION_DEG && Math.abs(sidewaysUnits) <= MAX_SIDEWAYS_OFFSET_UNITS) {
       nearestNode = candidate;
       nearestUnits = offsetUnits;
+      if (offsetUnits === 0) break;
     }
   }
   return nearestNode;

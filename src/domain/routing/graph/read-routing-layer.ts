@@ -12,7 +12,10 @@ const LAYER_NAME_FIELD = 1;
 const MAX_FIELD_HEADER_BYTES = 6;
 
 const GZIP_FIRST_BYTE = 0x1f;
-const INFLATE_CHUNK_BYTES = 6144;
+export const GZIP_HEADER_BYTES = 10;
+/** A 0 byte, then the length and its complement as little-endian 16-bit numbers (RFC 1951, 3.2.4). */
+const STORED_BLOCK_HEADER_BYTES = 5;
+const INFLATE_CHUNK_BYTES = 4096;
 
 function readLayerName(layerBytes: Uint8Array): string | null {
   const reader = new PbfReader(layerBytes);
@@ -23,7 +26,7 @@ function readLayerName(layerBytes: Uint8Array): string | null {
 }
 
 /** `tileStart` may end in the middle of a layer. */
-function findLayer(tileStart: Uint8Array): VectorTileLayer | null {
+export function findRoutingLayer(tileStart: Uint8Array): VectorTileLayer | null {
   const reader = new PbfReader(tileStart);
   while (reader.pos + MAX_FIELD_HEADER_BYTES < tileStart.length && reader.nextField() === TILE_LAYER_FIELD) {
     const layerLength = reader.readVarint();
@@ -36,27 +39,48 @@ function findLayer(tileStart: Uint8Array): VectorTileLayer | null {
 }
 
 function concatenateBytes(first: Uint8Array, second: Uint8Array): Uint8Array {
+  if (first.length === 0) return second;
+  if (second.length === 0) return first;
   const bytes = new Uint8Array(first.length + second.length);
   bytes.set(first);
   bytes.set(second, first.length);
   return bytes;
 }
 
-/** Inflates `storedTile` only up to the end of the `routing` layer, which the region builder writes first. */
-export async function readRoutingLayer(
-  storedTile: Uint8Array,
-  passCheckpoint: Checkpoint,
-): Promise<VectorTileLayer | null> {
-  if (storedTile[0] !== GZIP_FIRST_BYTE) return findLayer(storedTile);
+/** The content of the uncompressed deflate blocks at the start of a gzip stream. */
+function readStoredBlocks(gzipBytes: Uint8Array): Uint8Array {
+  const view = new DataView(gzipBytes.buffer, gzipBytes.byteOffset, gzipBytes.length);
+  let content: Uint8Array = gzipBytes.subarray(0, 0);
+  let offset = GZIP_HEADER_BYTES;
+  while (gzipBytes[offset] === 0) {
+    const blockStart = offset + STORED_BLOCK_HEADER_BYTES;
+    offset = blockStart + view.getUint16(offset + 1, true);
+    content = concatenateBytes(content, gzipBytes.subarray(blockStart, offset));
+  }
+  return content;
+}
 
+async function inflateRoutingLayer(gzipBytes: Uint8Array, passCheckpoint: Checkpoint): Promise<VectorTileLayer | null> {
   let tileStart: Uint8Array = new Uint8Array();
   const gunzip = new Gunzip((chunk) => (tileStart = concatenateBytes(tileStart, chunk)));
-  for (let offset = 0; offset < storedTile.length; offset += INFLATE_CHUNK_BYTES) {
+  for (let offset = 0; offset < gzipBytes.length; offset += INFLATE_CHUNK_BYTES) {
     const endOffset = offset + INFLATE_CHUNK_BYTES;
-    gunzip.push(storedTile.subarray(offset, endOffset), endOffset >= storedTile.length);
+    gunzip.push(gzipBytes.subarray(offset, endOffset), endOffset >= gzipBytes.length);
     await passCheckpoint();
-    const layer = findLayer(tileStart);
+    const layer = findRoutingLayer(tileStart);
     if (layer) return layer;
   }
   return null;
+}
+
+/**
+ * Inflating in JavaScript would be the largest part of a cold search, so the region builder writes the `routing` layer
+ * first and uncompressed. A tile that was compressed again, by a server for example, is inflated up to the layer's end.
+ */
+export async function readRoutingLayer(
+  tileData: Uint8Array,
+  passCheckpoint: Checkpoint,
+): Promise<VectorTileLayer | null> {
+  if (tileData[0] !== GZIP_FIRST_BYTE) return findRoutingLayer(tileData);
+  return findRoutingLayer(readStoredBlocks(tileData)) ?? inflateRoutingLayer(tileData, passCheckpoint);
 }

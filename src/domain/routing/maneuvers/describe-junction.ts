@@ -1,5 +1,5 @@
 import { least } from "d3-array";
-import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from "@/domain/geo/angles";
 import type { Edge } from "../graph/graph";
 import { getGridBearingDeg, getPoint, getPointAlong } from "../graph/grid";
 import type { Maneuver } from "../route";
@@ -13,6 +13,7 @@ const MIN_DISTINCT_TURN_DEG = 25;
 /** A kerb or a doorstep needs no instruction. */
 const MIN_STAIRS_LENGTH_M = 5;
 
+const MAX_PARALLEL_SEPARATION_M = 15;
 const SAME_LENGTH_TOLERANCE_M = 0.001;
 
 function getDepartureBearingDeg({ edge, points }: Traversal): number {
@@ -28,12 +29,26 @@ function isSameStretch(edge: Edge, other: Edge): boolean {
 /** The other ways out of the junction. Someone who follows a road does not mistake a path or a driveway for it. */
 function findAlternatives(incoming: Traversal, outgoing: Traversal): Traversal[] {
   const node = getNodeAhead(incoming);
+  if (node.edges.length <= 2) return [];
+
   const [incomingWay, outgoingWay] = [incoming.edge.way, outgoing.edge.way];
   const isFollowingRoad = isRoad(incomingWay) && isRoad(outgoingWay) && incomingWay.name === outgoingWay.name;
   return node.edges
     .filter((edge) => !isSameStretch(edge, incoming.edge) && !isSameStretch(edge, outgoing.edge))
     .filter((edge) => !isFollowingRoad || isRoad(edge.way))
     .map((edge) => traverseEdge(edge, edge.start === node ? 1 : -1));
+}
+
+function getChordBearingDeg({ points }: Traversal): number {
+  return getGridBearingDeg(getPoint(points, 0), getPoint(points, points.length - 1));
+}
+
+/** Pavements and cycle tracks fork and rejoin all along a street, and it does not matter which one is taken. */
+function isParallelPavement(alternative: Traversal, outgoing: Traversal): boolean {
+  const isInTown = [alternative, outgoing].some(({ edge }) => ["footway", "crossing"].includes(edge.way.kind));
+  const divergenceDeg = getChordBearingDeg(alternative) - getChordBearingDeg(outgoing);
+  const separationM = alternative.lengthM * Math.abs(Math.sin(divergenceDeg * RADIANS_PER_DEGREE));
+  return isInTown && separationM < MAX_PARALLEL_SEPARATION_M;
 }
 
 /** What to do between two consecutive traversals. It is `continue` wherever there is no choice, however the way bends. */
@@ -51,7 +66,8 @@ export function describeJunction(incoming: Traversal, outgoing: Traversal): Mane
   const turnDeg = getTurnDeg(outgoing);
   if (Math.abs(turnDeg) >= MIN_FULL_TURN_DEG) return classifyTurn(turnDeg);
 
-  const alternativeDeg = least(alternatives.map(getTurnDeg), (angleDeg) => Math.abs(angleDeg)) ?? 180;
+  const branches = alternatives.filter((alternative) => !isParallelPavement(alternative, outgoing));
+  const alternativeDeg = least(branches.map(getTurnDeg), (angleDeg) => Math.abs(angleDeg)) ?? 180;
   if (Math.abs(alternativeDeg) - Math.abs(turnDeg) >= MIN_DISTINCT_TURN_DEG) return "continue";
   return turnDeg > alternativeDeg ? "keepRight" : "keepLeft";
 }

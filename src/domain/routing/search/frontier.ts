@@ -5,7 +5,7 @@ import { getDistanceUnits } from "../graph/grid";
 import { getTransitionCost } from "../walking/walking-costs";
 import { getNodeAhead, type Traversal, traverseEdge, traverseFromPosition } from "./path";
 
-/** No long walk is straight. Expecting a detour saves tiles, and rarely misses the cheapest path by over 2 %. */
+/** No long walk is straight. Expecting a detour saves tiles, at the risk of missing a slightly cheaper path. */
 const LONG_WALK = { minDistanceM: 3000, detourFactor: 1.2 };
 
 /** The cheapest known way to `node`, which arrives along `edge`. */

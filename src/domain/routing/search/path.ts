@@ -18,7 +18,7 @@ function createTraversal(edge: Edge, direction: number, pointsInEdgeOrder: GridP
 }
 
 export function traverseEdge(edge: Edge, direction: number): Traversal {
-  return createTraversal(edge, direction, edge.points);
+  return { edge, direction, points: direction > 0 ? edge.points : [...edge.points].reverse(), lengthM: edge.lengthM };
 }
 
 /** From `position` to the node that lies in `direction`. */

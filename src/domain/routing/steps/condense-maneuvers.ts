@@ -11,6 +11,8 @@ const MIN_DIRECTION_SAMPLE_M = 3;
 
 /** Maneuvers that a change of direction does not describe, most important first. */
 const LANDMARK_MANEUVERS: Maneuver[] = ["ferry", "roundabout", "exitLeft", "exitRight", "merge", "stairs"];
+const LEFT_TURNS: Maneuver[] = ["slightLeft", "left", "sharpLeft"];
+const RIGHT_TURNS: Maneuver[] = ["slightRight", "right", "sharpRight"];
 const FORK_MANEUVERS: Maneuver[] = ["keepLeft", "keepRight"];
 
 interface CondensedManeuver extends RawManeuver {
@@ -68,8 +70,11 @@ function measureTurnDeg(line: MeasuredLine, { first, last }: ManeuverGroup, mane
 function chooseDirection({ first, last }: ManeuverGroup, turnDeg: number): Maneuver {
   if (FORK_MANEUVERS.includes(last.maneuver) && Math.abs(turnDeg) < MIN_FULL_TURN_DEG) return last.maneuver;
   const direction = classifyTurn(turnDeg);
-  // The router saw the other ways at the junction, so its single turn stands even where the line barely bends.
-  return direction === "continue" && first === last ? first.maneuver : direction;
+  if (direction !== "continue" || first !== last) return direction;
+
+  // The line barely bends, but the router saw a choice of ways here, so the side is still worth telling.
+  if (LEFT_TURNS.includes(first.maneuver)) return "keepLeft";
+  return RIGHT_TURNS.includes(first.maneuver) ? "keepRight" : first.maneuver;
 }
 
 function mergeGroup(group: ManeuverGroup, turnDeg: number): CondensedManeuver {

@@ -57,6 +57,12 @@ it.each<[Position, string]>([
   expect(await listTurns([approach, ...fork], to)).toEqual([instruction]);
 });
 
+it("gives no instruction where two pavements fork and stay side by side", async () => {
+  const pavements = [-3, 3].map((eastM) => createWay({ highway: "footway" }, [0, 0], [eastM, 10], [eastM, 100]));
+
+  expect(await listTurns([approach, ...pavements], [3, 100])).toEqual([]);
+});
+
 it("warns of a fork whose other branch is too difficult", async () => {
   const fork = [createWay({}, [0, 0], [-30, 100]), createWay({ sac_scale: "alpine_hiking" }, [0, 0], [0, 100])];
 

@@ -65,7 +65,10 @@ describe("the server", () => {
   });
 
   it("is not asked about a walk that is too difficult", async () => {
-    await expect(createService().requestRoute(ON_ALPINE_PATH)).rejects.toMatchObject({ failure: "tooDifficult" });
+    const { requestRoute, network } = createService();
+
+    await expect(requestRoute(ON_ALPINE_PATH)).rejects.toMatchObject({ failure: "tooDifficult" });
+    expect(network.requests).toEqual([]);
   });
 
   it("is not asked about a cancelled walk", async () => {

@@ -1,10 +1,11 @@
+import { gunzipSync, gzipSync } from "node:zlib";
 import { range } from "d3-array";
-import { gzipSync } from "fflate";
 import { fromGeojsonVt } from "vt-pbf";
+import { storeFirstLayer } from "../../../../../scripts/routing/store-routing-layers";
 import { readRoutingLayer } from "../read-routing-layer";
 
-/** Enough for each layer to span several inflate chunks. */
-const FEATURE_COUNT = 6000;
+/** Enough for each layer to span several inflate chunks and stored blocks. */
+const FEATURE_COUNT = 8000;
 
 function createStoredTile(layerNames: string[]): Uint8Array {
   const features = range(FEATURE_COUNT).map((index) => ({ type: 1, geometry: [[index, index]], tags: {} }));
@@ -30,4 +31,19 @@ it("does not need the bytes that follow the layer", async () => {
 
 it("returns null for a tile without the layer", async () => {
   expect(await readRoutingLayer(createStoredTile(["water"]), passCheckpoint)).toBeNull();
+});
+
+describe("a tile whose first layer is stored uncompressed", () => {
+  const tileBytes = gunzipSync(createStoredTile(["routing", "water"]));
+
+  it("is still valid gzip for the map", () => {
+    expect(gunzipSync(storeFirstLayer(tileBytes)).equals(tileBytes)).toBe(true);
+  });
+
+  it("is read without the pauses of inflating", async () => {
+    const observedCheckpoint = jest.fn(passCheckpoint);
+
+    expect(await readRoutingLayer(storeFirstLayer(tileBytes), observedCheckpoint)).toHaveLength(FEATURE_COUNT);
+    expect(observedCheckpoint).not.toHaveBeenCalled();
+  });
 });

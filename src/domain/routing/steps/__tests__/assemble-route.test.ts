@@ -91,6 +91,10 @@ describe("condensing", () => {
     expect(listManeuvers(100, { turnDeg: 2, lengthM: 100, maneuver: "keepLeft" })).toEqual(["keepLeft", "arrive"]);
   });
 
+  it("tells only the side of a turn at which the line barely bends", () => {
+    expect(listManeuvers(100, { turnDeg: 12, lengthM: 100, maneuver: "right" })).toEqual(["keepRight", "arrive"]);
+  });
+
   it("announces a change of name", () => {
     expect(listManeuvers(100, { turnDeg: 0, lengthM: 100, name: "Bulevardi" })).toEqual(["continue", "arrive"]);
   });
