@@ -22,7 +22,8 @@ import { createZipWriter } from "./zip-writer";
 
 /** A smaller export is over before a dialog could be read. */
 const MIN_PROGRESS_POINT_COUNT = 3000;
-const WAYPOINTS_PER_SLICE = 200;
+/** Points that are formatted between two yields. */
+const POINTS_PER_SLICE = 125;
 
 function isExportable(trace: Trace | null): trace is Trace {
   return trace?.status === "complete" || trace?.status === "recording";
@@ -45,12 +46,16 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
     }
   }
 
-  async function advanceProgress(pointCount: number): Promise<void> {
-    progress.writtenPointCount += pointCount;
-    if (progress.pointCount >= MIN_PROGRESS_POINT_COUNT) {
-      transfer.showProgress("exporting", progress.fileName, progress.writtenPointCount / progress.pointCount);
+  async function writePoints<Point>(points: Point[], formatPoints: (slice: Point[]) => string, sink: ByteSink) {
+    for (let index = 0; index < points.length; index += POINTS_PER_SLICE) {
+      const slice = points.slice(index, index + POINTS_PER_SLICE);
+      await sink(encoder.encode(formatPoints(slice)));
+      progress.writtenPointCount += slice.length;
+      if (progress.pointCount >= MIN_PROGRESS_POINT_COUNT) {
+        transfer.showProgress("exporting", progress.fileName, progress.writtenPointCount / progress.pointCount);
+      }
+      await transfer.yieldOrAbort();
     }
-    await transfer.yieldOrAbort();
   }
 
   /** Stops at `trace.pointCount`, so that a trace which is still growing agrees with the totals written for it. */
@@ -62,19 +67,14 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
       const points = (await readPage()).slice(0, remainingCount);
       if (points.length === 0) throw new Error(`trace ${trace.id} lost ${remainingCount} points during its export`);
       remainingCount -= points.length;
-      await sink(encoder.encode(formatPoints(points)));
-      await advanceProgress(points.length);
+      await writePoints(points, formatPoints, sink);
     }
     await sink(encoder.encode(TRACK_END));
   }
 
   async function writeWaypoints(waypoints: Waypoint[], sink: ByteSink): Promise<void> {
     await sink(encoder.encode(formatGpxStart("standard")));
-    for (let index = 0; index < waypoints.length; index += WAYPOINTS_PER_SLICE) {
-      const elements = waypoints.slice(index, index + WAYPOINTS_PER_SLICE).map(formatWaypoint);
-      await sink(encoder.encode(elements.join("")));
-      await advanceProgress(elements.length);
-    }
+    await writePoints(waypoints, (slice) => slice.map(formatWaypoint).join(""), sink);
     await sink(encoder.encode(GPX_END));
   }
 

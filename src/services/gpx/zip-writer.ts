@@ -2,7 +2,7 @@ import { type DeflateOptions, Zip, ZipDeflate } from "fflate";
 import { type ByteSink, forEachSlice } from "./file-reader";
 import type { Transfer } from "./transfer";
 
-const DEFLATE_SLICE_SIZE = 16 * 1024;
+const DEFLATE_SLICE_SIZE = 8 * 1024;
 /** The fastest level, with a 128 KB hash table in place of the default 2 MB for each entry. */
 const DEFLATE_OPTIONS: DeflateOptions = { level: 1, mem: 4 };
 
