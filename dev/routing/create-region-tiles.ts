@@ -12,8 +12,7 @@ export function createRegionTiles(features: GeoJSON.Feature[], bounds: Bounds = 
     bounds,
     async readTile({ zoom, x, y }) {
       const tile = tileIndex.getTile(zoom, x, y);
-      // @types/vt-pbf declares tile indexes where the function takes tiles.
-      return tile?.features.length ? gzipSync(fromGeojsonVt({ routing: tile } as never)) : null;
+      return tile?.features.length ? gzipSync(fromGeojsonVt({ routing: tile })) : null;
     },
   };
 }

@@ -1,11 +1,12 @@
 import { RoutingError } from "@/domain/routing/route";
+import type { Router } from "@/ports/router";
 import type { RegionService } from "@/services/regions/region-service";
 import type { ServiceContext } from "@/services/service-context";
 import { logError } from "@/utils/log-error";
 import { createOfflineRouter } from "./offline-router";
 import { createValhallaRouter, type ValhallaRouter } from "./valhalla-router";
 
-export type RoutingService = ValhallaRouter;
+type RoutingService = Router & Pick<ValhallaRouter, "testServer">;
 
 /** Any other error means that a region's file is damaged, or was deleted during the search. */
 function convertToRoutingError(error: unknown): RoutingError {

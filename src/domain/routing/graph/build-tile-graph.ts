@@ -49,7 +49,7 @@ function createGraphBuilder(address: TileAddress, pointCount: number) {
   }
 
   function getEndNode(point: GridPoint): GraphNode {
-    // Clipping makes the only points between cells.
+    // Only a border crossing has a fractional coordinate.
     if (!Number.isInteger(point.x) || !Number.isInteger(point.y)) {
       const borderNode = { point, edges: [], barrierCost: 0, isOnBorder: true };
       tile.borderNodes.push(borderNode);

@@ -1,4 +1,4 @@
-import { VectorTileFeature } from "@mapbox/vector-tile";
+import type { VectorTileFeature } from "@mapbox/vector-tile";
 import { range } from "d3-array";
 import type { TileAddress } from "@/domain/regions/region";
 import { describeWay } from "../walking/describe-way";
@@ -9,6 +9,8 @@ import type { Checkpoint } from "./graph";
 import { getTileCentre, type GridPoint, TILE_UNITS } from "./grid";
 import { processInBatches } from "./process-in-batches";
 import { readRoutingLayer } from "./read-routing-layer";
+
+const POINT_GEOMETRY_TYPE = 1;
 
 export interface WayLine {
   way: Way;
@@ -61,7 +63,7 @@ export async function decodeTile(
 
   await processInBatches(range(layer.length), passCheckpoint, (index) => {
     const feature = layer.feature(index);
-    if (VectorTileFeature.types[feature.type] === "Point") addBarrier(feature);
+    if (feature.type === POINT_GEOMETRY_TYPE) addBarrier(feature);
     else addWay(feature);
   });
   return content;

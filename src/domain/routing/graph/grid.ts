@@ -8,7 +8,7 @@ export const TILE_UNITS = 4096;
 const WORLD_UNITS = TILE_UNITS * 2 ** ROUTING_PROFILE.zoom;
 
 /** Tile coordinates are rounded down, so a tile's border lies half a unit before its first integer coordinate. */
-export const BORDER_OFFSET_UNITS = 0.5;
+const BORDER_OFFSET_UNITS = 0.5;
 
 /** A position in the routing tiles' units (0.6 m at the equator), counted from the world's north-west corner. */
 export interface GridPoint {

@@ -1,6 +1,6 @@
 import type { Tags } from "./way";
 
-export type FootAccess = "allowed" | "restricted" | "forbidden";
+type FootAccess = "allowed" | "restricted" | "forbidden";
 
 const ACCESS_BY_VALUE = new Map<string | undefined, FootAccess>([
   ["yes", "allowed"],

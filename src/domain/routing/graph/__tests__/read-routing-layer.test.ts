@@ -10,7 +10,7 @@ const FEATURE_COUNT = 8000;
 function createStoredTile(layerNames: string[]): Uint8Array {
   const features = range(FEATURE_COUNT).map((index) => ({ type: 1, geometry: [[index, index]], tags: {} }));
   const layers = Object.fromEntries(layerNames.map((name) => [name, { features }]));
-  return gzipSync(fromGeojsonVt(layers as never));
+  return gzipSync(fromGeojsonVt(layers));
 }
 
 const passCheckpoint = async () => {};
