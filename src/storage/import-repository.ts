@@ -1,17 +1,7 @@
 import type { Trace } from "@/domain/traces/trace";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
-
-const WAYPOINT_COLUMNS = [
-  "id",
-  "name",
-  "symbol",
-  "note",
-  "lat",
-  "lon",
-  "altM",
-  "createdAt",
-] as const satisfies (keyof Waypoint)[];
+import { WAYPOINT_COLUMNS } from "./waypoint-repository";
 
 /** An export rounds coordinates by less than this. */
 const TOLERANCE_DEG = 1e-9;

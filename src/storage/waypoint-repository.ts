@@ -1,7 +1,7 @@
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 
-const COLUMNS = [
+export const WAYPOINT_COLUMNS = [
   "id",
   "name",
   "symbol",
@@ -14,13 +14,13 @@ const COLUMNS = [
 
 export async function saveWaypoint(transaction: SqlWriter, waypoint: Waypoint): Promise<void> {
   await transaction.run(
-    `INSERT OR REPLACE INTO waypoints (${COLUMNS.join()}) VALUES (${COLUMNS.map(() => "?").join()})`,
-    COLUMNS.map((column) => waypoint[column]),
+    `INSERT OR REPLACE INTO waypoints (${WAYPOINT_COLUMNS.join()}) VALUES (${WAYPOINT_COLUMNS.map(() => "?").join()})`,
+    WAYPOINT_COLUMNS.map((column) => waypoint[column]),
   );
 }
 
 export function listWaypoints(reader: SqlReader): Promise<Waypoint[]> {
-  return reader.query<Waypoint>(`SELECT ${COLUMNS.join()} FROM waypoints ORDER BY rowid`);
+  return reader.query<Waypoint>(`SELECT ${WAYPOINT_COLUMNS.join()} FROM waypoints ORDER BY rowid`);
 }
 
 export async function deleteWaypoint(transaction: SqlWriter, waypointId: string): Promise<void> {
