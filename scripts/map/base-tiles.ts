@@ -38,8 +38,7 @@ export async function buildBaseTiles(): Promise<Uint8Array> {
         .map(({ name, index }) => [name, index.getTile(zoom, x, y)] as const)
         .filter(([, tile]) => tile?.features.length);
       if (tileLayers.length === 0) continue;
-      // @types/vt-pbf declares tile indexes where the function takes tiles.
-      const tile = fromGeojsonVt(Object.fromEntries(tileLayers) as never, { version: 2 });
+      const tile = fromGeojsonVt(Object.fromEntries(tileLayers), { version: 2 });
       const tileData = gzipSync(tile, { level: 9, mtime: 0 });
       database.run("INSERT INTO tiles VALUES (?, ?, ?, ?)", [zoom, x, 2 ** zoom - 1 - y, tileData]);
     }

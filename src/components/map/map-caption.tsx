@@ -3,8 +3,8 @@ import { Text } from "@/components/common/text";
 import { FONTS } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/use-app-theme";
 
-/** 70 %, as the last two digits of a hexadecimal colour. */
-const BACKGROUND_ALPHA = "B3";
+/** 80 %, as the last two digits of a hexadecimal colour. */
+const BACKGROUND_ALPHA = "CC";
 
 /** Small text that stays readable on any map. */
 export function MapCaption({ children, testID }: { children: string; testID: string }) {

@@ -15,6 +15,9 @@ const MIN_REGION_VIEW_FRACTION = 0.25;
 /** The lowest zoom for which the base has no tiles of its own. */
 export const DETAIL_MIN_ZOOM = BASE_MAX_ZOOM + 1;
 
+/** MapLibre draws 256-pixel raster tiles from this far below their own zoom. */
+const MAX_UNDERZOOM = 1.5;
+
 const BASE_CREDIT = "Natural Earth, GeoNames";
 const VECTOR_SCHEMA_CREDIT = "© OpenMapTiles © OpenStreetMap contributors";
 
@@ -72,9 +75,8 @@ export function isDetailMissing(sources: DetailSource[], { center, zoom }: MapFo
 
 export function getCredit(sources: DetailSource[], visibleBounds: Bounds, zoom: number): string {
   const credits = sources
-    .filter(
-      ({ bounds, minZoom, isAvailable }) => isAvailable && zoom >= minZoom && doBoundsIntersect(bounds, visibleBounds),
-    )
+    .filter(({ minZoom }) => zoom >= minZoom - MAX_UNDERZOOM)
+    .filter(({ bounds, isAvailable }) => isAvailable && doBoundsIntersect(bounds, visibleBounds))
     .map(({ attribution, format }) => attribution || (format === "vector" ? VECTOR_SCHEMA_CREDIT : BASE_CREDIT));
   if (credits.length === 0 || zoom < DETAIL_MIN_ZOOM) credits.push(BASE_CREDIT);
   return [...new Set(credits)].join(" · ");

@@ -77,6 +77,10 @@ describe("the credit", () => {
     expect(getCredit([regionSource], [25.1, 60.9, 25.5, 61.5], 10)).toBe("Natural Earth, GeoNames");
   });
 
+  it("names a raster map's maker from the lowest zoom at which it is drawn", () => {
+    expect(getCredit([{ ...regionSource, format: "raster", minZoom: 15 }], REGION.bounds, 13.5)).toBe("© Region maker");
+  });
+
   it("names OpenStreetMap for a vector region that states no maker", () => {
     expect(getCredit([{ ...regionSource, attribution: "" }], REGION.bounds, 10)).toContain(
       "© OpenStreetMap contributors",

@@ -75,6 +75,14 @@ export function createTerrainLayers(colors: MapColors): LayerTemplate[] {
     ["!=", ["get", "maritime"], 1],
   );
   return [
+    // A region may have no sea polygons. In OpenStreetMap, the sea is to the right of a coastline.
+    {
+      id: "coastal-water",
+      type: "line",
+      ...selectFeatures("waterway", 9, matchClass("coastline")),
+      layout: { "line-join": "round" },
+      paint: { "line-color": colors.water, "line-width": 16, "line-offset": 4, "line-blur": 8 },
+    },
     ...createLandLayers(colors),
     ...createWaterLayers(colors),
     {
