@@ -19,7 +19,7 @@ import { logError } from "@/utils/log-error";
 import { createDestinationSearcher, type SearchDependencies } from "./destination-search";
 
 /** No method rejects: a failure is reported through `destinationSearchAtom`. */
-export interface DestinationService {
+interface DestinationService {
   /** Fills in the Navigate screen. */
   selectDestination: (destination: Destination | null) => void;
   changeSearchText: (text: string) => Promise<void>;

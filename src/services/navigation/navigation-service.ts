@@ -24,7 +24,7 @@ const FIX_TIMEOUT_MS = 10_000;
  * Each way of starting resolves to whether guidance started, and cancels any earlier start that is still pending.
  * A failure is reported through `routeRequestAtom` for a destination, and as a notice for a trace.
  */
-export interface NavigationService {
+interface NavigationService {
   startRoute: (destination: Destination) => Promise<boolean>;
   startStraightLine: (destination: Destination) => Promise<boolean>;
   followTrace: (traceId: string, direction: TraceDirection) => Promise<boolean>;
