@@ -14,7 +14,9 @@ function parseNumber(text: string | undefined): number | null {
  * field is unknown. A malformed value becomes NaN, so that the app's own validation has to deal with it.
  */
 export function parseFixLog(text: string): Fix[] {
-  const { data: rows, meta } = Papa.parse<Partial<Record<keyof Fix, string>>>(text, {
+  // Papa Parse assumes that every line ends as the first one does.
+  const normalizedText = text.replaceAll("\r\n", "\n");
+  const { data: rows, meta } = Papa.parse<Partial<Record<keyof Fix, string>>>(normalizedText, {
     header: true,
     skipEmptyLines: true,
   });

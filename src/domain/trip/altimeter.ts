@@ -10,6 +10,7 @@ export interface Altimeter {
   counter: AscentCounter;
   altMaxM: number;
   altMinM: number;
+  /** Excludes exact repeats, because Android repeats a cached altitude until it has measured one. */
   acceptedCount: number;
   /** Consecutive rejected readings. */
   spikeCount: number;
@@ -36,7 +37,8 @@ export function advanceAltimeter(
   if (!altimeter) return createAltimeter(reading, 0, 0);
 
   const { counter, acceptedCount, spikeCount } = altimeter;
-  if (isAltitudeSpike(altimeter.altitude.readings[0], reading)) {
+  const [lastReading] = altimeter.altitude.readings;
+  if (isAltitudeSpike(lastReading, reading)) {
     return acceptedCount < SETTLED_READING_COUNT && spikeCount >= acceptedCount
       ? createAltimeter(reading, counter.ascentM, counter.descentM)
       : { ...altimeter, spikeCount: spikeCount + 1 };
@@ -48,7 +50,7 @@ export function advanceAltimeter(
     counter: hasStep ? countAscent(counter, altitude.smoothedM, reading.vAccM) : counter,
     altMaxM: Math.max(altimeter.altMaxM, reading.altM),
     altMinM: Math.min(altimeter.altMinM, reading.altM),
-    acceptedCount: acceptedCount + 1,
+    acceptedCount: reading.altM === lastReading.altM ? acceptedCount : acceptedCount + 1,
     spikeCount: 0,
   };
 }

@@ -64,6 +64,9 @@ function setSlowSince(state: TripState, slowSinceMs: number | null): TripState {
 }
 
 function reduceFix(state: TripState, accepted: AcceptedFix, settings: TripSettings): TripUpdate {
+  // After process death, the background task can deliver a fix that the previous process recorded.
+  if (accepted.fix.ts === state.lastFix?.ts) return createUpdate(state);
+
   const { phase } = state;
   const { timeMs } = accepted.sample;
   const isSlow = isBelowThreshold(accepted.fix, settings.autoPauseKmh);

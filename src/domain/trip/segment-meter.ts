@@ -61,8 +61,9 @@ export function measureSample(meter: SegmentMeter | null, sample: Sample, isExac
   const motionDetector = detectMotion(meter.motionDetector, previous, sample);
   const isSpeedReliable = sample.speedMps !== null && isInMotion(motionDetector.motion);
   const isAtStart = meter.odometer.lastStep === null;
-  if (isAtStart && !isSpeedReliable && !isExact && isConvergence(firstSample, sample))
-    return createSegmentMeter(sample);
+  if (isAtStart && !isSpeedReliable && !isExact && isConvergence(firstSample, sample)) {
+    return { ...createSegmentMeter(sample), maxSpeed: meter.maxSpeed };
+  }
 
   const position = smoothPosition(meter.position, previous, sample);
   const minimumStepM = isExact ? 0 : getMinimumStepM(motionDetector.motion, sample.hAccM);

@@ -72,6 +72,12 @@ it("forgets a wrong first altitude", () => {
   expect(measureFixes(fixes)).toMatchObject({ ascentM: 0, altMinM: 400 });
 });
 
+it("forgets a cached altitude that the phone repeats at the start", () => {
+  const fixes = addAltitudeError(generateFixes([createLeg(1000, 5)]), (second) => (second < 70 ? -65 : 0));
+
+  expect(measureFixes(fixes)).toMatchObject({ ascentM: 0, altMinM: 400 });
+});
+
 it("forgets how the altitude converged while the user waited at the start", () => {
   const fixes = generateFixes([{ durationSec: 120, speedMps: 0 }, createLeg(200, 5)]);
 

@@ -148,6 +148,14 @@ describe("maximum speed", () => {
     expect(measureFixes(fixes).maxSpeedMps).toBe(4);
   });
 
+  it("is kept when a converging receiver moves the starting point", () => {
+    const fixes = generateFixes([{ durationSec: 3, speedMps: 1 }]).map((fix, second) =>
+      second < 3 ? { ...fix, hAccM: 45 } : { ...fix, speedMps: null },
+    );
+
+    expect(measureFixes(fixes).maxSpeedMps).toBe(1);
+  });
+
   it("ignores a spike in one fix", () => {
     const fixes = generateFixes([{ durationSec: 60, speedMps: 1.5 }]);
 

@@ -29,8 +29,7 @@ export function createOdometer(sample: Sample): Odometer {
 function integrateSpeed(integralM: number | null, previous: Sample, sample: Sample): number | null {
   const intervalSec = getIntervalSec(previous, sample);
   if (integralM === null || previous.speedMps === null || sample.speedMps === null) return null;
-  // A speed without a course was not measured from the Doppler shift.
-  if (sample.courseDeg === null || intervalSec > MAX_VELOCITY_INTERVAL_SEC) return null;
+  if (intervalSec > MAX_VELOCITY_INTERVAL_SEC) return null;
   return integralM + ((previous.speedMps + sample.speedMps) / 2) * intervalSec;
 }
 

@@ -163,6 +163,15 @@ it("records a fix that wakes the process before the runtime is ready", async () 
   expect((await readPoints(app)).at(-1)).toMatchObject({ ts, segment: 1 });
 });
 
+it("does not record the previous process's last fix again", async () => {
+  const app = await (await startWalk()).relaunchApp(MINUTE_MS);
+  const restoredPoints = await readPoints(app);
+
+  await app.adapters.locationProvider.emitFix(createFix({ ...getTrip(app).lastFix }));
+
+  expect(await readPoints(app)).toEqual(restoredPoints);
+});
+
 it("completes the trace when the stored trip is unreadable", async () => {
   const app = await startWalk();
   await app.adapters.sqlDatabase.run("UPDATE trip SET snapshot = '{'");
