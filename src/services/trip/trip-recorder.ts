@@ -12,7 +12,7 @@ import { logError } from "@/utils/log-error";
 import { createTripWriter } from "./trip-writer";
 
 /** Without fixes, this bounds the duration that process death can lose. */
-const MAX_COMMIT_INTERVAL_MS = 5000;
+export const MAX_COMMIT_INTERVAL_MS = 5000;
 
 interface TripRecorder {
   getPhase: () => TripPhase;

@@ -7,7 +7,7 @@ import type { SqlWriter } from "@/ports/sql-database";
 import type { ServiceContext } from "@/services/service-context";
 import { insertTracePoints } from "@/storage/trace-point-repository";
 import { deleteTrace, saveTrace } from "@/storage/trace-repository";
-import { saveTripSnapshot } from "@/storage/trip-repository";
+import { saveTripSnapshot, updateTraceTotals } from "@/storage/trip-repository";
 import { logError } from "@/utils/log-error";
 
 const RETRY_DELAY_MS = 5000;
@@ -35,7 +35,9 @@ export function isTraceDiscarded(trace: Trace): boolean {
 
 async function writeTrace(transaction: SqlWriter, { trace, points }: TraceWrite): Promise<void> {
   if (isTraceDiscarded(trace)) return deleteTrace(transaction, trace.id);
-  await saveTrace(transaction, trace);
+  const hasStoredPoints = trace.pointCount > points.length;
+  if (trace.status === "recording" && hasStoredPoints) await updateTraceTotals(transaction, trace);
+  else await saveTrace(transaction, trace);
   await insertTracePoints(transaction, trace.id, points);
 }
 

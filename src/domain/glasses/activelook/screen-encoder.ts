@@ -1,4 +1,5 @@
 import {
+  areElementsEqual,
   areOverlapping,
   DISPLAY_HEIGHT,
   DISPLAY_WIDTH,
@@ -43,8 +44,7 @@ export function encodeWholeScreen(screen: GlassesScreen): number[] {
 }
 
 function subtractElements(screen: GlassesScreen, excludedElements: GlassesScreen): ScreenElement[] {
-  const excludedKeys = new Set(excludedElements.map((element) => JSON.stringify(element)));
-  return screen.filter((element) => !excludedKeys.has(JSON.stringify(element)));
+  return screen.filter((element) => !excludedElements.some((excluded) => areElementsEqual(element, excluded)));
 }
 
 /** The bytes that turn `previousScreen` into `screen`. There are none when the two are equal. */

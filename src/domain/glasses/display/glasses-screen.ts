@@ -70,6 +70,28 @@ export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
   );
 }
 
+function arePointsEqual(first: Point, second: Point | undefined): boolean {
+  return first.x === second?.x && first.y === second.y;
+}
+
+export function areElementsEqual(first: ScreenElement, second: ScreenElement): boolean {
+  if (first.greyLevel !== second.greyLevel) return false;
+  if (first.kind === "text") {
+    return (
+      second.kind === "text" &&
+      first.text === second.text &&
+      first.font === second.font &&
+      arePointsEqual(first, second)
+    );
+  }
+  return (
+    second.kind === "polyline" &&
+    first.thickness === second.thickness &&
+    first.points.length === second.points.length &&
+    first.points.every((point, index) => arePointsEqual(point, second.points[index]))
+  );
+}
+
 export function getScreenTexts(screen: GlassesScreen): string[] {
   return screen.flatMap((element) => (element.kind === "text" ? [element.text] : []));
 }
