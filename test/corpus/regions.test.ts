@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { range, sum } from "d3-array";
 import type { Region } from "@/domain/regions/region";
-import { verifyTile } from "@/domain/regions/tile-data";
+import { decompressTile, verifyTile } from "@/domain/regions/tile-data";
 import { listTiles } from "@/domain/regions/tile-pyramid";
 import { installRegionFile } from "@dev/regions/install-region-file";
 import { createTileServer } from "@dev/regions/tile-server";
@@ -28,8 +28,8 @@ async function buildAndImport(inputPath: string, seaPolygonsPath?: string): Prom
 /** The attributes of every feature of a layer at zoom 14. */
 async function readLayer(layerName: string) {
   const features = listTiles({ ...region, minZoom: 14 }).map(async (address) => {
-    const data = await app.runtime.regions.readTile(region, address);
-    const layer = data?.length ? (await verifyTile(data, "vector", async () => {}))?.layers[layerName] : null;
+    const data = await app.runtime.regions.readStoredTile(region, address);
+    const layer = data ? (await verifyTile(data, "vector", async () => {}))?.layers[layerName] : null;
     return layer ? range(layer.length).map((index) => ({ ...layer.feature(index).properties })) : [];
   });
   return (await Promise.all(features)).flat();
@@ -75,12 +75,14 @@ describe("Liechtenstein", () => {
 
   it("has a download estimate within 30 % of the size of its tiles", async () => {
     app.adapters.network.servers.set("https://tiles.test", await createTileServer(readFileSync(outputPath)));
-    const tiles = await Promise.all(listTiles(region).map((address) => app.runtime.regions.readTile(region, address)));
+    const tiles = await Promise.all(
+      listTiles(region).map((address) => app.runtime.regions.readStoredTile(region, address)),
+    );
 
     const estimate = await app.runtime.regions.estimateDownload(region.bounds, new AbortController().signal);
 
     const estimatedBytes = estimate.status === "ready" ? estimate.plan.estimatedBytes : 0;
-    expect(Math.abs(estimatedBytes / sum(tiles, (tile) => tile?.length) - 1)).toBeLessThan(0.3);
+    expect(Math.abs(estimatedBytes / sum(tiles, (tile) => tile && decompressTile(tile).length) - 1)).toBeLessThan(0.3);
   });
 });
 

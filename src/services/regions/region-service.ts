@@ -5,7 +5,6 @@ import type { Region, TileAddress } from "@/domain/regions/region";
 import { getRegionFailure } from "@/domain/regions/region-error";
 import type { RegionThumbnail } from "@/domain/regions/region-thumbnail";
 import type { DownloadEstimate, DownloadPlan } from "@/domain/regions/region-transfer";
-import { decompressTile } from "@/domain/regions/tile-data";
 import type { TileSource } from "@/domain/regions/tile-source";
 import type { RegionFileStore } from "@/ports/region-file-store";
 import type { SqlReader } from "@/ports/sql-database";
@@ -23,8 +22,6 @@ import { createTileClient, INTERACTIVE_POLICY } from "./tile-client";
 export interface RegionService {
   /** The tile's bytes, which may be gzipped. Null when the region has no such tile or has been deleted. */
   readStoredTile: (region: Region, address: TileAddress) => Promise<Uint8Array | null>;
-  /** As `readStoredTile`, but uncompressed. */
-  readTile: (region: Region, address: TileAddress) => Promise<Uint8Array | null>;
   /** The absolute path of the region's MBTiles file, without a URL scheme. */
   getFilePath: (region: Region) => string;
   getPlaceIndex: (regionId: string) => Promise<SqlReader>;
@@ -84,11 +81,6 @@ export async function createRegionService(
     getPlaceIndex: directory.getPlaceIndex,
     measureStorage: catalog.measureStorage,
     getFilePath: (region) => regionFiles.getPath(region.fileName),
-
-    async readTile(region, address) {
-      const data = await readStoredTile(region, address);
-      return data && decompressTile(data);
-    },
 
     async getThumbnail(region) {
       const thumbnail = thumbnails.get(region.id) ?? (await createThumbnail(region, directory, clock));

@@ -58,7 +58,7 @@ it("keeps the other regions when one is deleted", async () => {
 it("reads no tile from a deleted region", async () => {
   await app.runtime.regions.deleteRegion(region.id);
 
-  expect(await app.runtime.regions.readTile(region, TILE)).toBeNull();
+  expect(await app.runtime.regions.readStoredTile(region, TILE)).toBeNull();
 });
 
 it("frees a region's storage even when the disk is too full to update the database", async () => {

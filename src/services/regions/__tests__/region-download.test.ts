@@ -47,7 +47,7 @@ function repairServer(): void {
 
 async function expectCompleteRegion(tileData = VECTOR_TILE_DATA): Promise<void> {
   const tiles = getRegions().flatMap((region) =>
-    listTiles(region).map((address) => app.runtime.regions.readTile(region, address)),
+    listTiles(region).map((address) => app.runtime.regions.readStoredTile(region, address)),
   );
   expect(await Promise.all(tiles)).toEqual(Array(100).fill(tileData));
   expect(getDownloads()).toEqual([]);

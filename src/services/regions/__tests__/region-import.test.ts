@@ -78,7 +78,7 @@ describe("an imported file", () => {
   ])("is readable when its tiles table %s", async (_description, sql) => {
     const region = await installRasterRegion({}, sql);
 
-    expect(await app.runtime.regions.readTile(region, ADDRESS)).toEqual(PNG_TILE_DATA);
+    expect(await app.runtime.regions.readStoredTile(region, ADDRESS)).toEqual(PNG_TILE_DATA);
   });
 
   it.each([
@@ -156,15 +156,16 @@ describe("importing", () => {
   });
 });
 
-describe("readTile", () => {
-  it("decompresses a vector tile", async () => {
-    const bytes = await createMbtiles([{ ...ADDRESS, data: gzipSync(VECTOR_TILE_DATA) }]);
+describe("readStoredTile", () => {
+  it("returns a vector tile still compressed", async () => {
+    const data = Uint8Array.from(gzipSync(VECTOR_TILE_DATA));
+    const bytes = await createMbtiles([{ ...ADDRESS, data }]);
     const region = await installRegion(app, "Alps.mbtiles", bytes);
 
-    expect(await app.runtime.regions.readTile(region, ADDRESS)).toEqual(VECTOR_TILE_DATA);
+    expect(await app.runtime.regions.readStoredTile(region, ADDRESS)).toEqual(data);
   });
 
   it("returns null for a tile that the region lacks", async () => {
-    expect(await app.runtime.regions.readTile(await installRasterRegion(), { ...ADDRESS, y: 2 })).toBeNull();
+    expect(await app.runtime.regions.readStoredTile(await installRasterRegion(), { ...ADDRESS, y: 2 })).toBeNull();
   });
 });
