@@ -82,6 +82,8 @@ export function createTripWriter(
       store.set(hasWriteFailedAtom, true);
       return;
     }
+    // Fixes that arrived during a retry have not requested a commit of their own.
+    if (store.get(hasWriteFailedAtom)) void commitChanges();
     store.set(hasWriteFailedAtom, false);
     for (const { trace } of writes) onTraceCommitted(trace);
   }

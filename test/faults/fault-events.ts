@@ -1,0 +1,121 @@
+import type { Fix } from "@/domain/location/fix";
+import type { LocationAccess } from "@/domain/location/location-access";
+import type { TripSettings } from "@/domain/trip/reduce-trip";
+import type { TripAction } from "@/domain/trip/trip";
+import { fc } from "@test/seeded-properties";
+import type { StorageFaults } from "./faulty-connection";
+
+export interface Movement {
+  fixCount: number;
+  speedMps: number;
+  climbMps: number;
+  hAccM: number;
+  isSpeedReported: boolean;
+  delivery: "single" | "duplicated" | "batched" | "lost";
+}
+
+export interface ProcessDeath {
+  /** Null: at once, whether or not a statement is running. */
+  afterStatementCount: number | null;
+  downtimeMs: number;
+  /** When finite, the next process dies too, usually during its launch. */
+  nextAfterStatementCount: number;
+}
+
+export type FaultEvent =
+  | { type: "move"; movement: Movement }
+  | { type: "lateFix"; newerFixCount: number }
+  | { type: "badFix"; badValues: Partial<Fix> }
+  | { type: "button"; action: TripAction }
+  | { type: "watchCommand"; action: TripAction }
+  | { type: "repeatedWatchCommand" }
+  | { type: "settings"; changes: Partial<TripSettings> }
+  | { type: "appState"; isAppActive: boolean }
+  | { type: "permission"; permission: LocationAccess["permission"] }
+  | { type: "clockChange"; offsetMs: number; affectsFixes: boolean }
+  | { type: "storage"; faults: Partial<StorageFaults> }
+  | { type: "death"; death: ProcessDeath };
+
+const DAY_MS = 86_400_000;
+
+const movement = fc.record<Movement>({
+  fixCount: fc.integer({ min: 1, max: 25 }),
+  speedMps: fc.constantFrom(1.4, 0, 0.4, 25),
+  climbMps: fc.constantFrom(0, 0.5, -0.5),
+  hAccM: fc.constantFrom(4, 8, 45),
+  isSpeedReported: fc.boolean(),
+  delivery: fc.constantFrom("single", "duplicated", "batched", "lost"),
+});
+
+const badValues = fc.constantFrom<Partial<Fix>>(
+  { lat: NaN },
+  { lon: Infinity },
+  { lat: 91 },
+  { lat: 0, lon: 0 },
+  { lon: -155 },
+  { hAccM: 500 },
+  { hAccM: NaN },
+  { hAccM: 0, vAccM: 0 },
+  { altM: NaN, vAccM: NaN },
+  { altM: 9000 },
+  { altM: null, vAccM: null },
+  { speedMps: NaN, courseDeg: NaN },
+  { speedMps: -1, courseDeg: -1, vAccM: -1 },
+  { speedMps: 300 },
+  { ts: NaN },
+  { ts: 0 },
+  { ts: 8e15 },
+);
+
+// Most actions keep a trip going, so that most faults hit a recording.
+const action = fc.oneof(
+  { weight: 6, arbitrary: fc.constantFrom<TripAction>("start", "resume") },
+  { weight: 3, arbitrary: fc.constantFrom<TripAction>("pause", "stop", "reset") },
+);
+
+const settingChanges = fc.oneof(
+  fc.record({ autoPauseKmh: fc.constantFrom(null, 0.5, 3) }),
+  fc.record({ logIntervalSec: fc.constantFrom(1, 5, 30) }),
+  fc.record({ loggingEnabled: fc.boolean() }),
+);
+
+const clockOffsetMs = fc
+  .tuple(fc.constantFrom(3000, 8000, 60_000, 3_600_000, 2 * DAY_MS, 7300 * DAY_MS), fc.constantFrom(1, -1))
+  .map(([offsetMs, sign]) => offsetMs * sign);
+
+const storageFaults = fc.oneof(fc.record({ isDiskFull: fc.boolean() }), fc.record({ writesUntilFailure: fc.nat(8) }));
+
+const death = fc.record<ProcessDeath>({
+  afterStatementCount: fc.option(fc.nat(20)),
+  downtimeMs: fc.constantFrom(0, 4000, 3_600_000),
+  nextAfterStatementCount: fc.oneof(fc.constant(Infinity), fc.nat(25)),
+});
+
+function createEventArbitrary<Type extends FaultEvent["type"]>(
+  type: Type,
+  weight: number,
+  fields: fc.Arbitrary<Omit<Extract<FaultEvent, { type: Type }>, "type">>,
+) {
+  return { weight, arbitrary: fields.map((values) => ({ type, ...values })) };
+}
+
+const faultEvent: fc.Arbitrary<FaultEvent> = fc.oneof(
+  createEventArbitrary("move", 10, fc.record({ movement })),
+  createEventArbitrary("lateFix", 2, fc.record({ newerFixCount: fc.nat(20) })),
+  createEventArbitrary("badFix", 2, fc.record({ badValues })),
+  createEventArbitrary("button", 4, fc.record({ action })),
+  createEventArbitrary("watchCommand", 2, fc.record({ action })),
+  createEventArbitrary("repeatedWatchCommand", 1, fc.record({})),
+  createEventArbitrary("settings", 3, fc.record({ changes: settingChanges })),
+  createEventArbitrary("appState", 1, fc.record({ isAppActive: fc.boolean() })),
+  createEventArbitrary("permission", 1, fc.record({ permission: fc.constantFrom("background", "foreground") })),
+  createEventArbitrary("clockChange", 1, fc.record({ offsetMs: clockOffsetMs, affectsFixes: fc.boolean() })),
+  createEventArbitrary("storage", 2, fc.record({ faults: storageFaults })),
+  createEventArbitrary("death", 2, fc.record({ death })),
+);
+
+/** A list of steps. The events of one step run concurrently, so they also arrive while a transaction is open. */
+export const faultSequence = fc.array(fc.array(faultEvent, { minLength: 1, maxLength: 3 }), {
+  maxLength: 50,
+  size: "max",
+});

@@ -1,0 +1,73 @@
+import { fc } from "@test/seeded-properties";
+import { type FaultEvent, faultSequence } from "./fault-events";
+import { createFaultRunner } from "./fault-runner";
+import { NO_STORAGE_FAULTS } from "./faulty-connection";
+import { createFaultyReceiver, STEADY_WALK } from "./faulty-receiver";
+import { findViolatedInvariants } from "./invariants";
+
+const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 20);
+const EXPECTED_ERROR_PATTERN = /injected fault|background updates cannot start/;
+const START: FaultEvent = { type: "button", action: "start" };
+const FIRST_STEP: FaultEvent[] = [{ type: "settings", changes: { logIntervalSec: 1 } }, START];
+const WALK: FaultEvent = { type: "move", movement: STEADY_WALK };
+
+/** Ends every fault, and leaves a trip running that has had time to settle. */
+const RECOVERY_EVENTS: FaultEvent[] = [
+  { type: "storage", faults: NO_STORAGE_FAULTS },
+  { type: "appState", isAppActive: true },
+  { type: "settings", changes: { loggingEnabled: true } },
+  START,
+  { type: "button", action: "resume" },
+  WALK,
+];
+
+jest.setTimeout(120_000 + SEQUENCE_COUNT * 1000);
+
+beforeEach(() => void jest.spyOn(console, "warn").mockImplementation());
+
+function getUnexpectedErrors(): unknown[] {
+  const loggedErrors: unknown[] = jest.mocked(console.warn).mock.calls.flat();
+  return loggedErrors.filter((error) => !EXPECTED_ERROR_PATTERN.test(String(error)));
+}
+
+async function startRun() {
+  jest.mocked(console.warn).mockClear();
+  const receiver = createFaultyReceiver();
+  return { measuredFixes: receiver.measuredFixes, ...(await createFaultRunner(receiver)) };
+}
+
+it("keeps the recording's invariants through any sequence of faults", async () => {
+  const property = fc.asyncProperty(faultSequence, async (steps) => {
+    const { runStep, endRun, measuredFixes } = await startRun();
+    let before = await runStep(FIRST_STEP);
+
+    for (const events of steps) {
+      const after = await runStep(events);
+      expect([...findViolatedInvariants({ before, after, measuredFixes }), ...getUnexpectedErrors()]).toEqual([]);
+      before = after;
+    }
+    await endRun();
+  });
+
+  await fc.assert(property, { numRuns: SEQUENCE_COUNT });
+});
+
+it("records and saves a walk after any sequence of faults", async () => {
+  const property = fc.asyncProperty(faultSequence, async (steps) => {
+    const { runStep, endRun, measuredFixes } = await startRun();
+    for (const events of [FIRST_STEP, ...steps]) await runStep(events);
+    for (const event of RECOVERY_EVENTS) await runStep([event]);
+
+    const { trip: tripBefore } = await runStep([]);
+    await runStep([WALK]);
+    const { trip, traces } = await runStep([{ type: "button", action: "stop" }]);
+    await endRun();
+
+    const expectedDistanceM = STEADY_WALK.fixCount * STEADY_WALK.speedMps;
+    expect(Math.abs(trip.distanceM - tripBefore.distanceM - expectedDistanceM)).toBeLessThan(8);
+    expect(traces.at(-1)?.status).toBe("complete");
+    expect(traces.at(-1)?.points.at(-1)?.lat).toBe(measuredFixes.at(-1)?.lat);
+  });
+
+  await fc.assert(property, { numRuns: SEQUENCE_COUNT });
+});

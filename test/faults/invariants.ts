@@ -1,0 +1,95 @@
+import { isDeepStrictEqual } from "node:util";
+import { pairs } from "d3-array";
+import type { Fix } from "@/domain/location/fix";
+import { MIN_TRACE_POINT_COUNT } from "@/domain/trip/trip";
+import { MAX_COMMIT_INTERVAL_MS } from "@/services/trip/trip-recorder";
+import type { Observation, StoredTrace } from "./fault-runner";
+
+interface Transition {
+  before: Observation;
+  after: Observation;
+  measuredFixes: Fix[];
+}
+
+const TICK_INTERVAL_MS = 1000;
+const MEASURED_TOTALS = ["distanceM", "ascentM", "descentM"] as const;
+
+function isNonDecreasing<Key extends string>(rows: Record<Key, number | null>[], keys: readonly Key[]): boolean {
+  return pairs(rows).every(([earlier, later]) => keys.every((key) => (later[key] ?? NaN) >= (earlier[key] ?? NaN)));
+}
+
+function isFiniteThroughout(value: unknown): boolean {
+  if (typeof value === "number") return Number.isFinite(value);
+  return typeof value !== "object" || value === null || Object.values(value).every(isFiniteThroughout);
+}
+
+function findTrace({ traces }: Observation, traceId: string | null): StoredTrace | undefined {
+  return traces.find((trace) => trace.id === traceId);
+}
+
+/** Auto-resume may begin a segment at the fix that ended the previous one, which keeps the first metres. */
+function followsFixOrder({ before, after, measuredFixes }: Transition): boolean {
+  const fixIndexByLat = new Map(measuredFixes.map((fix, fixIndex) => [fix.lat, fixIndex]));
+  const wasAutoPaused = after.publishedTrips.some((trip) => trip.isAutoPaused);
+  // Points that waited for a retry may come from an earlier step's auto-resume.
+  const canRepeatFix = wasAutoPaused || before.hasWriteFailed;
+  return after.traces.every(({ id, points }) =>
+    pairs(points)
+      .filter(([, later]) => later.seq >= (findTrace(before, id)?.pointCount ?? 0))
+      .every(([earlier, later]) => {
+        const indexStep = (fixIndexByLat.get(later.lat) ?? NaN) - (fixIndexByLat.get(earlier.lat) ?? NaN);
+        return indexStep > 0 || (canRepeatFix && indexStep === 0 && later.segment > earlier.segment);
+      }),
+  );
+}
+
+const INVARIANTS: Record<string, (transition: Transition) => boolean> = {
+  "committed points are unchanged, unless their trace is too short to keep": ({ before, after }) =>
+    before.traces.every(({ id, points }) => {
+      const laterPoints = findTrace(after, id)?.points.slice(0, points.length);
+      return laterPoints ? isDeepStrictEqual(laterPoints, points) : points.length < MIN_TRACE_POINT_COUNT;
+    }),
+
+  "seq has no gaps and ends at pointCount": ({ after }) =>
+    after.traces.every(
+      ({ points, pointCount }) => points.length === pointCount && points.every(({ seq }, index) => seq === index),
+    ),
+
+  "the trip's pointCount is the number of stored points": ({ after }) =>
+    after.trip.pointCount === (findTrace(after, after.trip.activeTraceId)?.points.length ?? 0),
+
+  "no fix is stored twice or out of order": followsFixOrder,
+
+  "every number is finite": ({ after }) => isFiniteThroughout(after),
+
+  "a trip's totals never decrease within a process": ({ after }) =>
+    pairs(after.publishedTrips)
+      .filter(([earlier, later]) => earlier.startedAt === later.startedAt && earlier.state !== "idle")
+      .every((trips) => isNonDecreasing(trips, [...MEASURED_TOTALS, "movingMs", "maxSpeedMps"])),
+
+  "a relaunch loses no committed total, and at most the commit interval of duration": ({ before, after }) =>
+    before.hasWriteFailed ||
+    before.trip.startedAt !== after.trip.startedAt ||
+    (isNonDecreasing([before.trip, after.trip], [...MEASURED_TOTALS, "maxSpeedMps"]) &&
+      after.trip.movingMs >= before.trip.movingMs - MAX_COMMIT_INTERVAL_MS - TICK_INTERVAL_MS),
+
+  "a stored trace's totals never decrease": ({ before, after }) =>
+    before.traces.every((trace) =>
+      isNonDecreasing([trace, findTrace(after, trace.id) ?? trace], [...MEASURED_TOTALS, "durationMs", "maxSpeedMps"]),
+    ),
+
+  "running totals rise along a trace, up to its own totals": ({ after }) =>
+    after.traces.every(({ points, durationMs, ...totals }) =>
+      isNonDecreasing([...points, { ...totals, movingMs: durationMs }], [...MEASURED_TOTALS, "movingMs"]),
+    ),
+
+  "only an active trip has a trace that is still recording": ({ after }) =>
+    after.hasWriteFailed ||
+    after.traces.filter(({ status }) => status === "recording").length <= (after.trip.state === "idle" ? 0 : 1),
+};
+
+export function findViolatedInvariants(transition: Transition): string[] {
+  return Object.entries(INVARIANTS)
+    .filter(([, isSatisfied]) => !isSatisfied(transition))
+    .map(([description]) => description);
+}
