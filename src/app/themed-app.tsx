@@ -4,6 +4,7 @@ import { useAtomValue } from "jotai";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { settingsAtom } from "@/atoms/settings-atoms";
+import { ModalBackground } from "@/components/common/modal-layer";
 import { TransferDialog } from "@/components/gpx/transfer-dialog";
 import { OpenedWaypoint } from "@/components/waypoints/opened-waypoint";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
@@ -24,7 +25,9 @@ export function ThemedApp({ initialNavigationState }: { initialNavigationState?:
     <NavigationContainer theme={navigationTheme} initialState={initialNavigationState}>
       <PaperProvider theme={theme}>
         <StatusBar style={isDark ? "light" : "dark"} />
-        <RootNavigator />
+        <ModalBackground>
+          <RootNavigator />
+        </ModalBackground>
         <TransferDialog />
         <OpenedWaypoint />
         <NoticeSnackbar />

@@ -1,10 +1,30 @@
 import { NavigationContext } from "@react-navigation/native";
-import { type ReactNode, use } from "react";
+import { atom, useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, use, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACING } from "@/constants/layout";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import { useAppTheme } from "@/hooks/use-app-theme";
+
+const openModalCountAtom = atom(0);
+
+/** Wraps the screens, so that screen readers cannot reach them while a modal covers them. */
+export function ModalBackground({ children }: { children: ReactNode }) {
+  const isCovered = useAtomValue(openModalCountAtom) > 0;
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
+      style={styles.fill}
+    >
+      {children}
+    </View>
+  );
+}
 
 interface Props {
   position: "center" | "bottom";
@@ -13,27 +33,51 @@ interface Props {
   children: ReactNode;
 }
 
-/** The backdrop and surface that dialogs and sheets share. It is visible for as long as it is mounted. */
+/**
+ * The backdrop and surface that dialogs and sheets share. It is visible for as long as it is mounted.
+ * It replaces Paper's `Modal`, whose surface on iOS is two views that do not pass on `flexShrink` and `maxWidth`.
+ */
 export function ModalLayer({ position, onDismiss, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const setOpenModalCount = useSetAtom(openModalCountAtom);
   // Paper's Portal renders outside the screen, so the screen's context has to be passed on.
   const navigation = use(NavigationContext);
+
+  useEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+    Keyboard.dismiss();
+    setOpenModalCount((count) => count + 1);
+    return () => setOpenModalCount((count) => count - 1);
+  }, [setOpenModalCount]);
+
+  useAndroidBack(() => onDismiss?.());
+
   return (
     <Portal>
       <NavigationContext value={navigation}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.fill}>
-            <Modal
-              visible
-              dismissable={Boolean(onDismiss)}
-              onDismiss={onDismiss}
-              overlayAccessibilityLabel={t("common.close")}
-              style={[styles.wrapper, position === "bottom" && styles.bottom]}
-              contentContainerStyle={[styles.surface, { backgroundColor: colors.surface, borderColor: colors.divider }]}
-            >
+        <Pressable
+          role="button"
+          aria-label={t("common.close")}
+          importantForAccessibility="no"
+          disabled={!onDismiss}
+          onPress={() => onDismiss?.()}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+          testID="modal-backdrop"
+        />
+        <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={() => onDismiss?.()} style={styles.layer}>
+          <View
+            style={[
+              styles.layer,
+              styles.safeArea,
+              position === "bottom" && styles.bottom,
+              { marginTop: insets.top, marginBottom: insets.bottom },
+            ]}
+          >
+            <View style={[styles.surface, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
               {children}
-            </Modal>
+            </View>
           </View>
         </KeyboardAvoidingView>
       </NavigationContext>
@@ -43,7 +87,8 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  wrapper: { alignItems: "center", padding: SPACING.screen },
+  layer: { flex: 1, pointerEvents: "box-none" },
+  safeArea: { alignItems: "center", justifyContent: "center", padding: SPACING.screen },
   bottom: { justifyContent: "flex-end" },
   surface: { width: "100%", maxWidth: 480, flexShrink: 1, borderWidth: 1, borderRadius: RADIUS },
 });

@@ -21,6 +21,20 @@ export function TextField({ label, value, onChangeText, errorText, isSearch = fa
   const { t } = useTranslation();
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // In a Portal, `value` arrives one commit after the keystroke. TextInput would meanwhile restore the previous text,
+  // which moves the cursor and interrupts the keyboard's composition.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  function changeText(newText: string) {
+    setText(newText);
+    onChangeText(newText);
+  }
+
   const idleBorderColor = isSearch ? colors.surface : colors.secondaryText;
   const validBorderColor = isFocused ? colors.primary : idleBorderColor;
   return (
@@ -39,8 +53,8 @@ export function TextField({ label, value, onChangeText, errorText, isSearch = fa
         {isSearch && <Icon name="magnify" color="secondaryText" />}
         <TextInput
           aria-label={label}
-          value={value}
-          onChangeText={onChangeText}
+          value={text}
+          onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           placeholder={isSearch ? label : undefined}
@@ -52,8 +66,8 @@ export function TextField({ label, value, onChangeText, errorText, isSearch = fa
           style={[styles.input, { color: colors.text }]}
           {...inputProps}
         />
-        {value !== "" && (
-          <IconButton icon="close" color="secondaryText" label={t("common.clear")} onPress={() => onChangeText("")} />
+        {text !== "" && (
+          <IconButton icon="close" color="secondaryText" label={t("common.clear")} onPress={() => changeText("")} />
         )}
       </View>
       {Boolean(errorText) && (

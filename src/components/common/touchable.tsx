@@ -7,11 +7,13 @@ interface Props extends Omit<PressableProps, "style"> {
 
 /** A pressable area with the minimum target size, and with pressed and disabled appearances. */
 export function Touchable({ style, disabled, ...pressableProps }: Props) {
+  // A busy control's label says what is happening, so it has to stay readable.
+  const isDimmed = disabled && !pressableProps["aria-busy"];
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -1,7 +1,6 @@
 import { useAtomValue } from "jotai";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { routeRequestAtom } from "@/atoms/navigation-atoms";
 import { Button } from "@/components/common/button";
 import { IconButton } from "@/components/common/icon-button";
@@ -9,6 +8,7 @@ import { Panel } from "@/components/common/panel";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
 import { SPACING } from "@/constants/layout";
 import type { Destination } from "@/domain/navigation/destination";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import { useGuidanceStart } from "@/hooks/use-guidance-start";
 import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -29,14 +29,7 @@ function DestinationPanel({ destination }: { destination: Destination }) {
   const [travelMode, setTravelMode] = useSetting("travelMode");
 
   // Android's back button returns to the search, as the close button does.
-  useEffect(() => {
-    if (!isVisible) return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      destinations.selectDestination(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [destinations, isVisible]);
+  useAndroidBack(() => destinations.selectDestination(null), isVisible);
 
   function changeTravelMode(mode: typeof travelMode): void {
     navigation.cancelStart();
