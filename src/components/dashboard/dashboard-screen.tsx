@@ -46,7 +46,7 @@ function TripComputer({ width }: { width: number }) {
       ) : (
         <>
           <MainPanel width={width - 2 * SPACING.screen} />
-          <TotalsPanels />
+          <TotalsPanels width={width - 2 * SPACING.screen} />
           <PositionRow />
         </>
       )}

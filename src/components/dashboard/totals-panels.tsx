@@ -4,7 +4,11 @@ import { SPACING } from "@/constants/layout";
 import { LiveAltitudeProfile } from "./live-altitude-profile";
 import { LiveMetric } from "./live-metric";
 
-export function TotalsPanels() {
+const PAIRED_CELL_WIDTH_FRACTION = 0.2;
+
+export function TotalsPanels({ width }: { width: number }) {
+  // Not a percentage: Yoga would resolve it against the whole row instead of the pair, and wrap the second pair.
+  const pairedCellStyle = { flexGrow: 1, minWidth: (width - 2 * SPACING.panel) * PAIRED_CELL_WIDTH_FRACTION };
   return (
     <>
       <Panel style={[styles.panel, styles.row]}>
@@ -15,12 +19,12 @@ export function TotalsPanels() {
       <Panel style={[styles.panel, styles.altitudePanel]}>
         <View style={styles.row}>
           <View style={styles.pair}>
-            <LiveMetric name="ascent" style={styles.halfCell} testID="ascent-value" />
-            <LiveMetric name="descent" style={styles.halfCell} testID="descent-value" />
+            <LiveMetric name="ascent" style={pairedCellStyle} testID="ascent-value" />
+            <LiveMetric name="descent" style={pairedCellStyle} testID="descent-value" />
           </View>
           <View style={styles.pair}>
-            <LiveMetric name="highest" style={styles.halfCell} testID="highest-value" />
-            <LiveMetric name="lowest" style={styles.halfCell} testID="lowest-value" />
+            <LiveMetric name="highest" style={pairedCellStyle} testID="highest-value" />
+            <LiveMetric name="lowest" style={pairedCellStyle} testID="lowest-value" />
           </View>
         </View>
         <LiveAltitudeProfile />
@@ -36,5 +40,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
   pair: { flexDirection: "row", flexGrow: 1, minWidth: "45%", gap: SPACING.gap },
   thirdCell: { flexGrow: 1, minWidth: "27%" },
-  halfCell: { flexGrow: 1, minWidth: "42%" },
 });
