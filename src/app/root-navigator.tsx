@@ -43,7 +43,11 @@ function TabNavigator() {
 
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+    <Stack.Navigator
+      // From iOS 26, a swipe anywhere goes back by default, which would take over dragging a slider to the right.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenLayout={renderScreenLayout}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
