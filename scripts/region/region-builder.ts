@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { mkdir, mkdtemp, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import which from "which";
+import { storeRoutingLayers } from "../routing/store-routing-layers";
 import { prepareExtract } from "./prepare-extract";
 import { createTilemakerConfig } from "./tilemaker-config";
 import { waitForExit } from "./wait-for-exit";
@@ -50,6 +51,7 @@ export async function buildRegion(options: BuildOptions): Promise<void> {
       { cwd: PROFILE_DIRECTORY, stdio: ["ignore", shouldPrintProgress ? "inherit" : "ignore", "pipe"] },
     );
     await waitForExit(tilemaker);
+    await storeRoutingLayers(tilesPath);
     await rename(tilesPath, outputPath);
   } finally {
     await rm(workDirectory, { recursive: true, force: true });
