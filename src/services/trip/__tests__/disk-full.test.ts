@@ -1,6 +1,7 @@
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { hasWriteFailedAtom } from "@/atoms/trip-atoms";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { createFix } from "@dev/trip/synthetic-fixes";
 import { getTrip, readPoints, readTraces, startWalk } from "./trip-fixtures";
 
 /** 100 m that were committed, then 100 m that were not. */
@@ -32,6 +33,23 @@ it("writes every point once there is space", async () => {
 
   expect(app.runtime.store.get(hasWriteFailedAtom)).toBe(false);
   expect(await readPoints(app)).toHaveLength(29);
+});
+
+it("writes a fix that arrives during the retry", async () => {
+  const app = await walkUntilDiskIsFull();
+  const { clock, sqlDatabase, locationProvider } = app.adapters;
+  sqlDatabase.setDiskFull(false);
+  clock.advanceTime(5000);
+  const { run } = sqlDatabase;
+  jest.spyOn(sqlDatabase, "run").mockImplementationOnce((sql, parameters) => {
+    void locationProvider.emitFix(createFix({ ...app.walker.position, ts: clock.getTimeMs() }));
+    return run(sql, parameters);
+  });
+
+  clock.emitTick();
+  await clock.yieldToEventLoop();
+
+  expect((await readPoints(app)).at(-1)?.ts).toBe(clock.getTimeMs());
 });
 
 it("says that a trace is saved only once it is", async () => {
