@@ -49,9 +49,14 @@ async function listScenarios(browser: Browser): Promise<string[]> {
   return names.filter((name) => namePattern.test(name));
 }
 
+/** A map can mount, or move to its final area, after it was first idle. So it has to stay idle for a while. */
 async function waitUntilDrawn(page: Page): Promise<void> {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.locator('[data-map-state="loading"]').first().waitFor({ state: "hidden" });
+  const loadingMap = page.locator('[data-map-state="loading"]').first();
+  do {
+    await loadingMap.waitFor({ state: "hidden" });
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+  } while (await loadingMap.isVisible());
 }
 
 async function captureScenario(
@@ -79,6 +84,8 @@ async function captureScenario(
       panel: "off",
       textScale: size === "large-text" ? "2" : "1",
     });
+    await page.evaluate(() => window.taival.app.advanceTime(window.taival.playback.speed * 2000));
+    await page.evaluate(() => (window.taival.playback.speed = 0));
     for (const theme of themes) {
       await page.emulateMedia({ colorScheme: theme });
       await waitUntilDrawn(page);
