@@ -29,7 +29,8 @@ export function Slider({ label, valueText, value, min, max, step, onChange, test
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no adjustable trait, so VoiceOver could not change the value.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}

@@ -58,14 +58,15 @@ export function ProfilePanel({ samples, cursor, onCursorChange }: Props) {
     <Panel style={styles.panel}>
       <View style={hasLargeText ? styles.stackedHeader : styles.header}>
         {quantities.length > 1 ? (
-          <SegmentedPicker
-            label={t("traces.profile.title")}
-            options={quantities.map((value) => ({ value, label: t(`traces.profile.${value}`) }))}
-            value={quantity}
-            onChange={setPreferredQuantity}
-            style={styles.picker}
-            testID="profile"
-          />
+          <View style={!hasLargeText && styles.picker}>
+            <SegmentedPicker
+              label={t("traces.profile.title")}
+              options={quantities.map((value) => ({ value, label: t(`traces.profile.${value}`) }))}
+              value={quantity}
+              onChange={setPreferredQuantity}
+              testID="profile"
+            />
+          </View>
         ) : (
           <Text role="heading" variant="label" color="secondaryText">
             {t(`traces.profile.${quantity}`)}
@@ -84,7 +85,7 @@ export function ProfilePanel({ samples, cursor, onCursorChange }: Props) {
       </View>
       <ScrubArea
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t(`traces.profile.${quantity}`)}
         aria-valuetext={valueText === null ? positionText : `${valueText} ${positionText}`}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
@@ -104,7 +105,8 @@ const styles = StyleSheet.create({
   panel: { paddingVertical: SPACING.gap, gap: SPACING.tight },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.tight, minHeight: 40 },
   stackedHeader: { gap: SPACING.tight },
-  picker: { minWidth: 150 },
+  // Yoga sizes the picker's options by its parent's width, so that parent must not be the whole row.
+  picker: { width: "56%", maxWidth: 180 },
   readout: { flex: 1, alignItems: "flex-end" },
   readoutRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, minHeight: 30 },
   position: { textAlign: "right" },

@@ -31,7 +31,7 @@ export function TrimHandleRow({ name, timeMs, distanceM, pointCount, onMove }: P
     <View style={styles.row}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}

@@ -32,7 +32,7 @@ it.each([
 it("lets a screen reader adjust the logging interval", async () => {
   const getSettings = await openSettings();
 
-  await fireEvent(screen.getByRole("slider", { name: "Logging interval" }), "accessibilityAction", {
+  await fireEvent(screen.getByRole("adjustable", { name: "Logging interval" }), "accessibilityAction", {
     nativeEvent: { actionName: "increment" },
   });
 
