@@ -32,6 +32,11 @@ function setMapState(map: MapLibreMap, state: "loading" | "idle"): void {
   map.getContainer().dataset.mapState = state;
 }
 
+/** Unlike the `idle` event, this ignores overlays, which on a slow machine are always loading the next fix. */
+function areTilesLoaded(map: MapLibreMap, { specification }: MapStyle): boolean {
+  return Object.keys(specification.sources).every((id) => map.getSource(id) && map.isSourceLoaded(id));
+}
+
 function OverlaySource({ map, id, features }: { map: MapLibreMap; id: string; features: GeoJSON.FeatureCollection }) {
   useEffect(() => void map.getSource<GeoJSONSource>(id)?.setData(features), [map, id, features]);
   return null;
@@ -80,8 +85,7 @@ export function BrowserMapView(props: MapViewProps) {
     }
 
     map.on("style.load", () => setLoadedMap(map));
-    map.on("sourcedataloading", ({ source }) => source.type !== "geojson" && setMapState(map, "loading"));
-    map.on("idle", () => setMapState(map, "idle"));
+    map.on("render", () => setMapState(map, areTilesLoaded(map, getProps().mapStyle) ? "idle" : "loading"));
     map.on("movestart", (event) => event.originalEvent && getProps().onGestureStart?.());
     map.on("wheel", () => getProps().onGestureStart?.());
     map.on("moveend", reportViewport);
@@ -99,12 +103,14 @@ export function BrowserMapView(props: MapViewProps) {
     if (!loadedMap) return;
     setMapState(loadedMap, "loading");
     loadedMap.setStyle(composeStyle(mapStyle, getProps().overlays));
-    // `idle` follows a frame, and an unchanged style causes none.
+    // The state is updated after a frame, and an unchanged style causes none.
     loadedMap.triggerRepaint();
   }, [loadedMap, mapStyle]);
 
   useEffect(() => {
-    if (camera) loadedMap?.jumpTo(toCameraOptions(camera));
+    // A jump cancels a drag that is beginning, and the throttled `camera` outlasts the start of a gesture.
+    const isUserMoving = containerRef.current?.matches(":active") || !getProps().camera;
+    if (camera && !isUserMoving) loadedMap?.jumpTo(toCameraOptions(camera));
   }, [loadedMap, camera]);
 
   return (

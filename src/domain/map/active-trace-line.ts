@@ -10,7 +10,7 @@ import { extendBounds } from "./map-bounds";
 export const MAX_TAIL_POINT_COUNT = 200;
 
 /** A renderer parses the whole of a source at each change, so a new point changes only the short `tail`. */
-export interface ActiveTraceLine {
+interface ActiveTraceLine {
   /** Simplified segments of bounded size. Its identity changes only when `tail` overflows. */
   history: Coordinates[][];
   /** The newest segments, unsimplified. They start at the last point of `history`. */

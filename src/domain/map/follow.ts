@@ -10,7 +10,7 @@ export type FollowMode = (typeof FOLLOW_MODES)[number];
 /** Resuming keeps the user's zoom, unless it is too low to walk by. */
 const MIN_KEPT_ZOOM = 11;
 
-export interface FollowState {
+interface FollowState {
   mode: FollowMode;
   /** Null while following. `target` is what is shown instead, or null after a gesture. */
   suspension: { target: CameraTarget | null } | null;

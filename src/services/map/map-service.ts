@@ -13,7 +13,7 @@ import { logError } from "@/utils/log-error";
 import { createActiveTraceReader } from "./active-trace-reader";
 import { createTileSourceMonitor } from "./tile-source-monitor";
 
-export interface MapService extends Pick<MapRenderer, "MapView" | "isPressSupported"> {
+interface MapService extends Pick<MapRenderer, "MapView" | "isPressSupported"> {
   /** Both set what the Map tab shows. The caller opens the tab. A null `traceId` removes the stored trace. */
   showStoredTrace: (traceId: string | null) => void;
   showBounds: (bounds: Bounds) => void;

@@ -14,7 +14,7 @@ export type LayerTemplate =
   | Omit<CircleLayerSpecification, "source">
   | Omit<SymbolLayerSpecification, "source">;
 
-export interface FeatureSelection {
+interface FeatureSelection {
   "source-layer"?: string;
   filter?: Expression;
   minzoom?: number;
