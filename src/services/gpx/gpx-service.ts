@@ -3,11 +3,13 @@ import { noticeAtom } from "@/atoms/notice-atoms";
 import { type ExportFailure, type ImportResult, transferAtom } from "@/atoms/transfer-atoms";
 import { i18n } from "@/i18n";
 import type { ExportFile } from "@/ports/trace-file-store";
+import { type Job, startJob } from "@/services/scheduler/job";
 import type { ServiceContext } from "@/services/service-context";
+import { AbortError } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 import { createExporter } from "./export-traces";
 import { discardLeftovers, type GpxDependencies, importFiles } from "./import-files";
-import { createTransfer, type Transfer, TransferCancelledError } from "./transfer";
+import { createTransfer, type Transfer } from "./transfer";
 
 const FILE_URL_PATTERN = /^(file|content):/;
 
@@ -30,19 +32,17 @@ export async function createGpxService(context: ServiceContext, dependencies: Gp
   const { traceFiles, traces } = dependencies;
   // Transfers share one dialog and one staging table, and "Open with" can start one at any moment.
   const enqueue = pLimit(1);
-  let activeTransfer: Transfer | null = null;
+  let activeJob: Job<unknown> | null = null;
   let isPickingOrExporting = false;
 
   function runTransfer<Result>(work: (transfer: Transfer) => Promise<Result>): Promise<Result> {
     return enqueue(async () => {
-      // iOS suspends the app when the screen locks.
-      const allowScreenSleep = device.keepScreenAwake();
-      activeTransfer = createTransfer(context);
+      const job = startJob(device, (signal) => work(createTransfer(context, signal)));
+      activeJob = job;
       try {
-        return await work(activeTransfer);
+        return await job.completion;
       } finally {
-        activeTransfer = null;
-        allowScreenSleep();
+        activeJob = null;
         if (store.get(transferAtom)?.type === "progress") store.set(transferAtom, null);
       }
     });
@@ -87,7 +87,7 @@ export async function createGpxService(context: ServiceContext, dependencies: Gp
       if (file) await file.share();
       else store.set(noticeAtom, { message: i18n.t("gpx.nothingToExport") });
     } catch (error) {
-      if (error instanceof TransferCancelledError) return;
+      if (error instanceof AbortError) return;
       logError(error);
       store.set(transferAtom, { type: "exportFailure", step, traceId });
     }
@@ -104,7 +104,7 @@ export async function createGpxService(context: ServiceContext, dependencies: Gp
     importPickedFiles: () => runUnlessBusy(pickAndImport),
     exportTrace: (traceId) => runUnlessBusy(() => exportAndShare(traceId)),
     exportAll: () => runUnlessBusy(() => exportAndShare(null)),
-    cancelTransfer: () => activeTransfer?.cancel(),
+    cancelTransfer: () => void activeJob?.abort(),
     dismissResult: () => store.set(transferAtom, null),
   };
 }

@@ -9,11 +9,12 @@ import type { ServiceContext } from "@/services/service-context";
 import type { TraceService } from "@/services/traces/trace-service";
 import type { WaypointService } from "@/services/waypoints/waypoint-service";
 import { discardUncommittedImport, hasUncommittedImport } from "@/storage/import-repository";
+import { AbortError } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 import { type ByteSink, createUnreadableError, forEachSlice, readRange, streamRange } from "./file-reader";
 import { createImportBatch, type ImportBatch } from "./import-batch";
 import { importDocument } from "./import-document";
-import { type Transfer, TransferCancelledError } from "./transfer";
+import type { Transfer } from "./transfer";
 import { listGpxEntries, streamZipEntry } from "./zip-reader";
 
 /** Bytes that are parsed and measured between two yields. */
@@ -111,7 +112,7 @@ export async function importFiles(
     try {
       await importFile(url);
     } catch (error) {
-      if (error instanceof TransferCancelledError) break;
+      if (error instanceof AbortError) break;
       result.failures.push(describeFailure(context, fileName, error));
     }
   }

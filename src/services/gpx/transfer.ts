@@ -1,18 +1,15 @@
 import { transferAtom, type TransferProgress } from "@/atoms/transfer-atoms";
 import type { ServiceContext } from "@/services/service-context";
-
-export class TransferCancelledError extends Error {}
+import { assertNotAborted } from "@/utils/abort";
 
 /** One running import or export. */
 export interface Transfer {
   showProgress: (phase: TransferProgress["phase"], fileName: string, fraction: number | null) => void;
-  /** Gives the JS thread to touches, renders and fixes. Rejects with `TransferCancelledError` after `cancel`. */
+  /** Gives the JS thread to touches, renders and fixes. Rejects with `AbortError` once the user has cancelled. */
   yieldOrAbort: () => Promise<void>;
-  cancel: () => void;
 }
 
-export function createTransfer({ store, clock }: ServiceContext): Transfer {
-  let isCancelled = false;
+export function createTransfer({ store, clock }: ServiceContext, signal: AbortSignal): Transfer {
   let shownProgress: TransferProgress | undefined;
 
   return {
@@ -27,10 +24,7 @@ export function createTransfer({ store, clock }: ServiceContext): Transfer {
     },
     async yieldOrAbort() {
       await clock.yieldToEventLoop();
-      if (isCancelled) throw new TransferCancelledError("the user cancelled the transfer");
-    },
-    cancel() {
-      isCancelled = true;
+      assertNotAborted(signal);
     },
   };
 }

@@ -3,8 +3,8 @@ import type { Region } from "@/domain/regions/region";
 import { drawThumbnailTile, listThumbnailTiles, type RegionThumbnail } from "@/domain/regions/region-thumbnail";
 import { detectTileEncoding, TILE_MEDIA_TYPES, verifyTile } from "@/domain/regions/tile-data";
 import type { Clock } from "@/ports/clock";
+import { createYielder } from "@/services/scheduler/yielder";
 import { readTileData } from "@/storage/mbtiles-repository";
-import { createYielder } from "./job";
 import type { RegionDirectory } from "./region-directory";
 
 /** Draws the middle of a region from its own tiles. A native map in each list row would cost far more. */

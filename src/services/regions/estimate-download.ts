@@ -11,8 +11,8 @@ import { MAX_DOWNLOAD_TILE_COUNT } from "@/domain/regions/region-limits";
 import { verifyTile } from "@/domain/regions/tile-data";
 import { countTiles, getOverviewZoom } from "@/domain/regions/tile-pyramid";
 import type { Clock } from "@/ports/clock";
+import { createYielder } from "@/services/scheduler/yielder";
 import type { StoredTile } from "@/storage/mbtiles-repository";
-import { createYielder } from "./job";
 import { INTERACTIVE_POLICY, type TileClient } from "./tile-client";
 
 interface EstimateOptions {

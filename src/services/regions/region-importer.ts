@@ -13,10 +13,11 @@ import { MAX_REGION_FILE_BYTES } from "@/domain/regions/region-limits";
 import { checkSqliteHeader, SQLITE_HEADER_BYTES } from "@/domain/regions/sqlite-header";
 import { i18n } from "@/i18n";
 import type { PickedRegionFile, RegionFileStore } from "@/ports/region-file-store";
+import { type Job, startJob } from "@/services/scheduler/job";
 import type { ServiceContext } from "@/services/service-context";
 import { prepareImportedSchema, readMetadata, replaceMetadata } from "@/storage/mbtiles-repository";
+import { assertNotAborted } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
-import { checkSignal, type Job, startJob } from "./job";
 import type { RegionCatalog } from "./region-catalog";
 import type { RegionDirectory } from "./region-directory";
 import { scanTiles } from "./scan-tiles";
@@ -63,7 +64,7 @@ export function createRegionImporter(
 
     let copiedBytes = 0;
     while (chunk.length > 0) {
-      checkSignal(signal);
+      assertNotAborted(signal);
       await regionFiles.appendBytes(storedFileName, chunk);
       copiedBytes += chunk.length;
       reportProgress("copying", name, copiedBytes / sizeBytes);

@@ -6,10 +6,11 @@ import { RegionError } from "@/domain/regions/region-error";
 import { detectTileEncoding, getRegionFormat, TILE_SIGNATURE_BYTES, verifyTile } from "@/domain/regions/tile-data";
 import { getRangeBounds } from "@/domain/regions/tile-pyramid";
 import type { Clock } from "@/ports/clock";
+import { createYielder } from "@/services/scheduler/yielder";
 import type { Database } from "@/storage/database";
 import { listZoomLevels, readTilePage } from "@/storage/mbtiles-repository";
 import { createPlaceIndex, insertPlaces } from "@/storage/place-index-repository";
-import { checkSignal, createYielder } from "./job";
+import { assertNotAborted } from "@/utils/abort";
 import type { RegionDirectory } from "./region-directory";
 
 /** OpenMapTiles has every name at this zoom. */
@@ -76,7 +77,7 @@ export async function scanTiles(
   let page = await readTilePage(tiles, PAGE_SIZES[format]);
   while (page.length > 0) {
     for (const { data, ...address } of page) {
-      checkSignal(signal);
+      assertNotAborted(signal);
       const tile = await verifyTile(data, format, yieldIfDue);
       for (const layerName of Object.keys(tile?.layers ?? {})) layerNames.add(layerName);
       if (tile && address.zoom === indexedZoom) {
@@ -90,7 +91,7 @@ export async function scanTiles(
     page = await readTilePage(tiles, { ...PAGE_SIZES[format], after: page.at(-1) });
   }
 
-  checkSignal(signal);
+  assertNotAborted(signal);
   if (format === "vector") checkLayerNames([...layerNames]);
   await savePlaces();
   return summary;

@@ -5,9 +5,10 @@ import { getRegionFailure, RegionError, type RegionFailure } from "@/domain/regi
 import { verifyTile } from "@/domain/regions/tile-data";
 import { getTileUrl, parseTileJson, type TileSource } from "@/domain/regions/tile-source";
 import type { HttpResponse } from "@/ports/network";
+import { createYielder } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
 import type { StoredTile } from "@/storage/mbtiles-repository";
-import { checkSignal, createYielder } from "./job";
+import { assertNotAborted, subscribeToAbort } from "@/utils/abort";
 
 /** `retryDelaysMs` has one entry for each further attempt. */
 interface RequestPolicy {
@@ -39,10 +40,10 @@ export function createTileClient({ network, scheduler, clock }: ServiceContext) 
   /** Calls `onEnd` after `delayMs` or when `signal` aborts. The returned function cancels both. */
   function scheduleUntilAborted(delayMs: number, signal: AbortSignal, onEnd: () => void): () => void {
     const cancelTask = scheduler.scheduleTask(delayMs, onEnd);
-    signal.addEventListener("abort", onEnd);
+    const unsubscribe = subscribeToAbort(signal, onEnd);
     return () => {
       cancelTask();
-      signal.removeEventListener("abort", onEnd);
+      unsubscribe();
     };
   }
 
@@ -56,7 +57,7 @@ export function createTileClient({ network, scheduler, clock }: ServiceContext) 
   }
 
   async function sendRequest(url: string, timeoutMs: number, signal: AbortSignal): Promise<HttpResponse> {
-    checkSignal(signal);
+    assertNotAborted(signal);
     const controller = new AbortController();
     const cancelTimeout = scheduleUntilAborted(timeoutMs, signal, () => controller.abort());
     try {
@@ -99,10 +100,9 @@ export function createTileClient({ network, scheduler, clock }: ServiceContext) 
     policy: RequestPolicy,
     signal: AbortSignal,
   ): Promise<(Address & StoredTile)[]> {
-    checkSignal(signal);
+    assertNotAborted(signal);
     const batch = new AbortController();
-    const abortBatch = () => batch.abort();
-    signal.addEventListener("abort", abortBatch);
+    const unsubscribe = subscribeToAbort(signal, () => batch.abort());
 
     async function fetchTile(address: Address): Promise<(Address & StoredTile) | null> {
       const data = await fetchBody(getTileUrl(source, address), policy, batch.signal);
@@ -115,8 +115,8 @@ export function createTileClient({ network, scheduler, clock }: ServiceContext) 
       const tiles = await pLimit(MAX_CONCURRENT_REQUESTS).map(addresses, fetchTile);
       return tiles.filter((tile) => tile !== null);
     } finally {
-      abortBatch();
-      signal.removeEventListener("abort", abortBatch);
+      batch.abort();
+      unsubscribe();
     }
   }
 

@@ -5,7 +5,7 @@ import type { Bounds } from "@/domain/geo/bounds";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import type { Region, TileAddress } from "@/domain/regions/region";
 import { clipBounds } from "@/domain/regions/region-bounds";
-import type { Checkpoint } from "@/domain/routing/graph/graph";
+import type { YieldOrAbort } from "@/domain/routing/graph/graph";
 import { createGraphSource, type GraphLimits } from "@/domain/routing/graph/graph-source";
 import { createTileCache, type TileCache } from "@/domain/routing/graph/tile-cache";
 import { describePath } from "@/domain/routing/maneuvers/describe-path";
@@ -13,6 +13,7 @@ import { type Route, RoutingError } from "@/domain/routing/route";
 import { findWalkingPath } from "@/domain/routing/search/find-walking-path";
 import type { Language } from "@/domain/settings/language";
 import type { RegionService } from "@/services/regions/region-service";
+import { createYielder } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
 import { buildRoute } from "./build-route";
 
@@ -22,9 +23,6 @@ const MAX_CACHED_POINT_COUNT = 150_000;
 
 /** About 20 m, so that the error of a fix does not put a walker on the boundary outside the region. */
 const COVERAGE_MARGIN_DEG = 0.0002;
-
-/** About one frame. */
-const TIME_SLICE_MS = 16;
 
 export interface OfflineRouter {
   /** True when a routable region contains `point`. */
@@ -51,22 +49,19 @@ export function createOfflineRouter(
     return cached.tiles;
   }
 
-  function createCheckpoint(signal?: AbortSignal): Checkpoint {
-    let sliceStartMs = clock.getMonotonicMs();
+  function createAbortableYielder(signal?: AbortSignal): YieldOrAbort {
+    const yieldIfDue = createYielder(clock);
     return async () => {
-      if (clock.getMonotonicMs() - sliceStartMs >= TIME_SLICE_MS) {
-        await clock.yieldToEventLoop();
-        sliceStartMs = clock.getMonotonicMs();
-      }
+      await yieldIfDue();
       if (signal?.aborted) throw new RoutingError("noRoute", "signal aborted during the search");
     };
   }
 
-  async function readTileVersions(address: TileAddress, passCheckpoint: Checkpoint): Promise<Uint8Array[]> {
+  async function readTileVersions(address: TileAddress, yieldOrAbort: YieldOrAbort): Promise<Uint8Array[]> {
     const [west, south, east, north] = tileToBBOX([address.x, address.y, address.zoom]);
     const tileVersions: Uint8Array[] = [];
     for (const region of listRoutableRegions([west, south, east, north])) {
-      await passCheckpoint();
+      await yieldOrAbort();
       const tileBytes = await regions.readStoredTile(region, address);
       if (tileBytes) tileVersions.push(tileBytes);
     }
@@ -85,16 +80,16 @@ export function createOfflineRouter(
         throw new RoutingError("tooFar", `directDistanceM ${directDistanceM} exceeds ${MAX_DIRECT_DISTANCE_M}`);
       }
 
-      const passCheckpoint = createCheckpoint(signal);
+      const yieldOrAbort = createAbortableYielder(signal);
       const source = createGraphSource({
-        readTileVersions: (address) => readTileVersions(address, passCheckpoint),
+        readTileVersions: (address) => readTileVersions(address, yieldOrAbort),
         cache: getTileCache(),
         limits: GRAPH_LIMITS,
-        passCheckpoint,
+        yieldOrAbort,
       });
       const path = await findWalkingPath({ source, from, to }, store.get(settingsAtom).maxHikingDifficulty);
-      const rawRoute = await describePath(path, passCheckpoint);
-      await passCheckpoint();
+      const rawRoute = await describePath(path, yieldOrAbort);
+      await yieldOrAbort();
       return buildRoute(rawRoute, { from, to, lang, fetchedAt: clock.getTimeMs() });
     },
   };

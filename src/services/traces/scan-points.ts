@@ -1,6 +1,7 @@
 import type { SeqRange, TracePoint } from "@/domain/traces/trace";
 import type { ServiceContext } from "@/services/service-context";
 import { readTracePoints } from "@/storage/trace-point-repository";
+import { assertNotAborted } from "@/utils/abort";
 
 /** Points handled between two yields, so that touches and fixes are served while a long trace is read. */
 export const SLICE_SIZE = 250;
@@ -16,7 +17,7 @@ export function scanPoints(
     for (let offset = 0; offset < points.length; offset += SLICE_SIZE) {
       handleSlice(points.slice(offset, offset + SLICE_SIZE));
       await clock.yieldToEventLoop();
-      if (signal?.aborted) throw new Error(`the scan of traceId ${traceId} was aborted`);
+      assertNotAborted(signal);
     }
   }
   return readTracePoints(database, traceId, handlePage, firstSeq - 1, lastSeq);

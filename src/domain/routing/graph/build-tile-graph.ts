@@ -2,7 +2,7 @@ import { sum } from "d3-array";
 import type { TileAddress } from "@/domain/regions/region";
 import type { Way } from "../walking/way";
 import { decodeTile, type TileContent, type WayLine } from "./decode-tile";
-import type { Checkpoint, GraphNode, TileGraph } from "./graph";
+import type { GraphNode, TileGraph, YieldOrAbort } from "./graph";
 import { getLengthUnits, getMetresPerUnit, getPoint, getTileCentre, type GridPoint, TILE_UNITS } from "./grid";
 import { createPointCounter } from "./point-counter";
 import { processInBatches } from "./process-in-batches";
@@ -21,12 +21,12 @@ function getOrCreateNode(nodes: Map<number, GraphNode>, key: number, point: Grid
 }
 
 /** Regions that overlap or adjoin hold the same tile, each with some or all of its ways. */
-async function mergeLines(contents: TileContent[], passCheckpoint: Checkpoint): Promise<WayLine[]> {
+async function mergeLines(contents: TileContent[], yieldOrAbort: YieldOrAbort): Promise<WayLine[]> {
   if (contents.length <= 1) return contents[0]?.lines ?? [];
 
   const linesByShape = new Map<string, WayLine>();
   for (const { lines } of contents) {
-    await processInBatches(lines, passCheckpoint, (line) => {
+    await processInBatches(lines, yieldOrAbort, (line) => {
       linesByShape.set(`${line.way.level} ${line.points.map(({ x, y }) => `${x},${y}`).join(" ")}`, line);
     });
   }
@@ -104,16 +104,16 @@ function createGraphBuilder(address: TileAddress, pointCount: number) {
 export async function buildTileGraph(
   address: TileAddress,
   tileVersions: Uint8Array[],
-  passCheckpoint: Checkpoint,
+  yieldOrAbort: YieldOrAbort,
 ): Promise<TileGraph> {
   const contents: TileContent[] = [];
-  for (const tileBytes of tileVersions) contents.push(await decodeTile(tileBytes, address, passCheckpoint));
-  const lines = await mergeLines(contents, passCheckpoint);
+  for (const tileBytes of tileVersions) contents.push(await decodeTile(tileBytes, address, yieldOrAbort));
+  const lines = await mergeLines(contents, yieldOrAbort);
 
   const pointCount = sum(lines, ({ points }) => points.length);
   const builder = createGraphBuilder(address, pointCount);
   for (const { barriers } of contents) barriers.forEach(builder.registerBarrier);
-  await processInBatches(lines, passCheckpoint, builder.registerLine);
-  await processInBatches(builder.lines, passCheckpoint, builder.splitIntoEdges);
+  await processInBatches(lines, yieldOrAbort, builder.registerLine);
+  await processInBatches(builder.lines, yieldOrAbort, builder.splitIntoEdges);
   return builder.tile;
 }

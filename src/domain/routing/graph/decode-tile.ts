@@ -5,7 +5,7 @@ import { describeWay } from "../walking/describe-way";
 import { getBarrierCost } from "../walking/walking-costs";
 import type { Tags, Way } from "../walking/way";
 import { clipLine } from "./clip-line";
-import type { Checkpoint } from "./graph";
+import type { YieldOrAbort } from "./graph";
 import { getTileCentre, type GridPoint, TILE_UNITS } from "./grid";
 import { processInBatches } from "./process-in-batches";
 import { readRoutingLayer } from "./read-routing-layer";
@@ -38,10 +38,10 @@ function moveToGrid(points: GridPoint[], { x, y }: TileAddress): boolean {
 export async function decodeTile(
   tileBytes: Uint8Array,
   address: TileAddress,
-  passCheckpoint: Checkpoint,
+  yieldOrAbort: YieldOrAbort,
 ): Promise<TileContent> {
   const content: TileContent = { lines: [], barriers: [] };
-  const layer = await readRoutingLayer(tileBytes, passCheckpoint);
+  const layer = await readRoutingLayer(tileBytes, yieldOrAbort);
   if (!layer) return content;
 
   function addBarrier(feature: VectorTileFeature): void {
@@ -61,7 +61,7 @@ export async function decodeTile(
     }
   }
 
-  await processInBatches(range(layer.length), passCheckpoint, (index) => {
+  await processInBatches(range(layer.length), yieldOrAbort, (index) => {
     const feature = layer.feature(index);
     if (feature.type === POINT_GEOMETRY_TYPE) addBarrier(feature);
     else addWay(feature);

@@ -1,5 +1,5 @@
 import Flatbush from "flatbush";
-import type { Checkpoint, Edge, TileGraph } from "./graph";
+import type { Edge, TileGraph, YieldOrAbort } from "./graph";
 import { getDistanceUnits, getPoint, type GridPoint, interpolateGridPoint } from "./grid";
 import { processInBatches } from "./process-in-batches";
 
@@ -32,10 +32,10 @@ function addBoundingBox(index: Flatbush, { points }: Edge): void {
   index.add(box.minX, box.minY, box.maxX, box.maxY);
 }
 
-async function buildIndex(tile: TileGraph, passCheckpoint: Checkpoint): Promise<Flatbush> {
+async function buildIndex(tile: TileGraph, yieldOrAbort: YieldOrAbort): Promise<Flatbush> {
   const index = new Flatbush(tile.edges.length);
-  await processInBatches(tile.edges, passCheckpoint, (edge) => addBoundingBox(index, edge));
-  await passCheckpoint();
+  await processInBatches(tile.edges, yieldOrAbort, (edge) => addBoundingBox(index, edge));
+  await yieldOrAbort();
   index.finish();
   indexesByTile.set(tile, index);
   return index;
@@ -64,11 +64,11 @@ function projectOntoEdge(target: GridPoint, edge: Edge): EdgePosition {
 export async function findNearbyPositions(
   tile: TileGraph,
   { target, maxDistanceM, isCandidate }: NearbyQuery,
-  passCheckpoint: Checkpoint,
+  yieldOrAbort: YieldOrAbort,
 ): Promise<EdgePosition[]> {
   if (tile.edges.length === 0) return [];
 
-  const index = indexesByTile.get(tile) ?? (await buildIndex(tile, passCheckpoint));
+  const index = indexesByTile.get(tile) ?? (await buildIndex(tile, yieldOrAbort));
   const radius = maxDistanceM / tile.metresPerUnit;
   const positions: EdgePosition[] = [];
   for (const edgeIndex of index.search(target.x - radius, target.y - radius, target.x + radius, target.y + radius)) {

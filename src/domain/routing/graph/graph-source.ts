@@ -1,7 +1,7 @@
 import type { TileAddress } from "@/domain/regions/region";
 import { RoutingError } from "../route";
 import { buildTileGraph } from "./build-tile-graph";
-import type { Checkpoint, GraphSource, TileGraph } from "./graph";
+import type { GraphSource, TileGraph, YieldOrAbort } from "./graph";
 import { getTileKey, type TileCache } from "./tile-cache";
 
 export interface GraphLimits {
@@ -14,16 +14,11 @@ interface GraphSourceOptions {
   readTileVersions: (address: TileAddress) => Promise<Uint8Array[]>;
   cache: TileCache;
   limits: GraphLimits;
-  passCheckpoint: Checkpoint;
+  yieldOrAbort: YieldOrAbort;
 }
 
 /** The graph of one request. It holds on to its tiles, because the search identifies nodes and edges by reference. */
-export function createGraphSource({
-  readTileVersions,
-  cache,
-  limits,
-  passCheckpoint,
-}: GraphSourceOptions): GraphSource {
+export function createGraphSource({ readTileVersions, cache, limits, yieldOrAbort }: GraphSourceOptions): GraphSource {
   const tiles = new Map<number, TileGraph>();
   let pointCount = 0;
 
@@ -35,12 +30,12 @@ export function createGraphSource({
     }
 
     const tile =
-      cache.getTile(address) ?? (await buildTileGraph(address, await readTileVersions(address), passCheckpoint));
+      cache.getTile(address) ?? (await buildTileGraph(address, await readTileVersions(address), yieldOrAbort));
     cache.storeTile(tile);
     tiles.set(getTileKey(address), tile);
     pointCount += tile.pointCount;
     return tile;
   }
 
-  return { loadTile, passCheckpoint };
+  return { loadTile, yieldOrAbort };
 }

@@ -32,10 +32,10 @@ export interface TileGraph {
 }
 
 /** Awaited between small units of work. It yields to the event loop when due, and rejects after cancellation. */
-export type Checkpoint = () => Promise<void>;
+export type YieldOrAbort = () => Promise<void>;
 
 export interface GraphSource {
   /** A tile without data has an empty graph. Rejects when the request has reached a limit. */
   loadTile: (address: TileAddress) => Promise<TileGraph>;
-  passCheckpoint: Checkpoint;
+  yieldOrAbort: YieldOrAbort;
 }

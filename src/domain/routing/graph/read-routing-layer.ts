@@ -1,7 +1,7 @@
 import { VectorTileLayer } from "@mapbox/vector-tile";
 import { Gunzip } from "fflate";
 import { PbfReader } from "pbf";
-import type { Checkpoint } from "./graph";
+import type { YieldOrAbort } from "./graph";
 
 const ROUTING_LAYER_NAME = "routing";
 
@@ -60,13 +60,13 @@ function readStoredBlocks(gzipBytes: Uint8Array): Uint8Array {
   return content;
 }
 
-async function inflateRoutingLayer(gzipBytes: Uint8Array, passCheckpoint: Checkpoint): Promise<VectorTileLayer | null> {
+async function inflateRoutingLayer(gzipBytes: Uint8Array, yieldOrAbort: YieldOrAbort): Promise<VectorTileLayer | null> {
   let tileStart: Uint8Array = new Uint8Array();
   const gunzip = new Gunzip((chunk) => (tileStart = concatenateBytes(tileStart, chunk)));
   for (let offset = 0; offset < gzipBytes.length; offset += INFLATE_CHUNK_BYTES) {
     const endOffset = offset + INFLATE_CHUNK_BYTES;
     gunzip.push(gzipBytes.subarray(offset, endOffset), endOffset >= gzipBytes.length);
-    await passCheckpoint();
+    await yieldOrAbort();
     const layer = findRoutingLayer(tileStart);
     if (layer) return layer;
   }
@@ -79,8 +79,8 @@ async function inflateRoutingLayer(gzipBytes: Uint8Array, passCheckpoint: Checkp
  */
 export async function readRoutingLayer(
   tileData: Uint8Array,
-  passCheckpoint: Checkpoint,
+  yieldOrAbort: YieldOrAbort,
 ): Promise<VectorTileLayer | null> {
   if (tileData[0] !== GZIP_FIRST_BYTE) return findRoutingLayer(tileData);
-  return findRoutingLayer(readStoredBlocks(tileData)) ?? inflateRoutingLayer(tileData, passCheckpoint);
+  return findRoutingLayer(readStoredBlocks(tileData)) ?? inflateRoutingLayer(tileData, yieldOrAbort);
 }

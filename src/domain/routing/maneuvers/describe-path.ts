@@ -1,6 +1,6 @@
 import { sum } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
-import type { Checkpoint } from "../graph/graph";
+import type { YieldOrAbort } from "../graph/graph";
 import { unprojectFromGrid } from "../graph/grid";
 import type { RawManeuver, RawRoute } from "../raw-route";
 import { getHardestGrade, type Traversal } from "../search/path";
@@ -9,7 +9,7 @@ import { describeJunction } from "./describe-junction";
 import { nameTraversal } from "./name-traversal";
 
 const MIN_END_TRAVERSAL_M = 1;
-const TRAVERSALS_PER_CHECKPOINT = 25;
+const TRAVERSALS_PER_SLICE = 25;
 
 /** An end that snaps onto a junction touches one of its ways, which the walker never uses. */
 function trimEnds(traversals: Traversal[]): Traversal[] {
@@ -19,16 +19,16 @@ function trimEnds(traversals: Traversal[]): Traversal[] {
   return trimmed.length > 0 ? trimmed : traversals;
 }
 
-export async function describePath(path: Traversal[], passCheckpoint: Checkpoint): Promise<RawRoute> {
+export async function describePath(path: Traversal[], yieldOrAbort: YieldOrAbort): Promise<RawRoute> {
   const traversals = trimEnds(path);
   const polyline: Coordinates[] = [];
   const maneuvers: RawManeuver[] = [];
   let startName = null;
 
   for (const [traversalIndex, traversal] of traversals.entries()) {
-    if (traversalIndex % TRAVERSALS_PER_CHECKPOINT === 0) await passCheckpoint();
+    if (traversalIndex % TRAVERSALS_PER_SLICE === 0) await yieldOrAbort();
 
-    const name = await nameTraversal(traversal, passCheckpoint);
+    const name = await nameTraversal(traversal, yieldOrAbort);
     const incoming = traversals[traversalIndex - 1];
     if (incoming) {
       const index = polyline.length - 1;

@@ -1,7 +1,7 @@
 import { least } from "d3-array";
 import { RADIANS_PER_DEGREE } from "@/domain/geo/angles";
 import { type EdgePosition, findNearbyPositions } from "../graph/edge-index";
-import type { Checkpoint, Edge } from "../graph/graph";
+import type { Edge, YieldOrAbort } from "../graph/graph";
 import { getGridBearingDeg, getPoint, getPointAlong, interpolateGridPoint } from "../graph/grid";
 import type { Traversal } from "../search/path";
 import { isRoad } from "../walking/way";
@@ -17,7 +17,7 @@ function isParallel({ edge, segmentIndex }: EdgePosition, bearingDeg: number): b
   return deviation <= Math.sin(MAX_PAVEMENT_DEVIATION_DEG * RADIANS_PER_DEGREE);
 }
 
-async function findAdjacentStreetName({ edge, points }: Traversal, passCheckpoint: Checkpoint): Promise<string | null> {
+async function findAdjacentStreetName({ edge, points }: Traversal, yieldOrAbort: YieldOrAbort): Promise<string | null> {
   const start = getPoint(points, 0);
   const end = getPointAlong(points, PAVEMENT_SAMPLE_M / edge.tile.metresPerUnit);
   const query = {
@@ -25,17 +25,17 @@ async function findAdjacentStreetName({ edge, points }: Traversal, passCheckpoin
     maxDistanceM: MAX_PAVEMENT_OFFSET_M,
     isCandidate: ({ way }: Edge) => way.name !== null && isRoad(way) && way.level === edge.way.level,
   };
-  const streets = await findNearbyPositions(edge.tile, query, passCheckpoint);
+  const streets = await findNearbyPositions(edge.tile, query, yieldOrAbort);
   const parallelStreets = streets.filter((street) => isParallel(street, getGridBearingDeg(start, end)));
   return least(parallelStreets, ({ distanceM }) => distanceM)?.edge.way.name ?? null;
 }
 
 /** The way's own name, else that of the street whose pavement it is, else that of its waymarked trail. */
-export async function nameTraversal(traversal: Traversal, passCheckpoint: Checkpoint): Promise<string | null> {
+export async function nameTraversal(traversal: Traversal, yieldOrAbort: YieldOrAbort): Promise<string | null> {
   const { name, kind, trailName } = traversal.edge.way;
   if (name !== null) return name;
 
   const mayBePavement = kind === "footway" && traversal.lengthM >= MIN_PAVEMENT_LENGTH_M;
-  const streetName = mayBePavement ? await findAdjacentStreetName(traversal, passCheckpoint) : null;
+  const streetName = mayBePavement ? await findAdjacentStreetName(traversal, yieldOrAbort) : null;
   return streetName ?? trailName;
 }

@@ -4,7 +4,7 @@ import { findContinuation, getNeighbourAddress } from "../graph/join-tiles";
 import { createFrontier, type Frontier, isWrongWay, type Label } from "./frontier";
 import { reverseTraversal, type Traversal, traverseBetweenPositions } from "./path";
 
-const NODES_PER_CHECKPOINT = 250;
+const NODES_PER_SLICE = 250;
 
 type SearchResult =
   | { isFound: true; traversals: Traversal[] }
@@ -60,7 +60,7 @@ export async function searchGraph(
   forward.labelOrigin();
   backward.labelOrigin();
   for (let nodeCount = 0; getLowestPriority(forward) + getLowestPriority(backward) < bestCost; nodeCount += 1) {
-    if (nodeCount % NODES_PER_CHECKPOINT === 0) await source.passCheckpoint();
+    if (nodeCount % NODES_PER_SLICE === 0) await source.yieldOrAbort();
 
     // Growing both at the same rate makes the smaller network run out first.
     const frontier = forward.labels.size <= backward.labels.size ? forward : backward;

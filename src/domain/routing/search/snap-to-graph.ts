@@ -29,7 +29,7 @@ export async function snapToGraph(
       for (let x = northWest.x; x <= southEast.x; x += 1) {
         const tile = await source.loadTile({ zoom: northWest.zoom, x, y });
         const query = { target, maxDistanceM, isCandidate };
-        positionsByTile.push(await findNearbyPositions(tile, query, source.passCheckpoint));
+        positionsByTile.push(await findNearbyPositions(tile, query, source.yieldOrAbort));
       }
     }
     const nearest = least(positionsByTile.flat(), ({ distanceM }) => distanceM);

@@ -18,7 +18,7 @@ async function loadTiles(columns: number[], limits: Partial<GraphLimits> = {}, c
     readTileVersions: async (address) => [(await region.readTile(address)) ?? new Uint8Array()],
     cache,
     limits: { maxTileCount: Infinity, maxPointCount: Infinity, ...limits },
-    passCheckpoint: async () => {},
+    yieldOrAbort: async () => {},
   });
   const tiles = [];
   for (const column of columns) tiles.push(await source.loadTile(getAddress(column)));

@@ -13,10 +13,10 @@ function createStoredTile(layerNames: string[]): Uint8Array {
   return gzipSync(fromGeojsonVt(layers));
 }
 
-const passCheckpoint = async () => {};
+const yieldOrAbort = async () => {};
 
 it("finds the layer after other layers", async () => {
-  const layer = await readRoutingLayer(createStoredTile(["water", "building", "routing"]), passCheckpoint);
+  const layer = await readRoutingLayer(createStoredTile(["water", "building", "routing"]), yieldOrAbort);
 
   expect(layer).toMatchObject({ name: "routing", length: FEATURE_COUNT });
 });
@@ -24,13 +24,13 @@ it("finds the layer after other layers", async () => {
 it("does not need the bytes that follow the layer", async () => {
   const storedTile = createStoredTile(["routing", "water", "building"]);
 
-  const layer = await readRoutingLayer(storedTile.subarray(0, storedTile.length / 2), passCheckpoint);
+  const layer = await readRoutingLayer(storedTile.subarray(0, storedTile.length / 2), yieldOrAbort);
 
   expect(layer).toHaveLength(FEATURE_COUNT);
 });
 
 it("returns null for a tile without the layer", async () => {
-  expect(await readRoutingLayer(createStoredTile(["water"]), passCheckpoint)).toBeNull();
+  expect(await readRoutingLayer(createStoredTile(["water"]), yieldOrAbort)).toBeNull();
 });
 
 describe("a tile whose first layer is stored uncompressed", () => {
@@ -41,7 +41,7 @@ describe("a tile whose first layer is stored uncompressed", () => {
   });
 
   it("is read without the pauses of inflating", async () => {
-    const observedCheckpoint = jest.fn(passCheckpoint);
+    const observedCheckpoint = jest.fn(yieldOrAbort);
 
     expect(await readRoutingLayer(storeFirstLayer(tileBytes), observedCheckpoint)).toHaveLength(FEATURE_COUNT);
     expect(observedCheckpoint).not.toHaveBeenCalled();
