@@ -37,35 +37,26 @@ function rejectAsUnexpected(error: unknown): never {
 export type TileClient = ReturnType<typeof createTileClient>;
 
 export function createTileClient({ network, scheduler, clock }: ServiceContext) {
-  /** Calls `onEnd` after `delayMs` or when `signal` aborts. The returned function cancels both. */
-  function scheduleUntilAborted(delayMs: number, signal: AbortSignal, onEnd: () => void): () => void {
-    const cancelTask = scheduler.scheduleTask(delayMs, onEnd);
-    const unsubscribe = subscribeToAbort(signal, onEnd);
-    return () => {
-      cancelTask();
-      unsubscribe();
-    };
-  }
-
+  /** Resolves early when `signal` aborts. */
   function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
     return new Promise((resolve) => {
-      const cancelDelay = scheduleUntilAborted(delayMs, signal, () => {
-        cancelDelay();
+      const cancelTask = scheduler.scheduleTask(delayMs, endDelay);
+      const unsubscribe = subscribeToAbort(signal, endDelay);
+
+      function endDelay(): void {
+        cancelTask();
+        unsubscribe();
         resolve();
-      });
+      }
     });
   }
 
-  async function sendRequest(url: string, timeoutMs: number, signal: AbortSignal): Promise<HttpResponse> {
-    assertNotAborted(signal);
-    const controller = new AbortController();
-    const cancelTimeout = scheduleUntilAborted(timeoutMs, signal, () => controller.abort());
+  async function sendRequest(url: string, timeoutMs: number, parentSignal: AbortSignal): Promise<HttpResponse> {
+    assertNotAborted(parentSignal);
     try {
-      return await network.sendRequest({ url, signal: controller.signal });
+      return await scheduler.runWithTimeout(timeoutMs, (signal) => network.sendRequest({ url, signal }), parentSignal);
     } catch (error) {
       throw new RegionError("unreachable", String(error));
-    } finally {
-      cancelTimeout();
     }
   }
 

@@ -31,20 +31,13 @@ export function createValhallaRouter({
   network,
 }: Pick<ServiceContext, "store" | "clock" | "scheduler" | "network">): ValhallaRouter {
   /** One attempt. `network.isOnline` is not consulted, because a server on the local network needs no internet. */
-  async function requestJson(url: string, jsonBody?: unknown, signal?: AbortSignal) {
-    const controller = new AbortController();
-    const abortRequest = () => controller.abort();
-    signal?.addEventListener("abort", abortRequest);
+  async function requestJson(url: string, jsonBody?: unknown, parentSignal?: AbortSignal) {
+    const sendRequest = (signal: AbortSignal) => network.sendRequest({ url, jsonBody, signal });
     try {
-      const { status, body } = await scheduler.runWithTimeout(REQUEST_TIMEOUT_MS, (timeoutSignal) => {
-        timeoutSignal.addEventListener("abort", abortRequest);
-        return network.sendRequest({ url, jsonBody, signal: controller.signal });
-      });
+      const { status, body } = await scheduler.runWithTimeout(REQUEST_TIMEOUT_MS, sendRequest, parentSignal);
       return { status, body: parseJsonBody(body) };
     } catch (error) {
       throw new RoutingError("noConnection", `request to the router failed: ${String(error)}`);
-    } finally {
-      signal?.removeEventListener("abort", abortRequest);
     }
   }
 

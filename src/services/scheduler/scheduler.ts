@@ -1,4 +1,5 @@
 import type { Clock } from "@/ports/clock";
+import { subscribeToAbort } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 
 export class TimeoutError extends Error {}
@@ -10,8 +11,15 @@ export interface Scheduler {
   scheduleTask: (delayMs: number, run: () => void) => CancelTask;
   /** Clock ticks call this. So should every native event handler, because ticks can be late during deep sleep. */
   runDueTasks: () => void;
-  /** Rejects with `TimeoutError` and aborts `signal` when `work` has not settled within `timeoutMs`. */
-  runWithTimeout: <Result>(timeoutMs: number, work: (signal: AbortSignal) => Promise<Result>) => Promise<Result>;
+  /**
+   * Rejects with `TimeoutError` when `work` has not settled within `timeoutMs`. The signal that `work` receives aborts
+   * then, or as soon as `parentSignal` does.
+   */
+  runWithTimeout: <Result>(
+    timeoutMs: number,
+    work: (signal: AbortSignal) => Promise<Result>,
+    parentSignal?: AbortSignal,
+  ) => Promise<Result>;
 }
 
 export function createScheduler(clock: Clock): Scheduler {
@@ -38,15 +46,21 @@ export function createScheduler(clock: Clock): Scheduler {
     }
   }
 
-  function runWithTimeout<Result>(timeoutMs: number, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
-    return new Promise((resolve, reject) => {
-      const controller = new AbortController();
+  function runWithTimeout<Result>(
+    timeoutMs: number,
+    work: (signal: AbortSignal) => Promise<Result>,
+    parentSignal?: AbortSignal,
+  ): Promise<Result> {
+    const controller = new AbortController();
+    const unsubscribe = subscribeToAbort(parentSignal, () => controller.abort());
+
+    return new Promise<Result>((resolve, reject) => {
       const cancelTimeout = scheduleTask(timeoutMs, () => {
         reject(new TimeoutError(`work did not settle within timeoutMs ${timeoutMs}`));
         controller.abort();
       });
       work(controller.signal).finally(cancelTimeout).then(resolve, reject);
-    });
+    }).finally(unsubscribe);
   }
 
   clock.subscribeToTicks(runDueTasks);

@@ -64,3 +64,15 @@ it("rejects work that outlasts its timeout", async () => {
 
   await expect(result).rejects.toThrow(TimeoutError);
 });
+
+it("aborts the work's signal when parentSignal aborts", async () => {
+  const { scheduler } = createTestScheduler();
+  const parent = new AbortController();
+
+  async function abortParent(signal: AbortSignal): Promise<boolean> {
+    parent.abort();
+    return signal.aborted;
+  }
+
+  expect(await scheduler.runWithTimeout(10_000, abortParent, parent.signal)).toBe(true);
+});
