@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Trace } from "@/domain/traces/trace";
+import { parseJson } from "@/utils/parse-json";
 import type { PointDetails, TraceDetails } from "./gpx-content";
 
 // A recorded trace's totals come from every fix, not only from the logged points, so a backup has to carry them.
@@ -41,14 +42,6 @@ function isPointValues(values: unknown): values is PointValues {
     values.length === POINT_VALUE_COUNT &&
     values.every((value, index) => Number.isFinite(value) || (value === null && index >= REQUIRED_POINT_VALUE_COUNT))
   );
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }
 
 function roundToThousandths(value: number | null): number | null {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { Bounds } from "@/domain/geo/bounds";
 import { truncateName } from "@/domain/text/name";
+import { parseJson } from "@/utils/parse-json";
 import { parseAttribution } from "./attribution";
 import type { RegionDescription } from "./region";
 import { clipBounds, declaredBoundsSchema, spansAllLongitudes } from "./region-bounds";
@@ -29,11 +30,8 @@ export function checkLayerNames(layerNames: string[]): void {
 
 /** Empty when the optional `json` row is missing or invalid. */
 export function listDeclaredLayerNames(metadata: MbtilesMetadata): string[] {
-  try {
-    return layerListSchema.parse(JSON.parse(metadata.json ?? "")).vector_layers.map((layer) => layer.id);
-  } catch {
-    return [];
-  }
+  const layers = layerListSchema.safeParse(parseJson(metadata.json ?? "")).data?.vector_layers ?? [];
+  return layers.map((layer) => layer.id);
 }
 
 /** Declared bounds are more exact than whole tiles, but many tools omit them or declare the whole world. */

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { parseJson } from "@/utils/parse-json";
 
 export const PROTOCOL_VERSION = 1;
 
@@ -59,14 +60,11 @@ export function encodeMessage(message: WatchRequest | WatchReply): string {
 
 /** Returns the error to reply with when `json` is not a request of this protocol version. */
 export function decodeRequest(json: string): WatchRequest | WatchError {
-  try {
-    const message: unknown = JSON.parse(json);
-    const { protocolVersion } = envelopeSchema.parse(message);
-    if (protocolVersion !== PROTOCOL_VERSION) return { type: "error", reason: "unsupportedVersion" };
-    return requestSchema.parse(message);
-  } catch {
-    return { type: "error", reason: "malformed" };
-  }
+  const message = parseJson(json);
+  const envelope = envelopeSchema.safeParse(message).data;
+  if (!envelope) return { type: "error", reason: "malformed" };
+  if (envelope.protocolVersion !== PROTOCOL_VERSION) return { type: "error", reason: "unsupportedVersion" };
+  return requestSchema.safeParse(message).data ?? { type: "error", reason: "malformed" };
 }
 
 export function isCommandCurrent(command: WatchCommand, tripEpoch: string, phoneTimeMs: number): boolean {

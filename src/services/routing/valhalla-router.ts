@@ -6,6 +6,7 @@ import { checkSnapDistances, isStatusReply, parseRouteReply } from "@/domain/rou
 import { createRouteRequest, getEndpointUrl } from "@/domain/routing/valhalla/valhalla-request";
 import type { Router } from "@/ports/router";
 import type { ServiceContext } from "@/services/service-context";
+import { parseJson } from "@/utils/parse-json";
 import { buildRoute } from "./build-route";
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -13,15 +14,6 @@ const REQUEST_TIMEOUT_MS = 10_000;
 export interface ValhallaRouter extends Router {
   /** Sends no position. `unexpectedReply`: something answered, but not a Valhalla server. */
   testServer: (routerUrl: string) => Promise<"ok" | "unreachable" | "unexpectedReply">;
-}
-
-/** Null when `bytes` is not JSON, such as a proxy's error page. */
-function parseJsonBody(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(strFromU8(bytes));
-  } catch {
-    return null;
-  }
 }
 
 export function createValhallaRouter({
@@ -35,7 +27,7 @@ export function createValhallaRouter({
     const sendRequest = (signal: AbortSignal) => network.sendRequest({ url, jsonBody, signal });
     try {
       const { status, body } = await scheduler.runWithTimeout(REQUEST_TIMEOUT_MS, sendRequest, parentSignal);
-      return { status, body: parseJsonBody(body) };
+      return { status, body: parseJson(strFromU8(body)) };
     } catch (error) {
       throw new RoutingError("noConnection", `request to the router failed: ${String(error)}`);
     }
