@@ -1,5 +1,6 @@
 import { range } from "d3-array";
 import type { Bounds } from "@/domain/geo/bounds";
+import { clamp } from "@/utils/clamp";
 import type { RegionDescription, TileAddress } from "./region";
 import { clipBounds } from "./region-bounds";
 import { countTiles, getRangeBounds, getTileRange, listTiles, type TilePyramid } from "./tile-pyramid";
@@ -11,7 +12,7 @@ const MAX_DOWNLOAD_ZOOMS = { vector: 14, raster: 16 };
 /** The tiles to download for the visible area, or null when the source has none of it. */
 export function getDownloadPyramid(visibleBounds: Bounds, source: TileSource): TilePyramid | null {
   const { minZoom } = source;
-  const maxZoom = Math.max(Math.min(source.maxZoom, MAX_DOWNLOAD_ZOOMS[source.format]), minZoom);
+  const maxZoom = clamp(MAX_DOWNLOAD_ZOOMS[source.format], minZoom, source.maxZoom);
   const area = clipBounds(visibleBounds, source.bounds);
   // Whole tiles are saved, so the region may as well extend to their edges.
   const bounds = area && clipBounds(getRangeBounds(getTileRange(area, maxZoom)), source.bounds);

@@ -1,6 +1,7 @@
 import { pointToTileFraction, tileToBBOX } from "@mapbox/tilebelt";
 import { range, sum } from "d3-array";
 import type { Bounds } from "@/domain/geo/bounds";
+import { clamp } from "@/utils/clamp";
 import type { Region, TileAddress } from "./region";
 
 /** The tiles that cover `bounds` at each zoom of a range. */
@@ -21,7 +22,7 @@ const EDGE_TOLERANCE = 1e-6;
 /** The position in tiles, with an unwrapped `x`. */
 export function projectToTileGrid(lon: number, lat: number, zoom: number): { x: number; y: number } {
   const [, y] = pointToTileFraction(0, lat, zoom);
-  return { x: (lon / 360 + 0.5) * 2 ** zoom, y: Math.min(Math.max(y, 0), 2 ** zoom) };
+  return { x: (lon / 360 + 0.5) * 2 ** zoom, y: clamp(y, 0, 2 ** zoom) };
 }
 
 export function getTileRange([west, south, east, north]: Bounds, zoom: number): TileRange {
@@ -69,5 +70,5 @@ export function getOverviewZoom({ bounds: [west, south, east, north], minZoom, m
   const northWest = projectToTileGrid(west, north, 0);
   const southEast = projectToTileGrid(east, south, 0);
   const zoom = Math.floor(-Math.log2(Math.max(southEast.x - northWest.x, southEast.y - northWest.y)));
-  return Math.min(Math.max(zoom, minZoom), maxZoom);
+  return clamp(zoom, minZoom, maxZoom);
 }

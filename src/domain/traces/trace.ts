@@ -1,4 +1,5 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { clamp } from "@/utils/clamp";
 
 /** Times are Unix milliseconds. */
 export interface Trace {
@@ -68,7 +69,7 @@ export interface TraceListTotals {
 }
 
 export function clampAltitudeM(altM: number, { altMinM, altMaxM }: Trace): number {
-  return Math.min(Math.max(altM, altMinM ?? altM), altMaxM ?? altM);
+  return clamp(altM, altMinM ?? altM, altMaxM ?? altM);
 }
 
 export function getSeqRange({ firstPoint, lastPoint }: Endpoints): SeqRange {

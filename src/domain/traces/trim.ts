@@ -1,4 +1,5 @@
 import { createTraceMeter } from "@/domain/trip/trace-meter";
+import { clamp } from "@/utils/clamp";
 import type { OverviewVertex } from "./overview";
 import { clampAltitudeM, type Endpoints, type SeqRange, subtractTotals, type Trace } from "./trace";
 
@@ -8,7 +9,7 @@ export type TrimHandle = keyof SeqRange;
 export function moveTrimHandle(keptRange: SeqRange, handle: TrimHandle, seq: number, fullRange: SeqRange): SeqRange {
   const minSeq = handle === "firstSeq" ? fullRange.firstSeq : keptRange.firstSeq + 1;
   const maxSeq = handle === "firstSeq" ? keptRange.lastSeq - 1 : fullRange.lastSeq;
-  return { ...keptRange, [handle]: Math.min(Math.max(Math.round(seq), minSeq), maxSeq) };
+  return { ...keptRange, [handle]: clamp(Math.round(seq), minSeq, maxSeq) };
 }
 
 /** The totals of the part of `trace` between the `endpoints`. */

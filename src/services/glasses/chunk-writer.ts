@@ -1,6 +1,7 @@
 import { CHARACTERISTICS } from "@/domain/glasses/activelook/gatt-profile";
 import type { GattConnection } from "@/ports/glasses-transport";
 import type { Scheduler } from "@/services/scheduler/scheduler";
+import { clamp } from "@/utils/clamp";
 
 const ATT_HEADER_SIZE = 3;
 const MIN_CHUNK_SIZE = 20;
@@ -15,7 +16,7 @@ const WRITE_TIMEOUT_MS = 5000;
 
 /** Writes a byte stream to the command characteristic, one acknowledged chunk at a time, under flow control. */
 export function createChunkWriter(connection: GattConnection, scheduler: Scheduler) {
-  const chunkSize = Math.max(MIN_CHUNK_SIZE, Math.min(connection.mtu - ATT_HEADER_SIZE, MAX_CHUNK_SIZE));
+  const chunkSize = clamp(connection.mtu - ATT_HEADER_SIZE, MIN_CHUNK_SIZE, MAX_CHUNK_SIZE);
   /** Not null while paused. */
   let cancelPauseTimeout: (() => void) | null = null;
   let continueWriting: (() => void) | undefined;

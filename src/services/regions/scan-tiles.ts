@@ -11,6 +11,7 @@ import type { Database } from "@/storage/database";
 import { listZoomLevels, readTilePage } from "@/storage/mbtiles-repository";
 import { createPlaceIndex, insertPlaces } from "@/storage/place-index-repository";
 import { assertNotAborted } from "@/utils/abort";
+import { clamp } from "@/utils/clamp";
 import type { RegionDirectory } from "./region-directory";
 
 /** OpenMapTiles has every name at this zoom. */
@@ -59,7 +60,7 @@ export async function scanTiles(
   const tiles = await directory.getTileDatabase(regionId);
   const summary = await summarizeTiles(tiles);
   const format = getRegionFormat(summary.encoding);
-  const indexedZoom = Math.min(Math.max(INDEXED_ZOOM, summary.minZoom), summary.maxZoom);
+  const indexedZoom = clamp(INDEXED_ZOOM, summary.minZoom, summary.maxZoom);
   const placeIndex = await directory.getPlaceIndex(regionId);
   await placeIndex.runTransaction(createPlaceIndex);
 

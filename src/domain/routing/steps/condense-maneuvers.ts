@@ -1,4 +1,5 @@
 import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import { clamp } from "@/utils/clamp";
 import type { RawManeuver, RawRoute } from "../raw-route";
 import type { Maneuver } from "../route";
 import { classifyTurn, DIRECTION_SAMPLE_M, MIN_FULL_TURN_DEG } from "./classify-turn";
@@ -52,7 +53,7 @@ function groupNearbyManeuvers(maneuvers: RawManeuver[], line: MeasuredLine): Man
 }
 
 function clampSampleM(availableM: number): number {
-  return Math.min(Math.max(availableM, MIN_DIRECTION_SAMPLE_M), DIRECTION_SAMPLE_M);
+  return clamp(availableM, MIN_DIRECTION_SAMPLE_M, DIRECTION_SAMPLE_M);
 }
 
 /** The net change of direction across `group`, measured without reaching past its neighbours in `maneuvers`. */

@@ -1,4 +1,5 @@
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
+import { clamp } from "@/utils/clamp";
 import { getIntervalSec, MAX_VELOCITY_INTERVAL_SEC, type Sample } from "../sample";
 
 /** A slower step is drift, or includes a rest. */
@@ -40,7 +41,7 @@ function integrateSpeed(integralM: number | null, previous: Sample, sample: Samp
 function refineStepM(chordM: number, speedIntegralM: number | null, hAccM: number | null): number {
   if (speedIntegralM === null || hAccM === null) return chordM;
   const integralWeight = hAccM / (hAccM + EQUAL_WEIGHT_ACCURACY_M);
-  const boundedIntegralM = Math.min(Math.max(speedIntegralM, chordM / 2), chordM * 2);
+  const boundedIntegralM = clamp(speedIntegralM, chordM / 2, chordM * 2);
   return chordM + integralWeight * (boundedIntegralM - chordM);
 }
 
