@@ -1,4 +1,5 @@
 import type { ExportFileType, TraceFileStore } from "@/ports/trace-file-store";
+import { concatenateBytes } from "@/utils/bytes";
 
 export interface SharedFile {
   name: string;
@@ -19,16 +20,6 @@ export interface FakeTraceFileStore extends TraceFileStore {
   onShare: (file: SharedFile) => void | Promise<void>;
   /** Returns the file's URL. */
   addFile: (name: string, content: string | Uint8Array) => string;
-}
-
-function concatenateBytes(chunks: Uint8Array[], byteCount: number): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 export function createFakeTraceFileStore(): FakeTraceFileStore {
@@ -74,7 +65,7 @@ export function createFakeTraceFileStore(): FakeTraceFileStore {
           chunks.push(bytes.slice());
         },
         async share() {
-          const sharedFile = { name, type, bytes: concatenateBytes(chunks, byteCount) };
+          const sharedFile = { name, type, bytes: concatenateBytes(chunks) };
           store.openFileCount -= 1;
           await store.onShare(sharedFile);
           store.sharedFiles.push(sharedFile);

@@ -1,6 +1,7 @@
 import { sum } from "d3-array";
 import type { PickedRegionFile, RegionFileStore } from "@/ports/region-file-store";
 import type { SqlDatabase } from "@/ports/sql-database";
+import { concatenateBytes } from "@/utils/bytes";
 import { openSqlJsDatabase } from "@dev/simulation/sql-js-database";
 
 const DEFAULT_CAPACITY_BYTES = 24_000_000_000;
@@ -44,10 +45,7 @@ export function createFakeRegionFileStore(initialFiles: Record<string, Uint8Arra
     async appendBytes(fileName, bytes) {
       if (fileStore.isDiskFull) throw new Error("write failed: ENOSPC (No space left on device)");
       const previousBytes = files.get(fileName) ?? new Uint8Array();
-      const content = new Uint8Array(previousBytes.length + bytes.length);
-      content.set(previousBytes);
-      content.set(bytes, previousBytes.length);
-      files.set(fileName, content);
+      files.set(fileName, concatenateBytes([previousBytes, bytes]));
     },
     async pickFile() {
       const file = fileStore.nextPickedFile;

@@ -1,13 +1,13 @@
 import { toByteArray } from "base64-js";
 import { fromGeojsonVt } from "vt-pbf";
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { POINT_FEATURE_TYPE } from "@/domain/regions/tile-data";
 import { projectToTileGrid } from "@/domain/regions/tile-pyramid";
 import type { StoredTile } from "@/storage/mbtiles-repository";
 import { group } from "d3-array";
 
 const ZOOM = 14;
 const TILE_EXTENT = 4096;
-const POINT_FEATURE_TYPE = 1;
 
 /** One pixel. */
 export const PNG_TILE_DATA = toByteArray(

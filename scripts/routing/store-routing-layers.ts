@@ -2,10 +2,9 @@ import { readFile, stat, writeFile } from "node:fs/promises";
 import { constants, deflateRawSync, gunzipSync, gzipSync } from "node:zlib";
 import { PbfReader } from "pbf";
 import { ROUTING_PROFILE } from "@/domain/regions/routing-profile";
-import { findRoutingLayer, GZIP_HEADER_BYTES } from "@/domain/routing/graph/read-routing-layer";
+import { findRoutingLayer } from "@/domain/routing/graph/read-routing-layer";
+import { GZIP_HEADER_BYTES, GZIP_TRAILER_BYTES } from "@/utils/gzip";
 import { openSqlJsDatabase } from "@dev/simulation/sql-js-database";
-
-const GZIP_TRAILER_BYTES = 8;
 
 /** sql.js holds the whole file in memory. A larger region keeps its compression, and routes somewhat slower. */
 const MAX_FILE_BYTES = 500_000_000;

@@ -2,9 +2,9 @@ import type { MbtilesMetadata } from "@/domain/regions/mbtiles-metadata";
 import type { TileAddress } from "@/domain/regions/region";
 import { RegionError } from "@/domain/regions/region-error";
 import { MAX_TILE_BYTES, MAX_TILE_ZOOM } from "@/domain/regions/region-limits";
-import { checkTileSize } from "@/domain/regions/tile-data";
 import type { TileRange } from "@/domain/regions/tile-pyramid";
 import { flipTileRow } from "@/domain/regions/tile-source";
+import { checkTileSize } from "@/domain/regions/verify-tile";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 
 export interface StoredTile extends TileAddress {

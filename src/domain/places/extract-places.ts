@@ -1,6 +1,7 @@
 import type { VectorTile, VectorTileFeature } from "@mapbox/vector-tile";
 import { tileToBBOX } from "@mapbox/tilebelt";
 import type { TileAddress } from "@/domain/regions/region";
+import { POINT_FEATURE_TYPE } from "@/domain/regions/tile-data";
 import { truncateName } from "@/domain/text/name";
 import type { IndexedPlace, PlaceKind } from "./place";
 import { getDistanceFactor } from "./place-ranking";
@@ -33,7 +34,6 @@ const KIND_OVERRIDES = new Map<string, PlaceKind>([
 
 /** Points with one name are merged within a cell of this grid, about 100 m at zoom 14; lines within the whole tile. */
 const CELLS_PER_TILE_SIDE = 16;
-const POINT_FEATURE_TYPE = 1;
 const FEATURES_PER_SLICE = 100;
 
 function readText(properties: Properties, key: string): string | null {

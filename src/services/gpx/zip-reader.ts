@@ -1,4 +1,4 @@
-import { Inflate, ZipPassThrough } from "fflate";
+import { Inflate } from "fflate";
 import { isGpxPath } from "@/domain/gpx/file-names";
 import { assertWithinLimit, BYTES_PER_GB, ImportError } from "@/domain/gpx/import-error";
 import {
@@ -11,6 +11,7 @@ import {
   type ZipEntry,
 } from "@/domain/gpx/zip-directory";
 import type { ImportFile } from "@/ports/trace-file-store";
+import { createChecksum } from "@/utils/checksum";
 import { type ByteSink, forEachSlice, readRange, streamRange } from "./file-reader";
 import type { Transfer } from "./transfer";
 
@@ -67,13 +68,13 @@ export async function streamZipEntry(
   sliceSize: number,
   sink: ByteSink,
 ): Promise<void> {
-  // fflate offers its CRC-32 only through this class.
-  const checksum = new ZipPassThrough(entry.path);
-  checksum.ondata = () => undefined;
+  const checksum = createChecksum();
 
   async function handleSlice(slice: Uint8Array): Promise<void> {
-    checksum.push(slice);
-    if (checksum.size > entry.byteCount) throw createDamagedZipError(`${entry.path} exceeds ${entry.byteCount} bytes`);
+    checksum.addBytes(slice);
+    if (checksum.getByteCount() > entry.byteCount) {
+      throw createDamagedZipError(`${entry.path} exceeds ${entry.byteCount} bytes`);
+    }
     await sink(slice);
   }
 
@@ -82,7 +83,7 @@ export async function streamZipEntry(
   const dataSink = entry.isDeflated ? createInflatingSink(contentSink) : contentSink;
   await streamRange(file, dataOffset, entry.compressedByteCount, dataSink);
 
-  checksum.push(new Uint8Array(), true);
-  // fflate's value is signed.
-  if (checksum.crc >>> 0 !== entry.crc) throw createDamagedZipError(`the CRC-32 of ${entry.path} is not ${entry.crc}`);
+  if (checksum.finishCrc() !== entry.crc) {
+    throw createDamagedZipError(`the CRC-32 of ${entry.path} is not ${entry.crc}`);
+  }
 }

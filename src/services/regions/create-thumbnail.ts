@@ -1,7 +1,8 @@
 import { fromByteArray } from "base64-js";
 import type { Region } from "@/domain/regions/region";
 import { drawThumbnailTile, listThumbnailTiles, type RegionThumbnail } from "@/domain/regions/region-thumbnail";
-import { detectTileEncoding, TILE_MEDIA_TYPES, verifyTile } from "@/domain/regions/tile-data";
+import { detectTileEncoding, TILE_MEDIA_TYPES } from "@/domain/regions/tile-data";
+import { verifyTile } from "@/domain/regions/verify-tile";
 import type { Clock } from "@/ports/clock";
 import { createYielder } from "@/services/scheduler/yielder";
 import { readTileData } from "@/storage/mbtiles-repository";

@@ -8,8 +8,8 @@ import { chooseTileSamples, getDownloadPyramid } from "@/domain/regions/download
 import { getBoundsCenter } from "@/domain/regions/region-bounds";
 import type { DownloadEstimate } from "@/domain/regions/region-transfer";
 import { MAX_DOWNLOAD_TILE_COUNT } from "@/domain/regions/region-limits";
-import { verifyTile } from "@/domain/regions/tile-data";
 import { countTiles, getOverviewZoom } from "@/domain/regions/tile-pyramid";
+import { verifyTile } from "@/domain/regions/verify-tile";
 import type { Clock } from "@/ports/clock";
 import { createYielder } from "@/services/scheduler/yielder";
 import type { StoredTile } from "@/storage/mbtiles-repository";

@@ -1,3 +1,5 @@
+import { hasBytesAt } from "@/utils/bytes";
+
 export const COMMAND_SERVICE_UUID = "0783b03e-8535-b5a0-7140-a304d2495cb7";
 
 function expandUuid(shortUuid: string): string {
@@ -22,9 +24,10 @@ const MIN_FIRMWARE_VERSION = { major: 4, minor: 10 };
 
 /** The glasses advertise neither their command service nor a fixed name, so only this data identifies them. */
 export function isActiveLookAdvertisement(manufacturerData: Uint8Array): boolean {
-  const hasBytesAt = (index: number, bytes: number[]) =>
-    bytes.every((byte, offset) => manufacturerData[index + offset] === byte);
-  return hasBytesAt(0, [0xfa, 0xda]) || hasBytesAt(manufacturerData.length - 2, [0x08, 0xf2]);
+  return (
+    hasBytesAt(manufacturerData, 0, [0xfa, 0xda]) ||
+    hasBytesAt(manufacturerData, manufacturerData.length - 2, [0x08, 0xf2])
+  );
 }
 
 /** `version` is such as "v4.11.2b". One in another format is taken to be newer. */

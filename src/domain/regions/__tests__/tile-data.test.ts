@@ -3,7 +3,7 @@ import { range } from "d3-array";
 import { createVectorTiles, VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
 import { fc } from "@test/seeded-properties";
 import { MAX_TILE_BYTES } from "../region-limits";
-import { verifyTile } from "../tile-data";
+import { verifyTile } from "../verify-tile";
 
 const COMPRESSED_TILE_DATA = Uint8Array.from(gzipSync(VECTOR_TILE_DATA));
 

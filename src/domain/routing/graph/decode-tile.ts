@@ -1,6 +1,7 @@
 import type { VectorTileFeature } from "@mapbox/vector-tile";
 import { range } from "d3-array";
 import type { TileAddress } from "@/domain/regions/region";
+import { POINT_FEATURE_TYPE } from "@/domain/regions/tile-data";
 import { describeWay } from "../walking/describe-way";
 import { getBarrierCost } from "../walking/walking-costs";
 import type { Tags, Way } from "../walking/way";
@@ -9,8 +10,6 @@ import type { YieldOrAbort } from "./graph";
 import { getTileCentre, type GridPoint, TILE_UNITS } from "./grid";
 import { processInBatches } from "./process-in-batches";
 import { readRoutingLayer } from "./read-routing-layer";
-
-const POINT_GEOMETRY_TYPE = 1;
 
 export interface WayLine {
   way: Way;
@@ -63,7 +62,7 @@ export async function decodeTile(
 
   await processInBatches(range(layer.length), yieldOrAbort, (index) => {
     const feature = layer.feature(index);
-    if (feature.type === POINT_GEOMETRY_TYPE) addBarrier(feature);
+    if (feature.type === POINT_FEATURE_TYPE) addBarrier(feature);
     else addWay(feature);
   });
   return content;

@@ -1,6 +1,8 @@
 import { VectorTileLayer } from "@mapbox/vector-tile";
 import { Gunzip } from "fflate";
 import { PbfReader } from "pbf";
+import { concatenateBytes } from "@/utils/bytes";
+import { GZIP_HEADER_BYTES, isGzip } from "@/utils/gzip";
 import type { YieldOrAbort } from "./graph";
 
 const ROUTING_LAYER_NAME = "routing";
@@ -11,8 +13,6 @@ const LAYER_NAME_FIELD = 1;
 /** A field's key and length. A layer with any feature is longer. */
 const MAX_FIELD_HEADER_BYTES = 6;
 
-const GZIP_FIRST_BYTE = 0x1f;
-export const GZIP_HEADER_BYTES = 10;
 /** A 0 byte, then the length and its complement as little-endian 16-bit numbers (RFC 1951, 3.2.4). */
 const STORED_BLOCK_HEADER_BYTES = 5;
 const INFLATE_CHUNK_BYTES = 4096;
@@ -38,13 +38,9 @@ export function findRoutingLayer(tileStart: Uint8Array): VectorTileLayer | null 
   return null;
 }
 
-function concatenateBytes(first: Uint8Array, second: Uint8Array): Uint8Array {
-  if (first.length === 0) return second;
-  if (second.length === 0) return first;
-  const bytes = new Uint8Array(first.length + second.length);
-  bytes.set(first);
-  bytes.set(second, first.length);
-  return bytes;
+/** Most layers fit in one block, which then needs no copy. */
+function appendChunk(bytes: Uint8Array, chunk: Uint8Array): Uint8Array {
+  return bytes.length === 0 ? chunk : concatenateBytes([bytes, chunk]);
 }
 
 /** The content of the uncompressed deflate blocks at the start of a gzip stream. */
@@ -55,14 +51,14 @@ function readStoredBlocks(gzipBytes: Uint8Array): Uint8Array {
   while (gzipBytes[offset] === 0) {
     const blockStart = offset + STORED_BLOCK_HEADER_BYTES;
     offset = blockStart + view.getUint16(offset + 1, true);
-    content = concatenateBytes(content, gzipBytes.subarray(blockStart, offset));
+    content = appendChunk(content, gzipBytes.subarray(blockStart, offset));
   }
   return content;
 }
 
 async function inflateRoutingLayer(gzipBytes: Uint8Array, yieldOrAbort: YieldOrAbort): Promise<VectorTileLayer | null> {
   let tileStart: Uint8Array = new Uint8Array();
-  const gunzip = new Gunzip((chunk) => (tileStart = concatenateBytes(tileStart, chunk)));
+  const gunzip = new Gunzip((chunk) => (tileStart = appendChunk(tileStart, chunk)));
   for (let offset = 0; offset < gzipBytes.length; offset += INFLATE_CHUNK_BYTES) {
     const endOffset = offset + INFLATE_CHUNK_BYTES;
     gunzip.push(gzipBytes.subarray(offset, endOffset), endOffset >= gzipBytes.length);
@@ -81,6 +77,6 @@ export async function readRoutingLayer(
   tileData: Uint8Array,
   yieldOrAbort: YieldOrAbort,
 ): Promise<VectorTileLayer | null> {
-  if (tileData[0] !== GZIP_FIRST_BYTE) return findRoutingLayer(tileData);
+  if (!isGzip(tileData)) return findRoutingLayer(tileData);
   return findRoutingLayer(readStoredBlocks(tileData)) ?? inflateRoutingLayer(tileData, yieldOrAbort);
 }
