@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
-import path from "node:path";
 import { parseFixLog } from "@dev/trip/fix-log";
 import { replayFixes } from "@dev/trip/replay-fixes";
+import { getErrorMessage, resolveArgumentPath } from "./command-line";
 
 /** Prints one JSON line per file. A file that fails is reported, and the others are still replayed. */
 async function replayFiles(files: string[]): Promise<void> {
@@ -11,11 +11,10 @@ async function replayFiles(files: string[]): Promise<void> {
   }
   for (const file of files) {
     try {
-      // npm runs scripts in the project's root. INIT_CWD is the directory that it was called from.
-      const text = await readFile(path.resolve(process.env.INIT_CWD ?? "", file), "utf8");
+      const text = await readFile(resolveArgumentPath(file), "utf8");
       console.log(JSON.stringify({ file, ...(await replayFixes(parseFixLog(text))) }));
     } catch (error) {
-      console.error(`${file}: ${error instanceof Error ? error.message : String(error)}`);
+      console.error(`${file}: ${getErrorMessage(error)}`);
       process.exitCode = 1;
     }
   }

@@ -1,5 +1,4 @@
 import { readFile } from "node:fs/promises";
-import path from "node:path";
 import { parseArgs } from "node:util";
 import { z } from "zod";
 import { RoutingError } from "@/domain/routing/route";
@@ -7,17 +6,13 @@ import type { OfflineRouter } from "@/services/routing/offline-router";
 import { openRegionFile } from "@dev/routing/open-region-file";
 import { createStandaloneRouter } from "@dev/routing/standalone-router";
 import { createFakeClock } from "@dev/simulation/fake-clock";
+import { resolveArgumentPath } from "./command-line";
 
 const USAGE = "Usage: npm run -s route -- --region AREA.mbtiles --pairs FILE.json";
 
 const pairsFileSchema = z.object({ pairs: z.array(z.looseObject({ index: z.number() })) });
 const coordinatesSchema = z.object({ lat: z.number().min(-85).max(85), lon: z.number().min(-180).max(180) });
 const endsSchema = z.object({ from: coordinatesSchema, to: coordinatesSchema });
-
-/** npm runs scripts in the project's root. INIT_CWD is the directory that it was called from. */
-function resolveArgumentPath(filePath: string): string {
-  return path.resolve(process.env.INIT_CWD ?? "", filePath);
-}
 
 async function routePair(router: OfflineRouter, pair: unknown) {
   const ends = endsSchema.safeParse(pair).data;

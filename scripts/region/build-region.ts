@@ -1,5 +1,5 @@
 import { parseArgs } from "node:util";
-import { resolveArgumentPath, resolveExistingPath, runCommand } from "./command-line";
+import { resolveArgumentPath, resolveExistingPath, runCommand } from "@dev/cli/command-line";
 import { buildRegion } from "./region-builder";
 
 const USAGE =

@@ -2,8 +2,8 @@ import { spawn } from "node:child_process";
 import { mkdir, mkdtemp, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import which from "which";
-import { storeRoutingLayers } from "../routing/store-routing-layers";
 import { prepareExtract } from "./prepare-extract";
+import { storeRoutingLayers } from "./store-routing-layers";
 import { createTilemakerConfig } from "./tilemaker-config";
 import { waitForExit } from "./wait-for-exit";
 

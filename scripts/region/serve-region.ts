@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { parseArgs } from "node:util";
+import { resolveExistingPath, runCommand } from "@dev/cli/command-line";
 import { createTileServer } from "@dev/regions/tile-server";
-import { resolveExistingPath, runCommand } from "./command-line";
 import { createRequestListener, LOOPBACK_HOST, startHttpServer } from "./http-tile-server";
 
 const USAGE = "npm run region:serve -- --input AREA.mbtiles [--host ADDRESS] [--port PORT]";

@@ -1,7 +1,7 @@
 import { gunzipSync, gzipSync } from "node:zlib";
 import { range } from "d3-array";
 import { fromGeojsonVt } from "vt-pbf";
-import { storeFirstLayer } from "../../../../../scripts/routing/store-routing-layers";
+import { storeFirstLayer } from "../../../../../scripts/region/store-routing-layers";
 import { readRoutingLayer } from "../read-routing-layer";
 
 /** Enough for each layer to span several inflate chunks and stored blocks. */

@@ -12,10 +12,14 @@ export function resolveExistingPath(optionName: string, argumentPath: string): s
   return filePath;
 }
 
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
 /** Reports a failure without a stack trace. */
 export function runCommand(command: () => Promise<void>): void {
   command().catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
+    console.error(getErrorMessage(error));
     process.exitCode = 1;
   });
 }
