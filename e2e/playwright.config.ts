@@ -8,7 +8,7 @@ const PORT = 8090;
 const previewUrl = process.env.PREVIEW_URL;
 
 const exportedPreviewServer = {
-  command: `expo export dev --platform web --output-dir output && sirv dev/output --quiet --host 127.0.0.1 --port ${PORT}`,
+  command: `expo export --platform web --output-dir output dev && sirv dev/output --quiet --host 127.0.0.1 --port ${PORT}`,
   cwd: path.join(__dirname, ".."),
   env: { EXPO_OFFLINE: "1" },
   port: PORT,
