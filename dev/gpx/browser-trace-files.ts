@@ -1,14 +1,6 @@
 import type { TraceFileStore } from "@/ports/trace-file-store";
+import { chooseFiles } from "../browser/choose-files";
 import type { FakeTraceFileStore, SharedFile } from "./fake-trace-file-store";
-
-function chooseBrowserFiles(): Promise<File[]> {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement("input"), { type: "file", multiple: true });
-    input.addEventListener("change", () => resolve([...(input.files ?? [])]));
-    input.addEventListener("cancel", () => resolve([]));
-    input.click();
-  });
-}
 
 function downloadFile({ name, bytes }: SharedFile): void {
   const href = URL.createObjectURL(new Blob([bytes]));
@@ -24,8 +16,8 @@ export function createBrowserTraceFiles(store: FakeTraceFileStore): TraceFileSto
     async pickFiles() {
       // A scenario has already chosen.
       if (store.pickedUrls.length > 0) return store.pickFiles();
-      const files = await chooseBrowserFiles();
-      return Promise.all(files.map(async (file) => store.addFile(file.name, new Uint8Array(await file.arrayBuffer()))));
+      const files = await chooseFiles({ multiple: true });
+      return files.map(({ name, bytes }) => store.addFile(name, bytes));
     },
   };
 }
