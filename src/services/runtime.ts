@@ -39,9 +39,9 @@ export async function createRuntime(adapters: Adapters) {
   const navigation = await createNavigationService(context, { location, router: routing, announcer });
   // The trip service ends background updates that nothing has requested, so restored guidance has to precede it.
   const trip = await createTripService(context, { location });
-  const traces = await createTraceService(context, { trip });
+  const traces = createTraceService(context, { trip });
   const waypoints = await createWaypointService(context);
-  const gpx = await createGpxService(context, { traceFiles, traces, waypoints });
+  const gpx = createGpxService(context, { traceFiles, traces, waypoints });
   const places = createPlaceService(context, { regions });
   const map = createMapService(context, { mapRenderer, regions, traces });
   const destinations = await createDestinationService(context, { geocoder, contactPicker, places });

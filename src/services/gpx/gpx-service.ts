@@ -27,7 +27,7 @@ function isEmptyResult({ traces, waypointCount, duplicateCount, failures }: Impo
   return traces.length + waypointCount + duplicateCount + failures.length === 0;
 }
 
-export async function createGpxService(context: ServiceContext, dependencies: GpxDependencies): Promise<GpxService> {
+export function createGpxService(context: ServiceContext, dependencies: GpxDependencies): GpxService {
   const { store, device } = context;
   const { traceFiles, traces } = dependencies;
   // Transfers share one dialog and one staging table, and "Open with" can start one at any moment.

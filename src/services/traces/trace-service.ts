@@ -45,10 +45,7 @@ export interface TraceService {
   subscribeToChanges: (listener: () => void) => Unsubscribe;
 }
 
-export async function createTraceService(
-  context: ServiceContext,
-  { trip }: { trip: TripService },
-): Promise<TraceService> {
+export function createTraceService(context: ServiceContext, { trip }: { trip: TripService }): TraceService {
   const { database, clock, scheduler } = context;
   const changes = createEventEmitter();
   // Summaries, trims and purges span several statements, between which a trace's points must not change.
