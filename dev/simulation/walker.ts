@@ -1,10 +1,11 @@
 import { type Coordinates, getBearingDeg, getDistanceM, offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
+import { KMH_PER_MPS } from "@/domain/units/units";
 
 /** Esplanadi park. */
 export const HELSINKI_START: Coordinates = { lat: 60.16748, lon: 24.94775 };
 
-export const WALKING_SPEED_MPS = 5 / 3.6;
+export const WALKING_SPEED_MPS = 5 / KMH_PER_MPS;
 
 /** A person with an exact receiver. It is plain data: change a field to change what the next fix reports. */
 export interface Walker {

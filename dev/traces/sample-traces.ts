@@ -1,4 +1,5 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { KMH_PER_MPS } from "@/domain/units/units";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "./generate-trace";
 import {
@@ -28,7 +29,7 @@ const SAMPLES: Sample[] = [
 /** Varies around `speedKmh` by up to a fifth, slowly enough for the splits to differ. */
 export function createVaryingSpeed(speedKmh: number): (distanceM: number) => number {
   return (distanceM) =>
-    (speedKmh / 3.6) *
+    (speedKmh / KMH_PER_MPS) *
     (1 + 0.11 * Math.sin(distanceM / 510) + 0.06 * Math.sin(distanceM / 83) + 0.03 * Math.sin(distanceM / 31));
 }
 

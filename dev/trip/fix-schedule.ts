@@ -1,7 +1,8 @@
 import type { Fix } from "@/domain/location/fix";
+import { DAY_MS } from "@/domain/units/durations";
 
 /** Longer than any gap in one recording. */
-const MAX_INTERVAL_MS = 7 * 24 * 3_600_000;
+const MAX_INTERVAL_MS = 7 * DAY_MS;
 /** A longer step back in time is a clock correction, not a late row. */
 const MAX_REORDERING_MS = 60_000;
 const DEFAULT_INTERVAL_MS = 1000;

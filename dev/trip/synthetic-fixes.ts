@@ -1,5 +1,6 @@
 import { type Coordinates, offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
+import { KMH_PER_MPS } from "@/domain/units/units";
 
 /** Pallastunturi, in Lapland. */
 export const ORIGIN: Coordinates = { lat: 68.07, lon: 24.08 };
@@ -19,7 +20,7 @@ export function createFix(overrides: Partial<Fix> = {}): Fix {
 
 /** The duration is rounded to a second, and the speed adjusted to keep `distanceM` exact. */
 export function createLeg(distanceM: number, speedKmh: number, options: Partial<Leg> = {}): Leg {
-  const durationSec = Math.round((distanceM / speedKmh) * 3.6);
+  const durationSec = Math.round((distanceM / speedKmh) * KMH_PER_MPS);
   return { durationSec, speedMps: distanceM / durationSec, ...options };
 }
 

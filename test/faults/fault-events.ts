@@ -2,6 +2,7 @@ import type { Fix } from "@/domain/location/fix";
 import type { LocationAccess } from "@/domain/location/location-access";
 import type { TripSettings } from "@/domain/trip/reduce-trip";
 import type { TripAction } from "@/domain/trip/trip";
+import { DAY_MS } from "@/domain/units/durations";
 import { fc } from "@test/seeded-properties";
 import type { StorageFaults } from "./faulty-connection";
 
@@ -35,8 +36,6 @@ export type FaultEvent =
   | { type: "clockChange"; offsetMs: number; affectsFixes: boolean }
   | { type: "storage"; faults: Partial<StorageFaults> }
   | { type: "death"; death: ProcessDeath };
-
-const DAY_MS = 86_400_000;
 
 const movement = fc.record<Movement>({
   fixCount: fc.integer({ min: 1, max: 25 }),

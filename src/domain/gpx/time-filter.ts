@@ -1,8 +1,9 @@
+import { DAY_MS } from "@/domain/units/durations";
 import type { GpxPoint } from "./gpx-content";
 
 /** Loggers that merge several location sources write times slightly out of order. */
 const ORDER_TOLERANCE_MS = 60_000;
-const MAX_EDGE_GAP_MS = 30 * 24 * 3_600_000;
+const MAX_EDGE_GAP_MS = 30 * DAY_MS;
 
 type Time = number | null | undefined;
 

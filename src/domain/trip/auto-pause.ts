@@ -1,12 +1,12 @@
 import { getDistanceM } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
+import { KMH_PER_MPS } from "@/domain/units/units";
 import { MIN_STEP_M } from "./filters/minimum-step";
 
 const AUTO_PAUSE_DELAY_MS = 10_000;
 /** A speed that stays above the threshold this long resumes the trip, however inaccurate the positions are. */
 const MAX_RESUME_DELAY_MS = 30_000;
-const KMH_PER_MPS = 3.6;
 
 /** False when auto-pause is off or the speed is unknown. */
 export function isBelowThreshold({ speedMps }: Fix, autoPauseKmh: number | null): boolean {

@@ -12,6 +12,8 @@ export const MPS_PER_UNIT: Record<Settings["speedUnit"], number> = {
   mps: 1,
 };
 
+export const KMH_PER_MPS = 3.6;
+
 /** Distance follows the speed unit. `short` is for distances such as that to the next turn. */
 export const DISTANCE_UNITS: Record<Settings["speedUnit"], { long: LengthUnit; short: LengthUnit }> = {
   kmh: { long: "km", short: "m" },

@@ -1,5 +1,6 @@
 import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
 import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
+import { KMH_PER_MPS } from "@/domain/units/units";
 import type { RawRoute } from "../raw-route";
 import type { Route, Step } from "../route";
 import { classifyTurn, DIRECTION_SAMPLE_M } from "./classify-turn";
@@ -8,7 +9,7 @@ import { type MeasuredLine, measureLine } from "./measured-line";
 
 /** Below the 40 m at which guidance reports off route, and above the gap between a door and its street. */
 const MIN_OFF_PATH_LEG_M = 30;
-const OFF_PATH_SPEED_MPS = 3 / 3.6;
+const OFF_PATH_SPEED_MPS = 3 / KMH_PER_MPS;
 
 /** A destination closer than this to the last point adds no segment, whose direction would be arbitrary. */
 const MIN_SEGMENT_M = 1;

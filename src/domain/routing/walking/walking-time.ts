@@ -1,3 +1,4 @@
+import { KMH_PER_MPS } from "@/domain/units/units";
 import type { Way } from "./way";
 
 const LEVEL_SPEED_KMH = 4.8;
@@ -6,8 +7,6 @@ const GRADE_SPEEDS_KMH = [4, 3, 2.4, 1.8, 1.2, 0.8];
 const STAIRS_SPEED_KMH = 2;
 const FERRY_SPEED_KMH = 12;
 
-const MS_PER_METRE_AT_1_KMH = 3600;
-
 function getSpeedKmh({ kind, grade }: Way): number {
   if (kind === "ferry") return FERRY_SPEED_KMH;
   const speedKmh = GRADE_SPEEDS_KMH[grade - 1] ?? LEVEL_SPEED_KMH;
@@ -15,5 +14,6 @@ function getSpeedKmh({ kind, grade }: Way): number {
 }
 
 export function getWalkingTimeMs(way: Way, lengthM: number): number {
-  return (lengthM * MS_PER_METRE_AT_1_KMH) / getSpeedKmh(way);
+  const speedMps = getSpeedKmh(way) / KMH_PER_MPS;
+  return (lengthM / speedMps) * 1000;
 }

@@ -1,7 +1,6 @@
+import { HOUR_MS } from "@/domain/units/durations";
 import { getScreenTexts } from "../glasses-screen";
 import { createScreen, OFF_ROUTE, RIGHT_TURN, type ScreenOptions } from "./create-screen";
-
-const HOUR_MS = 3_600_000;
 
 function getText(options?: ScreenOptions): string {
   return getScreenTexts(createScreen(options)).join(" ");
