@@ -1,15 +1,13 @@
 import { strToU8 } from "fflate";
 import type { Bounds } from "@/domain/geo/bounds";
 import { ROUTING_PROFILE } from "@/domain/regions/routing-profile";
-import type { HttpRequest, HttpResponse } from "@/ports/network";
+import type { RequestHandler } from "@dev/simulation/fake-network";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import type { Simulator } from "@dev/simulation/simulator";
 import { TILE_JSON_PATH } from "./tile-server";
 
 const ORIGIN = "https://world-tiles.test";
 export const FAKE_TILE_SOURCE_URL = `${ORIGIN}${TILE_JSON_PATH}`;
-
-export type RequestHandler = (request: HttpRequest) => Promise<HttpResponse>;
 
 /** A worldwide tile source that answers every tile request with the same bytes. Change a field to change its replies. */
 export interface FakeTileSource {

@@ -4,7 +4,8 @@ import { z } from "zod";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { projectToPlane, unprojectFromPlane } from "@/domain/geo/local-plane";
 import { measureLine } from "@/domain/routing/steps/measured-line";
-import type { HttpRequest, HttpResponse, Network } from "@/ports/network";
+import type { HttpRequest, HttpResponse } from "@/ports/network";
+import type { RequestHandler } from "../simulation/fake-network";
 import { findCornerManeuvers } from "./polyline-route";
 
 export const FAKE_ROUTER_URL = "https://router.test";
@@ -65,7 +66,7 @@ function createRouteResponse(polyline: Coordinates[], speedMps: number): HttpRes
 }
 
 /** Serves Valhalla's protocol at `FAKE_ROUTER_URL`, on an imaginary street grid. It replaces any earlier server. */
-export function startFakeValhallaServer(network: { servers: Map<string, Network["sendRequest"]> }): FakeValhallaServer {
+export function startFakeValhallaServer(network: { servers: Map<string, RequestHandler> }): FakeValhallaServer {
   const stalledReplies: (() => void)[] = [];
 
   async function handleRequest({ url, jsonBody }: HttpRequest): Promise<HttpResponse> {

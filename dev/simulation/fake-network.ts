@@ -1,6 +1,6 @@
 import type { HttpRequest, Network } from "@/ports/network";
 
-type RequestHandler = Network["sendRequest"];
+export type RequestHandler = Network["sendRequest"];
 
 interface FakeNetwork extends Network {
   /** Every request that the app has attempted. */

@@ -24,7 +24,7 @@ interface FormatterOptions extends Pick<Settings, "speedUnit" | "courseUnit" | "
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
-function createMeasurement(value: string, unit = ""): Measurement {
+export function createMeasurement(value: string, unit = ""): Measurement {
   return { value, unit, text: unit ? `${value} ${unit}` : value };
 }
 

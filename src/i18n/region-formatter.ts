@@ -2,7 +2,7 @@ import type { Bounds } from "@/domain/geo/bounds";
 import { measureBounds } from "@/domain/regions/region-bounds";
 import type { RegionFailure } from "@/domain/regions/region-error";
 import { MAX_REGION_FILE_BYTES } from "@/domain/regions/region-limits";
-import type { Formatter, Measurement } from "./formatter";
+import { createMeasurement, type Formatter, type Measurement } from "./formatter";
 import { i18n } from "./index";
 
 /** Decimal, as in the storage settings of Android and iOS. */
@@ -20,7 +20,7 @@ export function createRegionFormatter({ formatNumber, formatDistance, metresPerD
     const amount = byteCount / BYTES_PER_UNIT[unitName];
     const value = formatNumber(amount, unitName !== "kilobyte" && amount < 9.95 ? 1 : 0);
     const unit = i18n.t(`regions.byteUnits.${unitName}`);
-    return { value, unit, text: `${value} ${unit}` };
+    return createMeasurement(value, unit);
   }
 
   /** "13 × 25 km". */
@@ -29,7 +29,7 @@ export function createRegionFormatter({ formatNumber, formatDistance, metresPerD
     const fractionDigits = Math.min(widthM, heightM) < 3 * metresPerDistanceUnit ? 1 : 0;
     const { value: height, unit } = formatDistance(heightM, fractionDigits);
     const value = `${formatDistance(widthM, fractionDigits).value} × ${height}`;
-    return { value, unit, text: `${value} ${unit}` };
+    return createMeasurement(value, unit);
   }
 
   return {

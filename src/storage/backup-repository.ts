@@ -1,5 +1,4 @@
-import type { Trace } from "@/domain/traces/trace";
-import { MIN_TRACE_POINT_COUNT } from "@/domain/trip/trip";
+import { MIN_TRACE_POINT_COUNT, type Trace } from "@/domain/traces/trace";
 import type { SqlReader } from "@/ports/sql-database";
 
 /** Includes the trace being recorded: on the fourth day of a trek, that is the one most worth backing up. */

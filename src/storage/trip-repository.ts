@@ -1,6 +1,5 @@
 import { z } from "zod";
-import type { Trace } from "@/domain/traces/trace";
-import { MIN_TRACE_POINT_COUNT } from "@/domain/trip/trip";
+import { MIN_TRACE_POINT_COUNT, type Trace } from "@/domain/traces/trace";
 import type { TripSnapshot } from "@/domain/trip/trip-snapshot";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 import { fixSchema } from "./last-fix-repository";

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { pairs } from "d3-array";
 import type { Fix } from "@/domain/location/fix";
-import { MIN_TRACE_POINT_COUNT } from "@/domain/trip/trip";
+import { MIN_TRACE_POINT_COUNT } from "@/domain/traces/trace";
 import { MAX_COMMIT_INTERVAL_MS } from "@/services/trip/trip-recorder";
 import type { Observation, StoredTrace } from "./fault-runner";
 

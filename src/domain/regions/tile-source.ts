@@ -15,6 +15,9 @@ export interface TileSource extends Pick<
   scheme: "xyz" | "tms";
 }
 
+/** Servers use either status for a tile that has no content. */
+export const EMPTY_TILE_STATUSES = [204, 404];
+
 const zoomSchema = z
   .int()
   .min(0)

@@ -60,3 +60,6 @@ export function parseServerUrl(text: string): string | null {
   const url = trimmedText.includes("://") ? trimmedText : `https://${trimmedText}`;
   return serverUrlSchema.safeParse(url.replace(/^https?/i, (scheme) => scheme.toLowerCase())).data ?? null;
 }
+
+/** `unexpectedReply`: something answered, but not the expected kind of server. */
+export type ServerTestResult = "ok" | "unreachable" | "unexpectedReply";

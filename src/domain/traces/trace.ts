@@ -1,6 +1,9 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { clamp } from "@/utils/clamp";
 
+/** A trace with fewer points is discarded. */
+export const MIN_TRACE_POINT_COUNT = 2;
+
 /** Times are Unix milliseconds. */
 export interface Trace {
   id: string;

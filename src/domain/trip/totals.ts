@@ -1,9 +1,7 @@
+import type { RunningTotals } from "@/domain/traces/trace";
+
 /** What a segment, a trace and a trip each measure. */
-export interface Totals {
-  distanceM: number;
-  movingMs: number;
-  ascentM: number;
-  descentM: number;
+export interface Totals extends RunningTotals {
   maxSpeedMps: number;
   altMaxM: number | null;
   altMinM: number | null;

@@ -1,20 +1,14 @@
 import type { Fix } from "@/domain/location/fix";
+import { type Totals, ZERO_TOTALS } from "./totals";
 
 export type TripAction = "start" | "stop" | "pause" | "resume" | "reset";
 
-export interface Trip {
+/** `movingMs` advances every second while the trip is running, with or without fixes. */
+export interface Trip extends Totals {
   state: "idle" | "running" | "paused";
   isAutoPaused: boolean;
   /** Null until the first Start and after Reset. Stop leaves it, and the totals, in place. */
   startedAt: number | null;
-  /** Advances every second while running, with or without fixes. */
-  movingMs: number;
-  distanceM: number;
-  maxSpeedMps: number;
-  altMaxM: number | null;
-  altMinM: number | null;
-  ascentM: number;
-  descentM: number;
   lastFix: Fix | null;
   /** Null when the trip is idle or logging is off. */
   activeTraceId: string | null;
@@ -30,20 +24,11 @@ export interface TripInterruption {
   gapMs: number;
 }
 
-/** A trace with fewer points is discarded. */
-export const MIN_TRACE_POINT_COUNT = 2;
-
 export const IDLE_TRIP: Trip = {
+  ...ZERO_TOTALS,
   state: "idle",
   isAutoPaused: false,
   startedAt: null,
-  movingMs: 0,
-  distanceM: 0,
-  maxSpeedMps: 0,
-  altMaxM: null,
-  altMinM: null,
-  ascentM: 0,
-  descentM: 0,
   lastFix: null,
   activeTraceId: null,
   pointCount: 0,

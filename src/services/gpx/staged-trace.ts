@@ -1,9 +1,8 @@
 import uuid from "react-native-uuid";
 import type { GpxPoint, ParsedPoint, PointDetails, TraceDetails } from "@/domain/gpx/gpx-content";
 import { assertWithinLimit } from "@/domain/gpx/import-error";
-import type { Trace, TracePoint } from "@/domain/traces/trace";
+import { MIN_TRACE_POINT_COUNT, type Trace, type TracePoint } from "@/domain/traces/trace";
 import { createTraceMeter } from "@/domain/trip/trace-meter";
-import { MIN_TRACE_POINT_COUNT } from "@/domain/trip/trip";
 import type { ServiceContext } from "@/services/service-context";
 import { insertTracePoints, POINT_PAGE_SIZE, readTracePoints } from "@/storage/trace-point-repository";
 import { saveTrace } from "@/storage/trace-repository";

@@ -4,15 +4,13 @@ import { tileSourceCheckAtom } from "@/atoms/map-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { createOnlineSource, type MapFocus } from "@/domain/map/detail-sources";
 import { containsPoint } from "@/domain/map/map-bounds";
-import { getTileUrl, type TileSource } from "@/domain/regions/tile-source";
+import { EMPTY_TILE_STATUSES, getTileUrl, type TileSource } from "@/domain/regions/tile-source";
 import type { Unsubscribe } from "@/ports/subscription";
 import type { RegionService } from "@/services/regions/region-service";
 import type { ServiceContext } from "@/services/service-context";
 
 const TILE_TIMEOUT_MS = 10_000;
 const MIN_CHECK_INTERVAL_MS = 30_000;
-/** Servers answer 204 or 404 for a tile that has no content. */
-const SUCCESS_STATUSES = [200, 204, 404];
 
 const tileSourceUrlAtom = atom((get) => get(settingsAtom).tileSourceUrl);
 
@@ -46,7 +44,7 @@ export function createTileSourceMonitor({ store, network, scheduler, clock }: Se
     return scheduler
       .runWithTimeout(TILE_TIMEOUT_MS, (signal) => network.sendRequest({ url, signal }))
       .then(
-        ({ status }) => SUCCESS_STATUSES.includes(status),
+        ({ status }) => status === 200 || EMPTY_TILE_STATUSES.includes(status),
         () => false,
       );
   }

@@ -6,6 +6,7 @@ import { getRegionFailure } from "@/domain/regions/region-error";
 import type { RegionThumbnail } from "@/domain/regions/region-thumbnail";
 import type { DownloadEstimate, DownloadPlan } from "@/domain/regions/region-transfer";
 import type { TileSource } from "@/domain/regions/tile-source";
+import type { ServerTestResult } from "@/domain/settings/settings";
 import type { RegionFileStore } from "@/ports/region-file-store";
 import type { SqlReader } from "@/ports/sql-database";
 import type { ServiceContext } from "@/services/service-context";
@@ -39,8 +40,7 @@ export interface RegionService {
 
   /** Rejects when `tileSourceUrl` does not answer with usable TileJSON. */
   loadTileSource: (tileSourceUrl: string) => Promise<TileSource>;
-  /** `unexpectedReply`: something answered, but not with usable TileJSON. */
-  testTileSource: (tileSourceUrl: string) => Promise<"ok" | "unreachable" | "unexpectedReply">;
+  testTileSource: (tileSourceUrl: string) => Promise<ServerTestResult>;
   estimateDownload: (visibleBounds: Bounds, signal: AbortSignal) => Promise<DownloadEstimate>;
   /** Resolves to the region's id once the download has begun. `regionDownloadsAtom` has its progress or failure. */
   startDownload: (plan: DownloadPlan, name: string) => Promise<string>;

@@ -2,7 +2,7 @@ import { strFromU8 } from "fflate";
 import pLimit from "p-limit";
 import type { TileAddress } from "@/domain/regions/region";
 import { getRegionFailure, RegionError, type RegionFailure } from "@/domain/regions/region-error";
-import { getTileUrl, parseTileJson, type TileSource } from "@/domain/regions/tile-source";
+import { EMPTY_TILE_STATUSES, getTileUrl, parseTileJson, type TileSource } from "@/domain/regions/tile-source";
 import { verifyTile } from "@/domain/regions/verify-tile";
 import type { HttpResponse } from "@/ports/network";
 import { createYielder } from "@/services/scheduler/yielder";
@@ -22,8 +22,6 @@ export const DOWNLOAD_POLICY: RequestPolicy = { timeoutMs: 30_000, retryDelaysMs
 
 const MAX_CONCURRENT_REQUESTS = 4;
 const TRANSIENT_FAILURES: RegionFailure[] = ["unreachable", "serverError"];
-/** Servers use either status for a tile that has no content. */
-const EMPTY_TILE_STATUSES = [204, 404];
 
 function getStatusFailure(status: number): RegionFailure {
   if (status === 401 || status === 403) return "refused";

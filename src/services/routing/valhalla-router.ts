@@ -4,6 +4,7 @@ import { MAX_SNAP_DISTANCE_M } from "@/domain/routing/raw-route";
 import { RoutingError } from "@/domain/routing/route";
 import { checkSnapDistances, isStatusReply, parseRouteReply } from "@/domain/routing/valhalla/valhalla-reply";
 import { createRouteRequest, getEndpointUrl } from "@/domain/routing/valhalla/valhalla-request";
+import type { ServerTestResult } from "@/domain/settings/settings";
 import type { Router } from "@/ports/router";
 import type { ServiceContext } from "@/services/service-context";
 import { parseJson } from "@/utils/parse-json";
@@ -12,8 +13,8 @@ import { buildRoute } from "./build-route";
 const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface ValhallaRouter extends Router {
-  /** Sends no position. `unexpectedReply`: something answered, but not a Valhalla server. */
-  testServer: (routerUrl: string) => Promise<"ok" | "unreachable" | "unexpectedReply">;
+  /** Sends no position. */
+  testServer: (routerUrl: string) => Promise<ServerTestResult>;
 }
 
 export function createValhallaRouter({

@@ -1,7 +1,6 @@
 import pLimit from "p-limit";
 import { hasWriteFailedAtom } from "@/atoms/trip-atoms";
-import type { Trace, TracePoint } from "@/domain/traces/trace";
-import { MIN_TRACE_POINT_COUNT } from "@/domain/trip/trip";
+import { MIN_TRACE_POINT_COUNT, type Trace, type TracePoint } from "@/domain/traces/trace";
 import type { TripSnapshot } from "@/domain/trip/trip-snapshot";
 import type { SqlWriter } from "@/ports/sql-database";
 import type { ServiceContext } from "@/services/service-context";

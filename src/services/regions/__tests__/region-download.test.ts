@@ -7,11 +7,11 @@ import {
   FAKE_TILE_SOURCE_URL,
   type FakeTileSource,
   replyWithStatus,
-  type RequestHandler,
   stallRequest,
   startAreaDownload,
 } from "@dev/regions/fake-tile-source";
 import { PNG_TILE_DATA, VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
+import type { RequestHandler } from "@dev/simulation/fake-network";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 
 /** 100 tiles at the source's only zoom. */
