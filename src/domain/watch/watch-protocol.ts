@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { parseJson } from "@/utils/parse-json";
 
-export const PROTOCOL_VERSION = 1;
+const PROTOCOL_VERSION = 1;
 
 /** Counted from the snapshot that the watch was showing when its button was pressed. */
 export const MAX_COMMAND_AGE_MS = 10_000;

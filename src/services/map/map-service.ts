@@ -45,9 +45,9 @@ export function createMapService(
   }
 
   async function loadShownTrace(traceId: string | null): Promise<void> {
-    const overview = traceId === null ? null : await traces.loadOverview(traceId);
-    store.set(shownTraceAtom, overview);
-    if (!overview && store.get(followStateAtom).mode === "storedTrace") {
+    const detail = traceId === null ? null : await traces.loadDetail(traceId);
+    store.set(shownTraceAtom, detail);
+    if (!detail && store.get(followStateAtom).mode === "storedTrace") {
       store.set(followStateAtom, { type: "selectMode", mode: "position" });
     }
   }

@@ -1,5 +1,4 @@
 import pLimit from "p-limit";
-import type { Coordinates } from "@/domain/geo/coordinates";
 import { parseName } from "@/domain/text/name";
 import type { TraceDetail } from "@/domain/traces/summary";
 import type { Endpoints, SeqRange, Trace, TraceListItem, TraceListTotals } from "@/domain/traces/trace";
@@ -31,8 +30,6 @@ export interface TraceService {
   listTraces: (searchText: string, limit: number) => Promise<TraceList>;
   /** Null when the trace does not exist. */
   loadDetail: (traceId: string) => Promise<TraceDetail | null>;
-  /** The trace and its simplified segments, of bounded size. Null when the trace does not exist. */
-  loadOverview: (traceId: string) => Promise<{ trace: Trace; segments: Coordinates[][] } | null>;
   /** The first and last points of the trace, or of `range` within it. */
   loadEndpoints: (traceId: string, range?: SeqRange) => Promise<Endpoints | null>;
   /** These three reject, and change nothing, when the argument is invalid or the write fails. */
@@ -95,7 +92,6 @@ export function createTraceService(context: ServiceContext, { trip }: { trip: Tr
   return {
     registerTraces,
     loadDetail,
-    loadOverview: loadDetail,
     purgeRemovedPoints,
     subscribeToChanges: changes.subscribe,
     loadEndpoints: (traceId, range) => findEndpoints(database, traceId, range),

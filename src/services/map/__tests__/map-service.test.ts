@@ -43,7 +43,7 @@ describe("a shown trace", () => {
 it("shows a notice when a trace cannot be read", async () => {
   jest.spyOn(console, "warn").mockImplementation();
   const { runtime, advanceTime } = await launchApp();
-  jest.spyOn(runtime.traces, "loadOverview").mockRejectedValue(new Error("disk I/O error"));
+  jest.spyOn(runtime.traces, "loadDetail").mockRejectedValue(new Error("disk I/O error"));
 
   runtime.map.showStoredTrace(TRACE_ID);
   await advanceTime(1000);

@@ -99,9 +99,9 @@ it("gives a trace across the antimeridian local bounds", async () => {
   const path = [179.999, -179.999].map((lon) => ({ lat: 0, lon }));
   await storeGeneratedTrace(app, { id: "walk", path });
 
-  const overview = await app.runtime.traces.loadOverview("walk");
+  const detail = await app.runtime.traces.loadDetail("walk");
 
-  expect(getLineBounds(overview?.segments.flat() ?? [])).toEqual(
+  expect(getLineBounds(detail?.segments.flat() ?? [])).toEqual(
     [179.999, 0, 180.001, 0].map((degrees) => expect.closeTo(degrees, 5)),
   );
 });
