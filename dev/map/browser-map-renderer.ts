@@ -1,24 +1,19 @@
-import { Asset } from "expo-asset";
-import { decompressSync, strFromU8, unzipSync } from "fflate";
+import { strFromU8, unzipSync } from "fflate";
 import { addProtocol } from "maplibre-gl";
 import baseTilesAsset from "@/assets/map/base.mbtiles";
 import styleResourcesAsset from "@/assets/map/style-resources.zip";
 import type { MapAssets } from "@/domain/map/map-assets";
+import { decompressTile } from "@/domain/regions/tile-data";
 import type { Adapters } from "@/ports/adapters";
 import type { MapRenderer } from "@/ports/map-renderer";
 import type { Network } from "@/ports/network";
 import type { SqlReader } from "@/ports/sql-database";
+import { fetchAsset } from "@dev/browser/fetch-asset";
 import { openSqlJsDatabase } from "@dev/simulation/sql-js-database";
 import { BrowserMapView, NETWORK_URL_PREFIX } from "./browser-map-view";
 
 const BASE_FILE_NAME = "base.mbtiles";
 const ASSETS: MapAssets = { baseTilesUrl: `mbtiles:///${BASE_FILE_NAME}`, resourcesUrl: "bundled://resources/" };
-const GZIP_FIRST_BYTE = 0x1f;
-
-async function fetchAsset(assetReference: number): Promise<Uint8Array> {
-  const response = await fetch(Asset.fromModule(assetReference).uri);
-  return new Uint8Array(await response.arrayBuffer());
-}
 
 /** A copy, because maplibre-gl transfers the buffer to its worker. */
 function copyToBuffer(bytes: Uint8Array): ArrayBuffer {
@@ -47,7 +42,7 @@ function serveMbtiles(openFile: (fileName: string) => Promise<SqlReader>): void 
       search.slice(1).split("/").map(Number),
     );
     if (!tile) return { data: new ArrayBuffer(0) };
-    return { data: copyToBuffer(tile.bytes[0] === GZIP_FIRST_BYTE ? decompressSync(tile.bytes) : tile.bytes) };
+    return { data: copyToBuffer(decompressTile(tile.bytes)) };
   });
 }
 

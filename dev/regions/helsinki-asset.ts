@@ -1,8 +1,7 @@
-import { Asset } from "expo-asset";
+import { fetchAsset } from "../browser/fetch-asset";
 import helsinkiAsset from "./helsinki.mbtiles";
 
 /** For bundled code. Node reads the file through install-region-file.ts. */
-export async function loadHelsinkiBytes(): Promise<Uint8Array> {
-  const response = await fetch(Asset.fromModule(helsinkiAsset).uri);
-  return new Uint8Array(await response.arrayBuffer());
+export function loadHelsinkiBytes(): Promise<Uint8Array> {
+  return fetchAsset(helsinkiAsset);
 }

@@ -35,7 +35,7 @@ export function getRegionFormat(encoding: TileEncoding): Region["format"] {
   return encoding === "pbf" ? "vector" : "raster";
 }
 
-/** For tiles that `verifyTile` has accepted. */
+/** Checks neither size nor checksum, so it is only for bundled tiles and those that `verifyTile` has accepted. */
 export function decompressTile(data: Uint8Array): Uint8Array {
   return isGzip(data) ? gunzipSync(data) : data;
 }
