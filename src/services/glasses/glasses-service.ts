@@ -5,16 +5,15 @@ import {
   pairedGlassesAtom,
   pairingFailureAtom,
 } from "@/atoms/glasses-atoms";
-import { noticeAtom } from "@/atoms/notice-atoms";
 import {
   type FoundGlasses,
   IncompatibleGlassesError,
   MAX_BRIGHTNESS,
   type PairedGlasses,
 } from "@/domain/glasses/glasses";
-import { i18n } from "@/i18n";
 import type { GlassesTransport } from "@/ports/glasses-transport";
 import type { LocationService } from "@/services/location/location-service";
+import { reportSaveFailure } from "@/services/report-save-failure";
 import type { ServiceContext } from "@/services/service-context";
 import { loadPairedGlasses, savePairedGlasses } from "@/storage/glasses-repository";
 import { logError } from "@/utils/log-error";
@@ -46,10 +45,7 @@ export async function createGlassesService(
 
   function storePairedGlasses(glasses: PairedGlasses | null): void {
     store.set(pairedGlassesAtom, glasses);
-    savePairedGlasses(keyValueStore, glasses).catch((error) => {
-      logError(error);
-      store.set(noticeAtom, { message: i18n.t("common.saveFailed") });
-    });
+    savePairedGlasses(keyValueStore, glasses).catch((error) => reportSaveFailure(store, error));
   }
 
   function endSession(): void {

@@ -1,11 +1,9 @@
 import pLimit from "p-limit";
-import { noticeAtom } from "@/atoms/notice-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { DEFAULT_SETTINGS, pickValidSettings, type Settings, settingsSchema } from "@/domain/settings/settings";
-import { i18n } from "@/i18n";
+import { reportSaveFailure } from "@/services/report-save-failure";
 import type { ServiceContext } from "@/services/service-context";
 import { loadChangedSettings, saveChangedSettings } from "@/storage/settings-repository";
-import { logError } from "@/utils/log-error";
 
 export interface SettingsService {
   /** Applies `changes` at once, then stores them. Rejects when a value is out of range. */
@@ -27,8 +25,7 @@ export async function createSettingsService(
       try {
         await enqueueWrite(() => saveChangedSettings(keyValueStore, changedSettings));
       } catch (error) {
-        logError(error);
-        store.set(noticeAtom, { message: i18n.t("common.saveFailed") });
+        reportSaveFailure(store, error);
       }
     },
   };
