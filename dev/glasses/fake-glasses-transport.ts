@@ -37,12 +37,12 @@ export function createFakeGlassesTransport(clock: Clock): FakeGlassesTransport {
   const bluetoothChanges = createEventEmitter();
   const linkLosses = createEventEmitter();
 
-  async function waitFor(durationMs: number): Promise<void> {
+  async function waitForDelay(durationMs: number): Promise<void> {
     if (durationMs > 0) await new Promise<void>((resolve) => scheduler.scheduleTask(durationMs, resolve));
   }
 
   const transport: FakeGlassesTransport = {
-    emulator: createGlassesEmulator(waitFor),
+    emulator: createGlassesEmulator(waitForDelay),
     bluetoothState: "on",
     isInRange: true,
     scanFailure: null,
@@ -68,13 +68,13 @@ export function createFakeGlassesTransport(clock: Clock): FakeGlassesTransport {
     },
 
     startScan(onAdvertisement, onFailure) {
-      function advertise(): void {
-        cancelAdvertising = scheduler.scheduleTask(ADVERTISEMENT_INTERVAL_MS, advertise);
+      function emitAdvertisements(): void {
+        cancelAdvertising = scheduler.scheduleTask(ADVERTISEMENT_INTERVAL_MS, emitAdvertisements);
         if (transport.scanFailure) onFailure(transport.scanFailure);
         else if (transport.isInRange) NEARBY_DEVICES.forEach(onAdvertisement);
       }
 
-      let cancelAdvertising = scheduler.scheduleTask(ADVERTISEMENT_INTERVAL_MS, advertise);
+      let cancelAdvertising = scheduler.scheduleTask(ADVERTISEMENT_INTERVAL_MS, emitAdvertisements);
       transport.isScanning = true;
       return () => {
         cancelAdvertising();
@@ -83,7 +83,7 @@ export function createFakeGlassesTransport(clock: Clock): FakeGlassesTransport {
     },
 
     async connect(deviceId, signal, onLoss) {
-      await waitFor(transport.connectDelayMs);
+      await waitForDelay(transport.connectDelayMs);
       const isReachable = transport.isInRange && transport.bluetoothState === "on";
       if (signal.aborted || !isReachable) throw new Error(`deviceId ${deviceId} is unreachable`);
 

@@ -15,8 +15,8 @@ const SPARE_BUFFER_SIZE = 512;
 
 export type GlassesEmulator = ReturnType<typeof createGlassesEmulator>;
 
-/** One pair of ActiveLook glasses, from its GATT server inwards. `waitFor` lets time pass on the caller's clock. */
-export function createGlassesEmulator(waitFor: (durationMs: number) => Promise<void>) {
+/** One pair of ActiveLook glasses, from its GATT server inwards. `waitForDelay` lets time pass on the caller's clock. */
+export function createGlassesEmulator(waitForDelay: (durationMs: number) => Promise<void>) {
   const listeners = new Map<string, (bytes: Uint8Array) => void>();
   const notify = (uuid: string, bytes: number[]) => listeners.get(uuid)?.(Uint8Array.from(bytes));
   const firmware = createEmulatorFirmware({
@@ -90,7 +90,7 @@ export function createGlassesEmulator(waitFor: (durationMs: number) => Promise<v
         if (bytes.length > mtu - 3) throw new RangeError(`${bytes.length} bytes do not fit mtu ${mtu}`);
         if (isWriting) throw new Error("another write is in flight");
         isWriting = true;
-        await waitFor(emulator.writeDelayMs);
+        await waitForDelay(emulator.writeDelayMs);
         isWriting = false;
         if (signal.aborted) throw new Error("the connection is closed");
         receiveChunk(emulator.transformChunk(bytes));

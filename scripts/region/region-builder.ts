@@ -20,7 +20,7 @@ interface BuildOptions {
   shouldPrintProgress?: boolean;
 }
 
-function checkPrograms(): void {
+function assertProgramsInstalled(): void {
   for (const [program, debianPackage] of Object.entries(DEBIAN_PACKAGES)) {
     if (!which.sync(program, { nothrow: true })) {
       throw new Error(`${program} must be on PATH. Its Debian package is ${debianPackage}.`);
@@ -33,7 +33,7 @@ export async function buildRegion(options: BuildOptions): Promise<void> {
   const { inputPath, outputPath, shouldPrintProgress } = options;
   const name = options.name ?? path.parse(outputPath).name.replace(/^./, (initial) => initial.toUpperCase());
   const seaPolygonsPath = options.seaPolygonsPath && path.resolve(options.seaPolygonsPath);
-  checkPrograms();
+  assertProgramsInstalled();
 
   // On the output's file system, so that the final rename is atomic.
   await mkdir(path.dirname(outputPath), { recursive: true });

@@ -4,7 +4,7 @@ import { RegionError } from "@/domain/regions/region-error";
 import { MAX_TILE_BYTES, MAX_TILE_ZOOM } from "@/domain/regions/region-limits";
 import type { TileRange } from "@/domain/regions/tile-pyramid";
 import { flipTileRow } from "@/domain/regions/tile-source";
-import { checkTileSize } from "@/domain/regions/verify-tile";
+import { assertTileSize } from "@/domain/regions/verify-tile";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 
 export interface StoredTile extends TileAddress {
@@ -109,7 +109,7 @@ export async function readTilePage(
      ORDER BY ${TILE_KEY} LIMIT ?`,
     [byteCount, ...(after ? getTileKey(after) : [-1, 0, 0]), tileCount],
   );
-  for (const row of rows) checkTileSize(row.sizeBytes);
+  for (const row of rows) assertTileSize(row.sizeBytes);
   return rows.map(({ zoom, x, tmsRow, data }) => ({ zoom, x, y: flipTileRow(tmsRow, zoom), data }));
 }
 

@@ -5,17 +5,17 @@ import type { PointDetails, TraceDetails } from "./gpx-content";
 
 // A recorded trace's totals come from every fix, not only from the logged points, so a backup has to carry them.
 
-const total = z.number().nonnegative();
-const timeMs = z.number().min(0).max(Date.UTC(9999, 0));
+const totalSchema = z.number().nonnegative();
+const timeSchema = z.number().min(0).max(Date.UTC(9999, 0));
 
 const traceDetailsSchema: z.ZodType<TraceDetails> = z.object({
-  createdAt: timeMs,
-  endedAt: timeMs.nullable(),
-  distanceM: total,
-  durationMs: total.nullable(),
-  ascentM: total,
-  descentM: total,
-  maxSpeedMps: total,
+  createdAt: timeSchema,
+  endedAt: timeSchema.nullable(),
+  distanceM: totalSchema,
+  durationMs: totalSchema.nullable(),
+  ascentM: totalSchema,
+  descentM: totalSchema,
+  maxSpeedMps: totalSchema,
   altMaxM: z.number().nullable(),
   altMinM: z.number().nullable(),
   pointCount: z.int(),

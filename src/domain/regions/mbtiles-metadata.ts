@@ -22,7 +22,7 @@ const OPENMAPTILES_LAYER_NAMES = ["transportation", "place", "poi", "water_name"
 
 const layerListSchema = z.object({ vector_layers: z.array(z.object({ id: z.string() })) });
 
-export function checkLayerNames(layerNames: string[]): void {
+export function assertSupportedLayers(layerNames: string[]): void {
   if (!layerNames.some((layerName) => OPENMAPTILES_LAYER_NAMES.includes(layerName))) {
     throw new RegionError("unsupportedSchema", `layerNames must follow OpenMapTiles, received ${layerNames.join()}`);
   }

@@ -8,7 +8,7 @@ const OFFSETS = { pageSize: 16, changeCounter: 24, pageCount: 28, pageCountValid
 const MAX_PAGE_BYTES = 65_536;
 
 /** Rejects a wrong or truncated file before any of it is copied. */
-export function checkSqliteHeader(header: Uint8Array, sizeBytes: number): void {
+export function assertSqliteHeader(header: Uint8Array, sizeBytes: number): void {
   if (String.fromCharCode(...header.subarray(0, SIGNATURE.length)) !== SIGNATURE) {
     throw new RegionError("notMbtiles", "header must start with the SQLite signature");
   }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { parseAttribution } from "./attribution";
-import { checkLayerNames } from "./mbtiles-metadata";
+import { assertSupportedLayers } from "./mbtiles-metadata";
 import type { Region, TileAddress } from "./region";
 import { declaredBoundsSchema, WORLD_BOUNDS } from "./region-bounds";
 import { MAX_TILE_ZOOM } from "./region-limits";
@@ -49,7 +49,7 @@ export function parseTileJson(text: string, tileSourceUrl: string): TileSource {
   if (minZoom > maxZoom) throw new RangeError(`minzoom must be at most maxzoom ${maxZoom}, received ${minZoom}`);
 
   const layerNames = tileJson.vector_layers.map((layer) => layer.id);
-  if (layerNames.length > 0) checkLayerNames(layerNames);
+  if (layerNames.length > 0) assertSupportedLayers(layerNames);
 
   const isVector = layerNames.length > 0 || /^(pbf|mvt)$/.test(tileJson.format) || /\.(pbf|mvt)(\?|$)/.test(tiles[0]);
   const format = isVector ? "vector" : "raster";

@@ -12,7 +12,7 @@ import { detectTileEncoding, getRegionFormat } from "./tile-data";
 const GZIP_FLAGS = { offset: 3, maxValue: 0x1f };
 const INFLATE_CHUNK_BYTES = 16_384;
 
-export function checkTileSize(sizeBytes: number): void {
+export function assertTileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_TILE_BYTES) {
     throw new RegionError("tileTooLarge", `a tile must have at most ${MAX_TILE_BYTES} bytes, received ${sizeBytes}`);
   }
@@ -35,7 +35,7 @@ async function inflateAndVerify(data: Uint8Array, yieldIfDue: () => Promise<void
   for (let offset = 0; offset < data.length; offset += INFLATE_CHUNK_BYTES) {
     const endOffset = offset + INFLATE_CHUNK_BYTES;
     gunzip.push(data.subarray(offset, endOffset), endOffset >= data.length);
-    checkTileSize(checksum.getByteCount());
+    assertTileSize(checksum.getByteCount());
     await yieldIfDue();
   }
   if (checksum.finishCrc() !== expectedCrc || checksum.getByteCount() !== expectedBytes) {
@@ -51,7 +51,7 @@ export async function verifyTile(
   format: Region["format"],
   yieldIfDue: () => Promise<void>,
 ): Promise<VectorTile | null> {
-  checkTileSize(data.length);
+  assertTileSize(data.length);
   const encoding = detectTileEncoding(data);
   if (!encoding || getRegionFormat(encoding) !== format) {
     throw new RegionError("damaged", `data must be a ${format} tile, received encoding ${encoding}`);

@@ -9,7 +9,7 @@ const AUTO_PAUSE_DELAY_MS = 10_000;
 const MAX_RESUME_DELAY_MS = 30_000;
 
 /** False when auto-pause is off or the speed is unknown. */
-export function isBelowThreshold({ speedMps }: Fix, autoPauseKmh: number | null): boolean {
+export function isBelowAutoPauseSpeed({ speedMps }: Fix, autoPauseKmh: number | null): boolean {
   return autoPauseKmh !== null && speedMps !== null && speedMps < autoPauseKmh / KMH_PER_MPS;
 }
 

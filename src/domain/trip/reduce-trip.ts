@@ -1,6 +1,6 @@
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Settings } from "@/domain/settings/settings";
-import { findDepartureTimeMs, isAutoPauseDue, isBelowThreshold } from "./auto-pause";
+import { findDepartureTimeMs, isAutoPauseDue, isBelowAutoPauseSpeed } from "./auto-pause";
 import { ZERO_TOTALS } from "./totals";
 import { closeSegment, openSegment, recordFix } from "./trip-segment";
 import { INITIAL_TRIP_STATE, selectTrace, type TripPhase, type TripState, type TripUpdate } from "./trip-state";
@@ -69,7 +69,7 @@ function reduceFix(state: TripState, accepted: AcceptedFix, settings: TripSettin
 
   const { phase } = state;
   const { timeMs } = accepted.sample;
-  const isSlow = isBelowThreshold(accepted.fix, settings.autoPauseKmh);
+  const isSlow = isBelowAutoPauseSpeed(accepted.fix, settings.autoPauseKmh);
   const appendFix = (update: TripUpdate, nextFix: AcceptedFix) =>
     chainUpdate(update, (current) => recordFix(current, nextFix, settings.logIntervalSec));
 

@@ -4,7 +4,7 @@ import type { AltitudeReading } from "./filters/altitude-spike";
 import { addReportedSpeed, addStepSpeed, INITIAL_MAX_SPEED, type MaxSpeed } from "./filters/max-speed";
 import { getMinimumStepM } from "./filters/minimum-step";
 import { detectMotion, INITIAL_MOTION_DETECTOR, isInMotion, type MotionDetector } from "./filters/motion-detector";
-import { advanceOdometer, createOdometer, type Odometer, type Step } from "./filters/odometer";
+import { advanceOdometer, createOdometer, type Odometer, type OdometerStep } from "./filters/odometer";
 import { smoothPosition } from "./filters/position-smoother";
 import { isConvergence } from "./filters/receiver-convergence";
 import { getIntervalSec, MAX_VELOCITY_INTERVAL_SEC, type Sample } from "./sample";
@@ -25,7 +25,7 @@ export interface SegmentMeter {
   altimeter: Altimeter | null;
 }
 
-function readAltitude(sample: Sample, lastStep: Step | null, isExact: boolean): AltitudeReading | null {
+function readAltitude(sample: Sample, lastStep: OdometerStep | null, isExact: boolean): AltitudeReading | null {
   const { timeMs, altM, vAccM, speedMps } = sample;
   if (altM === null) return null;
   const stepSpeedMps = lastStep?.durationSec ? lastStep.lengthM / lastStep.durationSec : 0;

@@ -8,7 +8,7 @@ import type { ServiceContext } from "@/services/service-context";
 import { AbortError } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 import { createExporter } from "./export-traces";
-import { discardLeftovers, type GpxDependencies, importFiles } from "./import-files";
+import { type GpxDependencies, importFiles, rollBackImport } from "./import-files";
 import { createTransfer, type Transfer } from "./transfer";
 
 const FILE_URL_PATTERN = /^(file|content):/;
@@ -94,7 +94,7 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
   }
 
   // Queued rather than awaited, so that launch does not wait for them and the first transfer does.
-  enqueue(() => discardLeftovers(context, traces)).catch(logError);
+  enqueue(() => rollBackImport(context, traces)).catch(logError);
   enqueue(traceFiles.deleteTemporaryFiles).catch(logError);
   device.subscribeToOpenedUrls((url) => {
     if (FILE_URL_PATTERN.test(url)) importUrls([url]).catch(logError);

@@ -27,7 +27,7 @@ export interface GpxDependencies {
 }
 
 /** Removes what a cancelled, failed or interrupted import has written. */
-export async function discardLeftovers({ database }: ServiceContext, traces: TraceService): Promise<void> {
+export async function rollBackImport({ database }: ServiceContext, traces: TraceService): Promise<void> {
   if (!(await hasUncommittedImport(database))) return;
   await database.runTransaction(discardUncommittedImport);
   void traces.purgeRemovedPoints();
@@ -90,7 +90,7 @@ export async function importFiles(
   }
 
   async function importFile(url: string): Promise<void> {
-    await discardLeftovers(context, traces);
+    await rollBackImport(context, traces);
     const batch = createImportBatch(context, traces, transfer);
     const file = await openFile(url);
     try {
@@ -117,7 +117,7 @@ export async function importFiles(
     }
   }
 
-  await discardLeftovers(context, traces).catch(logError);
+  await rollBackImport(context, traces).catch(logError);
   if (result.waypointCount > 0) await waypoints.reloadWaypoints().catch(logError);
   return result;
 }

@@ -49,7 +49,7 @@ export function createRegionDirectory(regionFiles: RegionFileStore) {
     hasFile: (fileName: string) => regionFiles.listFiles().some(({ name }) => name === fileName),
     getAvailableBytes,
 
-    checkStorage(requiredBytes: number): void {
+    assertStorageAvailable(requiredBytes: number): void {
       const availableBytes = getAvailableBytes();
       if (requiredBytes >= availableBytes) {
         throw new RegionError(

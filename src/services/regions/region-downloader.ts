@@ -55,7 +55,7 @@ export function createRegionDownloader(
       // A missing tile is an empty one only if the server still has the map. Otherwise the region would have holes.
       if (tiles.length < batch.length) await fetchUnchangedSource(download, signal);
 
-      directory.checkStorage(sum(tiles, (tile) => tile.data.length));
+      directory.assertStorageAvailable(sum(tiles, (tile) => tile.data.length));
       await tileDatabase.runTransaction((transaction) => saveTiles(transaction, tiles));
       await catalog.saveProgress({ ...download, completedTileCount: index + batch.length });
     }

@@ -2,7 +2,7 @@ import uuid from "react-native-uuid";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { regionImportAtom } from "@/atoms/region-atoms";
 import {
-  checkLayerNames,
+  assertSupportedLayers,
   createMetadata,
   describeTileset,
   listDeclaredLayerNames,
@@ -10,7 +10,7 @@ import {
 import { getRegionFileNames, type RegionDescription } from "@/domain/regions/region";
 import { getRegionFailure, RegionError } from "@/domain/regions/region-error";
 import { MAX_REGION_FILE_BYTES } from "@/domain/regions/region-limits";
-import { checkSqliteHeader, SQLITE_HEADER_BYTES } from "@/domain/regions/sqlite-header";
+import { assertSqliteHeader, SQLITE_HEADER_BYTES } from "@/domain/regions/sqlite-header";
 import { i18n } from "@/i18n";
 import type { PickedRegionFile, RegionFileStore } from "@/ports/region-file-store";
 import { type Job, startJob } from "@/services/scheduler/job";
@@ -50,7 +50,7 @@ export function createRegionImporter(
     let chunk = await file.readBytes(SQLITE_HEADER_BYTES);
     // A cloud provider may offer a file that it can only stream, which reads as empty.
     if (chunk.length === 0 && sizeBytes > 0) throw new RegionError("fileAccess", `file ${name} returned no bytes`);
-    checkSqliteHeader(chunk, sizeBytes);
+    assertSqliteHeader(chunk, sizeBytes);
     if (sizeBytes > MAX_REGION_FILE_BYTES) {
       throw new RegionError(
         "fileTooLarge",
@@ -59,7 +59,7 @@ export function createRegionImporter(
     }
 
     const storedFileName = getRegionFileNames(regionId).tiles;
-    directory.checkStorage(file.moveToStore ? 0 : sizeBytes);
+    directory.assertStorageAvailable(file.moveToStore ? 0 : sizeBytes);
     if (file.moveToStore) return file.moveToStore(storedFileName);
 
     let copiedBytes = 0;
@@ -75,7 +75,7 @@ export function createRegionImporter(
     }
   }
 
-  async function checkCopy(fileName: string, regionId: string, signal: AbortSignal): Promise<RegionDescription> {
+  async function verifyCopy(fileName: string, regionId: string, signal: AbortSignal): Promise<RegionDescription> {
     const onProgress = (fraction: number) => reportProgress("checking", fileName, fraction);
     onProgress(0);
     const tiles = await directory.getTileDatabase(regionId);
@@ -84,7 +84,7 @@ export function createRegionImporter(
 
     // The scan would find a wrong schema too, but only after reading the whole file.
     const layerNames = listDeclaredLayerNames(metadata);
-    if (metadata.format === "pbf" && layerNames.length > 0) checkLayerNames(layerNames);
+    if (metadata.format === "pbf" && layerNames.length > 0) assertSupportedLayers(layerNames);
 
     const summary = await scanTiles(regionId, { clock, directory, signal, onProgress });
     const region = { id: regionId, ...describeTileset(fileName, metadata, summary) };
@@ -100,7 +100,7 @@ export function createRegionImporter(
       if (!file) return;
       fileName = file.name;
       await copyFile(file, regionId, signal).finally(file.close);
-      const { name } = await catalog.addCompleteRegion(await checkCopy(fileName, regionId, signal));
+      const { name } = await catalog.addCompleteRegion(await verifyCopy(fileName, regionId, signal));
       store.set(regionImportAtom, null);
       store.set(noticeAtom, { message: i18n.t("regions.installed", { name }) });
     } catch (error) {

@@ -1,7 +1,7 @@
 import { sum } from "d3-array";
 import { extractPlaces } from "@/domain/places/extract-places";
 import type { IndexedPlace } from "@/domain/places/place";
-import { checkLayerNames, type TilesetSummary } from "@/domain/regions/mbtiles-metadata";
+import { assertSupportedLayers, type TilesetSummary } from "@/domain/regions/mbtiles-metadata";
 import { RegionError } from "@/domain/regions/region-error";
 import { detectTileEncoding, getRegionFormat, TILE_SIGNATURE_BYTES } from "@/domain/regions/tile-data";
 import { getRangeBounds } from "@/domain/regions/tile-pyramid";
@@ -71,7 +71,7 @@ export async function scanTiles(
   let scannedTileCount = 0;
 
   async function savePlaces(): Promise<void> {
-    directory.checkStorage(unsavedPlaces.length * INDEX_BYTES_PER_PLACE);
+    directory.assertStorageAvailable(unsavedPlaces.length * INDEX_BYTES_PER_PLACE);
     await placeIndex.runTransaction((transaction) => insertPlaces(transaction, unsavedPlaces));
     unsavedPlaces = [];
   }
@@ -94,7 +94,7 @@ export async function scanTiles(
   }
 
   assertNotAborted(signal);
-  if (format === "vector") checkLayerNames([...layerNames]);
+  if (format === "vector") assertSupportedLayers([...layerNames]);
   await savePlaces();
   return summary;
 }

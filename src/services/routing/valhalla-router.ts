@@ -2,7 +2,7 @@ import { strFromU8 } from "fflate";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { MAX_SNAP_DISTANCE_M } from "@/domain/routing/raw-route";
 import { RoutingError } from "@/domain/routing/route";
-import { checkSnapDistances, isStatusReply, parseRouteReply } from "@/domain/routing/valhalla/valhalla-reply";
+import { assertSnapDistances, isStatusReply, parseRouteReply } from "@/domain/routing/valhalla/valhalla-reply";
 import { createRouteRequest, getEndpointUrl } from "@/domain/routing/valhalla/valhalla-request";
 import type { ServerTestResult } from "@/domain/settings/settings";
 import type { Router } from "@/ports/router";
@@ -43,7 +43,7 @@ export function createValhallaRouter({
       const request = createRouteRequest(from, to, mode, maxHikingDifficulty);
       const { status, body } = await requestJson(getEndpointUrl(routerUrl, "route"), request, signal);
       const rawRoute = parseRouteReply(status, body);
-      checkSnapDistances(rawRoute, from, to, MAX_SNAP_DISTANCE_M[mode]);
+      assertSnapDistances(rawRoute, from, to, MAX_SNAP_DISTANCE_M[mode]);
       return buildRoute(rawRoute, { from, to, lang, fetchedAt: clock.getTimeMs() });
     },
 

@@ -1,12 +1,12 @@
 import type { TFunction } from "i18next";
-import type { UnwordedStep } from "@/domain/routing/steps/assemble-route";
+import type { StepWithoutText } from "@/domain/routing/steps/assemble-route";
 import { MIN_FULL_TURN_DEG } from "@/domain/routing/steps/classify-turn";
 
 const EXIT_ORDINALS = ["first", "second", "third", "fourth", "fifth", "sixth"] as const;
 
-type StepDescription = Pick<UnwordedStep, "maneuver" | "name" | "exitNumber" | "maneuverBearingDeg" | "isOffPath">;
+type StepDescription = Pick<StepWithoutText, "maneuver" | "name" | "exitNumber" | "maneuverBearingDeg" | "isOffPath">;
 
-function wordAction(t: TFunction, { maneuver, exitNumber, maneuverBearingDeg }: StepDescription): string {
+function formatAction(t: TFunction, { maneuver, exitNumber, maneuverBearingDeg }: StepDescription): string {
   if (maneuver === "roundabout" && exitNumber !== null) {
     const ordinal = EXIT_ORDINALS[exitNumber - 1];
     return ordinal
@@ -28,8 +28,8 @@ export function wordInstruction(t: TFunction, step: StepDescription, previousNam
   if (step.isOffPath && maneuver !== "arrive") {
     return name === null ? t("routing.joinRoute") : t("routing.named.joinRoute", { name });
   }
-  if (name === null) return wordAction(t, step);
+  if (name === null) return formatAction(t, step);
   if (maneuver === "continue" || maneuver === "ferry") return t(`routing.named.${maneuver}`, { name });
-  const action = wordAction(t, step);
+  const action = formatAction(t, step);
   return t(name === previousName ? "routing.named.sameWay" : "routing.named.turn", { action, name });
 }

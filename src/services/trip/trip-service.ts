@@ -56,10 +56,10 @@ export async function createTripService(
 ): Promise<TripService> {
   const { store, clock } = context;
   const savedTraces = createEventEmitter<string>();
-  const recorder = await createTripRecorder(context, announceTrace);
+  const recorder = await createTripRecorder(context, reportFinishedTrace);
   let releaseUpdates: Unsubscribe | null = null;
 
-  function announceTrace(trace: Trace): void {
+  function reportFinishedTrace(trace: Trace): void {
     if (isTraceDiscarded(trace)) {
       store.set(noticeAtom, { message: i18n.t("trip.traceDiscarded") });
     } else {

@@ -3,7 +3,7 @@ import type { TileAddress } from "@/domain/regions/region";
 import type { Way } from "../walking/way";
 import { decodeTile, type TileContent, type WayLine } from "./decode-tile";
 import type { GraphNode, TileGraph, YieldOrAbort } from "./graph";
-import { getLengthUnits, getMetresPerUnit, getPoint, getTileCentre, type GridPoint, TILE_UNITS } from "./grid";
+import { getLengthUnits, getMetresPerUnit, getPoint, getTileCenter, type GridPoint, TILE_UNITS } from "./grid";
 import { createPointCounter } from "./point-counter";
 import { processInBatches } from "./process-in-batches";
 
@@ -35,7 +35,7 @@ async function mergeLines(contents: TileContent[], yieldOrAbort: YieldOrAbort): 
 
 /** Tiles hold no OSM node ids, so ways are joined where they have a point in the same grid cell. */
 function createGraphBuilder(address: TileAddress, pointCount: number) {
-  const metresPerUnit = getMetresPerUnit(getTileCentre(address));
+  const metresPerUnit = getMetresPerUnit(getTileCenter(address));
   const tile: TileGraph = { address, metresPerUnit, edges: [], borderNodes: [], pointCount: 0 };
   const lines: RegisteredLine[] = [];
   const { countPoint, mayBeShared } = createPointCounter(pointCount);

@@ -10,8 +10,8 @@ export function getBorderSide(offsetUnits: number): number {
   return Math.abs(offsetUnits) < HALF_TILE_UNITS - BORDER_TOLERANCE_UNITS ? 0 : Math.sign(offsetUnits);
 }
 
-function isInsideTile(point: GridPoint, centre: GridPoint): boolean {
-  return getBorderSide(point.x - centre.x) === 0 && getBorderSide(point.y - centre.y) === 0;
+function isInsideTile(point: GridPoint, center: GridPoint): boolean {
+  return getBorderSide(point.x - center.x) === 0 && getBorderSide(point.y - center.y) === 0;
 }
 
 /** The fractions of a segment at which it enters and exits the tile along one axis. Infinite when `delta` is 0. */
@@ -21,19 +21,19 @@ function getAxisRange(startOffset: number, delta: number) {
   return { entry: Math.min(lowFraction, highFraction), exit: Math.max(lowFraction, highFraction) };
 }
 
-/** The parts of `points` inside the tile around `centre` (Liang-Barsky). A part that was cut ends on the border. */
-export function clipLine(points: GridPoint[], centre: GridPoint): GridPoint[][] {
+/** The parts of `points` inside the tile around `center` (Liang-Barsky). A part that was cut ends on the border. */
+export function clipLine(points: GridPoint[], center: GridPoint): GridPoint[][] {
   const parts: GridPoint[][] = [];
   let part: GridPoint[] = [];
   let wasInside = false;
 
   for (let index = 0; index < points.length; index += 1) {
     const end = getPoint(points, index);
-    const isInside = isInsideTile(end, centre);
+    const isInside = isInsideTile(end, center);
     if (index > 0 && !(wasInside && isInside)) {
       const start = getPoint(points, index - 1);
-      const xRange = getAxisRange(start.x - centre.x, end.x - start.x);
-      const yRange = getAxisRange(start.y - centre.y, end.y - start.y);
+      const xRange = getAxisRange(start.x - center.x, end.x - start.x);
+      const yRange = getAxisRange(start.y - center.y, end.y - start.y);
       const entry = Math.max(0, xRange.entry, yRange.entry);
       const exit = Math.min(1, xRange.exit, yRange.exit);
       if (entry < exit && !wasInside) part.push(interpolateGridPoint(start, end, entry));

@@ -7,7 +7,7 @@ import { getBarrierCost } from "../walking/walking-costs";
 import type { Tags, Way } from "../walking/way";
 import { clipLine } from "./clip-line";
 import type { YieldOrAbort } from "./graph";
-import { getTileCentre, type GridPoint, TILE_UNITS } from "./grid";
+import { getTileCenter, type GridPoint, TILE_UNITS } from "./grid";
 import { processInBatches } from "./process-in-batches";
 import { readRoutingLayer } from "./read-routing-layer";
 
@@ -56,7 +56,7 @@ export async function decodeTile(
       if (line.length < 2) continue;
       const isInside = moveToGrid(line, address);
       if (isInside) content.lines.push({ way, points: line });
-      else content.lines.push(...clipLine(line, getTileCentre(address)).map((points) => ({ way, points })));
+      else content.lines.push(...clipLine(line, getTileCenter(address)).map((points) => ({ way, points })));
     }
   }
 

@@ -37,7 +37,7 @@ export function getTileAddress({ x, y }: GridPoint): TileAddress {
   };
 }
 
-export function getTileCentre({ x, y }: TileAddress): GridPoint {
+export function getTileCenter({ x, y }: TileAddress): GridPoint {
   return { x: (x + 0.5) * TILE_UNITS - BORDER_OFFSET_UNITS, y: (y + 0.5) * TILE_UNITS - BORDER_OFFSET_UNITS };
 }
 

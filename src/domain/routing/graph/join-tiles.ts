@@ -2,7 +2,7 @@ import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from "@/domain/geo/angles
 import type { TileAddress } from "@/domain/regions/region";
 import { getBorderSide } from "./clip-line";
 import type { Edge, GraphNode, TileGraph } from "./graph";
-import { getGridBearingDeg, getPoint, getTileCentre } from "./grid";
+import { getGridBearingDeg, getPoint, getTileCenter } from "./grid";
 
 /**
  * Both tiles usually hold the same segment and compute the same crossing. The tile builder shortens a segment that is
@@ -14,11 +14,11 @@ const MAX_DEVIATION_DEG = 2;
 
 /** The tile that `edge` continues into at `borderNode`. */
 export function getNeighbourAddress(borderNode: GraphNode, { tile }: Edge): TileAddress {
-  const centre = getTileCentre(tile.address);
+  const center = getTileCenter(tile.address);
   return {
     zoom: tile.address.zoom,
-    x: tile.address.x + getBorderSide(borderNode.point.x - centre.x),
-    y: tile.address.y + getBorderSide(borderNode.point.y - centre.y),
+    x: tile.address.x + getBorderSide(borderNode.point.x - center.x),
+    y: tile.address.y + getBorderSide(borderNode.point.y - center.y),
   };
 }
 

@@ -21,7 +21,7 @@ function getDepartureBearingDeg({ edge, points }: Traversal): number {
 }
 
 /** Overlapping regions, or a square drawn along a street, put a second edge on the same ground. */
-function isSameStretch(edge: Edge, other: Edge): boolean {
+function isDuplicateEdge(edge: Edge, other: Edge): boolean {
   const hasSameEnds = [edge.start, edge.end].every((node) => node === other.start || node === other.end);
   return hasSameEnds && Math.abs(edge.lengthM - other.lengthM) < SAME_LENGTH_TOLERANCE_M;
 }
@@ -34,7 +34,7 @@ function findAlternatives(incoming: Traversal, outgoing: Traversal): Traversal[]
   const [incomingWay, outgoingWay] = [incoming.edge.way, outgoing.edge.way];
   const isFollowingRoad = isRoad(incomingWay) && isRoad(outgoingWay) && incomingWay.name === outgoingWay.name;
   return node.edges
-    .filter((edge) => !isSameStretch(edge, incoming.edge) && !isSameStretch(edge, outgoing.edge))
+    .filter((edge) => !isDuplicateEdge(edge, incoming.edge) && !isDuplicateEdge(edge, outgoing.edge))
     .filter((edge) => !isFollowingRoad || isRoad(edge.way))
     .map((edge) => traverseEdge(edge, edge.start === node ? 1 : -1));
 }

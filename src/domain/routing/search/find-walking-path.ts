@@ -43,7 +43,7 @@ async function findPathWithinGrade({ source, from, to }: PathRequest, maxGrade: 
   return null;
 }
 
-function reachesCloser(path: Path | null, baseline: Path | null): path is Path {
+function isCloserToEnds(path: Path | null, baseline: Path | null): path is Path {
   if (!path || !baseline) return path !== null;
   return Math.max(baseline.startGapM - path.startGapM, baseline.endGapM - path.endGapM) > MAX_SHORTFALL_M;
 }
@@ -53,7 +53,7 @@ async function findRequiredGrade(request: PathRequest, permittedPath: Path | nul
   let requiredGrade = null;
   for (let trialGrade = MAX_GRADE; trialGrade > maxGrade; trialGrade = requiredGrade - 1) {
     const path = await findPathWithinGrade(request, trialGrade);
-    if (!reachesCloser(path, permittedPath)) break;
+    if (!isCloserToEnds(path, permittedPath)) break;
     requiredGrade = Math.max(maxGrade + 1, getHardestGrade(path.traversals));
   }
   return requiredGrade;

@@ -48,7 +48,13 @@ export function createFrontier({ origin, goal, travelDirection, maxGrade, onLabe
     return ((getDistanceUnits(point, goal.point) - getDistanceUnits(point, origin.point)) * costPerUnit) / 2;
   }
 
-  function offerLabel(node: GraphNode, edge: Edge, direction: number, cost: number, previous: Label | null): void {
+  function updateLabelIfCheaper(
+    node: GraphNode,
+    edge: Edge,
+    direction: number,
+    cost: number,
+    previous: Label | null,
+  ): void {
     const oldLabel = labels.get(node);
     if (cost >= (oldLabel?.cost ?? Infinity) || oldLabel?.isClosed) return;
     if (oldLabel) oldLabel.isClosed = true;
@@ -63,7 +69,7 @@ export function createFrontier({ origin, goal, travelDirection, maxGrade, onLabe
     for (const direction of [1, -1]) {
       if (isWrongWay(origin.edge, direction * travelDirection)) continue;
       const traversal = traverseFromPosition(origin, direction);
-      offerLabel(
+      updateLabelIfCheaper(
         getNodeAhead(traversal),
         origin.edge,
         direction,
@@ -75,7 +81,7 @@ export function createFrontier({ origin, goal, travelDirection, maxGrade, onLabe
 
   /** `continuation` is the same point as `label.node`, in the next tile. */
   function crossBorder({ edge, direction, cost, previous }: Label, continuation: GraphNode): void {
-    offerLabel(continuation, edge, direction, cost, previous);
+    updateLabelIfCheaper(continuation, edge, direction, cost, previous);
   }
 
   function expandLabel(label: Label): void {
@@ -86,7 +92,7 @@ export function createFrontier({ origin, goal, travelDirection, maxGrade, onLabe
 
       const entryCost = node.barrierCost + getTransitionCost(label.edge.way, edge.way);
       const cost = label.cost + entryCost + edge.lengthM * edge.way.costPerMetre;
-      offerLabel(direction > 0 ? edge.end : edge.start, edge, direction, cost, label);
+      updateLabelIfCheaper(direction > 0 ? edge.end : edge.start, edge, direction, cost, label);
     }
   }
 

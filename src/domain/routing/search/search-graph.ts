@@ -36,20 +36,20 @@ export async function searchGraph(
     goal: end,
     travelDirection: 1,
     maxGrade,
-    onLabel: (label) => checkMeeting(label, backward.labels.get(label.node)),
+    onLabel: (label) => updateBestMeeting(label, backward.labels.get(label.node)),
   });
   const backward: Frontier = createFrontier({
     origin: end,
     goal: start,
     travelDirection: -1,
     maxGrade,
-    onLabel: (label) => checkMeeting(forward.labels.get(label.node), label),
+    onLabel: (label) => updateBestMeeting(forward.labels.get(label.node), label),
   });
   const directTraversal = findDirectTraversal(start, end);
   let bestCost = directTraversal ? directTraversal.lengthM * start.edge.way.costPerMetre : Infinity;
   let meeting: { forwardLabel: Label; backwardLabel: Label } | undefined;
 
-  function checkMeeting(forwardLabel?: Label, backwardLabel?: Label): void {
+  function updateBestMeeting(forwardLabel?: Label, backwardLabel?: Label): void {
     if (!forwardLabel || !backwardLabel) return;
     const cost = forwardLabel.cost + forwardLabel.node.barrierCost + backwardLabel.cost;
     if (cost >= bestCost) return;

@@ -14,8 +14,8 @@ const OFF_PATH_SPEED_MPS = 3 / KMH_PER_MPS;
 /** A destination closer than this to the last point adds no segment, whose direction would be arbitrary. */
 const MIN_SEGMENT_M = 1;
 
-export type UnwordedStep = Omit<Step, "instruction">;
-type UnwordedRoute = Omit<Route, "steps" | "fetchedAt"> & { steps: UnwordedStep[] };
+export type StepWithoutText = Omit<Step, "instruction">;
+type RouteWithoutText = Omit<Route, "steps" | "fetchedAt"> & { steps: StepWithoutText[] };
 
 /** The end of a step, located on the raw polyline. */
 interface StepEnd extends Pick<Step, "maneuver" | "name" | "exitNumber" | "maneuverBearingDeg" | "isOffPath"> {
@@ -23,12 +23,12 @@ interface StepEnd extends Pick<Step, "maneuver" | "name" | "exitNumber" | "maneu
   offsetM: number;
 }
 
-const PLAIN_STEP_END = { name: null, exitNumber: null, maneuverBearingDeg: 0, isOffPath: false };
+const DEFAULT_STEP_END = { name: null, exitNumber: null, maneuverBearingDeg: 0, isOffPath: false };
 
 function describeJoin(line: MeasuredLine, offPathBearingDeg: number, name: string | null): StepEnd {
   const maneuverBearingDeg = normalizeSignedAngleDeg(line.getDirectionDeg(0, DIRECTION_SAMPLE_M) - offPathBearingDeg);
   const maneuver = classifyTurn(maneuverBearingDeg);
-  return { ...PLAIN_STEP_END, index: 0, offsetM: 0, maneuver, maneuverBearingDeg, name, isOffPath: true };
+  return { ...DEFAULT_STEP_END, index: 0, offsetM: 0, maneuver, maneuverBearingDeg, name, isOffPath: true };
 }
 
 function describeTurns(rawRoute: RawRoute, line: MeasuredLine): StepEnd[] {
@@ -46,11 +46,11 @@ function describeTurns(rawRoute: RawRoute, line: MeasuredLine): StepEnd[] {
 function describeLeave(line: MeasuredLine, offPathBearingDeg: number, index: number): StepEnd {
   const approachDeg = line.getDirectionDeg(line.totalM - DIRECTION_SAMPLE_M, line.totalM);
   const maneuverBearingDeg = normalizeSignedAngleDeg(offPathBearingDeg - approachDeg);
-  return { ...PLAIN_STEP_END, index, offsetM: line.totalM, maneuver: "leavePath", maneuverBearingDeg };
+  return { ...DEFAULT_STEP_END, index, offsetM: line.totalM, maneuver: "leavePath", maneuverBearingDeg };
 }
 
 /** Condenses `rawRoute` into steps, and adds an off-path leg at each end that it does not reach. */
-export function assembleRoute(rawRoute: RawRoute, from: Coordinates, to: Coordinates): UnwordedRoute {
+export function assembleRoute(rawRoute: RawRoute, from: Coordinates, to: Coordinates): RouteWithoutText {
   const line = measureLine(rawRoute.polyline);
   const lastIndex = rawRoute.polyline.length - 1;
   const [pathStart = from, pathEnd = to] = [rawRoute.polyline[0], rawRoute.polyline[lastIndex]];
@@ -80,7 +80,7 @@ export function assembleRoute(rawRoute: RawRoute, from: Coordinates, to: Coordin
   }
   if (hasMappedLeg && hasEndLeg) stepEnds.push(describeLeave(line, getBearingDeg(pathEnd, to), lastIndex));
   stepEnds.push({
-    ...PLAIN_STEP_END,
+    ...DEFAULT_STEP_END,
     index: hasEndSegment ? lastIndex + 1 : lastIndex,
     offsetM: line.totalM + endLegM,
     maneuver: "arrive",

@@ -124,7 +124,7 @@ export function parseRouteReply(status: number, body: unknown): RawRoute {
 }
 
 /** A reply echoes the requested locations, so only its shape shows that a server ignored `search_cutoff`. */
-export function checkSnapDistances({ polyline }: RawRoute, from: Coordinates, to: Coordinates, limitM: number): void {
+export function assertSnapDistances({ polyline }: RawRoute, from: Coordinates, to: Coordinates, limitM: number): void {
   const [pathStart = from, pathEnd = to] = [polyline[0], polyline[polyline.length - 1]];
   const snapDistanceM = Math.max(getDistanceM(from, pathStart), getDistanceM(pathEnd, to));
   if (snapDistanceM > limitM) {

@@ -1,5 +1,5 @@
 import type { Sample } from "../sample";
-import type { Step } from "./odometer";
+import type { OdometerStep } from "./odometer";
 
 /** Position noise and times rounded to a second dominate distance ÷ time over a shorter interval. */
 const MIN_WINDOW_SEC = 10;
@@ -22,7 +22,7 @@ export function addReportedSpeed(state: MaxSpeed, previous: Sample, sample: Samp
 }
 
 /** Distance ÷ time, for steps that no reported speed describes. */
-export function addStepSpeed(state: MaxSpeed, step: Step): MaxSpeed {
+export function addStepSpeed(state: MaxSpeed, step: OdometerStep): MaxSpeed {
   const windowM = state.windowM + step.lengthM;
   const windowSec = state.windowSec + step.durationSec;
   if (windowSec < MIN_WINDOW_SEC) return { maxSpeedMps: state.maxSpeedMps, windowM, windowSec };

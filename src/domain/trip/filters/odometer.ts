@@ -6,7 +6,7 @@ import { getIntervalSec, MAX_VELOCITY_INTERVAL_SEC, type Sample } from "../sampl
 const MIN_PROGRESS_SPEED_MPS = 0.25;
 const EQUAL_WEIGHT_ACCURACY_M = 7.5;
 
-export interface Step {
+export interface OdometerStep {
   lengthM: number;
   durationSec: number;
 }
@@ -17,7 +17,7 @@ export interface Odometer {
   anchorTimeMs: number;
   /** Reported speed, integrated since `anchor`. Null when a part of that interval has no usable speed. */
   speedIntegralM: number | null;
-  lastStep: Step | null;
+  lastStep: OdometerStep | null;
   countedM: number;
   /** `countedM` and the step in progress. It never decreases. */
   distanceM: number;
@@ -46,7 +46,7 @@ function refineStepM(chordM: number, speedIntegralM: number | null, hAccM: numbe
 }
 
 /** True while the next step can be expected, judging by the pace of `lastStep`. */
-function isStepInProgress(lastStep: Step | null, elapsedSec: number): boolean {
+function isStepInProgress(lastStep: OdometerStep | null, elapsedSec: number): boolean {
   if (!lastStep || lastStep.lengthM < MIN_PROGRESS_SPEED_MPS * lastStep.durationSec) return false;
   return elapsedSec <= 2 * lastStep.durationSec;
 }

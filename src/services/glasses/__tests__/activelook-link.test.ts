@@ -11,7 +11,7 @@ async function launchWithTrip(emulatorOptions?: Partial<GlassesEmulator>) {
 }
 
 /** Compares the picture with that of glasses whose link had no fault. */
-async function expectUndisturbedPicture({ picture }: GlassesEmulator, tripDurationMs: number): Promise<void> {
+async function expectFaultFreePicture({ picture }: GlassesEmulator, tripDurationMs: number): Promise<void> {
   const { app, emulator } = await launchWithTrip();
   await app.advanceTime(tripDurationMs);
 
@@ -47,7 +47,7 @@ describe("chunking", () => {
 
     await app.advanceTime(5000);
 
-    await expectUndisturbedPicture(emulator, 5000);
+    await expectFaultFreePicture(emulator, 5000);
   });
 });
 
@@ -92,7 +92,7 @@ describe("flow control", () => {
     emulator.setFlowControl(false);
     await app.advanceTime(3000);
 
-    await expectUndisturbedPicture(emulator, 93_000);
+    await expectFaultFreePicture(emulator, 93_000);
   });
 });
 
@@ -107,7 +107,7 @@ describe("error recovery", () => {
     await app.advanceTime(4000);
 
     expect(emulator.state.errorCount).toBeGreaterThan(0);
-    await expectUndisturbedPicture(emulator, 4000);
+    await expectFaultFreePicture(emulator, 4000);
   });
 
   it("drops a link whose write is not acknowledged in 5 s", async () => {

@@ -27,7 +27,7 @@ function importBytes(bytes: Uint8Array, overrides: Partial<PickedRegionFile> = {
   return importPickedFile(app, { ...createPickedFile("map.mbtiles", bytes), ...overrides });
 }
 
-function expectFailureWithoutRemains(failure: RegionFailure): void {
+function expectRolledBackImport(failure: RegionFailure): void {
   expect(getImportState()).toEqual({ status: "failed", fileName: "map.mbtiles", failure });
   expect(app.runtime.store.get(installedRegionsAtom)).toEqual([]);
   expect(app.adapters.regionFiles.listFiles()).toEqual([]);
@@ -90,19 +90,19 @@ it.each<[string, RegionFailure, () => Promise<Uint8Array>]>([
 ])("rejects %s as %s", async (_description, expectedFailure, createBytes) => {
   await importBytes(await createBytes());
 
-  expectFailureWithoutRemains(expectedFailure);
+  expectRolledBackImport(expectedFailure);
 });
 
 it("rejects a file one byte above the size limit", async () => {
   await importBytes(HELSINKI_BYTES, { sizeBytes: MAX_REGION_FILE_BYTES + 1 });
 
-  expectFailureWithoutRemains("fileTooLarge");
+  expectRolledBackImport("fileTooLarge");
 });
 
 it("rejects a file that ends before its reported size", async () => {
   await importBytes(HELSINKI_BYTES, { sizeBytes: MAX_REGION_FILE_BYTES });
 
-  expectFailureWithoutRemains("truncated");
+  expectRolledBackImport("truncated");
 });
 
 it("rejects a file that would take the storage reserved for recording", async () => {
@@ -110,7 +110,7 @@ it("rejects a file that would take the storage reserved for recording", async ()
 
   await importBytes(HELSINKI_BYTES);
 
-  expectFailureWithoutRemains("storageFull");
+  expectRolledBackImport("storageFull");
 });
 
 it("reports a file that its provider cannot deliver", async () => {
@@ -118,7 +118,7 @@ it("reports a file that its provider cannot deliver", async () => {
 
   await importBytes(new Uint8Array(), { sizeBytes: 5000 });
 
-  expectFailureWithoutRemains("fileAccess");
+  expectRolledBackImport("fileAccess");
 });
 
 it("closes the picked file after a failure", async () => {
@@ -144,7 +144,7 @@ describe.each(["copying", "checking"])("while %s", (status) => {
 
     await importBytes(HELSINKI_BYTES);
 
-    expectFailureWithoutRemains("storageFull");
+    expectRolledBackImport("storageFull");
   });
 
   it("cancelling leaves no file and no message", async () => {

@@ -3,7 +3,13 @@ import { wordInstruction } from "../word-instruction";
 
 type StepDescription = Parameters<typeof wordInstruction>[1];
 
-const PLAIN_STEP = { maneuver: "left", name: null, exitNumber: null, maneuverBearingDeg: 0, isOffPath: false } as const;
+const DEFAULT_STEP = {
+  maneuver: "left",
+  name: null,
+  exitNumber: null,
+  maneuverBearingDeg: 0,
+  isOffPath: false,
+} as const;
 const PREVIOUS_NAME = "Kaivokatu";
 
 describe.each<[Partial<StepDescription>, string, string]>([
@@ -26,7 +32,7 @@ describe.each<[Partial<StepDescription>, string, string]>([
   [{ isOffPath: true, name: "Bulevardi" }, "Head to Bulevardi", "Siirry reitin alkuun: Bulevardi"],
   [{ maneuver: "arrive", isOffPath: true }, "Arrive at your destination", "Saavut määränpäähän"],
 ])("a step with %j", (fields, expectedEnglish, expectedFinnish) => {
-  const step = { ...PLAIN_STEP, ...fields };
+  const step = { ...DEFAULT_STEP, ...fields };
 
   it(`reads "${expectedEnglish}" in English`, () => {
     expect(wordInstruction(i18n.getFixedT("en"), step, PREVIOUS_NAME)).toBe(expectedEnglish);

@@ -41,9 +41,9 @@ describe("a tile whose first layer is stored uncompressed", () => {
   });
 
   it("is read without the pauses of inflating", async () => {
-    const observedCheckpoint = jest.fn(yieldOrAbort);
+    const yieldOrAbortSpy = jest.fn(yieldOrAbort);
 
-    expect(await readRoutingLayer(storeFirstLayer(tileBytes), observedCheckpoint)).toHaveLength(FEATURE_COUNT);
-    expect(observedCheckpoint).not.toHaveBeenCalled();
+    expect(await readRoutingLayer(storeFirstLayer(tileBytes), yieldOrAbortSpy)).toHaveLength(FEATURE_COUNT);
+    expect(yieldOrAbortSpy).not.toHaveBeenCalled();
   });
 });
