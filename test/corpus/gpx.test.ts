@@ -4,10 +4,10 @@ import { pairs, sum } from "d3-array";
 import { unzipSync } from "fflate";
 import { EARTH_RADIUS_M, getDistanceM } from "@/domain/geo/coordinates";
 import type { TracePoint } from "@/domain/traces/trace";
-import { readTracePoints } from "@/storage/trace-point-repository";
 import { createGpx, createWaypointElement } from "@dev/gpx/sample-gpx";
 import { exportBackup, exportTrace, importFiles } from "@dev/gpx/transfer-files";
-import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { launchApp } from "@dev/simulation/simulated-app";
+import { readAllPoints } from "../read-all-points";
 import { getCorpusPath } from "./corpus-path";
 
 /** The sphere on which the expected lengths were measured. */
@@ -51,12 +51,6 @@ async function importIntoEmptyApp(content: string | Uint8Array) {
   return { app, ...(await importFiles(app, { "file.gpx": content })) };
 }
 
-async function listPoints(app: SimulatedApp, traceId: string): Promise<TracePoint[]> {
-  const points: TracePoint[] = [];
-  await readTracePoints(app.runtime.database, traceId, (page) => void points.push(...page));
-  return points;
-}
-
 function getRawLengthM(points: TracePoint[]): number {
   const lengthM = sum(pairs(points), ([from, to]) => (from.segment === to.segment ? getDistanceM(from, to) : 0));
   return (lengthM * MEAN_EARTH_RADIUS_M) / EARTH_RADIUS_M;
@@ -76,7 +70,7 @@ function countPointsWithGpsBabel(input: Uint8Array): number {
 
 it.each(importableFiles)("stores every point, segment and waypoint of $name", async (file) => {
   const { app, traces, waypointCount } = await importIntoEmptyApp(file.content);
-  const pointLists = await Promise.all(traces.map(({ id }) => listPoints(app, id)));
+  const pointLists = await Promise.all(traces.map(({ id }) => readAllPoints(app, id)));
 
   expect({ pointCount: pointLists.flat().length, waypointCount, lengthM: sum(pointLists, getRawLengthM) }).toEqual({
     pointCount: file.pointCount,
@@ -89,7 +83,7 @@ it.each(corpusFiles.filter((file) => file.pointCount > 0 && file.firstTime))(
   "stores the times of $name",
   async (file) => {
     const { app, traces } = await importIntoEmptyApp(file.content);
-    const points = (await Promise.all(traces.map(({ id }) => listPoints(app, id)))).flat();
+    const points = (await Promise.all(traces.map(({ id }) => readAllPoints(app, id)))).flat();
     const times = points.flatMap(({ ts }) => (ts === null ? [] : new Date(ts).toISOString()));
 
     expect([times[0], times.at(-1)]).toEqual([file.firstTime, file.lastTime]);

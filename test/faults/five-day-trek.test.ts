@@ -2,7 +2,6 @@ import { range } from "d3-array";
 import { glassesStateAtom } from "@/atoms/glasses-atoms";
 import { tripAtom } from "@/atoms/trip-atoms";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
-import { readTracePoints } from "@/storage/trace-point-repository";
 import { findCompleteTrace } from "@/storage/trace-repository";
 import { pairEmulatedGlasses } from "@dev/glasses/pair-emulated-glasses";
 import { exportTrace, importFiles } from "@dev/gpx/transfer-files";
@@ -10,6 +9,7 @@ import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { advanceWalker } from "@dev/simulation/walker";
 import { createLongTrek } from "@dev/traces/long-trek";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
+import { readAllPoints } from "../read-all-points";
 
 /** A divisor of 30. A phone's own rate, 1, takes several minutes. */
 const FIX_INTERVAL_SEC = Number(process.env.TREK_FIX_INTERVAL_SEC ?? 30);
@@ -75,12 +75,6 @@ async function recordTrek(): Promise<Trace> {
   return savedTrace;
 }
 
-async function readPoints({ runtime }: SimulatedApp, traceId: string): Promise<TracePoint[]> {
-  const points: TracePoint[] = [];
-  await readTracePoints(runtime.database, traceId, (page) => void points.push(...page));
-  return points;
-}
-
 jest.setTimeout(120_000 + 1_800_000 / FIX_INTERVAL_SEC);
 
 beforeAll(async () => {
@@ -92,11 +86,11 @@ beforeAll(async () => {
 
 describe("a five-day trek in the background, with timers frozen and no network", () => {
   it("logs every fix of the walking hours", async () => {
-    expect(await readPoints(app, trace.id)).toHaveLength(WALKING_SEC / FIX_INTERVAL_SEC);
+    expect(await readAllPoints(app, trace.id)).toHaveLength(WALKING_SEC / FIX_INTERVAL_SEC);
   });
 
   it("has one segment for each day", async () => {
-    const points = await readPoints(app, trace.id);
+    const points = await readAllPoints(app, trace.id);
 
     expect([...new Set(points.map((point) => point.segment))]).toEqual(range(DAY_COUNT));
   });
@@ -127,7 +121,7 @@ describe("that trek, exported and then imported on another phone", () => {
     const otherApp = await launchApp();
     const traceId = (await importFiles(otherApp, { "trek.gpx": bytes })).traces[0]?.id ?? "";
     importedTrace = await findCompleteTrace(otherApp.runtime.database, traceId);
-    importedPoints = await readPoints(otherApp, traceId);
+    importedPoints = await readAllPoints(otherApp, traceId);
   });
 
   it.each(["distanceM", "durationMs", "ascentM"] as const)("measures the same %s within 1 percent", (total) => {
@@ -135,7 +129,7 @@ describe("that trek, exported and then imported on another phone", () => {
   });
 
   it("keeps each point's segment, time and position", async () => {
-    const points = await readPoints(app, trace.id);
+    const points = await readAllPoints(app, trace.id);
 
     const changedPoints = points.filter(({ segment, ts, lat, lon }, index) => {
       const copy = importedPoints[index];

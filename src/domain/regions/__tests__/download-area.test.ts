@@ -1,22 +1,14 @@
 import { pointToTile } from "@mapbox/tilebelt";
 import { sum } from "d3-array";
 import type { Bounds } from "@/domain/geo/bounds";
+import { WORLD_TILE_SOURCE } from "@dev/map/map-fixtures";
 import { fc } from "@test/seeded-properties";
 import { canSupplyRegion, chooseTileSamples, getDownloadPyramid } from "../download-area";
 import { WORLD_BOUNDS } from "../region-bounds";
 import { countTiles, listTiles, type TilePyramid } from "../tile-pyramid";
 import type { TileSource } from "../tile-source";
 
-const WORLD_SOURCE: TileSource = {
-  urlTemplate: "https://tiles.test/{z}/{x}/{y}",
-  scheme: "xyz",
-  format: "vector",
-  bounds: WORLD_BOUNDS,
-  minZoom: 0,
-  maxZoom: 20,
-  attribution: "",
-  isRoutable: false,
-};
+const WORLD_SOURCE: TileSource = { ...WORLD_TILE_SOURCE, bounds: WORLD_BOUNDS, maxZoom: 20 };
 const HELSINKI_BOUNDS: Bounds = [24.93, 60.16, 24.96, 60.18];
 
 /** Up to 0.2° a side, in any of three copies of the world. */

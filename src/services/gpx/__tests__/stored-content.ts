@@ -1,6 +1,6 @@
 import type { TracePoint } from "@/domain/traces/trace";
-import { readTracePoints } from "@/storage/trace-point-repository";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import { readAllPoints } from "@test/read-all-points";
 
 export const NO_ROWS = { traces: 0, tracePoints: 0, waypoints: 0, stagedWaypoints: 0 };
 
@@ -23,9 +23,7 @@ export async function getOnlyTrace(app: SimulatedApp) {
 }
 
 export async function listPoints(app: SimulatedApp): Promise<TracePoint[]> {
-  const points: TracePoint[] = [];
-  await readTracePoints(app.runtime.database, (await getOnlyTrace(app)).id, (page) => void points.push(...page));
-  return points;
+  return readAllPoints(app, (await getOnlyTrace(app)).id);
 }
 
 /** Runs `action` once, before the first read or write past the start of a file. */

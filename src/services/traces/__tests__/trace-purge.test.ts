@@ -1,10 +1,10 @@
 import { pairs, range } from "d3-array";
 import { tripAtom } from "@/atoms/trip-atoms";
-import { readTracePoints } from "@/storage/trace-point-repository";
 import { PURGE_BATCH_SIZE } from "@/storage/trace-purge";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import type { Snapshot } from "@dev/simulation/simulator";
 import { createStraightPath, storeGeneratedTrace } from "@dev/traces/generate-trace";
+import { readAllPoints } from "@test/read-all-points";
 import { RECOVERY_DELAY_MS } from "../trace-service";
 
 const KEPT_RANGE = { firstSeq: 5000, lastSeq: 5099 };
@@ -95,11 +95,9 @@ describe("trimming a long trace", () => {
   });
 
   it("hides the cut points from readers after process death", async () => {
-    const seqs: number[] = [];
+    const points = await readAllPoints(app, "long");
 
-    await readTracePoints(app.runtime.database, "long", (points) => void seqs.push(...points.map(({ seq }) => seq)));
-
-    expect(seqs).toEqual(range(5000, 5100));
+    expect(points.map(({ seq }) => seq)).toEqual(range(5000, 5100));
   });
 
   it("finishes the purge after process death", async () => {

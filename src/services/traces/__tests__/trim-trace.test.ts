@@ -1,8 +1,8 @@
 import { range, sum } from "d3-array";
 import type { UnmeasuredPoint } from "@/domain/trip/trace-meter";
-import { readTracePoints } from "@/storage/trace-point-repository";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { createStraightPath, generateWalk, insertTrace, measureWalk } from "@dev/traces/generate-trace";
+import { readAllPoints } from "@test/read-all-points";
 
 const START_TIME_MS = Date.UTC(2026, 8, 6, 9);
 
@@ -37,11 +37,9 @@ async function trimWalk(walk?: UnmeasuredPoint[]) {
 
 it("keeps exactly the points in the range", async () => {
   await trimWalk();
-  const seqs: number[] = [];
+  const points = await readAllPoints(app, "walk");
 
-  await readTracePoints(app.runtime.database, "walk", (points) => void seqs.push(...points.map(({ seq }) => seq)));
-
-  expect(seqs).toEqual(range(50, 201));
+  expect(points.map(({ seq }) => seq)).toEqual(range(50, 201));
 });
 
 it("gives the trace the totals of the kept part", async () => {
