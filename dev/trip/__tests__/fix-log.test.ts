@@ -15,3 +15,21 @@ it.each([
     { ts: Date.UTC(2026, 8, 12, 9, 0, 1), lon: 24.09 },
   ]);
 });
+
+describe("a row whose optional fields are empty", () => {
+  const text = "ts,lat,lon,altM,speedMps,courseDeg,hAccM,vAccM\r\n1970-01-01T00:00:01Z,60,25,0,,,,\r\n";
+
+  it("has null for each unknown value", () => {
+    expect(parseFixLog(text)).toEqual([
+      { ts: 1000, lat: 60, lon: 25, altM: 0, speedMps: null, courseDeg: null, hAccM: expect.any(Number), vAccM: null },
+    ]);
+  });
+
+  it("has an hAccM of 5 m", () => {
+    expect(parseFixLog(text)[0]?.hAccM).toBe(5);
+  });
+});
+
+it("names the missing columns", () => {
+  expect(() => parseFixLog("time,lat\n1,2")).toThrow("fix log lacks the columns ts, lon");
+});

@@ -24,7 +24,7 @@ function writeGpx(pointFields: Partial<TracePoint>[], name = "Trek"): string {
   return formatTrackStart({ name } as Trace, "standard") + createPointFormatter("standard")(points) + TRACK_END;
 }
 
-it("writes one trk with a trkseg per segment, ele before time, and no missing value", () => {
+it("writes the expected document for a trace of two segments", () => {
   const ts = Date.UTC(2026, 8, 12, 10);
 
   expect(

@@ -66,19 +66,19 @@ it.each([1, 30])("ignores a 200 m spike that lasts %d fixes", (fixCount) => {
   expect(measureFixes(fixes)).toMatchObject({ ascentM: 0, descentM: 0, altMaxM: 400 });
 });
 
-it("forgets a wrong first altitude", () => {
+it("discards a wrong first altitude", () => {
   const fixes = addAltitudeError(generateFixes([createLeg(1000, 5)]), (second) => (second === 0 ? -150 : 0));
 
   expect(measureFixes(fixes)).toMatchObject({ ascentM: 0, altMinM: 400 });
 });
 
-it("forgets a cached altitude that the phone repeats at the start", () => {
+it("discards a cached altitude that the phone repeats at the start", () => {
   const fixes = addAltitudeError(generateFixes([createLeg(1000, 5)]), (second) => (second < 70 ? -65 : 0));
 
   expect(measureFixes(fixes)).toMatchObject({ ascentM: 0, altMinM: 400 });
 });
 
-it("forgets how the altitude converged while the user waited at the start", () => {
+it("adds no ascent while the altitude converges during a wait at the start", () => {
   const fixes = generateFixes([{ durationSec: 120, speedMps: 0 }, createLeg(200, 5)]);
 
   expect(measureFixes(addAltitudeError(fixes, (second) => Math.min(0, second - 60))).ascentM).toBe(0);

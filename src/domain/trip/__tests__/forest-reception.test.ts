@@ -7,11 +7,12 @@ describe("the 95th percentile of error under forest reception", () => {
     expect(measureForestErrors(FOREST_WALKS.straight, SEED_COUNT).distanceM).toBeLessThan(40);
   });
 
-  it("is within 12 percent of distance and 8 percent of ascent on a climb at 1.5 km/h", () => {
-    const errors = measureForestErrors(FOREST_WALKS.slowClimb, SEED_COUNT);
+  it("is within 12 percent of the distance on a climb at 1.5 km/h", () => {
+    expect(measureForestErrors(FOREST_WALKS.slowClimb, SEED_COUNT).distanceM).toBeLessThan(0.12 * 1000);
+  });
 
-    expect(errors.distanceM).toBeLessThan(0.12 * 1000);
-    expect(errors.ascentM).toBeLessThan(0.08 * 350);
+  it("is within 8 percent of the ascent on a climb at 1.5 km/h", () => {
+    expect(measureForestErrors(FOREST_WALKS.slowClimb, SEED_COUNT).ascentM).toBeLessThan(0.08 * 350);
   });
 
   it("is within 25 m in a 30-minute rest", () => {

@@ -80,7 +80,7 @@ describe("pairing", () => {
     expect(transport.isConnected).toBe(false);
   });
 
-  it("gives up on glasses that do not answer in 15 s", async () => {
+  it("times out when the glasses do not connect in 15 s", async () => {
     const { app, store, transport } = await launchWithoutGlasses();
     transport.connectDelayMs = Infinity;
     await pairEmulatedGlasses(app);
@@ -106,7 +106,7 @@ describe("pairing", () => {
 });
 
 describe("launch", () => {
-  it("leaves Bluetooth alone when no glasses are paired, so that iOS shows no prompt", async () => {
+  it("does not access Bluetooth when no glasses are paired, so that iOS shows no prompt", async () => {
     const accessBluetooth = jest.fn();
 
     await launchApp({
@@ -158,7 +158,7 @@ describe("forgetting", () => {
     expect(connect).not.toHaveBeenCalled();
   });
 
-  it("lasts over a relaunch", async () => {
+  it("persists across a relaunch", async () => {
     const { app } = await launchWithGlasses();
 
     app.runtime.glasses.forgetGlasses();

@@ -57,7 +57,7 @@ it("reports a share sheet that does not open", async () => {
   expect(app.runtime.store.get(transferAtom)).toEqual({ type: "exportFailure", step: "share", traceId });
 });
 
-it("says so when there is nothing to export", async () => {
+it("shows a notice when there is nothing to export", async () => {
   const app = await launchApp();
 
   await app.runtime.gpx.exportAll();
@@ -72,14 +72,20 @@ describe.each(["exportTrace", "exportAll"] as const)("%s of a long trace", (comm
     ({ app, traceId } = await launchWithTrace(createTrackElement(3000)));
   });
 
-  it("reports a failed write, and deletes the partial file instead of sharing it", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
-    app.adapters.traceFiles.freeByteCount = 60_000;
+  describe("when a write fails", () => {
+    beforeEach(async () => {
+      jest.spyOn(console, "warn").mockImplementation();
+      app.adapters.traceFiles.freeByteCount = 60_000;
+      await app.runtime.gpx[command](traceId);
+    });
 
-    await app.runtime.gpx[command](traceId);
+    it("reports the failure", () => {
+      expect(app.runtime.store.get(transferAtom)).toMatchObject({ type: "exportFailure", step: "write" });
+    });
 
-    expect(app.runtime.store.get(transferAtom)).toMatchObject({ type: "exportFailure", step: "write" });
-    expect(app.adapters.traceFiles).toMatchObject({ sharedFiles: [], openFileCount: 0 });
+    it("deletes the partial file instead of sharing it", () => {
+      expect(app.adapters.traceFiles).toMatchObject({ sharedFiles: [], openFileCount: 0 });
+    });
   });
 
   it("shares nothing after cancelling", async () => {

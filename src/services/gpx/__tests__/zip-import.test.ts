@@ -55,13 +55,20 @@ it("imports a Zip64 archive with a comment, written by Python's zipfile", async 
   expect((await importFiles(app, { "trek.zip": zip })).waypointCount).toBe(1);
 });
 
-it("names the entry that fails, and stores none of the others", async () => {
+describe("a zip with one truncated entry", () => {
   const zip = zipSync({ "1.gpx": FIRST_DAY, "later/2.gpx": SECOND_DAY.subarray(0, -10) });
 
-  expect((await importFiles(app, { "trek.zip": zip })).failures).toMatchObject([
-    { fileName: "2.gpx", code: "truncated" },
-  ]);
-  expect(await countRows(app)).toEqual(NO_ROWS);
+  it("fails with that entry's name", async () => {
+    const { failures } = await importFiles(app, { "trek.zip": zip });
+
+    expect(failures).toMatchObject([{ fileName: "2.gpx", code: "truncated" }]);
+  });
+
+  it("stores none of the other entries", async () => {
+    await importFiles(app, { "trek.zip": zip });
+
+    expect(await countRows(app)).toEqual(NO_ROWS);
+  });
 });
 
 it("refuses a zip that is cut off after a whole entry", async () => {

@@ -24,7 +24,7 @@ describe("live values", () => {
     expect(store.get(gpsStatusAtom)).toEqual({ state: "waiting" });
   });
 
-  it("come from no weak fix, whose accuracy is still shown", async () => {
+  it("exclude a weak fix, whose accuracy is still shown", async () => {
     const { app, store } = await launchWithRequest("foreground");
     app.walker.hAccM = 80;
 
@@ -34,7 +34,7 @@ describe("live values", () => {
     expect(store.get(gpsStatusAtom)).toEqual({ state: "weak", hAccM: 80 });
   });
 
-  it("come from no cached fix, which is still the last known one", async () => {
+  it("exclude a cached fix, which is still the last known one", async () => {
     const { runtime, adapters } = await launchApp();
     runtime.location.requestUpdates("foreground");
     const cachedFix = createFix({ ts: adapters.clock.getTimeMs() - 600_000 });
@@ -62,7 +62,7 @@ it.each([
   expect(listener).toHaveBeenCalledTimes(expectedCount);
 });
 
-it("remembers the last known fix after a restart", async () => {
+it("restores the last known fix after a relaunch", async () => {
   const { app, store } = await launchWithRequest("foreground");
   await app.walkStraight(20);
   app.adapters.device.setAppActive(false);

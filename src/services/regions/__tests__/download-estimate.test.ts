@@ -72,7 +72,7 @@ describe("estimateDownload", () => {
     expect(await estimateArea()).toEqual({ status: "failed", failure: "outsideCoverage" });
   });
 
-  it("gives up on a stalled server after 10 s", async () => {
+  it("times out after 10 s when the server stalls", async () => {
     source.remainingTileCount = 0;
     const estimate = estimateArea();
     await app.adapters.clock.yieldToEventLoop();

@@ -78,7 +78,7 @@ it.each([204, 404])("treats status %d as an empty tile", async (status) => {
   expect(getRegions()).toMatchObject([{ name: "Sarek" }]);
 });
 
-it("does not take tiles for empty when the server has lost the whole map", async () => {
+it("does not treat status 404 as an empty tile when the TileJSON is missing too", async () => {
   await startFaultyDownload((request) => {
     source.tileJson = null;
     return replyWithStatus(404)(request);
@@ -137,7 +137,7 @@ it("keeps the screen awake only while it runs", async () => {
   expect(app.adapters.device.keepAwakeCount).toBe(0);
 });
 
-it("leaves nothing behind when it is cancelled", async () => {
+it("removes the download completely when it is cancelled", async () => {
   await app.runtime.regions.deleteRegion(await startFaultyDownload());
 
   expect(app.adapters.regionFiles.listFiles()).toEqual([]);

@@ -62,13 +62,13 @@ describe("joining ways", () => {
     expectLengthM(await createRouter([west, east]).routeLongTrail(), 5000);
   });
 
-  it("invents no junction where regions overlap", async () => {
+  it("adds no junction where regions overlap", async () => {
     const route = await createRouter([createRegionTiles([longTrail]), createRegionTiles([longTrail])]).routeLongTrail();
 
     expect(route.steps).toHaveLength(1);
   });
 
-  it("invents no junction where regions hold overlapping parts of one way", async () => {
+  it("adds no junction where regions hold overlapping parts of one way", async () => {
     const createPart = (startM: number, endM: number) =>
       createRegionTiles([
         createWay({}, ...range(startM, endM + 1, 100).map((eastM): Position => [eastM, eastM % 200])),
@@ -170,7 +170,7 @@ describe("loading tiles", () => {
     expect(readTile).not.toHaveBeenCalled();
   });
 
-  it("forgets the tiles of a deleted region", async () => {
+  it("evicts the tiles of a deleted region", async () => {
     const { routeLongTrail, store } = createObservedRouter();
     await routeLongTrail();
 

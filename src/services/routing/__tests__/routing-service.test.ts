@@ -64,14 +64,14 @@ describe("the server", () => {
     expect(server.routeRequests).toHaveLength(1);
   });
 
-  it("is not asked about a walk that is too difficult", async () => {
+  it("receives no request for a walk that is too difficult", async () => {
     const { requestRoute, network } = createService();
 
     await expect(requestRoute(ON_ALPINE_PATH)).rejects.toMatchObject({ failure: "tooDifficult" });
     expect(network.requests).toEqual([]);
   });
 
-  it("is not asked about a cancelled walk", async () => {
+  it("receives no request for a cancelled walk", async () => {
     const { requestRoute, network } = createService();
 
     await expect(requestRoute(ON_PATH, "walk", AbortSignal.abort())).rejects.toThrow("signal aborted");
@@ -111,10 +111,18 @@ it("reports a missing address for a walk outside the regions", async () => {
   await expect(requestRoute(OUTSIDE_REGION)).rejects.toMatchObject({ failure: "notConfigured" });
 });
 
-it("reports a damaged tile as no route, and logs the cause", async () => {
-  const logWarning = jest.spyOn(console, "warn").mockImplementation();
-  const { requestRoute } = createService({ routerUrl: "", readTile: async () => new Uint8Array(40).fill(0x1f) });
+describe("a damaged tile", () => {
+  const options = { routerUrl: "", readTile: async () => new Uint8Array(40).fill(0x1f) };
 
-  await expect(requestRoute(ON_PATH)).rejects.toMatchObject({ failure: "noRoute" });
-  expect(logWarning).toHaveBeenCalledTimes(1);
+  beforeEach(() => void jest.spyOn(console, "warn").mockImplementation());
+
+  it("is reported as noRoute", async () => {
+    await expect(createService(options).requestRoute(ON_PATH)).rejects.toMatchObject({ failure: "noRoute" });
+  });
+
+  it("is logged once", async () => {
+    await Promise.allSettled([createService(options).requestRoute(ON_PATH)]);
+
+    expect(console.warn).toHaveBeenCalledTimes(1);
+  });
 });

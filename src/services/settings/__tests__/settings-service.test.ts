@@ -1,5 +1,5 @@
 import { settingsAtom } from "@/atoms/settings-atoms";
-import { DEFAULT_SETTINGS, parseServerUrl } from "@/domain/settings/settings";
+import { DEFAULT_SETTINGS } from "@/domain/settings/settings";
 import { launchApp } from "@dev/simulation/simulated-app";
 
 async function loadSettings(storedText: string) {
@@ -50,13 +50,3 @@ it.each([{ logIntervalSec: 0 }, { logIntervalSec: 31 }, { autoPauseKmh: 0.4 }, {
     await expect(runtime.settings.updateSettings(changes)).rejects.toThrow(Object.keys(changes).join());
   },
 );
-
-it.each([
-  [" router.test/api\n", "https://router.test/api"],
-  ["Http://localhost:8002", "http://localhost:8002"],
-  ["", ""],
-  ["file:///maps/tiles.json", null],
-  ["my server", null],
-])("reads the server address %j as %j", (text, expectedUrl) => {
-  expect(parseServerUrl(text)).toBe(expectedUrl);
-});

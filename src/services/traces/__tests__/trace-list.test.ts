@@ -97,7 +97,7 @@ describe("renaming", () => {
     await expect(app.runtime.traces.renameTrace("june", "ä".repeat(length))).rejects.toThrow(RangeError);
   });
 
-  it("does not bring a deleted trace back", async () => {
+  it("does not restore a deleted trace", async () => {
     await Promise.all([app.runtime.traces.deleteTrace("june"), app.runtime.traces.renameTrace("june", "Ylläs")]);
 
     expect(await listTraceIds()).not.toContain("june");

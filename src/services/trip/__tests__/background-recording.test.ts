@@ -52,12 +52,17 @@ describe("with foreground-only permission", () => {
     return app;
   }
 
-  it("leaves the time in the background out, and continues in a new segment", async () => {
+  it("excludes the time in the background from the totals", async () => {
     const app = await walkInBackground(100);
-
     await app.walkStraight(100);
 
     expect(getTrip(app)).toMatchObject({ distanceM: expect.closeTo(200), movingMs: 144_000 });
+  });
+
+  it("continues in a new segment on return", async () => {
+    const app = await walkInBackground(100);
+    await app.walkStraight(100);
+
     expect((await readPoints(app)).at(-1)?.segment).toBe(1);
   });
 
@@ -67,7 +72,7 @@ describe("with foreground-only permission", () => {
     expect(app.runtime.store.get(tripInterruptionAtom)).toEqual({ cause: "foregroundOnly", gapMs: 72_000 });
   });
 
-  it("does not report a moment behind a system dialog", async () => {
+  it("does not report a suspension of 2 s, as a system dialog causes", async () => {
     const app = await walkInBackground(3);
 
     expect(app.runtime.store.get(tripInterruptionAtom)).toBeNull();

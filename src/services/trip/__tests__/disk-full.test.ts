@@ -19,10 +19,15 @@ async function freeDisk(app: SimulatedApp): Promise<void> {
   await app.advanceTime(5000);
 }
 
-it("reports the failure and keeps measuring", async () => {
+it("reports the failed write", async () => {
   const app = await walkUntilDiskIsFull();
 
   expect(app.runtime.store.get(hasWriteFailedAtom)).toBe(true);
+});
+
+it("keeps measuring while no point can be written", async () => {
+  const app = await walkUntilDiskIsFull();
+
   expect(getTrip(app)).toMatchObject({ distanceM: expect.closeTo(200), pointCount: 15 });
 });
 
@@ -52,7 +57,7 @@ it("writes a fix that arrives during the retry", async () => {
   expect((await readPoints(app)).at(-1)?.ts).toBe(clock.getTimeMs());
 });
 
-it("says that a trace is saved only once it is", async () => {
+it("shows the saved notice only after the trace is committed", async () => {
   const app = await walkUntilDiskIsFull();
 
   await app.runtime.trip.runCommand("stop");

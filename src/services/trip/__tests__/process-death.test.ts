@@ -71,7 +71,7 @@ it("continues the same trace in a new segment, without the gap", async () => {
 });
 
 describe("the interruption", () => {
-  it("gives the length of the gap, also after a launch that nobody saw", async () => {
+  it("gives the length of the gap, also after a headless launch", async () => {
     const headlessApp = await (await startWalk()).relaunchApp(20 * MINUTE_MS);
 
     const { runtime } = await headlessApp.relaunchApp();

@@ -40,7 +40,7 @@ describe("a tile whose first layer is stored uncompressed", () => {
     expect(gunzipSync(storeFirstLayer(tileBytes)).equals(tileBytes)).toBe(true);
   });
 
-  it("is read without the pauses of inflating", async () => {
+  it("is read without inflating or yielding", async () => {
     const yieldOrAbortSpy = jest.fn(yieldOrAbort);
 
     expect(await readRoutingLayer(storeFirstLayer(tileBytes), yieldOrAbortSpy)).toHaveLength(FEATURE_COUNT);

@@ -68,7 +68,7 @@ describe("condensing", () => {
   it.each([
     [19, ["arrive"]],
     [21, ["left", "right", "arrive"]],
-  ])("makes of opposite turns %i m apart the steps %j", (lengthM, expectedManeuvers) => {
+  ])("condenses opposite turns %i m apart into the steps %j", (lengthM, expectedManeuvers) => {
     expect(listManeuvers(100, { turnDeg: -90, lengthM }, { turnDeg: 90, lengthM: 100 })).toEqual(expectedManeuvers);
   });
 

@@ -46,7 +46,7 @@ it("rejects every single-bit error that zlib, which MapLibre uses, would throw o
 it.each([
   ["a compressed", COMPRESSED_TILE_DATA],
   ["an uncompressed", VECTOR_TILE_DATA],
-])("rejects %s tile that is cut short", async (_description, data) => {
+])("rejects %s tile that is truncated", async (_description, data) => {
   await fc.assert(
     fc.asyncProperty(fc.integer({ min: 1, max: data.length - 1 }), async (length) => {
       await expect(verifyVectorTile(data.slice(0, length))).rejects.toMatchObject({ failure: "damaged" });
@@ -60,7 +60,7 @@ it("rejects a small tile that decompresses beyond the size limit", async () => {
   });
 });
 
-it("offers to yield while it decompresses a large tile", async () => {
+it("calls yieldIfDue while it decompresses a large tile", async () => {
   const points = range(3000).map((index) => ({
     layerName: "poi",
     lat: 1,

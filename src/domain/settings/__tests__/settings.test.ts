@@ -1,0 +1,11 @@
+import { parseServerUrl } from "../settings";
+
+it.each([
+  [" router.test/api\n", "https://router.test/api"],
+  ["Http://localhost:8002", "http://localhost:8002"],
+  ["", ""],
+  ["file:///maps/tiles.json", null],
+  ["my server", null],
+])("reads the server address %j as %j", (text, expectedUrl) => {
+  expect(parseServerUrl(text)).toBe(expectedUrl);
+});
