@@ -67,14 +67,11 @@ function replaceAxisLabels(text: string): string {
     .trim();
 }
 
-/** Decimal degrees, degrees and minutes, or DMS. Without hemisphere letters, latitude comes first. */
-export function parseAngles(upperCaseText: string): ParsedCoordinates | null {
-  const text = replaceDecimalCommas(replaceAxisLabels(upperCaseText));
-  const isPostcodeOrRoadNumber = /^[NSEW]?\s?\d+(?:[ -]\d+)?$/.test(text);
-  if (!/^[\d\sNSEW.,;/°'"+-]+$/.test(text) || !/\d/.test(text) || /[NSEW]{2}/.test(text) || isPostcodeOrRoadNumber)
-    return null;
-
-  const [first, second] = /\.\d*\./.test(text) ? [] : splitPair(text).map(parseAngle);
+function parseAnglePair(text: string): ParsedCoordinates {
+  const hasRepeatedPoint = /\.\d*\./.test(text);
+  // Such a dash can be a separator or a minus sign.
+  const hasAmbiguousDash = /\d-|-\s/.test(text);
+  const [first, second] = hasRepeatedPoint || hasAmbiguousDash ? [] : splitPair(text).map(parseAngle);
   if (!first || !second || (first.axis !== null && first.axis === second.axis)) return { error: "ambiguous" };
 
   const [lat, lon] =
@@ -82,4 +79,17 @@ export function parseAngles(upperCaseText: string): ParsedCoordinates | null {
       ? [second.valueDeg, first.valueDeg]
       : [first.valueDeg, second.valueDeg];
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { coordinates: { lat, lon } } : { error: "outOfRange" };
+}
+
+/** Decimal degrees, degrees and minutes, or DMS. Without hemisphere letters, latitude comes first. */
+export function parseAngles(upperCaseText: string): ParsedCoordinates | null {
+  const text = replaceDecimalCommas(replaceAxisLabels(upperCaseText));
+  const hasWords = /[^\d\sNSEW.,;/°'"+-]|[NSEW]{2}/.test(text);
+  const isPostcodeOrRoadNumber = /^[NSEW]?\s?\d+(?:[ -]\d+)?$/.test(text);
+  if (hasWords || isPostcodeOrRoadNumber) return null;
+
+  const result = parseAnglePair(text);
+  // At most two integers, as in the street address "100 N 200 E".
+  const canBeAddress = !/[.°]/.test(text) && (text.match(NUMBER_PATTERN)?.length ?? 0) <= 2;
+  return "error" in result && (canBeAddress || !/\d/.test(text)) ? null : result;
 }

@@ -11,7 +11,7 @@ const MAX_ZONE_NUMBER = 60;
 const MAX_EASTING_M = 1_000_000;
 
 /** Metres, optionally grouped in thousands. P and I are the Finnish letters for north and east. */
-const METRES = String.raw`(\d{4,8}|(?:\d )?\d{2,3} \d{3})([.,]\d{1,3})? ?M?`;
+const METRES = String.raw`(\d{4,8}|(?:\d )?\d{2,3} \d{3})(\.\d+|,\d{1,3})? ?M?`;
 const GRID_POINT_PATTERN = new RegExp(`^([NEPIXY])? ?${METRES} ?([NE])?[ ,;/]+[NEPIXY]? ?${METRES} ?[NE]?$`);
 
 function isInsideBand({ lat }: Coordinates, band: string): boolean {

@@ -1,0 +1,40 @@
+import { parseAngles } from "./parse-angles";
+import { parseTm35fin } from "./parse-grids";
+import type { ParsedCoordinates } from "./parsed-coordinates";
+
+/** Google Maps' and Apple Maps' parameters, in order of precedence. */
+const POSITION_PARAMETERS = ["destination", "daddr", "coordinate", "query", "q", "ll"];
+
+/** In a URL a comma always separates, and a third number is the altitude. */
+function parseUrlPair(text: string): ParsedCoordinates | null {
+  const [, lat, lon] = /^ ?(-?[\d.]+)(?:,|%2C) ?(-?[\d.]+)(?:,-?[\d.]+)?$/i.exec(text) ?? [];
+  return lat && lon ? parseAngles(`${lat}°; ${lon}°`) : null;
+}
+
+/** RFC 5870, and Android's `geo:0,0?q=lat,lon(label)`. Other text may precede the URL, as in a shared position. */
+export function parseGeoUrl(text: string): ParsedCoordinates | null {
+  const [, path = "", queryString] = /geo:([^;?]*)[^?]*\??(.*)$/i.exec(text) ?? [];
+  const query = new URLSearchParams(queryString).get("q") ?? "";
+  const [, queryPair = "", queryLabel] = /^(.*?)\s*(?:\((.*)\))?$/.exec(query) ?? [];
+
+  const queryResult = parseUrlPair(queryPair);
+  if (queryResult) return { ...queryResult, ...(queryLabel && { label: queryLabel }) };
+  const isPlaceholder = /^[0.]+,[0.]+$/.test(path);
+  const pathResult = isPlaceholder ? null : parseUrlPair(path);
+  return pathResult && { ...pathResult, ...(query && { label: queryLabel ?? query }) };
+}
+
+/** The marker in a web map's link. Google's `@lat,lon` and OpenStreetMap's `#map` give only the view's centre. */
+export function parseMapUrl(text: string): ParsedCoordinates | null {
+  const [url, path = "", queryString] = /https?:\/\/([^\s?#]*)\??([^\s#]*)/i.exec(text) ?? [];
+  if (!url) return null;
+
+  const parameters = new URLSearchParams(queryString);
+  const getParameter = (name: string) => parameters.get(name) ?? "";
+  const [, markerLat = "", markerLon = ""] = /^.*!3d([-\d.]+)!4d([-\d.]+)/.exec(path) ?? [];
+  const googleMarker = parseUrlPair(`${markerLat},${markerLon}`);
+  const openStreetMapMarker = parseUrlPair(`${getParameter("mlat")},${getParameter("mlon")}`);
+  const karttapaikkaMarker = parseTm35fin(`N ${getParameter("n")} E ${getParameter("e")}`);
+  const parameterMarker = POSITION_PARAMETERS.map(getParameter).map(parseUrlPair).find(Boolean);
+  return googleMarker ?? openStreetMapMarker ?? karttapaikkaMarker ?? parameterMarker ?? { error: "unreadableLink" };
+}
