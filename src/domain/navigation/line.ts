@@ -42,6 +42,10 @@ export function getLastVertex(vertices: readonly LineVertex[]): LineVertex {
   return getVertex(vertices, vertices.length - 1);
 }
 
+export function getLineLengthM(vertices: readonly LineVertex[]): number {
+  return getLastVertex(vertices).progressM;
+}
+
 /** The index of the first vertex beyond `progressM`, or the vertex count when there is none. */
 export function findNextVertexIndex(vertices: readonly LineVertex[], progressM: number): number {
   return progressBisector.right(vertices, progressM);

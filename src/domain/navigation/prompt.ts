@@ -32,11 +32,15 @@ function findTurnPrompt(plan: GuidancePlan, navState: NavState, fix: Fix, turn: 
 
   const subject = `turn-${stepIndex}`;
   const nowDistanceM = getLeadDistanceM(NOW, fix);
+  const isShortLeg = (step: Step) => step.distanceM <= 2 * nowDistanceM;
   if (distToStepM <= nowDistanceM && turn.maneuver !== "arrive") {
     const nextTurn = findTurn(plan, stepIndex + 1);
-    const closeNextTurn = nextTurn && nextTurn.distanceM <= 2 * nowDistanceM ? nextTurn : null;
+    const closeNextTurn = nextTurn && isShortLeg(nextTurn) ? nextTurn : null;
     return { kind: "turnNow", subject, urgency: URGENCY.now, turn, closeNextTurn };
   }
+  // It was announced with the previous turn, and its final prompt would interrupt another announcement.
+  if (stepIndex > 0 && isShortLeg(turn)) return null;
+
   const nearDistanceM = getLeadDistanceM(NEAR, fix);
   const isNear = distToStepM <= nearDistanceM && turn.distanceM > 2 * nearDistanceM;
   return { kind: "turnAhead", subject, urgency: isNear ? URGENCY.near : URGENCY.far, turn, distanceM: distToStepM };

@@ -1,6 +1,7 @@
 import { max } from "d3-array";
 import { createPlan, type GuidancePlan } from "./guidance-plan";
 import { appendVertex, findNextVertexIndex, getVertex, interpolateVertex, type LineVertex } from "./line";
+import type { Projection } from "./line-index";
 import { createLegs } from "./trace-plan";
 
 /** Two passes this close are the same path, as far as a receiver can tell. */
@@ -9,7 +10,19 @@ const SAME_PATH_DISTANCE_M = 10;
 /** A shorter return to the same spot can be a switchback, which must not be cut. */
 const MIN_SIDE_TRIP_M = 300;
 
+/** At the user's own position, a short return is more likely a turn back than a switchback. */
+const MIN_TURN_BACK_M = 50;
+
+/** The legs of so long a switchback are farther apart than this, while a receiver's error has had time to change. */
+const LONG_SIDE_TRIP = { minLengthM: 600, samePathDistanceM: 20 };
+
 const VERTICES_PER_SLICE = 200;
+
+function isSideTrip(start: LineVertex, { progressM, offsetM }: Projection): boolean {
+  const lengthM = progressM - start.progressM;
+  if (lengthM >= LONG_SIDE_TRIP.minLengthM) return offsetM <= LONG_SIDE_TRIP.samePathDistanceM;
+  return offsetM <= SAME_PATH_DISTANCE_M && lengthM >= (start.progressM === 0 ? MIN_TURN_BACK_M : MIN_SIDE_TRIP_M);
+}
 
 /** Leaves out each part of a trace that returns to where it began, so that the way back does not repeat a summit. */
 export async function removeSideTrips(
@@ -22,9 +35,9 @@ export async function removeSideTrips(
   /** The last point at which the recorded line comes back to `vertex`. */
   function findReturnPoint(vertex: LineVertex): LineVertex | null {
     const returnsM = lineIndex
-      .findProjections(vertex, SAME_PATH_DISTANCE_M)
+      .findProjections(vertex, LONG_SIDE_TRIP.samePathDistanceM)
+      .filter((projection) => isSideTrip(vertex, projection))
       .map(({ progressM }) => progressM)
-      .filter((progressM) => progressM - vertex.progressM >= MIN_SIDE_TRIP_M)
       .filter((progressM) => !gapEndIndices.has(findNextVertexIndex(vertices, progressM)));
     const lastReturnM = max(returnsM);
     return lastReturnM === undefined ? null : interpolateVertex(vertices, lastReturnM);

@@ -2,11 +2,13 @@ import { normalizeBearingDeg, normalizeSignedAngleDeg } from "@/domain/geo/angle
 import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import { getStepEnd, type GuidancePlan, isOffPathStep } from "./guidance-plan";
-import { interpolateVertex } from "./line";
+import { getLineLengthM, interpolateVertex } from "./line";
 import type { NavState } from "./nav-state";
 
 /** Far enough that a few metres of position error do not swing the arrow. */
 const LOOK_AHEAD_M = 30;
+
+const LINE_END_TOLERANCE_M = 1;
 
 /** Below this speed, a receiver's course is noise. */
 const MIN_COURSE_SPEED_MPS = 0.5;
@@ -21,23 +23,19 @@ export interface Target {
 }
 
 export function getTarget(plan: GuidancePlan, navState: NavState, position: Coordinates): Target {
-  const { stepIndex, progressM, distToStepM } = navState;
-  if (navState.state === "offRoute") {
-    const point = interpolateVertex(plan.vertices, progressM);
-    return { reason: "offRoute", bearingDeg: getBearingDeg(position, point), distanceM: getDistanceM(position, point) };
+  const { stepIndex, progressM, distToStepM, direction } = navState;
+
+  function createTarget(reason: Target["reason"], point: Coordinates): Target {
+    return { reason, bearingDeg: getBearingDeg(position, point), distanceM: getDistanceM(position, point) };
   }
-  if (isOffPathStep(plan, stepIndex)) {
-    return {
-      reason: plan.kind === "straightLine" ? "straightLine" : "offPath",
-      bearingDeg: getBearingDeg(position, getStepEnd(plan, stepIndex)),
-      distanceM: distToStepM,
-    };
-  }
-  return {
-    reason: navState.direction.isWrongWay ? "wrongWay" : "followLine",
-    bearingDeg: getBearingDeg(position, interpolateVertex(plan.vertices, progressM + LOOK_AHEAD_M)),
-    distanceM: distToStepM,
-  };
+
+  if (navState.state === "offRoute") return createTarget("offRoute", interpolateVertex(plan.vertices, progressM));
+  const hasReachedLineEnd = getLineLengthM(plan.vertices) - direction.turningPointM < LINE_END_TOLERANCE_M;
+  if (plan.kind === "straightLine" || hasReachedLineEnd) return createTarget("straightLine", plan.destination);
+  if (isOffPathStep(plan, stepIndex)) return createTarget("offPath", getStepEnd(plan, stepIndex));
+
+  const pointAhead = interpolateVertex(plan.vertices, progressM + LOOK_AHEAD_M);
+  return { ...createTarget(direction.isWrongWay ? "wrongWay" : "followLine", pointAhead), distanceM: distToStepM };
 }
 
 /** Null while standing still. */

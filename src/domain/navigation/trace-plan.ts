@@ -12,6 +12,9 @@ const ASCENT_RESOLUTION_M = 10;
 /** Nothing is known of the way between two segments that are farther apart than this. */
 const MIN_GAP_M = 100;
 
+/** Walking about within this distance of the end, as in a car park, need not be repeated in order to arrive. */
+const END_AREA_RADIUS_M = 30;
+
 export type TraceDirection = "forward" | "reverse";
 
 interface TracePlanBuilder {
@@ -31,6 +34,15 @@ function reverseVertices(vertices: readonly LineVertex[]): LineVertex[] {
       ascentM: end.ascentM - ascentM,
     }))
     .reverse();
+}
+
+/** The line leads straight to its end from where it enters the end's area for the last time. */
+function straightenEnd(vertices: readonly LineVertex[]): LineVertex[] {
+  const end = getLastVertex(vertices);
+  const entryIndex = vertices.findLastIndex((vertex) => getSegmentLengthM(vertex, end) > END_AREA_RADIUS_M) + 1;
+  const keptVertices = vertices.slice(0, entryIndex + 1);
+  if (keptVertices.length < vertices.length) appendVertex(keptVertices, end, end.ascentM);
+  return keptVertices;
 }
 
 /** A gap runs from the vertex before its end index to that index. */
@@ -78,10 +90,10 @@ export function createTracePlanBuilder(direction: TraceDirection): TracePlanBuil
     },
     buildPlan(label) {
       if (vertices.length < 2) return null;
-      const planVertices = isReversed ? reverseVertices(vertices) : vertices;
+      const planVertices = straightenEnd(isReversed ? reverseVertices(vertices) : vertices);
       const planGaps = isReversed ? gapEndIndices.map((index) => vertices.length - index).reverse() : gapEndIndices;
       const { lat, lon } = getLastVertex(planVertices);
-      const steps = createLegs(planGaps, vertices.length - 1);
+      const steps = createLegs(planGaps, planVertices.length - 1);
       return createPlan(
         { kind: "trace", destination: { label, lat, lon, source: "trace" }, travelMode: "walk", steps },
         planVertices,

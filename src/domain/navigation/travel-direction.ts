@@ -1,5 +1,8 @@
+import { getSegmentLengthM, interpolateVertex, type LineVertex } from "./line";
+
 const WRONG_WAY_DISTANCE_M = 40;
 const RECOVERY_DISTANCE_M = 15;
+const MIN_JUMP_M = 15;
 
 export interface TravelDirection {
   isWrongWay: boolean;
@@ -11,6 +14,15 @@ export function createTravelDirection(progressM: number): TravelDirection {
   return { isWrongWay: false, turningPointM: progressM };
 }
 
+/** True when progress has changed by far more than the distance between its two points explains. */
+export function isProgressJump(vertices: readonly LineVertex[], fromProgressM: number, toProgressM: number): boolean {
+  const directM = getSegmentLengthM(
+    interpolateVertex(vertices, fromProgressM),
+    interpolateVertex(vertices, toProgressM),
+  );
+  return Math.abs(toProgressM - fromProgressM) > directM + MIN_JUMP_M;
+}
+
 /** Detects travel against the line's direction, which the distance from the line cannot show. */
 export function updateTravelDirection(
   { isWrongWay, turningPointM }: TravelDirection,
@@ -18,12 +30,13 @@ export function updateTravelDirection(
   progressM: number,
   hAccM: number,
 ): TravelDirection {
+  // Two consecutive fixes must agree, so that one outlier changes nothing.
+  const minProgressM = Math.min(previousProgressM, progressM);
+  const maxProgressM = Math.max(previousProgressM, progressM);
+  if (minProgressM > turningPointM + (isWrongWay ? RECOVERY_DISTANCE_M : 0)) return createTravelDirection(minProgressM);
+
   // The turning point and the current position can each be wrong by hAccM.
-  const thresholdM = WRONG_WAY_DISTANCE_M + 2 * hAccM;
-  const isNewPass = Math.abs(progressM - previousProgressM) > WRONG_WAY_DISTANCE_M;
-  if (isNewPass || progressM > turningPointM + (isWrongWay ? RECOVERY_DISTANCE_M : 0)) {
-    return createTravelDirection(progressM);
-  }
-  if (progressM < turningPointM - (isWrongWay ? 0 : thresholdM)) return { isWrongWay: true, turningPointM: progressM };
+  const thresholdM = isWrongWay ? 0 : WRONG_WAY_DISTANCE_M + 2 * hAccM;
+  if (maxProgressM < turningPointM - thresholdM) return { isWrongWay: true, turningPointM: maxProgressM };
   return { isWrongWay, turningPointM };
 }

@@ -1,5 +1,5 @@
 import type { GuidancePlan } from "./guidance-plan";
-import { getLastVertex, interpolateVertex } from "./line";
+import { getLastVertex, getLineLengthM, interpolateVertex } from "./line";
 import type { NavState } from "./nav-state";
 
 const DEFAULT_SPEED_MPS = { walk: 4.5 / 3.6, drive: 50 / 3.6 };
@@ -14,7 +14,7 @@ const MIN_MOVING_SPEED_MPS = 0.3;
 const SPEED_SMOOTHING_FIX_COUNT = 600;
 
 export function getPlannedSpeedMps(plan: GuidancePlan): number {
-  const totalM = getLastVertex(plan.vertices).progressM;
+  const totalM = getLineLengthM(plan.vertices);
   const hasDuration = plan.kind === "route" && plan.durationMs > 0 && totalM > 0;
   return hasDuration ? totalM / (plan.durationMs / 1000) : DEFAULT_SPEED_MPS[plan.travelMode];
 }

@@ -1,6 +1,7 @@
 import { createPolylinePlan, generateFixes, simulateGuidance, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { createStraightLinePlan } from "../guidance-plan";
 import { createNavState, reduceNavState } from "../nav-state";
+import { getTarget } from "../target";
 import { applyFixes, createFix, createTestPlan, walkThrough } from "./guidance-fixtures";
 
 const CORNER = "0,0 0,200 200,200";
@@ -69,6 +70,27 @@ describe("arrival", () => {
 
     expect(applyFixes(plan, walkThrough("0,0 0,200")).state).toBe("active");
   });
+
+  it("happens after a shortcut too short to leave the route", () => {
+    const plan = createTestPlan("0,0 0,300 35,300 35,100");
+
+    expect(applyFixes(plan, walkThrough("0,0 0,100 35,100")).state).toBe("arrived");
+  });
+});
+
+describe("25 m beside the destination", () => {
+  const navState = applyFixes(cornerPlan, walkThrough("100,225 202,225"));
+
+  it("has 25 m remaining", () => {
+    expect(navState).toMatchObject({ state: "active", remainingM: expect.closeTo(25, 0) });
+  });
+
+  it("points straight at it", () => {
+    expect(getTarget(cornerPlan, navState, createFix([200, 225]))).toMatchObject({
+      reason: "straightLine",
+      bearingDeg: expect.closeTo(180, 0),
+    });
+  });
 });
 
 describe("off route", () => {
@@ -107,6 +129,18 @@ describe("wrong way", () => {
     ["60 m back and 20 m forward", "0,0 0,150 0,90 0,110", false],
   ])("after %s", (_description, path, isWrongWay) => {
     expect(applyFixes(cornerPlan, walkThrough(path)).direction.isWrongWay).toBe(isWrongWay);
+  });
+
+  it("is not raised by one outlier", () => {
+    const fixes = [createFix([0, 150]), createFix([0, 151]), createFix([0, 80])];
+
+    expect(applyFixes(cornerPlan, fixes).direction.isWrongWay).toBe(false);
+  });
+
+  it("is detected from fixes that are 70 m apart", () => {
+    const fixes = walkThrough("0,900 0,600", { speedMps: 70 });
+
+    expect(applyFixes(createTestPlan("0,0 0,1000"), fixes).direction.isWrongWay).toBe(true);
   });
 });
 

@@ -68,6 +68,10 @@ describe("1 km out and back on one line, with ±8 m of noise", () => {
     });
   });
 
+  it("raises the wrong-way alarm when the user turns back near the start", () => {
+    expect(applyFixes(plan, walkThrough("0,0 0,200 0,140")).direction.isWrongWay).toBe(true);
+  });
+
   it("moves to the return leg when the user turns back early", () => {
     expect(applyFixes(plan, walkThrough("0,0 0,600 0,300")).remainingM).toBeCloseTo(300, 0);
   });
@@ -96,6 +100,12 @@ describe("six 80 m switchback legs 15 m apart", () => {
     const biasedFixes = walkThrough("0,10 80,10 80,25 0,25 0,40 80,40 80,55 0,55");
 
     expect(getMaxProgressErrorM(plan, biasedFixes)).toBeLessThan(60);
+  });
+
+  it("skips no leg when inaccurate fixes are two legs off", () => {
+    const biasedFixes = walkThrough("0,28 80,28 80,43 0,43 0,58 80,58", { hAccM: 20 });
+
+    expect(getMaxProgressErrorM(plan, biasedFixes)).toBeLessThan(80);
   });
 
   it("skips no leg during a long rest", () => {
@@ -131,4 +141,21 @@ describe.each([18, -18])("a pavement %d m beside two turns that are 12 m apart",
   it("raises no alarm", () => {
     expect(hasAlarm(states)).toBe(false);
   });
+});
+
+it("keeps up with a car that turns back around a roundabout", () => {
+  const path = "200,3 10,3 5,10 -5,10 -10,0 -5,-10 5,-10 10,-3 200,-3 200,-200";
+  const states = simulateGuidance(createTestPlan(path), walkThrough(path, { speedMps: 8 })).slice(0, 60);
+
+  expect(max(states, ({ progressM }, index) => Math.abs(progressM - (index + 1) * 8))).toBeLessThan(5);
+});
+
+it("raises no alarm when a long out-and-back line is joined on its return leg", () => {
+  expect(hasAlarm(simulateGuidance(createTestPlan("0,0 0,8000 0,0"), walkThrough("0,500 0,0")))).toBe(false);
+});
+
+it("raises no alarm when the user turns back before the end of a short spur", () => {
+  const plan = createTestPlan("0,0 0,100 200,100 0,100 0,300");
+
+  expect(hasAlarm(simulateGuidance(plan, walkThrough("0,0 0,100 100,100 0,100 0,200")))).toBe(false);
 });

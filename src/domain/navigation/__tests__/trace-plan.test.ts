@@ -33,6 +33,12 @@ it("leaves out the scatter of a rest", () => {
   expect(getLastVertex(buildPlan([points]).vertices).progressM).toBeCloseTo(500, 0);
 });
 
+it("arrives without repeating a walk around the end", () => {
+  const plan = buildPlan([createSegment("0,0 20,0 20,-20 -20,-20 -20,0 0,10 0,500")], "reverse");
+
+  expect(applyFixes(plan, walkThrough("0,500 0,0")).state).toBe("arrived");
+});
+
 it("joins segments across a short pause", () => {
   const plan = buildPlan([createSegment("0,0 0,200"), createSegment("0,290 0,500", 1)]);
 
@@ -60,7 +66,9 @@ describe("without side trips", () => {
   it.each([
     ["leaves out a spur", "0,0 0,500 500,500 0,500 0,1000", 1000],
     ["has nothing left of a closed loop", "0,0 0,500 500,500 500,0 0,0", 0],
-    ["keeps a tight switchback", "0,0 100,0 100,8 0,8 0,500", 700],
+    ["keeps a tight switchback", "0,-100 0,0 100,0 100,8 0,8 0,500", 800],
+    ["leaves out a turn back of 60 m at the user's position", "0,0 0,60 5,60 5,-500", 505],
+    ["leaves out a long spur whose passes are 18 m apart", "0,0 0,500 18,500 18,-500", 518],
   ])("%s", async (_description, path, expectedM) => {
     const plan = await buildShortPlan(createSegment(path));
 
