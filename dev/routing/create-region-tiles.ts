@@ -1,8 +1,7 @@
 import { gzipSync } from "fflate";
 import GeoJSONVT from "geojson-vt";
 import { fromGeojsonVt } from "vt-pbf";
-import type { Bounds } from "@/domain/geo/bounds";
-import { WORLD_BOUNDS } from "@/domain/regions/region-bounds";
+import { type Bounds, WORLD_BOUNDS } from "@/domain/geo/bounds";
 import type { RegionTiles } from "./standalone-router";
 
 /** Tiles whose `routing` layer holds `features`, with OSM tags as their properties. It needs no system program. */

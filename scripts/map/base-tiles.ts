@@ -4,6 +4,7 @@ import GeoJSONVT from "geojson-vt";
 import initSqlJs from "sql.js";
 import { fromGeojsonVt } from "vt-pbf";
 import { BASE_MAX_ZOOM } from "@/domain/map/map-assets";
+import { flipTileRow } from "@/domain/regions/tile-pyramid";
 import { readWorldFeatures } from "./world-features";
 
 const SCHEMA = `
@@ -40,7 +41,7 @@ export async function buildBaseTiles(): Promise<Uint8Array> {
       if (tileLayers.length === 0) continue;
       const tile = fromGeojsonVt(Object.fromEntries(tileLayers), { version: 2 });
       const tileData = gzipSync(tile, { level: 9, mtime: 0 });
-      database.run("INSERT INTO tiles VALUES (?, ?, ?, ?)", [zoom, x, 2 ** zoom - 1 - y, tileData]);
+      database.run("INSERT INTO tiles VALUES (?, ?, ?, ?)", [zoom, x, flipTileRow(y, zoom), tileData]);
     }
   }
   return database.export();

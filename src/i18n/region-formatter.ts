@@ -1,5 +1,4 @@
-import type { Bounds } from "@/domain/geo/bounds";
-import { measureBounds } from "@/domain/regions/region-bounds";
+import { type Bounds, measureBounds } from "@/domain/geo/bounds";
 import type { RegionFailure } from "@/domain/regions/region-error";
 import { MAX_REGION_FILE_BYTES } from "@/domain/regions/region-limits";
 import { createMeasurement, type Formatter, type Measurement } from "./formatter";

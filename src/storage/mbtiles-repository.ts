@@ -2,8 +2,7 @@ import type { MbtilesMetadata } from "@/domain/regions/mbtiles-metadata";
 import type { TileAddress } from "@/domain/regions/region";
 import { RegionError } from "@/domain/regions/region-error";
 import { MAX_TILE_BYTES, MAX_TILE_ZOOM } from "@/domain/regions/region-limits";
-import type { TileRange } from "@/domain/regions/tile-pyramid";
-import { flipTileRow } from "@/domain/regions/tile-source";
+import { flipTileRow, type TileRange } from "@/domain/regions/tile-pyramid";
 import { assertTileSize } from "@/domain/regions/verify-tile";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 

@@ -1,7 +1,6 @@
 import { readFileSync } from "node:fs";
 import { act, screen } from "@testing-library/react-native";
-import type { Bounds } from "@/domain/geo/bounds";
-import { getBoundsCenter } from "@/domain/regions/region-bounds";
+import { type Bounds, getBoundsCenter } from "@/domain/geo/bounds";
 import { createMbtiles } from "@dev/regions/create-mbtiles";
 import {
   createFakeTileSource,

@@ -9,3 +9,8 @@ export function normalizeSignedAngleDeg(angleDeg: number): number {
 }
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The equivalent of `lon` that is nearest to `referenceLon`. It may be outside ±180. */
+export function unwrapLongitude(lon: number, referenceLon: number): number {
+  return Math.abs(lon - referenceLon) <= 180 ? lon : referenceLon + normalizeSignedAngleDeg(lon - referenceLon);
+}

@@ -3,6 +3,10 @@ import { type Coordinates, EARTH_RADIUS_M } from "./coordinates";
 
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+export function getMetresPerLonDegree(lat: number): number {
+  return METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 /** Metres east (`x`) and north (`y`) of an origin. */
 export interface PlanePoint {
   x: number;
@@ -20,4 +24,10 @@ export function projectToPlane(origin: Coordinates, point: Coordinates): PlanePo
 export function unprojectFromPlane(origin: Coordinates, point: PlanePoint): Coordinates {
   const lonOffsetDeg = point.x / (METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE));
   return { lat: origin.lat + point.y / METRES_PER_DEGREE, lon: normalizeSignedAngleDeg(origin.lon + lonOffsetDeg) };
+}
+
+/** Cheaper than `getDistanceM`, but accurate only over a few kilometres. */
+export function getPlanarDistanceM(from: Coordinates, to: Coordinates): number {
+  const { x, y } = projectToPlane(from, to);
+  return Math.hypot(x, y);
 }

@@ -1,11 +1,10 @@
 import { groups } from "d3-array";
-import type { Bounds } from "@/domain/geo/bounds";
+import { type Bounds, extendBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import { LOG_INTERVAL_RANGE_SEC } from "@/domain/settings/settings";
 import { createOverviewBuilder } from "@/domain/traces/overview";
 import type { TracePoint } from "@/domain/traces/trace";
-import { extendBounds } from "./map-bounds";
 
 export const MAX_TAIL_POINT_COUNT = 200;
 

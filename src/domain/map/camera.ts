@@ -1,6 +1,9 @@
-import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from "@/domain/geo/angles";
+import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
 import type { Bounds } from "@/domain/geo/bounds";
-import { type Coordinates, EARTH_RADIUS_M } from "@/domain/geo/coordinates";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { getMetresPerLonDegree } from "@/domain/geo/local-plane";
+import { MAX_MERCATOR_LAT, projectLatitude, unprojectLatitude } from "@/domain/geo/mercator";
+import { clamp } from "@/utils/clamp";
 
 export const ZOOM_RANGE = { min: 1, max: 19 };
 export const POSITION_ZOOM = 15;
@@ -10,7 +13,6 @@ const MAX_FIT_ZOOM = 16;
 const FIT_MARGIN = 28;
 const COURSE_UP_PITCH_DEG = 45;
 const WORLD_SIZE_AT_ZOOM_0 = 512;
-const MAX_MERCATOR_LAT = 85.05;
 
 /** The edges of a map that other views cover, in density-independent pixels. */
 export interface MapInsets {
@@ -52,32 +54,29 @@ export const WORLD_CAMERA: MapCamera = {
 };
 
 /** Web Mercator northing, as a fraction of the world's width. */
-function projectLatitude(lat: number): number {
-  const clampedLat = Math.max(-MAX_MERCATOR_LAT, Math.min(lat, MAX_MERCATOR_LAT));
-  return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
-}
-
-function unprojectLatitude(northing: number): number {
-  return Math.atan(Math.sinh(northing * 2 * Math.PI)) / RADIANS_PER_DEGREE;
+function getNorthing(lat: number): number {
+  return projectLatitude(clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT)) / (2 * Math.PI);
 }
 
 export function getMetresPerPixel(lat: number, zoom: number): number {
-  return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE)) / (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom);
+  return (360 * getMetresPerLonDegree(lat)) / (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom);
 }
 
 /** For a map with north up. */
 export function getPixelsAboveBottomEdge({ bounds: [, south], zoom }: MapViewport, point: Coordinates): number {
-  return (projectLatitude(point.lat) - projectLatitude(south)) * WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+  return (getNorthing(point.lat) - getNorthing(south)) * WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
 }
 
 /** Computed here because the native `fitBounds` has no maximum zoom. */
 function fitBounds([west, south, east, north]: Bounds, width: number, height: number) {
-  const [bottom, top] = [projectLatitude(south), projectLatitude(north)];
+  const [bottom, top] = [getNorthing(south), getNorthing(north)];
   const getFitZoom = (length: number, worldFraction: number) =>
     Math.log2(Math.max(length - 2 * FIT_MARGIN, FIT_MARGIN) / (worldFraction * WORLD_SIZE_AT_ZOOM_0));
   const zoom = Math.min(getFitZoom(width, (east - west) / 360), getFitZoom(height, top - bottom), MAX_FIT_ZOOM);
+  const centerNorthing = (bottom + top) / 2;
+
   return {
-    center: { lat: unprojectLatitude((bottom + top) / 2), lon: normalizeSignedAngleDeg((west + east) / 2) },
+    center: { lat: unprojectLatitude(centerNorthing * 2 * Math.PI), lon: normalizeSignedAngleDeg((west + east) / 2) },
     zoom: Math.max(zoom, ZOOM_RANGE.min),
   };
 }

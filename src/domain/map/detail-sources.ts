@@ -1,10 +1,15 @@
 import { sort } from "d3-array";
-import type { Bounds } from "@/domain/geo/bounds";
+import {
+  type Bounds,
+  containsPoint,
+  doBoundsIntersect,
+  getBoundsAreaDeg2,
+  getDistanceToBoundsDeg,
+} from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { Region } from "@/domain/regions/region";
 import type { TileSource } from "@/domain/regions/tile-source";
 import { BASE_MAX_ZOOM } from "./map-assets";
-import { containsPoint, doBoundsIntersect, getBoundsAreaDeg2, getDistanceToBoundsDeg } from "./map-bounds";
 
 /** Each vector source adds a copy of every detail layer to the style. */
 export const MAX_DRAWN_REGION_COUNT = 8;

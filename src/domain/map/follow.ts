@@ -1,7 +1,6 @@
-import type { Bounds } from "@/domain/geo/bounds";
+import { type Bounds, extendBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { CameraTarget } from "./camera";
-import { extendBounds } from "./map-bounds";
 
 export const FOLLOW_MODES = ["position", "activeTrace", "storedTrace"] as const;
 

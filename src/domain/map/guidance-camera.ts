@@ -1,8 +1,7 @@
-import type { Bounds } from "@/domain/geo/bounds";
+import { type Bounds, extendBounds } from "@/domain/geo/bounds";
 import { type Coordinates, getBearingDeg } from "@/domain/geo/coordinates";
 import type { Settings } from "@/domain/settings/settings";
 import type { CameraTarget } from "./camera";
-import { extendBounds } from "./map-bounds";
 
 const GUIDANCE_ZOOMS: Record<Settings["travelMode"], number> = { walk: 16.5, drive: 15 };
 

@@ -1,10 +1,10 @@
 import { range } from "d3-array";
 import type { Feature, FeatureCollection, GeoJsonProperties, Position } from "geojson";
+import { unwrapLongitude } from "@/domain/geo/angles";
 import { type Coordinates, offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import { getWaypointKind } from "@/domain/waypoints/waypoint-symbols";
-import { unwrapLongitude } from "./map-bounds";
 
 const ACCURACY_CIRCLE_STEP_DEG = 10;
 

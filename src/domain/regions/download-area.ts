@@ -1,8 +1,7 @@
 import { range } from "d3-array";
-import type { Bounds } from "@/domain/geo/bounds";
+import { type Bounds, clipBounds } from "@/domain/geo/bounds";
 import { clamp } from "@/utils/clamp";
 import type { RegionDescription, TileAddress } from "./region";
-import { clipBounds } from "./region-bounds";
 import { countTiles, getRangeBounds, getTileRange, listTiles, type TilePyramid } from "./tile-pyramid";
 import type { TileSource } from "./tile-source";
 

@@ -1,10 +1,10 @@
 import { z } from "zod";
-import type { Bounds } from "@/domain/geo/bounds";
+import { type Bounds, clipBounds, spansAllLongitudes } from "@/domain/geo/bounds";
 import { truncateName } from "@/domain/text/name";
 import { parseJson } from "@/utils/parse-json";
 import { parseAttribution } from "./attribution";
+import { declaredBoundsSchema } from "./declared-bounds";
 import type { RegionDescription } from "./region";
-import { clipBounds, declaredBoundsSchema, spansAllLongitudes } from "./region-bounds";
 import { RegionError } from "./region-error";
 import { isRoutableTileset, ROUTING_PROFILE } from "./routing-profile";
 import { getRegionFormat, type TileEncoding } from "./tile-data";

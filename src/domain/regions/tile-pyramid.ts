@@ -72,3 +72,8 @@ export function getOverviewZoom({ bounds: [west, south, east, north], minZoom, m
   const zoom = Math.floor(-Math.log2(Math.max(southEast.x - northWest.x, southEast.y - northWest.y)));
   return clamp(zoom, minZoom, maxZoom);
 }
+
+/** Converts between XYZ rows and the TMS rows of MBTiles, in either direction. */
+export function flipTileRow(row: number, zoom: number): number {
+  return 2 ** zoom - 1 - row;
+}

@@ -1,10 +1,12 @@
 import { z } from "zod";
+import { WORLD_BOUNDS } from "@/domain/geo/bounds";
 import { parseAttribution } from "./attribution";
+import { declaredBoundsSchema } from "./declared-bounds";
 import { assertSupportedLayers } from "./mbtiles-metadata";
 import type { Region, TileAddress } from "./region";
-import { declaredBoundsSchema, WORLD_BOUNDS } from "./region-bounds";
 import { MAX_TILE_ZOOM } from "./region-limits";
 import { isRoutableTileset, ROUTING_PROFILE } from "./routing-profile";
+import { flipTileRow } from "./tile-pyramid";
 
 export interface TileSource extends Pick<
   Region,
@@ -63,11 +65,6 @@ export function parseTileJson(text: string, tileSourceUrl: string): TileSource {
     attribution: parseAttribution(tileJson.attribution),
     isRoutable: isRoutableTileset({ format, minZoom, maxZoom }, tileJson[ROUTING_PROFILE.metadataKey]),
   };
-}
-
-/** Converts between XYZ rows and the TMS rows of MBTiles, in either direction. */
-export function flipTileRow(row: number, zoom: number): number {
-  return 2 ** zoom - 1 - row;
 }
 
 export function getTileUrl({ urlTemplate, scheme }: TileSource, { zoom, x, y }: TileAddress): string {

@@ -1,5 +1,4 @@
-import type { Coordinates } from "@/domain/geo/coordinates";
-import { projectToPlane } from "@/domain/geo/local-plane";
+import { getPlanarDistanceM } from "@/domain/geo/local-plane";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
 import { MAX_SPEED_MPS } from "./sample";
 import { getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
@@ -18,12 +17,6 @@ export interface TraceMeter {
   addPoint: (point: UnmeasuredPoint) => void;
   /** Emits the last point. */
   finishTrace: () => TraceTotals;
-}
-
-/** Cheaper than the haversine formula, and used only for thresholds. */
-function estimateDistanceM(from: Coordinates, to: Coordinates): number {
-  const { x, y } = projectToPlane(from, to);
-  return Math.hypot(x, y);
 }
 
 /** False for a single time that lies outside those of its neighbours. A clock correction moves `nextTs` too. */
@@ -59,10 +52,10 @@ export function createTraceMeter(emitPoint: (point: TracePoint) => void): TraceM
   function measurePoint(point: UnmeasuredPoint, next: UnmeasuredPoint | null): void {
     const intervalMs = advanceTime(point.ts, next?.ts ?? null);
     const previous = meter?.lastSample ?? { ...point, timeMs: 0 };
-    const stepM = estimateDistanceM(previous, point);
+    const stepM = getPlanarDistanceM(previous, point);
     const stepSpeedMps = intervalMs > 0 ? (1000 * stepM) / intervalMs : null;
     const isTooFast = stepSpeedMps !== null && stepSpeedMps > OUTLIER_SPEED_MPS;
-    if (isTooFast && next && estimateDistanceM(previous, next) < stepM * OUTLIER_RETURN_RATIO) return;
+    if (isTooFast && next && getPlanarDistanceM(previous, next) < stepM * OUTLIER_RETURN_RATIO) return;
 
     // Some planners stamp each point with the time at which it was drawn.
     const isTimed = stepSpeedMps !== null && stepSpeedMps <= MAX_SPEED_MPS;

@@ -1,11 +1,9 @@
 import { least, sum } from "d3-array";
-import type { Bounds } from "@/domain/geo/bounds";
+import { type Bounds, containsPoint, getBoundsCenter } from "@/domain/geo/bounds";
 import { getDistanceM } from "@/domain/geo/coordinates";
-import { containsPoint } from "@/domain/map/map-bounds";
 import { extractPlaces } from "@/domain/places/extract-places";
 import type { IndexedPlace } from "@/domain/places/place";
 import { chooseTileSamples, getDownloadPyramid } from "@/domain/regions/download-area";
-import { getBoundsCenter } from "@/domain/regions/region-bounds";
 import type { DownloadEstimate } from "@/domain/regions/region-transfer";
 import { MAX_DOWNLOAD_TILE_COUNT } from "@/domain/regions/region-limits";
 import { countTiles, getOverviewZoom } from "@/domain/regions/tile-pyramid";

@@ -1,10 +1,9 @@
 import { tileToBBOX } from "@mapbox/tilebelt";
 import { installedRegionsAtom } from "@/atoms/region-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
-import type { Bounds } from "@/domain/geo/bounds";
+import { type Bounds, clipBounds } from "@/domain/geo/bounds";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import type { Region, TileAddress } from "@/domain/regions/region";
-import { clipBounds } from "@/domain/regions/region-bounds";
 import type { YieldOrAbort } from "@/domain/routing/graph/graph";
 import { createGraphSource, type GraphLimits } from "@/domain/routing/graph/graph-source";
 import { createTileCache, type TileCache } from "@/domain/routing/graph/tile-cache";

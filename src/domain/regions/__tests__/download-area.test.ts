@@ -1,10 +1,9 @@
 import { pointToTile } from "@mapbox/tilebelt";
 import { sum } from "d3-array";
-import type { Bounds } from "@/domain/geo/bounds";
+import { type Bounds, WORLD_BOUNDS } from "@/domain/geo/bounds";
 import { WORLD_TILE_SOURCE } from "@dev/map/map-fixtures";
 import { fc } from "@test/seeded-properties";
 import { canSupplyRegion, chooseTileSamples, getDownloadPyramid } from "../download-area";
-import { WORLD_BOUNDS } from "../region-bounds";
 import { countTiles, listTiles, type TilePyramid } from "../tile-pyramid";
 import type { TileSource } from "../tile-source";
 

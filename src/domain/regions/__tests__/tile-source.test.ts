@@ -1,4 +1,4 @@
-import { WORLD_BOUNDS } from "../region-bounds";
+import { WORLD_BOUNDS } from "@/domain/geo/bounds";
 import { getTileUrl, parseTileJson } from "../tile-source";
 
 function parseFields(fields: Record<string, unknown>) {

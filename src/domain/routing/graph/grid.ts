@@ -1,6 +1,8 @@
 import { pointToTileFraction } from "@mapbox/tilebelt";
 import { RADIANS_PER_DEGREE } from "@/domain/geo/angles";
-import { type Coordinates, EARTH_RADIUS_M } from "@/domain/geo/coordinates";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { getMetresPerLonDegree } from "@/domain/geo/local-plane";
+import { unprojectLatitude } from "@/domain/geo/mercator";
 import type { TileAddress } from "@/domain/regions/region";
 import { ROUTING_PROFILE } from "@/domain/regions/routing-profile";
 
@@ -24,7 +26,7 @@ export function projectToGrid({ lat, lon }: Coordinates): GridPoint {
 export function unprojectFromGrid({ x, y }: GridPoint): Coordinates {
   const mercatorY = Math.PI * (1 - (2 * (y + BORDER_OFFSET_UNITS)) / WORLD_UNITS);
   return {
-    lat: Math.atan(Math.sinh(mercatorY)) / RADIANS_PER_DEGREE,
+    lat: unprojectLatitude(mercatorY),
     lon: ((x + BORDER_OFFSET_UNITS) / WORLD_UNITS) * 360 - 180,
   };
 }
@@ -42,7 +44,7 @@ export function getTileCenter({ x, y }: TileAddress): GridPoint {
 }
 
 export function getMetresPerUnit(point: GridPoint): number {
-  return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(unprojectFromGrid(point).lat * RADIANS_PER_DEGREE)) / WORLD_UNITS;
+  return (360 * getMetresPerLonDegree(unprojectFromGrid(point).lat)) / WORLD_UNITS;
 }
 
 export function getDistanceUnits(from: GridPoint, to: GridPoint): number {
