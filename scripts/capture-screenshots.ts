@@ -49,9 +49,15 @@ async function listScenarios(browser: Browser): Promise<string[]> {
   return names.filter((name) => namePattern.test(name));
 }
 
-/** A map can mount, or move to its final area, after it was first idle. So it has to stay idle for a while. */
+/**
+ * A map shows only its sea background until its tiles load. It mounts once its assets are ready, and can move to its
+ * final area after it was first idle, so it has to stay idle for a while.
+ */
 async function waitUntilDrawn(page: Page): Promise<void> {
-  const loadingMap = page.locator('[data-map-state="loading"]').first();
+  const loadingMap = page
+    .locator('[data-testid="map-loading"], [data-map-state="loading"]')
+    .filter({ visible: true })
+    .first();
   do {
     await loadingMap.waitFor({ state: "hidden" });
     await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));

@@ -7,6 +7,7 @@ import { Button } from "@/components/common/button";
 import { LoadingMessage } from "@/components/common/loading-message";
 import { StatusMessage } from "@/components/common/status-message";
 import { SPACING } from "@/constants/layout";
+import { extendBounds } from "@/domain/geo/bounds";
 import {
   type CameraTarget,
   type MapInsets,
@@ -16,7 +17,6 @@ import {
   WORLD_CAMERA,
 } from "@/domain/map/camera";
 import { getCredit } from "@/domain/map/detail-sources";
-import { extendBounds } from "@/domain/map/map-bounds";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useMapDetail } from "@/hooks/use-map-detail";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -79,7 +79,11 @@ export function MapCanvas({
   const isInteractive = viewProps.onGestureStart !== undefined;
   return (
     <View onLayout={layout.onLayout} style={styles.canvas}>
-      {assets === "pending" && <LoadingMessage />}
+      {assets === "pending" && (
+        <View testID="map-loading" style={StyleSheet.absoluteFill}>
+          <LoadingMessage />
+        </View>
+      )}
       {assets === "failed" && (
         <ScrollView nestedScrollEnabled contentContainerStyle={styles.failure}>
           <StatusMessage icon="map-outline" title={t("map.assetsFailed.title")} message={t("map.assetsFailed.message")}>

@@ -1,1 +1,0 @@
-export { extendBounds } from "@/domain/geo/bounds";
