@@ -1,3 +1,4 @@
+import { languageAtom } from "@/atoms/device-atoms";
 import { liveFixAtom } from "@/atoms/location-atoms";
 import { guidanceAtom } from "@/atoms/navigation-atoms";
 import type { Fix } from "@/domain/location/fix";
@@ -10,6 +11,7 @@ import type { ServiceContext } from "@/services/service-context";
 import { createGuidanceStorage } from "./guidance-storage";
 import { createPrompter } from "./prompter";
 import { createRerouter } from "./rerouter";
+import { translateGuidance } from "./translate-guidance";
 
 /** After this long, an arrival that nobody dismissed stops occupying the screen and the glasses. */
 const ARRIVAL_DISPLAY_MS = 5 * 60_000;
@@ -85,8 +87,12 @@ export async function createGuidanceRunner(
     if (guidance && guidance.navState.state !== "arrived") applyFix(guidance, fix);
   });
 
+  store.sub(languageAtom, () => {
+    store.set(guidanceAtom, (guidance) => guidance && translateGuidance(guidance, store.get(languageAtom)));
+  });
+
   const restoredGuidance = await storage.loadGuidance();
-  if (restoredGuidance) runGuidance(restoredGuidance);
+  if (restoredGuidance) runGuidance(translateGuidance(restoredGuidance, store.get(languageAtom)));
 
   return { startGuidance: (plan) => runGuidance(createGuidance(plan)), endGuidance };
 }

@@ -26,7 +26,8 @@ export function createRerouter(
 ): Rerouter {
   let controller: AbortController | null = null;
   let offRouteSinceMs: number | null = null;
-  let lastRequestMs = -Infinity;
+  // The previous process may have made a request just before it ended.
+  let lastRequestMs = clock.getMonotonicMs();
 
   function cancelReroute(): void {
     controller?.abort();

@@ -7,6 +7,7 @@ import {
 import { waypointsAtom } from "@/atoms/waypoint-atoms";
 import { CONTACT_PICK_RESULTS } from "@dev/navigation/fake-contact-picker";
 import { LIBRARY, NATIONAL_PARK } from "@dev/navigation/sample-destinations";
+import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 
 let app: SimulatedApp;
@@ -221,4 +222,13 @@ describe("recent destinations", () => {
 
     expect(getRecents()).toEqual([]);
   });
+});
+
+it("does not look up a geo link's address on a tablet without cellular hardware", async () => {
+  app = await launchApp({ configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES["wifi-tablet"]) });
+
+  app.adapters.device.openUrl("geo:0,0?q=Kaivokatu+1");
+  await app.advanceTime(1000);
+
+  expect(app.adapters.geocoder.queries).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { followGuidance, startGuidance } from "@dev/navigation/start-guidance";
 import { launchApp, type LaunchOptions } from "@dev/simulation/simulated-app";
 
 const WALK_100_M_MS = 72_000;
+const FINNISH_DEVICE: LaunchOptions = { configure: ({ adapters }) => (adapters.device.locale = "fi-FI") };
 
 async function launchGuidance(options?: LaunchOptions) {
   const app = await launchApp(options);
@@ -43,11 +44,33 @@ it("stops speaking at once when muted", async () => {
 });
 
 it("speaks Finnish on a Finnish device", async () => {
-  const { announcer } = await launchGuidance({ configure: ({ adapters }) => (adapters.device.locale = "fi-FI") });
+  const { announcer } = await launchGuidance(FINNISH_DEVICE);
 
   expect(announcer).toMatchObject({
     spokenLanguage: "fi",
     spokenTexts: [expect.stringMatching(/^200 metrin päästä: Käänny oikealle/)],
+  });
+});
+
+describe("when the device changes to Finnish during guidance", () => {
+  it("speaks the next turn in Finnish", async () => {
+    const { app, announcer } = await launchGuidance();
+
+    app.adapters.device.setAppActive(false);
+    app.adapters.device.locale = "fi-FI";
+    app.adapters.device.setAppActive(true);
+    await app.advanceTime(1.75 * WALK_100_M_MS);
+
+    expect(announcer.spokenTexts.at(-1)).toBe("Käänny oikealle: Mikonkatu");
+  });
+
+  it("speaks the restored route in Finnish after a restart", async () => {
+    const { app } = await launchGuidance();
+
+    const relaunchedApp = await launchApp({ snapshot: app.takeSnapshot(), ...FINNISH_DEVICE });
+    await relaunchedApp.advanceTime(1000);
+
+    expect(relaunchedApp.adapters.announcer.spokenTexts).toEqual(["200 metrin päästä: Käänny oikealle: Mikonkatu"]);
   });
 });
 
@@ -57,15 +80,18 @@ it("speaks distances in the user's units", async () => {
   expect(announcer.spokenTexts).toEqual(["In 660 feet: Turn right onto Mikonkatu"]);
 });
 
-it("speaks two close turns together", async () => {
+it("speaks two close turns together, and the second again only just before it", async () => {
   const { app, server, announcer } = await launchGuidance();
   server.createPolyline = () => parsePath("0,0 0,100 50,100 50,300");
   await app.runtime.navigation.startRoute({ ...toCoordinates([50, 300]), label: "Hut", source: "map" });
   followGuidance(app);
 
-  await app.advanceTime(0.8 * WALK_100_M_MS);
+  await app.advanceTime(1.3 * WALK_100_M_MS);
 
-  expect(announcer.spokenTexts.at(-1)).toBe("Turn right onto Mikonkatu. Then: Turn left onto Aleksanterinkatu");
+  expect(announcer.spokenTexts.slice(-2)).toEqual([
+    "Turn right onto Mikonkatu. Then: Turn left onto Aleksanterinkatu",
+    "Turn left onto Aleksanterinkatu",
+  ]);
 });
 
 it("warns a driver earlier than a walker", async () => {

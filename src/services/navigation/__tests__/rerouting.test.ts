@@ -68,6 +68,16 @@ describe("after three fixes over 40 m from the route", () => {
     expect(getRerouteCount()).toBe(expectedCount);
   });
 
+  it("waits 30 s between requests across process death", async () => {
+    server.behaviour = "refuse";
+    await app.advanceTime(10_000);
+
+    app = await app.relaunchApp();
+    await app.advanceTime(29_000);
+
+    expect(app.adapters.network.requests).toEqual([]);
+  });
+
   it("keeps the cached route when the reroute fails", async () => {
     const routeLine = app.runtime.store.get(routeLineAtom);
     app.adapters.network.setOnline(false);
