@@ -4,6 +4,7 @@ import { AppState, Linking, Platform } from "react-native";
 import type { Device } from "@/ports/device";
 import { logError } from "@/utils/log-error";
 import { readDeviceProfile } from "./device-profile";
+import { systemModule } from "./system-module";
 
 /** iOS can open only the app's own page. */
 function openSystemSettings(androidAction: string): Promise<void> {
@@ -13,6 +14,12 @@ function openSystemSettings(androidAction: string): Promise<void> {
 /** On iOS, "inactive" means visible behind a system prompt or Control Centre. */
 function isVisibleState(state: string | null | undefined): boolean {
   return state === "active" || state === "inactive";
+}
+
+/** When the app is reopened from the recent apps, Android repeats the URL with which it was first opened. */
+async function readLaunchUrl(): Promise<string | null> {
+  const url = await Linking.getInitialURL();
+  return !url || (Platform.OS === "android" && systemModule.isLaunchedFromHistory()) ? null : url;
 }
 
 export function createDevice(): Device {
@@ -28,9 +35,9 @@ export function createDevice(): Device {
       return () => subscription.remove();
     },
     subscribeToOpenedUrls(listener) {
-      let lastLaunchUrl: string | null | undefined;
+      let lastLaunchUrl: string | null = null;
       async function deliverLaunchUrl() {
-        const url = await Linking.getInitialURL();
+        const url = await readLaunchUrl();
         if (url && url !== lastLaunchUrl) listener(url);
         lastLaunchUrl = url;
       }

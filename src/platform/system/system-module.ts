@@ -9,6 +9,8 @@ declare class TaivalSystemModule extends NativeModule<{ onTick: () => void }> {
   getDisplayRotationDegAsync(): Promise<number>;
   /** Lowers other audio and, on iOS, makes speech audible while the phone is locked. */
   setSpeechSessionActive(isActive: boolean): Promise<void>;
+  /** Android only. */
+  isLaunchedFromHistory(): boolean;
   /** iOS only. */
   listNetworkInterfaces(): string[];
 }

@@ -7,7 +7,7 @@ jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(),
 }));
-jest.mock("@/platform/system/system-module", () => ({}));
+jest.mock("@/platform/system/system-module", () => ({ systemModule: { isLaunchedFromHistory: () => true } }));
 
 function emitAppState(state: AppStateStatus): void {
   for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
@@ -35,6 +35,18 @@ it("delivers the launch URL once, however often the app returns to the foregroun
   await flushPromises();
 
   expect(listener.mock.calls).toEqual([["geo:68.4,23.6"]]);
+});
+
+it("does not repeat an old launch URL when Android reopens the app from the recent apps", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue("geo:68.4,23.6");
+  const listener = jest.fn();
+  createDevice().subscribeToOpenedUrls(listener);
+
+  emitAppState("active");
+  await flushPromises();
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 it("releases only its own keep-awake request", async () => {
