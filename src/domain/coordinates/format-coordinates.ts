@@ -46,7 +46,12 @@ function formatAngles({ lat, lon }: Coordinates, format: keyof typeof ANGLE_FORM
 function formatUtm(coordinates: Coordinates): [string, string] {
   const zone = getGridZone(coordinates);
   const { eastingM, northingM } = projectToGrid(coordinates, zone);
-  return [`${zone.zoneNumber}${zone.band} ${Math.round(eastingM)} E`, `${northingM.toFixed().padStart(7, "0")} N`];
+  // Band S, at 32° to 40° N, is easily taken for the southern hemisphere.
+  const hemisphereNote = zone.band === "S" ? " (north)" : "";
+  return [
+    `${zone.zoneNumber}${zone.band} ${Math.round(eastingM)} E`,
+    `${northingM.toFixed().padStart(7, "0")} N${hemisphereNote}`,
+  ];
 }
 
 function formatMgrs({ lat, lon }: Coordinates): [string, string] {

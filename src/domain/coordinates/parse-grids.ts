@@ -38,7 +38,7 @@ function parseGridPoint(text: string): GridPoint | null {
 /** "35V 385700 6672126". The letter is a latitude band, but people also write N or S for the hemisphere. */
 export function parseUtm(text: string): ParsedCoordinates | null {
   const [, zoneText, letter, gridText = ""] = /^(\d{1,2}) ?(NORTH|SOUTH|[C-HJ-NP-X])[ ,;]*(.+)$/.exec(text) ?? [];
-  const gridPoint = parseGridPoint(gridText);
+  const gridPoint = parseGridPoint(gridText.replace(/ NORTH$/, ""));
   if (!letter || !gridPoint) return null;
   const zoneNumber = Number(zoneText);
   if (zoneNumber < 1 || zoneNumber > MAX_ZONE_NUMBER || gridPoint.eastingM >= MAX_EASTING_M)
@@ -46,7 +46,9 @@ export function parseUtm(text: string): ParsedCoordinates | null {
 
   const northern = unprojectFromGrid(gridPoint, { zoneNumber, isSouthern: false });
   const southern = unprojectFromGrid(gridPoint, { zoneNumber, isSouthern: true });
-  if (letter === "S" && isInsideBand(northern, "S")) return { error: "ambiguousHemisphere" };
+  if (letter === "S" && isInsideBand(northern, "S")) {
+    return gridText.endsWith(" NORTH") ? { coordinates: northern } : { error: "ambiguousHemisphere" };
+  }
 
   const isHemisphere = letter.startsWith("N") || letter.startsWith("S");
   const coordinates = letter < "N" || letter.startsWith("S") ? southern : northern;

@@ -124,13 +124,11 @@ it("takes the label from a geo URL", () => {
   expect(parseCoordinates("geo:0,0?q=68.4,23.6(P%C3%B6yris+hut)")).toMatchObject({ label: "Pöyris hut" });
 });
 
-it("reads back every format that it writes, unless the UTM band is the ambiguous S", () => {
-  const coordinatesArbitrary = fc
-    .record({
-      lat: fc.integer({ min: -890_000, max: 890_000 }).map((value) => value / 10_000),
-      lon: fc.integer({ min: -1_800_000, max: 1_799_999 }).map((value) => value / 10_000),
-    })
-    .filter(({ lat }) => lat < 32 || lat >= 40);
+it("reads back every format that it writes", () => {
+  const coordinatesArbitrary = fc.record({
+    lat: fc.integer({ min: -890_000, max: 890_000 }).map((value) => value / 10_000),
+    lon: fc.integer({ min: -1_800_000, max: 1_799_999 }).map((value) => value / 10_000),
+  });
   fc.assert(
     fc.property(
       coordinatesArbitrary,
