@@ -43,6 +43,8 @@ const sharedOptions = {
 const logicProject = {
   ...sharedOptions,
   displayName: "logic",
+  // Looking up a global is slow in Jest's sandbox, and the simulations use these two millions of times.
+  sandboxInjectedGlobals: ["Math", "Number"],
   testMatch: ["**/*.test.ts"],
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/platform/", "<rootDir>/test/(corpus|build|native)/"],
 };
