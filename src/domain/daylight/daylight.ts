@@ -1,8 +1,7 @@
 import { least } from "d3-array";
 import { getTimes } from "suncalc";
 import type { Coordinates } from "@/domain/geo/coordinates";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from "@/domain/units/durations";
 
 export type Daylight = { state: "day" | "night"; endsAt: number } | { state: "polarDay" | "polarNight" };
 

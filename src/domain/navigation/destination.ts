@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { getDistanceM } from "@/domain/geo/coordinates";
+import { PLACE_KINDS } from "@/domain/places/place";
 
 const MAX_RECENT_COUNT = 10;
 const DUPLICATE_DISTANCE_M = 20;
@@ -12,7 +13,7 @@ export const destinationSchema = z.object({
   lon: z.number().min(-180).max(180),
   source: z.enum(["map", "address", "contact", "waypoint", "coordinates", "place", "trace"]),
   /** Set when `source` is `place`. */
-  placeKind: z.enum(["settlement", "peak", "hut", "water", "street", "address", "poi"]).optional(),
+  placeKind: z.enum(PLACE_KINDS).optional(),
 });
 
 export type Destination = z.infer<typeof destinationSchema>;

@@ -3,13 +3,15 @@ import Flatbush from "flatbush";
 import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from "@/domain/geo/angles";
 import { getLineBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
-import { METRES_PER_DEGREE, projectToPlane } from "@/domain/geo/local-plane";
+import { getMetresPerLonDegree, projectToPlane } from "@/domain/geo/local-plane";
+import { projectLatitude } from "@/domain/geo/mercator";
+import { clamp } from "@/utils/clamp";
 import { getVertex, type LineVertex } from "./line";
 
 /** The R-tree holds one box per chunk of consecutive segments, which keeps it quick to build. */
 const SEGMENTS_PER_CHUNK = 8;
 const NEAREST_CHUNK_COUNT = 8;
-const MAX_MERCATOR_LATITUDE = 89.9;
+const MAX_INDEXED_LAT = 89.9;
 
 /** The point at which one pass of the line comes closest to a position. */
 export interface Projection {
@@ -27,8 +29,7 @@ export interface LineIndex {
 
 /** In degrees of longitude. Mercator keeps angles, so the nearest box is also the nearest on the ground. */
 function getMercatorY(lat: number): number {
-  const clampedLat = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
-  return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+  return projectLatitude(clamp(lat, -MAX_INDEXED_LAT, MAX_INDEXED_LAT)) / RADIANS_PER_DEGREE;
 }
 
 function projectOntoSegment(position: Coordinates, start: Coordinates, end: Coordinates) {
@@ -87,7 +88,7 @@ export function createLineIndex(vertices: readonly LineVertex[]): LineIndex {
     findProjections(position, radiusM) {
       const x = getX(position.lon);
       const y = getMercatorY(position.lat);
-      const radius = radiusM / (METRES_PER_DEGREE * Math.cos(position.lat * RADIANS_PER_DEGREE));
+      const radius = radiusM / getMetresPerLonDegree(position.lat);
       const chunkIndices = tree.search(x - radius, y - radius, x + radius, y + radius);
       return projectOntoChunks(vertices, position, chunkIndices).filter(({ offsetM }) => offsetM <= radiusM);
     },

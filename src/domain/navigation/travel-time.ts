@@ -1,8 +1,9 @@
+import { KMH_PER_MPS } from "@/domain/units/units";
 import type { GuidancePlan } from "./guidance-plan";
 import { getLastVertex, getLineLengthM, interpolateVertex } from "./line";
 import type { NavState } from "./nav-state";
 
-const DEFAULT_SPEED_MPS = { walk: 4.5 / 3.6, drive: 50 / 3.6 };
+const DEFAULT_SPEED_MPS = { walk: 4.5 / KMH_PER_MPS, drive: 50 / KMH_PER_MPS };
 
 /** Naismith's rule: an hour for every 600 m of ascent. */
 const MS_PER_ASCENT_M = 6000;

@@ -1,6 +1,8 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
 
-export type PlaceKind = "settlement" | "peak" | "hut" | "water" | "street" | "address" | "poi";
+export const PLACE_KINDS = ["settlement", "peak", "hut", "water", "street", "address", "poi"] as const;
+
+export type PlaceKind = (typeof PLACE_KINDS)[number];
 
 export interface Place extends Coordinates {
   label: string;

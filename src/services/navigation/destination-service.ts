@@ -9,10 +9,9 @@ import {
   selectedDestinationAtom,
 } from "@/atoms/destination-atoms";
 import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
-import { noticeAtom } from "@/atoms/notice-atoms";
 import { addRecentDestination, type Destination } from "@/domain/navigation/destination";
-import { i18n } from "@/i18n";
 import type { Contact, ContactPicker, PostalAddress } from "@/ports/contact-picker";
+import { reportSaveFailure } from "@/services/report-save-failure";
 import type { ServiceContext } from "@/services/service-context";
 import { loadRecentDestinations, saveRecentDestinations } from "@/storage/recent-destination-repository";
 import { logError } from "@/utils/log-error";
@@ -47,10 +46,9 @@ export async function createDestinationService(
 
   function setRecents(recents: Destination[]): void {
     store.set(recentDestinationsAtom, recents);
-    enqueueWrite(() => saveRecentDestinations(keyValueStore, recents)).catch((error: unknown) => {
-      logError(error);
-      store.set(noticeAtom, { message: i18n.t("common.saveFailed") });
-    });
+    enqueueWrite(() => saveRecentDestinations(keyValueStore, recents)).catch((error) =>
+      reportSaveFailure(store, error),
+    );
   }
 
   function reportFailure(failure: SearchFailure): void {

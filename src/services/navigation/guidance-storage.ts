@@ -1,5 +1,6 @@
 import { createGuidance, getGuidanceProgress, type Guidance } from "@/domain/navigation/guidance";
 import type { GuidancePlan } from "@/domain/navigation/guidance-plan";
+import { DAY_MS } from "@/domain/units/durations";
 import type { ServiceContext } from "@/services/service-context";
 import {
   deleteGuidance,
@@ -13,7 +14,7 @@ import { logError } from "@/utils/log-error";
 const SAVE_INTERVAL_MS = 10_000;
 
 /** Long enough for a night with the phone switched off. Anything older was abandoned. */
-const MAX_RESTORE_AGE_MS = 24 * 3_600_000;
+const MAX_RESTORE_AGE_MS = DAY_MS;
 
 interface GuidanceStorage {
   /** Saves a new plan at once, and progress at intervals. */

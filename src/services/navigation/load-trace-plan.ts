@@ -3,6 +3,7 @@ import { createTracePlanBuilder, type TraceDirection } from "@/domain/navigation
 import type { ServiceContext } from "@/services/service-context";
 import { readTracePoints } from "@/storage/trace-point-repository";
 import { findTrace } from "@/storage/trace-repository";
+import { assertNotAborted } from "@/utils/abort";
 
 export class TraceTooShortError extends Error {}
 
@@ -24,7 +25,7 @@ export async function loadTracePlan(
 
   const builder = createTracePlanBuilder(direction);
   await readTracePoints(database, traceId, async (points) => {
-    if (signal.aborted) throw new Error(`signal was aborted while reading traceId ${traceId}`);
+    assertNotAborted(signal);
     builder.addPoints(points);
     await clock.yieldToEventLoop();
   });

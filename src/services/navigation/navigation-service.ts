@@ -14,6 +14,7 @@ import { RoutingError } from "@/domain/routing/route";
 import { i18n } from "@/i18n";
 import { TimeoutError } from "@/services/scheduler/scheduler";
 import type { ServiceContext } from "@/services/service-context";
+import { assertNotAborted } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 import { createGuidanceRunner, type GuidanceDependencies } from "./guidance-runner";
 import { loadTracePlan, TraceTooShortError } from "./load-trace-plan";
@@ -92,7 +93,7 @@ export async function createNavigationService(
 
   async function loadRoutePlan(destination: Destination, signal: AbortSignal): Promise<GuidancePlan> {
     const origin = await waitForFix();
-    if (signal.aborted) throw new Error("signal was aborted before the route was requested");
+    assertNotAborted(signal);
     store.set(routeRequestAtom, { state: "routing" });
     const { travelMode } = store.get(settingsAtom);
     const route = await dependencies.router.route(origin, destination, travelMode, store.get(languageAtom), signal);

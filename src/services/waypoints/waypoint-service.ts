@@ -9,9 +9,9 @@ import { parseName } from "@/domain/text/name";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import { WAYPOINT_SYMBOLS } from "@/domain/waypoints/waypoint-symbols";
 import { i18n } from "@/i18n";
+import { reportSaveFailure } from "@/services/report-save-failure";
 import type { ServiceContext } from "@/services/service-context";
 import { deleteWaypoint, listWaypoints, saveWaypoint } from "@/storage/waypoint-repository";
-import { logError } from "@/utils/log-error";
 
 export interface WaypointService {
   /** For a service that has written waypoints in a transaction of its own. */
@@ -71,10 +71,7 @@ export async function createWaypointService({ store, database, clock }: ServiceC
     });
   }
 
-  function reportWriteFailure(error: unknown): void {
-    logError(error);
-    store.set(noticeAtom, { message: i18n.t("common.saveFailed") });
-  }
+  const reportWriteFailure = (error: unknown) => reportSaveFailure(store, error);
 
   await reloadWaypoints();
 
