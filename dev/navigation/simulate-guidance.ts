@@ -28,7 +28,7 @@ export function createPolylinePlan(polyline: Coordinates[]): GuidancePlan {
 }
 
 /** The exact 1 Hz fixes of a walk along `path`. */
-export function generateFixes(path: Coordinates[], walkerOptions: Partial<Walker> = {}): Fix[] {
+export function generatePathFixes(path: Coordinates[], walkerOptions: Partial<Walker> = {}): Fix[] {
   const walker = { ...createWalker(), position: path[0] ?? HELSINKI_START, path: path.slice(1), ...walkerOptions };
   const fixes: Fix[] = [];
   while (walker.path.length > 0) {

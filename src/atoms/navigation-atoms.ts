@@ -4,7 +4,7 @@ import type { Destination } from "@/domain/navigation/destination";
 import type { Directions } from "@/domain/navigation/directions";
 import type { Guidance } from "@/domain/navigation/guidance";
 import type { RoutingFailure } from "@/domain/routing/route";
-import { wordDirections } from "@/i18n/directions-wording";
+import { formatDirections } from "@/i18n/directions-formatter";
 import { selectedDestinationAtom } from "./destination-atoms";
 import { languageAtom } from "./device-atoms";
 import { liveFixAtom } from "./location-atoms";
@@ -21,7 +21,7 @@ export const stepIndexAtom = atom((get) => get(guidanceAtom)?.navState.stepIndex
 /** Null when not navigating. */
 export const directionsAtom = atom((get): Directions | null => {
   const guidance = get(guidanceAtom);
-  return guidance && wordDirections(guidance, get(liveFixAtom), get(languageAtom));
+  return guidance && formatDirections(guidance, get(liveFixAtom), get(languageAtom));
 });
 
 /** The line being followed. Its identity changes only with a new route. */

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { languageAtom } from "@/atoms/device-atoms";
 import { guidancePlanAtom } from "@/atoms/navigation-atoms";
 import type { Directions } from "@/domain/navigation/directions";
-import { wordCorrectiveTurn } from "@/i18n/directions-wording";
+import { formatCorrectiveTurn } from "@/i18n/directions-formatter";
 import type { ArrowHeading } from "./use-arrow-heading";
 import { useFormatter } from "./use-formatter";
 
@@ -26,7 +26,7 @@ export function useDirectionsText(directions: Directions, heading: ArrowHeading 
       const isCompassTurn = kind === "offRoute" && heading?.source === "compass";
       return {
         headline: formatRoundedDistance(distanceM).text,
-        instruction: isCompassTurn ? wordCorrectiveTurn(heading.arrowDeg, bearingDeg, language) : instruction,
+        instruction: isCompassTurn ? formatCorrectiveTurn(heading.arrowDeg, bearingDeg, language) : instruction,
       };
     }
   }

@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { Fix } from "@/domain/location/fix";
 import { INITIAL_FIX_PIPELINE, processFix } from "@/domain/location/fix-pipeline";
 import { getLastVertex } from "@/domain/navigation/line";
-import { createPolylinePlan, generateFixes, simulateGuidance } from "@dev/navigation/simulate-guidance";
+import { createPolylinePlan, generatePathFixes, simulateGuidance } from "@dev/navigation/simulate-guidance";
 import { WALKING_SPEED_MPS } from "@dev/simulation/walker";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
 import { getCorpusPath } from "./corpus-path";
@@ -32,7 +32,7 @@ function walkRoute(polyline6: string, pairIndex: number) {
   const polyline = decode(polyline6, 6).map(([lat, lon]) => ({ lat, lon }));
   const plan = createPolylinePlan(polyline);
   const totalM = getLastVertex(plan.vertices).progressM;
-  const fixes = filterFixes(generateFixes(polyline).map(createReceiverNoise("forest", pairIndex + 1)));
+  const fixes = filterFixes(generatePathFixes(polyline).map(createReceiverNoise("forest", pairIndex + 1)));
   const walkedM = fixes.map(({ ts }) => Math.min(totalM, (ts / 1000) * WALKING_SPEED_MPS));
   const states = simulateGuidance(plan, fixes);
   const arrivalIndex = states.findIndex(({ state }) => state === "arrived");

@@ -6,7 +6,7 @@ import { findPrompt, isNewPrompt, type Prompt } from "@/domain/navigation/prompt
 import { getArrowDeg, getCardinalDirection, getReliableCourseDeg, type Target } from "@/domain/navigation/target";
 import { DISTANCE_UNITS } from "@/domain/units/units";
 import { i18n } from "@/i18n";
-import { wordCorrectiveTurn } from "@/i18n/directions-wording";
+import { formatCorrectiveTurn } from "@/i18n/directions-formatter";
 import type { Announcer, VibrationSignal } from "@/ports/announcer";
 import type { ServiceContext } from "@/services/service-context";
 import { logError } from "@/utils/log-error";
@@ -24,36 +24,36 @@ interface Prompter {
 function findVibration(prompt: Prompt, { navState }: Guidance): VibrationSignal | null {
   if (prompt.kind === "turnNow") return "turn";
   if (prompt.kind === "arrived") return "arrived";
-  const hasStrayed = prompt.kind === "target" && ["offRoute", "wrongWay"].includes(prompt.target.reason);
-  return hasStrayed && navState.hasJoined ? "offRoute" : null;
+  const isOffCourse = prompt.kind === "target" && ["offRoute", "wrongWay"].includes(prompt.target.reason);
+  return isOffCourse && navState.hasJoined ? "offRoute" : null;
 }
 
 export function createPrompter({ store, clock }: ServiceContext, announcer: Announcer): Prompter {
   let lastPrompt: Prompt | null = null;
 
   /** Units are written out, because speech engines misread abbreviations and do not inflect them in Finnish. */
-  function wordDistance(distanceM: number): string {
+  function formatSpokenDistance(distanceM: number): string {
     const { value, unit } = store.get(formatterAtom).formatRoundedDistance(distanceM);
     const { short, long } = DISTANCE_UNITS[store.get(settingsAtom).speedUnit];
     return i18n.t(`navigation.speech.units.${unit === i18n.t(`common.units.${short}`) ? short : long}`, { value });
   }
 
-  function wordTarget({ reason, bearingDeg, distanceM }: Target, { navState }: Guidance, fix: Fix): string {
-    const distance = wordDistance(distanceM);
+  function formatTarget({ reason, bearingDeg, distanceM }: Target, { navState }: Guidance, fix: Fix): string {
+    const distance = formatSpokenDistance(distanceM);
     if (reason !== "offRoute") {
       const direction = i18n.t(`navigation.towards.${getCardinalDirection(bearingDeg)}`);
       return i18n.t(`navigation.speech.${reason}`, { distance, direction });
     }
     const arrowDeg = getArrowDeg(bearingDeg, getReliableCourseDeg(fix));
-    const instruction = wordCorrectiveTurn(arrowDeg, bearingDeg, store.get(languageAtom));
+    const instruction = formatCorrectiveTurn(arrowDeg, bearingDeg, store.get(languageAtom));
     return i18n.t(`navigation.speech.${navState.hasJoined ? "offRoute" : "join"}`, { distance, instruction });
   }
 
-  function wordPrompt(prompt: Prompt, guidance: Guidance, fix: Fix): string {
+  function formatPrompt(prompt: Prompt, guidance: Guidance, fix: Fix): string {
     switch (prompt.kind) {
       case "turnAhead": {
         const { instruction } = prompt.turn;
-        return i18n.t("navigation.speech.turnAhead", { distance: wordDistance(prompt.distanceM), instruction });
+        return i18n.t("navigation.speech.turnAhead", { distance: formatSpokenDistance(prompt.distanceM), instruction });
       }
       case "turnNow": {
         const { instruction } = prompt.turn;
@@ -61,7 +61,7 @@ export function createPrompter({ store, clock }: ServiceContext, announcer: Anno
         return nextInstruction ? i18n.t("navigation.speech.twoTurns", { instruction, nextInstruction }) : instruction;
       }
       case "target":
-        return wordTarget(prompt.target, guidance, fix);
+        return formatTarget(prompt.target, guidance, fix);
       case "arrived":
         return i18n.t("navigation.arrived");
     }
@@ -86,7 +86,7 @@ export function createPrompter({ store, clock }: ServiceContext, announcer: Anno
       const vibration = findVibration(prompt, guidance);
       if (vibration) announcer.playVibration(vibration);
       if (!store.get(settingsAtom).voiceEnabled) return;
-      const text = wordPrompt(prompt, guidance, fix);
+      const text = formatPrompt(prompt, guidance, fix);
       const fullText = hasRejoined ? i18n.t("navigation.speech.rejoined", { text }) : text;
       announcer.speakText(fullText, store.get(languageAtom)).catch(logError);
     },

@@ -4,7 +4,7 @@ import type { Route } from "@/domain/routing/route";
 import { assembleRoute } from "@/domain/routing/steps/assemble-route";
 import type { Language } from "@/domain/settings/language";
 import { i18n } from "@/i18n";
-import { wordInstruction } from "./word-instruction";
+import { formatInstruction } from "./format-instruction";
 
 /** The function from `getFixedT` takes twice as long per call, which adds up over a long route. */
 const TRANSLATORS = { en: i18n.cloneInstance({ lng: "en" }), fi: i18n.cloneInstance({ lng: "fi" }) };
@@ -22,7 +22,7 @@ export function buildRoute(rawRoute: RawRoute, { from, to, lang, fetchedAt }: Ro
   const route = assembleRoute(rawRoute, from, to);
   const steps = route.steps.map((step, index) => {
     const previousStep = route.steps[index - 1];
-    return { ...step, instruction: wordInstruction(t, step, previousStep ? previousStep.name : rawRoute.startName) };
+    return { ...step, instruction: formatInstruction(t, step, previousStep ? previousStep.name : rawRoute.startName) };
   });
   return { ...route, steps, fetchedAt };
 }

@@ -3,7 +3,7 @@ import { unprojectFromPlane } from "@/domain/geo/local-plane";
 import type { Fix } from "@/domain/location/fix";
 import {
   createPolylinePlan,
-  generateFixes,
+  generatePathFixes,
   type Offset,
   parsePath,
   toCoordinates,
@@ -21,7 +21,7 @@ export function createFix(offset: Offset, changes: Partial<Fix> = {}): Fix {
 }
 
 export function walkThrough(path: string, walkerOptions?: Partial<Walker>): Fix[] {
-  return generateFixes(parsePath(path), walkerOptions);
+  return generatePathFixes(parsePath(path), walkerOptions);
 }
 
 /** Displaces each fix independently by up to `amplitudeM` along each axis. */

@@ -1,4 +1,9 @@
-import { createPolylinePlan, generateFixes, simulateGuidance, toCoordinates } from "@dev/navigation/simulate-guidance";
+import {
+  createPolylinePlan,
+  generatePathFixes,
+  simulateGuidance,
+  toCoordinates,
+} from "@dev/navigation/simulate-guidance";
 import { createStraightLinePlan } from "../guidance-plan";
 import { createNavState, reduceNavState } from "../nav-state";
 import { getTarget } from "../target";
@@ -166,7 +171,7 @@ it("follows a route across the antimeridian", () => {
     { lat: -16.8, lon: 179.997 },
     { lat: -16.8, lon: -179.997 },
   ];
-  const states = simulateGuidance(createPolylinePlan(path), generateFixes(path));
+  const states = simulateGuidance(createPolylinePlan(path), generatePathFixes(path));
 
   expect([...new Set(states.map(({ state }) => state))]).toEqual(["active", "arrived"]);
 });

@@ -23,7 +23,7 @@ function formatAction(t: TFunction, { maneuver, exitNumber, maneuverBearingDeg }
  * `previousName` is the street or trail before the maneuver.
  * The Finnish phrases keep names in the nominative, because an arbitrary name cannot be inflected reliably.
  */
-export function wordInstruction(t: TFunction, step: StepDescription, previousName: string | null): string {
+export function formatInstruction(t: TFunction, step: StepDescription, previousName: string | null): string {
   const { maneuver, name } = step;
   if (step.isOffPath && maneuver !== "arrive") {
     return name === null ? t("routing.joinRoute") : t("routing.named.joinRoute", { name });

@@ -22,14 +22,14 @@ const DIRECTIONS_KINDS = {
 } as const satisfies Record<Target["reason"], Directions["kind"]>;
 
 /** Left and right need a known heading. Without one, the way back is given as a compass direction. */
-export function wordCorrectiveTurn(arrowDeg: number | null, bearingDeg: number, lng: Language): string {
+export function formatCorrectiveTurn(arrowDeg: number | null, bearingDeg: number, lng: Language): string {
   if (arrowDeg !== null) return i18n.t(`navigation.correctiveTurn.${classifyCorrectiveTurn(arrowDeg)}`, { lng });
   const direction = i18n.t(`navigation.towards.${getCardinalDirection(bearingDeg)}`, { lng });
   return i18n.t("navigation.correctiveTurn.cardinal", { direction, lng });
 }
 
 /** `fix` is null when there is no current position. */
-export function wordDirections({ plan, navState }: Guidance, fix: Fix | null, lng: Language): Directions {
+export function formatDirections({ plan, navState }: Guidance, fix: Fix | null, lng: Language): Directions {
   if (navState.state === "arrived") return { kind: "arrived" };
   if (!fix) return { kind: "noFix" };
 
@@ -42,7 +42,7 @@ export function wordDirections({ plan, navState }: Guidance, fix: Fix | null, ln
 
   const arrowDeg = getArrowDeg(bearingDeg, getReliableCourseDeg(fix));
   const arrow = { kind: DIRECTIONS_KINDS[reason], bearingDeg, arrowDeg, distanceM };
-  if (reason === "offRoute") return { ...arrow, instruction: wordCorrectiveTurn(arrowDeg, bearingDeg, lng) };
+  if (reason === "offRoute") return { ...arrow, instruction: formatCorrectiveTurn(arrowDeg, bearingDeg, lng) };
   if (reason === "offPath" && turn && turn.maneuver !== "arrive") {
     return { ...arrow, instruction: i18n.t("navigation.instruction.joinPath", { instruction: turn.instruction, lng }) };
   }

@@ -1,7 +1,7 @@
 import { i18n } from "@/i18n";
-import { wordInstruction } from "../word-instruction";
+import { formatInstruction } from "../format-instruction";
 
-type StepDescription = Parameters<typeof wordInstruction>[1];
+type StepDescription = Parameters<typeof formatInstruction>[1];
 
 const DEFAULT_STEP = {
   maneuver: "left",
@@ -35,10 +35,10 @@ describe.each<[Partial<StepDescription>, string, string]>([
   const step = { ...DEFAULT_STEP, ...fields };
 
   it(`reads "${expectedEnglish}" in English`, () => {
-    expect(wordInstruction(i18n.getFixedT("en"), step, PREVIOUS_NAME)).toBe(expectedEnglish);
+    expect(formatInstruction(i18n.getFixedT("en"), step, PREVIOUS_NAME)).toBe(expectedEnglish);
   });
 
   it(`reads "${expectedFinnish}" in Finnish`, () => {
-    expect(wordInstruction(i18n.getFixedT("fi"), step, PREVIOUS_NAME)).toBe(expectedFinnish);
+    expect(formatInstruction(i18n.getFixedT("fi"), step, PREVIOUS_NAME)).toBe(expectedFinnish);
   });
 });
