@@ -23,7 +23,10 @@ export type OverlayId = (typeof OVERLAY_IDS)[number];
 export type OverlayFeatures = Partial<Record<OverlayId, FeatureCollection>>;
 export type OverlayLayer = LayerTemplate & { source: OverlayId };
 
-const CASING_WIDTH = 1.5;
+const CASING_WIDTH = 2;
+
+/** Below this zoom, nearby waypoints overlap, and one's name would appear under another's icon. */
+const WAYPOINT_NAME_MIN_ZOOM = 10;
 
 /** The style has a hidden layer of this id, below which a renderer inserts `layer`. */
 export function getAnchorId(layer: OverlayLayer): string {
@@ -49,11 +52,11 @@ function createIconLayer(source: OverlayId, icon: string | Expression, anchor: "
 }
 
 function getDotPaint(color: string, strokeColor: string) {
-  return { "circle-radius": 7, "circle-color": color, "circle-stroke-width": 3, "circle-stroke-color": strokeColor };
+  return { "circle-radius": 8, "circle-color": color, "circle-stroke-width": 3, "circle-stroke-color": strokeColor };
 }
 
 function getHaloPaint(color: string) {
-  return { "circle-radius": 15, "circle-color": color, "circle-opacity": 0.2 };
+  return { "circle-radius": 18, "circle-color": color, "circle-opacity": 0.2 };
 }
 
 function createPositionLayers(colors: MapColors): OverlayLayer[] {
@@ -72,6 +75,8 @@ function createPositionLayers(colors: MapColors): OverlayLayer[] {
         "icon-image": "course",
         "icon-rotate": ["get", "courseDeg"],
         "icon-rotation-alignment": "map",
+        "icon-pitch-alignment": "viewport",
+        "icon-size": 1.25,
         "icon-allow-overlap": true,
         "icon-ignore-placement": true,
       },
@@ -84,9 +89,9 @@ function createPositionLayers(colors: MapColors): OverlayLayer[] {
 export function createLineOverlayLayers(colors: MapColors): OverlayLayer[] {
   return [
     ...createCasedLines(["dimmedTrace"], colors.inactive, 2.5, colors),
-    ...createCasedLines(["storedTrace"], colors.storedTrace, 4, colors),
-    ...createCasedLines(["route"], colors.route, 7, colors),
-    ...createCasedLines(["activeTraceHistory", "activeTraceTail"], colors.activeTrace, 4, colors),
+    ...createCasedLines(["storedTrace"], colors.storedTrace, 5, colors),
+    ...createCasedLines(["route"], colors.route, 9, colors),
+    ...createCasedLines(["activeTraceHistory", "activeTraceTail"], colors.activeTrace, 5, colors),
   ];
 }
 
@@ -100,7 +105,7 @@ export function createMarkerOverlayLayers(colors: MapColors): OverlayLayer[] {
       layout: {
         "icon-image": ["get", "icon"],
         "icon-allow-overlap": true,
-        "text-field": ["get", "name"],
+        "text-field": ["step", ["zoom"], "", WAYPOINT_NAME_MIN_ZOOM, ["get", "name"]],
         // The Android bridge reads any array that starts with a string as an expression.
         "text-font": ["literal", [MAP_FONTS.bold]],
         "text-size": 12,

@@ -39,10 +39,10 @@ export const SERVICE_POI_TYPES = [
   definePoiType("cart", "amenity", 16, ["supermarket", "convenience"]),
   definePoiType("pill", "amenity", 16, ["pharmacy"]),
   definePoiType("human-male-female", "amenity", 16, ["toilets"]),
-  definePoiType("bed", "amenity", 16, ["hotel", "hostel", "guest_house", "motel", "chalet"]),
-  definePoiType("bus", "transport", 16, ["bus_stop", "bus_station"]),
-  definePoiType("tram", "transport", 16, ["tram_stop"]),
   definePoiType("parking", "transport", 16, ["parking"]),
+  definePoiType("bed", "amenity", 17, ["hotel", "hostel", "guest_house", "motel", "chalet"]),
+  definePoiType("bus", "transport", 17, ["bus_stop", "bus_station"]),
+  definePoiType("tram", "transport", 17, ["tram_stop"]),
   definePoiType("silverware-fork-knife", "amenity", 17, ["restaurant", "fast_food"]),
   definePoiType("coffee", "amenity", 17, ["cafe"]),
 ];

@@ -88,13 +88,13 @@ function createRoadLayers(colors: MapColors): LayerTemplate[] {
 }
 
 function createTrailLayers(colors: MapColors): LayerTemplate[] {
-  const width = interpolateByZoom({ 11: 0.9, 13: 1.5, 16: 2.3, 19: 4 });
+  const width = interpolateByZoom({ 11: 0.9, 13: 1.3, 16: 1.7, 19: 3.5 });
   const selectTrails = (...conditions: Expression[]) => selectWays(11, matchClass("path"), IS_TRAIL, ...conditions);
   const getOptions = (kind: keyof typeof TRAIL_DASHES) => ({ color: colors[kind], width, dashes: TRAIL_DASHES[kind] });
   return [
     createLineLayer("trail-casing", selectWays(13, ["any", matchClass("track"), IS_TRAIL]), {
       color: colors.trailCasing,
-      width: interpolateByZoom({ 13: 3, 16: 4.6, 19: 8 }),
+      width: interpolateByZoom({ 13: 2.8, 16: 3.8, 19: 7 }),
       opacity: 0.6,
     }),
     createLineLayer("track", selectWays(12, matchClass("track")), getOptions("track")),
