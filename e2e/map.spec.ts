@@ -135,6 +135,16 @@ test("moves a pin out from under its card", async ({ page }) => {
     .toBe(1);
 });
 
+test("keeps following when a pin is dropped beside its card in landscape", async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openScenario(page, "map-base", { panel: "off" });
+
+  await locateMap(page).click({ position: { x: 600, y: 280 } });
+
+  await expectRendered(page, /^droppedPin$/);
+  await expect(page.getByTestId("map-show-position")).toBeVisible();
+});
+
 test("marks a pin as the destination once it is sent to Navigate", async ({ page }) => {
   await openScenario(page, "map-dropped-pin");
 

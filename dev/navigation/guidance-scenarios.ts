@@ -74,6 +74,11 @@ async function standWithCompass(app: SimulatedApp): Promise<void> {
   await app.advanceTime(3000);
 }
 
+const FOREGROUND_ONLY = createScenario([walkTowardsTurn], {
+  configure: ({ adapters }) =>
+    adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true }),
+});
+
 export const GUIDANCE_SCENARIOS: Record<string, Scenario> = {
   "guidance-turn": createScenario([walkTowardsTurn]),
   "guidance-steps": createScenario([walkTowardsTurn], { interactions: ["open-steps"] }),
@@ -89,8 +94,6 @@ export const GUIDANCE_SCENARIOS: Record<string, Scenario> = {
     configure: ({ walker }) => (walker.position = { lat: 60.1785, lon: 24.9505 }),
   }),
   "guidance-straight-line": createScenario([standWithCompass]),
-  "guidance-foreground-only": createScenario([walkTowardsTurn], {
-    configure: ({ adapters }) =>
-      adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true }),
-  }),
+  "guidance-foreground-only": FOREGROUND_ONLY,
+  "guidance-background-permission": { ...FOREGROUND_ONLY, interactions: ["background-location-action"] },
 };

@@ -38,6 +38,6 @@ describe("after 60 m of lateral drift for 3 fixes", () => {
 
     await advanceTime(app, 27_000);
 
-    expect(screen.getByTestId("off-route-status")).toHaveTextContent("Off route · no new route, keeping this one");
+    expect(screen.getByTestId("off-route-status")).toHaveTextContent("Off route · no new route found");
   });
 });

@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   },
   totals: { borderTopWidth: 1, paddingTop: SPACING.gap },
   wideButton: { flexGrow: 1 },
-  doneButton: { minWidth: "45%" },
+  doneButton: { minWidth: 140 },
 });

@@ -3,6 +3,7 @@ import { Icon, type IconName } from "@/components/common/icon";
 import type { ColorName } from "@/constants/palette";
 import type { Maneuver } from "@/domain/routing/route";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { clamp } from "@/utils/clamp";
 
 const STROKE_WIDTH = 7;
 const ARROWHEAD = "M-13 1 0-16 13 1z";
@@ -53,7 +54,7 @@ const SYMBOLS: Record<Exclude<Maneuver, "roundabout">, ArrowShape | IconName> = 
 };
 
 function RoundaboutArrow({ turnDeg, color }: { turnDeg: number; color: string }) {
-  const exitDeg = Math.max(-MAX_EXIT_ANGLE_DEG, Math.min(MAX_EXIT_ANGLE_DEG, turnDeg));
+  const exitDeg = clamp(turnDeg, -MAX_EXIT_ANGLE_DEG, MAX_EXIT_ANGLE_DEG);
   return (
     <G transform="translate(24 24)">
       <Circle r={8} fill="none" stroke={color} strokeWidth={5} />

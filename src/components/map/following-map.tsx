@@ -10,10 +10,11 @@ interface Props {
   target: CameraTarget | null;
   overlays: OverlayFeatures;
   insets?: MapInsets;
+  cameraPadding?: MapInsets;
 }
 
 /** A gesture suspends following until the button is pressed or the kind of `target` changes. */
-export function FollowingMap({ target, overlays, insets = NO_INSETS }: Props) {
+export function FollowingMap({ target, overlays, insets = NO_INSETS, cameraPadding }: Props) {
   const [suspendedKind, setSuspendedKind] = useState<CameraTarget["kind"]>();
   if (suspendedKind && suspendedKind !== target?.kind) setSuspendedKind(undefined);
 
@@ -23,6 +24,7 @@ export function FollowingMap({ target, overlays, insets = NO_INSETS }: Props) {
         target={suspendedKind ? null : target}
         overlays={overlays}
         insets={insets}
+        cameraPadding={cameraPadding}
         onGestureStart={() => setSuspendedKind(target?.kind)}
       />
       {suspendedKind && (

@@ -7,6 +7,8 @@ import { getGuidanceTarget, getInitialCourseDeg } from "@/domain/map/guidance-ca
 import { getReliableCourseDeg } from "@/domain/navigation/target";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { FollowingMap } from "./following-map";
+import { MAP_CAPTIONS_INSET } from "./map-canvas";
+import { MAP_CONTROLS_INSET } from "./map-controls";
 
 interface Props {
   camera: "courseUp" | "overview";
@@ -30,5 +32,14 @@ export function GuidanceMap({ camera, insets }: Props) {
     routeBounds,
     travelMode,
   });
-  return <FollowingMap target={target} overlays={overlays} insets={{ ...NO_INSETS, ...insets }} />;
+  const mapInsets = { ...NO_INSETS, ...insets };
+  const overviewPadding = { ...mapInsets, right: MAP_CONTROLS_INSET, bottom: insets.bottom + MAP_CAPTIONS_INSET };
+  return (
+    <FollowingMap
+      target={target}
+      overlays={overlays}
+      insets={mapInsets}
+      cameraPadding={target?.kind === "bounds" ? overviewPadding : mapInsets}
+    />
+  );
 }

@@ -31,6 +31,9 @@ import { StyledMapView } from "./styled-map-view";
 /** A panel spans the widest phone, but not a tablet. */
 export const MAP_PANEL_MAX_WIDTH = 424;
 
+/** The bottom camera padding that keeps fitted bounds above the scale bar and the credit. */
+export const MAP_CAPTIONS_INSET = 32;
+
 interface Props extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointPress"> {
   /** Null leaves the camera to the user. */
   target: CameraTarget | null;

@@ -2,12 +2,14 @@ import { useAtom, useAtomValue } from "jotai";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { droppedPinAtom, followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
 import { DownloadAreaDialog } from "@/components/regions/download-area-dialog";
 import { TracePickerSheet } from "@/components/traces/trace-picker-sheet";
 import { SPACING } from "@/constants/layout";
 import type { Bounds } from "@/domain/geo/bounds";
-import { getPixelsAboveBottomEdge, type MapViewport, POSITION_ZOOM } from "@/domain/map/camera";
+import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
+import { getMetresPerPixel, getPixelsAboveBottomEdge, type MapViewport, POSITION_ZOOM } from "@/domain/map/camera";
 import type { FollowMode } from "@/domain/map/follow";
 import { useRuntime } from "@/hooks/use-runtime";
 import { BrowsableMap } from "./browsable-map";
@@ -19,9 +21,14 @@ import { StoredTraceCard } from "./stored-trace-card";
 
 type Modal = { name: "layers" | "tracePicker" } | { name: "download"; bounds: Bounds };
 
+function getPixelsFromLeftEdge({ bounds: [west], zoom }: MapViewport, point: Coordinates): number {
+  return getDistanceM({ lat: point.lat, lon: west }, point) / getMetresPerPixel(point.lat, zoom);
+}
+
 export function MapScreen() {
   const { t } = useTranslation();
   const { map } = useRuntime();
+  const insets = useSafeAreaInsets();
   const [{ mode, suspension }, dispatchFollowEvent] = useAtom(followStateAtom);
   const shownTrace = useAtomValue(shownTraceAtom);
   const [pin, setPin] = useAtom(droppedPinAtom);
@@ -46,7 +53,11 @@ export function MapScreen() {
 
   function revealCoveredPin({ nativeEvent }: LayoutChangeEvent): void {
     const viewport = viewportRef.current;
-    if (!pin || !viewport || getPixelsAboveBottomEdge(viewport, pin) > nativeEvent.layout.height + SPACING.wide) return;
+    if (!pin || !viewport) return;
+    const { x, width, height } = nativeEvent.layout;
+    const isAboveCard = getPixelsAboveBottomEdge(viewport, pin) > height + SPACING.wide;
+    const isBesideCard = getPixelsFromLeftEdge(viewport, pin) > insets.left + x + width + SPACING.wide;
+    if (isAboveCard || isBesideCard) return;
     dispatchFollowEvent({ type: "showTarget", target: { kind: "point", point: pin, zoom: viewport.zoom } });
   }
 

@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 import { type DestinationSearch, destinationSearchAtom } from "@/atoms/destination-atoms";
 import { ListRow } from "@/components/common/list-row";
 import { Panel } from "@/components/common/panel";
@@ -12,6 +12,7 @@ import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ContactAddressSheet } from "./contact-address-sheet";
 import { DestinationList } from "./destination-list";
+import { MapPanel } from "./map-panel";
 import { NavigateLayout } from "./navigate-layout";
 import { RecentDestinations } from "./recent-destinations";
 import { SearchFailureBanner } from "./search-failure-banner";
@@ -58,9 +59,9 @@ export function DestinationChooser() {
   }
 
   const map = (
-    <Panel isPadded={false} style={styles.map}>
+    <MapPanel>
       <LiveMap />
-    </Panel>
+    </MapPanel>
   );
   return (
     <NavigateLayout sideMap={map}>
@@ -88,7 +89,3 @@ export function DestinationChooser() {
     </NavigateLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 1, overflow: "hidden" },
-});

@@ -1,30 +1,25 @@
-import { StyleSheet } from "react-native";
-import { Panel } from "@/components/common/panel";
 import { FollowingMap } from "@/components/map/following-map";
+import { MAP_CAPTIONS_INSET } from "@/components/map/map-canvas";
 import { getLineBounds } from "@/domain/geo/bounds";
-import { NO_INSETS } from "@/domain/map/camera";
 import { createPointFeatures } from "@/domain/map/overlay-features";
 import type { Destination } from "@/domain/navigation/destination";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
+import { MapPanel } from "./map-panel";
 
-/** Room for the pin, which stands above its point. */
-const MAP_INSETS = { ...NO_INSETS, top: 20 };
+/** `top` leaves room for the pin, which stands above its point. */
+const CAMERA_PADDING = { top: 28, right: 20, bottom: MAP_CAPTIONS_INSET, left: 20 };
 
 /** The position and `destination` together, so that a wrong match shows before the user sets off. */
 export function DestinationMap({ destination }: { destination: Destination }) {
   const { overlays, fix } = useLiveOverlays();
   const bounds = getLineBounds(fix ? [fix, destination] : [destination]);
   return (
-    <Panel isPadded={false} style={styles.map}>
+    <MapPanel>
       <FollowingMap
         target={bounds && { kind: "bounds", bounds }}
-        insets={MAP_INSETS}
+        cameraPadding={CAMERA_PADDING}
         overlays={{ ...overlays, destination: createPointFeatures(destination) }}
       />
-    </Panel>
+    </MapPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 160, overflow: "hidden" },
-});

@@ -53,12 +53,14 @@ export function DestinationRow({ destination, ...rowProps }: Props) {
   const { hasLargeText } = useWindowLayout();
   const subtitle = useDestinationDetail(destination);
   const distance = fix ? formatRoundedDistance(getDistanceM(fix, destination)).text : undefined;
+  // Beside large text or a trailing control, a distance column would break a long name in mid-word.
+  const hasDistanceColumn = !hasLargeText && !rowProps.trailing;
   return (
     <ListRow
       icon={ICONS[destination.placeKind ?? destination.source]}
       title={destination.label}
-      subtitle={hasLargeText ? [distance, subtitle].filter(Boolean).join(" · ") : subtitle}
-      detail={hasLargeText ? undefined : distance}
+      subtitle={hasDistanceColumn ? subtitle : [distance, subtitle].filter(Boolean).join(hasLargeText ? "\n" : " · ")}
+      detail={hasDistanceColumn ? distance : undefined}
       {...rowProps}
     />
   );

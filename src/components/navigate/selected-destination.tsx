@@ -2,7 +2,6 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { routeRequestAtom } from "@/atoms/navigation-atoms";
-import { Button } from "@/components/common/button";
 import { IconButton } from "@/components/common/icon-button";
 import { Panel } from "@/components/common/panel";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
@@ -18,6 +17,7 @@ import { DestinationMap } from "./destination-map";
 import { DestinationRow } from "./destination-row";
 import { LocationBanner } from "./location-banner";
 import { NavigateLayout } from "./navigate-layout";
+import { StartButtons } from "./start-buttons";
 import { StartFailureBanner } from "./start-failure-banner";
 
 const TRAVEL_MODES = ["walk", "drive"] as const;
@@ -65,7 +65,6 @@ function DestinationPanel({ destination }: { destination: Destination }) {
 }
 
 export function SelectedDestination({ destination }: { destination: Destination }) {
-  const { t } = useTranslation();
   const { destinations, navigation } = useRuntime();
   const { openWhenStarted } = useGuidanceStart();
   const { hasTwoColumns } = useWindowLayout();
@@ -78,48 +77,11 @@ export function SelectedDestination({ destination }: { destination: Destination 
   const startRoute = () => void startGuidance(navigation.startRoute);
   const startStraightLine = () => void startGuidance(navigation.startStraightLine);
   const map = <DestinationMap destination={destination} />;
-  const footer =
-    request.state === "locating" || request.state === "routing" ? (
-      <View style={styles.footer}>
-        <Button
-          label={t("common.cancel")}
-          variant="secondary"
-          isLarge
-          onPress={navigation.cancelStart}
-          testID="cancel-start"
-          style={styles.secondaryButton}
-        />
-        <Button
-          label={t(`navigation.destination.${request.state}`)}
-          isLarge
-          isLoading
-          onPress={startRoute}
-          style={styles.primaryButton}
-        />
-      </View>
-    ) : (
-      <View style={styles.footer}>
-        <Button
-          label={t("navigation.destination.straightLine")}
-          icon="compass-outline"
-          variant="secondary"
-          isLarge
-          onPress={startStraightLine}
-          testID="go-straight-line"
-          style={styles.secondaryButton}
-        />
-        <Button
-          label={t("navigation.destination.go")}
-          icon="navigation-variant"
-          isLarge
-          onPress={startRoute}
-          testID="go"
-          style={styles.primaryButton}
-        />
-      </View>
-    );
   return (
-    <NavigateLayout sideMap={map} footer={footer}>
+    <NavigateLayout
+      sideMap={map}
+      footer={<StartButtons onStartRoute={startRoute} onStartStraightLine={startStraightLine} />}
+    >
       {request.state === "failed" && (
         <StartFailureBanner
           failure={request.failure}
@@ -138,13 +100,4 @@ export function SelectedDestination({ destination }: { destination: Destination 
 const styles = StyleSheet.create({
   closeButton: { marginRight: -SPACING.screen },
   travelMode: { marginHorizontal: SPACING.panel, marginBottom: SPACING.panel },
-  footer: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.screen,
-    paddingVertical: SPACING.gap,
-  },
-  secondaryButton: { flexGrow: 1 },
-  primaryButton: { flexGrow: 12 },
 });

@@ -1,15 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { noticeAtom } from "@/atoms/notice-atoms";
 import { Icon, type IconName } from "@/components/common/icon";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { useOpenTab } from "@/hooks/use-open-tab";
+import { useOpenMapWithHint } from "@/hooks/use-open-map-with-hint";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWindowLayout } from "@/hooks/use-window-layout";
+
+/** Fits the longest label at the default text size, and three buttons on the narrowest phone. */
+const MIN_BUTTON_WIDTH = 88;
 
 interface SourceButtonProps {
   source: "contact" | "map" | "waypoints";
@@ -20,11 +22,12 @@ interface SourceButtonProps {
 function SourceButton({ source, icon, onPress }: SourceButtonProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowLayout();
   return (
     <Touchable
       onPress={() => onPress()}
       testID={`source-${source}`}
-      style={[styles.button, { backgroundColor: colors.surface }]}
+      style={[styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale, backgroundColor: colors.surface }]}
     >
       <Icon name={icon} size={26} color="primary" />
       <Text variant="captionStrong">{t(`navigation.sources.${source}`)}</Text>
@@ -37,14 +40,7 @@ export function SourceButtons() {
   const { t } = useTranslation();
   const { destinations } = useRuntime();
   const navigation = useNavigation();
-  const openTab = useOpenTab();
-  const showNotice = useSetAtom(noticeAtom);
-
-  function openMap(): void {
-    openTab("Map");
-    showNotice({ message: t("navigation.sources.mapHint") });
-  }
-
+  const openMap = useOpenMapWithHint(t("navigation.sources.mapHint"));
   return (
     <View style={styles.row}>
       <SourceButton source="contact" icon="account-outline" onPress={() => void destinations.pickContact()} />
@@ -58,7 +54,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
   button: {
     flexGrow: 1,
-    minWidth: "31%",
     alignItems: "center",
     gap: SPACING.tight,
     paddingHorizontal: SPACING.tight,

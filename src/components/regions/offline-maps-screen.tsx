@@ -1,8 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { sum } from "d3-array";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { noticeAtom } from "@/atoms/notice-atoms";
 import {
   availableStorageBytesAtom,
   installedRegionsAtom,
@@ -15,7 +14,7 @@ import { Screen } from "@/components/common/screen";
 import { StackHeader } from "@/components/common/screen-header";
 import { SectionLabel } from "@/components/common/section-label";
 import { StatusMessage } from "@/components/common/status-message";
-import { useOpenTab } from "@/hooks/use-open-tab";
+import { useOpenMapWithHint } from "@/hooks/use-open-map-with-hint";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { DownloadCard } from "./download-card";
@@ -34,19 +33,13 @@ export function OfflineMapsScreen() {
   const regionImport = useAtomValue(regionImportAtom);
   const availableBytes = useAtomValue(availableStorageBytesAtom);
   const { tileSourceUrl } = useAtomValue(settingsAtom);
-  const showNotice = useSetAtom(noticeAtom);
-  const openTab = useOpenTab();
+  const chooseAreaOnMap = useOpenMapWithHint(t("regions.downloadHint"));
   const { height, fontScale } = useWindowLayout();
   useFocusEffect(regions.measureStorage);
 
   const hasFooter = height / fontScale >= FOOTER_MIN_WINDOW_HEIGHT;
   const isEmpty = installedRegions.length === 0 && downloads.length === 0;
   const isImporting = regionImport !== null && regionImport.status !== "failed";
-
-  function chooseAreaOnMap() {
-    openTab("Map");
-    showNotice({ message: t("regions.downloadHint") });
-  }
 
   // The import is shown in place of the button that started it, where a long list cannot scroll it out of view.
   const actions = (

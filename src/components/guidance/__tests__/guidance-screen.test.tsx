@@ -138,15 +138,25 @@ it("words the corrective turn by the compass while standing still", async () => 
   expect(screen.getByTestId("guidance-instruction")).toHaveTextContent("Turn left to reach the route");
 });
 
-it("offers background permission when guidance would stop with the screen off", async () => {
-  app = await launchApp({
-    configure: ({ adapters }) =>
-      adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true }),
+describe("with foreground-only permission", () => {
+  beforeEach(async () => {
+    app = await launchApp({
+      configure: ({ adapters }) =>
+        adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true }),
+    });
+    await startGuidance(app);
+    await openGuidance();
+    await pressButton(/^Allow location/);
   });
-  await startGuidance(app);
-  await openGuidance();
 
-  await pressButton("Allow location all the time");
+  it("explains background permission before the system prompt", () => {
+    expect(screen.getByText("Keep going with the screen off")).toBeOnTheScreen();
+    expect(app.adapters.locationProvider.shownPrompts).toEqual([]);
+  });
 
-  expect(app.adapters.locationProvider.shownPrompts).toEqual(["background"]);
+  it("shows the system prompt once the explanation is accepted", async () => {
+    await pressButton("Continue");
+
+    expect(app.adapters.locationProvider.shownPrompts).toEqual(["background"]);
+  });
 });

@@ -62,7 +62,7 @@ it("clears the recent destinations after confirmation", async () => {
 it.each([
   ["noRoute", /^No route found/],
   ["tooFar", /too far for one route/],
-  ["notConfigured", /^No router is set up/],
+  ["notConfigured", /^This route needs a routing server/],
   ["tooDifficult", /graded T4, and your limit is T3/],
 ] as const)("has a message of its own for %s", async (failure, expectedMessage) => {
   jest.spyOn(app.runtime.routing, "route").mockRejectedValue(new RoutingError(failure, failure, 4));
@@ -110,4 +110,25 @@ it("is replaced by a message on a tablet without cellular hardware", async () =>
 
   expect(screen.getByText("Navigation needs a cellular-capable tablet")).toBeOnTheScreen();
   expect(screen.queryByTestId("destination-search")).not.toBeOnTheScreen();
+});
+
+it("disables Go while location permission is denied", async () => {
+  app = await launchApp({ configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "denied" }) });
+  app.runtime.destinations.selectDestination(LIBRARY);
+
+  await openNavigate();
+
+  expect(screen.getByTestId("go")).toBeDisabled();
+});
+
+it("enables Go once location permission is granted from the banner", async () => {
+  app = await launchApp({
+    configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "undetermined" }),
+  });
+  app.runtime.destinations.selectDestination(LIBRARY);
+  await openNavigate();
+
+  await pressButton("Allow location");
+
+  expect(screen.getByTestId("go")).toBeEnabled();
 });
