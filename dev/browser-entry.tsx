@@ -24,7 +24,9 @@ const scenario = getScenario(options.scenario);
 const playback = { speed: scenario.isClockStopped ? 0 : 1 };
 const launch = launchPreview(options, scenario);
 const launchedApp = launch.then(({ app }) => app);
-const runtime = launchedApp.then((app) => app.runtime);
+const runtime = launchedApp.then((app) =>
+  scenario.startupError ? Promise.reject(scenario.startupError) : app.runtime,
+);
 const firstRender = Promise.withResolvers<void>();
 
 const tabsRoute = { name: "Tabs", state: { routes: [{ name: scenario.tab ?? "Dashboard" }] } };

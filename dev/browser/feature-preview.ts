@@ -17,6 +17,8 @@ export interface Scenario {
   configure?: (simulator: Simulator) => void;
   /** Runs once, before the first render. After `app.relaunchApp()`, it returns the new app. */
   prepare?: (app: SimulatedApp) => Promise<SimulatedApp> | Promise<void>;
+  /** The app is handed this rejection instead of its runtime. */
+  startupError?: Error;
   tab?: keyof TabParamList;
   /** A screen to open above the tabs. */
   screen?: { name: keyof RootStackParamList; params?: object };

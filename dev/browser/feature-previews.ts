@@ -1,3 +1,4 @@
+import { appPreview } from "@dev/app/app-preview";
 import { dashboardPreview } from "@dev/dashboard/dashboard-preview";
 import { glassesPreview } from "@dev/glasses/glasses-preview";
 import { gpxPreview } from "@dev/gpx/gpx-preview";
@@ -26,6 +27,7 @@ export const FEATURE_PREVIEWS: FeaturePreview[] = [
   trekPreview,
   dashboardPreview,
   settingsPreview,
+  appPreview,
 ];
 
 export const SCENARIOS = new Map<string, Scenario>(

@@ -1,21 +1,20 @@
 import { useAtom } from "jotai";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
-import { noticeAtom } from "@/atoms/notice-atoms";
+import { type Notice, noticeAtom } from "@/atoms/notice-atoms";
 import { LARGE_TOUCH_TARGET_SIZE, SINGLE_COLUMN_MAX_WIDTH, SPACING } from "@/constants/layout";
+import { useVoiceOverAnnouncement } from "@/hooks/use-voice-over-announcement";
 
 const DURATION_MS = 5000;
 
-export function NoticeSnackbar() {
-  const [notice, setNotice] = useAtom(noticeAtom);
-  if (!notice) return null;
+function VisibleSnackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }) {
+  useVoiceOverAnnouncement(notice.message);
   return (
     <Snackbar
-      key={notice.message}
       visible
       duration={DURATION_MS}
       action={notice.action}
-      onDismiss={() => setNotice(null)}
+      onDismiss={onDismiss}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
       testID="notice"
@@ -23,6 +22,11 @@ export function NoticeSnackbar() {
       {notice.message}
     </Snackbar>
   );
+}
+
+export function NoticeSnackbar() {
+  const [notice, setNotice] = useAtom(noticeAtom);
+  return notice && <VisibleSnackbar key={notice.message} notice={notice} onDismiss={() => setNotice(null)} />;
 }
 
 const styles = StyleSheet.create({

@@ -53,7 +53,8 @@ export function RootNavigator() {
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
       <Stack.Screen name="TraceDetail" component={TraceDetailScreen} />
-      <Stack.Screen name="TrimTrace" component={TrimTraceScreen} />
+      {/* The start handle lies within the edge from which iOS swipes back. */}
+      <Stack.Screen name="TrimTrace" component={TrimTraceScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Guidance" component={GuidanceScreen} />
       <Stack.Screen name="Waypoints" component={WaypointsScreen} />
       <Stack.Screen name="HeadsUp" component={HeadsUpScreen} />

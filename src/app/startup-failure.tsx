@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
-import { Button } from "@/components/common/button";
-import { StatusMessage } from "@/components/common/status-message";
+import { FailureMessage } from "@/components/common/failure-message";
+import { Screen } from "@/components/common/screen";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 import { UnsupportedSchemaError } from "@/storage/app-database";
 
@@ -13,13 +13,13 @@ export function StartupFailure({ error, onRestart }: { error: unknown; onRestart
   return (
     <PaperProvider theme={theme}>
       <View style={[styles.fill, { backgroundColor: theme.colors.background }]}>
-        <StatusMessage
-          icon="database-alert-outline"
-          title={t("common.startupFailed.title")}
-          message={t(`common.startupFailed.${cause}`)}
-        >
-          <Button label={t("common.retry")} onPress={onRestart} />
-        </StatusMessage>
+        <Screen header={null}>
+          <FailureMessage
+            title={t("common.startupFailed.title")}
+            message={t(`common.startupFailed.${cause}`)}
+            onRetry={onRestart}
+          />
+        </Screen>
       </View>
     </PaperProvider>
   );

@@ -6,6 +6,8 @@ export const FONTS = {
   bold: "Inter_700Bold",
 };
 
+export const NO_BREAK_SPACE = "\u00A0";
+
 export const TEXT_VARIANTS = {
   screenTitle: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   title: { fontFamily: FONTS.semiBold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },

@@ -49,3 +49,17 @@ it("asks for an update when the database is from a newer version", async () => {
 
   expect(await screen.findByText(/Update the app/)).toBeOnTheScreen();
 });
+
+it("offers a way back from a screen that throws", async () => {
+  jest.spyOn(console, "error").mockImplementation();
+  const { runtime } = await launchApp();
+  const stateWithoutTraceId = { routes: [{ name: "Tabs" }, { name: "TraceDetail" }] };
+  await render(
+    <App runtime={Promise.resolve(runtime)} onRestart={jest.fn()} initialNavigationState={stateWithoutTraceId} />,
+  );
+  await screen.findByText("This screen ran into a problem");
+
+  await pressButton("Back");
+
+  expect(screen.getByRole("tab", { name: "Dashboard" })).toBeSelected();
+});

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/palette";
+import { useVoiceOverAnnouncement } from "@/hooks/use-voice-over-announcement";
 import { Icon, type IconName } from "./icon";
 import { IconButton } from "./icon-button";
 import { Panel } from "./panel";
@@ -27,6 +28,7 @@ interface Props {
 export function Banner({ tone, icon, message, action, onDismiss, testID }: Props) {
   const { t } = useTranslation();
   const { content, fill } = TONE_COLORS[tone];
+  useVoiceOverAnnouncement(message);
   return (
     <Panel color={fill} isPadded={false} testID={testID} style={styles.banner}>
       <View style={styles.icon}>
@@ -37,7 +39,7 @@ export function Banner({ tone, icon, message, action, onDismiss, testID }: Props
           {message}
         </Text>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable onPress={() => action.onPress()} testID={testID && `${testID}-action`} style={styles.action}>
             <Text variant="control" color={content} style={styles.actionLabel}>
               {action.label}
             </Text>
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({
   bodyToEdge: { paddingRight: SPACING.screen },
   message: { paddingVertical: SPACING.panel },
   action: { alignSelf: "flex-start", justifyContent: "center", marginTop: -SPACING.wide },
-  actionLabel: { textDecorationLine: "underline" },
+  actionLabel: { paddingVertical: SPACING.panel, textDecorationLine: "underline" },
 });

@@ -43,6 +43,6 @@ export function Dialog({ title, message, icon, actions, onDismiss, children, tes
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.screen, padding: SPACING.wide },
-  actions: { padding: SPACING.wide, paddingTop: 0 },
+  content: { gap: SPACING.screen, padding: SPACING.wide, paddingBottom: SPACING.gap },
+  actions: { padding: SPACING.wide, paddingTop: SPACING.screen },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/palette";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
@@ -12,7 +13,7 @@ interface Props {
   subtitle?: string;
   subtitleColor?: ColorName;
   icon?: IconName;
-  /** Short text at the row's end, such as a distance. */
+  /** Short text at the row's end, such as a distance. With large text it comes below the subtitle. */
   detail?: string;
   /** A control of its own beside the row. Without it or `detail`, a pressable row ends in a chevron. */
   trailing?: ReactNode;
@@ -30,6 +31,12 @@ export function ListRow({
   onPress,
   testID,
 }: Props) {
+  const { hasLargeText } = useWindowLayout();
+  const detailText = Boolean(detail) && (
+    <Text variant="captionStrong" color="secondaryText" isTabular>
+      {detail}
+    </Text>
+  );
   const content = (
     <>
       {icon && <IconTile icon={icon} size={40} />}
@@ -40,12 +47,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {hasLargeText && detailText}
       </View>
-      {Boolean(detail) && (
-        <Text variant="captionStrong" color="secondaryText" isTabular>
-          {detail}
-        </Text>
-      )}
+      {!hasLargeText && detailText}
     </>
   );
   return (

@@ -44,6 +44,7 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
   const setOpenModalCount = useSetAtom(openModalCountAtom);
   // Paper's Portal renders outside the screen, so the screen's context has to be passed on.
   const navigation = use(NavigationContext);
+  const isSheet = position === "bottom";
 
   useEffect(() => {
     // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
@@ -70,12 +71,17 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
           <View
             style={[
               styles.layer,
-              styles.safeArea,
-              position === "bottom" && styles.bottom,
-              { marginTop: insets.top, marginBottom: insets.bottom },
+              { marginTop: insets.top },
+              isSheet ? styles.sheetArea : [styles.dialogArea, { marginBottom: insets.bottom }],
             ]}
           >
-            <View style={[styles.surface, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
+            <View
+              style={[
+                styles.surface,
+                { backgroundColor: colors.surface, borderColor: colors.divider },
+                isSheet ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
+              ]}
+            >
               {children}
             </View>
           </View>
@@ -88,7 +94,9 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   layer: { flex: 1, pointerEvents: "box-none" },
-  safeArea: { alignItems: "center", justifyContent: "center", padding: SPACING.screen },
-  bottom: { justifyContent: "flex-end" },
-  surface: { width: "100%", maxWidth: 480, flexShrink: 1, borderWidth: 1, borderRadius: RADIUS },
+  dialogArea: { justifyContent: "center", padding: SPACING.screen },
+  sheetArea: { justifyContent: "flex-end", paddingTop: SPACING.gap },
+  surface: { alignSelf: "center", width: "100%", maxWidth: 480, flexShrink: 1 },
+  dialog: { borderWidth: 1, borderRadius: RADIUS },
+  sheet: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
 });

@@ -1,5 +1,5 @@
 import { area, curveMonotoneX, line } from "d3-shape";
-import { Path } from "react-native-svg";
+import { Circle, Path } from "react-native-svg";
 import { useAppTheme } from "@/hooks/use-app-theme";
 
 interface Props {
@@ -27,4 +27,10 @@ export function ProfileArea({ points, baselineY }: Props) {
       />
     </>
   );
+}
+
+/** The dot on a profile's current or selected point. */
+export function ProfileMarker({ x, y }: { x: number; y: number }) {
+  const { colors } = useAppTheme();
+  return <Circle cx={x} cy={y} r={6} fill={colors.accent} stroke={colors.surface} strokeWidth={2} />;
 }

@@ -1,19 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { Button } from "./button";
-import { StatusMessage } from "./status-message";
+import { FailureMessage } from "./failure-message";
+import { Screen } from "./screen";
 
 function ScreenFailure({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <StatusMessage
-      icon="alert-circle-outline"
-      title={t("common.screenFailed.title")}
-      message={t("common.screenFailed.message")}
-    >
-      <Button label={t("common.retry")} onPress={resetErrorBoundary} />
-    </StatusMessage>
+    <Screen header={null}>
+      <FailureMessage
+        title={t("common.screenFailed.title")}
+        message={t("common.screenFailed.message")}
+        onRetry={resetErrorBoundary}
+      >
+        {navigation.canGoBack() && (
+          <Button label={t("common.back")} variant="text" onPress={() => navigation.goBack()} />
+        )}
+      </FailureMessage>
+    </Screen>
   );
 }
 

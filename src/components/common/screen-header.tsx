@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.tight,
   },
   tabHeader: { paddingLeft: SPACING.screen + SPACING.tight },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.tight },
 });

@@ -35,7 +35,7 @@ export function Screen({ header, children, footer, isScrollable = true, isFullWi
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, !footer && styles.contentToEdge]}
             >
               {children}
             </ScrollView>
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   singleColumn: { alignSelf: "center", width: "100%", maxWidth: SINGLE_COLUMN_MAX_WIDTH },
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tight },
+  contentToEdge: { paddingBottom: SPACING.gap },
   footer: {
     gap: SPACING.gap,
     paddingHorizontal: SPACING.screen,

@@ -59,7 +59,7 @@ export function SegmentedPicker<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS },
   option: { flexGrow: 1, minWidth: 44, padding: INSET },
-  halfOption: { minWidth: "45%" },
+  halfOption: { minWidth: "49%" },
   fill: {
     flexGrow: 1,
     alignItems: "center",

@@ -24,7 +24,7 @@ export function Sheet({ title, onClose, children, isPadded = true, isScrollable 
     <ModalLayer position="bottom" onDismiss={onClose}>
       <View testID={testID} style={styles.sheet}>
         <View style={styles.header}>
-          <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.6} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} testID="sheet-close" />

@@ -1,7 +1,8 @@
 import { Slider as LibrarySlider } from "@miblanchard/react-native-slider";
-import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { createAdjustableProps } from "./adjustable-props";
 
 interface Props {
   /** Read by screen readers, with `valueText`. */
@@ -22,19 +23,9 @@ export function Slider({ label, valueText, value, min, max, step, onChange, test
     if (nextValue !== value && nextValue >= min && nextValue <= max) onChange(nextValue);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    changeValue(nativeEvent.actionName === "increment" ? value + step : value - step);
-  }
-
   return (
     <View
-      accessible
-      // iOS gives role="slider" no adjustable trait, so VoiceOver could not change the value.
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={valueText}
-      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-      onAccessibilityAction={handleAccessibilityAction}
+      {...createAdjustableProps(label, valueText, (direction) => changeValue(value + direction * step))}
       testID={testID}
     >
       <LibrarySlider

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { FONTS } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/use-app-theme";
@@ -60,6 +60,9 @@ export function TextField({ label, value, onChangeText, errorText, isSearch = fa
           placeholder={isSearch ? label : undefined}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          // iOS also draws the cursor in this colour and lightens it behind selected text. Android does neither.
+          selectionColor={Platform.OS === "ios" ? colors.primary : colors.primaryContainer}
           keyboardAppearance={dark ? "dark" : "light"}
           returnKeyType={isSearch ? "search" : "done"}
           maxFontSizeMultiplier={2}

@@ -1,0 +1,11 @@
+import { UnsupportedSchemaError } from "@/storage/app-database";
+import type { FeaturePreview } from "@dev/browser/feature-preview";
+
+export const appPreview: FeaturePreview = {
+  scenarios: {
+    "app-startup-failed": { isFreshInstall: true, startupError: new Error("database or disk is full") },
+    "app-newer-data": { isFreshInstall: true, startupError: new UnsupportedSchemaError() },
+    // Without its `traceId` parameter, the screen throws while rendering.
+    "app-screen-failed": { isFreshInstall: true, screen: { name: "TraceDetail" } },
+  },
+};
