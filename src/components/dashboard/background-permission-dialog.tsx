@@ -3,13 +3,15 @@ import { Dialog } from "@/components/common/dialog";
 import { useRuntime } from "@/hooks/use-runtime";
 
 interface Props {
+  title: string;
+  message: string;
   /** Called once the user has declined here, or has answered the system's prompt either way. */
-  onAnswered: () => void;
+  onAnswered?: () => void;
   onClose: () => void;
 }
 
 /** Explains the system's prompt before it appears. */
-export function BackgroundPermissionDialog({ onAnswered, onClose }: Props) {
+export function BackgroundPermissionDialog({ title, message, onAnswered, onClose }: Props) {
   const { t } = useTranslation();
   const { location } = useRuntime();
 
@@ -20,14 +22,14 @@ export function BackgroundPermissionDialog({ onAnswered, onClose }: Props) {
 
   function declinePermission() {
     onClose();
-    onAnswered();
+    onAnswered?.();
   }
 
   return (
     <Dialog
       icon="cellphone-lock"
-      title={t("dashboard.backgroundDialog.title")}
-      message={t("dashboard.backgroundDialog.message")}
+      title={title}
+      message={message}
       onDismiss={onClose}
       actions={[
         {

@@ -1,9 +1,11 @@
 import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { isTripActiveAtom, locationBlockerAtom } from "@/atoms/dashboard-atoms";
 import { AppLogo } from "@/components/common/app-logo";
+import { Panel } from "@/components/common/panel";
 import { Screen } from "@/components/common/screen";
 import { TabHeader } from "@/components/common/screen-header";
 import { LiveMap } from "@/components/map/live-map";
@@ -18,7 +20,10 @@ import { TotalsPanels } from "./totals-panels";
 import { TripBanners } from "./trip-banners";
 import { TripControls } from "./trip-controls";
 
-function DashboardHeader() {
+/** In a lower window, the chips and the controls move to the map's column, so that the whole main panel is in view. */
+const FULL_COLUMN_MIN_HEIGHT = 500;
+
+function DashboardHeader({ hasChips }: { hasChips: boolean }) {
   const { t } = useTranslation();
   const logo = (
     <View style={styles.logo}>
@@ -28,49 +33,70 @@ function DashboardHeader() {
   return (
     <>
       <TabHeader title={t("common.appName")} logo={logo} />
-      <StatusChips />
+      {hasChips && <StatusChips />}
     </>
   );
 }
 
-function TripComputer({ width }: { width: number }) {
-  const blocker = useAtomValue(locationBlockerAtom);
-  const isTripActive = useAtomValue(isTripActiveAtom);
-  // A trip that has lost location access can still be stopped and saved.
-  const hasControls = blocker === null || isTripActive;
+function TripPanels({ width }: { width: number }) {
   return (
-    <Screen header={<DashboardHeader />} footer={hasControls && <TripControls />} testID="dashboard">
-      <TripBanners />
-      {blocker ? (
-        <LocationAccessCard blocker={blocker} />
-      ) : (
-        <>
-          <MainPanel width={width - 2 * SPACING.screen} />
-          <TotalsPanels width={width - 2 * SPACING.screen} />
-          <PositionRow />
-        </>
-      )}
-    </Screen>
+    <>
+      <MainPanel width={width} />
+      <TotalsPanels width={width} />
+      <PositionRow />
+    </>
+  );
+}
+
+function MapWithControls({ controls }: { controls: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.controlColumn}>
+      <SafeAreaInsetsContext value={{ ...insets, left: 0 }}>
+        <Screen header={<StatusChips />} footer={controls} isScrollable={false} isFullWidth>
+          <Panel isPadded={false} style={styles.mapPanel}>
+            <LiveMap />
+          </Panel>
+        </Screen>
+      </SafeAreaInsetsContext>
+    </View>
   );
 }
 
 export function DashboardScreen() {
-  const { width, hasTwoColumns } = useWindowLayout();
+  const { width, height, hasTwoColumns } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const blocker = useAtomValue(locationBlockerAtom);
+  const isTripActive = useAtomValue(isTripActiveAtom);
   useLocationUpdates();
 
-  if (!hasTwoColumns)
-    return <TripComputer width={Math.min(SINGLE_COLUMN_MAX_WIDTH, width - insets.left - insets.right)} />;
+  // A trip that has lost location access can still be stopped and saved.
+  const controls = (blocker === null || isTripActive) && <TripControls />;
+  const areControlsBeside = hasTwoColumns && height < FULL_COLUMN_MIN_HEIGHT;
+  const columnWidth = hasTwoColumns
+    ? SIDE_COLUMN_WIDTH
+    : Math.min(SINGLE_COLUMN_MAX_WIDTH, width - insets.left - insets.right);
   return (
-    <View style={styles.columns}>
-      <View style={{ width: SIDE_COLUMN_WIDTH + insets.left }}>
-        <SafeAreaInsetsContext value={{ ...insets, right: 0 }}>
-          <TripComputer width={SIDE_COLUMN_WIDTH} />
+    <View style={[styles.columns, areControlsBeside && styles.lowColumns]}>
+      <View style={hasTwoColumns ? { width: SIDE_COLUMN_WIDTH + insets.left } : styles.fill}>
+        <SafeAreaInsetsContext value={hasTwoColumns ? { ...insets, right: 0 } : insets}>
+          <Screen
+            header={<DashboardHeader hasChips={!areControlsBeside} />}
+            footer={!areControlsBeside && controls}
+            testID="dashboard"
+          >
+            <TripBanners />
+            {blocker ? (
+              <LocationAccessCard blocker={blocker} />
+            ) : (
+              <TripPanels width={columnWidth - 2 * SPACING.screen} />
+            )}
+          </Screen>
         </SafeAreaInsetsContext>
       </View>
-      <View style={styles.map}>
-        <LiveMap />
-      </View>
+      {hasTwoColumns && (
+        <View style={styles.fill}>{areControlsBeside ? <MapWithControls controls={controls} /> : <LiveMap />}</View>
+      )}
     </View>
   );
 }
@@ -78,5 +104,9 @@ export function DashboardScreen() {
 const styles = StyleSheet.create({
   logo: { marginRight: 10 },
   columns: { flex: 1, flexDirection: "row" },
-  map: { flex: 1 },
+  lowColumns: { paddingTop: SPACING.tight },
+  fill: { flex: 1 },
+  // Both columns have screen padding, of which one is enough between them.
+  controlColumn: { flex: 1, marginLeft: -SPACING.screen },
+  mapPanel: { flex: 1, marginHorizontal: SPACING.screen, marginBottom: SPACING.tight, overflow: "hidden" },
 });

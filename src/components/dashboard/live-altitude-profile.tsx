@@ -2,44 +2,34 @@ import { extent } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
+import Svg from "react-native-svg";
 import { altitudeProfileAtom } from "@/atoms/dashboard-atoms";
 import { Panel } from "@/components/common/panel";
-import { ProfileArea } from "@/components/common/profile-area";
+import { ProfileArea, ProfileMarker } from "@/components/common/profile-area";
 import { Text } from "@/components/common/text";
-import { useAppTheme } from "@/hooks/use-app-theme";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useLiveValue } from "@/hooks/use-live-value";
 
-/** Keeps a few metres of noise on level ground from looking like a mountain. */
-const MIN_ALTITUDE_SPAN_M = 25;
-const MARKER_RADIUS = 5;
+/** Keeps a few metres of noise on level ground from looking like a mountain, however tall the chart is. */
+const MAX_HEIGHT_PER_METRE = 4;
 const MARGIN = 8;
 
 function ProfileChart({ samples }: { samples: [distanceM: number, altM: number][] }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const { width, height, onLayout } = useLayoutSize();
   const [startM = 0, endM = 0] = extent(samples, ([distanceM]) => distanceM);
   const [lowestM = 0, highestM = 0] = extent(samples, ([, altM]) => altM);
-  const paddingM = Math.max(0, MIN_ALTITUDE_SPAN_M - (highestM - lowestM)) / 2;
+  const paddingM = Math.max(0, height / MAX_HEIGHT_PER_METRE - (highestM - lowestM)) / 2;
   const scaleX = scaleLinear([startM, endM], [0, width - MARGIN]);
   const scaleY = scaleLinear([lowestM - paddingM, highestM + paddingM], [height - MARGIN, MARGIN]);
   const points = samples.map(([distanceM, altM]): [number, number] => [scaleX(distanceM), scaleY(altM)]);
-  const [markerX, markerY] = points.at(-1) ?? [];
+  const [markerX, markerY] = points.at(-1) ?? [0, 0];
   return (
     <View accessible role="img" aria-label={t("dashboard.profile")} onLayout={onLayout} style={styles.area}>
       {width > 0 && (
         <Svg width={width} height={height} style={styles.chart}>
           <ProfileArea points={points} baselineY={height} />
-          <Circle
-            cx={markerX}
-            cy={markerY}
-            r={MARKER_RADIUS}
-            fill={colors.accent}
-            stroke={colors.surface}
-            strokeWidth={2}
-          />
+          <ProfileMarker x={markerX} y={markerY} />
         </Svg>
       )}
     </View>

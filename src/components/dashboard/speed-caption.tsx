@@ -4,17 +4,21 @@ import { measurementAtoms } from "@/atoms/measurement-atoms";
 import { Text } from "@/components/common/text";
 import { useLiveValue } from "@/hooks/use-live-value";
 
-function Pace() {
+interface Props {
+  maxTextScale?: number;
+}
+
+function Pace({ maxTextScale }: Required<Props>) {
   const { text } = useLiveValue(measurementAtoms.pace);
   return (
-    <Text variant="caption" color="secondaryText" isTabular>
+    <Text variant="caption" color="secondaryText" isTabular maxFontSizeMultiplier={maxTextScale}>
       {text}
     </Text>
   );
 }
 
 /** The pace, unless there is something more urgent to say. */
-export function SpeedCaption() {
+export function SpeedCaption({ maxTextScale = 2 }: Props) {
   const { t } = useTranslation();
   const gpsState = useLiveValue(gpsStateAtom);
   const accuracy = useLiveValue(accuracyTextAtom);
@@ -27,9 +31,15 @@ export function SpeedCaption() {
   }
 
   const warning = getWarning();
-  if (!warning) return <Pace />;
+  if (!warning) return <Pace maxTextScale={maxTextScale} />;
   return (
-    <Text variant="control" color="accent" aria-live="polite" testID="speed-warning">
+    <Text
+      variant="control"
+      color="accent"
+      maxFontSizeMultiplier={maxTextScale}
+      aria-live="polite"
+      testID="speed-warning"
+    >
       {warning}
     </Text>
   );

@@ -1,14 +1,17 @@
 import { StyleSheet, View } from "react-native";
 import { Panel } from "@/components/common/panel";
 import { SPACING } from "@/constants/layout";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { LiveAltitudeProfile } from "./live-altitude-profile";
 import { LiveMetric } from "./live-metric";
 
-const PAIRED_CELL_WIDTH_FRACTION = 0.2;
+const PAIRED_CELL_WIDTH_FRACTIONS = { normalText: 0.2, largeText: 0.47 };
 
 export function TotalsPanels({ width }: { width: number }) {
+  const { hasLargeText } = useWindowLayout();
+  const widthFraction = PAIRED_CELL_WIDTH_FRACTIONS[hasLargeText ? "largeText" : "normalText"];
   // Not a percentage: Yoga would resolve it against the whole row instead of the pair, and wrap the second pair.
-  const pairedCellStyle = { flexGrow: 1, minWidth: (width - 2 * SPACING.panel) * PAIRED_CELL_WIDTH_FRACTION };
+  const pairedCellStyle = { flexGrow: 1, minWidth: (width - 2 * SPACING.panel) * widthFraction };
   return (
     <>
       <Panel style={[styles.panel, styles.row]}>

@@ -79,7 +79,12 @@ export function TripControls() {
         />
       )}
       {openDialog === "backgroundPermission" && (
-        <BackgroundPermissionDialog onAnswered={startTrip} onClose={closeDialog} />
+        <BackgroundPermissionDialog
+          title={t("dashboard.backgroundDialog.title")}
+          message={t("dashboard.backgroundDialog.message")}
+          onAnswered={startTrip}
+          onClose={closeDialog}
+        />
       )}
     </View>
   );

@@ -7,16 +7,27 @@ import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { NO_BREAK_SPACE } from "@/constants/typography";
 import { useLiveValue } from "@/hooks/use-live-value";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { DaylightSummary } from "./daylight-summary";
 import { PositionSheet } from "./position-sheet";
 
+/** At normal text size. With less room, the daylight summary moves below the position. */
+const MIN_POSITION_WIDTH = 140;
+
+/** Leaves the space between latitude and longitude as the only line break. */
+function preventBreaksInAngles(text: string): string {
+  return text.replace(/([°′″]) /g, `$1${NO_BREAK_SPACE}`);
+}
+
 function PositionText({ children }: { children: string }) {
+  const { fontScale } = useWindowLayout();
   return (
-    <View style={styles.position}>
+    <View style={[styles.position, { flexBasis: MIN_POSITION_WIDTH * fontScale }]}>
       <Icon name="map-marker-outline" size={20} color="secondaryText" />
       <Text variant="captionStrong" isTabular style={styles.positionText}>
-        {children}
+        {preventBreaksInAngles(children)}
       </Text>
     </View>
   );
@@ -53,12 +64,11 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     alignContent: "center",
-    justifyContent: "space-between",
     gap: SPACING.tight,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.gap,
   },
-  position: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, maxWidth: "100%" },
+  position: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: SPACING.gap, maxWidth: "100%" },
   positionText: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { lastKnownFixAtom, liveFixAtom } from "@/atoms/location-atoms";
 import { Banner } from "@/components/common/banner";
-import { Button } from "@/components/common/button";
+import type { ButtonProps } from "@/components/common/button";
 import { ButtonRow } from "@/components/common/button-row";
 import { Metric } from "@/components/common/metric";
 import { MetricGrid } from "@/components/common/metric-grid";
@@ -67,6 +67,13 @@ export function PositionSheet({ onClose }: { onClose: () => void }) {
     void waypoints.markCurrentPosition();
   }
 
+  const markButton: ButtonProps = {
+    label: t("trek.waypoints.mark"),
+    icon: "flag-plus-outline",
+    isLarge: true,
+    onPress: markPosition,
+    testID: "position-mark",
+  };
   return (
     <Sheet
       title={t(isLive ? "trek.position.title" : "trek.position.lastKnown")}
@@ -122,17 +129,9 @@ export function PositionSheet({ onClose }: { onClose: () => void }) {
             onPress: openWaypoints,
             testID: "position-waypoints",
           },
+          ...(isLive ? [markButton] : []),
         ]}
       />
-      {isLive && (
-        <Button
-          isLarge
-          label={t("trek.waypoints.mark")}
-          icon="flag-plus-outline"
-          onPress={markPosition}
-          testID="position-mark"
-        />
-      )}
     </Sheet>
   );
 }
