@@ -65,7 +65,10 @@ export const glassesPreview: FeaturePreview = {
     "glasses-found": createScanScenario(1000),
     "glasses-none-found": createScanScenario(10_000, (transport) => transport.setInRange(false)),
     "glasses-scan-failed": createScanScenario(1000, (transport) => (transport.scanFailure = "failed")),
-    "glasses-location-needed": createScanScenario(1000, (transport) => (transport.scanFailure = "locationNeeded")),
+    "glasses-location-needed": {
+      ...createScanScenario(1000, (transport) => (transport.scanFailure = "locationNeeded")),
+      configure: ({ adapters }) => adapters.locationProvider.setAccess({ areServicesEnabled: false }),
+    },
     "glasses-permission-denied": createScanScenario(0, (transport) => transport.setBluetoothState("denied")),
     "glasses-unsupported": createScanScenario(0, (transport) => transport.setBluetoothState("unsupported")),
     "glasses-connecting": createPairingScenario((transport) => (transport.connectDelayMs = 3000)),

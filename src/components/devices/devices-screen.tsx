@@ -7,7 +7,7 @@ import { Screen } from "@/components/common/screen";
 import { TabHeader } from "@/components/common/screen-header";
 import { Text } from "@/components/common/text";
 import { WatchPanel } from "@/components/watch/watch-panel";
-import { SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import type { BluetoothProblem } from "@/domain/glasses/glasses";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { BluetoothSettingsButton, ScanButton } from "./main-action-buttons";
@@ -40,7 +40,7 @@ export function DevicesScreen() {
   return (
     <Screen
       header={<TabHeader title={t("common.tabs.Devices")} />}
-      footer={mainAction && <View style={hasTwoColumns && styles.centeredAction}>{mainAction}</View>}
+      footer={!hasTwoColumns && mainAction}
       isFullWidth={hasTwoColumns}
       testID="devices-screen"
     >
@@ -49,6 +49,7 @@ export function DevicesScreen() {
           {pairedGlasses ? <PairedGlassesPanel pairedGlasses={pairedGlasses} /> : <PairingPanel />}
         </View>
         <View style={[styles.stack, hasTwoColumns && styles.sideColumn]}>
+          {hasTwoColumns && mainAction}
           {(!pairedGlasses || hasTwoColumns) && <SupportedGlassesPanel />}
           <WatchPanel />
         </View>
@@ -62,6 +63,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: "row" },
   mainColumn: { flex: 3 },
   sideColumn: { flex: 2 },
-  centeredAction: { alignSelf: "center", width: SIDE_COLUMN_WIDTH },
   supportedGlasses: { gap: SPACING.tight },
 });

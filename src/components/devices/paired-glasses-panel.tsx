@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { bluetoothProblemAtom, glassesBrightnessAtom, glassesConnectionAtom } from "@/atoms/glasses-atoms";
 import { Button } from "@/components/common/button";
 import { Panel } from "@/components/common/panel";
+import { BackgroundLocationBanner } from "@/components/navigate/background-location-banner";
 import type { GlassesConnection, PairedGlasses } from "@/domain/glasses/glasses";
 import { useCountdown } from "@/hooks/use-countdown";
 import { useRuntime } from "@/hooks/use-runtime";
-import { BackgroundLocationBanner } from "./background-location-banner";
 import { BluetoothMessage } from "./bluetooth-message";
 import { BrightnessControl, LayoutControl } from "./display-controls";
 import { DisplayMessage } from "./display-message";
@@ -48,11 +48,14 @@ function ConnectionDisplay({ connection }: { connection: GlassesConnection }) {
 }
 
 export function PairedGlassesPanel({ pairedGlasses }: { pairedGlasses: PairedGlasses }) {
+  const { t } = useTranslation();
   const connection = useAtomValue(glassesConnectionAtom);
   return (
     <Panel>
       <PairedGlassesHeader {...pairedGlasses} />
-      {connection.state === "connected" && <BackgroundLocationBanner />}
+      {connection.state === "connected" && (
+        <BackgroundLocationBanner message={t("glasses.backgroundLocation.message")} />
+      )}
       <ConnectionDisplay connection={connection} />
       {connection.state === "connected" && <BrightnessControl />}
       <LayoutControl />

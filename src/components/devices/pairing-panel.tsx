@@ -2,10 +2,12 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { bluetoothProblemAtom, glassesScanAtom, pairingFailureAtom } from "@/atoms/glasses-atoms";
 import { Banner } from "@/components/common/banner";
+import { Button } from "@/components/common/button";
 import type { IconName } from "@/components/common/icon";
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import type { GlassesScan } from "@/domain/glasses/glasses";
+import { useLocationBlocker } from "@/hooks/use-location-blocker";
 import { BluetoothMessage } from "./bluetooth-message";
 import { DisplayMessage } from "./display-message";
 import { DisplayPreview } from "./display-preview";
@@ -20,6 +22,7 @@ const EMPTY_SCAN_ICONS = {
 
 function ScanContent({ state, results }: GlassesScan) {
   const { t } = useTranslation();
+  const { blocker, resolveBlocker } = useLocationBlocker();
   if (results.length > 0) return <ScanResults results={results} />;
   if (state === "scanning")
     return <DisplayMessage title={t("glasses.scan.searching")} message={t("glasses.scan.hint")} />;
@@ -27,7 +30,7 @@ function ScanContent({ state, results }: GlassesScan) {
     return (
       <>
         <DisplayPreview />
-        <Text>{t("glasses.introduction")}</Text>
+        <Text color="secondaryText">{t("glasses.introduction")}</Text>
       </>
     );
   }
@@ -36,7 +39,11 @@ function ScanContent({ state, results }: GlassesScan) {
       icon={EMPTY_SCAN_ICONS[state]}
       title={t(`glasses.scan.${state}.title`)}
       message={t(`glasses.scan.${state}.message`)}
-    />
+    >
+      {state === "locationNeeded" && blocker && (
+        <Button label={t("glasses.scan.locationNeeded.action")} variant="tonal" onPress={resolveBlocker} />
+      )}
+    </DisplayMessage>
   );
 }
 

@@ -48,7 +48,7 @@ export function TransferDialog() {
 
   function getProgressProps(progress: Progress): DialogProps {
     return {
-      icon: progress.phase === "exporting" ? "tray-arrow-up" : "tray-arrow-down",
+      icon: progress.phase === "exporting" ? "export-variant" : "tray-arrow-down",
       title: t(`gpx.progress.${progress.phase}`),
       children: <TransferProgress progress={progress} />,
       actions: [

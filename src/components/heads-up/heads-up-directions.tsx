@@ -4,31 +4,46 @@ import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { DirectionsArrow } from "@/components/guidance/directions-arrow";
 import { SPACING } from "@/constants/layout";
-import { FONTS } from "@/constants/typography";
+import { FONTS, TEXT_VARIANTS } from "@/constants/typography";
 import { useArrowHeading } from "@/hooks/use-arrow-heading";
 import { useDirectionsText } from "@/hooks/use-directions-text";
 import { useLiveValue } from "@/hooks/use-live-value";
 
-export function HeadsUpDirections({ width, height }: { width: number; height: number }) {
+interface Props {
+  width: number;
+  height: number;
+  /** Puts the arrow above the text instead of beside it. */
+  isStacked: boolean;
+}
+
+export function HeadsUpDirections({ width, height, isStacked }: Props) {
   const directions = useLiveValue(directionsAtom) ?? { kind: "noFix" };
   const { headline, instruction } = useDirectionsText(directions, useArrowHeading(directions));
-  const arrowSize = Math.min(height * 0.62, width * 0.3);
+  const arrowSize = isStacked ? Math.min(height * 0.38, width * 0.48) : Math.min(height * 0.62, width * 0.3);
   const fontSize = arrowSize * 0.52;
+  const instructionSize = Math.max(TEXT_VARIANTS.title.fontSize, fontSize * 0.32);
+  const textAlign = isStacked ? "center" : "left";
   return (
-    <Panel color="primary" isPadded={false} style={[styles.panel, { width, height }]}>
+    <Panel color="primary" isPadded={false} style={[styles.panel, !isStacked && styles.row, { width, height }]}>
       <DirectionsArrow directions={directions} size={arrowSize} color="onPrimary" />
-      <View style={styles.text}>
+      <View style={!isStacked && styles.textBeside}>
         <Text
           color="onPrimary"
           isTabular
           allowFontScaling={false}
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[styles.headline, { fontSize, lineHeight: fontSize * 1.2 }]}
+          style={[styles.headline, { fontSize, lineHeight: fontSize * 1.2, textAlign }]}
         >
           {headline}
         </Text>
-        <Text variant="title" color="onPrimary" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="title"
+          color="onPrimary"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.3}
+          style={{ fontSize: instructionSize, lineHeight: instructionSize * 1.3, textAlign }}
+        >
           {instruction}
         </Text>
       </View>
@@ -37,7 +52,8 @@ export function HeadsUpDirections({ width, height }: { width: number; height: nu
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: "row", alignItems: "center", gap: SPACING.panel, paddingHorizontal: SPACING.panel },
-  text: { flex: 1 },
+  panel: { justifyContent: "center", gap: SPACING.panel, paddingHorizontal: SPACING.panel },
+  row: { flexDirection: "row", alignItems: "center" },
+  textBeside: { flex: 1 },
   headline: { fontFamily: FONTS.bold, letterSpacing: -1 },
 });

@@ -23,7 +23,10 @@ import { HeadsUpDirections } from "./heads-up-directions";
 
 const METRIC_NAMES = ["speed", "distance", "course", "altitude"] as const;
 const UNLOCK_PRESS_DURATION_MS = 800;
-const DIRECTIONS_HEIGHT_FRACTION = 0.28;
+/** Two lines fit the bar up to this scale. */
+const BAR_MAX_TEXT_SCALE = 1.3;
+/** Of the height in portrait, and of the width in landscape, where the directions stand beside the values. */
+const DIRECTIONS_FRACTION = { height: 0.28, width: 0.38 };
 /** Gives values of up to four characters the same size. */
 const MAX_VALUE_HEIGHT_PER_WIDTH = 0.38;
 
@@ -38,7 +41,7 @@ function LockBar() {
   return (
     <View style={styles.bar}>
       <View style={styles.caption}>
-        <SpeedCaption />
+        <SpeedCaption maxTextScale={BAR_MAX_TEXT_SCALE} />
       </View>
       {isLocked ? (
         <Touchable
@@ -49,7 +52,7 @@ function LockBar() {
           testID="heads-up-unlock"
           style={styles.unlock}
         >
-          <Text variant="control" color="primary" maxFontSizeMultiplier={1.3}>
+          <Text variant="control" color="primary" maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}>
             {t("trek.headsUp.unlock")}
           </Text>
           <Icon name="lock" size={24} color="primary" />
@@ -74,6 +77,30 @@ function LockBar() {
   );
 }
 
+function MetricCells({ width, height, columnCount }: { width: number; height: number; columnCount: number }) {
+  const { fontScale } = useWindowLayout();
+  const rowCount = METRIC_NAMES.length / columnCount;
+  const cellWidth = Math.floor((width + SPACING.gap) / columnCount - SPACING.gap);
+  const cellHeight = (height + SPACING.gap) / rowCount - SPACING.gap;
+  const labelHeight = TEXT_VARIANTS.label.lineHeight * fontScale;
+  const maxValueHeight = Math.min(cellHeight - labelHeight - SPACING.panel, cellWidth * MAX_VALUE_HEIGHT_PER_WIDTH);
+  return (
+    <View style={[styles.grid, { width }]}>
+      {METRIC_NAMES.map((name) => (
+        <Panel key={name} isPadded={false} style={[styles.cell, { width: cellWidth, height: cellHeight }]}>
+          <LiveMetric
+            name={name}
+            size="fullScreen"
+            maxWidth={cellWidth - 2 * SPACING.panel}
+            maxValueHeight={maxValueHeight}
+            testID={`heads-up-${name}`}
+          />
+        </Panel>
+      ))}
+    </View>
+  );
+}
+
 export function HeadsUpScreen() {
   const frame = useWindowLayout();
   const insets = useSafeAreaInsets();
@@ -81,29 +108,21 @@ export function HeadsUpScreen() {
   useKeepScreenAwake();
   useLocationUpdates();
 
-  const width = frame.width - insets.left - insets.right - 2 * SPACING.screen;
-  const height = frame.height - insets.top - insets.bottom - TOUCH_TARGET_SIZE;
-  const directionsHeight = hasDirections ? height * DIRECTIONS_HEIGHT_FRACTION : 0;
-  const columnCount = width > height ? 2 : 1;
-  const cellWidth = Math.floor((width + SPACING.gap) / columnCount - SPACING.gap);
-  const cellHeight = (height - directionsHeight) / (METRIC_NAMES.length / columnCount) - SPACING.gap;
-  const labelHeight = TEXT_VARIANTS.label.lineHeight * frame.fontScale;
-  const maxValueHeight = Math.min(cellHeight - labelHeight - SPACING.panel, cellWidth * MAX_VALUE_HEIGHT_PER_WIDTH);
+  const contentSize = {
+    width: frame.width - insets.left - insets.right - 2 * SPACING.screen,
+    height: frame.height - insets.top - insets.bottom - TOUCH_TARGET_SIZE - SPACING.gap,
+  };
+  const isLandscape = contentSize.width > contentSize.height;
+  const splitAxis = isLandscape ? "width" : "height";
+  const directionsLength = contentSize[splitAxis] * DIRECTIONS_FRACTION[splitAxis];
+  const metricsLength = contentSize[splitAxis] - (hasDirections ? directionsLength + SPACING.gap : 0);
+  const directionsSize = { ...contentSize, [splitAxis]: directionsLength };
+  const metricsSize = { ...contentSize, [splitAxis]: metricsLength };
   return (
     <Screen isFullWidth isScrollable={false} header={<LockBar />} testID="heads-up">
-      <View style={styles.grid}>
-        {hasDirections && <HeadsUpDirections width={width} height={directionsHeight - SPACING.gap} />}
-        {METRIC_NAMES.map((name) => (
-          <Panel key={name} isPadded={false} style={[styles.cell, { width: cellWidth, height: cellHeight }]}>
-            <LiveMetric
-              name={name}
-              size="fullScreen"
-              maxWidth={cellWidth - 2 * SPACING.panel}
-              maxValueHeight={maxValueHeight}
-              testID={`heads-up-${name}`}
-            />
-          </Panel>
-        ))}
+      <View style={[styles.content, isLandscape && styles.row]}>
+        {hasDirections && <HeadsUpDirections {...directionsSize} isStacked={isLandscape} />}
+        <MetricCells {...metricsSize} columnCount={isLandscape ? 2 : 1} />
       </View>
     </Screen>
   );
@@ -113,6 +132,8 @@ const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", height: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.tight },
   caption: { flex: 1, paddingLeft: SPACING.screen },
   unlock: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, paddingHorizontal: SPACING.screen },
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap, paddingHorizontal: SPACING.screen },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen },
+  row: { flexDirection: "row" },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
   cell: { justifyContent: "center", paddingHorizontal: SPACING.panel },
 });

@@ -5,21 +5,19 @@ import { Button } from "@/components/common/button";
 import { Dialog } from "@/components/common/dialog";
 import { ListRow } from "@/components/common/list-row";
 import { TextField } from "@/components/common/text-field";
-import { parseServerUrl } from "@/domain/settings/settings";
+import { parseServerUrl, type ServerTestResult } from "@/domain/settings/settings";
 import { useSetting } from "@/hooks/use-setting";
-
-type TestResult = "ok" | "unreachable" | "unexpectedReply";
 
 interface Props {
   settingKey: "routerUrl" | "tileSourceUrl";
-  testServer: (url: string) => Promise<TestResult>;
+  testServer: (url: string) => Promise<ServerTestResult>;
 }
 
 function ServerDialog({ settingKey, testServer, onClose }: Props & { onClose: () => void }) {
   const { t } = useTranslation();
   const [savedUrl, saveUrl] = useSetting(settingKey);
   const [text, setText] = useState(savedUrl);
-  const [resultsByUrl, setResultsByUrl] = useState<Record<string, TestResult | "pending">>({});
+  const [resultsByUrl, setResultsByUrl] = useState<Record<string, ServerTestResult | "pending">>({});
   const url = parseServerUrl(text);
   const result = url ? resultsByUrl[url] : undefined;
   const example = t(`settings.servers.${settingKey}.example`);

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
 import { Slider } from "@/components/common/slider";
 import { Text } from "@/components/common/text";
@@ -54,11 +55,17 @@ export function ChoiceSetting<Key extends ChoiceKey>({ settingKey, label, option
   );
 }
 
+/** The value that belongs to the `SwitchRow` above it. */
 export function SliderField({ hint, ...sliderProps }: ComponentProps<typeof Slider> & { hint?: string }) {
   return (
-    <Field label={sliderProps.label} valueText={sliderProps.valueText} hint={hint}>
-      <Slider {...sliderProps} />
-    </Field>
+    <>
+      <Divider bold style={styles.divider} />
+      <Field label={sliderProps.label} valueText={sliderProps.valueText} hint={hint}>
+        <View style={styles.slider}>
+          <Slider {...sliderProps} />
+        </View>
+      </Field>
+    </>
   );
 }
 
@@ -66,4 +73,7 @@ const styles = StyleSheet.create({
   field: { gap: 6, paddingVertical: 2 },
   heading: { flexDirection: "row", gap: SPACING.gap },
   label: { flex: 1 },
+  divider: { marginVertical: 2 },
+  // The slider's touch area already separates it from the label and the hint.
+  slider: { marginVertical: -SPACING.gap },
 });

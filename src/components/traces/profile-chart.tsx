@@ -1,5 +1,5 @@
-import Svg, { Circle, G, Line, Text as SvgText } from "react-native-svg";
-import { ProfileArea } from "@/components/common/profile-area";
+import Svg, { G, Line, Text as SvgText } from "react-native-svg";
+import { ProfileArea, ProfileMarker } from "@/components/common/profile-area";
 import { FONTS } from "@/constants/typography";
 import type { ProfileQuantity, ProfileSample } from "@/domain/traces/profile";
 import { useAppTheme } from "@/hooks/use-app-theme";
@@ -58,16 +58,7 @@ export function ProfileChart({ samples, quantity, scales, cursor }: PlotProps & 
     <Svg width="100%" height={CHART_HEIGHT} aria-hidden>
       <ProfilePlot samples={samples} quantity={quantity} scales={scales} />
       {cursor && <Line x1={cursorX} x2={cursorX} y1={scales.plot.top} y2={scales.plot.bottom} stroke={colors.accent} />}
-      {cursorValue !== null && (
-        <Circle
-          cx={cursorX}
-          cy={scales.getY(cursorValue)}
-          r={6}
-          fill={colors.accent}
-          stroke={colors.surface}
-          strokeWidth={2}
-        />
-      )}
+      {cursorValue !== null && <ProfileMarker x={cursorX} y={scales.getY(cursorValue)} />}
     </Svg>
   );
 }

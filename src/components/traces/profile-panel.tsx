@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { createAdjustableProps } from "@/components/common/adjustable-props";
 import { Panel } from "@/components/common/panel";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
 import { Text } from "@/components/common/text";
@@ -14,6 +15,7 @@ import {
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useWindowLayout } from "@/hooks/use-window-layout";
+import { clamp } from "@/utils/clamp";
 import { ProfileChart } from "./profile-chart";
 import { CHART_HEIGHT, createProfileScales } from "./profile-scales";
 import { ScrubArea } from "./scrub-area";
@@ -45,13 +47,13 @@ export function ProfilePanel({ samples, cursor, onCursorChange }: Props) {
   const positionText = cursor
     ? t("traces.profile.atDistance", { distance: formatter.formatDistance(cursor.distanceM).text })
     : t("traces.profile.hint");
+  const spokenText = valueText === null ? positionText : `${valueText} ${positionText}`;
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    const direction = nativeEvent.actionName === "increment" ? 1 : -1;
+  function moveCursor(direction: number) {
     const index = cursor
       ? samples.indexOf(cursor) + direction * Math.ceil(samples.length / ACCESSIBILITY_STEP_COUNT)
       : 0;
-    onCursorChange(samples[Math.min(Math.max(index, 0), samples.length - 1)] ?? null);
+    onCursorChange(samples[clamp(index, 0, samples.length - 1)] ?? null);
   }
 
   return (
@@ -84,12 +86,7 @@ export function ProfilePanel({ samples, cursor, onCursorChange }: Props) {
         </View>
       </View>
       <ScrubArea
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={t(`traces.profile.${quantity}`)}
-        aria-valuetext={valueText === null ? positionText : `${valueText} ${positionText}`}
-        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-        onAccessibilityAction={handleAccessibilityAction}
+        {...createAdjustableProps(t(`traces.profile.${quantity}`), spokenText, moveCursor)}
         onScrub={(x) => onCursorChange(findNearestSample(samples, scales.getDistanceM(x)))}
         onLayout={onLayout}
         style={styles.chart}

@@ -1,13 +1,13 @@
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { ButtonRow } from "@/components/common/button-row";
-import { Panel } from "@/components/common/panel";
 import { TraceMap } from "@/components/map/trace-map";
+import { MapPanel } from "@/components/navigate/map-panel";
 import { FollowTraceButton } from "@/components/navigate/follow-trace-button";
-import { SPACING } from "@/constants/layout";
+import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
 import type { ProfileSample } from "@/domain/traces/profile";
 import { SPLIT_UNITS } from "@/domain/traces/splits";
 import type { TraceDetail } from "@/domain/traces/summary";
@@ -22,14 +22,14 @@ import { TraceStatisticsPanel } from "./trace-statistics-panel";
 const MAP_HEIGHT_FRACTION = 0.3;
 const MAP_MIN_HEIGHT = 170;
 
-/** From this width, at normal text size, the statistics stand beside the map and the buttons share a row. */
-const WIDE_MIN_WIDTH = 600;
+/** From this width, in landscape at normal text size, the statistics stand beside the map and the buttons share a row. */
+const WIDE_MIN_WIDTH = 650;
 const THREE_COLUMN_MIN_WIDTH = 360;
 
 /** The window heights, at normal text size, below which buttons scroll with the content instead of covering it. */
 const PINNED_MIN_HEIGHT = { primary: 400, secondary: 700 };
 
-function SecondaryButtons({ traceId }: { traceId: string }) {
+function SecondaryButtons({ traceId, buttonStyle }: { traceId: string; buttonStyle?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const { gpx, map } = useRuntime();
   const openTab = useOpenTab();
@@ -46,6 +46,7 @@ function SecondaryButtons({ traceId }: { traceId: string }) {
           label: t("traces.showOnMap"),
           icon: "map-outline",
           variant: "secondary",
+          style: buttonStyle,
           onPress: showOnMap,
           testID: "show-trace-on-map",
         },
@@ -53,6 +54,7 @@ function SecondaryButtons({ traceId }: { traceId: string }) {
           label: t("traces.exportGpx"),
           icon: "export-variant",
           variant: "secondary",
+          style: buttonStyle,
           onPress: () => void gpx.exportTrace(traceId),
           testID: "export-gpx",
         },
@@ -71,7 +73,7 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
   const cursor = touchedSample && profile.includes(touchedSample) ? touchedSample : null;
   const isPrimaryPinned = height / fontScale >= PINNED_MIN_HEIGHT.primary;
   const isSecondaryPinned = height / fontScale >= PINNED_MIN_HEIGHT.secondary;
-  const isWide = width / fontScale >= WIDE_MIN_WIDTH;
+  const isWide = windowWidth > height && width / fontScale >= WIDE_MIN_WIDTH;
   const isNarrow = windowWidth / fontScale < THREE_COLUMN_MIN_WIDTH;
   const mapMinHeight = Math.max(height * MAP_HEIGHT_FRACTION, MAP_MIN_HEIGHT);
 
@@ -79,10 +81,12 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
     <>
       <ScrollView onLayout={onLayout} contentContainerStyle={styles.content} testID="trace-detail">
         <View style={styles.mapRow}>
-          <Panel isPadded={false} style={[styles.map, { minHeight: mapMinHeight }]}>
-            <TraceMap segments={segments} cursor={cursor} />
-          </Panel>
-          {isWide && <TraceStatisticsPanel trace={trace} columnCount={2} style={styles.sidePanel} />}
+          <View style={[styles.fill, { minHeight: mapMinHeight }]}>
+            <MapPanel>
+              <TraceMap segments={segments} cursor={cursor} />
+            </MapPanel>
+          </View>
+          {isWide && <TraceStatisticsPanel trace={trace} columnCount={2} style={styles.sideColumn} />}
         </View>
         <ProfilePanel samples={profile} cursor={cursor} onCursorChange={setTouchedSample} />
         {!isWide && <TraceStatisticsPanel trace={trace} columnCount={isNarrow ? 2 : 3} />}
@@ -94,10 +98,12 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
         <View style={[styles.footer, isWide && styles.wideFooter]}>
           {isSecondaryPinned && (
             <View style={isWide && styles.fill}>
-              <SecondaryButtons traceId={trace.id} />
+              <SecondaryButtons traceId={trace.id} buttonStyle={isWide && styles.largeButton} />
             </View>
           )}
-          <FollowTraceButton traceId={trace.id} />
+          <View style={isWide && styles.sideColumn}>
+            <FollowTraceButton traceId={trace.id} />
+          </View>
         </View>
       )}
     </>
@@ -107,9 +113,9 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen },
   mapRow: { flexGrow: 1, flexDirection: "row", gap: SPACING.gap },
-  map: { flex: 1, overflow: "hidden" },
-  sidePanel: { width: "38%", minWidth: 270, justifyContent: "space-between" },
+  sideColumn: { width: "38%", minWidth: 270, justifyContent: "space-between" },
   footer: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
   wideFooter: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
+  largeButton: { minHeight: LARGE_TOUCH_TARGET_SIZE },
   fill: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/button";
+import { FailureMessage } from "@/components/common/failure-message";
 import { LoadingMessage } from "@/components/common/loading-message";
 import { StatusMessage } from "@/components/common/status-message";
 import { useOpenTab } from "@/hooks/use-open-tab";
@@ -9,13 +10,7 @@ import type { TraceQuery } from "@/hooks/use-trace-query";
 export function TraceDetailStatus({ query }: { query: TraceQuery<unknown> }) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  if (query.hasFailed) {
-    return (
-      <StatusMessage icon="alert-circle-outline" title={t("traces.detailFailed")}>
-        <Button label={t("common.retry")} onPress={query.reload} />
-      </StatusMessage>
-    );
-  }
+  if (query.hasFailed) return <FailureMessage title={t("traces.detailFailed")} onRetry={query.reload} />;
   if (query.value === undefined) return <LoadingMessage />;
   return (
     <StatusMessage icon="map-marker-path" title={t("traces.notFound")}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/button";
+import { FailureMessage } from "@/components/common/failure-message";
 import { LoadingMessage } from "@/components/common/loading-message";
 import { StatusMessage } from "@/components/common/status-message";
 import type { TraceListQuery } from "@/hooks/use-trace-list";
@@ -14,13 +15,7 @@ interface Props {
 /** Says why a list has no rows. */
 export function TraceListStatus({ list, emptyActions }: Props) {
   const { t } = useTranslation();
-  if (list.hasFailed) {
-    return (
-      <StatusMessage icon="alert-circle-outline" title={t("traces.listFailed")}>
-        <Button label={t("common.retry")} onPress={list.reload} />
-      </StatusMessage>
-    );
-  }
+  if (list.hasFailed) return <FailureMessage title={t("traces.listFailed")} onRetry={list.reload} />;
   if (list.value?.totals.traceCount === 0) {
     return (
       <StatusMessage icon="map-marker-path" title={t("traces.empty.title")} testID="traces-empty">

@@ -7,6 +7,7 @@ import { Button } from "@/components/common/button";
 import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { Dialog } from "@/components/common/dialog";
 import { ProgressBar } from "@/components/common/progress-bar";
+import { NO_BREAK_SPACE } from "@/constants/typography";
 import { type Endpoints, getSeqRange, type Trace } from "@/domain/traces/trace";
 import { getTrimmedTotals } from "@/domain/traces/trim";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -33,7 +34,8 @@ export function TrimButton({ trace, keptEndpoints, isDisabled }: Props) {
 
   function formatPart(distanceM: number, durationMs: number): string {
     const distanceText = formatDistance(distanceM).text;
-    return trace.durationMs === null ? distanceText : `${distanceText} (${formatRoundedDuration(durationMs)})`;
+    const text = trace.durationMs === null ? distanceText : `${distanceText} (${formatRoundedDuration(durationMs)})`;
+    return text.replaceAll(" ", NO_BREAK_SPACE);
   }
 
   async function trimTrace() {

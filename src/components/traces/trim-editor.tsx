@@ -8,6 +8,7 @@ import { Screen } from "@/components/common/screen";
 import { StackHeader } from "@/components/common/screen-header";
 import { Text } from "@/components/common/text";
 import { TraceMap } from "@/components/map/trace-map";
+import { MapPanel } from "@/components/navigate/map-panel";
 import { SPACING } from "@/constants/layout";
 import { listProfileQuantities } from "@/domain/traces/profile";
 import type { TraceDetail } from "@/domain/traces/summary";
@@ -49,23 +50,48 @@ export function TrimEditor({
     setKeptRange((range) => moveTrimHandle(range, handle, seq, fullRange));
   }
 
+  const totalsPanel = (
+    <Panel color="primaryContainer">
+      <MetricGrid columnCount={3}>
+        <Metric
+          label={t("traces.statistics.distance")}
+          measurement={formatDistance(totals.distanceM)}
+          testID="trimmed-distance"
+        />
+        <Metric
+          label={t("traces.statistics.duration")}
+          measurement={formatDuration(totals.durationMs)}
+          testID="trimmed-duration"
+        />
+        <Metric
+          label={t("traces.statistics.ascent")}
+          measurement={formatAltitude(trace.altMaxM === null ? null : totals.ascentM)}
+        />
+      </MetricGrid>
+    </Panel>
+  );
+  const footer = (
+    <View style={isSideBySide && styles.footerRow}>
+      {isSideBySide && <View style={styles.column}>{totalsPanel}</View>}
+      <View style={isSideBySide && styles.column}>
+        <TrimButton trace={trace} keptEndpoints={kept} isDisabled={isUnchanged} />
+      </View>
+    </View>
+  );
   return (
-    <Screen
-      isFullWidth
-      header={<StackHeader title={t("traces.trim.title")} />}
-      footer={<TrimButton trace={trace} keptEndpoints={kept} isDisabled={isUnchanged} />}
-      testID="trim-screen"
-    >
+    <Screen isFullWidth header={<StackHeader title={t("traces.trim.title")} />} footer={footer} testID="trim-screen">
       <View style={[styles.layout, isSideBySide && styles.columns]}>
-        <Panel isPadded={false} style={[styles.map, isSideBySide && styles.column]}>
-          <TraceMap
-            segments={sliceSegments(segments, kept.firstPoint, kept.lastPoint)}
-            dimmedSegments={[
-              ...sliceSegments(segments, endpoints.firstPoint, kept.firstPoint),
-              ...sliceSegments(segments, kept.lastPoint, endpoints.lastPoint),
-            ]}
-          />
-        </Panel>
+        <View style={isSideBySide ? styles.column : styles.map}>
+          <MapPanel>
+            <TraceMap
+              segments={sliceSegments(segments, kept.firstPoint, kept.lastPoint)}
+              dimmedSegments={[
+                ...sliceSegments(segments, endpoints.firstPoint, kept.firstPoint),
+                ...sliceSegments(segments, kept.lastPoint, endpoints.lastPoint),
+              ]}
+            />
+          </MapPanel>
+        </View>
         <View style={[styles.controls, isSideBySide && styles.column]}>
           <Panel style={styles.timelinePanel}>
             <View style={styles.timelineHeader}>
@@ -100,24 +126,7 @@ export function TrimEditor({
               />
             </View>
           </Panel>
-          <Panel color="primaryContainer">
-            <MetricGrid columnCount={3}>
-              <Metric
-                label={t("traces.statistics.distance")}
-                measurement={formatDistance(totals.distanceM)}
-                testID="trimmed-distance"
-              />
-              <Metric
-                label={t("traces.statistics.duration")}
-                measurement={formatDuration(totals.durationMs)}
-                testID="trimmed-duration"
-              />
-              <Metric
-                label={t("traces.statistics.ascent")}
-                measurement={formatAltitude(trace.altMaxM === null ? null : totals.ascentM)}
-              />
-            </MetricGrid>
-          </Panel>
+          {!isSideBySide && totalsPanel}
         </View>
       </View>
     </Screen>
@@ -128,7 +137,8 @@ const styles = StyleSheet.create({
   layout: { flexGrow: 1, gap: SPACING.gap },
   columns: { flexDirection: "row" },
   column: { flexGrow: 1, flexBasis: 0 },
-  map: { flexGrow: 1, minHeight: 160, overflow: "hidden" },
+  map: { flexGrow: 1 },
+  footerRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   controls: { gap: SPACING.gap },
   timelinePanel: { paddingBottom: SPACING.gap },
   timelineHeader: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },

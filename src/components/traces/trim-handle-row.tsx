@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { createAdjustableProps } from "@/components/common/adjustable-props";
 import { IconButton } from "@/components/common/icon-button";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
@@ -30,14 +31,7 @@ export function TrimHandleRow({ name, timeMs, distanceM, pointCount, onMove }: P
   return (
     <View style={styles.row}>
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onMove(nativeEvent.actionName === "increment" ? accessibilityStep : -accessibilityStep)
-        }
+        {...createAdjustableProps(label, valueText, (direction) => onMove(direction * accessibilityStep))}
         style={styles.value}
         testID={`trim-${name}`}
       >

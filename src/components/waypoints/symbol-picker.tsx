@@ -6,11 +6,13 @@ import { Touchable } from "@/components/common/touchable";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { getWaypointKind, WAYPOINT_KINDS, WAYPOINT_SYMBOLS } from "@/domain/waypoints/waypoint-symbols";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { WAYPOINT_ICONS } from "./waypoint-icons";
 
 export function SymbolPicker({ symbol, onChange }: { symbol: string; onChange: (symbol: string) => void }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { hasLargeText } = useWindowLayout();
   return (
     <View style={styles.field}>
       <Text variant="label" color="secondaryText">
@@ -27,7 +29,11 @@ export function SymbolPicker({ symbol, onChange }: { symbol: string; onChange: (
               aria-checked={isSelected}
               onPress={() => onChange(WAYPOINT_SYMBOLS[kind])}
               testID={`symbol-${kind}`}
-              style={[styles.option, { backgroundColor: isSelected ? colors.primary : colors.background }]}
+              style={[
+                styles.option,
+                hasLargeText && styles.wideOption,
+                { backgroundColor: isSelected ? colors.primary : colors.background },
+              ]}
             >
               <Icon name={WAYPOINT_ICONS[kind]} color={color} />
               <Text variant="caption" color={color}>
@@ -45,4 +51,5 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.tight },
   options: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.tight },
   option: { flexGrow: 1, minWidth: "23%", alignItems: "center", paddingVertical: SPACING.gap, borderRadius: RADIUS },
+  wideOption: { minWidth: "48%" },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useAtomValue } from "jotai";
 import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
 import { liveFixAtom } from "@/atoms/location-atoms";
-import { Button } from "@/components/common/button";
+import type { ButtonProps } from "@/components/common/button";
 import { ButtonRow } from "@/components/common/button-row";
 import { Metric } from "@/components/common/metric";
 import { MetricGrid } from "@/components/common/metric-grid";
@@ -42,6 +42,13 @@ export function WaypointSheet({ waypoint, onClose }: { waypoint: Waypoint; onClo
     openTab("Map");
   }
 
+  const navigateButton: ButtonProps = {
+    label: t("trek.waypoints.navigate"),
+    icon: "navigation-variant",
+    isLarge: true,
+    onPress: navigateToWaypoint,
+    testID: "waypoint-navigate",
+  };
   return (
     <Sheet title={name} onClose={onClose} testID="waypoint-sheet">
       {note !== "" && <Text selectable>{note}</Text>}
@@ -50,7 +57,7 @@ export function WaypointSheet({ waypoint, onClose }: { waypoint: Waypoint; onClo
       </Text>
       <MetricGrid columnCount={3}>
         <Metric
-          label={t("dashboard.metrics.distance")}
+          label={t("trek.waypoints.distance")}
           measurement={formatter.formatRoundedDistance(fix && getDistanceM(fix, waypoint))}
         />
         <Metric
@@ -82,17 +89,9 @@ export function WaypointSheet({ waypoint, onClose }: { waypoint: Waypoint; onClo
             onPress: showOnMap,
             testID: "waypoint-show",
           },
+          ...(isNavigationSupported ? [navigateButton] : []),
         ]}
       />
-      {isNavigationSupported && (
-        <Button
-          isLarge
-          label={t("trek.waypoints.navigate")}
-          icon="navigation-variant"
-          onPress={navigateToWaypoint}
-          testID="waypoint-navigate"
-        />
-      )}
     </Sheet>
   );
 }

@@ -41,6 +41,19 @@ describe("without paired glasses", () => {
     expect(screen.getByRole("button", { name: "Scan again" })).toBeEnabled();
   });
 
+  it("leads to the location settings when a scan needs location", async () => {
+    const { app, transport } = await openDevices({
+      configure: ({ adapters }) => adapters.locationProvider.setAccess({ areServicesEnabled: false }),
+    });
+    transport.scanFailure = "locationNeeded";
+
+    await pressButton("Scan for glasses");
+    await advanceTime(app, 1000);
+    await pressButton("Turn on location");
+
+    expect(app.adapters.device.openedSettings).toEqual(["location"]);
+  });
+
   it("leads to the Bluetooth settings when Bluetooth is off", async () => {
     const { transport } = await openDevices();
     transport.setBluetoothState("off");
