@@ -1,4 +1,4 @@
-import { simplifySegments } from "@/domain/traces/overview";
+import { simplifySegments } from "@/domain/geo/simplify-segments";
 import type { TracePoint } from "@/domain/traces/trace";
 import { createPlan, type GuidancePlan, type Leg } from "./guidance-plan";
 import { appendVertex, getLastVertex, getSegmentLengthM, type LineVertex } from "./line";

@@ -1,7 +1,6 @@
 import { sum } from "d3-array";
-import simplify from "simplify-js";
-import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
-import { projectToPlane } from "@/domain/geo/local-plane";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { simplifyLine, simplifySegments } from "@/domain/geo/simplify-segments";
 import type { TracePoint } from "./trace";
 
 export const MAX_OVERVIEW_VERTEX_COUNT = 2000;
@@ -10,41 +9,8 @@ export const MAX_OVERVIEW_VERTEX_COUNT = 2000;
 const INITIAL_TOLERANCE_M = 1;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 
-/** Douglas-Peucker is quadratic in the worst case, so it runs on this many edges at a time. */
-const WINDOW_SIZE = 200;
-
 export interface OverviewVertex extends Coordinates {
   seq: number;
-}
-
-function simplifyLine<Vertex extends Coordinates>(line: Vertex[], toleranceM: number): Vertex[] {
-  const keptVertices = line.slice(0, 1);
-  for (let offset = 0, origin = line[0]; origin; offset += WINDOW_SIZE, origin = line[offset]) {
-    const vertices = line.slice(offset, offset + WINDOW_SIZE + 1);
-    keptVertices.push(...simplifyWindow(origin, vertices, toleranceM).slice(1));
-  }
-  return keptVertices;
-}
-
-function simplifyWindow<Vertex extends Coordinates>(origin: Coordinates, vertices: Vertex[], toleranceM: number) {
-  const planePoints = vertices.map((vertex) => {
-    const { x, y } = projectToPlane(origin, vertex);
-    return { x, y, vertex };
-  });
-  // simplify returns a subset of the objects that it receives.
-  return (simplify(planePoints, toleranceM, true) as typeof planePoints).map(({ vertex }) => vertex);
-}
-
-/** Gaps under `toleranceM` are closed, because a trace with very many segments could not be bounded otherwise. */
-export function simplifySegments<Vertex extends Coordinates>(segments: Vertex[][], toleranceM: number): Vertex[][] {
-  const joinedSegments: Vertex[][] = [];
-  for (const segment of segments) {
-    const previousSegment = joinedSegments.at(-1) ?? [];
-    const [gapStart, gapEnd] = [previousSegment.at(-1), segment[0]];
-    if (gapStart && gapEnd && getDistanceM(gapStart, gapEnd) <= toleranceM) previousSegment.push(...segment);
-    else joinedSegments.push([...segment]);
-  }
-  return joinedSegments.map((segment) => simplifyLine(segment, toleranceM));
 }
 
 /** Reduces any number of points to `MAX_OVERVIEW_VERTEX_COUNT`, raising the tolerance only as far as that needs. */

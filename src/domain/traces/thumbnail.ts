@@ -1,7 +1,7 @@
 import { getLineBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { type PlanePoint, projectToPlane } from "@/domain/geo/local-plane";
-import { simplifySegments } from "./overview";
+import { simplifySegments } from "@/domain/geo/simplify-segments";
 
 /** The side of the square that a thumbnail's path fills. */
 export const THUMBNAIL_SIZE = 100;
