@@ -23,11 +23,11 @@ it("keeps only the vertices that shape the line", () => {
   expect(buildPlan([createSegment("0,0 0,500 500,500")]).vertices).toHaveLength(3);
 });
 
-it("invents no turns", () => {
+it("has no turn steps", () => {
   expect(buildPlan([createSegment("0,0 0,500 500,500")]).steps).toHaveLength(1);
 });
 
-it("leaves out the scatter of a rest", () => {
+it("excludes the jitter of a rest", () => {
   const points = createSegment("0,0 0,500").flatMap((point) => [point, { ...point, lon: point.lon + 0.0002 }]);
 
   expect(getLastVertex(buildPlan([points]).vertices).progressM).toBeCloseTo(500, 0);
@@ -55,7 +55,7 @@ describe("a 1 km gap between segments", () => {
     expect(applyFixes(buildPlan(pages, direction), walkThrough(path))).toMatchObject({ state: "active", stepIndex: 1 });
   });
 
-  it("does not excuse walking away from its far end", () => {
+  it("is off route for a walker who moves away from its far end", () => {
     expect(applyFixes(buildPlan(pages), walkThrough("0,100 0,200 -100,200 -200,100")).state).toBe("offRoute");
   });
 });

@@ -29,7 +29,7 @@ describe("a shown trace", () => {
     expect(runtime.store.get(shownTraceAtom)?.segments).toMatchObject([[{ seq: 10 }, { seq: 20 }]]);
   });
 
-  it("gives way to the position when it is deleted", async () => {
+  it("is replaced by position mode when it is deleted", async () => {
     const { runtime, advanceTime } = await launchWithShownTrace();
 
     await runtime.traces.deleteTrace(TRACE_ID);

@@ -44,7 +44,7 @@ it.each([
   [404, true],
   [403, false],
   [503, false],
-])("takes tile status %i to mean isAvailable %s", async (status, isAvailable) => {
+])("maps tile status %i to isAvailable %s", async (status, isAvailable) => {
   const { getCheck } = await watchServer(status);
 
   expect(getCheck()).toMatchObject({ source: { isAvailable } });

@@ -134,7 +134,7 @@ describe("coordinates", () => {
     expect(app.adapters.geocoder.queries).toEqual([]);
   });
 
-  it("get a message and no guess when they are out of range", async () => {
+  it("give an error and no match when they are out of range", async () => {
     await app.runtime.destinations.submitSearch("95.5 N, 23.6 E");
 
     expect([getSearch().coordinateError, getSelection()]).toEqual(["outOfRange", null]);
@@ -200,7 +200,7 @@ describe("recent destinations", () => {
     app = await app.relaunchApp();
   }
 
-  it("survive a restart, newest first and without duplicates", async () => {
+  it("persist across a relaunch, newest first and without duplicates", async () => {
     [LIBRARY, NATIONAL_PARK, LIBRARY].forEach(app.runtime.destinations.completeSelection);
 
     await relaunchApp();

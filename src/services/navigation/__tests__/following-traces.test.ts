@@ -67,7 +67,7 @@ describe("a 5 km trace that climbs 300 m in 3 km and then descends 200 m", () =>
     expect(app.adapters.announcer.vibrations).toEqual([]);
   });
 
-  it("alerts off route without touching the network", async () => {
+  it("alerts off route without a network request", async () => {
     await followFrom([0, 2000], "reverse");
 
     await app.walkStraight(90, 90);
@@ -134,7 +134,7 @@ describe("back to start", () => {
     });
   });
 
-  it("says so when nothing has been walked yet", async () => {
+  it("shows a notice when nothing has been walked yet", async () => {
     await app.advanceTime(20_000);
 
     await app.runtime.navigation.retraceToStart();

@@ -85,7 +85,7 @@ describe("with a fix", () => {
     expect(getRequest()).toMatchObject({ state: "failed", failure });
   });
 
-  it("gives up on a stalled server without retrying", async () => {
+  it("times out on a stalled server without retrying", async () => {
     server.behaviour = "stall";
     await requestRoute();
 
