@@ -2,12 +2,7 @@ import { normalizeSearchText } from "@/domain/text/search-text";
 import type { Trace, TraceListItem, TraceListTotals } from "@/domain/traces/trace";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 
-const TRACE_COLUMNS = [
-  "id",
-  "name",
-  "status",
-  "createdAt",
-  "endedAt",
+const TRACE_TOTAL_COLUMNS = [
   "distanceM",
   "durationMs",
   "ascentM",
@@ -16,6 +11,15 @@ const TRACE_COLUMNS = [
   "altMaxM",
   "altMinM",
   "pointCount",
+] as const satisfies (keyof Trace)[];
+
+const TRACE_COLUMNS = [
+  "id",
+  "name",
+  "status",
+  "createdAt",
+  "endedAt",
+  ...TRACE_TOTAL_COLUMNS,
 ] as const satisfies (keyof Trace)[];
 
 const WRITTEN_COLUMNS = [...TRACE_COLUMNS, "searchName"];
@@ -27,11 +31,18 @@ const UPSERT_TRACE = `
     .map((column) => `${column} = excluded.${column}`)
     .join()}`;
 
+const UPDATE_TRACE_TOTALS = `UPDATE traces SET ${TRACE_TOTAL_COLUMNS.map((column) => `${column} = ?`).join()} WHERE id = ?`;
+
 export async function saveTrace(transaction: SqlWriter, trace: Trace): Promise<void> {
   await transaction.run(UPSERT_TRACE, [
     ...TRACE_COLUMNS.map((column) => trace[column]),
     normalizeSearchText(trace.name),
   ]);
+}
+
+/** For a row that exists. Unlike `saveTrace`, it does not rewrite the index or normalise the name. */
+export async function updateTraceTotals(transaction: SqlWriter, trace: Trace): Promise<void> {
+  await transaction.run(UPDATE_TRACE_TOTALS, [...TRACE_TOTAL_COLUMNS.map((column) => trace[column]), trace.id]);
 }
 
 export async function findTrace(reader: SqlReader, traceId: string): Promise<Trace | null> {

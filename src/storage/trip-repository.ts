@@ -1,22 +1,9 @@
 import { z } from "zod";
-import { MIN_TRACE_POINT_COUNT, type Trace } from "@/domain/traces/trace";
+import { MIN_TRACE_POINT_COUNT } from "@/domain/traces/trace";
 import type { TripSnapshot } from "@/domain/trip/trip-snapshot";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 import { fixSchema } from "./last-fix-repository";
 import { parseStoredJson } from "./stored-json";
-
-const TRACE_TOTAL_COLUMNS = [
-  "distanceM",
-  "durationMs",
-  "ascentM",
-  "descentM",
-  "maxSpeedMps",
-  "altMaxM",
-  "altMinM",
-  "pointCount",
-] as const satisfies (keyof Trace)[];
-
-const UPDATE_TRACE_TOTALS = `UPDATE traces SET ${TRACE_TOTAL_COLUMNS.map((column) => `${column} = ?`).join()} WHERE id = ?`;
 
 const runningTotalsShape = { distanceM: z.number(), movingMs: z.number(), ascentM: z.number(), descentM: z.number() };
 
@@ -64,11 +51,6 @@ export async function loadTripSnapshot(reader: SqlReader): Promise<TripSnapshot 
 
 export async function saveTripSnapshot(transaction: SqlWriter, snapshot: TripSnapshot): Promise<void> {
   await transaction.run("INSERT OR REPLACE INTO trip (id, snapshot) VALUES (1, ?)", [JSON.stringify(snapshot)]);
-}
-
-/** For a row that exists. Unlike `saveTrace`, it does not rewrite the index or normalise the name. */
-export async function updateTraceTotals(transaction: SqlWriter, trace: Trace): Promise<void> {
-  await transaction.run(UPDATE_TRACE_TOTALS, [...TRACE_TOTAL_COLUMNS.map((column) => trace[column]), trace.id]);
 }
 
 /** Completes every recording but `activeTraceId`, so that an unreadable snapshot does not hide its trace. */

@@ -5,8 +5,8 @@ import type { TripSnapshot } from "@/domain/trip/trip-snapshot";
 import type { SqlWriter } from "@/ports/sql-database";
 import type { ServiceContext } from "@/services/service-context";
 import { insertTracePoints } from "@/storage/trace-point-repository";
-import { deleteTrace, saveTrace } from "@/storage/trace-repository";
-import { saveTripSnapshot, updateTraceTotals } from "@/storage/trip-repository";
+import { deleteTrace, saveTrace, updateTraceTotals } from "@/storage/trace-repository";
+import { saveTripSnapshot } from "@/storage/trip-repository";
 import { logError } from "@/utils/log-error";
 
 const RETRY_DELAY_MS = 5000;
