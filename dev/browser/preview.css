@@ -50,7 +50,7 @@
     max-height: min(100%, 844px);
     overflow-y: auto;
     font:
-      13px system-ui,
+      13px Inter_400Regular,
       sans-serif;
   }
 }
@@ -81,4 +81,26 @@
 .dev-panel select,
 .dev-panel input[type="file"] {
   width: 180px;
+}
+
+.dev-panel button,
+.dev-panel select,
+.dev-panel ::file-selector-button {
+  flex: none;
+  padding: 5px 8px;
+  border: 0;
+  border-radius: 6px;
+  background: light-dark(#edf1ee, #29312f);
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+
+.dev-panel button:active {
+  opacity: 0.6;
+}
+
+.dev-panel input {
+  accent-color: light-dark(#0f4c4a, #ff8f45);
+  font: inherit;
 }

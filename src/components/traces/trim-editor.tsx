@@ -140,6 +140,6 @@ const styles = StyleSheet.create({
   map: { flexGrow: 1 },
   footerRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   controls: { gap: SPACING.gap },
-  timelinePanel: { paddingBottom: SPACING.gap },
+  timelinePanel: { flexGrow: 1, paddingBottom: SPACING.gap },
   timelineHeader: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
 });
