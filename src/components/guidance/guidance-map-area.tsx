@@ -5,11 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/common/icon-button";
 import { GuidanceMap } from "@/components/map/guidance-map";
-import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useSetting } from "@/hooks/use-setting";
-
-const CONTROL_COLUMN_HEIGHT = 3 * (TOUCH_TARGET_SIZE + SPACING.gap) + SPACING.screen;
 
 interface Props {
   /** Floats above the top of the map. */
@@ -24,8 +22,6 @@ export function GuidanceMapArea({ children, bottomInset }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height: topInset, onLayout } = useLayoutSize();
-  const controlsSize = useLayoutSize();
-  const isCramped = controlsSize.height > 0 && controlsSize.height < CONTROL_COLUMN_HEIGHT;
   const [isOverview, setIsOverview] = useState(false);
   const [isVoiceEnabled, setIsVoiceEnabled] = useSetting("voiceEnabled");
   return (
@@ -33,18 +29,14 @@ export function GuidanceMapArea({ children, bottomInset }: Props) {
       <View style={StyleSheet.absoluteFill}>
         <GuidanceMap camera={isOverview ? "overview" : "courseUp"} insets={{ top: topInset, bottom: bottomInset }} />
       </View>
-      <View onLayout={onLayout} style={[styles.top, { paddingTop: insets.top + SPACING.tight }]}>
+      <View
+        onLayout={onLayout}
+        style={[styles.top, { paddingTop: insets.top + SPACING.tight, marginRight: insets.right }]}
+      >
         {children}
       </View>
-      <View
-        onLayout={controlsSize.onLayout}
-        style={[
-          styles.controls,
-          isCramped ? styles.controlRow : styles.controlColumn,
-          { marginBottom: bottomInset, marginRight: insets.right },
-        ]}
-      >
-        <View style={!isCramped && styles.topControl}>
+      <View style={[styles.controls, { marginBottom: bottomInset, marginRight: insets.right }]}>
+        <View style={styles.topControl}>
           <IconButton
             icon="arrow-collapse"
             label={t("navigation.guidance.minimise")}
@@ -78,12 +70,14 @@ const styles = StyleSheet.create({
   top: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, pointerEvents: "box-none" },
   controls: {
     flex: 1,
+    // A column at the right edge, which continues leftwards when the map is too low for it.
+    flexWrap: "wrap-reverse",
+    alignContent: "flex-start",
+    alignItems: "flex-start",
     gap: SPACING.gap,
     padding: SPACING.screen,
     paddingTop: SPACING.gap,
     pointerEvents: "box-none",
   },
-  controlColumn: { alignItems: "flex-end" },
-  controlRow: { flexDirection: "row-reverse", alignItems: "flex-start" },
   topControl: { marginBottom: "auto" },
 });

@@ -33,14 +33,17 @@ function LargeArrow() {
 
 function StackedLayout({ onOpenSteps }: { onOpenSteps: () => void }) {
   const insets = useSafeAreaInsets();
+  // With large text, the banner would cover what the card leaves of the map.
+  const isBannerOnMap = !useWindowLayout().hasLargeText;
   return (
     <>
       <GuidanceMapArea bottomInset={RADIUS}>
         <InstructionCard onOpenSteps={onOpenSteps} />
-        <LocationBanner />
+        {isBannerOnMap && <LocationBanner />}
       </GuidanceMapArea>
       <Panel isFloating isPadded={false} style={[styles.bottomPanel, { paddingBottom: insets.bottom }]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
+          {!isBannerOnMap && <LocationBanner />}
           <GuidanceSummary />
         </ScrollView>
       </Panel>

@@ -7,7 +7,7 @@ import { getGuidanceTarget, getInitialCourseDeg } from "@/domain/map/guidance-ca
 import { getReliableCourseDeg } from "@/domain/navigation/target";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { FollowingMap } from "./following-map";
-import { MAP_CAPTIONS_INSET } from "./map-canvas";
+import { MAP_CAPTIONS_INSET, MAP_PIN_INSET } from "./map-canvas";
 import { MAP_CONTROLS_INSET } from "./map-controls";
 
 interface Props {
@@ -33,7 +33,12 @@ export function GuidanceMap({ camera, insets }: Props) {
     travelMode,
   });
   const mapInsets = { ...NO_INSETS, ...insets };
-  const overviewPadding = { ...mapInsets, right: MAP_CONTROLS_INSET, bottom: insets.bottom + MAP_CAPTIONS_INSET };
+  const overviewPadding = {
+    ...mapInsets,
+    top: insets.top + MAP_PIN_INSET,
+    right: MAP_CONTROLS_INSET,
+    bottom: insets.bottom + MAP_CAPTIONS_INSET,
+  };
   return (
     <FollowingMap
       target={target}

@@ -34,6 +34,9 @@ export const MAP_PANEL_MAX_WIDTH = 424;
 /** The bottom camera padding that keeps fitted bounds above the scale bar and the credit. */
 export const MAP_CAPTIONS_INSET = 32;
 
+/** The top camera padding that keeps a pin in view at the edge of fitted bounds. A pin stands above its point. */
+export const MAP_PIN_INSET = 24;
+
 interface Props extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointPress"> {
   /** Null leaves the camera to the user. */
   target: CameraTarget | null;

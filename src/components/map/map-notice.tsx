@@ -4,6 +4,7 @@ import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 
 interface Props {
   icon: IconName;
@@ -13,8 +14,9 @@ interface Props {
   testID: string;
 }
 
-/** One line, so that it covers little of the map. */
+/** One line, so that it covers little of the map. With large text, the action has a line of its own. */
 export function MapNotice({ icon, message, action, testID }: Props) {
+  const { hasLargeText } = useWindowLayout();
   return (
     <Panel isFloating isPadded={false} testID={testID} style={styles.notice}>
       <Icon name={icon} size={20} color="secondaryText" />
@@ -22,7 +24,11 @@ export function MapNotice({ icon, message, action, testID }: Props) {
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} testID={`${testID}-action`} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          testID={`${testID}-action`}
+          style={[styles.action, hasLargeText && styles.wideAction]}
+        >
           <Text variant="control" color="primary">
             {action.label}
           </Text>
@@ -36,10 +42,14 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.gap,
+    flexWrap: "wrap",
+    alignContent: "center",
+    columnGap: SPACING.gap,
+    rowGap: 0,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.screen,
   },
   message: { flex: 1, paddingVertical: SPACING.tight },
-  action: { alignItems: "flex-end", justifyContent: "center", maxWidth: "45%" },
+  action: { alignItems: "flex-end", justifyContent: "center" },
+  wideAction: { width: "100%" },
 });

@@ -5,12 +5,21 @@ import { ListRow } from "@/components/common/list-row";
 import { Sheet } from "@/components/common/sheet";
 import { useRuntime } from "@/hooks/use-runtime";
 
+/** Android reports its built-in labels as these English identifiers in every language. */
+const STANDARD_LABELS = ["home", "work", "other"] as const;
+
 /** Opens when a picked contact has several addresses. */
 export function ContactAddressSheet() {
   const { t } = useTranslation();
   const { destinations } = useRuntime();
   const contact = useAtomValue(pendingContactAtom);
   if (!contact) return null;
+
+  function translateLabel(label: string): string {
+    const standardLabel = STANDARD_LABELS.find((candidate) => candidate === label.toLowerCase());
+    return standardLabel ? t(`navigation.addressLabels.${standardLabel}`) : label;
+  }
+
   return (
     <Sheet
       title={contact.name || t("navigation.sources.contact")}
@@ -22,7 +31,7 @@ export function ContactAddressSheet() {
           key={index}
           icon="home-city-outline"
           title={address.text}
-          subtitle={address.label ?? undefined}
+          subtitle={address.label ? translateLabel(address.label) : undefined}
           onPress={() => void destinations.selectContactAddress(contact, address)}
           testID={`contact-address-${index}`}
         />

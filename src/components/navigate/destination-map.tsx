@@ -1,13 +1,12 @@
 import { FollowingMap } from "@/components/map/following-map";
-import { MAP_CAPTIONS_INSET } from "@/components/map/map-canvas";
+import { MAP_CAPTIONS_INSET, MAP_PIN_INSET } from "@/components/map/map-canvas";
 import { getLineBounds } from "@/domain/geo/bounds";
 import { createPointFeatures } from "@/domain/map/overlay-features";
 import type { Destination } from "@/domain/navigation/destination";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { MapPanel } from "./map-panel";
 
-/** `top` leaves room for the pin, which stands above its point. */
-const CAMERA_PADDING = { top: 28, right: 20, bottom: MAP_CAPTIONS_INSET, left: 20 };
+const CAMERA_PADDING = { top: MAP_PIN_INSET, right: 20, bottom: MAP_CAPTIONS_INSET, left: 20 };
 
 /** The position and `destination` together, so that a wrong match shows before the user sets off. */
 export function DestinationMap({ destination }: { destination: Destination }) {

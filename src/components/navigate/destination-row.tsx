@@ -11,7 +11,6 @@ import type { Destination } from "@/domain/navigation/destination";
 import type { PlaceKind } from "@/domain/places/place";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
-import { useWindowLayout } from "@/hooks/use-window-layout";
 
 const ICONS: Record<Destination["source"] | PlaceKind, IconName> = {
   map: "map-marker-outline",
@@ -50,16 +49,15 @@ interface Props {
 export function DestinationRow({ destination, ...rowProps }: Props) {
   const { formatRoundedDistance } = useFormatter();
   const fix = useLiveValue(lastKnownFixAtom);
-  const { hasLargeText } = useWindowLayout();
   const subtitle = useDestinationDetail(destination);
   const distance = fix ? formatRoundedDistance(getDistanceM(fix, destination)).text : undefined;
-  // Beside large text or a trailing control, a distance column would break a long name in mid-word.
-  const hasDistanceColumn = !hasLargeText && !rowProps.trailing;
+  // Beside a trailing control, a distance column would break a long name in mid-word.
+  const hasDistanceColumn = !rowProps.trailing;
   return (
     <ListRow
       icon={ICONS[destination.placeKind ?? destination.source]}
       title={destination.label}
-      subtitle={hasDistanceColumn ? subtitle : [distance, subtitle].filter(Boolean).join(hasLargeText ? "\n" : " · ")}
+      subtitle={hasDistanceColumn ? subtitle : [distance, subtitle].filter(Boolean).join(" · ")}
       detail={hasDistanceColumn ? distance : undefined}
       {...rowProps}
     />

@@ -14,12 +14,13 @@ import { useRegionFormatter } from "@/hooks/use-region-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
 import { RegionCapability } from "./region-capability";
 import { RegionSheet } from "./region-sheet";
+import { RegionSizeText } from "./region-size-text";
 import { RegionThumbnailView } from "./region-thumbnail-view";
 
 export function RegionCard({ region }: { region: Region }) {
   const { t } = useTranslation();
   const { regions, map } = useRuntime();
-  const { formatBytes, formatExtent } = useRegionFormatter();
+  const { formatBytes } = useRegionFormatter();
   const openTab = useOpenTab();
   const [modal, setModal] = useState<"actions" | "rename" | "delete" | null>(null);
   const closeModal = () => setModal(null);
@@ -45,9 +46,7 @@ export function RegionCard({ region }: { region: Region }) {
             <Text variant="subtitle" numberOfLines={2}>
               {region.name}
             </Text>
-            <Text variant="caption" color="secondaryText">
-              {`${size} · ${formatExtent(region.bounds).text}`}
-            </Text>
+            <RegionSizeText region={region} variant="caption" color="secondaryText" />
           </View>
           <RegionCapability region={region} />
         </View>

@@ -6,8 +6,8 @@ import { Sheet } from "@/components/common/sheet";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
 import type { Region } from "@/domain/regions/region";
-import { useRegionFormatter } from "@/hooks/use-region-formatter";
 import { RegionCapability } from "./region-capability";
+import { RegionSizeText } from "./region-size-text";
 import { RegionThumbnailView } from "./region-thumbnail-view";
 
 interface Props {
@@ -20,14 +20,13 @@ interface Props {
 
 export function RegionSheet({ region, onShow, onRename, onDelete, onClose }: Props) {
   const { t } = useTranslation();
-  const { formatBytes, formatExtent } = useRegionFormatter();
   const { name, format, minZoom, maxZoom, attribution } = region;
   return (
     <Sheet title={name} onClose={onClose} testID="region-sheet">
       <View style={styles.summary}>
         <RegionThumbnailView region={region} size={96} />
         <View style={styles.details}>
-          <Text variant="subtitle">{`${formatBytes(region.sizeBytes).text} · ${formatExtent(region.bounds).text}`}</Text>
+          <RegionSizeText region={region} variant="subtitle" />
           <Text variant="caption" color="secondaryText">
             {t(`regions.region.${format}`, { minZoom, maxZoom })}
           </Text>

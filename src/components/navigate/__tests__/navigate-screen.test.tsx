@@ -49,6 +49,19 @@ it("lets the user choose among a contact's addresses", async () => {
   expect(await screen.findByTestId("selected-destination")).toHaveTextContent(/^Eero Mäkinen.*Kaivokatu 2/);
 });
 
+it("translates the address labels that Android reports as identifiers", async () => {
+  const addresses = [
+    { label: "home", text: "Bulevardi 8" },
+    { label: "Cottage", text: "Nuuksiontie 84" },
+  ];
+  app.adapters.contactPicker.result = { outcome: "picked", contact: { name: "Eero", addresses } };
+  await openNavigate();
+
+  await pressButton("Contact");
+
+  expect(screen.getByText("Home")).toBeOnTheScreen();
+});
+
 it("clears the recent destinations after confirmation", async () => {
   app.runtime.destinations.completeSelection(LIBRARY);
   await openNavigate();

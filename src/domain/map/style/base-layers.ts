@@ -12,6 +12,9 @@ import type { MapColors } from "./map-colors";
 /** The base's rivers and borders can be kilometres out, which would mislead at a walking scale. */
 const LINE_MAX_ZOOM = 10;
 
+/** Above this zoom, a region's own label no longer displaces the base's, which the region's edge would cut in two. */
+const CITY_MAX_ZOOM = 12;
+
 /** The bundled world. Its areas have no `maxzoom`, so they show wherever detail is missing. */
 export function createBaseLayers(colors: MapColors, language: Language): LayerTemplate[] {
   const labelOptions = { text: getLocalizedName(language), haloColor: colors.halo };
@@ -34,18 +37,22 @@ export function createBaseLayers(colors: MapColors, language: Language): LayerTe
         width: interpolateByZoom({ 0: 0.5, 6: 1.2 }),
       },
     ),
-    createLabelLayer("city", selectFeatures("city", 3), {
-      ...labelOptions,
-      size: interpolateByZoom({ 3: 11, 7: ["match", ["get", "minZoom"], 3, 16, 13] }),
-      color: colors.label,
-      layout: {
-        "symbol-sort-key": ["get", "minZoom"],
-        "icon-image": "city",
-        "text-anchor": "bottom",
-        "text-offset": [0, -0.6],
-        "text-padding": 6,
+    createLabelLayer(
+      "city",
+      { ...selectFeatures("city", 3), maxzoom: CITY_MAX_ZOOM },
+      {
+        ...labelOptions,
+        size: interpolateByZoom({ 3: 11, 7: ["match", ["get", "minZoom"], 3, 16, 13] }),
+        color: colors.label,
+        layout: {
+          "symbol-sort-key": ["get", "minZoom"],
+          "icon-image": "city",
+          "text-anchor": "bottom",
+          "text-offset": [0, -0.6],
+          "text-padding": 6,
+        },
       },
-    }),
+    ),
     createLabelLayer(
       "country",
       { ...selectFeatures("country", 1), maxzoom: 7 },
