@@ -39,6 +39,7 @@ export function createFakeTraceFileStore(): FakeTraceFileStore {
     },
     pickFiles: async () => store.pickedUrls.splice(0),
     getByteCount: (url) => files.get(url)?.bytes.length ?? 0,
+    discardUnopenedFile: (url) => void files.delete(url),
     async openFile(url) {
       const file = files.get(url);
       if (!file) throw new Error(`no file has url ${url}`);

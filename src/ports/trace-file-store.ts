@@ -24,6 +24,8 @@ export interface TraceFileStore {
   /** Reads no content, whereas `openFile` may have to copy the file. */
   getByteCount: (url: string) => number;
   openFile: (url: string) => Promise<ImportFile>;
+  /** Deletes the copy that the system made for the app, if there is one. Closing an opened file does the same. */
+  discardUnopenedFile: (url: string) => void;
   createExportFile: (fileName: string, type: ExportFileType) => ExportFile;
   /** For the next launch: an app may read an export long after the share sheet has closed. */
   deleteTemporaryFiles: () => void;

@@ -22,6 +22,11 @@ function createTemporaryDirectory(): Directory {
   return directory;
 }
 
+/** For "Open with", iOS puts a copy in Documents/Inbox, which the app has to delete. */
+function getInboxCopy(file: File): File {
+  return new File(Paths.document, "Inbox", file.name);
+}
+
 function openLocalFile(file: File, temporaryCopy: File | Directory): ImportFile {
   const handle = file.open(FileMode.ReadOnly);
   return {
@@ -86,8 +91,10 @@ export function createTraceFileStore(): TraceFileStore {
     async openFile(url) {
       if (url.startsWith("content:")) return openContentUrl(url);
       const file = new File(url);
-      // For "Open with", iOS puts a copy in Documents/Inbox, which the app has to delete.
-      return openLocalFile(file, new File(Paths.document, "Inbox", file.name));
+      return openLocalFile(file, getInboxCopy(file));
+    },
+    discardUnopenedFile(url) {
+      if (url.startsWith("file:")) deleteIfExists(getInboxCopy(new File(url)));
     },
     createExportFile,
     deleteTemporaryFiles: () => deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)),

@@ -57,6 +57,7 @@ export async function importFiles(
       assertWithinLimit("fileSizeGB", traceFiles.getByteCount(url) / BYTES_PER_GB);
       return await traceFiles.openFile(url);
     } catch (error) {
+      traceFiles.discardUnopenedFile(url);
       throw error instanceof ImportError ? error : createUnreadableError(error);
     }
   }

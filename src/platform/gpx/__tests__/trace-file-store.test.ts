@@ -51,6 +51,14 @@ describe("importing", () => {
     expect([...files.keys()]).toEqual([url]);
   });
 
+  it("deletes the copy that iOS made of a file that is refused unopened", () => {
+    files.set(INBOX_URL, [1]);
+
+    store.discardUnopenedFile(INBOX_URL);
+
+    expect(files.size).toBe(0);
+  });
+
   it("deletes the copy that iOS made on closing", async () => {
     files.set(INBOX_URL, [1]);
 
