@@ -13,9 +13,15 @@ interface GpxHandlers {
   onWaypoint: (waypoint: GpxWaypoint) => void;
 }
 
+function removePrefix(name: string): string {
+  return name.slice(name.indexOf(":") + 1);
+}
+
 /** Reads GPX 1.0 and 1.1 text in chunks of any size. It keeps no point. `write` and `end` throw `ImportError`. */
 export function createGpxReader({ onPoint, onTrackEnd, onWaypoint }: GpxHandlers): TextSink {
+  /** A stack of `depth` rules. It is indexed because `push` and `pop` are slow on Hermes. */
   const openRules: ElementRule[] = [];
+  let depth = 0;
   let hasRoot = false;
   let hasDecimalCommas = false;
   let track: ParsedTrack = { name: "", details: null };
@@ -24,12 +30,17 @@ export function createGpxReader({ onPoint, onTrackEnd, onWaypoint }: GpxHandlers
   let point: ParsedPoint = { segment, lat: 0, lon: 0, altM: null, ts: null, details: null };
   let labels = { name: "", note: "", symbol: "" };
 
-  function findRule(name: string): ElementRule {
-    const parentRule = openRules[openRules.length - 1];
-    if (parentRule) return parentRule.children.get(name) ?? SKIPPED_ELEMENT;
+  function openRoot(name: string): ElementRule {
     if (name !== "gpx") throw new ImportError(hasRoot ? "malformed" : "notGpx", `root must be gpx, received ${name}`);
     hasRoot = true;
     return GPX_ELEMENT;
+  }
+
+  function findRule(name: string): ElementRule {
+    const parentRule = openRules[depth - 1];
+    if (!parentRule) return openRoot(removePrefix(name));
+    // Few files prefix the GPX elements, so the name is first looked up as it is.
+    return parentRule.children.get(name) ?? parentRule.children.get(removePrefix(name)) ?? SKIPPED_ELEMENT;
   }
 
   function startPoint({ lat = "", lon = "" }: XmlAttributes): void {
@@ -39,20 +50,22 @@ export function createGpxReader({ onPoint, onTrackEnd, onWaypoint }: GpxHandlers
 
   function openElement(name: string, getAttributes: () => XmlAttributes): boolean {
     const rule = findRule(name);
-    openRules.push(rule);
+    openRules[depth] = rule;
+    depth += 1;
     if (rule.kind === "point") {
       startPoint(getAttributes());
     } else if (rule.kind === "waypoint") {
       startPoint(getAttributes());
       labels = { name: "", note: "", symbol: "" };
     } else if (rule === SKIPPED_ELEMENT) {
-      assertWithinLimit("elementDepth", openRules.length);
+      assertWithinLimit("elementDepth", depth);
     }
     return rule.hasText;
   }
 
   function closeElement(text: string): void {
-    switch (openRules.pop()?.kind) {
+    depth -= 1;
+    switch (openRules[depth]?.kind) {
       case "altitude":
         point.altM = parseAltitude(text, hasDecimalCommas);
         break;

@@ -15,13 +15,12 @@ function createValueError(code: ImportErrorCode, requirement: string, text: stri
 }
 
 /** NaN unless all of `text` is a number. Some programs write their locale's decimal comma and minus sign. */
-function parseDecimal(text: string): number {
-  const value = Number(text);
-  return Number.isNaN(value) ? Number(text.replace(",", ".").replace("\u2212", "-")) : value;
+function parseLocalizedDecimal(text: string): number {
+  return Number(text.replace(",", ".").replace("\u2212", "-"));
 }
 
 function parseCoordinate(text: string, maxDeg: number, code: ImportErrorCode): number {
-  const valueDeg = parseDecimal(text);
+  const valueDeg = Number(text) || parseLocalizedDecimal(text);
   // Number("") is 0.
   if (valueDeg === 0 && text.trim() === "") throw new ImportError("missingCoordinate", "lat and lon are required");
   if (valueDeg >= -maxDeg && valueDeg <= maxDeg) return valueDeg;
@@ -36,14 +35,20 @@ export function parseLongitude(text: string): number {
   return normalizeSignedAngleDeg(parseCoordinate(text, 180, "invalidLongitude"));
 }
 
-/** Null for an altitude that is blank, a word such as "NaN", or a placeholder value. */
-export function parseAltitude(text: string, hasDecimalCommas: boolean): number | null {
+/** For `text` that `Number` converts to NaN or 0. Null when it has no digit. */
+function parseLocalizedAltitude(text: string, hasDecimalCommas: boolean): number | null {
   if (!hasDecimalCommas && text.includes(",") && /^\s*[1-9],\d{3}\s*$/.test(text)) {
     throw createValueError("ambiguousAltitude", "ele must not contain a possible thousands separator", text);
   }
-  const altM = parseDecimal(text);
+  const altM = parseLocalizedDecimal(text);
   if (!altM && !/\d/.test(text)) return null;
   if (Number.isNaN(altM)) throw createValueError("invalidAltitude", "ele must be a number", text);
+  return altM;
+}
+
+/** Null for an altitude that is blank, a word such as "NaN", or a placeholder value. */
+export function parseAltitude(text: string, hasDecimalCommas: boolean): number | null {
+  const altM = Number(text) || parseLocalizedAltitude(text, hasDecimalCommas);
   return isPlausibleAltitude(altM) ? altM : null;
 }
 

@@ -4,7 +4,7 @@ import { assertWithinLimit, ImportError } from "./import-error";
 export type XmlAttributes = Partial<Record<string, string>>;
 
 interface XmlHandlers {
-  /** `name` has no namespace prefix. Return true to receive the element's text in `closeElement`. */
+  /** `name` includes any namespace prefix. Return true to receive the element's text in `closeElement`. */
   openElement: (name: string, getAttributes: () => XmlAttributes) => boolean;
   closeElement: (text: string) => void;
 }
@@ -47,8 +47,7 @@ export function createXmlStream({ openElement, closeElement }: XmlHandlers): Tex
     }
     lengthSinceStartTag = 0;
     elementText = "";
-    const prefixLength = name.indexOf(":") + 1;
-    if (openElement(prefixLength === 0 ? name : name.slice(prefixLength), getAttributes)) textDepth = 1;
+    if (openElement(name, getAttributes)) textDepth = 1;
   });
   parser.on("closeTag", () => {
     if (textDepth > 0) textDepth -= 1;
