@@ -12,9 +12,9 @@ export const EARTH_RADIUS_M = 6_378_137;
 /** geolib rounds distances to whole metres unless its `accuracy` argument is 0. */
 const UNROUNDED_ACCURACY = 0;
 
-/** Haversine distance. */
+/** Haversine distance. geolib searches each argument for its keys, and tries `lat` and `lng` first. */
 export function getDistanceM(from: Coordinates, to: Coordinates): number {
-  return getDistance([from.lon, from.lat], [to.lon, to.lat], UNROUNDED_ACCURACY);
+  return getDistance({ lat: from.lat, lng: from.lon }, { lat: to.lat, lng: to.lon }, UNROUNDED_ACCURACY);
 }
 
 /** Initial great-circle bearing in [0, 360), clockwise from true north. */

@@ -37,7 +37,7 @@ export function advanceAltimeter(
   if (!altimeter) return createAltimeter(reading, 0, 0);
 
   const { counter, acceptedCount, spikeCount } = altimeter;
-  const [lastReading] = altimeter.altitude.readings;
+  const lastReading = altimeter.altitude.readings[0];
   if (isAltitudeSpike(lastReading, reading)) {
     return acceptedCount < SETTLED_READING_COUNT && spikeCount >= acceptedCount
       ? createAltimeter(reading, counter.ascentM, counter.descentM)

@@ -26,9 +26,10 @@ export function smoothAltitude(state: SmoothedAltitude | null, reading: Altitude
 
   const readings: SmoothedAltitude["readings"] = [reading];
   let sumM = reading.altM;
-  for (const olderReading of state.readings) {
-    if (readings.length === WINDOW_SIZE || getIntervalSec(olderReading, reading) > MAX_WINDOW_SEC) break;
-    readings.push(olderReading);
+  for (let index = 1; index < WINDOW_SIZE; index += 1) {
+    const olderReading = state.readings[index - 1];
+    if (!olderReading || getIntervalSec(olderReading, reading) > MAX_WINDOW_SEC) break;
+    readings[index] = olderReading;
     sumM += olderReading.altM;
   }
   const meanM = sumM / readings.length;
