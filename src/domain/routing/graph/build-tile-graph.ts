@@ -1,24 +1,17 @@
 import { sum } from "d3-array";
 import type { TileAddress } from "@/domain/regions/region";
-import type { Way } from "../walking/way";
 import { decodeTile, type TileContent, type WayLine } from "./decode-tile";
-import type { GraphNode, TileGraph, YieldOrAbort } from "./graph";
-import { getLengthUnits, getMetresPerUnit, getPoint, getTileCenter, type GridPoint, TILE_UNITS } from "./grid";
+import { linkEdge } from "./edges";
+import type { Edge, GraphNode, TileGraph, YieldOrAbort } from "./graph";
+import { getDistanceUnits, getMetresPerUnit, getPoint, getTileCenter, type GridPoint, TILE_UNITS } from "./grid";
 import { createPointCounter } from "./point-counter";
 import { processInBatches } from "./process-in-batches";
 
 const CELL_COUNT = TILE_UNITS * TILE_UNITS;
+/** Reduces a grid coordinate to its offset in the tile. */
+const TILE_OFFSET_MASK = TILE_UNITS - 1;
 
 type RegisteredLine = WayLine & { start: GraphNode; end: GraphNode };
-
-function getOrCreateNode(nodes: Map<number, GraphNode>, key: number, point: GridPoint): GraphNode {
-  let node = nodes.get(key);
-  if (!node) {
-    node = { point, edges: [], barrierCost: 0, isOnBorder: false };
-    nodes.set(key, node);
-  }
-  return node;
-}
 
 /** Regions that overlap or adjoin hold the same tile, each with some or all of its ways. */
 async function mergeLines(contents: TileContent[], yieldOrAbort: YieldOrAbort): Promise<WayLine[]> {
@@ -36,7 +29,7 @@ async function mergeLines(contents: TileContent[], yieldOrAbort: YieldOrAbort): 
 /** Tiles hold no OSM node ids, so ways are joined where they have a point in the same grid cell. */
 function createGraphBuilder(address: TileAddress, pointCount: number) {
   const metresPerUnit = getMetresPerUnit(getTileCenter(address));
-  const tile: TileGraph = { address, metresPerUnit, edges: [], borderNodes: [], pointCount: 0 };
+  const tile: TileGraph = { address, metresPerUnit, edges: [], borderNodes: [], nodeCount: 0, pointCount: 0 };
   const lines: RegisteredLine[] = [];
   const { countPoint, mayBeShared } = createPointCounter(pointCount);
   /** At barriers and the ends of ways, by cell. Only these join different levels. */
@@ -45,16 +38,28 @@ function createGraphBuilder(address: TileAddress, pointCount: number) {
   const innerNodes = new Map<number, GraphNode>();
 
   function getCell({ x, y }: GridPoint): number {
-    return (y % TILE_UNITS) * TILE_UNITS + (x % TILE_UNITS);
+    return (y & TILE_OFFSET_MASK) * TILE_UNITS + (x & TILE_OFFSET_MASK);
+  }
+
+  function createNode(point: GridPoint, isOnBorder: boolean): GraphNode {
+    const node = { index: tile.nodeCount, point, firstEdge: null, barrierCost: 0, isOnBorder };
+    tile.nodeCount += 1;
+    if (isOnBorder) tile.borderNodes.push(node);
+    return node;
+  }
+
+  function getOrCreateNode(nodes: Map<number, GraphNode>, key: number, point: GridPoint): GraphNode {
+    let node = nodes.get(key);
+    if (!node) {
+      node = createNode(point, false);
+      nodes.set(key, node);
+    }
+    return node;
   }
 
   function getEndNode(point: GridPoint): GraphNode {
     // Only a border crossing has a fractional coordinate.
-    if (!Number.isInteger(point.x) || !Number.isInteger(point.y)) {
-      const borderNode = { point, edges: [], barrierCost: 0, isOnBorder: true };
-      tile.borderNodes.push(borderNode);
-      return borderNode;
-    }
+    if (!Number.isInteger(point.x) || !Number.isInteger(point.y)) return createNode(point, true);
     countPoint(point);
     return getOrCreateNode(endNodes, getCell(point), point);
   }
@@ -70,31 +75,37 @@ function createGraphBuilder(address: TileAddress, pointCount: number) {
 
   function registerLine({ way, points }: WayLine): void {
     const lastIndex = points.length - 1;
-    points.forEach((point, index) => {
-      if (index > 0 && index < lastIndex) countPoint(point);
-    });
+    for (let index = 1; index < lastIndex; index += 1) countPoint(getPoint(points, index));
     lines.push({ way, points, start: getEndNode(getPoint(points, 0)), end: getEndNode(getPoint(points, lastIndex)) });
   }
 
-  function addEdge(start: GraphNode, end: GraphNode, points: GridPoint[], way: Way): void {
-    const edge = { start, end, points, lengthM: getLengthUnits(points) * metresPerUnit, way, tile };
+  function addEdge(edge: Edge): void {
     tile.edges.push(edge);
-    tile.pointCount += points.length;
-    start.edges.push(edge);
-    end.edges.push(edge);
+    tile.pointCount += edge.endIndex - edge.startIndex + 1;
+    linkEdge(edge);
   }
 
-  function splitIntoEdges({ way, points, start, end }: RegisteredLine): void {
-    let edgeStart = start;
-    let edgeStartIndex = 0;
-    points.forEach((point, index) => {
-      if (index === 0 || index === points.length - 1 || !mayBeShared(point)) return;
-      const node = getInnerNode(point, way.level);
-      addEdge(edgeStart, node, points.slice(edgeStartIndex, index + 1), way);
-      edgeStart = node;
-      edgeStartIndex = index;
-    });
-    addEdge(edgeStart, end, edgeStartIndex === 0 ? points : points.slice(edgeStartIndex), way);
+  function splitIntoEdges(line: RegisteredLine): void {
+    const { way, points: linePoints } = line;
+    const lastIndex = linePoints.length - 1;
+    let { start } = line;
+    let startIndex = 0;
+    let previousPoint = start.point;
+    let lengthUnits = 0;
+
+    for (let endIndex = 1; endIndex <= lastIndex; endIndex += 1) {
+      const point = getPoint(linePoints, endIndex);
+      lengthUnits += getDistanceUnits(previousPoint, point);
+      previousPoint = point;
+      if (endIndex < lastIndex && !mayBeShared(point)) continue;
+
+      const end = endIndex < lastIndex ? getInnerNode(point, way.level) : line.end;
+      const lengthM = lengthUnits * metresPerUnit;
+      addEdge({ start, end, nextAtStart: null, nextAtEnd: null, linePoints, startIndex, endIndex, lengthM, way, tile });
+      start = end;
+      startIndex = endIndex;
+      lengthUnits = 0;
+    }
   }
 
   return { tile, lines, registerBarrier, registerLine, splitIntoEdges };

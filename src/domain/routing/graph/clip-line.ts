@@ -4,14 +4,17 @@ const HALF_TILE_UNITS = TILE_UNITS / 2;
 
 /** Absorbs the rounding error of a computed border crossing. */
 const BORDER_TOLERANCE_UNITS = 1e-6;
+const MAX_INSIDE_OFFSET_UNITS = HALF_TILE_UNITS - BORDER_TOLERANCE_UNITS;
 
 /** For an offset from a tile's centre along one axis: 0 inside the tile, -1 or 1 on or beyond a border. */
 export function getBorderSide(offsetUnits: number): number {
-  return Math.abs(offsetUnits) < HALF_TILE_UNITS - BORDER_TOLERANCE_UNITS ? 0 : Math.sign(offsetUnits);
+  return Math.abs(offsetUnits) < MAX_INSIDE_OFFSET_UNITS ? 0 : Math.sign(offsetUnits);
 }
 
 function isInsideTile(point: GridPoint, center: GridPoint): boolean {
-  return getBorderSide(point.x - center.x) === 0 && getBorderSide(point.y - center.y) === 0;
+  return (
+    Math.abs(point.x - center.x) < MAX_INSIDE_OFFSET_UNITS && Math.abs(point.y - center.y) < MAX_INSIDE_OFFSET_UNITS
+  );
 }
 
 /** The fractions of a segment at which it enters and exits the tile along one axis. Infinite when `delta` is 0. */

@@ -7,7 +7,7 @@ import { getBarrierCost } from "../walking/walking-costs";
 import type { Tags, Way } from "../walking/way";
 import { clipLine } from "./clip-line";
 import type { YieldOrAbort } from "./graph";
-import { getTileCenter, type GridPoint, TILE_UNITS } from "./grid";
+import { getPoint, getTileCenter, type GridPoint, TILE_UNITS } from "./grid";
 import { processInBatches } from "./process-in-batches";
 import { readRoutingLayer } from "./read-routing-layer";
 
@@ -24,12 +24,14 @@ export interface TileContent {
 
 /** Moves `points` in place from tile to grid coordinates. Returns false when any of them is outside the tile. */
 function moveToGrid(points: GridPoint[], { x, y }: TileAddress): boolean {
-  const size = TILE_UNITS;
+  const offsetX = x * TILE_UNITS;
+  const offsetY = y * TILE_UNITS;
   let isInside = true;
-  for (const point of points) {
-    isInside &&= point.x >= 0 && point.y >= 0 && point.x < size && point.y < size;
-    point.x += x * size;
-    point.y += y * size;
+  for (let index = 0; index < points.length; index += 1) {
+    const point = getPoint(points, index);
+    isInside &&= point.x >= 0 && point.y >= 0 && point.x < TILE_UNITS && point.y < TILE_UNITS;
+    point.x += offsetX;
+    point.y += offsetY;
   }
   return isInside;
 }
@@ -49,15 +51,15 @@ export async function decodeTile(
     if (point && cost > 0 && moveToGrid([point], address)) content.barriers.push({ point, cost });
   }
 
+  function addLine(way: Way, points: GridPoint[]): void {
+    if (points.length < 2) return;
+    if (moveToGrid(points, address)) content.lines.push({ way, points });
+    else for (const part of clipLine(points, getTileCenter(address))) content.lines.push({ way, points: part });
+  }
+
   function addWay(feature: VectorTileFeature): void {
     const way = describeWay(feature.properties as Tags);
-    if (!way) return;
-    for (const line of feature.loadGeometry()) {
-      if (line.length < 2) continue;
-      const isInside = moveToGrid(line, address);
-      if (isInside) content.lines.push({ way, points: line });
-      else content.lines.push(...clipLine(line, getTileCenter(address)).map((points) => ({ way, points })));
-    }
+    if (way) feature.loadGeometry().forEach((points) => addLine(way, points));
   }
 
   await processInBatches(range(layer.length), yieldOrAbort, (index) => {

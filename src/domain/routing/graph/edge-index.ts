@@ -6,7 +6,7 @@ import { processInBatches } from "./process-in-batches";
 /** The point of an edge that is nearest to a target. */
 export interface EdgePosition {
   edge: Edge;
-  /** `point` lies between `edge.points[segmentIndex]` and the next one. */
+  /** `point` lies between `edge.linePoints[segmentIndex]` and the next one. */
   segmentIndex: number;
   point: GridPoint;
   distanceM: number;
@@ -21,15 +21,18 @@ interface NearbyQuery {
 /** Built on first use, because a search passes through most tiles without looking anything up in them. */
 const indexesByTile = new WeakMap<TileGraph, Flatbush>();
 
-function addBoundingBox(index: Flatbush, { points }: Edge): void {
-  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-  for (const { x, y } of points) {
-    box.minX = Math.min(box.minX, x);
-    box.minY = Math.min(box.minY, y);
-    box.maxX = Math.max(box.maxX, x);
-    box.maxY = Math.max(box.maxY, y);
+function addBoundingBox(index: Flatbush, { linePoints, startIndex, endIndex }: Edge): void {
+  let { x: minX, y: minY } = getPoint(linePoints, startIndex);
+  let maxX = minX;
+  let maxY = minY;
+  for (let pointIndex = startIndex + 1; pointIndex <= endIndex; pointIndex += 1) {
+    const { x, y } = getPoint(linePoints, pointIndex);
+    if (x < minX) minX = x;
+    if (y < minY) minY = y;
+    if (x > maxX) maxX = x;
+    if (y > maxY) maxY = y;
   }
-  index.add(box.minX, box.minY, box.maxX, box.maxY);
+  index.add(minX, minY, maxX, maxY);
 }
 
 async function buildIndex(tile: TileGraph, yieldOrAbort: YieldOrAbort): Promise<Flatbush> {
@@ -50,9 +53,9 @@ function projectOntoSegment(target: GridPoint, start: GridPoint, end: GridPoint)
 }
 
 function projectOntoEdge(target: GridPoint, edge: Edge): EdgePosition {
-  const { points, tile } = edge;
-  let nearest = { edge, segmentIndex: 0, point: getPoint(points, 0), distanceM: Infinity };
-  for (let segmentIndex = 0; segmentIndex < points.length - 1; segmentIndex += 1) {
+  const { linePoints: points, startIndex, endIndex, tile } = edge;
+  let nearest = { edge, segmentIndex: startIndex, point: edge.start.point, distanceM: Infinity };
+  for (let segmentIndex = startIndex; segmentIndex < endIndex; segmentIndex += 1) {
     const point = projectOntoSegment(target, getPoint(points, segmentIndex), getPoint(points, segmentIndex + 1));
     const distanceM = getDistanceUnits(target, point) * tile.metresPerUnit;
     if (distanceM < nearest.distanceM) nearest = { edge, segmentIndex, point, distanceM };

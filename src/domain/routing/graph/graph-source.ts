@@ -22,8 +22,10 @@ export function createGraphSource({ readTileVersions, cache, limits, yieldOrAbor
   const tiles = new Map<number, TileGraph>();
   let pointCount = 0;
 
+  const getLoadedTile = (address: TileAddress) => tiles.get(getTileKey(address));
+
   async function loadTile(address: TileAddress): Promise<TileGraph> {
-    const loadedTile = tiles.get(getTileKey(address));
+    const loadedTile = getLoadedTile(address);
     if (loadedTile) return loadedTile;
     if (tiles.size >= limits.maxTileCount || pointCount >= limits.maxPointCount) {
       throw new RoutingError("tooFar", `search stopped at tileCount ${tiles.size} and pointCount ${pointCount}`);
@@ -37,5 +39,5 @@ export function createGraphSource({ readTileVersions, cache, limits, yieldOrAbor
     return tile;
   }
 
-  return { loadTile, yieldOrAbort };
+  return { getLoadedTile, loadTile, yieldOrAbort };
 }

@@ -4,18 +4,26 @@ import type { GridPoint } from "./grid";
 
 /** A junction, a way's end, a barrier, or the point at which a way crosses the tile's border. */
 export interface GraphNode {
+  /** Unique within its tile, from 0 to `nodeCount` - 1. */
+  index: number;
   point: GridPoint;
-  edges: Edge[];
+  /** The head of a linked list, which `getNextEdge` follows. It takes far less memory than an array per node. */
+  firstEdge: Edge | null;
   /** Infinite for a barrier that cannot be passed. */
   barrierCost: number;
   isOnBorder: boolean;
 }
 
-/** The part of a way between two nodes. `points` runs from `start` to `end`, in the way's own direction. */
+/** The part of a way between two nodes. It runs from `start` to `end`, in the way's own direction. */
 export interface Edge {
   start: GraphNode;
   end: GraphNode;
-  points: GridPoint[];
+  nextAtStart: Edge | null;
+  nextAtEnd: Edge | null;
+  /** Shared by the edges of one line. This edge covers `startIndex` to `endIndex`, inclusive. */
+  linePoints: GridPoint[];
+  startIndex: number;
+  endIndex: number;
   lengthM: number;
   way: Way;
   tile: TileGraph;
@@ -27,6 +35,7 @@ export interface TileGraph {
   metresPerUnit: number;
   edges: Edge[];
   borderNodes: GraphNode[];
+  nodeCount: number;
   /** The measure of the graph's memory use. */
   pointCount: number;
 }
@@ -35,6 +44,8 @@ export interface TileGraph {
 export type YieldOrAbort = () => Promise<void>;
 
 export interface GraphSource {
+  /** A tile that this request has already loaded, without the cost of an `await`. */
+  getLoadedTile: (address: TileAddress) => TileGraph | undefined;
   /** A tile without data has an empty graph. Rejects when the request has reached a limit. */
   loadTile: (address: TileAddress) => Promise<TileGraph>;
   yieldOrAbort: YieldOrAbort;

@@ -22,8 +22,9 @@ export function getNeighbourAddress(borderNode: GraphNode, { tile }: Edge): Tile
   };
 }
 
-function getOutwardBearingDeg(borderNode: GraphNode, { start, points }: Edge): number {
-  return getGridBearingDeg(getPoint(points, start === borderNode ? 1 : points.length - 2), borderNode.point);
+function getOutwardBearingDeg(borderNode: GraphNode, { start, linePoints, startIndex, endIndex }: Edge): number {
+  const innerPoint = getPoint(linePoints, start === borderNode ? startIndex + 1 : endIndex - 1);
+  return getGridBearingDeg(innerPoint, borderNode.point);
 }
 
 /** The border node of `neighbour` at which `edge` continues, or null where the data ends. */
@@ -37,7 +38,7 @@ export function findContinuation(borderNode: GraphNode, edge: Edge, neighbour: T
     // Along one border, one of the two differences is 0.
     const offsetUnits = Math.abs(candidate.point.x - x) + Math.abs(candidate.point.y - y);
     if (offsetUnits >= nearestUnits) continue;
-    const candidateEdge = candidate.edges[0];
+    const candidateEdge = candidate.firstEdge;
     if (candidateEdge?.way.level !== edge.way.level) continue;
 
     const deviationDeg = normalizeSignedAngleDeg(getOutwardBearingDeg(candidate, candidateEdge) + 180 - bearingDeg);

@@ -9,7 +9,8 @@ const ENTRIES_PER_POINT = 16;
 export function createPointCounter(pointCount: number) {
   const sideLength = Math.ceil(Math.sqrt(pointCount * ENTRIES_PER_POINT));
   const counts = new Uint8ClampedArray(sideLength * sideLength);
-  const getIndex = ({ x, y }: GridPoint) => (y % sideLength) * sideLength + (x % sideLength);
+  // `| 0` lets the engine use an integer remainder, which is many times faster than a floating-point one.
+  const getIndex = ({ x, y }: GridPoint) => ((y | 0) % sideLength) * sideLength + ((x | 0) % sideLength);
 
   function countPoint(point: GridPoint): void {
     const index = getIndex(point);

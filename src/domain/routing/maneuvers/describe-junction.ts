@@ -1,5 +1,6 @@
 import { least } from "d3-array";
 import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from "@/domain/geo/angles";
+import { listEdges } from "../graph/edges";
 import type { Edge } from "../graph/graph";
 import { getGridBearingDeg, getPoint, getPointAlong } from "../graph/grid";
 import type { Maneuver } from "../route";
@@ -22,18 +23,20 @@ function getDepartureBearingDeg({ edge, points }: Traversal): number {
 
 /** Overlapping regions, or a square drawn along a street, put a second edge on the same ground. */
 function isDuplicateEdge(edge: Edge, other: Edge): boolean {
-  const hasSameEnds = [edge.start, edge.end].every((node) => node === other.start || node === other.end);
-  return hasSameEnds && Math.abs(edge.lengthM - other.lengthM) < SAME_LENGTH_TOLERANCE_M;
+  if (Math.abs(edge.lengthM - other.lengthM) >= SAME_LENGTH_TOLERANCE_M) return false;
+  return edge === other || [edge.start, edge.end].every((node) => node === other.start || node === other.end);
 }
 
 /** The other ways out of the junction. Someone who follows a road does not mistake a path or a driveway for it. */
 function findAlternatives(incoming: Traversal, outgoing: Traversal): Traversal[] {
   const node = getNodeAhead(incoming);
-  if (node.edges.length <= 2) return [];
+  const edges = listEdges(node);
+  if (edges.length <= 2) return [];
 
-  const [incomingWay, outgoingWay] = [incoming.edge.way, outgoing.edge.way];
+  const incomingWay = incoming.edge.way;
+  const outgoingWay = outgoing.edge.way;
   const isFollowingRoad = isRoad(incomingWay) && isRoad(outgoingWay) && incomingWay.name === outgoingWay.name;
-  return node.edges
+  return edges
     .filter((edge) => !isDuplicateEdge(edge, incoming.edge) && !isDuplicateEdge(edge, outgoing.edge))
     .filter((edge) => !isFollowingRoad || isRoad(edge.way))
     .map((edge) => traverseEdge(edge, edge.start === node ? 1 : -1));

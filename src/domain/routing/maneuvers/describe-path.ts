@@ -1,12 +1,12 @@
 import { sum } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { YieldOrAbort } from "../graph/graph";
-import { unprojectFromGrid } from "../graph/grid";
+import { getPoint, unprojectFromGrid } from "../graph/grid";
 import type { RawManeuver, RawRoute } from "../raw-route";
 import { getHardestGrade, type Traversal } from "../search/path";
 import { getWalkingTimeMs } from "../walking/walking-time";
+import { findAdjacentStreetName, mayBeUnnamedPavement } from "./adjacent-street";
 import { describeJunction } from "./describe-junction";
-import { nameTraversal } from "./name-traversal";
 
 const MIN_END_TRAVERSAL_M = 1;
 const TRAVERSALS_PER_SLICE = 25;
@@ -24,12 +24,14 @@ export async function describePath(path: Traversal[], yieldOrAbort: YieldOrAbort
   const polyline: Coordinates[] = [];
   const maneuvers: RawManeuver[] = [];
   let startName = null;
+  let incoming: Traversal | null = null;
 
-  for (const [traversalIndex, traversal] of traversals.entries()) {
-    if (traversalIndex % TRAVERSALS_PER_SLICE === 0) await yieldOrAbort();
+  for (const traversal of traversals) {
+    if (maneuvers.length % TRAVERSALS_PER_SLICE === 0) await yieldOrAbort();
 
-    const name = await nameTraversal(traversal, yieldOrAbort);
-    const incoming = traversals[traversalIndex - 1];
+    const { edge, points } = traversal;
+    const streetName = mayBeUnnamedPavement(traversal) ? await findAdjacentStreetName(traversal, yieldOrAbort) : null;
+    const name = edge.way.name ?? streetName ?? edge.way.trailName;
     if (incoming) {
       const index = polyline.length - 1;
       const maneuver = describeJunction(incoming, traversal);
@@ -37,7 +39,10 @@ export async function describePath(path: Traversal[], yieldOrAbort: YieldOrAbort
     } else {
       startName = name;
     }
-    polyline.push(...traversal.points.slice(incoming ? 1 : 0).map(unprojectFromGrid));
+    for (let index = incoming ? 1 : 0; index < points.length; index += 1) {
+      polyline.push(unprojectFromGrid(getPoint(points, index)));
+    }
+    incoming = traversal;
   }
 
   return {

@@ -1,4 +1,5 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { listEdges } from "../graph/edges";
 import type { Edge, GraphSource } from "../graph/graph";
 import { projectToGrid } from "../graph/grid";
 import { RoutingError } from "../route";
@@ -38,7 +39,7 @@ async function findPathWithinGrade({ source, from, to }: PathRequest, maxGrade: 
     const result = await searchGraph(source, start, end, maxGrade);
     if (result.isFound) return { traversals: result.traversals, startGapM: start.distanceM, endGapM: end.distanceM };
     if (result.reachableNodes.length > MAX_FRAGMENT_NODE_COUNT) return null;
-    for (const edge of result.reachableNodes.flatMap((node) => node.edges)) fragmentEdges.add(edge);
+    for (const edge of result.reachableNodes.flatMap(listEdges)) fragmentEdges.add(edge);
   }
   return null;
 }

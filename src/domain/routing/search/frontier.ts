@@ -1,23 +1,14 @@
 import FlatQueue from "flatqueue";
 import type { EdgePosition } from "../graph/edge-index";
-import type { Edge, GraphNode } from "../graph/graph";
+import { getNextEdge } from "../graph/edges";
+import type { Edge, GraphNode, TileGraph } from "../graph/graph";
 import { getDistanceUnits } from "../graph/grid";
 import { getTransitionCost } from "../walking/walking-costs";
+import type { Label, LabelStore, TileLabels } from "./label-store";
 import { getNodeAhead, type Traversal, traverseEdge, traverseFromPosition } from "./path";
 
 /** No long walk is straight. Expecting a detour saves tiles, at the risk of missing a slightly cheaper path. */
 const LONG_WALK = { minDistanceM: 3000, detourFactor: 1.2 };
-
-/** The cheapest known way to `node`, which arrives along `edge`. */
-export interface Label {
-  node: GraphNode;
-  edge: Edge;
-  direction: number;
-  cost: number;
-  previous: Label | null;
-  /** True once it has been expanded, or replaced by a cheaper label. */
-  isClosed: boolean;
-}
 
 interface FrontierOptions {
   origin: EdgePosition;
@@ -25,8 +16,9 @@ interface FrontierOptions {
   /** 1 when the walker moves away from `origin`, -1 when the search runs backwards from the destination. */
   travelDirection: number;
   maxGrade: number;
-  /** Called after a node has received its first label or a cheaper one. */
-  onLabel: (label: Label) => void;
+  labelStore: LabelStore;
+  /** Called after a node that both frontiers have reached has received a new label. */
+  onMeeting: (forwardLabel: Label, backwardLabel: Label) => void;
 }
 
 export type Frontier = ReturnType<typeof createFrontier>;
@@ -36,8 +28,8 @@ export function isWrongWay({ way }: Edge, direction: number): boolean {
 }
 
 /** One half of a bidirectional A* search. */
-export function createFrontier({ origin, goal, travelDirection, maxGrade, onLabel }: FrontierOptions) {
-  const labels = new Map<GraphNode, Label>();
+export function createFrontier({ origin, goal, travelDirection, maxGrade, labelStore, onMeeting }: FrontierOptions) {
+  const reachedNodes: GraphNode[] = [];
   const queue = new FlatQueue<Label>();
   const metresPerUnit = Math.min(origin.edge.tile.metresPerUnit, goal.edge.tile.metresPerUnit);
   const isLongWalk = getDistanceUnits(origin.point, goal.point) * metresPerUnit >= LONG_WALK.minDistanceM;
@@ -54,15 +46,21 @@ export function createFrontier({ origin, goal, travelDirection, maxGrade, onLabe
     direction: number,
     cost: number,
     previous: Label | null,
+    tileLabels: TileLabels,
   ): void {
-    const oldLabel = labels.get(node);
+    const labels = travelDirection > 0 ? tileLabels.forward : tileLabels.backward;
+    const oldLabel = labels[node.index];
     if (cost >= (oldLabel?.cost ?? Infinity) || oldLabel?.isClosed) return;
     if (oldLabel) oldLabel.isClosed = true;
+    else reachedNodes.push(node);
 
-    const label = { node, edge, direction, cost, previous, isClosed: false };
-    labels.set(node, label);
+    const label = { node, edge, direction, cost, previous, isClosed: false, tileLabels };
+    labels[node.index] = label;
     queue.push(label, cost + estimateCost(node));
-    onLabel(label);
+
+    const forwardLabel = tileLabels.forward[node.index];
+    const backwardLabel = tileLabels.backward[node.index];
+    if (forwardLabel && backwardLabel) onMeeting(forwardLabel, backwardLabel);
   }
 
   function labelOrigin(): void {
@@ -75,24 +73,32 @@ export function createFrontier({ origin, goal, travelDirection, maxGrade, onLabe
         direction,
         traversal.lengthM * origin.edge.way.costPerMetre,
         null,
+        labelStore.getTileLabels(origin.edge.tile),
       );
     }
   }
 
-  /** `continuation` is the same point as `label.node`, in the next tile. */
-  function crossBorder({ edge, direction, cost, previous }: Label, continuation: GraphNode): void {
-    updateLabelIfCheaper(continuation, edge, direction, cost, previous);
+  /** `continuation` is the same point as `label.node`, in the tile `neighbour`. */
+  function crossBorder(
+    { edge, direction, cost, previous }: Label,
+    continuation: GraphNode,
+    neighbour: TileGraph,
+  ): void {
+    updateLabelIfCheaper(continuation, edge, direction, cost, previous, labelStore.getTileLabels(neighbour));
   }
 
   function expandLabel(label: Label): void {
-    const { node } = label;
-    for (const edge of node.edges) {
+    const { node, edge: incomingEdge, tileLabels } = label;
+    for (let edge = node.firstEdge; edge; edge = getNextEdge(node, edge)) {
+      if (edge === incomingEdge) continue;
+      const { way } = edge;
       const direction = edge.start === node ? 1 : -1;
-      if (edge === label.edge || edge.way.grade > maxGrade || isWrongWay(edge, direction * travelDirection)) continue;
+      if (way.grade > maxGrade || isWrongWay(edge, direction * travelDirection)) continue;
 
-      const entryCost = node.barrierCost + getTransitionCost(label.edge.way, edge.way);
-      const cost = label.cost + entryCost + edge.lengthM * edge.way.costPerMetre;
-      updateLabelIfCheaper(direction > 0 ? edge.end : edge.start, edge, direction, cost, label);
+      // Most edges continue the same way, which has no transition cost.
+      const entryCost = node.barrierCost + (way === incomingEdge.way ? 0 : getTransitionCost(incomingEdge.way, way));
+      const cost = label.cost + entryCost + edge.lengthM * way.costPerMetre;
+      updateLabelIfCheaper(direction > 0 ? edge.end : edge.start, edge, direction, cost, label, tileLabels);
     }
   }
 
@@ -105,5 +111,5 @@ export function createFrontier({ origin, goal, travelDirection, maxGrade, onLabe
     return traversals.reverse();
   }
 
-  return { labels, queue, labelOrigin, crossBorder, expandLabel, tracePath };
+  return { reachedNodes, queue, labelOrigin, crossBorder, expandLabel, tracePath };
 }

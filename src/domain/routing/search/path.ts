@@ -1,4 +1,5 @@
 import type { EdgePosition } from "../graph/edge-index";
+import { getEdgePoints } from "../graph/edges";
 import type { Edge, GraphNode } from "../graph/graph";
 import { getDistanceUnits, getLengthUnits, getPoint, type GridPoint } from "../graph/grid";
 
@@ -18,31 +19,32 @@ function createTraversal(edge: Edge, direction: number, pointsInEdgeOrder: GridP
 }
 
 export function traverseEdge(edge: Edge, direction: number): Traversal {
-  return { edge, direction, points: direction > 0 ? edge.points : [...edge.points].reverse(), lengthM: edge.lengthM };
+  const points = getEdgePoints(edge);
+  return { edge, direction, points: direction > 0 ? points : points.reverse(), lengthM: edge.lengthM };
 }
 
 /** From `position` to the node that lies in `direction`. */
 export function traverseFromPosition({ edge, segmentIndex, point }: EdgePosition, direction: number): Traversal {
   const points =
     direction > 0
-      ? [point, ...edge.points.slice(segmentIndex + 1)]
-      : [...edge.points.slice(0, segmentIndex + 1), point];
+      ? [point, ...edge.linePoints.slice(segmentIndex + 1, edge.endIndex + 1)]
+      : [...edge.linePoints.slice(edge.startIndex, segmentIndex + 1), point];
   return createTraversal(edge, direction, points);
 }
 
 /** Between two positions on one edge. */
 export function traverseBetweenPositions(from: EdgePosition, to: EdgePosition): Traversal {
-  const segmentStart = getPoint(from.edge.points, from.segmentIndex);
+  const segmentStart = getPoint(from.edge.linePoints, from.segmentIndex);
   const order =
     to.segmentIndex - from.segmentIndex ||
     getDistanceUnits(segmentStart, to.point) - getDistanceUnits(segmentStart, from.point);
   const [first, last] = order >= 0 ? [from, to] : [to, from];
-  const innerPoints = from.edge.points.slice(first.segmentIndex + 1, last.segmentIndex + 1);
+  const innerPoints = from.edge.linePoints.slice(first.segmentIndex + 1, last.segmentIndex + 1);
   return createTraversal(from.edge, order >= 0 ? 1 : -1, [first.point, ...innerPoints, last.point]);
 }
 
 export function reverseTraversal({ edge, direction, points, lengthM }: Traversal): Traversal {
-  return { edge, direction: -direction, points: [...points].reverse(), lengthM };
+  return { edge, direction: -direction, points: points.slice().reverse(), lengthM };
 }
 
 /** The node of the traversal's edge that lies ahead. */

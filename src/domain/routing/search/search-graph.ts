@@ -1,7 +1,8 @@
 import type { EdgePosition } from "../graph/edge-index";
 import type { GraphNode, GraphSource } from "../graph/graph";
 import { findContinuation, getNeighbourAddress } from "../graph/join-tiles";
-import { createFrontier, type Frontier, isWrongWay, type Label } from "./frontier";
+import { createFrontier, isWrongWay } from "./frontier";
+import { createLabelStore, type Label } from "./label-store";
 import { reverseTraversal, type Traversal, traverseBetweenPositions } from "./path";
 
 const NODES_PER_SLICE = 250;
@@ -10,10 +11,6 @@ type SearchResult =
   | { isFound: true; traversals: Traversal[] }
   /** `reachableNodes` are all the nodes that can be reached from one of the ends. */
   | { isFound: false; reachableNodes: GraphNode[] };
-
-function getLowestPriority({ queue }: Frontier): number {
-  return queue.peekValue() ?? Infinity;
-}
 
 function findDirectTraversal(start: EdgePosition, end: EdgePosition): Traversal | null {
   if (start.edge !== end.edge) return null;
@@ -31,47 +28,41 @@ export async function searchGraph(
   end: EdgePosition,
   maxGrade: number,
 ): Promise<SearchResult> {
-  const forward: Frontier = createFrontier({
-    origin: start,
-    goal: end,
-    travelDirection: 1,
-    maxGrade,
-    onLabel: (label) => updateBestMeeting(label, backward.labels.get(label.node)),
-  });
-  const backward: Frontier = createFrontier({
-    origin: end,
-    goal: start,
-    travelDirection: -1,
-    maxGrade,
-    onLabel: (label) => updateBestMeeting(forward.labels.get(label.node), label),
-  });
+  const sharedOptions = { maxGrade, labelStore: createLabelStore(), onMeeting: updateBestMeeting };
+  const forward = createFrontier({ origin: start, goal: end, travelDirection: 1, ...sharedOptions });
+  const backward = createFrontier({ origin: end, goal: start, travelDirection: -1, ...sharedOptions });
   const directTraversal = findDirectTraversal(start, end);
   let bestCost = directTraversal ? directTraversal.lengthM * start.edge.way.costPerMetre : Infinity;
   let meeting: { forwardLabel: Label; backwardLabel: Label } | undefined;
 
-  function updateBestMeeting(forwardLabel?: Label, backwardLabel?: Label): void {
-    if (!forwardLabel || !backwardLabel) return;
+  function updateBestMeeting(forwardLabel: Label, backwardLabel: Label): void {
     const cost = forwardLabel.cost + forwardLabel.node.barrierCost + backwardLabel.cost;
     if (cost >= bestCost) return;
     bestCost = cost;
     meeting = { forwardLabel, backwardLabel };
   }
 
+  function canImprove(): boolean {
+    return (forward.queue.peekValue() ?? Infinity) + (backward.queue.peekValue() ?? Infinity) < bestCost;
+  }
+
   forward.labelOrigin();
   backward.labelOrigin();
-  for (let nodeCount = 0; getLowestPriority(forward) + getLowestPriority(backward) < bestCost; nodeCount += 1) {
+  for (let nodeCount = 0; canImprove(); nodeCount += 1) {
     if (nodeCount % NODES_PER_SLICE === 0) await source.yieldOrAbort();
 
     // Growing both at the same rate makes the smaller network run out first.
-    const frontier = forward.labels.size <= backward.labels.size ? forward : backward;
+    const frontier = forward.reachedNodes.length <= backward.reachedNodes.length ? forward : backward;
     const label = frontier.queue.pop();
     if (!label || label.isClosed) continue;
     label.isClosed = true;
 
     const { node, edge } = label;
-    if (node.isOnBorder && node.edges.includes(edge)) {
-      const continuation = findContinuation(node, edge, await source.loadTile(getNeighbourAddress(node, edge)));
-      if (continuation) frontier.crossBorder(label, continuation);
+    if (node.isOnBorder && node.firstEdge === edge) {
+      const address = getNeighbourAddress(node, edge);
+      const neighbour = source.getLoadedTile(address) ?? (await source.loadTile(address));
+      const continuation = findContinuation(node, edge, neighbour);
+      if (continuation) frontier.crossBorder(label, continuation, neighbour);
     } else {
       frontier.expandLabel(label);
     }
@@ -82,5 +73,5 @@ export async function searchGraph(
     return { isFound: true, traversals: [...forward.tracePath(meeting.forwardLabel), ...secondHalf] };
   }
   if (directTraversal) return { isFound: true, traversals: [directTraversal] };
-  return { isFound: false, reachableNodes: [...(forward.queue.length === 0 ? forward : backward).labels.keys()] };
+  return { isFound: false, reachableNodes: (forward.queue.length === 0 ? forward : backward).reachedNodes };
 }

@@ -87,11 +87,12 @@ export function assembleRoute(rawRoute: RawRoute, from: Coordinates, to: Coordin
     isOffPath: hasEndLeg || (hasStartLeg && !hasMappedLeg),
   });
 
-  const steps = stepEnds.map(({ index, offsetM, ...description }, stepIndex) => {
+  const steps = stepEnds.map((stepEnd, stepIndex) => {
+    const { index, offsetM, maneuver, name, exitNumber, maneuverBearingDeg, isOffPath } = stepEnd;
     const endIndex = hasStartLeg ? index + 1 : index;
     const { lat: endLat, lon: endLon } = polyline[endIndex] ?? to;
     const distanceM = offsetM - (stepEnds[stepIndex - 1]?.offsetM ?? -startLegM);
-    return { ...description, distanceM, endIndex, endLat, endLon };
+    return { maneuver, name, exitNumber, maneuverBearingDeg, isOffPath, distanceM, endIndex, endLat, endLon };
   });
 
   return {

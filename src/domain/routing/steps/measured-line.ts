@@ -24,7 +24,8 @@ export function measureLine(polyline: readonly Coordinates[]): MeasuredLine {
 
   function interpolatePoint(offsetM: number): Coordinates {
     const index = Math.max(0, bisectRight(offsetsM, offsetM) - 1);
-    const [start, end] = [polyline[index], polyline[index + 1]];
+    const start = polyline[index];
+    const end = polyline[index + 1];
     if (!start) throw new RangeError("polyline must have at least one point");
     if (!end || offsetM <= 0) return start;
 

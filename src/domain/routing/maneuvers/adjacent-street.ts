@@ -12,12 +12,19 @@ const MAX_PAVEMENT_OFFSET_M = 18;
 const MAX_PAVEMENT_DEVIATION_DEG = 15;
 
 function isParallel({ edge, segmentIndex }: EdgePosition, bearingDeg: number): boolean {
-  const streetDeg = getGridBearingDeg(getPoint(edge.points, segmentIndex), getPoint(edge.points, segmentIndex + 1));
+  const streetDeg = getGridBearingDeg(
+    getPoint(edge.linePoints, segmentIndex),
+    getPoint(edge.linePoints, segmentIndex + 1),
+  );
   const deviation = Math.abs(Math.sin((streetDeg - bearingDeg) * RADIANS_PER_DEGREE));
   return deviation <= Math.sin(MAX_PAVEMENT_DEVIATION_DEG * RADIANS_PER_DEGREE);
 }
 
-async function findAdjacentStreetName({ edge, points }: Traversal, yieldOrAbort: YieldOrAbort): Promise<string | null> {
+/** The name of the street whose pavement the traversal is, or null when no named street runs beside it. */
+export async function findAdjacentStreetName(
+  { edge, points }: Traversal,
+  yieldOrAbort: YieldOrAbort,
+): Promise<string | null> {
   const start = getPoint(points, 0);
   const end = getPointAlong(points, PAVEMENT_SAMPLE_M / edge.tile.metresPerUnit);
   const query = {
@@ -30,12 +37,6 @@ async function findAdjacentStreetName({ edge, points }: Traversal, yieldOrAbort:
   return least(parallelStreets, ({ distanceM }) => distanceM)?.edge.way.name ?? null;
 }
 
-/** The way's own name, else that of the street whose pavement it is, else that of its waymarked trail. */
-export async function nameTraversal(traversal: Traversal, yieldOrAbort: YieldOrAbort): Promise<string | null> {
-  const { name, kind, trailName } = traversal.edge.way;
-  if (name !== null) return name;
-
-  const mayBePavement = kind === "footway" && traversal.lengthM >= MIN_PAVEMENT_LENGTH_M;
-  const streetName = mayBePavement ? await findAdjacentStreetName(traversal, yieldOrAbort) : null;
-  return streetName ?? trailName;
+export function mayBeUnnamedPavement({ edge: { way }, lengthM }: Traversal): boolean {
+  return way.name === null && way.kind === "footway" && lengthM >= MIN_PAVEMENT_LENGTH_M;
 }
