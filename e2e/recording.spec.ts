@@ -12,11 +12,11 @@ test("records a first trace on a fresh install", async ({ page }) => {
   await page.getByRole("button", { name: "Start trace" }).click();
   await page.getByRole("button", { name: "Continue" }).click();
   await page.getByRole("button", { name: "Pause" }).waitFor();
-  await advanceTimeInBackground(page, 12 * 60_000);
+  await advanceTimeInBackground(page, 24 * 60_000);
   await page.getByRole("button", { name: "Stop" }).click();
   await page.getByRole("tab", { name: "Traces" }).click();
 
-  await expect(page.getByRole("button", { name: /Saturday.*1\.0 km/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Saturday.*2\.0 km/ })).toBeVisible();
 });
 
 test("continues a trip after a reload, which acts as process death", async ({ page }) => {

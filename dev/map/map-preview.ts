@@ -10,6 +10,13 @@ const KLUUVI = { lat: 60.1698, lon: 24.9472 };
 
 const recordWalk = (app: SimulatedApp) => recordHelsinkiWalk(app, 14);
 
+/** Without a fix, the map would open on the whole world and jump to the position a second later. */
+async function acquireFix(app: SimulatedApp): Promise<void> {
+  const releaseUpdates = app.runtime.location.requestUpdates("foreground");
+  await app.advanceTime(1000);
+  releaseUpdates();
+}
+
 const WALK: Scenario = { tab: "Map", prepare: recordWalk };
 const WALK_WITHOUT_REGION: Scenario = {
   ...WALK,
@@ -34,7 +41,7 @@ export const mapPreview: FeaturePreview = {
       interactions: ["map-follow-activeTrace"],
     },
     "map-layers": { tab: "Map", interactions: ["map-layers"] },
-    "map-base": { tab: "Map", isFreshInstall: true },
+    "map-base": { tab: "Map", isFreshInstall: true, prepare: acquireFix },
     "map-tile-source": WALK_WITHOUT_REGION,
     "map-tile-source-failing": {
       ...WALK_WITHOUT_REGION,
