@@ -3,8 +3,11 @@ import { type ByteSink, forEachSlice } from "./file-reader";
 import type { Transfer } from "./transfer";
 
 const DEFLATE_SLICE_SIZE = 8 * 1024;
-/** The fastest level, with a 128 KB hash table in place of the default 2 MB for each entry. */
-const DEFLATE_OPTIONS: DeflateOptions = { level: 1, mem: 4 };
+/**
+ * The fastest level, with a 128 KB hash table in place of the default 2 MB for each entry. Without a dictionary, even an
+ * empty one, fflate buffers an entry's first 96 KB and compresses them in one call.
+ */
+const DEFLATE_OPTIONS: DeflateOptions = { level: 1, mem: 4, dictionary: new Uint8Array() };
 
 interface ZipWriter {
   addEntry: (path: string, writeContent: (sink: ByteSink) => Promise<void>) => Promise<void>;
