@@ -21,8 +21,6 @@ interface FrontierOptions {
   onMeeting: (forwardLabel: Label, backwardLabel: Label) => void;
 }
 
-export type Frontier = ReturnType<typeof createFrontier>;
-
 export function isWrongWay({ way }: Edge, direction: number): boolean {
   return way.onewayDirection === -direction;
 }
