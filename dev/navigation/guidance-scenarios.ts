@@ -32,10 +32,10 @@ async function leaveRoute(app: SimulatedApp): Promise<void> {
 
 /** Runs `stages` in order, then shows the Guidance screen. */
 function createScenario(stages: ((app: SimulatedApp) => Promise<unknown>)[], changes: Scenario = {}): Scenario {
-  async function prepare(app: SimulatedApp): Promise<void> {
+  async function runStages(app: SimulatedApp): Promise<void> {
     for (const runStage of stages) await runStage(app);
   }
-  return { tab: "Navigate", screen: { name: "Guidance" }, prepare, ...changes };
+  return { tab: "Navigate", screen: { name: "Guidance" }, prepare: runStages, ...changes };
 }
 
 async function failReroute(app: SimulatedApp): Promise<void> {

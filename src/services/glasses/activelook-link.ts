@@ -70,7 +70,10 @@ export async function openActiveLookLink(
     if (batteryPercent !== undefined && batteryPercent <= 100) onBatteryLevel(batteryPercent);
   }
 
-  function subscribe(characteristic: GattCharacteristic, handleBytes: (bytes: Uint8Array) => void): void {
+  function subscribeToCharacteristic(
+    characteristic: GattCharacteristic,
+    handleBytes: (bytes: Uint8Array) => void,
+  ): void {
     connection.subscribe(characteristic, (bytes) => {
       handleBytes(bytes);
       scheduler.runDueTasks();
@@ -101,9 +104,9 @@ export async function openActiveLookLink(
     void sendBytes(bytes);
   }
 
-  subscribe(CHARACTERISTICS.control, handleControl);
-  subscribe(CHARACTERISTICS.responses, createFrameParser(handleResponse));
-  subscribe(CHARACTERISTICS.battery, handleBattery);
+  subscribeToCharacteristic(CHARACTERISTICS.control, handleControl);
+  subscribeToCharacteristic(CHARACTERISTICS.responses, createFrameParser(handleResponse));
+  subscribeToCharacteristic(CHARACTERISTICS.battery, handleBattery);
   handleBattery(await connection.read(CHARACTERISTICS.battery));
   await writer.writeBytes([...encodeDisplayPowerOn(), ...encodeClear(), ...encodeSettingsQuery()]);
 

@@ -69,7 +69,7 @@ export function startGlassesSession(
     // Location updates keep the process running, and Android cannot restart them from the background.
     if (isProbablyPoweredOff) releaseLocation();
     store.set(glassesConnectionAtom, { state: "reconnecting", retryAtMs: nowMs + retryDelayMs, isProbablyPoweredOff });
-    replaceTask(retryDelayMs, () => void connect());
+    replaceTask(retryDelayMs, () => void attemptConnection());
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
@@ -93,7 +93,7 @@ export function startGlassesSession(
     onConnected();
   }
 
-  async function connect(): Promise<void> {
+  async function attemptConnection(): Promise<void> {
     linkController = new AbortController();
     const { signal } = linkController;
     store.set(glassesConnectionAtom, { state: "connecting" });
@@ -119,13 +119,13 @@ export function startGlassesSession(
     linkController.abort();
   }
 
-  void connect();
+  void attemptConnection();
 
   return {
     retryNow() {
       if (store.get(glassesConnectionAtom).state !== "reconnecting") return;
       retryDelayMs = FIRST_RETRY_DELAY_MS;
-      void connect();
+      void attemptConnection();
     },
     setBrightness: (brightness) => link?.setBrightness(brightness),
     endSession() {
