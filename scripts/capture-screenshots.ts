@@ -1,6 +1,7 @@
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { type Browser, chromium, type Page } from "@playwright/test";
+import pLimit from "p-limit";
 import { z } from "zod";
 import { auditScreen } from "../e2e/audit-screen";
 import { findChromiumPath } from "../e2e/chromium";
@@ -24,6 +25,7 @@ const { values, positionals: scenarioPatterns } = parseArgs({
     sizes: { type: "string", default: "small,phone,tablet" },
     languages: { type: "string", default: "en,fi" },
     themes: { type: "string", default: "light,dark" },
+    workers: { type: "string", default: "3" },
     "pixel-ratio": { type: "string", default: "1" },
     "output-directory": { type: "string", default: "output/screenshots" },
   },
@@ -65,12 +67,13 @@ async function waitUntilDrawn(page: Page): Promise<void> {
   } while (await loadingMap.isVisible());
 }
 
-async function captureScenario(
-  browser: Browser,
-  scenario: string,
-  size: keyof typeof DEVICES,
-  language: "en" | "fi",
-): Promise<void> {
+interface Capture {
+  scenario: string;
+  size: keyof typeof DEVICES;
+  language: "en" | "fi";
+}
+
+async function captureScenario(browser: Browser, { scenario, size, language }: Capture): Promise<void> {
   const { width, height, insets, device } = DEVICES[size];
   const page = await browser.newPage({
     baseURL: values.url,
@@ -111,11 +114,10 @@ async function captureScenario(
 async function captureScreenshots(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
   try {
-    for (const scenario of await listScenarios(browser)) {
-      for (const size of sizes) {
-        for (const language of languages) await captureScenario(browser, scenario, size, language);
-      }
-    }
+    const captures = (await listScenarios(browser)).flatMap((scenario) =>
+      sizes.flatMap((size) => languages.map((language) => ({ scenario, size, language }))),
+    );
+    await pLimit(Number(values.workers)).map(captures, (capture) => captureScenario(browser, capture));
   } finally {
     await browser.close();
   }
