@@ -48,6 +48,12 @@ describe("Android", () => {
     expect(locationPermissions.filter((attributes) => "android:maxSdkVersion" in attributes)).toEqual([]);
   });
 
+  it("keeps the location task's consumers, which are created by reflection, in a minified build", () => {
+    expect(readFileSync("android/app/proguard-rules.pro", "utf8")).toContain(
+      "-keep class * extends expo.modules.location.next.LocationTaskConsumer { *; }",
+    );
+  });
+
   it("turns cloud backup off", async () => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readAndroidManifest());
 
