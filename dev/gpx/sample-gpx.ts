@@ -33,3 +33,12 @@ export function createWaypointElement(name: string, index = 0): string {
   const { lat, lon } = getSamplePoint(index);
   return `<wpt lat="${lat}" lon="${lon}"><name>${name}</name></wpt>`;
 }
+
+/** "Hut 1", "Hut 2" and so on, in rows of 200 that go north-east from Helsinki, about 1 km apart. */
+export function createWaypointGridElements(waypointCount: number): string {
+  const elements = Array.from({ length: waypointCount }, (_value, index) => {
+    const [lat, lon] = [60.17 + Math.floor(index / 200) * 0.01, 24.94 + (index % 200) * 0.02];
+    return `<wpt lat="${lat.toFixed(2)}" lon="${lon.toFixed(2)}"><name>Hut ${index + 1}</name><sym>Lodge</sym></wpt>\n`;
+  });
+  return elements.join("");
+}

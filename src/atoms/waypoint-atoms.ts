@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 
-export const waypointsAtom = atom<Waypoint[]>([]);
+export type WaypointView = "details" | "editor" | "deletion";
 
-/** The waypoint whose sheet or editor is open. */
-export const openedWaypointAtom = atom<{ waypointId: string; view: "details" | "editor" | "deletion" } | null>(null);
+/** The waypoint whose sheet or dialog is open. */
+export const openedWaypointAtom = atom<{ waypoint: Waypoint; view: WaypointView } | null>(null);

@@ -1,16 +1,9 @@
-import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { lastKnownFixAtom, liveFixAtom } from "@/atoms/location-atoms";
 import { activeTraceLineAtom, isLoggingAtom } from "@/atoms/map-atoms";
 import { markedDestinationAtom, routeLineAtom } from "@/atoms/navigation-atoms";
-import { waypointsAtom } from "@/atoms/waypoint-atoms";
 import { extendTail } from "@/domain/map/active-trace-line";
-import {
-  createLineFeatures,
-  createPointFeatures,
-  createPositionFeatures,
-  createWaypointFeatures,
-} from "@/domain/map/overlay-features";
+import { createLineFeatures, createPointFeatures, createPositionFeatures } from "@/domain/map/overlay-features";
 import type { OverlayFeatures } from "@/domain/map/style/overlay-layers";
 import { useIsScreenVisible } from "./use-is-screen-visible";
 import { useLiveValue } from "./use-live-value";
@@ -30,14 +23,12 @@ export function useLiveOverlays() {
   const { history, tail, bounds } = useLiveValue(activeTraceLineAtom);
   const routeLine = useLiveValue(routeLineAtom);
   const destination = useLiveValue(markedDestinationAtom);
-  const waypoints = useAtomValue(waypointsAtom);
 
   const fix = liveFix ?? lastKnownFix;
   const overlays: OverlayFeatures = {
     route: createLineFeatures([routeLine ?? []]),
     activeTraceHistory: createLineFeatures(history),
     activeTraceTail: createLineFeatures(isLogging && liveFix ? extendTail(tail, liveFix) : tail),
-    waypoints: createWaypointFeatures(waypoints),
     position: createPositionFeatures(fix, liveFix !== null),
     destination: createPointFeatures(destination),
   };

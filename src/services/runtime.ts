@@ -40,11 +40,11 @@ export async function createRuntime(adapters: Adapters) {
   // The trip service ends background updates that nothing has requested, so restored guidance has to precede it.
   const trip = await createTripService(context, { location });
   const traces = createTraceService(context, { trip });
-  const waypoints = await createWaypointService(context);
+  const waypoints = createWaypointService(context);
   const gpx = createGpxService(context, { traceFiles, traces, waypoints });
   const places = createPlaceService(context, { regions });
   const map = createMapService(context, { mapRenderer, regions, traces });
-  const destinations = await createDestinationService(context, { geocoder, contactPicker, places });
+  const destinations = await createDestinationService(context, { geocoder, contactPicker, places, waypoints });
   const glasses = await createGlassesService(context, { glassesTransport, location });
   const watch = createWatchService(context, { watchLink, location, trip });
 

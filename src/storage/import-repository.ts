@@ -1,36 +1,36 @@
 import type { Trace } from "@/domain/traces/trace";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
-import { WAYPOINT_COLUMNS } from "./waypoint-repository";
+import { getWaypointValues, WAYPOINT_PLACEHOLDERS, WRITTEN_WAYPOINT_COLUMNS } from "./waypoint-repository";
 
 /** An export rounds coordinates by less than this. */
 const TOLERANCE_DEG = 1e-9;
 
+const STAGED_COLUMNS = WRITTEN_WAYPOINT_COLUMNS.join();
+
+/** Skips a waypoint when a stored one at its position has its name or, in case that has been changed, its time. */
 export async function stageWaypoints(transaction: SqlWriter, waypoints: Waypoint[]): Promise<void> {
-  const rowPlaceholders = `(${WAYPOINT_COLUMNS.map(() => "?").join()})`;
   await transaction.run(
-    `INSERT INTO stagedWaypoints (${WAYPOINT_COLUMNS.join()}) VALUES ${waypoints.map(() => rowPlaceholders).join()}`,
-    waypoints.flatMap((waypoint) => WAYPOINT_COLUMNS.map((column) => waypoint[column])),
+    `WITH imported (${STAGED_COLUMNS}) AS (VALUES ${waypoints.map(() => WAYPOINT_PLACEHOLDERS).join()})
+     INSERT INTO stagedWaypoints (${STAGED_COLUMNS}) SELECT * FROM imported WHERE NOT EXISTS (
+       SELECT 1 FROM waypoints
+       WHERE lat BETWEEN imported.lat - ${TOLERANCE_DEG} AND imported.lat + ${TOLERANCE_DEG}
+         AND abs(lon - imported.lon) <= ${TOLERANCE_DEG}
+         AND (name = imported.name OR createdAt = imported.createdAt)
+     )`,
+    waypoints.flatMap(getWaypointValues),
   );
 }
 
-/**
- * Makes the traces and the staged waypoints visible, and returns the number of waypoints added. A waypoint is already
- * stored when one at the same position has the same name or, in case it has been renamed, the same time.
- */
+/** Makes the traces and the staged waypoints visible, and returns the number of waypoints added. */
 export async function commitImport(transaction: SqlWriter, traceIds: string[]): Promise<number> {
   await transaction.run(
     `UPDATE traces SET status = 'complete' WHERE id IN (${traceIds.map(() => "?").join()})`,
     traceIds,
   );
-  await transaction.runScript(`
-    DELETE FROM stagedWaypoints AS staged WHERE EXISTS (
-      SELECT 1 FROM waypoints
-      WHERE lat BETWEEN staged.lat - ${TOLERANCE_DEG} AND staged.lat + ${TOLERANCE_DEG}
-        AND abs(lon - staged.lon) <= ${TOLERANCE_DEG}
-        AND (name = staged.name OR createdAt = staged.createdAt)
-    );
-    INSERT INTO waypoints (${WAYPOINT_COLUMNS.join()}) SELECT ${WAYPOINT_COLUMNS.join()} FROM stagedWaypoints`);
+  await transaction.runScript(
+    `INSERT INTO waypoints (${STAGED_COLUMNS}) SELECT ${STAGED_COLUMNS} FROM stagedWaypoints`,
+  );
   const [row] = await transaction.query<{ count: number }>("SELECT count(*) AS count FROM stagedWaypoints");
   await transaction.runScript("DELETE FROM stagedWaypoints");
   return row?.count ?? 0;

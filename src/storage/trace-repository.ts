@@ -1,6 +1,7 @@
 import { normalizeSearchText } from "@/domain/text/search-text";
 import type { Trace, TraceListItem, TraceListTotals } from "@/domain/traces/trace";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
+import { createNameFilter } from "./name-filter";
 
 const TRACE_TOTAL_COLUMNS = [
   "distanceM",
@@ -72,10 +73,10 @@ export async function deleteTrace(transaction: SqlWriter, traceId: string): Prom
 
 /** The newest `limit` complete traces whose names contain every word of `searchText`. */
 export function searchTraces(reader: SqlReader, searchText: string, limit: number): Promise<TraceListItem[]> {
-  const words = normalizeSearchText(searchText).match(/\S+/g) ?? [];
+  const { condition, words } = createNameFilter(searchText, "searchName");
   return reader.query<TraceListItem>(
     `SELECT ${TRACE_COLUMNS.join()}, thumbnailPath FROM traces LEFT JOIN traceSummaries ON traceId = id
-     WHERE status = 'complete' ${words.map(() => "AND instr(searchName, ?)").join(" ")}
+     WHERE status = 'complete' AND ${condition}
      ORDER BY createdAt DESC, traces.rowid DESC LIMIT ?`,
     [...words, limit],
   );

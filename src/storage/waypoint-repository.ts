@@ -1,5 +1,6 @@
+import { normalizeSearchText } from "@/domain/text/search-text";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
-import type { SqlReader, SqlWriter } from "@/ports/sql-database";
+import type { SqlReader, SqlValue, SqlWriter } from "@/ports/sql-database";
 
 export const WAYPOINT_COLUMNS = [
   "id",
@@ -12,15 +13,63 @@ export const WAYPOINT_COLUMNS = [
   "createdAt",
 ] as const satisfies (keyof Waypoint)[];
 
-export async function saveWaypoint(transaction: SqlWriter, waypoint: Waypoint): Promise<void> {
-  await transaction.run(
-    `INSERT OR REPLACE INTO waypoints (${WAYPOINT_COLUMNS.join()}) VALUES (${WAYPOINT_COLUMNS.map(() => "?").join()})`,
-    WAYPOINT_COLUMNS.map((column) => waypoint[column]),
-  );
+export const WRITTEN_WAYPOINT_COLUMNS = [...WAYPOINT_COLUMNS, "searchName"];
+export const WAYPOINT_PLACEHOLDERS = `(${WRITTEN_WAYPOINT_COLUMNS.map(() => "?").join()})`;
+
+/** Rows per statement. It bounds the time for which one page occupies the JS thread. */
+export const WAYPOINT_PAGE_SIZE = 500;
+
+// INSERT OR REPLACE would give the row a new rowid, which is the order of waypoints.
+const UPSERT_WAYPOINT = `
+  INSERT INTO waypoints (${WRITTEN_WAYPOINT_COLUMNS.join()}) VALUES ${WAYPOINT_PLACEHOLDERS}
+  ON CONFLICT (id) DO UPDATE SET ${WRITTEN_WAYPOINT_COLUMNS.map((column) => `${column} = excluded.${column}`).join()}`;
+
+/** In the order of `WRITTEN_WAYPOINT_COLUMNS`. */
+export function getWaypointValues(waypoint: Waypoint): SqlValue[] {
+  return [...WAYPOINT_COLUMNS.map((column) => waypoint[column]), normalizeSearchText(waypoint.name)];
 }
 
-export function listWaypoints(reader: SqlReader): Promise<Waypoint[]> {
-  return reader.query<Waypoint>(`SELECT ${WAYPOINT_COLUMNS.join()} FROM waypoints ORDER BY rowid`);
+export async function saveWaypoint(transaction: SqlWriter, waypoint: Waypoint): Promise<void> {
+  await transaction.run(UPSERT_WAYPOINT, getWaypointValues(waypoint));
+}
+
+export async function findWaypoint(reader: SqlReader, waypointId: string): Promise<Waypoint | null> {
+  const sql = `SELECT ${WAYPOINT_COLUMNS.join()} FROM waypoints WHERE id = ?`;
+  const [waypoint] = await reader.query<Waypoint>(sql, [waypointId]);
+  return waypoint ?? null;
+}
+
+export async function countWaypoints(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ count: number }>("SELECT count(*) AS count FROM waypoints");
+  return row?.count ?? 0;
+}
+
+/** Passes every waypoint to `handlePage`, in the order in which they were added, one bounded page at a time. */
+export async function readWaypoints(
+  reader: SqlReader,
+  handlePage: (waypoints: Waypoint[]) => Promise<void>,
+): Promise<void> {
+  let lastRowid: number | undefined = 0;
+  while (lastRowid !== undefined) {
+    const page: (Waypoint & { rowid: number })[] = await reader.query(
+      `SELECT rowid, ${WAYPOINT_COLUMNS.join()} FROM waypoints WHERE rowid > ? ORDER BY rowid LIMIT ${WAYPOINT_PAGE_SIZE}`,
+      [lastRowid],
+    );
+    await handlePage(page);
+    lastRowid = page[WAYPOINT_PAGE_SIZE - 1]?.rowid;
+  }
+}
+
+/** `nameFormat` with its `%d` replaced by the lowest number from 1 that gives a name which no waypoint has. */
+export async function findUnusedName(reader: SqlReader, nameFormat: string): Promise<string> {
+  const [row] = await reader.query<{ name: string }>(
+    `WITH RECURSIVE candidates (number) AS (
+       SELECT 1 UNION ALL SELECT number + 1 FROM candidates WHERE printf(?1, number) IN (SELECT name FROM waypoints)
+     )
+     SELECT printf(?1, max(number)) AS name FROM candidates`,
+    [nameFormat],
+  );
+  return row?.name ?? "";
 }
 
 export async function deleteWaypoint(transaction: SqlWriter, waypointId: string): Promise<void> {

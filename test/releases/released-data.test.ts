@@ -4,12 +4,12 @@ import { glassesStateAtom } from "@/atoms/glasses-atoms";
 import { markedDestinationAtom } from "@/atoms/navigation-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { tripAtom } from "@/atoms/trip-atoms";
-import { waypointsAtom } from "@/atoms/waypoint-atoms";
 import { exportTrace } from "@dev/gpx/transfer-files";
 import { LIBRARY } from "@dev/navigation/sample-destinations";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import type { Snapshot } from "@dev/simulation/simulator";
 import { HELSINKI_START } from "@dev/simulation/walker";
+import { listWaypoints } from "@test/list-waypoints";
 
 function readSnapshot(directory: string): Snapshot {
   const regionDirectory = path.join(directory, "regions");
@@ -55,8 +55,8 @@ describe.each(versions)("the data stored by version %s", (version) => {
     expect(app.runtime.store.get(markedDestinationAtom)).toEqual(LIBRARY);
   });
 
-  it("keeps the waypoint", () => {
-    expect(app.runtime.store.get(waypointsAtom)).toMatchObject([{ name: "Waypoint 1" }]);
+  it("keeps the waypoint", async () => {
+    expect(await listWaypoints(app)).toMatchObject([{ name: "Waypoint 1" }]);
   });
 
   it("keeps the settings", () => {

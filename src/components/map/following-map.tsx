@@ -25,6 +25,7 @@ export function FollowingMap({ target, overlays, insets = NO_INSETS, cameraPaddi
         overlays={overlays}
         insets={insets}
         cameraPadding={cameraPadding}
+        hasWaypoints
         onGestureStart={() => setSuspendedKind(target?.kind)}
       />
       {suspendedKind && (

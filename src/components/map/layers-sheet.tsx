@@ -3,12 +3,12 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { installedRegionsAtom } from "@/atoms/region-atoms";
-import { waypointsAtom } from "@/atoms/waypoint-atoms";
 import { ListRow } from "@/components/common/list-row";
 import { Sheet } from "@/components/common/sheet";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWaypointCount } from "@/hooks/use-waypoint-count";
 import { TrailLegend } from "./trail-legend";
 
 interface Props {
@@ -22,7 +22,7 @@ export function LayersSheet({ onDownloadArea, onClose }: Props) {
   const { map } = useRuntime();
   const navigation = useNavigation();
   const regionCount = useAtomValue(installedRegionsAtom).length;
-  const waypointCount = useAtomValue(waypointsAtom).length;
+  const waypointCount = useWaypointCount();
 
   function openScreen(name: "OfflineMaps" | "Waypoints"): void {
     onClose();
@@ -50,7 +50,9 @@ export function LayersSheet({ onDownloadArea, onClose }: Props) {
       <ListRow
         icon="flag-outline"
         title={t("map.layers.waypoints")}
-        subtitle={t("map.layers.waypointCount", { count: waypointCount })}
+        subtitle={
+          waypointCount === undefined ? t("common.loading") : t("map.layers.waypointCount", { count: waypointCount })
+        }
         onPress={() => openScreen("Waypoints")}
         testID="map-waypoints"
       />

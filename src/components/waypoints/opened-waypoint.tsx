@@ -1,6 +1,6 @@
-import { useAtomValue } from "jotai";
+import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { openedWaypointAtom, waypointsAtom } from "@/atoms/waypoint-atoms";
+import { openedWaypointAtom } from "@/atoms/waypoint-atoms";
 import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { useRuntime } from "@/hooks/use-runtime";
 import { WaypointEditor } from "./waypoint-editor";
@@ -10,13 +10,13 @@ import { WaypointSheet } from "./waypoint-sheet";
 export function OpenedWaypoint() {
   const { t } = useTranslation();
   const { waypoints } = useRuntime();
-  const opened = useAtomValue(openedWaypointAtom);
-  const waypoint = useAtomValue(waypointsAtom).find(({ id }) => id === opened?.waypointId);
-  const closeWaypoint = () => waypoints.openWaypoint(null);
+  const [opened, setOpened] = useAtom(openedWaypointAtom);
+  const closeWaypoint = () => setOpened(null);
 
-  if (!opened || !waypoint) return null;
-  if (opened.view === "details") return <WaypointSheet waypoint={waypoint} onClose={closeWaypoint} />;
-  if (opened.view === "editor") return <WaypointEditor key={waypoint.id} waypoint={waypoint} onClose={closeWaypoint} />;
+  if (!opened) return null;
+  const { waypoint, view } = opened;
+  if (view === "details") return <WaypointSheet waypoint={waypoint} onClose={closeWaypoint} />;
+  if (view === "editor") return <WaypointEditor key={waypoint.id} waypoint={waypoint} onClose={closeWaypoint} />;
   return (
     <ConfirmDialog
       isDestructive

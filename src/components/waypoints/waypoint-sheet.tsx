@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
 import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
 import { liveFixAtom } from "@/atoms/location-atoms";
 import type { ButtonProps } from "@/components/common/button";
@@ -10,6 +10,7 @@ import { Sheet } from "@/components/common/sheet";
 import { Text } from "@/components/common/text";
 import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
 import { getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
+import { toWaypointDestination } from "@/domain/navigation/destination-matches";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
@@ -32,7 +33,7 @@ export function WaypointSheet({ waypoint, onClose }: { waypoint: Waypoint; onClo
 
   function navigateToWaypoint() {
     onClose();
-    destinations.selectDestination({ label: name, lat, lon, source: "waypoint" });
+    destinations.selectDestination(toWaypointDestination(waypoint));
     openTab("Navigate");
   }
 

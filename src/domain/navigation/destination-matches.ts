@@ -4,7 +4,7 @@ import { normalizeSearchText } from "@/domain/text/search-text";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { Destination } from "./destination";
 
-const MAX_MATCH_COUNT = 10;
+export const MAX_MATCH_COUNT = 10;
 
 /** Two sources can put one address at opposite ends of a building. */
 const DUPLICATE_DISTANCE_M = 100;
@@ -19,12 +19,8 @@ export function toPlaceDestination({ label, kind, lat, lon }: Place): Destinatio
   return { label, lat, lon, source: "place", placeKind: kind };
 }
 
-export function findWaypointMatches(waypoints: readonly Waypoint[], text: string): Destination[] {
-  const searchText = normalizeSearchText(text);
-  return waypoints
-    .filter(({ name }) => normalizeSearchText(name).includes(searchText))
-    .slice(0, MAX_MATCH_COUNT)
-    .map(({ name, lat, lon }) => ({ label: name, lat, lon, source: "waypoint" }));
+export function toWaypointDestination({ name, lat, lon }: Waypoint): Destination {
+  return { label: name, lat, lon, source: "waypoint" };
 }
 
 function isSameMatch(a: Destination, b: Destination): boolean {

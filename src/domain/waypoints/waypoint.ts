@@ -11,3 +11,11 @@ export interface Waypoint extends Coordinates {
   /** Unix milliseconds. Null when an imported waypoint has no time. */
   createdAt: number | null;
 }
+
+export interface WaypointSearch {
+  /** A name matches when it contains every word of this, ignoring case and diacritics. */
+  searchText: string;
+  /** The nearest waypoints come first. Without an origin, they are in the order in which they were added. */
+  origin: Coordinates | null;
+  limit: number;
+}

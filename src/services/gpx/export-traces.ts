@@ -9,13 +9,12 @@ import {
   TRACK_END,
 } from "@/domain/gpx/gpx-writer";
 import type { Trace } from "@/domain/traces/trace";
-import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { ExportFile, ExportFileType, TraceFileStore } from "@/ports/trace-file-store";
 import type { ServiceContext } from "@/services/service-context";
 import { listBackupTraces } from "@/storage/backup-repository";
 import { openPointCursor } from "@/storage/trace-point-repository";
 import { findTrace } from "@/storage/trace-repository";
-import { listWaypoints } from "@/storage/waypoint-repository";
+import { countWaypoints, readWaypoints } from "@/storage/waypoint-repository";
 import type { ByteSink } from "./file-reader";
 import type { Transfer } from "./transfer";
 import { createZipWriter } from "./zip-writer";
@@ -72,9 +71,9 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
     await sink(encoder.encode(TRACK_END));
   }
 
-  async function writeWaypoints(waypoints: Waypoint[], sink: ByteSink): Promise<void> {
+  async function writeWaypoints(sink: ByteSink): Promise<void> {
     await sink(encoder.encode(formatGpxStart("standard")));
-    await writePoints(waypoints, (slice) => slice.map(formatWaypoint).join(""), sink);
+    await readWaypoints(database, (page) => writePoints(page, (slice) => slice.map(formatWaypoint).join(""), sink));
     await sink(encoder.encode(GPX_END));
   }
 
@@ -88,16 +87,16 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
 
   async function exportBackup(): Promise<ExportFile | null> {
     const listedTraces = await listBackupTraces(database);
-    const waypoints = await listWaypoints(database);
-    if (listedTraces.length === 0 && waypoints.length === 0) return null;
+    const waypointCount = await countWaypoints(database);
+    if (listedTraces.length === 0 && waypointCount === 0) return null;
     progress.fileName = getBackupFileName(clock.getTimeMs());
-    progress.pointCount = listedTraces.reduce((sum, { pointCount }) => sum + pointCount, waypoints.length);
+    progress.pointCount = listedTraces.reduce((sum, { pointCount }) => sum + pointCount, waypointCount);
 
     return writeFile("zip", async (fileSink) => {
       const zip = createZipWriter(fileSink, transfer);
       const getUniqueStem = createUniqueNamer();
-      if (waypoints.length > 0) {
-        await zip.addEntry(`${getUniqueStem("waypoints")}.gpx`, (sink) => writeWaypoints(waypoints, sink));
+      if (waypointCount > 0) {
+        await zip.addEntry(`${getUniqueStem("waypoints")}.gpx`, writeWaypoints);
       }
       for (const { id } of listedTraces) {
         const trace = await findTrace(database, id);

@@ -23,7 +23,7 @@ const SLICE_SIZE = 8 * 1024;
 export interface GpxDependencies {
   traceFiles: TraceFileStore;
   traces: TraceService;
-  waypoints: Pick<WaypointService, "reloadWaypoints">;
+  waypoints: Pick<WaypointService, "emitChange">;
 }
 
 /** Removes what a cancelled, failed or interrupted import has written. */
@@ -119,6 +119,6 @@ export async function importFiles(
   }
 
   await rollBackImport(context, traces).catch(logError);
-  if (result.waypointCount > 0) await waypoints.reloadWaypoints().catch(logError);
+  if (result.waypointCount > 0) waypoints.emitChange();
   return result;
 }

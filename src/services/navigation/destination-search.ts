@@ -2,21 +2,22 @@ import { type DestinationSearch, destinationSearchAtom, EMPTY_SEARCH } from "@/a
 import { languageAtom } from "@/atoms/device-atoms";
 import { lastKnownFixAtom } from "@/atoms/location-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
-import { waypointsAtom } from "@/atoms/waypoint-atoms";
 import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
 import { parseCoordinates } from "@/domain/coordinates/parse-coordinates";
 import type { ParsedCoordinates } from "@/domain/coordinates/parsed-coordinates";
 import type { Destination } from "@/domain/navigation/destination";
 import {
-  findWaypointMatches,
   getSearchQuery,
+  MAX_MATCH_COUNT,
   mergeMatches,
   toAddressDestination,
   toPlaceDestination,
+  toWaypointDestination,
 } from "@/domain/navigation/destination-matches";
 import { type Geocoder, GeocodingError, type GeocodingFailure } from "@/ports/geocoder";
 import type { PlaceService } from "@/services/places/place-service";
 import type { ServiceContext } from "@/services/service-context";
+import type { WaypointService } from "@/services/waypoints/waypoint-service";
 import { logError } from "@/utils/log-error";
 
 const GEOCODING_TIMEOUT_MS = 10_000;
@@ -25,6 +26,7 @@ const MIN_LOCAL_QUERY_LENGTH = 2;
 export interface SearchDependencies {
   geocoder: Geocoder;
   places: PlaceService;
+  waypoints: WaypointService;
 }
 
 interface DestinationSearcher {
@@ -36,7 +38,7 @@ interface DestinationSearcher {
 
 export function createDestinationSearcher(
   { store, scheduler, network }: ServiceContext,
-  { geocoder, places }: SearchDependencies,
+  { geocoder, places, waypoints }: SearchDependencies,
 ): DestinationSearcher {
   function toCoordinateMatches(parsed: ParsedCoordinates): Destination[] {
     if ("error" in parsed) return [];
@@ -47,8 +49,12 @@ export function createDestinationSearcher(
 
   async function findLocalMatches(query: string): Promise<Destination[]> {
     if (query.length < MIN_LOCAL_QUERY_LENGTH) return [];
-    const foundPlaces = (await places.searchPlaces(query, store.get(lastKnownFixAtom)).catch(logError)) ?? [];
-    return mergeMatches(findWaypointMatches(store.get(waypointsAtom), query), foundPlaces.map(toPlaceDestination));
+    const origin = store.get(lastKnownFixAtom);
+    const [foundWaypoints, foundPlaces] = await Promise.all([
+      waypoints.searchWaypoints({ searchText: query, origin, limit: MAX_MATCH_COUNT }).catch(logError),
+      places.searchPlaces(query, origin).catch(logError),
+    ]);
+    return mergeMatches((foundWaypoints ?? []).map(toWaypointDestination), (foundPlaces ?? []).map(toPlaceDestination));
   }
 
   async function findAddresses(query: string): Promise<{ matches: Destination[]; failure: GeocodingFailure | null }> {

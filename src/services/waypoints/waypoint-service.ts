@@ -2,20 +2,35 @@ import pLimit from "p-limit";
 import uuid from "react-native-uuid";
 import { liveFixAtom } from "@/atoms/location-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
-import { openedWaypointAtom, waypointsAtom } from "@/atoms/waypoint-atoms";
+import { openedWaypointAtom, type WaypointView } from "@/atoms/waypoint-atoms";
 import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import type { Bounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { parseName } from "@/domain/text/name";
-import type { Waypoint } from "@/domain/waypoints/waypoint";
+import type { Waypoint, WaypointSearch } from "@/domain/waypoints/waypoint";
 import { WAYPOINT_SYMBOLS } from "@/domain/waypoints/waypoint-symbols";
 import { i18n } from "@/i18n";
+import type { Unsubscribe } from "@/ports/subscription";
 import { reportSaveFailure } from "@/services/report-save-failure";
 import type { ServiceContext } from "@/services/service-context";
-import { deleteWaypoint, listWaypoints, saveWaypoint } from "@/storage/waypoint-repository";
+import { listMapWaypoints } from "@/storage/waypoint-map-repository";
+import {
+  countWaypoints,
+  deleteWaypoint,
+  findUnusedName,
+  findWaypoint,
+  saveWaypoint,
+} from "@/storage/waypoint-repository";
+import { fillNextSearchNames, searchWaypoints } from "@/storage/waypoint-search-repository";
+import { createEventEmitter } from "@/utils/event-emitter";
+import { logError } from "@/utils/log-error";
 
+/** There can be tens of thousands of waypoints, so they stay in the database and every query has a bounded result. */
 export interface WaypointService {
-  /** For a service that has written waypoints in a transaction of its own. */
-  reloadWaypoints: () => Promise<void>;
+  countWaypoints: () => Promise<number>;
+  searchWaypoints: (search: WaypointSearch) => Promise<Waypoint[]>;
+  /** Every waypoint in `area` or, when there are too many to draw, an even sample of them. It may include others. */
+  listMapWaypoints: (area: Bounds) => Promise<Waypoint[]>;
   /** These three report a failure with a notice and never reject. */
   markCurrentPosition: () => Promise<void>;
   markMapPoint: (point: Coordinates) => Promise<void>;
@@ -23,26 +38,22 @@ export interface WaypointService {
   /** Rejects when the name is invalid or the write fails, so that the editor can keep what was typed. */
   updateWaypoint: (waypoint: Waypoint) => Promise<void>;
   /** Opens the waypoint's sheet above the current screen. */
-  openWaypoint: (waypointId: string | null, view?: "details" | "editor" | "deletion") => void;
+  openWaypoint: (waypointId: string, view?: WaypointView) => void;
+  /** For a service that has written waypoints in a transaction of its own. */
+  emitChange: () => void;
+  /** Called after a waypoint has been added, edited or deleted. */
+  subscribeToChanges: (listener: () => void) => Unsubscribe;
 }
 
-function createUnusedName(waypoints: Waypoint[]): string {
-  const usedNames = new Set(waypoints.map(({ name }) => name));
-  for (let number = 1; ; number += 1) {
-    const name = i18n.t("trek.waypoints.defaultName", { number });
-    if (!usedNames.has(name)) return name;
-  }
-}
-
-export async function createWaypointService({ store, database, clock }: ServiceContext): Promise<WaypointService> {
+export function createWaypointService({ store, database, clock }: ServiceContext): WaypointService {
+  const changes = createEventEmitter();
   // Two quick taps would otherwise choose the same name.
   const enqueue = pLimit(1);
 
-  const openWaypoint: WaypointService["openWaypoint"] = (waypointId, view = "details") =>
-    store.set(openedWaypointAtom, waypointId === null ? null : { waypointId, view });
-
-  async function reloadWaypoints(): Promise<void> {
-    store.set(waypointsAtom, await listWaypoints(database));
+  function openWaypoint(waypointId: string, view: WaypointView = "details"): void {
+    findWaypoint(database, waypointId)
+      .then((waypoint) => store.set(openedWaypointAtom, waypoint && { waypoint, view }))
+      .catch(logError);
   }
 
   async function updateWaypoint(waypoint: Waypoint): Promise<void> {
@@ -50,12 +61,12 @@ export async function createWaypointService({ store, database, clock }: ServiceC
     await database.runTransaction((transaction) =>
       saveWaypoint(transaction, { ...waypoint, name, note: waypoint.note.trim() }),
     );
-    await reloadWaypoints();
+    changes.emit();
   }
 
   async function addWaypoint({ lat, lon }: Coordinates, altM: number | null): Promise<void> {
     const id = uuid.v4();
-    const name = createUnusedName(store.get(waypointsAtom));
+    const name = await findUnusedName(database, i18n.t("trek.waypoints.defaultName", { number: "%d" }));
     const position = { lat, lon: normalizeSignedAngleDeg(lon), altM };
     await updateWaypoint({
       id,
@@ -71,14 +82,24 @@ export async function createWaypointService({ store, database, clock }: ServiceC
     });
   }
 
+  async function fillSearchNames(): Promise<void> {
+    while (await fillNextSearchNames(database)) await clock.yieldToEventLoop();
+  }
+
   const reportWriteFailure = (error: unknown) => reportSaveFailure(store, error);
 
-  await reloadWaypoints();
-
   return {
-    reloadWaypoints,
     updateWaypoint,
     openWaypoint,
+    emitChange: changes.emit,
+    subscribeToChanges: changes.subscribe,
+    countWaypoints: () => countWaypoints(database),
+    listMapWaypoints: (area) => listMapWaypoints(database, area),
+    async searchWaypoints(search) {
+      // On a full disk the search still runs, and compares the names that are not filled in lower case.
+      if (search.searchText !== "") await fillSearchNames().catch(logError);
+      return searchWaypoints(database, search);
+    },
     markMapPoint: (point) => enqueue(() => addWaypoint(point, null)).catch(reportWriteFailure),
     async markCurrentPosition() {
       const fix = store.get(liveFixAtom);
@@ -88,7 +109,7 @@ export async function createWaypointService({ store, database, clock }: ServiceC
     removeWaypoint: (waypointId) =>
       database
         .runTransaction((transaction) => deleteWaypoint(transaction, waypointId))
-        .then(reloadWaypoints)
+        .then(changes.emit)
         .catch(reportWriteFailure),
   };
 }

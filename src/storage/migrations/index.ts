@@ -6,6 +6,7 @@ import { CREATE_IMPORTS } from "./005-imports";
 import { CREATE_REGIONS } from "./006-regions";
 import { CREATE_REGION_DOWNLOADS } from "./007-region-downloads";
 import { CREATE_NAVIGATION } from "./008-navigation";
+import { ADD_WAYPOINT_SEARCH } from "./009-waypoint-search";
 
 /** `PRAGMA user_version` is the number of migrations applied. A released migration is never edited: append one. */
 export const MIGRATIONS: readonly string[] = [
@@ -17,4 +18,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_REGIONS,
   CREATE_REGION_DOWNLOADS,
   CREATE_NAVIGATION,
+  ADD_WAYPOINT_SEARCH,
 ];

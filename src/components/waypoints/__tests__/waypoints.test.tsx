@@ -1,16 +1,20 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { markedDestinationAtom } from "@/atoms/navigation-atoms";
-import { waypointsAtom } from "@/atoms/waypoint-atoms";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
+import { MAX_LISTED_WAYPOINT_COUNT } from "@/hooks/use-waypoint-list";
+import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
+import { importFiles } from "@dev/gpx/transfer-files";
 import { launchApp } from "@dev/simulation/simulated-app";
 import { HELSINKI_START } from "@dev/simulation/walker";
-import { advanceTime, pressTestId, renderApp, user } from "@test/render-app";
+import { listWaypoints } from "@test/list-waypoints";
+import { advanceTime, pressButton, pressTestId, renderApp, user } from "@test/render-app";
 
 /** Opens the list with one waypoint at each of `distancesM` to the north. */
 async function openWaypoints(distancesM: number[] = []) {
   const app = await launchApp();
-  for (const distanceM of distancesM)
+  for (const distanceM of distancesM) {
     await app.runtime.waypoints.markMapPoint(offsetCoordinates(HELSINKI_START, distanceM, 0));
+  }
   await renderApp(app);
   await advanceTime(app, 3000);
   await pressTestId("position-row");
@@ -39,13 +43,53 @@ it("does not mark an outdated position", async () => {
 
   await pressTestId("waypoints-mark");
 
-  expect(app.runtime.store.get(waypointsAtom)).toEqual([]);
+  expect(await listWaypoints(app)).toEqual([]);
 });
 
 it("lists the nearest waypoint first", async () => {
   await openWaypoints([900, 200]);
 
   expect(screen.getAllByTestId("waypoint-row")[0]).toHaveTextContent(/Waypoint 2.*200 m N/);
+});
+
+it("lists only the waypoints that match the search", async () => {
+  await openWaypoints([200, 900]);
+
+  await user.paste(screen.getByTestId("waypoint-search"), "2");
+
+  expect(screen.getByTestId("waypoint-row")).toHaveTextContent(/^Waypoint 2/);
+});
+
+it("offers to clear a search that has no match", async () => {
+  await openWaypoints([200, 900]);
+  await user.paste(screen.getByTestId("waypoint-search"), "sauna");
+
+  await pressButton("Clear search");
+
+  expect(screen.getAllByTestId("waypoint-row")).toHaveLength(2);
+});
+
+it.each([
+  { waypointCount: MAX_LISTED_WAYPOINT_COUNT, hintCount: 0 },
+  { waypointCount: MAX_LISTED_WAYPOINT_COUNT + 1, hintCount: 1 },
+])("shows $hintCount hints to search with $waypointCount waypoints", async ({ waypointCount, hintCount }) => {
+  const app = await openWaypoints();
+
+  await act(() => importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(waypointCount)) }));
+  await act(app.runtime.gpx.dismissResult);
+
+  expect(screen.queryAllByText(/Search by name to find the others/)).toHaveLength(hintCount);
+});
+
+it("loads the list again after a failure", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const app = await openWaypoints([200]);
+  jest.spyOn(app.adapters.sqlDatabase, "query").mockRejectedValueOnce(new Error("disk I/O error"));
+  await act(async () => app.runtime.waypoints.emitChange());
+
+  await pressButton("Try again");
+
+  expect(await screen.findByTestId("waypoint-row")).toBeOnTheScreen();
 });
 
 it("stores an edited name, symbol and note", async () => {
@@ -56,8 +100,7 @@ it("stores an edited name, symbol and note", async () => {
   await user.paste(screen.getByTestId("note-input"), "Boil first");
   await pressTestId("dialog-confirm");
 
-  const { runtime } = await app.relaunchApp();
-  expect(runtime.store.get(waypointsAtom)).toMatchObject([
+  expect(await listWaypoints(await app.relaunchApp())).toMatchObject([
     { name: "Pöyris'); DROP TABLE waypoints", symbol: "Drinking Water", note: "Boil first" },
   ]);
 });

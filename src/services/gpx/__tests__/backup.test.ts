@@ -1,10 +1,11 @@
 import { strFromU8, unzipSync } from "fflate";
 import { tripAtom } from "@/atoms/trip-atoms";
-import { waypointsAtom } from "@/atoms/waypoint-atoms";
-import { createPointElement } from "@dev/gpx/sample-gpx";
+import { WAYPOINT_PAGE_SIZE } from "@/storage/waypoint-repository";
+import { createGpx, createPointElement, createWaypointGridElements } from "@dev/gpx/sample-gpx";
 import { exportBackup, importFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "@dev/traces/generate-trace";
+import { listWaypoints } from "@test/list-waypoints";
 import { countRows, getOnlyTrace, listPoints, listTraces, runMidway } from "./stored-content";
 
 let app: SimulatedApp;
@@ -67,9 +68,15 @@ describe("restoring on a new phone", () => {
   it("restores waypoints, even when there is no trace", async () => {
     await app.runtime.waypoints.markMapPoint({ lat: 68.07, lon: 24.08 });
 
-    const { store } = (await restoreOnNewPhone()).runtime;
+    const restoredWaypoints = await listWaypoints(await restoreOnNewPhone());
 
-    expect(store.get(waypointsAtom).map(omitId)).toEqual(app.runtime.store.get(waypointsAtom).map(omitId));
+    expect(restoredWaypoints.map(omitId)).toEqual((await listWaypoints(app)).map(omitId));
+  });
+
+  it.each([WAYPOINT_PAGE_SIZE, WAYPOINT_PAGE_SIZE + 1])("restores all of %i waypoints", async (waypointCount) => {
+    await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(waypointCount)) });
+
+    expect(await countRows(await restoreOnNewPhone())).toMatchObject({ waypoints: waypointCount });
   });
 
   it("restores both of two traces that have the same points", async () => {
@@ -82,8 +89,9 @@ describe("restoring on a new phone", () => {
 
 it("gives each trace a file of its own", async () => {
   await app.runtime.waypoints.markMapPoint({ lat: 68.07, lon: 24.08 });
-  for (const [index, name] of ["Pyhä", "Pyhä", "Waypoints"].entries())
+  for (const [index, name] of ["Pyhä", "Pyhä", "Waypoints"].entries()) {
     await storeGeneratedTrace(app, { id: `${index}`, name });
+  }
 
   const fileNames = Object.keys(unzipSync((await exportBackup(app)).bytes));
 
@@ -94,7 +102,7 @@ it("adds nothing to the phone that made the backup, even after a waypoint was re
   await recordZigzag();
   await app.runtime.waypoints.markMapPoint(app.walker.position);
   const { bytes } = await exportBackup(app);
-  for (const waypoint of app.runtime.store.get(waypointsAtom)) {
+  for (const waypoint of await listWaypoints(app)) {
     await app.runtime.waypoints.updateWaypoint({ ...waypoint, name: "Camp" });
   }
 

@@ -1,8 +1,8 @@
 import { transferAtom } from "@/atoms/transfer-atoms";
-import { waypointsAtom } from "@/atoms/waypoint-atoms";
 import { createGpx, createTrackElement, createWaypointElement, SAMPLE_START_TIME_MS } from "@dev/gpx/sample-gpx";
 import { importFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { listWaypoints } from "@test/list-waypoints";
 import { getOnlyTrace, listPoints, listTraces } from "./stored-content";
 
 const HIKE = createGpx(createWaypointElement("Hut") + createTrackElement(10, "Pyhä"));
@@ -54,10 +54,10 @@ describe("content", () => {
     expect(traces.map(({ pointCount }) => pointCount)).toEqual([2, 3]);
   });
 
-  it("publishes the waypoints", async () => {
+  it("stores the waypoints", async () => {
     await importFiles(app, { "huts.gpx": createGpx(createWaypointElement("Hut") + createWaypointElement("", 1)) });
 
-    expect(app.runtime.store.get(waypointsAtom).map(({ name }) => name)).toEqual(["Hut", "Waypoint"]);
+    expect((await listWaypoints(app)).map(({ name }) => name)).toEqual(["Hut", "Waypoint"]);
   });
 
   it("names an unnamed trace after its file", async () => {
@@ -113,7 +113,7 @@ describe("content", () => {
 
     await importFiles(app, { "hut.gpx": createGpx(`<wpt lat="68" lon="24"><desc>${note}</desc></wpt>`) });
 
-    expect(app.runtime.store.get(waypointsAtom)[0]?.note).toBe(note);
+    expect((await listWaypoints(app))[0]?.note).toBe(note);
   });
 });
 

@@ -4,7 +4,6 @@ import {
   recentDestinationsAtom,
   selectedDestinationAtom,
 } from "@/atoms/destination-atoms";
-import { waypointsAtom } from "@/atoms/waypoint-atoms";
 import { CONTACT_PICK_RESULTS } from "@dev/navigation/fake-contact-picker";
 import { LIBRARY, NATIONAL_PARK } from "@dev/navigation/sample-destinations";
 import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
@@ -104,7 +103,7 @@ describe("matches on the device", () => {
       altM: null,
       createdAt: null,
     };
-    app.runtime.store.set(waypointsAtom, [waypoint]);
+    await app.runtime.waypoints.updateWaypoint(waypoint);
 
     await app.runtime.destinations.changeSearchText("bule");
 
