@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from "react";
 import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

@@ -14,6 +14,7 @@ import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
+import { createMeasurement } from "@/i18n/formatter";
 import { RouteNotes } from "./route-notes";
 
 /** A time of day alone is ambiguous for an arrival that is further off than this. */
@@ -49,7 +50,7 @@ function ProgressSummary({ guidance }: { guidance: Guidance }) {
       </View>
       <RouteNotes guidance={guidance} arrivalTimeMs={arrivalTimeMs} />
       <View style={[styles.totals, { borderColor: colors.divider }]}>
-        <MetricGrid columnCount={hasLargeText ? 2 : 3}>
+        <MetricGrid columnCount={3}>
           <Metric
             label={t("navigation.guidance.travelled")}
             measurement={formatDistance(travelledM)}
@@ -58,7 +59,7 @@ function ProgressSummary({ guidance }: { guidance: Guidance }) {
           <LiveMetric name="speed" testID="guidance-speed" />
           <Metric
             label={t("navigation.guidance.arrival")}
-            measurement={{ value: arrival, unit: "", text: arrival }}
+            measurement={createMeasurement(arrival)}
             testID="guidance-arrival"
           />
         </MetricGrid>

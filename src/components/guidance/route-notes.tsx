@@ -24,14 +24,13 @@ function RouteNote({ icon, text, isWarning = false }: { icon: IconName; text: st
   );
 }
 
-/** What lies ahead: the climb, the hardest grade and darkness. */
-export function RouteNotes({
-  guidance: { plan, navState },
-  arrivalTimeMs,
-}: {
+interface Props {
   guidance: Guidance;
   arrivalTimeMs: number;
-}) {
+}
+
+/** What lies ahead: the climb, the hardest grade and darkness. */
+export function RouteNotes({ guidance: { plan, navState }, arrivalTimeMs }: Props) {
   const { t } = useTranslation();
   const { formatAltitude } = useFormatter();
   const ascentM = Math.round(getRemainingAscentM(plan, navState));

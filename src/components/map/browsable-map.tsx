@@ -10,8 +10,8 @@ import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { usePositionZoom } from "@/hooks/use-position-zoom";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
-import { MAP_PANEL_MAX_WIDTH, MapCanvas } from "./map-canvas";
-import { MAP_CONTROLS_INSET } from "./map-controls";
+import { MapCanvas } from "./map-canvas";
+import { MAP_CARD_MAX_WIDTH, MAP_CONTROLS_INSET } from "./map-layout";
 
 /** Room for one card. It is constant, so that the map does not move when a card appears. */
 const CARD_INSET = 112;
@@ -50,7 +50,7 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
   const panelScale = hasLargeText ? 1.75 : 1;
   const panelPadding =
     hasTwoColumns && height < MIN_STACKED_HEIGHT
-      ? { top, left: left + MAP_PANEL_MAX_WIDTH, bottom: 0 }
+      ? { top, left: left + MAP_CARD_MAX_WIDTH, bottom: 0 }
       : { top: top + MAP_CONTROLS_INSET * panelScale, left, bottom: CARD_INSET * panelScale };
   return (
     <MapCanvas
@@ -59,6 +59,7 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
       insets={{ top, left, right, bottom: 0 }}
       cameraPadding={{ ...panelPadding, right: rightPadding }}
       hasDetailNotice={!pin}
+      hasWaypoints
       onGestureStart={() => dispatchFollowEvent({ type: "gesture" })}
       onViewportChange={onViewportChange}
       onPress={map.isPressSupported ? setPin : undefined}

@@ -7,8 +7,7 @@ import { getGuidanceTarget, getInitialCourseDeg } from "@/domain/map/guidance-ca
 import { getReliableCourseDeg } from "@/domain/navigation/target";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { FollowingMap } from "./following-map";
-import { MAP_CAPTIONS_INSET, MAP_PIN_INSET } from "./map-canvas";
-import { MAP_CONTROLS_INSET } from "./map-controls";
+import { MAP_CAPTIONS_INSET, MAP_CONTROLS_INSET, MAP_PIN_INSET } from "./map-layout";
 
 interface Props {
   camera: "courseUp" | "overview";

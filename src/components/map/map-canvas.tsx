@@ -21,21 +21,14 @@ import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useMapDetail } from "@/hooks/use-map-detail";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useStableValue } from "@/hooks/use-stable-value";
+import { useWaypointOverlay } from "@/hooks/use-waypoint-overlay";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import type { MapViewProps } from "@/ports/map-renderer";
 import { MapCaption } from "./map-caption";
+import { MAP_CARD_MAX_WIDTH } from "./map-layout";
 import { MissingDetailNotice } from "./missing-detail-notice";
 import { ScaleBar } from "./scale-bar";
 import { StyledMapView } from "./styled-map-view";
-
-/** A panel spans the widest phone, but not a tablet. */
-export const MAP_PANEL_MAX_WIDTH = 424;
-
-/** The bottom camera padding that keeps fitted bounds above the scale bar and the credit. */
-export const MAP_CAPTIONS_INSET = 32;
-
-/** The top camera padding that keeps a pin in view at the edge of fitted bounds. A pin stands above its point. */
-export const MAP_PIN_INSET = 24;
 
 interface Props extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointPress"> {
   /** Null leaves the camera to the user. */
@@ -45,6 +38,7 @@ interface Props extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointP
   /** `target` stays inside these. The default is `insets`. */
   cameraPadding?: MapInsets;
   hasDetailNotice?: boolean;
+  hasWaypoints?: boolean;
   /** Without it, the map ignores touches. */
   onGestureStart?: () => void;
   onViewportChange?: (viewport: MapViewport) => void;
@@ -55,9 +49,11 @@ interface Props extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointP
 /** What every map shares: style, detail, camera, scale bar and credit. It fills its parent. */
 export function MapCanvas({
   target,
+  overlays,
   insets = NO_INSETS,
   cameraPadding,
   hasDetailNotice = false,
+  hasWaypoints = false,
   onViewportChange,
   children,
   ...viewProps
@@ -76,6 +72,7 @@ export function MapCanvas({
   const { center, zoom } = camera ?? viewport ?? WORLD_CAMERA;
   const visibleBounds = viewport?.bounds ?? extendBounds(null, center);
   const { sources, missingCause } = useMapDetail({ center, zoom, browsedBounds: camera ? null : visibleBounds });
+  const waypoints = useWaypointOverlay(hasWaypoints ? visibleBounds : null);
 
   function handleViewportChange(newViewport: MapViewport): void {
     setViewport(newViewport);
@@ -102,6 +99,7 @@ export function MapCanvas({
           <View style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}>
             <StyledMapView
               {...viewProps}
+              overlays={{ ...overlays, waypoints }}
               assets={assets}
               detailSources={sources}
               camera={camera}
@@ -129,7 +127,7 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: "none" },
   footer: {
     position: "absolute",
-    maxWidth: MAP_PANEL_MAX_WIDTH + 2 * SPACING.screen,
+    maxWidth: MAP_CARD_MAX_WIDTH + 2 * SPACING.screen,
     gap: SPACING.gap,
     paddingHorizontal: SPACING.screen,
     paddingBottom: SPACING.gap,

@@ -3,15 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/common/icon-button";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
-import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import { FOLLOW_MODES, type FollowMode } from "@/domain/map/follow";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
-import { MAP_PANEL_MAX_WIDTH } from "./map-canvas";
+import { MAP_CARD_MAX_WIDTH } from "./map-layout";
 import { ResumeButton } from "./resume-button";
-
-/** How far the controls reach into the map from the top and right edges of the safe area. */
-export const MAP_CONTROLS_INSET = TOUCH_TARGET_SIZE + SPACING.gap;
 
 interface Props {
   mode: FollowMode;
@@ -77,6 +74,6 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   wideControls: { flexDirection: "row", alignItems: "flex-start", justifyContent: "space-between" },
-  widePicker: { minWidth: MAP_PANEL_MAX_WIDTH },
+  widePicker: { minWidth: MAP_CARD_MAX_WIDTH },
   buttons: { alignSelf: "flex-end", gap: SPACING.gap },
 });

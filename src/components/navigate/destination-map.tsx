@@ -1,10 +1,10 @@
 import { FollowingMap } from "@/components/map/following-map";
-import { MAP_CAPTIONS_INSET, MAP_PIN_INSET } from "@/components/map/map-canvas";
+import { MAP_CAPTIONS_INSET, MAP_PIN_INSET } from "@/components/map/map-layout";
+import { MapPanel } from "@/components/map/map-panel";
 import { getLineBounds } from "@/domain/geo/bounds";
 import { createPointFeatures } from "@/domain/map/overlay-features";
 import type { Destination } from "@/domain/navigation/destination";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
-import { MapPanel } from "./map-panel";
 
 const CAMERA_PADDING = { top: MAP_PIN_INSET, right: 20, bottom: MAP_CAPTIONS_INSET, left: 20 };
 

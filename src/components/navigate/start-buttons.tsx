@@ -57,13 +57,7 @@ export function StartButtons({ onStartRoute, onStartStraightLine }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.screen,
-    paddingVertical: SPACING.gap,
-  },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
   secondaryButton: { flexGrow: 1 },
   primaryButton: { flexGrow: 12 },
 });

@@ -4,6 +4,7 @@ import { Metric } from "@/components/common/metric";
 import { Panel } from "@/components/common/panel";
 import type { TraceListTotals } from "@/domain/traces/trace";
 import { useFormatter } from "@/hooks/use-formatter";
+import { createMeasurement } from "@/i18n/formatter";
 
 const MS_PER_HOUR = 3_600_000;
 
@@ -30,7 +31,7 @@ export function TraceTotalsPanel({ totals }: { totals: TraceListTotals }) {
         size="medium"
         style={styles.metric}
         label={t("traces.totals.duration")}
-        measurement={{ value: hoursText, unit: "h", text: `${hoursText} h` }}
+        measurement={createMeasurement(hoursText, "h")}
         testID="total-duration"
       />
       <Metric
