@@ -10,13 +10,14 @@ import {
 } from "@/atoms/region-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { Button } from "@/components/common/button";
-import { Screen } from "@/components/common/screen";
 import { StackHeader } from "@/components/common/screen-header";
 import { SectionLabel } from "@/components/common/section-label";
 import { StatusMessage } from "@/components/common/status-message";
+import { SideMapScreen } from "@/components/map/side-map-screen";
 import { useOpenMapWithHint } from "@/hooks/use-open-map-with-hint";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
+import { CoverageMap } from "./coverage-map";
 import { DownloadCard } from "./download-card";
 import { ImportCard } from "./import-card";
 import { RegionCard } from "./region-card";
@@ -57,7 +58,7 @@ export function OfflineMapsScreen() {
       {!isImporting && (
         <Button
           isLarge
-          icon="file-import-outline"
+          icon="folder-open-outline"
           label={t("regions.importFile")}
           onPress={() => void regions.importRegion()}
           testID="import-region"
@@ -67,9 +68,15 @@ export function OfflineMapsScreen() {
   );
 
   return (
-    <Screen
+    <SideMapScreen
       header={<StackHeader title={t("regions.title")} />}
       footer={hasFooter && actions}
+      sideMap={
+        <CoverageMap
+          installedAreas={installedRegions.map(({ bounds }) => bounds)}
+          incompleteAreas={downloads.map(({ region }) => region.bounds)}
+        />
+      }
       testID="offline-maps-screen"
     >
       {!hasFooter && actions}
@@ -90,6 +97,6 @@ export function OfflineMapsScreen() {
       {[...installedRegions].reverse().map((region) => (
         <RegionCard key={region.id} region={region} />
       ))}
-    </Screen>
+    </SideMapScreen>
   );
 }

@@ -1,9 +1,8 @@
 import type { ComponentProps } from "react";
 import { Text } from "@/components/common/text";
+import { NO_BREAK_SPACE } from "@/constants/typography";
 import type { Region } from "@/domain/regions/region";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
-
-const NO_BREAK_SPACE = "\u00A0";
 
 interface Props extends Pick<ComponentProps<typeof Text>, "variant" | "color"> {
   region: Region;
@@ -13,5 +12,5 @@ interface Props extends Pick<ComponentProps<typeof Text>, "variant" | "color"> {
 export function RegionSizeText({ region, ...textProps }: Props) {
   const { formatBytes, formatExtent } = useRegionFormatter();
   const measurements = [formatBytes(region.sizeBytes), formatExtent(region.bounds)];
-  return <Text {...textProps}>{measurements.map(({ text }) => text.replace(/ /g, NO_BREAK_SPACE)).join(" · ")}</Text>;
+  return <Text {...textProps}>{measurements.map(({ text }) => text.replaceAll(" ", NO_BREAK_SPACE)).join(" · ")}</Text>;
 }

@@ -3,6 +3,7 @@ import { Metric } from "@/components/common/metric";
 import { MetricGrid } from "@/components/common/metric-grid";
 import { Panel } from "@/components/common/panel";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
+import { createMeasurement } from "@/i18n/formatter";
 
 interface Props {
   regionCount: number;
@@ -13,11 +14,11 @@ interface Props {
 export function StoragePanel({ regionCount, usedBytes, availableBytes }: Props) {
   const { t } = useTranslation();
   const { formatBytes, formatNumber } = useRegionFormatter();
-  const count = formatNumber(regionCount);
+  const mapCount = createMeasurement(formatNumber(regionCount));
   return (
     <Panel color="primaryContainer">
       <MetricGrid columnCount={3}>
-        <Metric size="medium" label={t("regions.summary.maps")} measurement={{ value: count, unit: "", text: count }} />
+        <Metric size="medium" label={t("regions.summary.maps")} measurement={mapCount} />
         <Metric size="medium" label={t("regions.summary.used")} measurement={formatBytes(usedBytes)} />
         <Metric
           size="medium"
