@@ -2,6 +2,7 @@ import { guidanceAtom } from "@/atoms/navigation-atoms";
 import { isDarkAt } from "@/domain/daylight/daylight";
 import { interpolateVertex } from "@/domain/navigation/line";
 import type { NavState } from "@/domain/navigation/nav-state";
+import { HOUR_MS } from "@/domain/units/durations";
 import type { Scenario } from "@dev/browser/feature-preview";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
@@ -9,7 +10,6 @@ import { LIBRARY, NATIONAL_PARK } from "./sample-destinations";
 import { followGuidance, startGuidance } from "./start-guidance";
 
 const MAX_WALK_SEC = 3600;
-const HOUR_MS = 3_600_000;
 
 async function walkUntil(app: SimulatedApp, isReached: (navState: NavState) => boolean): Promise<void> {
   for (let elapsedSec = 0; elapsedSec < MAX_WALK_SEC; elapsedSec += 1) {

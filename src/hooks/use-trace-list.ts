@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 import { useRuntime } from "./use-runtime";
-import { useTraceQuery } from "./use-trace-query";
+import { useStoredQuery } from "./use-stored-query";
 
 /** About one screenful on a tablet in portrait. */
 export const FIRST_PAGE_SIZE = 12;
@@ -9,7 +9,10 @@ export const FIRST_PAGE_SIZE = 12;
 export function useTraceList() {
   const { traces } = useRuntime();
   const [{ searchText, limit }, setRequest] = useState({ searchText: "", limit: FIRST_PAGE_SIZE });
-  const query = useTraceQuery(useCallback(() => traces.listTraces(searchText, limit), [traces, searchText, limit]));
+  const query = useStoredQuery(
+    traces,
+    useCallback(() => traces.listTraces(searchText, limit), [traces, searchText, limit]),
+  );
   return {
     ...query,
     searchText,

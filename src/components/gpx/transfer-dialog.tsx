@@ -6,14 +6,15 @@ import {
   type ExportFailure,
   type ImportResult,
   transferAtom,
-  type TransferProgress as Progress,
+  type TransferProgress,
+  isTripRunningAtom,
 } from "@/atoms/transfer-atoms";
 import type { ButtonProps } from "@/components/common/button";
 import { Dialog } from "@/components/common/dialog";
+import { ProgressStatus } from "@/components/common/progress-status";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRuntime } from "@/hooks/use-runtime";
 import { ImportSummary } from "./import-summary";
-import { TransferProgress } from "./transfer-progress";
 
 type DialogProps = ComponentProps<typeof Dialog>;
 
@@ -24,6 +25,7 @@ export function TransferDialog() {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const transfer = useAtomValue(transferAtom);
+  const isTripRunning = useAtomValue(isTripRunningAtom);
 
   /** Close, and a main action that also closes the dialog. */
   function createActions(label: string, runAction: () => unknown): ButtonProps[] {
@@ -46,11 +48,17 @@ export function TransferDialog() {
     });
   }
 
-  function getProgressProps(progress: Progress): DialogProps {
+  function getProgressProps({ phase, fileName, fraction }: TransferProgress): DialogProps {
     return {
-      icon: progress.phase === "exporting" ? "export-variant" : "tray-arrow-down",
-      title: t(`gpx.progress.${progress.phase}`),
-      children: <TransferProgress progress={progress} />,
+      icon: phase === "exporting" ? "export-variant" : "tray-arrow-down",
+      title: t(`gpx.progress.${phase}`),
+      children: (
+        <ProgressStatus
+          status={fileName || t("gpx.progress.openingFile")}
+          fraction={fraction}
+          detail={isTripRunning ? t("gpx.progress.stillRecording") : undefined}
+        />
+      ),
       actions: [
         { label: t("common.cancel"), variant: "secondary", onPress: gpx.cancelTransfer, testID: "transfer-cancel" },
       ],

@@ -8,6 +8,7 @@ import { LiveMetric } from "@/components/dashboard/live-metric";
 import { SPACING } from "@/constants/layout";
 import type { Guidance } from "@/domain/navigation/guidance";
 import { estimateRemainingMs } from "@/domain/navigation/travel-time";
+import { HOUR_MS } from "@/domain/units/durations";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -18,7 +19,7 @@ import { createMeasurement } from "@/i18n/formatter";
 import { RouteNotes } from "./route-notes";
 
 /** A time of day alone is ambiguous for an arrival that is further off than this. */
-const MAX_TIME_ONLY_MS = 18 * 3_600_000;
+const MAX_TIME_ONLY_MS = 18 * HOUR_MS;
 
 function ProgressSummary({ guidance }: { guidance: Guidance }) {
   const { t } = useTranslation();

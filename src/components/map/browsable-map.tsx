@@ -15,9 +15,7 @@ import { MAP_CARD_MAX_WIDTH, MAP_CONTROLS_INSET } from "./map-layout";
 
 /** Room for one card. It is constant, so that the map does not move when a card appears. */
 const CARD_INSET = 112;
-
-/** In a lower window, such as a phone on its side, there is more room beside the panels than between them. */
-const MIN_STACKED_HEIGHT = 500;
+const LARGE_TEXT_INSET_SCALE = 1.75;
 
 interface Props {
   onViewportChange: (viewport: MapViewport) => void;
@@ -28,7 +26,7 @@ interface Props {
 export function BrowsableMap({ onViewportChange, children }: Props) {
   const { map, waypoints } = useRuntime();
   const { top, left, right } = useSafeAreaInsets();
-  const { height, hasTwoColumns, hasLargeText } = useWindowLayout();
+  const { isShort, hasTwoColumns, hasLargeText } = useWindowLayout();
   const [followState, dispatchFollowEvent] = useAtom(followStateAtom);
   const [pin, setPin] = useAtom(droppedPinAtom);
   const shownTrace = useAtomValue(shownTraceAtom);
@@ -47,17 +45,18 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
   const target = getFollowTarget(followState, { position: fix, activeTraceBounds, storedTraceBounds, defaultZoom });
   // A position stays in the middle of the screen. A trace also has to stay clear of the buttons.
   const rightPadding = target?.kind === "bounds" ? right + MAP_CONTROLS_INSET : right;
-  const panelScale = hasLargeText ? 1.75 : 1;
-  const panelPadding =
-    hasTwoColumns && height < MIN_STACKED_HEIGHT
+  const insetScale = hasLargeText ? LARGE_TEXT_INSET_SCALE : 1;
+  // A phone in landscape has more room beside the cards than between them.
+  const cardPadding =
+    hasTwoColumns && isShort
       ? { top, left: left + MAP_CARD_MAX_WIDTH, bottom: 0 }
-      : { top: top + MAP_CONTROLS_INSET * panelScale, left, bottom: CARD_INSET * panelScale };
+      : { top: top + MAP_CONTROLS_INSET * insetScale, left, bottom: CARD_INSET * insetScale };
   return (
     <MapCanvas
       target={target}
       overlays={{ ...overlays, storedTrace, traceEnds, droppedPin: createPointFeatures(pin) }}
       insets={{ top, left, right, bottom: 0 }}
-      cameraPadding={{ ...panelPadding, right: rightPadding }}
+      cameraPadding={{ ...cardPadding, right: rightPadding }}
       hasDetailNotice={!pin}
       hasWaypoints
       onGestureStart={() => dispatchFollowEvent({ type: "gesture" })}

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/common/banner";
+import { ProgressStatus } from "@/components/common/progress-status";
 import type { RegionDownload } from "@/domain/regions/region-transfer";
 import { countTiles } from "@/domain/regions/tile-pyramid";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
-import { TransferProgress } from "./transfer-progress";
 
 /** A download that has all its tiles is still incomplete until it has been indexed. */
 const MAX_INCOMPLETE_FRACTION = 0.99;
@@ -15,7 +15,7 @@ export function DownloadProgressView({ download }: { download: RegionDownload })
   const tileCount = countTiles(download.region);
   return (
     <>
-      <TransferProgress
+      <ProgressStatus
         status={t(`regions.download.status.${status}`)}
         statusColor={status === "paused" ? "accent" : "text"}
         fraction={status === "indexing" ? null : Math.min(completedTileCount / tileCount, MAX_INCOMPLETE_FRACTION)}

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/common/banner";
 import { Button } from "@/components/common/button";
 import { Panel } from "@/components/common/panel";
+import { ProgressStatus } from "@/components/common/progress-status";
 import { Text } from "@/components/common/text";
 import type { RegionImport } from "@/domain/regions/region-transfer";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
-import { TransferProgress } from "./transfer-progress";
 
 export function ImportCard({ regionImport }: { regionImport: RegionImport }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function ImportCard({ regionImport }: { regionImport: RegionImport }) {
       <Text variant="subtitle" numberOfLines={2}>
         {fileName || t("regions.import.unnamedFile")}
       </Text>
-      <TransferProgress
+      <ProgressStatus
         status={t(`regions.import.${regionImport.status}`)}
         fraction={regionImport.fraction}
         detail={t("regions.keepOpen")}

@@ -4,7 +4,7 @@ import { FONTS } from "@/constants/typography";
 import type { ProfileQuantity, ProfileSample } from "@/domain/traces/profile";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormatter } from "@/hooks/use-formatter";
-import { AXIS_FONT_SIZE, CHART_HEIGHT, type ProfileScales } from "./profile-scales";
+import { AXIS_FONT_SIZE, CHART_HEIGHT, type ProfileScales, projectSamples } from "./profile-scales";
 
 /** A distance label nearer than this to the right edge would be clipped if it were centred on its tick. */
 const LABEL_HALF_WIDTH = 20;
@@ -21,10 +21,7 @@ function ProfilePlot({ samples, quantity, scales }: PlotProps) {
   const distanceUnitLabel = useFormatter().formatDistance(null).unit;
   const { plot, valueTicks, distanceTicks, getX, getY } = scales;
   const labelProps = { fontFamily: FONTS.regular, fontSize: AXIS_FONT_SIZE, fill: colors.secondaryText };
-  const points = samples.flatMap((sample): [number, number][] => {
-    const value = sample[quantity];
-    return value === null ? [] : [[getX(sample.distanceM), getY(value)]];
-  });
+  const points = projectSamples(samples, quantity, ({ distanceM }) => getX(distanceM), getY);
   return (
     <>
       {valueTicks.map(({ position, label }) => (

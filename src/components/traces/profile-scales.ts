@@ -29,6 +29,19 @@ export function getValueDomain(samples: ProfileSample[], quantity: ProfileQuanti
   return [lowerBound, Math.max(maxValue, lowerBound + MIN_RANGE[quantity])];
 }
 
+/** The pixel positions of the samples that have a value for `quantity`. */
+export function projectSamples(
+  samples: ProfileSample[],
+  quantity: ProfileQuantity,
+  getX: (sample: ProfileSample) => number,
+  getY: (value: number) => number,
+): [x: number, y: number][] {
+  return samples.flatMap((sample) => {
+    const value = sample[quantity];
+    return value === null ? [] : [[getX(sample), getY(value)]];
+  });
+}
+
 function createTicks(values: number[], getPosition: (value: number) => number, formatter: Formatter): Tick[] {
   const [first = 0, second = first + 1] = values;
   // Steps are 1, 2 or 5 times a power of ten. The factor keeps rounding error from lowering 0.1 below that power.

@@ -11,8 +11,8 @@ import { RenameDialog } from "@/components/common/rename-dialog";
 import { Sheet } from "@/components/common/sheet";
 import { SPACING } from "@/constants/layout";
 import type { Trace } from "@/domain/traces/trace";
-import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useShowTraceOnMap } from "@/hooks/use-show-trace-on-map";
 import { logError } from "@/utils/log-error";
 
 export type TraceAction = "menu" | "rename" | "delete";
@@ -27,16 +27,15 @@ interface Props {
 /** The menu of a trace, and the dialogs that it and the swipe actions open. */
 export function TraceActions({ trace, initialAction, onClose, onDeleted }: Props) {
   const { t } = useTranslation();
-  const { traces, gpx, map } = useRuntime();
+  const { traces, gpx } = useRuntime();
   const navigation = useNavigation();
-  const openTab = useOpenTab();
+  const showTraceOnMap = useShowTraceOnMap(trace.id);
   const setNotice = useSetAtom(noticeAtom);
   const [action, setAction] = useState(initialAction);
 
   function showOnMap() {
     onClose();
-    map.showStoredTrace(trace.id);
-    openTab("Map");
+    showTraceOnMap();
   }
 
   function exportTrace() {

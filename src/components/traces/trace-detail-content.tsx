@@ -12,8 +12,8 @@ import type { ProfileSample } from "@/domain/traces/profile";
 import { SPLIT_UNITS } from "@/domain/traces/splits";
 import type { TraceDetail } from "@/domain/traces/summary";
 import { useLayoutSize } from "@/hooks/use-layout-size";
-import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useShowTraceOnMap } from "@/hooks/use-show-trace-on-map";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ProfilePanel } from "./profile-panel";
 import { SplitsPanel } from "./splits-panel";
@@ -31,14 +31,8 @@ const PINNED_MIN_HEIGHT = { primary: 400, secondary: 700 };
 
 function SecondaryButtons({ traceId, buttonStyle }: { traceId: string; buttonStyle?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
-  const { gpx, map } = useRuntime();
-  const openTab = useOpenTab();
-
-  function showOnMap() {
-    map.showStoredTrace(traceId);
-    openTab("Map");
-  }
-
+  const { gpx } = useRuntime();
+  const showOnMap = useShowTraceOnMap(traceId);
   return (
     <ButtonRow
       buttons={[

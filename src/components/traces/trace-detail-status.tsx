@@ -4,10 +4,10 @@ import { FailureMessage } from "@/components/common/failure-message";
 import { LoadingMessage } from "@/components/common/loading-message";
 import { StatusMessage } from "@/components/common/status-message";
 import { useOpenTab } from "@/hooks/use-open-tab";
-import type { TraceQuery } from "@/hooks/use-trace-query";
+import type { StoredQuery } from "@/hooks/use-stored-query";
 
 /** Says why `query` has no trace to show. */
-export function TraceDetailStatus({ query }: { query: TraceQuery<unknown> }) {
+export function TraceDetailStatus({ query }: { query: StoredQuery<unknown> }) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   if (query.hasFailed) return <FailureMessage title={t("traces.detailFailed")} onRetry={query.reload} />;

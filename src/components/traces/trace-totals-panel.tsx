@@ -3,10 +3,9 @@ import { StyleSheet } from "react-native";
 import { Metric } from "@/components/common/metric";
 import { Panel } from "@/components/common/panel";
 import type { TraceListTotals } from "@/domain/traces/trace";
+import { HOUR_MS } from "@/domain/units/durations";
 import { useFormatter } from "@/hooks/use-formatter";
 import { createMeasurement } from "@/i18n/formatter";
-
-const MS_PER_HOUR = 3_600_000;
 
 function getFractionDigits(value: number): number {
   return value < 100 ? 1 : 0;
@@ -16,7 +15,7 @@ export function TraceTotalsPanel({ totals }: { totals: TraceListTotals }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const distanceDigits = getFractionDigits(totals.distanceM / formatter.metresPerDistanceUnit);
-  const hours = totals.durationMs / MS_PER_HOUR;
+  const hours = totals.durationMs / HOUR_MS;
   const hoursText = formatter.formatNumber(hours, getFractionDigits(hours));
   return (
     <Panel color="primaryContainer" style={styles.panel}>

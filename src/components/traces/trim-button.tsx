@@ -6,7 +6,7 @@ import { noticeAtom } from "@/atoms/notice-atoms";
 import { Button } from "@/components/common/button";
 import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { Dialog } from "@/components/common/dialog";
-import { ProgressBar } from "@/components/common/progress-bar";
+import { ProgressStatus } from "@/components/common/progress-status";
 import { NO_BREAK_SPACE } from "@/constants/typography";
 import { type Endpoints, getSeqRange, type Trace } from "@/domain/traces/trace";
 import { getTrimmedTotals } from "@/domain/traces/trim";
@@ -82,10 +82,11 @@ export function TrimButton({ trace, keptEndpoints, isDisabled }: Props) {
       )}
       {runningTrim && (
         <Dialog
+          icon="content-cut"
           title={t("traces.trim.inProgress")}
           actions={[{ label: t("common.cancel"), variant: "secondary", onPress: () => runningTrim.abort() }]}
         >
-          <ProgressBar label={t("traces.trim.inProgress")} fraction={progressPercent / 100} />
+          <ProgressStatus status={trace.name} fraction={progressPercent / 100} />
         </Dialog>
       )}
     </>

@@ -9,7 +9,7 @@ import type { SeqRange } from "@/domain/traces/trace";
 import type { TrimHandle } from "@/domain/traces/trim";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useLayoutSize } from "@/hooks/use-layout-size";
-import { getValueDomain } from "./profile-scales";
+import { getValueDomain, projectSamples } from "./profile-scales";
 import { ScrubArea } from "./scrub-area";
 
 const HEIGHT = 72;
@@ -24,10 +24,7 @@ interface PlotProps {
 
 function TimelinePlot({ samples, quantity, getX }: PlotProps) {
   const getY = scaleLinear(getValueDomain(samples, quantity), [HEIGHT - 4, PLOT_TOP]);
-  const points = samples.flatMap((sample): [number, number][] => {
-    const value = sample[quantity];
-    return value === null ? [] : [[getX(sample.seq), getY(value)]];
-  });
+  const points = projectSamples(samples, quantity, ({ seq }) => getX(seq), getY);
   return <ProfileArea points={points} baselineY={HEIGHT} />;
 }
 

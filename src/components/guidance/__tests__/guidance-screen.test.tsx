@@ -1,12 +1,11 @@
-import { screen } from "@testing-library/react-native";
 import { formatterAtom, settingsAtom } from "@/atoms/settings-atoms";
+import { HOUR_MS } from "@/domain/units/durations";
 import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { advanceTime, pressButton, pressTestId, renderApp } from "@test/render-app";
-
-const HOUR_MS = 3_600_000;
+import { screen } from "@testing-library/react-native";
 
 let app: SimulatedApp;
 

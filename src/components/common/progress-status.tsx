@@ -1,19 +1,21 @@
 import { StyleSheet, View } from "react-native";
-import { ProgressBar } from "@/components/common/progress-bar";
-import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/palette";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
+import { ProgressBar } from "./progress-bar";
+import { Text } from "./text";
 
 interface Props {
   status: string;
   statusColor?: ColorName;
   /** Null when the remaining work is unknown. */
   fraction: number | null;
+  /** A line below the bar. */
   detail?: string;
 }
 
-export function TransferProgress({ status, statusColor, fraction, detail }: Props) {
+/** A progress bar with what is happening and a percentage above it. */
+export function ProgressStatus({ status, statusColor, fraction, detail }: Props) {
   const { formatPercentage } = useRegionFormatter();
   return (
     <View style={styles.container}>
