@@ -54,9 +54,10 @@ export async function createRegionService(
   { regionFiles }: { regionFiles: RegionFileStore },
 ): Promise<RegionService> {
   const { store, clock } = context;
+  const { decompressGzip } = regionFiles;
   const directory = createRegionDirectory(regionFiles);
   const catalog = createRegionCatalog(context, directory);
-  const tileClient = createTileClient(context);
+  const tileClient = createTileClient(context, decompressGzip);
   const importer = createRegionImporter(context, { regionFiles, directory, catalog });
   const downloader = createRegionDownloader(context, { tileClient, directory, catalog });
   const thumbnails = new Map<string, RegionThumbnail>();
@@ -104,7 +105,8 @@ export async function createRegionService(
       try {
         const { tileSourceUrl } = store.get(settingsAtom);
         const availableBytes = directory.getAvailableBytes();
-        return await estimateDownload(visibleBounds, { clock, tileClient, tileSourceUrl, availableBytes, signal });
+        const options = { clock, tileClient, decompressGzip, tileSourceUrl, availableBytes, signal };
+        return await estimateDownload(visibleBounds, options);
       } catch (error) {
         return { status: "failed", failure: getRegionFailure(error) };
       }
