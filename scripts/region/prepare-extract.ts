@@ -1,11 +1,11 @@
 import { spawn } from "node:child_process";
 import path from "node:path";
 import { createInterface } from "node:readline";
-import { text } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { z } from "zod";
 import type { Bounds } from "@/domain/geo/bounds";
 import { repairWays } from "./repair-ways";
+import { runOsmium } from "./run-osmium";
 import { waitForExit } from "./wait-for-exit";
 
 const boundsSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
@@ -13,12 +13,6 @@ const fileInfoSchema = z.object({
   header: z.object({ boxes: z.array(boundsSchema) }),
   data: z.object({ bbox: boundsSchema.optional(), objects_ordered: z.boolean() }),
 });
-
-async function runOsmium(...args: string[]): Promise<string> {
-  const osmium = spawn("osmium", args);
-  const [output] = await Promise.all([text(osmium.stdout), waitForExit(osmium)]);
-  return output;
-}
 
 async function writeRepairedExtract(inputPath: string, outputPath: string): Promise<void> {
   const reader = spawn("osmium", [

@@ -3,6 +3,7 @@ import { mkdir, mkdtemp, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import which from "which";
 import { prepareExtract } from "./prepare-extract";
+import { createSeaShapefile } from "./sea/sea-shapefile";
 import { storeRoutingLayers } from "./store-routing-layers";
 import { createTilemakerConfig } from "./tilemaker-config";
 import { waitForExit } from "./wait-for-exit";
@@ -15,7 +16,7 @@ interface BuildOptions {
   outputPath: string;
   /** Defaults to the output's capitalised base name. */
   name?: string;
-  /** A WGS 84 shapefile. */
+  /** A WGS 84 shapefile. By default, the sea is derived from the extract's coastline. */
   seaPolygonsPath?: string;
   shouldPrintProgress?: boolean;
 }
@@ -32,7 +33,6 @@ function assertProgramsInstalled(): void {
 export async function buildRegion(options: BuildOptions): Promise<void> {
   const { inputPath, outputPath, shouldPrintProgress } = options;
   const name = options.name ?? path.parse(outputPath).name.replace(/^./, (initial) => initial.toUpperCase());
-  const seaPolygonsPath = options.seaPolygonsPath && path.resolve(options.seaPolygonsPath);
   assertProgramsInstalled();
 
   // On the output's file system, so that the final rename is atomic.
@@ -40,6 +40,9 @@ export async function buildRegion(options: BuildOptions): Promise<void> {
   const workDirectory = await mkdtemp(path.resolve(`${outputPath}.build-`));
   try {
     const { extractPath, bounds } = await prepareExtract(inputPath, workDirectory);
+    const seaPolygonsPath = options.seaPolygonsPath
+      ? path.resolve(options.seaPolygonsPath)
+      : await createSeaShapefile(extractPath, bounds, workDirectory);
     const configPath = path.join(workDirectory, "config.json");
     const tilesPath = path.join(workDirectory, "region.mbtiles");
     await writeFile(configPath, JSON.stringify(createTilemakerConfig({ name, seaPolygonsPath })));

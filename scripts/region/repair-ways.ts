@@ -2,8 +2,8 @@
 const MISSING_NODE_SUFFIX = "xy";
 const MIN_RING_NODE_COUNT = 3;
 
-/** A closed way with one of these keys is a loop rather than an area, unless it is tagged `area=yes`. */
-const LINEAR_TAG_PATTERN = /(^T|,)(highway|railway|barrier|route)=/;
+/** A closed way with one of these tags is a loop rather than an area, unless it is tagged `area=yes`. */
+const LINEAR_TAG_PATTERN = /(^T|,)((highway|railway|barrier|route)=|natural=coastline)/;
 const AREA_TAG_PATTERN = /(^T|,)area=yes(,|$)/;
 
 function isPresent(nodeReference: string): boolean {

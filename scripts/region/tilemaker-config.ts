@@ -8,7 +8,7 @@ const SIMPLIFICATION = { simplify_below: MAX_ZOOM, simplify_level: 0.00004, simp
 
 interface Options {
   name: string;
-  seaPolygonsPath?: string;
+  seaPolygonsPath: string | null;
 }
 
 export function createTilemakerConfig({ name, seaPolygonsPath }: Options) {

@@ -1,16 +1,23 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { pointToTileFraction } from "@mapbox/tilebelt";
 import { range, sum } from "d3-array";
-import type { Region } from "@/domain/regions/region";
+import { isPointInPolygon } from "geolib";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import type { Region, TileAddress } from "@/domain/regions/region";
 import { decompressTile } from "@/domain/regions/tile-data";
 import { listTiles } from "@/domain/regions/tile-pyramid";
 import { verifyTile } from "@/domain/regions/verify-tile";
+import { decompressGzip } from "@dev/regions/fake-gzip";
 import { installRegionFile } from "@dev/regions/install-region-file";
 import { createTileServer } from "@dev/regions/tile-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { buildRegion } from "../../scripts/region/region-builder";
 import { getCorpusPath } from "./corpus-path";
+
+const DETAIL_ZOOM = 14;
+const TILE_EXTENT = 4096;
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), "taival-regions-"));
 const outputPath = path.join(outputDirectory, "area.mbtiles");
@@ -26,14 +33,26 @@ async function buildAndImport(inputPath: string, seaPolygonsPath?: string): Prom
   region = await installRegionFile(app, outputPath);
 }
 
-/** The attributes of every feature of a layer at zoom 14. */
+async function readFeatures(layerName: string, address: TileAddress) {
+  const data = await app.runtime.regions.readStoredTile(region, address);
+  const layer = data ? (await verifyTile(data, "vector", decompressGzip))?.layers[layerName] : null;
+  return layer ? range(layer.length).map((index) => layer.feature(index)) : [];
+}
+
+/** The attributes of every feature of a layer at `DETAIL_ZOOM`. */
 async function readLayer(layerName: string) {
-  const features = listTiles({ ...region, minZoom: 14 }).map(async (address) => {
-    const data = await app.runtime.regions.readStoredTile(region, address);
-    const layer = data ? (await verifyTile(data, "vector", async () => {}))?.layers[layerName] : null;
-    return layer ? range(layer.length).map((index) => ({ ...layer.feature(index).properties })) : [];
-  });
-  return (await Promise.all(features)).flat();
+  const features = listTiles({ ...region, minZoom: DETAIL_ZOOM }).map((address) => readFeatures(layerName, address));
+  return (await Promise.all(features)).flat().map(({ properties }) => ({ ...properties }));
+}
+
+async function isSea({ lat, lon }: Coordinates): Promise<boolean> {
+  const [x, y, zoom] = pointToTileFraction(lon, lat, DETAIL_ZOOM);
+  const enclosingRings = (await readFeatures("water", { zoom, x: Math.floor(x), y: Math.floor(y) }))
+    .filter(({ properties }) => properties.class === "ocean")
+    .flatMap((feature) => feature.loadGeometry())
+    .map((ring) => ring.map((vertex): [number, number] => [vertex.x / TILE_EXTENT, vertex.y / TILE_EXTENT]))
+    .filter((ring) => isPointInPolygon([x % 1, y % 1], ring));
+  return enclosingRings.length % 2 === 1;
 }
 
 async function findBestPlace(text: string) {
@@ -65,6 +84,10 @@ describe("Liechtenstein", () => {
     expect(await readLayer(layerName)).toContainEqual(expect.objectContaining(attributes));
   });
 
+  it("has no sea", async () => {
+    expect(await readLayer("water")).not.toContainEqual({ class: "ocean" });
+  });
+
   it.each([
     ["pfalzer", "Pfälzerhütte", "hut"],
     ["vorder grau", "Vorder Grauspitz", "peak"],
@@ -88,13 +111,15 @@ describe("Liechtenstein", () => {
 });
 
 describe("Monaco", () => {
-  // One rectangle off the coast: 7.43 to 7.46° E, 43.71 to 43.73° N.
-  const seaPolygonsPath = path.join(__dirname, "../fixtures/sea-polygon/sea.shp");
+  beforeAll(() => buildAndImport(getCorpusPath("osm", "monaco.osm.pbf")));
 
-  beforeAll(() => buildAndImport(getCorpusPath("osm", "monaco.osm.pbf"), seaPolygonsPath));
-
-  it("has the sea from the shapefile", async () => {
-    expect(await readLayer("water")).toContainEqual({ class: "ocean" });
+  it.each([
+    ["the open sea", { lat: 43.735, lon: 7.445 }, true],
+    ["Port Hercule", { lat: 43.735, lon: 7.426 }, true],
+    ["the Prince's Palace", { lat: 43.7313, lon: 7.42 }, false],
+    ["the hills beyond the border", { lat: 43.75, lon: 7.412 }, false],
+  ])("derives from the coastline whether %s is sea", async (_description, point, expectedIsSea) => {
+    expect(await isSea(point)).toBe(expectedIsSea);
   });
 
   it.each([
@@ -109,6 +134,41 @@ describe("Monaco", () => {
 
   it("finds a name typed without its accents", async () => {
     expect((await findBestPlace("musee oceano"))?.label).toMatch(/^Musée Océanographique/i);
+  });
+});
+
+describe("Monaco with sea polygons", () => {
+  // One rectangle off the coast: 7.43 to 7.46° E, 43.71 to 43.73° N.
+  const seaPolygonsPath = path.join(__dirname, "../fixtures/sea-polygon/sea.shp");
+
+  beforeAll(() => buildAndImport(getCorpusPath("osm", "monaco.osm.pbf"), seaPolygonsPath));
+
+  it("has the sea from the shapefile", async () => {
+    expect(await isSea({ lat: 43.725, lon: 7.44 })).toBe(true);
+  });
+
+  it("has no sea from the coastline", async () => {
+    expect(await isSea({ lat: 43.735, lon: 7.445 })).toBe(false);
+  });
+});
+
+describe("an island in the western and southern hemispheres", () => {
+  beforeAll(() => {
+    const inputPath = path.join(outputDirectory, "island.opl");
+    const boundingNodes = ["n1 x-70.03 y-55.03", "n2 x-70 y-55"];
+    const shoreNodes = ["n3 x-70.02 y-55.02", "n4 x-70.01 y-55.02", "n5 x-70.015 y-55.01"];
+    const shore = "w1 Tnatural=coastline,place=island,name=Isla Nn3,n4,n5,n3";
+    writeFileSync(inputPath, [...boundingNodes, ...shoreNodes, shore, ""].join("\n"));
+    return buildAndImport(inputPath);
+  });
+
+  it("is a hole in the sea", async () => {
+    const [offshore, inland] = [
+      { lat: -55.025, lon: -70.015 },
+      { lat: -55.017, lon: -70.015 },
+    ];
+
+    expect([await isSea(offshore), await isSea(inland)]).toEqual([true, false]);
   });
 });
 

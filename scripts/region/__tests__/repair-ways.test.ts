@@ -48,9 +48,10 @@ it("closes an area whose first node is missing", async () => {
   ]);
 });
 
-it("leaves the gap in a clipped roundabout open", async () => {
-  const tags = "junction=roundabout,highway=primary";
-
+it.each([
+  ["roundabout", "junction=roundabout,highway=primary"],
+  ["island's coastline", "natural=coastline,place=island"],
+])("leaves the gap in a clipped %s open", async (_description, tags) => {
   expect(await repairLines([createWay(1, tags, [-1, 2, 3, 4, -1])])).toEqual([createWay(1, tags, [2, 3, 4])]);
 });
 

@@ -25,12 +25,6 @@ end
 function lines.write_way(way)
   if WATERWAY_MIN_ZOOMS[way:Find("waterway")] then write_waterway(way, way:Find("waterway")) end
 
-  -- Shows the shore of a region that is built without sea polygons.
-  if way:Find("natural") == "coastline" then
-    way:Layer("waterway", false)
-    way:Attribute("class", "coastline")
-  end
-
   if RELIEF_CLASSES[way:Find("natural")] then
     way:Layer("mountain_peak", false)
     way:MinZoom(13)

@@ -47,7 +47,7 @@ function relation_scan_function(relation)
   relations.scan_relation(relation or CURRENT_OBJECT)
 end
 
--- Receives the features of the only shapefile, the optional sea polygons.
+-- Receives the features of the only shapefile, the sea polygons.
 function attribute_function()
   return { class = "ocean" }
 end

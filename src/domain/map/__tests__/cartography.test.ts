@@ -44,6 +44,10 @@ it.each([
   expect(layerIds.filter((id) => !id.endsWith("-casing"))).toEqual([expectedId]);
 });
 
+it("draws water along the coastline of a region that has no sea polygons", () => {
+  expect(listMatchingLayerIds("waterway", "LineString", { class: "coastline" })).toContain("coastal-water");
+});
+
 it.each([
   ["wood", "forest"],
   ["rock", "rock"],

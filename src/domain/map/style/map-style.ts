@@ -55,7 +55,8 @@ function createLandCover({ id, minZoom }: DetailSource, colors: MapColors): Laye
     source: "coverage",
     minzoom: Math.max(minZoom, LAND_COVER_MIN_ZOOM),
     filter: ["==", ["get", "sourceId"], id],
-    paint: { "fill-color": colors.land },
+    // An antialiased edge would show as a line between the region's sea and the base's.
+    paint: { "fill-color": colors.land, "fill-antialias": false },
   };
 }
 

@@ -75,7 +75,7 @@ export function createTerrainLayers(colors: MapColors): LayerTemplate[] {
     ["!=", ["get", "maritime"], 1],
   );
   return [
-    // A region may have no sea polygons. In OpenStreetMap, the sea is to the right of a coastline.
+    // A region that version 1.0.0 built may have only a coastline, with the sea to its right.
     {
       id: "coastal-water",
       type: "line",
