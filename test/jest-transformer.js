@@ -9,6 +9,7 @@ function isAppSource(filename) {
 
 // Tests run the React Compiler's output, as the phone does.
 module.exports = createTransformer({
+  configFile: false,
   presets: [["babel-preset-expo", { "react-compiler": { sources: isAppSource } }]],
   caller: { name: "metro", bundler: "metro", platform: "ios", engine: "hermes", supportsReactCompiler: true },
 });

@@ -1,16 +1,17 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme } from "react-native-paper";
 import { RADIUS } from "./layout";
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palette";
 import { FONTS } from "./typography";
 
-function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Palette) {
+/** Both themes extend `DefaultTheme`, because an import of `MD3DarkTheme` bundles every Paper component. */
+function createTheme(palette: Palette, inversePalette: Palette) {
   const { surface } = palette;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
     roundness: RADIUS,
     fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: "normal", letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onPrimaryContainer: palette.text,
       onBackground: palette.text,
@@ -37,5 +38,5 @@ function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Pale
 
 export type AppTheme = ReturnType<typeof createTheme>;
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE, DARK_PALETTE);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE, LIGHT_PALETTE);
+export const LIGHT_THEME = createTheme(LIGHT_PALETTE, DARK_PALETTE);
+export const DARK_THEME: AppTheme = { ...createTheme(DARK_PALETTE, LIGHT_PALETTE), dark: true };

@@ -21,6 +21,10 @@ describe.each(["ios", "android"])("the %s release bundle", (platform) => {
     expect(sources.filter((source) => /^\/(dev|test|e2e)\/|^\/src\/.*__tests__/.test(source))).toEqual([]);
   });
 
+  it("leaves out Paper's index, which imports every component", () => {
+    expect(sources.filter((source) => /react-native-paper\/(src|lib\/\w+)\/index\./.test(source))).toEqual([]);
+  });
+
   it("contains none of the preview's libraries", () => {
     expect(
       sources.filter((source) => /node_modules\/(sql\.js|maplibre-gl|react-native-web|react-dom)\//.test(source)),
