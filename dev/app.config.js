@@ -1,3 +1,10 @@
 const { name, slug, version, experiments } = require("../app.json").expo;
 
-module.exports = { name, slug, version, experiments, platforms: ["web"] };
+module.exports = {
+  name,
+  slug,
+  version,
+  experiments,
+  platforms: ["web"],
+  web: { favicon: "../src/assets/images/icon.png" },
+};

@@ -17,6 +17,7 @@ const DEVICES = {
 } as const;
 
 const ANIMATION_DURATION_MS = 600;
+const MAP_TIMEOUT_MS = 120_000;
 
 const { values, positionals: scenarioPatterns } = parseArgs({
   allowPositionals: true,
@@ -61,7 +62,7 @@ async function waitUntilDrawn(page: Page): Promise<void> {
     .filter({ visible: true })
     .first();
   do {
-    await loadingMap.waitFor({ state: "hidden" });
+    await loadingMap.waitFor({ state: "hidden", timeout: MAP_TIMEOUT_MS });
     await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
     await page.waitForTimeout(ANIMATION_DURATION_MS);
   } while (await loadingMap.isVisible());
@@ -104,7 +105,7 @@ async function captureScenario(browser: Browser, { scenario, size, language }: C
       for (const problem of await auditScreen(page)) console.error(`${path.basename(filePath)}: ${problem}`);
     }
   } catch (error) {
-    console.error(`${scenario}: ${String(error).slice(0, 600)}`);
+    console.error(`${scenario}.${size}.${language}: ${String(error).slice(0, 600)}`);
     process.exitCode = 1;
   } finally {
     await page.close();
