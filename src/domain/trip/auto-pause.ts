@@ -13,8 +13,9 @@ export function isBelowAutoPauseSpeed({ speedMps }: Fix, autoPauseKmh: number | 
   return autoPauseKmh !== null && speedMps !== null && speedMps < autoPauseKmh / KMH_PER_MPS;
 }
 
-export function isAutoPauseDue(slowSinceMs: number | null, timeMs: number): boolean {
-  return slowSinceMs !== null && timeMs - slowSinceMs >= AUTO_PAUSE_DELAY_MS;
+/** Infinite while the speed is not below the threshold. */
+export function getAutoPauseTimeMs(slowSinceMs: number | null): number {
+  return slowSinceMs === null ? Infinity : slowSinceMs + AUTO_PAUSE_DELAY_MS;
 }
 
 /**

@@ -1,9 +1,17 @@
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Settings } from "@/domain/settings/settings";
-import { findDepartureTimeMs, isAutoPauseDue, isBelowAutoPauseSpeed } from "./auto-pause";
+import { findDepartureTimeMs, getAutoPauseTimeMs, isBelowAutoPauseSpeed } from "./auto-pause";
+import { resumeSegmentMeter, trackAltitude } from "./segment-meter";
 import { ZERO_TOTALS } from "./totals";
 import { closeSegment, openSegment, recordFix } from "./trip-segment";
-import { INITIAL_TRIP_STATE, selectTrace, type TripPhase, type TripState, type TripUpdate } from "./trip-state";
+import {
+  type AutoPausedPhase,
+  INITIAL_TRIP_STATE,
+  selectTrace,
+  type TripPhase,
+  type TripState,
+  type TripUpdate,
+} from "./trip-state";
 
 /** `timeMs` is on the monotonic clock. `startedAt` and `endedAt` are Unix times. */
 export type TripEvent =
@@ -23,9 +31,12 @@ function chainUpdate(first: TripUpdate, getNextUpdate: (state: TripState) => Tri
   return { state: next.state, points: [...first.points, ...next.points] };
 }
 
+/** Time stops where auto-pause is due, because a sleeping device delivers its next event much later. */
 function advanceTime(state: TripState, timeMs: number): TripState {
-  if (state.phase.name !== "running" || timeMs <= state.phase.segment.endMs) return state;
-  return { ...state, phase: { name: "running", segment: { ...state.phase.segment, endMs: timeMs } } };
+  if (state.phase.name !== "running") return state;
+  const { segment } = state.phase;
+  const endMs = Math.min(timeMs, getAutoPauseTimeMs(segment.slowSinceMs));
+  return endMs > segment.endMs ? { ...state, phase: { name: "running", segment: { ...segment, endMs } } } : state;
 }
 
 /** Ends the open segment, if there is one, at `timeMs`. */
@@ -51,16 +62,45 @@ function stopTrip(activeState: TripState, timeMs: number, endedAt: number): Trip
   return { ...update, finishedTrace: { ...trace, status: "complete", endedAt: Math.max(endedAt, earliestEnd) } };
 }
 
-function pauseIfDue(state: TripState, timeMs: number): TripUpdate {
+function reduceTick(previousState: TripState, timeMs: number): TripUpdate {
+  const state = advanceTime(previousState, timeMs);
   const { phase } = state;
-  if (phase.name !== "running" || !isAutoPauseDue(phase.segment.slowSinceMs, timeMs)) return createUpdate(state);
-  const { lastFix, endMs } = phase.segment;
-  return enterPhase(state, { name: "autoPaused", sinceMs: endMs, recentFixes: lastFix ? [lastFix] : [] }, timeMs);
+  if (phase.name !== "running" || timeMs < getAutoPauseTimeMs(phase.segment.slowSinceMs)) return createUpdate(state);
+  const { lastFix, endMs, meter } = phase.segment;
+  const recentFixes = lastFix ? [lastFix] : [];
+  const altimeter = meter?.altimeter ?? null;
+  return enterPhase(state, { name: "autoPaused", sinceMs: endMs, recentFixes, altimeter }, timeMs);
 }
 
 function setSlowSince(state: TripState, slowSinceMs: number | null): TripState {
   if (state.phase.name !== "running" || state.phase.segment.slowSinceMs === slowSinceMs) return state;
   return { ...state, phase: { name: "running", segment: { ...state.phase.segment, slowSinceMs } } };
+}
+
+function appendFix(update: TripUpdate, accepted: AcceptedFix, { logIntervalSec }: TripSettings): TripUpdate {
+  return chainUpdate(update, (state) => recordFix(state, accepted, logIntervalSec));
+}
+
+function reduceAutoPausedFix(
+  state: TripState,
+  phase: AutoPausedPhase,
+  accepted: AcceptedFix,
+  settings: TripSettings,
+): TripUpdate {
+  if (accepted.relocatedFrom || isBelowAutoPauseSpeed(accepted.fix, settings.autoPauseKmh)) {
+    const altimeter = accepted.relocatedFrom ? null : trackAltitude(phase.altimeter, accepted.sample);
+    return createUpdate({ ...state, phase: { ...phase, recentFixes: [accepted], altimeter } });
+  }
+
+  const recentFixes = [...phase.recentFixes, accepted];
+  const departureTimeMs = findDepartureTimeMs(recentFixes);
+  if (departureTimeMs === null) return createUpdate({ ...state, phase: { ...phase, recentFixes } });
+
+  const [origin = accepted] = recentFixes;
+  const meter = phase.altimeter && resumeSegmentMeter(phase.altimeter, origin.sample);
+  // Resuming from the departure keeps the first metres and their time.
+  const resumedState = openSegment(state, Math.max(departureTimeMs, phase.sinceMs), departureTimeMs, meter);
+  return recentFixes.reduce((update, fix) => appendFix(update, fix, settings), createUpdate(resumedState));
 }
 
 function reduceFix(state: TripState, accepted: AcceptedFix, settings: TripSettings): TripUpdate {
@@ -69,23 +109,19 @@ function reduceFix(state: TripState, accepted: AcceptedFix, settings: TripSettin
 
   const { phase } = state;
   const { timeMs } = accepted.sample;
-  const isSlow = isBelowAutoPauseSpeed(accepted.fix, settings.autoPauseKmh);
-  const appendFix = (update: TripUpdate, nextFix: AcceptedFix) =>
-    chainUpdate(update, (current) => recordFix(current, nextFix, settings.logIntervalSec));
+  if (phase.name === "autoPaused") return reduceAutoPausedFix(state, phase, accepted, settings);
+  if (phase.name !== "running" || timeMs < phase.segment.earliestFixMs) return createUpdate(state);
 
-  if (phase.name === "running" && timeMs >= phase.segment.earliestFixMs) {
-    const recorded = appendFix(accepted.relocatedFrom ? splitSegment(state, timeMs) : createUpdate(state), accepted);
-    const slowSinceMs = isSlow ? (phase.segment.slowSinceMs ?? timeMs) : null;
-    return chainUpdate(recorded, (current) => pauseIfDue(setSlowSince(current, slowSinceMs), timeMs));
+  const isAutoPauseOverdue = timeMs > getAutoPauseTimeMs(phase.segment.slowSinceMs);
+  if (isAutoPauseOverdue) {
+    return chainUpdate(reduceTick(state, timeMs), (pausedState) => reduceFix(pausedState, accepted, settings));
   }
-  if (phase.name !== "autoPaused") return createUpdate(state);
 
-  const recentFixes = isSlow || accepted.relocatedFrom ? [accepted] : [...phase.recentFixes, accepted];
-  const departureTimeMs = findDepartureTimeMs(recentFixes);
-  if (departureTimeMs === null) return createUpdate({ ...state, phase: { ...phase, recentFixes } });
-  // Resuming from the departure keeps the first metres and their time.
-  const resumedState = openSegment(state, Math.max(departureTimeMs, phase.sinceMs), departureTimeMs);
-  return recentFixes.reduce(appendFix, createUpdate(resumedState));
+  const update = accepted.relocatedFrom ? splitSegment(state, timeMs) : createUpdate(state);
+  const isSlow = isBelowAutoPauseSpeed(accepted.fix, settings.autoPauseKmh);
+  const slowSinceMs = isSlow ? (phase.segment.slowSinceMs ?? timeMs) : null;
+  const recorded = appendFix(update, accepted, settings);
+  return chainUpdate(recorded, (current) => reduceTick(setSlowSince(current, slowSinceMs), timeMs));
 }
 
 function applySettings(state: TripState, timeMs: number, { autoPauseKmh, loggingEnabled }: TripSettings): TripUpdate {
@@ -129,7 +165,7 @@ export function reduceTrip(state: TripState, event: TripEvent, settings: TripSet
     case "unsuspend":
       return phaseName === "suspended" ? createUpdate(openSegment(state, event.timeMs)) : unchanged;
     case "tick":
-      return pauseIfDue(advanceTime(state, event.timeMs), event.timeMs);
+      return reduceTick(state, event.timeMs);
     case "settingsChanged":
       return phaseName === "idle" ? unchanged : applySettings(state, event.timeMs, settings);
     case "fix":

@@ -80,6 +80,17 @@ export function measureSample(meter: SegmentMeter | null, sample: Sample, isExac
   return { firstSample, lastSample: sample, position, motionDetector, odometer, maxSpeed, altimeter };
 }
 
+/** Follows the altitude between two segments. Its change is counted with the first step after `resumeSegmentMeter`. */
+export function trackAltitude(altimeter: Altimeter | null, sample: Sample): Altimeter | null {
+  return advanceAltimeter(altimeter, readAltitude(sample, null, false), false);
+}
+
+/** Starts a segment with the previous one's `altimeter`. A new one would lose its lag and threshold at every rest. */
+export function resumeSegmentMeter(altimeter: Altimeter, sample: Sample): SegmentMeter {
+  const counter = { ...altimeter.counter, ascentM: 0, descentM: 0 };
+  return { ...createSegmentMeter(sample), altimeter: { ...altimeter, counter } };
+}
+
 export function getSegmentTotals(meter: SegmentMeter | null, movingMs: number): Totals {
   if (!meter) return { ...ZERO_TOTALS, movingMs };
   const { odometer, maxSpeed, altimeter } = meter;

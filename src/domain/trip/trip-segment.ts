@@ -9,12 +9,17 @@ import { getOpenTotals, type TripState, type TripUpdate } from "./trip-state";
 const LOG_INTERVAL_TOLERANCE_MS = 100;
 const MAX_EXTRAPOLATION_MS = 2000;
 
-export function openSegment(state: TripState, startMs: number, earliestFixMs = startMs): TripState {
+export function openSegment(
+  state: TripState,
+  startMs: number,
+  earliestFixMs = startMs,
+  meter: SegmentMeter | null = null,
+): TripState {
   const segment = {
     startMs,
     endMs: startMs,
     earliestFixMs,
-    meter: null,
+    meter,
     lastFix: null,
     lastPointMs: null,
     slowSinceMs: null,

@@ -1,6 +1,7 @@
 import type { Fix } from "@/domain/location/fix";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
+import type { Altimeter } from "./altimeter";
 import type { AltitudeProfile } from "./altitude-profile";
 import { getSegmentTotals, type SegmentMeter } from "./segment-meter";
 import { addTotals, type Totals, ZERO_TOTALS } from "./totals";
@@ -20,11 +21,20 @@ interface Segment {
   slowSinceMs: number | null;
 }
 
+export interface AutoPausedPhase {
+  name: "autoPaused";
+  sinceMs: number;
+  /** The last fix below the threshold, and every fix since. */
+  recentFixes: AcceptedFix[];
+  /** As of the first of `recentFixes`. */
+  altimeter: Altimeter | null;
+}
+
 export type TripPhase =
   | { name: "idle" }
   | { name: "running"; segment: Segment }
   | { name: "paused" }
-  | { name: "autoPaused"; sinceMs: number; recentFixes: AcceptedFix[] }
+  | AutoPausedPhase
   /** In the background without background permission. */
   | { name: "suspended"; sinceMs: number };
 

@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { measureFixes } from "@dev/trip/measure-fixes";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
 import { createLeg, generateFixes, type Leg } from "@dev/trip/synthetic-fixes";
@@ -59,6 +60,22 @@ it("excludes a rest during which the platform sent no fixes", () => {
   fixes.splice(100, 1773);
 
   expect(measureFixes(fixes, { autoPauseKmh: 1 }).movingMs).toBe((72 + 11 + 72) * 1000);
+});
+
+it("excludes a rest whose fixes end before the pause is due", () => {
+  const fixes = generateFixes([WALK, createRest(1800), WALK]);
+  fixes.splice(75, 1798);
+
+  expect(measureFixes(fixes, { autoPauseKmh: 1 }).movingMs).toBe((72 + 11 + 72) * 1000);
+});
+
+it("does not change the ascent of a climb with many rests", () => {
+  const fixes = generateFixes(range(20).flatMap(() => [createLeg(50, 2, { climbM: 15 }), createRest(30)]));
+
+  const trip = measureFixes(fixes, { autoPauseKmh: 1 });
+
+  expect(trip.points.at(-1)?.segment).toBe(19);
+  expect(Math.abs(trip.ascentM - measureFixes(fixes).ascentM)).toBeLessThan(2);
 });
 
 it("counts neither the distance nor the time of a stretch below the threshold", () => {

@@ -160,6 +160,16 @@ describe("duration", () => {
     expect(getTrip(app)).toMatchObject({ movingMs: 361_000, distanceM: expect.closeTo(500) });
   });
 
+  it("ends at the auto-pause although the device sleeps through it", async () => {
+    const app = await startWalk({ settings: { autoPauseKmh: 1 } });
+    await app.advanceTime(1000);
+
+    app.adapters.clock.advanceTime(3_600_000);
+    app.adapters.clock.emitTick();
+
+    expect(getTrip(app)).toMatchObject({ isAutoPaused: true, movingMs: 73_000 + 10_000 });
+  });
+
   it.each([-600_000, 3_600_000])("is not affected by a clock correction of %d ms", async (shiftMs) => {
     const app = await startWalk();
 
