@@ -3,7 +3,6 @@ import type { PickedRegionFile, RegionFileStore } from "@/ports/region-file-stor
 import type { SqlDatabase } from "@/ports/sql-database";
 import { concatenateBytes } from "@/utils/bytes";
 import { openSqlJsDatabase } from "@dev/simulation/sql-js-database";
-import { decompressGzip } from "./fake-gzip";
 
 const DEFAULT_CAPACITY_BYTES = 24_000_000_000;
 
@@ -38,7 +37,6 @@ export function createFakeRegionFileStore(initialFiles: Record<string, Uint8Arra
     isDiskFull: false,
     nextPickedFile: null,
     openDatabase,
-    decompressGzip,
     getPath: (fileName) => `/regions/${fileName}`,
     listFiles: () => [...files].map(([name, bytes]) => ({ name, sizeBytes: bytes.length })),
     deleteFile: (fileName) => void files.delete(fileName),

@@ -3,9 +3,9 @@ import type { Bounds } from "@/domain/geo/bounds";
 import { RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
 import { ROUTING_PROFILE } from "@/domain/regions/routing-profile";
 import type { Scenario } from "@dev/browser/feature-preview";
+import { acquireFix } from "@dev/map/acquire-fix";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { editMbtiles } from "./create-mbtiles";
-import { createPickedFile } from "./picked-file";
 import {
   createFakeTileSource,
   FAKE_TILE_SOURCE_URL,
@@ -17,31 +17,57 @@ import {
 import { loadHelsinkiBytes } from "./helsinki-asset";
 import { SAMPLE_TILE_ORIGIN, serveHelsinkiTiles } from "./helsinki-region";
 import { importPickedFile, installRegion } from "./install-region";
+import { createPickedFile } from "./picked-file";
 
 const NUUKSIO_BOUNDS: Bounds = [24.4, 60.24, 24.7, 60.36];
 const FINLAND_BOUNDS: Bounds = [20, 59.7, 31.6, 70.1];
 
 const OFFLINE_MAPS: Scenario = { screen: { name: "OfflineMaps" }, isClockStopped: true };
 const OPEN_DOWNLOAD_DIALOG = ["map-layers", "download-area"];
-const DOWNLOAD_DIALOG: Scenario = { tab: "Map", interactions: OPEN_DOWNLOAD_DIALOG };
+const DOWNLOAD_DIALOG: Scenario = { tab: "Map", prepare: acquireFix, interactions: OPEN_DOWNLOAD_DIALOG };
 
 async function selectWorldTileSource(app: SimulatedApp, behaviour: Partial<FakeTileSource> = {}): Promise<void> {
   const { body } = await serveHelsinkiTiles({ url: `${SAMPLE_TILE_ORIGIN}/12/2331/1185` });
-  Object.assign(createFakeTileSource(body), behaviour).connect(app);
+  const source = createFakeTileSource(body);
+  // The minimum zoom keeps a map behind the dialog from drawing this one tile everywhere.
+  Object.assign(source, { tileJson: { ...source.tileJson, minzoom: 13 } }, behaviour).connect(app);
   await app.runtime.settings.updateSettings({ tileSourceUrl: FAKE_TILE_SOURCE_URL });
+}
+
+async function installUnroutableRegion(app: SimulatedApp): Promise<void> {
+  const sql = `DELETE FROM metadata WHERE name = '${ROUTING_PROFILE.metadataKey}';
+    UPDATE metadata SET value = '24.936,60.171,24.953,60.179' WHERE name = 'bounds'`;
+  await installRegion(app, "Kaisaniemi.mbtiles", await editMbtiles(await loadHelsinkiBytes(), sql));
+}
+
+const STALLED_DOWNLOAD: Scenario = {
+  ...OFFLINE_MAPS,
+  async prepare(app) {
+    await selectWorldTileSource(app, { remainingTileCount: 200 });
+    await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio");
+  },
+};
+
+/** Starts a download from the map. `onFault` answers after 300 tiles. */
+function createAreaDownloadScenario(onFault: FakeTileSource["onFault"]): Scenario {
+  return {
+    tab: "Map",
+    interactions: [...OPEN_DOWNLOAD_DIALOG, { testId: "name-input", text: "Nuuksio" }, "start-download"],
+    async prepare(app) {
+      await selectWorldTileSource(app, { remainingTileCount: 300, onFault });
+      app.runtime.map.showBounds(NUUKSIO_BOUNDS);
+    },
+  };
 }
 
 export const REGION_SCENARIOS: Record<string, Scenario> = {
   "regions-empty": { ...OFFLINE_MAPS, isFreshInstall: true },
-  "regions-list": {
+  "regions-list": { ...OFFLINE_MAPS, prepare: installUnroutableRegion },
+  "regions-details": { ...OFFLINE_MAPS, prepare: installUnroutableRegion, interactions: ["region-actions"] },
+  "regions-rename": {
     ...OFFLINE_MAPS,
-    async prepare(app) {
-      const sql = `DELETE FROM metadata WHERE name = '${ROUTING_PROFILE.metadataKey}';
-        UPDATE metadata SET value = '24.936,60.171,24.953,60.179' WHERE name = 'bounds'`;
-      await installRegion(app, "Kaisaniemi.mbtiles", await editMbtiles(await loadHelsinkiBytes(), sql));
-    },
+    interactions: ["region-actions", "rename-region", { testId: "name-input", text: "" }],
   },
-  "regions-details": { ...OFFLINE_MAPS, interactions: ["region-actions"] },
   "regions-delete": { ...OFFLINE_MAPS, interactions: ["region-actions", "delete-region"] },
   "regions-importing": {
     ...OFFLINE_MAPS,
@@ -61,13 +87,8 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
       await importPickedFile(app, createPickedFile("Pallas-Yllästunturi.mbtiles", truncatedBytes));
     },
   },
-  "regions-downloading": {
-    ...OFFLINE_MAPS,
-    async prepare(app) {
-      await selectWorldTileSource(app, { remainingTileCount: 200 });
-      await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio");
-    },
-  },
+  "regions-downloading": STALLED_DOWNLOAD,
+  "regions-discard": { ...STALLED_DOWNLOAD, interactions: ["discard-download"] },
   "regions-download-interrupted": {
     ...OFFLINE_MAPS,
     async prepare(app) {
@@ -80,30 +101,25 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
   "regions-area-estimate": DOWNLOAD_DIALOG,
   "regions-area-estimating": {
     ...DOWNLOAD_DIALOG,
-    prepare: (app) => selectWorldTileSource(app, { remainingTileCount: 0 }),
-  },
-  "regions-area-downloading": {
-    ...DOWNLOAD_DIALOG,
-    interactions: [...OPEN_DOWNLOAD_DIALOG, { testId: "name-input", text: "Nuuksio" }, "start-download"],
     async prepare(app) {
-      await selectWorldTileSource(app, {
-        remainingTileCount: 300,
-        // The map behind the dialog requests lower zooms, and must finish loading.
-        onFault: (request) => (request.url.includes("/14/") ? stallRequest(request) : replyWithStatus(204)(request)),
-      });
-      app.runtime.map.showBounds(NUUKSIO_BOUNDS);
+      await acquireFix(app);
+      await selectWorldTileSource(app, { remainingTileCount: 0 });
     },
   },
+  "regions-area-downloading": createAreaDownloadScenario(stallRequest),
+  "regions-area-refused": createAreaDownloadScenario(replyWithStatus(403)),
   "regions-area-too-large": {
     ...DOWNLOAD_DIALOG,
     async prepare(app) {
-      await selectWorldTileSource(app, { remainingTileCount: 0, onFault: replyWithStatus(204) });
+      await selectWorldTileSource(app);
       app.runtime.map.showBounds(FINLAND_BOUNDS);
     },
   },
   "regions-area-no-storage": {
     ...DOWNLOAD_DIALOG,
-    async prepare({ adapters: { regionFiles } }) {
+    async prepare(app) {
+      await acquireFix(app);
+      const { regionFiles } = app.adapters;
       regionFiles.capacityBytes -= regionFiles.getFreeBytes() - RESERVED_STORAGE_BYTES - 90_000;
     },
   },

@@ -1,4 +1,3 @@
-import type { GzipDecompressor } from "@/domain/regions/verify-tile";
 import type { SqlDatabase } from "./sql-database";
 
 /** A file that the user chose. It may be far larger than memory. */
@@ -27,6 +26,4 @@ export interface RegionFileStore {
   getFreeBytes: () => number;
   /** Null when the user cancels. */
   pickFile: () => Promise<PickedRegionFile | null>;
-  /** For the vector tiles in these files. */
-  decompressGzip: GzipDecompressor;
 }

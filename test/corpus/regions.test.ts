@@ -9,7 +9,6 @@ import type { Region, TileAddress } from "@/domain/regions/region";
 import { decompressTile } from "@/domain/regions/tile-data";
 import { listTiles } from "@/domain/regions/tile-pyramid";
 import { verifyTile } from "@/domain/regions/verify-tile";
-import { decompressGzip } from "@dev/regions/fake-gzip";
 import { installRegionFile } from "@dev/regions/install-region-file";
 import { createTileServer } from "@dev/regions/tile-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -35,7 +34,7 @@ async function buildAndImport(inputPath: string, seaPolygonsPath?: string): Prom
 
 async function readFeatures(layerName: string, address: TileAddress) {
   const data = await app.runtime.regions.readStoredTile(region, address);
-  const layer = data ? (await verifyTile(data, "vector", decompressGzip))?.layers[layerName] : null;
+  const layer = data ? (await verifyTile(data, "vector", async () => {}))?.layers[layerName] : null;
   return layer ? range(layer.length).map((index) => layer.feature(index)) : [];
 }
 

@@ -1,7 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { openSqlDatabase } from "@/platform/system/sql-database";
 import type { PickedRegionFile, RegionFileStore } from "@/ports/region-file-store";
-import { decompressGzip } from "./decompress-gzip";
 
 /** Under the documents directory, because the system empties the cache directory when storage runs low. */
 const DIRECTORY_NAME = "regions";
@@ -59,7 +58,6 @@ export function createRegionFileStore(): RegionFileStore {
         .map(({ name, size }) => ({ name, sizeBytes: size ?? 0 })),
     deleteFile: (fileName) => getFile(fileName).delete(),
     getFreeBytes: () => Paths.availableDiskSpace,
-    decompressGzip,
     async pickFile() {
       // MBTiles has no registered media type, so any filter would hide the user's maps.
       const { result } = await File.pickFileAsync({ mimeTypes: "*/*" });

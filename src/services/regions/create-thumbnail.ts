@@ -23,7 +23,7 @@ export async function createThumbnail(
     const encoding = data && detectTileEncoding(data);
     if (!data || !encoding) continue;
 
-    const vectorTile = await verifyTile(data, region.format, directory.decompressGzip);
+    const vectorTile = await verifyTile(data, region.format, yieldIfDue);
     if (vectorTile) {
       await drawThumbnailTile(thumbnail.paths, vectorTile, frame, yieldIfDue);
     } else {

@@ -7,7 +7,7 @@ import { chooseTileSamples, getDownloadPyramid } from "@/domain/regions/download
 import type { DownloadEstimate } from "@/domain/regions/region-transfer";
 import { MAX_DOWNLOAD_TILE_COUNT } from "@/domain/regions/region-limits";
 import { countTiles, getOverviewZoom } from "@/domain/regions/tile-pyramid";
-import { type GzipDecompressor, verifyTile } from "@/domain/regions/verify-tile";
+import { verifyTile } from "@/domain/regions/verify-tile";
 import type { Clock } from "@/ports/clock";
 import { createYielder } from "@/services/scheduler/yielder";
 import type { StoredTile } from "@/storage/mbtiles-repository";
@@ -16,22 +16,17 @@ import { INTERACTIVE_POLICY, type TileClient } from "./tile-client";
 interface EstimateOptions {
   clock: Clock;
   tileClient: TileClient;
-  decompressGzip: GzipDecompressor;
   tileSourceUrl: string;
   availableBytes: number;
   signal: AbortSignal;
 }
 
 /** The most prominent place within `bounds`; of equally prominent ones, the most central. */
-async function suggestName(
-  vectorTiles: StoredTile[],
-  bounds: Bounds,
-  { clock, decompressGzip }: EstimateOptions,
-): Promise<string | null> {
+async function suggestName(vectorTiles: StoredTile[], bounds: Bounds, clock: Clock): Promise<string | null> {
   const yieldIfDue = createYielder(clock);
   let places: IndexedPlace[] = [];
   for (const { data, ...address } of vectorTiles) {
-    const tile = await verifyTile(data, "vector", decompressGzip);
+    const tile = await verifyTile(data, "vector", yieldIfDue);
     if (tile) places = places.concat(await extractPlaces(tile, address, yieldIfDue));
   }
   const center = getBoundsCenter(bounds);
@@ -43,8 +38,10 @@ async function suggestName(
 }
 
 /** Estimates the size of the visible area from a sample of its tiles. */
-export async function estimateDownload(visibleBounds: Bounds, options: EstimateOptions): Promise<DownloadEstimate> {
-  const { tileClient, tileSourceUrl, availableBytes, signal } = options;
+export async function estimateDownload(
+  visibleBounds: Bounds,
+  { clock, tileClient, tileSourceUrl, availableBytes, signal }: EstimateOptions,
+): Promise<DownloadEstimate> {
   if (!tileSourceUrl) return { status: "failed", failure: "noTileSource" };
   const source = await tileClient.fetchTileSource(tileSourceUrl, INTERACTIVE_POLICY, signal);
   const pyramid = getDownloadPyramid(visibleBounds, source);
@@ -61,7 +58,7 @@ export async function estimateDownload(visibleBounds: Bounds, options: EstimateO
   const { format, attribution, isRoutable } = source;
   const overviewZoom = getOverviewZoom(pyramid);
   const overviewTiles = samples.filter(({ zoom }) => Math.abs(zoom - overviewZoom) <= 1);
-  const suggestedName = format === "vector" ? await suggestName(overviewTiles, pyramid.bounds, options) : null;
+  const suggestedName = format === "vector" ? await suggestName(overviewTiles, pyramid.bounds, clock) : null;
   const region = { ...pyramid, format, attribution, isRoutable };
   return { status: "ready", plan: { region, tileSourceUrl, tileCount, estimatedBytes, suggestedName } };
 }

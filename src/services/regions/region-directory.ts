@@ -48,7 +48,6 @@ export function createRegionDirectory(regionFiles: RegionFileStore) {
     getSizeBytes: (regionId: string) => sum(listRegionFiles(regionId), (file) => file.sizeBytes),
     hasFile: (fileName: string) => regionFiles.listFiles().some(({ name }) => name === fileName),
     getAvailableBytes,
-    decompressGzip: regionFiles.decompressGzip,
 
     assertStorageAvailable(requiredBytes: number): void {
       const availableBytes = getAvailableBytes();

@@ -54,10 +54,9 @@ export async function createRegionService(
   { regionFiles }: { regionFiles: RegionFileStore },
 ): Promise<RegionService> {
   const { store, clock } = context;
-  const { decompressGzip } = regionFiles;
   const directory = createRegionDirectory(regionFiles);
   const catalog = createRegionCatalog(context, directory);
-  const tileClient = createTileClient(context, decompressGzip);
+  const tileClient = createTileClient(context);
   const importer = createRegionImporter(context, { regionFiles, directory, catalog });
   const downloader = createRegionDownloader(context, { tileClient, directory, catalog });
   const thumbnails = new Map<string, RegionThumbnail>();
@@ -105,8 +104,7 @@ export async function createRegionService(
       try {
         const { tileSourceUrl } = store.get(settingsAtom);
         const availableBytes = directory.getAvailableBytes();
-        const options = { clock, tileClient, decompressGzip, tileSourceUrl, availableBytes, signal };
-        return await estimateDownload(visibleBounds, options);
+        return await estimateDownload(visibleBounds, { clock, tileClient, tileSourceUrl, availableBytes, signal });
       } catch (error) {
         return { status: "failed", failure: getRegionFailure(error) };
       }

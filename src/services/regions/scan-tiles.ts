@@ -80,8 +80,7 @@ export async function scanTiles(
   while (page.length > 0) {
     for (const { data, ...address } of page) {
       assertNotAborted(signal);
-      await yieldIfDue();
-      const tile = await verifyTile(data, format, directory.decompressGzip);
+      const tile = await verifyTile(data, format, yieldIfDue);
       for (const layerName of Object.keys(tile?.layers ?? {})) layerNames.add(layerName);
       if (tile && address.zoom === indexedZoom) {
         unsavedPlaces = unsavedPlaces.concat(await extractPlaces(tile, address, yieldIfDue).catch(rejectAsDamaged));

@@ -3,8 +3,9 @@ import pLimit from "p-limit";
 import type { TileAddress } from "@/domain/regions/region";
 import { getRegionFailure, RegionError, type RegionFailure } from "@/domain/regions/region-error";
 import { EMPTY_TILE_STATUSES, getTileUrl, parseTileJson, type TileSource } from "@/domain/regions/tile-source";
-import { type GzipDecompressor, verifyTile } from "@/domain/regions/verify-tile";
+import { verifyTile } from "@/domain/regions/verify-tile";
 import type { HttpResponse } from "@/ports/network";
+import { createYielder } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
 import type { StoredTile } from "@/storage/mbtiles-repository";
 import { assertNotAborted, subscribeToAbort } from "@/utils/abort";
@@ -33,7 +34,7 @@ function rejectAsUnexpected(error: unknown): never {
 
 export type TileClient = ReturnType<typeof createTileClient>;
 
-export function createTileClient({ network, scheduler }: ServiceContext, decompressGzip: GzipDecompressor) {
+export function createTileClient({ network, scheduler, clock }: ServiceContext) {
   /** Resolves early when `signal` aborts. */
   function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
     return new Promise((resolve) => {
@@ -95,7 +96,7 @@ export function createTileClient({ network, scheduler }: ServiceContext, decompr
     async function fetchTile(address: Address): Promise<(Address & StoredTile) | null> {
       const data = await fetchBody(getTileUrl(source, address), policy, batch.signal);
       // A captive portal answers every request with status 200 and a login page.
-      if (data) await verifyTile(data, source.format, decompressGzip).catch(rejectAsUnexpected);
+      if (data) await verifyTile(data, source.format, createYielder(clock)).catch(rejectAsUnexpected);
       return data && { ...address, data };
     }
 

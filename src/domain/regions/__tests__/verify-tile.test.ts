@@ -1,15 +1,14 @@
 import { gunzipSync, gzipSync } from "node:zlib";
 import { range } from "d3-array";
-import { decompressGzip } from "@dev/regions/fake-gzip";
-import { VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
+import { createVectorTiles, VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
 import { fc } from "@test/seeded-properties";
 import { MAX_TILE_BYTES } from "../region-limits";
 import { verifyTile } from "../verify-tile";
 
 const COMPRESSED_TILE_DATA = Uint8Array.from(gzipSync(VECTOR_TILE_DATA));
 
-function verifyVectorTile(data: Uint8Array) {
-  return verifyTile(data, "vector", decompressGzip);
+function verifyVectorTile(data: Uint8Array, yieldIfDue = async () => {}) {
+  return verifyTile(data, "vector", yieldIfDue);
 }
 
 function isAcceptedByZlib(data: Uint8Array): boolean {
@@ -61,9 +60,16 @@ it("rejects a small tile that decompresses beyond the size limit", async () => {
   });
 });
 
-it("rejects a tile in two gzip streams, of which MapLibre would read only the first", async () => {
-  const data = Buffer.concat([gzipSync(VECTOR_TILE_DATA.subarray(0, 10)), gzipSync(VECTOR_TILE_DATA.subarray(10))]);
-  const decompressAllStreams = async () => gunzipSync(data);
+it("calls yieldIfDue while it decompresses a large tile", async () => {
+  const points = range(3000).map((index) => ({
+    layerName: "poi",
+    lat: 1,
+    lon: 1,
+    properties: { name: `Hut ${index}` },
+  }));
+  const yieldIfDue = jest.fn(async () => {});
 
-  await expect(verifyTile(data, "vector", decompressAllStreams)).rejects.toMatchObject({ failure: "damaged" });
+  for (const { data } of createVectorTiles(points)) await verifyVectorTile(gzipSync(data, { level: 0 }), yieldIfDue);
+
+  expect(yieldIfDue.mock.calls.length).toBeGreaterThan(3);
 });
