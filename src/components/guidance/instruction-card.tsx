@@ -55,7 +55,7 @@ function CardContent({ directions, guidance, onOpenSteps }: Props & { directions
     <Panel isPadded={false} isFloating testID="instruction-card">
       <View style={[styles.main, hasFooter && styles.aboveFooter, { backgroundColor: colors[fill] }]}>
         <DirectionsSymbol directions={directions} heading={heading} size={isCompact ? 48 : 64} color={content} />
-        <View style={styles.text}>
+        <View accessible style={styles.text}>
           {directions.kind === "offRoute" && (
             <Text role="alert" variant="control" color={content} maxFontSizeMultiplier={1.4} testID="off-route-status">
               {t(`navigation.guidance.${guidance.navState.hasJoined ? OFF_ROUTE_KEYS[rerouteState] : "notJoined"}`)}
@@ -74,7 +74,6 @@ function CardContent({ directions, guidance, onOpenSteps }: Props & { directions
           <Text
             variant={isCompact || !hasDistance ? "subtitle" : "title"}
             color={content}
-            aria-live="polite"
             numberOfLines={3}
             maxFontSizeMultiplier={1.4}
             testID="guidance-instruction"

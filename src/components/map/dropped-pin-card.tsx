@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewProps } from "react-native";
@@ -12,6 +13,7 @@ import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
 import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
 import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useOpenTab } from "@/hooks/use-open-tab";
@@ -48,6 +50,7 @@ export function DroppedPinCard({ pin, onLayout, onClose }: Props) {
   const openTab = useOpenTab();
   const { coordinateFormat } = useAtomValue(settingsAtom);
   const isNavigationSupported = useAtomValue(isNavigationSupportedAtom);
+  useAndroidBack(onClose, useIsFocused());
 
   function navigateToPin(): void {
     destinations.selectDestination({ ...pin, label: t("map.pin.title"), source: "map" });

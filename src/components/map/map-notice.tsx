@@ -4,6 +4,7 @@ import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { useVoiceOverAnnouncement } from "@/hooks/use-voice-over-announcement";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 /** One line, so that it covers little of the map. With large text, the action has a line of its own. */
 export function MapNotice({ icon, message, action, testID }: Props) {
   const { hasLargeText } = useWindowLayout();
+  useVoiceOverAnnouncement(message);
   return (
     <Panel isFloating isPadded={false} testID={testID} style={styles.notice}>
       <Icon name={icon} size={20} color="secondaryText" />

@@ -1,30 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { IconButton } from "@/components/common/icon-button";
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
+import { Touchable } from "@/components/common/touchable";
+import { TraceFigures } from "@/components/traces/trace-figures";
 import { SPACING } from "@/constants/layout";
 import type { Trace } from "@/domain/traces/trace";
-import { useFormatter } from "@/hooks/use-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
 
 export function StoredTraceCard({ trace, onChange }: { trace: Trace; onChange: () => void }) {
   const { t } = useTranslation();
   const { map } = useRuntime();
-  const { formatDistance, formatAltitude } = useFormatter();
+  const navigation = useNavigation();
   return (
     <Panel isFloating isPadded={false} testID="map-stored-trace" style={styles.card}>
-      <View style={styles.text}>
+      <Touchable
+        accessibilityHint={t("map.storedTrace.open")}
+        onPress={() => navigation.navigate("TraceDetail", { traceId: trace.id })}
+        testID="map-open-trace"
+        style={styles.text}
+      >
         <Text variant="subtitle" numberOfLines={2}>
           {trace.name}
         </Text>
-        <Text variant="caption" color="secondaryText">
-          {t("map.storedTrace.summary", {
-            distance: formatDistance(trace.distanceM, 1).text,
-            ascent: formatAltitude(trace.ascentM).text,
-          })}
-        </Text>
-      </View>
+        <TraceFigures trace={trace} />
+      </Touchable>
       <IconButton
         icon="swap-horizontal"
         label={t("map.storedTrace.change")}

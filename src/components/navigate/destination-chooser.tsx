@@ -1,14 +1,15 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { type DestinationSearch, destinationSearchAtom } from "@/atoms/destination-atoms";
 import { ListRow } from "@/components/common/list-row";
 import { Panel } from "@/components/common/panel";
-import { ProgressBar } from "@/components/common/progress-bar";
-import { Text } from "@/components/common/text";
+import { ProgressStatus } from "@/components/common/progress-status";
 import { TextField } from "@/components/common/text-field";
 import { LiveMap } from "@/components/map/live-map";
 import { MapPanel } from "@/components/map/map-panel";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ContactAddressSheet } from "./contact-address-sheet";
@@ -36,10 +37,7 @@ function SearchResults({ search, onSubmit }: { search: DestinationSearch; onSubm
       )}
       {state === "searching" && (
         <Panel>
-          <Text variant="captionStrong" color="secondaryText">
-            {t("navigation.search.searching")}
-          </Text>
-          <ProgressBar label={t("navigation.search.searching")} fraction={null} />
+          <ProgressStatus status={t("navigation.search.searching")} fraction={null} />
         </Panel>
       )}
       {matches.length > 0 && <DestinationList items={matches} testID="match" />}
@@ -52,6 +50,7 @@ export function DestinationChooser() {
   const { destinations } = useRuntime();
   const { hasLargeText } = useWindowLayout();
   const search = useAtomValue(destinationSearchAtom);
+  useAndroidBack(() => void destinations.changeSearchText(""), useIsFocused() && search.text !== "");
 
   function submitSearch(): void {
     Keyboard.dismiss();

@@ -1,5 +1,5 @@
 import { Keyboard } from "react-native";
-import { Panel } from "@/components/common/panel";
+import { ListPanel } from "@/components/common/list-panel";
 import type { Destination } from "@/domain/navigation/destination";
 import { useRuntime } from "@/hooks/use-runtime";
 import { DestinationRow } from "./destination-row";
@@ -19,7 +19,7 @@ export function DestinationList({ items, testID }: Props) {
   }
 
   return (
-    <Panel isPadded={false}>
+    <ListPanel>
       {items.map((destination, index) => (
         <DestinationRow
           key={index}
@@ -28,6 +28,6 @@ export function DestinationList({ items, testID }: Props) {
           testID={`${testID}-${index}`}
         />
       ))}
-    </Panel>
+    </ListPanel>
   );
 }

@@ -9,12 +9,12 @@ import { useRuntime } from "@/hooks/use-runtime";
 
 export function SearchFailureBanner({ failure, searchText }: { failure: SearchFailure; searchText: string }) {
   const { t } = useTranslation();
-  const { destinations, device, location } = useRuntime();
+  const { destinations, device, location, map } = useRuntime();
   const openMap = useOpenMapWithHint(t("navigation.sources.mapHint"));
   const canRequestLocation = useAtomValue(locationAccessAtom).permission === "undetermined";
 
   const retry = { label: t("common.retry"), onPress: () => void destinations.submitSearch(searchText) };
-  const pickOnMap = { label: t("navigation.openMap"), onPress: openMap };
+  const pickOnMap = map.isPressSupported ? { label: t("navigation.openMap"), onPress: openMap } : undefined;
   const openSettings = { label: t("common.openSettings"), onPress: () => void device.openAppSettings() };
   const allow = { label: t("navigation.location.allow"), onPress: () => void location.requestForegroundPermission() };
   const pickAgain = { label: t("navigation.sources.anotherContact"), onPress: () => void destinations.pickContact() };

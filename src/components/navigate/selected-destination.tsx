@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +10,6 @@ import { SPACING } from "@/constants/layout";
 import type { Destination } from "@/domain/navigation/destination";
 import { useAndroidBack } from "@/hooks/use-android-back";
 import { useGuidanceStart } from "@/hooks/use-guidance-start";
-import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSetting } from "@/hooks/use-setting";
 import { useWindowLayout } from "@/hooks/use-window-layout";
@@ -25,11 +25,10 @@ const TRAVEL_MODES = ["walk", "drive"] as const;
 function DestinationPanel({ destination }: { destination: Destination }) {
   const { t } = useTranslation();
   const { destinations, navigation } = useRuntime();
-  const isVisible = useIsScreenVisible();
   const [travelMode, setTravelMode] = useSetting("travelMode");
 
-  // Android's back button returns to the search, as the close button does.
-  useAndroidBack(() => destinations.selectDestination(null), isVisible);
+  const returnToSearch = () => destinations.selectDestination(null);
+  useAndroidBack(returnToSearch, useIsFocused());
 
   function changeTravelMode(mode: typeof travelMode): void {
     navigation.cancelStart();
@@ -46,7 +45,7 @@ function DestinationPanel({ destination }: { destination: Destination }) {
             <IconButton
               icon="close"
               label={t("navigation.destination.change")}
-              onPress={() => destinations.selectDestination(null)}
+              onPress={returnToSearch}
               testID="change-destination"
             />
           </View>

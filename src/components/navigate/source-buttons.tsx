@@ -38,13 +38,13 @@ function SourceButton({ source, icon, onPress }: SourceButtonProps) {
 /** The ways to choose a destination without typing. */
 export function SourceButtons() {
   const { t } = useTranslation();
-  const { destinations } = useRuntime();
+  const { destinations, map } = useRuntime();
   const navigation = useNavigation();
   const openMap = useOpenMapWithHint(t("navigation.sources.mapHint"));
   return (
     <View style={styles.row}>
       <SourceButton source="contact" icon="account-outline" onPress={() => void destinations.pickContact()} />
-      <SourceButton source="map" icon="map-marker-plus-outline" onPress={openMap} />
+      {map.isPressSupported && <SourceButton source="map" icon="map-marker-plus-outline" onPress={openMap} />}
       <SourceButton source="waypoints" icon="flag-outline" onPress={() => navigation.navigate("Waypoints")} />
     </View>
   );

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { hasActiveTraceAtom } from "@/atoms/dashboard-atoms";
 import { Button } from "@/components/common/button";
+import { ListPanel } from "@/components/common/list-panel";
 import { ListRow } from "@/components/common/list-row";
-import { Panel } from "@/components/common/panel";
 import { SectionLabel } from "@/components/common/section-label";
 import { TracePickerSheet } from "@/components/traces/trace-picker-sheet";
 import { useGuidanceStart } from "@/hooks/use-guidance-start";
@@ -39,7 +39,7 @@ export function TraceOptions() {
   return (
     <>
       <SectionLabel>{t("navigation.trace.section")}</SectionLabel>
-      <Panel isPadded={false}>
+      <ListPanel>
         <BackToStartRow />
         <ListRow
           icon="map-marker-path"
@@ -48,7 +48,7 @@ export function TraceOptions() {
           onPress={() => setIsPickerOpen(true)}
           testID="pick-trace"
         />
-      </Panel>
+      </ListPanel>
       {isPickerOpen && (
         <TracePickerSheet
           title={t("navigation.trace.follow")}

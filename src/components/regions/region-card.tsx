@@ -12,6 +12,7 @@ import type { Region } from "@/domain/regions/region";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useThumbnailSize } from "@/hooks/use-thumbnail-size";
 import { RegionCapability } from "./region-capability";
 import { RegionSheet } from "./region-sheet";
 import { RegionSizeText } from "./region-size-text";
@@ -22,6 +23,7 @@ export function RegionCard({ region }: { region: Region }) {
   const { regions, map } = useRuntime();
   const { formatBytes } = useRegionFormatter();
   const openTab = useOpenTab();
+  const thumbnailSize = useThumbnailSize();
   const [modal, setModal] = useState<"actions" | "rename" | "delete" | null>(null);
   const closeModal = () => setModal(null);
   const size = formatBytes(region.sizeBytes).text;
@@ -40,7 +42,7 @@ export function RegionCard({ region }: { region: Region }) {
         testID="region-row"
         style={styles.row}
       >
-        <RegionThumbnailView region={region} size={72} />
+        <RegionThumbnailView region={region} size={thumbnailSize} />
         <View style={styles.text}>
           <View>
             <Text variant="subtitle" numberOfLines={2}>

@@ -12,11 +12,15 @@ import type { Trace } from "@/domain/traces/trace";
 import { getAverageSpeedMps } from "@/domain/trip/trip";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormatter } from "@/hooks/use-formatter";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 
 const COLLAPSED_ROW_COUNT = 10;
 
 /** Four columns of figures fit the narrowest phone up to this text scale. */
 const MAX_TEXT_SCALE = 1.4;
+
+/** Fits "999.99" at the default text size. */
+const DISTANCE_COLUMN_WIDTH = 52;
 
 function getSplitSpeedMps(split: Split): number | null {
   return getAverageSpeedMps(split.distanceM, split.movingMs);
@@ -27,6 +31,8 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
   const { colors } = useAppTheme();
   const { formatAltitude, formatDistance, formatPace } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
+  const { fontScale } = useWindowLayout();
+  const distanceStyle = { width: DISTANCE_COLUMN_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE) };
 
   const hasTimes = trace.durationMs !== null;
   const paceColumns = [
@@ -56,7 +62,7 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
         style={styles.row}
         testID="split-row"
       >
-        <Text variant="control" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.distance}>
+        <Text variant="control" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE} style={distanceStyle}>
           {endDistance.value}
         </Text>
         <View style={styles.barTrack}>
@@ -87,7 +93,7 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
       <SectionLabel>{t("traces.splits.title")}</SectionLabel>
       <Panel testID="trace-splits">
         <View aria-hidden style={styles.row}>
-          <Text variant="label" color="secondaryText" maxFontSizeMultiplier={1} style={styles.distance}>
+          <Text variant="label" color="secondaryText" maxFontSizeMultiplier={1} style={distanceStyle}>
             {formatDistance(null).unit}
           </Text>
           <View style={styles.barTrack} />
@@ -115,7 +121,6 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: 22 },
-  distance: { width: 52 },
   barTrack: { flex: 1 },
   bar: { height: SPACING.gap, borderRadius: SPACING.tight },
   cell: { width: "20%", minWidth: 62, maxWidth: 80, textAlign: "right" },

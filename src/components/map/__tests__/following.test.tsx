@@ -85,6 +85,25 @@ it("removes a stored trace on request", async () => {
   expect(listFeatures("storedTrace")).toEqual([]);
 });
 
+it("gives no ascent for a stored trace without altitudes", async () => {
+  await openMap({
+    prepare: (app) => storeGeneratedTrace(app, { id: "ridge", name: "Ridge", getAltitudeM: () => null }),
+  });
+
+  await pickStoredTrace();
+
+  expect(screen.getByTestId("map-stored-trace")).toHaveTextContent("Ridge1.0 km12 min");
+});
+
+it("opens the detail of a stored trace from its card", async () => {
+  await openMap({ prepare: storeKilometreTrace });
+  await pickStoredTrace();
+
+  await pressTestId("map-open-trace");
+
+  expect(await screen.findByTestId("trace-detail")).toBeOnTheScreen();
+});
+
 it("draws the route and its destination", async () => {
   const { app, listFeatures } = await openMap();
 

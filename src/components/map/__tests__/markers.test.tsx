@@ -1,10 +1,11 @@
-import { act, screen } from "@testing-library/react-native";
 import { markedDestinationAtom } from "@/atoms/navigation-atoms";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import type { LaunchOptions } from "@dev/simulation/simulated-app";
 import { HELSINKI_START } from "@dev/simulation/walker";
+import { mockAndroidBackButton } from "@test/android-back";
 import { pressButton, pressTestId } from "@test/render-app";
+import { act, screen } from "@testing-library/react-native";
 import { openMap } from "./open-map";
 
 const PIN = offsetCoordinates(HELSINKI_START, 1100, 225);
@@ -43,6 +44,16 @@ describe("a dropped pin", () => {
     const { listFeatures } = await dropPin();
 
     await pressButton("Remove pin");
+
+    expect(listFeatures("droppedPin")).toEqual([]);
+  });
+
+  it("is removed by Android's back button", async () => {
+    const { getProps, listFeatures } = await openMap();
+    const pressBack = mockAndroidBackButton();
+    await act(() => getProps().onPress?.(PIN));
+
+    await act(pressBack);
 
     expect(listFeatures("droppedPin")).toEqual([]);
   });

@@ -1,11 +1,12 @@
-import { screen } from "@testing-library/react-native";
 import { RoutingError } from "@/domain/routing/route";
 import { CONTACT_PICK_RESULTS } from "@dev/navigation/fake-contact-picker";
 import { LIBRARY } from "@dev/navigation/sample-destinations";
 import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "@dev/traces/generate-trace";
+import { mockAndroidBackButton } from "@test/android-back";
 import { advanceTime, openTab, pressButton, pressTestId, renderApp, user } from "@test/render-app";
+import { act, screen } from "@testing-library/react-native";
 
 let app: SimulatedApp;
 
@@ -26,6 +27,24 @@ it("lists address matches with their distance", async () => {
   await pressTestId("submit-search");
 
   expect(await screen.findByTestId("match-0")).toHaveTextContent(/^Töölönlahdenkatu 4.*880 m/);
+});
+
+it("clears the search at Android's back button", async () => {
+  await openNavigate();
+  const pressBack = mockAndroidBackButton();
+  await user.paste(screen.getByTestId("destination-search"), "Kaivokatu");
+
+  await act(pressBack);
+
+  expect(screen.getByTestId("destination-search")).toHaveDisplayValue("");
+});
+
+it("does not offer the map when its renderer cannot report a press", async () => {
+  app = await launchApp({ configure: ({ adapters }) => (adapters.mapRenderer.isPressSupported = false) });
+
+  await openNavigate();
+
+  expect(screen.queryByTestId("source-map")).not.toBeOnTheScreen();
 });
 
 it("explains how to allow contacts after a refusal", async () => {
