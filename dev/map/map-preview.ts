@@ -1,22 +1,17 @@
-import { droppedPinAtom } from "@/atoms/map-atoms";
+import { droppedPinAtom, mapAssetsAtom } from "@/atoms/map-atoms";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
 import { SAMPLE_TILE_SOURCE_URL } from "@dev/regions/helsinki-region";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
+import { acquireFix } from "./acquire-fix";
 import { createBrowserMapRenderer } from "./browser-map-renderer";
 
 const KLUUVI = { lat: 60.1698, lon: 24.9472 };
 
 const recordWalk = (app: SimulatedApp) => recordHelsinkiWalk(app, 14);
 
-/** Without a fix, the map would open on the whole world and jump to the position a second later. */
-async function acquireFix(app: SimulatedApp): Promise<void> {
-  const releaseUpdates = app.runtime.location.requestUpdates("foreground");
-  await app.advanceTime(1000);
-  releaseUpdates();
-}
-
+const STANDING: Scenario = { tab: "Map", prepare: acquireFix };
 const WALK: Scenario = { tab: "Map", prepare: recordWalk };
 const WALK_WITHOUT_REGION: Scenario = {
   ...WALK,
@@ -29,9 +24,10 @@ export const mapPreview: FeaturePreview = {
   scenarios: {
     "map-position": WALK,
     "map-active-trace": { ...WALK, interactions: ["map-follow-activeTrace"] },
-    "map-no-active-trace": { tab: "Map", interactions: ["map-follow-activeTrace"] },
-    "map-trace-picker": { tab: "Map", interactions: ["map-follow-storedTrace"] },
-    "map-stored-trace": { tab: "Map", interactions: ["map-follow-storedTrace", `pick-trace-${SAMPLE_TRACE_ID}`] },
+    "map-no-active-trace": { ...STANDING, interactions: ["map-follow-activeTrace"] },
+    "map-trace-picker": { ...STANDING, interactions: ["map-follow-storedTrace"] },
+    "map-trace-picker-empty": { ...STANDING, isFreshInstall: true, interactions: ["map-follow-storedTrace"] },
+    "map-stored-trace": { ...STANDING, interactions: ["map-follow-storedTrace", `pick-trace-${SAMPLE_TRACE_ID}`] },
     "map-dropped-pin": {
       tab: "Map",
       async prepare(app) {
@@ -40,8 +36,8 @@ export const mapPreview: FeaturePreview = {
       },
       interactions: ["map-follow-activeTrace"],
     },
-    "map-layers": { tab: "Map", interactions: ["map-layers"] },
-    "map-base": { tab: "Map", isFreshInstall: true, prepare: acquireFix },
+    "map-layers": { ...STANDING, interactions: ["map-layers"] },
+    "map-base": { ...STANDING, isFreshInstall: true },
     "map-tile-source": WALK_WITHOUT_REGION,
     "map-tile-source-failing": {
       ...WALK_WITHOUT_REGION,
@@ -59,6 +55,12 @@ export const mapPreview: FeaturePreview = {
     "map-location-denied": {
       tab: "Map",
       configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "denied" }),
+    },
+    "map-setup-failed": {
+      tab: "Map",
+      async prepare({ runtime }) {
+        runtime.map.loadAssets = async () => runtime.store.set(mapAssetsAtom, "failed");
+      },
     },
   },
 };

@@ -1,9 +1,10 @@
-import { guidanceAtom } from "@/atoms/navigation-atoms";
+import { guidanceAtom, rerouteStateAtom } from "@/atoms/navigation-atoms";
 import { isDarkAt } from "@/domain/daylight/daylight";
 import { interpolateVertex } from "@/domain/navigation/line";
 import type { NavState } from "@/domain/navigation/nav-state";
 import { HOUR_MS } from "@/domain/units/durations";
 import type { Scenario } from "@dev/browser/feature-preview";
+import type { FakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
 import { LIBRARY, NATIONAL_PARK } from "./sample-destinations";
@@ -38,12 +39,12 @@ function createScenario(stages: ((app: SimulatedApp) => Promise<unknown>)[], cha
   return { tab: "Navigate", screen: { name: "Guidance" }, prepare: runStages, ...changes };
 }
 
-async function failReroute(app: SimulatedApp): Promise<void> {
+async function requestReroute(app: SimulatedApp, behaviour: FakeValhallaServer["behaviour"]): Promise<void> {
   const server = await startGuidance(app, NATIONAL_PARK);
   await app.advanceTime(60_000);
-  server.behaviour = "refuse";
+  server.behaviour = behaviour;
   await leaveRoute(app);
-  await app.advanceTime(12_000);
+  await walkUntil(app, () => app.runtime.store.get(rerouteStateAtom) !== "none");
 }
 
 async function loseSignal(app: SimulatedApp): Promise<void> {
@@ -67,6 +68,13 @@ async function joinTrace(app: SimulatedApp): Promise<void> {
   await app.advanceTime(120_000);
 }
 
+async function turnBack(app: SimulatedApp): Promise<void> {
+  const guidance = app.runtime.store.get(guidanceAtom);
+  app.walker.path =
+    guidance?.plan.vertices.filter(({ progressM }) => progressM < guidance.navState.progressM).reverse() ?? [];
+  await walkUntil(app, ({ direction }) => direction.isWrongWay);
+}
+
 async function standWithCompass(app: SimulatedApp): Promise<void> {
   await Promise.all([app.runtime.navigation.startStraightLine(LIBRARY), app.advanceTime(30_000)]);
   app.walker.path = [];
@@ -85,10 +93,12 @@ export const GUIDANCE_SCENARIOS: Record<string, Scenario> = {
   "guidance-overview": createScenario([walkTowardsTurn], { interactions: ["toggle-overview", "toggle-voice"] }),
   "guidance-minimised": createScenario([walkTowardsTurn], { screen: undefined }),
   "guidance-off-route": createScenario([walkTowardsTurn, leaveRoute], { isClockStopped: true }),
-  "guidance-reroute-failed": createScenario([failReroute]),
+  "guidance-rerouting": createScenario([(app) => requestReroute(app, "stall")], { isClockStopped: true }),
+  "guidance-reroute-failed": createScenario([(app) => requestReroute(app, "refuse")]),
   "guidance-no-fix": createScenario([walkTowardsTurn, loseSignal]),
   "guidance-arrived": createScenario([walkTowardsTurn, (app) => walkUntil(app, ({ state }) => state === "arrived")]),
   "guidance-trace": createScenario([startTrace, joinTrace]),
+  "guidance-wrong-way": createScenario([startTrace, joinTrace, turnBack]),
   "guidance-after-dark": createScenario([waitForDarkness, startTrace, joinTrace]),
   "guidance-not-joined": createScenario([startTrace, (app) => app.advanceTime(10_000)], {
     configure: ({ walker }) => (walker.position = { lat: 60.1785, lon: 24.9505 }),

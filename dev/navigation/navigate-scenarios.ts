@@ -45,6 +45,7 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
       await app.walkStraight(150, 268);
     },
   },
+  "navigate-clear-recents": { tab: "Navigate", interactions: ["clear-recents"] },
   "navigate-typing": { tab: "Navigate", interactions: [{ testId: "destination-search", text: "kai" }] },
   "navigate-matches": createSearchScenario("Mannerheimintie"),
   "navigate-searching": createSearchScenario("Kaivokatu", ({ adapters }) => (adapters.geocoder.behaviour = "stall")),
@@ -60,6 +61,13 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
   "navigate-destination": createSelectionScenario(LIBRARY),
   "navigate-location-denied": createSelectionScenario(LIBRARY, {
     configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "denied" }),
+  }),
+  "navigate-locating": createGoScenario({
+    configure({ adapters, walker }) {
+      adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true });
+      walker.hasSignal = false;
+    },
+    isClockStopped: true,
   }),
   "navigate-routing": createServerScenario("stall"),
   "navigate-no-route": createServerScenario("noRoute"),

@@ -65,6 +65,12 @@ export const tracesPreview: FeaturePreview = {
   scenarios: {
     "traces-list": { tab: "Traces" },
     "traces-many": { tab: "Traces", isFreshInstall: true, prepare: addManyTraces },
+    "traces-picker-search": {
+      tab: "Navigate",
+      isFreshInstall: true,
+      prepare: addManyTraces,
+      interactions: ["pick-trace"],
+    },
     "traces-empty": { tab: "Traces", isFreshInstall: true },
     "traces-loading": { tab: "Traces", prepare: suspendQueries },
     "traces-failed": { tab: "Traces", prepare: failQueries },
@@ -75,6 +81,7 @@ export const tracesPreview: FeaturePreview = {
     "traces-export-all": { tab: "Traces", interactions: ["export-all"] },
     "traces-detail": { tab: "Traces", screen: SAMPLE_DETAIL },
     "traces-detail-failed": { tab: "Traces", screen: SAMPLE_DETAIL, prepare: failQueries },
+    "traces-detail-deleted": { tab: "Traces", screen: SAMPLE_DETAIL, isFreshInstall: true },
     "traces-detail-long": createTraceScenario("TraceDetail", {
       ...createLongTrek(120),
       name: "Five days across the fells, from Hetta towards Kilpisjärvi",
@@ -88,5 +95,13 @@ export const tracesPreview: FeaturePreview = {
     }),
     "traces-trim": trimScenario,
     "traces-trim-confirm": { ...trimScenario, interactions: ["trim-end-earlier", "trim-trace"] },
+    "traces-trimming": {
+      tab: "Traces",
+      screen: { ...SAMPLE_DETAIL, name: "TrimTrace" },
+      async prepare({ runtime }) {
+        runtime.traces.trimTrace = (_traceId, _keptRange, options) => new Promise(() => options?.onProgress?.(40));
+      },
+      interactions: ["trim-end-earlier", "trim-trace", "dialog-confirm"],
+    },
   },
 };
