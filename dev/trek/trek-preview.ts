@@ -2,6 +2,8 @@ import type { Waypoint } from "@/domain/waypoints/waypoint";
 import { WAYPOINT_SYMBOLS } from "@/domain/waypoints/waypoint-symbols";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
+import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
+import { importFiles } from "@dev/gpx/transfer-files";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 
@@ -61,6 +63,16 @@ export const trekPreview: FeaturePreview = {
     },
     waypoints: WAYPOINT_LIST,
     "waypoints-empty": { ...WAYPOINT_LIST, isFreshInstall: true },
+    "waypoints-many": {
+      ...WAYPOINT_LIST,
+      async prepare(app) {
+        await recordShortWalk(app);
+        await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(2000)) });
+        app.runtime.gpx.dismissResult();
+      },
+      interactions: [{ testId: "waypoint-search", text: "hut 2" }],
+    },
+    "waypoints-no-match": { ...WAYPOINT_LIST, interactions: [{ testId: "waypoint-search", text: "sauna" }] },
     "waypoints-details": { ...WAYPOINT_LIST, interactions: ["waypoint-row"] },
     "waypoints-editor": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-edit"] },
     "waypoints-delete": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-delete"] },
@@ -73,6 +85,7 @@ export const trekPreview: FeaturePreview = {
         await app.advanceTime(10_000);
       },
     },
+    "heads-up-waiting": { screen: { name: "HeadsUp" }, configure: ({ walker }) => (walker.hasSignal = false) },
     "heads-up-locked": { ...HEADS_UP, interactions: ["heads-up-lock"] },
   },
 };
