@@ -20,7 +20,6 @@ export type ImportErrorCode =
   | "unreadable"
   | "empty"
   | "notGpx"
-  | "unsupportedEncoding"
   | "truncated"
   | "malformed"
   | "missingCoordinate"
@@ -48,6 +47,7 @@ export class ImportError extends Error {
 
 export function assertWithinLimit(limit: ImportLimit, value: number): void {
   const maxValue = IMPORT_LIMITS[limit];
-  if (value > maxValue)
+  if (value > maxValue) {
     throw new ImportError(limit, `${limit} must be at most ${maxValue}, received ${value}`, maxValue);
+  }
 }

@@ -43,8 +43,9 @@ export function createTimeFilter<Point extends GpxPoint>(onPoint: (point: Point)
     },
     endTrack() {
       if (previous) onPoint(previous);
-      if (current)
+      if (current) {
         onPoint(isEdgeOutlier(current.ts, previous?.ts, lastEmitted?.ts) ? { ...current, ts: null } : current);
+      }
       previous = current = lastEmitted = undefined;
     },
   };

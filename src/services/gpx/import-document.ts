@@ -23,7 +23,7 @@ export async function importDocument(
   const endedTracks: { stagedTrace: StagedTrace; track: ParsedTrack }[] = [];
   const waypoints: GpxWaypoint[] = [];
   let currentTrace = batch.startTrace();
-  let decoder: TextDecoder | undefined;
+  let decodeText: ((bytes: Uint8Array) => string) | undefined;
 
   const timeFilter = createTimeFilter((point: ParsedPoint) => currentTrace.addPoint(point));
   const reader = createGpxReader({
@@ -44,8 +44,8 @@ export async function importDocument(
   }
 
   await streamBytes(async (bytes) => {
-    decoder ??= createTextDecoder(bytes);
-    reader.write(decoder.decode(bytes, { stream: true }));
+    decodeText ??= createTextDecoder(bytes);
+    reader.write(decodeText(bytes));
     await storeParsedContent();
   });
   reader.end();

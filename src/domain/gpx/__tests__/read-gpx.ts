@@ -11,8 +11,9 @@ export function readGpx(text: string, chunkLength = Infinity) {
     onTrackEnd: (track) => tracks.push({ ...track, points: points.splice(0) }),
     onWaypoint: (waypoint) => waypoints.push(waypoint),
   });
-  for (let offset = 0; offset < text.length; offset += chunkLength)
+  for (let offset = 0; offset < text.length; offset += chunkLength) {
     reader.write(text.slice(offset, offset + chunkLength));
+  }
   reader.end();
   return { tracks, waypoints };
 }

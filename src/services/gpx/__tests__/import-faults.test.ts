@@ -64,6 +64,7 @@ describe("all or nothing", () => {
     ["truncated", LONG_FILE.slice(0, -10)],
     ["invalidLatitude", LONG_FILE.replace("</gpx>", '<wpt lat="91" lon="0"/></gpx>')],
     ["empty", ""],
+    ["malformed", LONG_FILE.replace("UTF-8", "ISO-2022-KR")],
     ["notGpx", Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
     ["nothingToImport", createGpx(createTrackElement(1))],
   ])("stores nothing from a file that fails as %s", async (code, content) => {

@@ -108,6 +108,14 @@ describe("content", () => {
     expect((await getOnlyTrace(app)).name).toBe("Pyhä");
   });
 
+  it("decodes Shift JIS", async () => {
+    const text = HIKE.replace("UTF-8", "Shift_JIS").replace("Pyhä", "\x95\x78\x8e\x6d\x8e\x52");
+
+    await importFiles(app, { "fuji.gpx": Buffer.from(text, "latin1") });
+
+    expect((await getOnlyTrace(app)).name).toBe("富士山");
+  });
+
   it("decodes characters that are split between slices", async () => {
     const note = "€".repeat(20_000);
 
