@@ -49,11 +49,12 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
   }
 
   /** A double tap must not open a second picker or share sheet, which both platforms reject. */
-  async function runUnlessBusy(work: () => Promise<void>): Promise<void> {
+  async function runUnlessBusy<Result>(work: () => Promise<Result>): Promise<Result | void> {
     if (isPickingOrExporting) return;
     isPickingOrExporting = true;
-    await work().catch(logError);
+    const result = await work().catch(logError);
     isPickingOrExporting = false;
+    return result;
   }
 
   async function importUrls(urls: string[]): Promise<void> {
@@ -67,9 +68,9 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
     await traces.registerTraces(importedTraces.map(({ id }) => id));
   }
 
-  async function pickAndImport(): Promise<void> {
-    const urls = await traceFiles.pickFiles();
-    if (urls.length > 0) await importUrls(urls);
+  async function importPickedFiles(): Promise<void> {
+    const urls = (await runUnlessBusy(traceFiles.pickFiles)) ?? [];
+    if (urls.length > 0) await importUrls(urls).catch(logError);
   }
 
   function writeExport(traceId: string | null): Promise<ExportFile | null> {
@@ -101,7 +102,7 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
   });
 
   return {
-    importPickedFiles: () => runUnlessBusy(pickAndImport),
+    importPickedFiles,
     exportTrace: (traceId) => runUnlessBusy(() => exportAndShare(traceId)),
     exportAll: () => runUnlessBusy(() => exportAndShare(null)),
     cancelTransfer: () => void activeJob?.abort(),

@@ -2,7 +2,7 @@ import { strFromU8 } from "fflate";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { transferAtom } from "@/atoms/transfer-atoms";
 import { createGpx, createTrackElement } from "@dev/gpx/sample-gpx";
-import { exportTrace, importFiles } from "@dev/gpx/transfer-files";
+import { exportTrace, importFiles, selectFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { getOnlyTrace, runMidway } from "./stored-content";
 
@@ -43,6 +43,19 @@ it("opens one share sheet after a double tap", async () => {
   const { app, traceId } = await launchWithTrace(createTrackElement(2));
 
   await Promise.all([app.runtime.gpx.exportTrace(traceId), app.runtime.gpx.exportTrace(traceId)]);
+
+  expect(app.adapters.traceFiles.sharedFiles).toHaveLength(1);
+});
+
+it("exports while the summaries of an import are still being built", async () => {
+  const { app, traceId } = await launchWithTrace(createTrackElement(2));
+  selectFiles(app, { "more.gpx": createGpx(createTrackElement(3)) });
+  await new Promise<void>((resolve) => {
+    jest.spyOn(app.runtime.traces, "registerTraces").mockImplementation(() => new Promise(() => resolve()));
+    void app.runtime.gpx.importPickedFiles();
+  });
+
+  await app.runtime.gpx.exportTrace(traceId);
 
   expect(app.adapters.traceFiles.sharedFiles).toHaveLength(1);
 });
