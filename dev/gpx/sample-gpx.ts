@@ -24,8 +24,8 @@ export function createPointElement(index: number): string {
   return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><ele>${altM.toFixed(1)}</ele><time>${time}</time></trkpt>\n`;
 }
 
-export function createTrackElement(pointCount: number, name = "Pallas to Hetta"): string {
-  const points = Array.from({ length: pointCount }, (_value, index) => createPointElement(index));
+export function createTrackElement(pointCount: number, name = "Pallas to Hetta", firstIndex = 0): string {
+  const points = Array.from({ length: pointCount }, (_value, index) => createPointElement(firstIndex + index));
   return `<trk><name>${name}</name><trkseg>\n${points.join("")}</trkseg></trk>`;
 }
 

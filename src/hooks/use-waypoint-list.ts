@@ -1,12 +1,10 @@
 import { useCallback, useState } from "react";
 import { lastKnownFixAtom } from "@/atoms/location-atoms";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
+import { MAX_LISTED_WAYPOINT_COUNT } from "@/domain/waypoints/waypoint";
 import { useLiveValue } from "./use-live-value";
 import { useRuntime } from "./use-runtime";
 import { useStoredQuery } from "./use-stored-query";
-
-/** Nobody scrolls through more rows than this. The search finds the others. */
-export const MAX_LISTED_WAYPOINT_COUNT = 500;
 
 /** Sorting at every fix would let rows swap under the user's finger. */
 const RESORT_DISTANCE_M = 50;

@@ -1,6 +1,7 @@
-import type { Trace } from "@/domain/traces/trace";
+import type { TracePoint } from "@/domain/traces/trace";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
+import { readRowPages } from "./row-pages";
 import { getWaypointValues, WAYPOINT_PLACEHOLDERS, WRITTEN_WAYPOINT_COLUMNS } from "./waypoint-repository";
 
 /** An export rounds coordinates by less than this. */
@@ -50,19 +51,20 @@ export async function discardUncommittedImport(transaction: SqlWriter): Promise<
   );
 }
 
-/** Stored traces that start as `stagedTrace` does and have as many points, or at least as many if `mayBeLonger`. */
-export function listDuplicateCandidates(
-  reader: SqlReader,
-  stagedTrace: Trace,
-  mayBeLonger: boolean,
-): Promise<Pick<Trace, "id">[]> {
-  return reader.query(
-    `SELECT id FROM traces JOIN tracePoints AS staged ON staged.traceId = ? AND staged.seq = 0
-     WHERE status IN ('complete', 'recording') AND pointCount ${mayBeLonger ? ">=" : "="} ? AND (
-       SELECT abs(lat - staged.lat) <= ${TOLERANCE_DEG} AND (staged.ts IS NULL OR ts = staged.ts) FROM tracePoints
-       WHERE traceId = traces.id AND seq >= coalesce((SELECT firstSeq FROM pendingTrims WHERE traceId = traces.id), 0)
-       ORDER BY seq LIMIT 1
-     )`,
-    [stagedTrace.id, stagedTrace.pointCount],
+/** The first point of a stored trace. */
+export interface TraceStart extends TracePoint {
+  traceId: string;
+  pointCount: number;
+}
+
+/** Passes the start of each complete trace, and of the one being recorded, to `handlePage` one page at a time. */
+export function readTraceStarts(reader: SqlReader, handlePage: (starts: TraceStart[]) => Promise<void>): Promise<void> {
+  return readRowPages(
+    reader,
+    `SELECT traces.rowid AS rowid, pointCount, tracePoints.* FROM traces JOIN tracePoints ON traceId = id AND seq = (
+       SELECT min(seq) FROM tracePoints
+       WHERE traceId = id AND seq >= coalesce((SELECT firstSeq FROM pendingTrims WHERE traceId = id), 0)
+     ) WHERE status IN ('complete', 'recording')`,
+    handlePage,
   );
 }

@@ -1,6 +1,7 @@
 import { normalizeSearchText } from "@/domain/text/search-text";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { SqlReader, SqlValue, SqlWriter } from "@/ports/sql-database";
+import { readRowPages } from "./row-pages";
 
 export const WAYPOINT_COLUMNS = [
   "id",
@@ -15,9 +16,6 @@ export const WAYPOINT_COLUMNS = [
 
 export const WRITTEN_WAYPOINT_COLUMNS = [...WAYPOINT_COLUMNS, "searchName"];
 export const WAYPOINT_PLACEHOLDERS = `(${WRITTEN_WAYPOINT_COLUMNS.map(() => "?").join()})`;
-
-/** Rows per statement. It bounds the time for which one page occupies the JS thread. */
-export const WAYPOINT_PAGE_SIZE = 500;
 
 // INSERT OR REPLACE would give the row a new rowid, which is the order of waypoints.
 const UPSERT_WAYPOINT = `
@@ -45,19 +43,8 @@ export async function countWaypoints(reader: SqlReader): Promise<number> {
 }
 
 /** Passes every waypoint to `handlePage`, in the order in which they were added, one bounded page at a time. */
-export async function readWaypoints(
-  reader: SqlReader,
-  handlePage: (waypoints: Waypoint[]) => Promise<void>,
-): Promise<void> {
-  let lastRowid: number | undefined = 0;
-  while (lastRowid !== undefined) {
-    const page: (Waypoint & { rowid: number })[] = await reader.query(
-      `SELECT rowid, ${WAYPOINT_COLUMNS.join()} FROM waypoints WHERE rowid > ? ORDER BY rowid LIMIT ${WAYPOINT_PAGE_SIZE}`,
-      [lastRowid],
-    );
-    await handlePage(page);
-    lastRowid = page[WAYPOINT_PAGE_SIZE - 1]?.rowid;
-  }
+export function readWaypoints(reader: SqlReader, handlePage: (waypoints: Waypoint[]) => Promise<void>): Promise<void> {
+  return readRowPages(reader, `SELECT rowid, ${WAYPOINT_COLUMNS.join()} FROM waypoints`, handlePage);
 }
 
 /** `nameFormat` with its `%d` replaced by the lowest number from 1 that gives a name which no waypoint has. */

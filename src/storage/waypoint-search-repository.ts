@@ -6,7 +6,8 @@ import type { Waypoint, WaypointSearch } from "@/domain/waypoints/waypoint";
 import type { SqlReader } from "@/ports/sql-database";
 import type { Database } from "./database";
 import { createNameFilter } from "./name-filter";
-import { WAYPOINT_COLUMNS, WAYPOINT_PAGE_SIZE } from "./waypoint-repository";
+import { PAGE_SIZE } from "./row-pages";
+import { WAYPOINT_COLUMNS } from "./waypoint-repository";
 
 export async function searchWaypoints(
   reader: SqlReader,
@@ -31,7 +32,7 @@ export async function searchWaypoints(
 /** Sets `searchName` in a page of the rows that were stored before that column existed. False when there were none. */
 export async function fillNextSearchNames(database: Database): Promise<boolean> {
   const rows = await database.query<Pick<Waypoint, "id" | "name">>(
-    `SELECT id, name FROM waypoints WHERE searchName IS NULL LIMIT ${WAYPOINT_PAGE_SIZE}`,
+    `SELECT id, name FROM waypoints WHERE searchName IS NULL LIMIT ${PAGE_SIZE}`,
   );
   if (rows.length === 0) return false;
   await database.runTransaction((transaction) =>

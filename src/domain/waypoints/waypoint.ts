@@ -1,5 +1,8 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
 
+/** The list is read and sorted in one slice of the JS thread. Its search finds the others. */
+export const MAX_LISTED_WAYPOINT_COUNT = 500;
+
 export interface Waypoint extends Coordinates {
   id: string;
   name: string;

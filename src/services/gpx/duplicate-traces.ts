@@ -1,8 +1,9 @@
 import { createPointFormatter } from "@/domain/gpx/gpx-writer";
-import type { Trace } from "@/domain/traces/trace";
+import type { Trace, TracePoint } from "@/domain/traces/trace";
 import type { SqlReader } from "@/ports/sql-database";
-import { listDuplicateCandidates } from "@/storage/import-repository";
+import { readTraceStarts, type TraceStart } from "@/storage/import-repository";
 import { openPointCursor } from "@/storage/trace-point-repository";
+import { findEndpoints } from "@/storage/trace-trim-repository";
 import type { Transfer } from "./transfer";
 
 /** Compares the points as exported text, so that a trace equals its own export despite rounding. */
@@ -18,17 +19,43 @@ async function isPrefixOf(reader: SqlReader, traceId: string, otherId: string, t
   return true;
 }
 
+function formatPoint(point: TracePoint): string {
+  return createPointFormatter("standard")([point]);
+}
+
+/** Keyed by the first point's exported text, so that a file of many tracks does not compare each with every trace. */
+async function indexTraceStarts(reader: SqlReader, transfer: Transfer): Promise<Map<string, TraceStart[]>> {
+  const startsByText = new Map<string, TraceStart[]>();
+  await readTraceStarts(reader, async (starts) => {
+    for (const start of starts) {
+      const text = formatPoint(start);
+      const equalStarts = startsByText.get(text);
+      if (equalStarts) equalStarts.push(start);
+      else startsByText.set(text, [start]);
+    }
+    await transfer.yieldOrAbort();
+  });
+  return startsByText;
+}
+
 /**
- * Whether a stored trace has the same points and segments as the staged `trace`, whatever its name. Nothing is recorded
- * about past imports, so a trace that has been deleted or trimmed can be imported again.
+ * Returns a function that says whether a stored trace has the same points and segments as a staged one, whatever its
+ * name. Nothing is recorded about past imports, so a trace that has been deleted or trimmed can be imported again.
  */
-export async function isDuplicateTrace(
+export function createDuplicateChecker(
   reader: SqlReader,
-  { trace, isUnfinished }: { trace: Trace; isUnfinished: boolean },
   transfer: Transfer,
-): Promise<boolean> {
-  for (const candidate of await listDuplicateCandidates(reader, trace, isUnfinished)) {
-    if (await isPrefixOf(reader, trace.id, candidate.id, transfer)) return true;
-  }
-  return false;
+): (stagedTrace: Trace, isUnfinished: boolean) => Promise<boolean> {
+  let startsByText: Map<string, TraceStart[]> | undefined;
+
+  return async ({ id, pointCount }, isUnfinished) => {
+    startsByText ??= await indexTraceStarts(reader, transfer);
+    const endpoints = await findEndpoints(reader, id);
+    const candidates = endpoints && startsByText.get(formatPoint(endpoints.firstPoint));
+    for (const candidate of candidates ?? []) {
+      const hasMatchingLength = isUnfinished ? candidate.pointCount >= pointCount : candidate.pointCount === pointCount;
+      if (hasMatchingLength && (await isPrefixOf(reader, id, candidate.traceId, transfer))) return true;
+    }
+    return false;
+  };
 }

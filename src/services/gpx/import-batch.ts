@@ -8,7 +8,7 @@ import type { ServiceContext } from "@/services/service-context";
 import type { TraceService } from "@/services/traces/trace-service";
 import { commitImport, stageWaypoints } from "@/storage/import-repository";
 import { saveTrace } from "@/storage/trace-repository";
-import { isDuplicateTrace } from "./duplicate-traces";
+import { createDuplicateChecker } from "./duplicate-traces";
 import { createStagedTrace, type StagedTrace } from "./staged-trace";
 import type { Transfer } from "./transfer";
 
@@ -28,6 +28,7 @@ export interface ImportBatch {
 
 export function createImportBatch(context: ServiceContext, traces: TraceService, transfer: Transfer): ImportBatch {
   const { database } = context;
+  const isDuplicateTrace = createDuplicateChecker(database, transfer);
   const newTraces: Trace[] = [];
   let duplicateTraceCount = 0;
   let stagedWaypointCount = 0;
@@ -39,7 +40,7 @@ export function createImportBatch(context: ServiceContext, traces: TraceService,
       const trace = await stagedTrace.finishTrace(name, details);
       if (!trace) return;
       assertWithinLimit("traceCount", newTraces.length + duplicateTraceCount + 1);
-      if (await isDuplicateTrace(database, { trace, isUnfinished: details?.isUnfinished ?? false }, transfer)) {
+      if (await isDuplicateTrace(trace, details?.isUnfinished ?? false)) {
         duplicateTraceCount += 1;
         // Purged at once, so that importing a backup again needs room for one trace rather than for all.
         await database.runTransaction((transaction) => saveTrace(transaction, { ...trace, status: "deleting" }));

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { markedDestinationAtom } from "@/atoms/navigation-atoms";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
-import { MAX_LISTED_WAYPOINT_COUNT } from "@/hooks/use-waypoint-list";
+import { MAX_LISTED_WAYPOINT_COUNT } from "@/domain/waypoints/waypoint";
 import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
 import { importFiles } from "@dev/gpx/transfer-files";
 import { launchApp } from "@dev/simulation/simulated-app";

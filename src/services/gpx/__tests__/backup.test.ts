@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from "fflate";
 import { tripAtom } from "@/atoms/trip-atoms";
-import { WAYPOINT_PAGE_SIZE } from "@/storage/waypoint-repository";
+import { PAGE_SIZE } from "@/storage/row-pages";
 import { createGpx, createPointElement, createWaypointGridElements } from "@dev/gpx/sample-gpx";
 import { exportBackup, importFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -73,7 +73,7 @@ describe("restoring on a new phone", () => {
     expect(restoredWaypoints.map(omitId)).toEqual((await listWaypoints(app)).map(omitId));
   });
 
-  it.each([WAYPOINT_PAGE_SIZE, WAYPOINT_PAGE_SIZE + 1])("restores all of %i waypoints", async (waypointCount) => {
+  it.each([PAGE_SIZE, PAGE_SIZE + 1])("restores all of %i waypoints", async (waypointCount) => {
     await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(waypointCount)) });
 
     expect(await countRows(await restoreOnNewPhone())).toMatchObject({ waypoints: waypointCount });

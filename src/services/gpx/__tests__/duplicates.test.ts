@@ -1,3 +1,5 @@
+import { range } from "d3-array";
+import { PAGE_SIZE } from "@/storage/row-pages";
 import { createGpx, createPointElement, createTrackElement, createWaypointElement } from "@dev/gpx/sample-gpx";
 import { exportTrace, importFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -30,6 +32,14 @@ it("adds nothing from a file that is imported again", async () => {
     duplicateCount: 2,
   });
   expect(await countRows(app)).toEqual(rowCounts);
+});
+
+it("recognises a trace that was stored after a whole page of others", async () => {
+  const elements = range(PAGE_SIZE).map((index) => createTrackElement(2, "Leg", index));
+  jest.spyOn(app.runtime.traces, "registerTraces").mockResolvedValue();
+  await importFiles(app, { "legs.gpx": createGpx(elements.join("")) });
+
+  expect(await countAddedTraces(createGpx(elements.at(-1) ?? ""))).toBe(0);
 });
 
 it("recognises a trace that has been renamed", async () => {

@@ -1,8 +1,8 @@
 import { type Bounds, containsPoint } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { WaypointSearch } from "@/domain/waypoints/waypoint";
+import { PAGE_SIZE } from "@/storage/row-pages";
 import { MAX_MAP_WAYPOINT_COUNT } from "@/storage/waypoint-map-repository";
-import { WAYPOINT_PAGE_SIZE } from "@/storage/waypoint-repository";
 import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
 import { importFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -90,7 +90,7 @@ describe("the search", () => {
 
   describe("among waypoints that were stored without a search name", () => {
     beforeEach(async () => {
-      await importGrid(WAYPOINT_PAGE_SIZE);
+      await importGrid(PAGE_SIZE);
       await storeWaypoint("Ylläs");
       await app.adapters.sqlDatabase.run("UPDATE waypoints SET searchName = NULL");
     });
