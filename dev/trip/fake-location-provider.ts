@@ -27,8 +27,8 @@ export function createFakeLocationProvider(device: Pick<Device, "isAppActive">):
     canRequestBackground: false,
   };
   let handleWatcherError = (_error: unknown) => {};
-  const earlyFixes: Fix[] = [];
-  let handleFix = async (fix: Fix): Promise<void> => void earlyFixes.push(fix);
+  const waitingFixes: Fix[] = [];
+  let handleFix = async (fix: Fix): Promise<void> => void waitingFixes.push(fix);
 
   const hasPermission = () => access.permission === "foreground" || access.permission === "background";
 
@@ -57,9 +57,10 @@ export function createFakeLocationProvider(device: Pick<Device, "isAppActive">):
       const isAllowed = provider.promptAnswers.background === "allow";
       provider.setAccess({ permission: isAllowed ? "background" : "foreground", canRequestBackground: false });
     },
+    getWaitingFixes: () => [...waitingFixes],
     setFixHandler(handler) {
       handleFix = handler;
-      for (const fix of earlyFixes.splice(0)) void handler(fix);
+      for (const fix of waitingFixes.splice(0)) void handler(fix);
     },
     startWatching(onError) {
       assertPermission();

@@ -12,6 +12,8 @@ export interface LocationProvider {
   requestForegroundPermission: () => Promise<void>;
   /** On Android it also asks for permission to show the notification. */
   requestBackgroundPermission: () => Promise<void>;
+  /** The fixes that have arrived before `setFixHandler`, in order of arrival. */
+  getWaitingFixes: () => Fix[];
   /**
    * Receives unvalidated fixes from both sources, including those that arrived before this call.
    * The system keeps a background process alive until the handler's promise settles.

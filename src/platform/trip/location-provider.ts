@@ -20,13 +20,17 @@ export function createLocationProvider(): LocationProvider {
   const taskProfile = isAndroid ? LocationProfile.AUTOMOTIVE_NAVIGATION : LocationProfile.FITNESS;
   const task = new LocationUpdatesHandle(TASK_NAME).withProfile(taskProfile);
   let watcher: PositionWatchHandle | null = null;
+  const waitingFixes = new Set<Fix>();
   let setFixHandler = (_handler: FixHandler) => {};
   const fixHandler = new Promise<FixHandler>((resolve) => (setFixHandler = resolve));
 
   async function deliverPosition(position: ReportedPosition): Promise<void> {
     const fix = convertPosition(position);
+    if (!fix) return;
+    waitingFixes.add(fix);
     const handleFix = await fixHandler;
-    if (fix) await handleFix(fix);
+    waitingFixes.delete(fix);
+    await handleFix(fix);
   }
 
   // `defineLocationTask` would not wait for the write, and the system may end the process when the task returns.
@@ -37,6 +41,7 @@ export function createLocationProvider(): LocationProvider {
 
   return {
     ...createLocationPermissions(),
+    getWaitingFixes: () => [...waitingFixes],
     setFixHandler,
     startWatching(onError) {
       watcher = Location.watchPosition({

@@ -5,6 +5,7 @@ import { type AcceptedFix, INITIAL_FIX_PIPELINE, processFix } from "@/domain/loc
 import { isSameAccess } from "@/domain/location/location-access";
 import type { LocationProvider } from "@/ports/location-provider";
 import type { Unsubscribe } from "@/ports/subscription";
+import { createYielder } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
 import { createEventEmitter } from "@/utils/event-emitter";
 import { logError } from "@/utils/log-error";
@@ -15,6 +16,9 @@ import { createUpdateRequests, type UpdateScope } from "./update-requests";
 /** Android's quick settings switch location on and off without any event for the app. */
 const POLL_INTERVAL_MS = 2000;
 
+/** More fixes than can arrive during an ordinary launch. */
+const MIN_BACKLOG_FIX_COUNT = 30;
+
 type RecordFix = (accepted: AcceptedFix) => Promise<unknown>;
 
 export interface LocationService {
@@ -24,6 +28,11 @@ export interface LocationService {
   canDeliverFixes: () => boolean;
   /** Each accepted fix once, in order. A batch delivers old fixes, so compare `fix.ts` with the clock. */
   subscribeToFixes: (listener: (fix: Fix) => void) => Unsubscribe;
+  /**
+   * The fixes that the system collected while no JS ran, as iOS does after it has relaunched the app in the background.
+   * Call it before `startDelivery`, which then drops them as duplicates.
+   */
+  takeBacklog: () => Promise<AcceptedFix[]>;
   /** Called once, when the trip has been restored. Until then, fixes wait in the provider. */
   startDelivery: (recordFix: RecordFix) => void;
   requestForegroundPermission: () => Promise<void>;
@@ -65,9 +74,28 @@ export async function createLocationService(
     }
   }
 
+  function filterFix(rawFix: Fix) {
+    const processed = processFix(pipeline, rawFix, readClock(clock));
+    pipeline = processed.pipeline;
+    return processed.result;
+  }
+
+  async function takeBacklog(): Promise<AcceptedFix[]> {
+    const waitingFixes = locationProvider.getWaitingFixes();
+    if (waitingFixes.length < MIN_BACKLOG_FIX_COUNT) return [];
+
+    const backlog: AcceptedFix[] = [];
+    const yieldIfDue = createYielder(clock);
+    for (const rawFix of waitingFixes) {
+      const result = filterFix(rawFix);
+      if (result.type === "accepted") backlog.push(result.accepted);
+      await yieldIfDue();
+    }
+    return backlog;
+  }
+
   async function handleFix(rawFix: Fix, recordFix: RecordFix): Promise<void> {
-    const { pipeline: nextPipeline, result } = processFix(pipeline, rawFix, readClock(clock));
-    pipeline = nextPipeline;
+    const result = filterFix(rawFix);
     let pendingWrite: Promise<unknown> | undefined;
     if (result.type === "weak") publisher.publishWeakFix(result.hAccM);
     if (result.type === "provisional") result.fixes.forEach(notifySubscribers);
@@ -89,6 +117,7 @@ export async function createLocationService(
     requestUpdates: requests.requestUpdates,
     canDeliverFixes: requests.canDeliverFixes,
     subscribeToFixes: fixes.subscribe,
+    takeBacklog,
     startDelivery(recordFix) {
       locationProvider.setFixHandler((fix) => handleFix(fix, recordFix));
       requests.applyRequests();

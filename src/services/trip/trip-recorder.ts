@@ -1,5 +1,6 @@
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { hasWriteFailedAtom, tripAtom, tripInterruptionAtom } from "@/atoms/trip-atoms";
+import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Trace } from "@/domain/traces/trace";
 import { reduceTrip, type TripEvent } from "@/domain/trip/reduce-trip";
 import { createTripSnapshot, restoreTrip } from "@/domain/trip/trip-snapshot";
@@ -9,6 +10,7 @@ import type { ServiceContext } from "@/services/service-context";
 import { findTrace } from "@/storage/trace-repository";
 import { completeOrphanedTraces, loadTripSnapshot } from "@/storage/trip-repository";
 import { logError } from "@/utils/log-error";
+import { recordBacklog } from "./record-backlog";
 import { createTripWriter } from "./trip-writer";
 
 /** Without fixes, this bounds the duration that process death can lose. */
@@ -24,10 +26,12 @@ interface TripRecorder {
 /** Owns the trip's state: restores it, reduces events into it, and keeps the atoms and the database in step with it. */
 export async function createTripRecorder(
   context: ServiceContext,
+  backlog: readonly AcceptedFix[],
   onTraceFinished: (trace: Trace) => void,
 ): Promise<TripRecorder> {
   const { store, database, clock } = context;
-  const snapshot = await loadTripSnapshot(database);
+  const storedSnapshot = await loadTripSnapshot(database);
+  const snapshot = storedSnapshot && (await recordBacklog(context, storedSnapshot, backlog));
   let state = INITIAL_TRIP_STATE;
   let committedTrace = snapshot?.trace ? await findTrace(database, snapshot.trace.id) : null;
   let lastCommitMs = clock.getMonotonicMs();

@@ -56,7 +56,7 @@ export async function createTripService(
 ): Promise<TripService> {
   const { store, clock } = context;
   const savedTraces = createEventEmitter<string>();
-  const recorder = await createTripRecorder(context, reportFinishedTrace);
+  const recorder = await createTripRecorder(context, await location.takeBacklog(), reportFinishedTrace);
   let releaseUpdates: Unsubscribe | null = null;
 
   function reportFinishedTrace(trace: Trace): void {

@@ -65,6 +65,17 @@ describe("the task", () => {
     expect(events).toEqual(["stored 1000", "returned"]);
   });
 
+  it("lists an early fix as waiting until there is a handler", async () => {
+    const provider = createProvider("ios");
+    const taskRun = runTask({ data: POSITION });
+    expect(provider.getWaitingFixes()).toMatchObject([{ ts: 1000 }]);
+
+    provider.setFixHandler(jest.fn());
+    await taskRun;
+
+    expect(provider.getWaitingFixes()).toEqual([]);
+  });
+
   it("delivers nothing for an error event", async () => {
     jest.spyOn(console, "warn").mockImplementation();
     const handleFix = jest.fn();
