@@ -2,6 +2,7 @@ import { deviceProfileAtom, isAppActiveAtom, localeAtom, uses24HourClockAtom } f
 import { getLanguage, resolveLocale } from "@/domain/settings/language";
 import { i18n } from "@/i18n";
 import type { ServiceContext } from "@/services/service-context";
+import { logError } from "@/utils/log-error";
 
 /** Keeps the device atoms and the interface language in step with the operating system. */
 export async function observeDevice({ store, device }: ServiceContext): Promise<void> {
@@ -20,5 +21,6 @@ export async function observeDevice({ store, device }: ServiceContext): Promise<
     if (isAppActive) readLocale();
     store.set(isAppActiveAtom, isAppActive);
   });
-  store.set(deviceProfileAtom, await device.getProfile());
+  const profile = await device.getProfile().catch(logError);
+  if (profile) store.set(deviceProfileAtom, profile);
 }
