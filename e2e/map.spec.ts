@@ -56,10 +56,20 @@ test("draws the bundled base with its labels on a fresh install", async ({ page 
   await expect.poll(() => listRenderedNames(page, /^base\/city$/)).toContain("Tallinn");
 });
 
-test("draws the base, the overlays and a notice while the tile source fails", async ({ page }) => {
+test("draws the base while the tile source fails", async ({ page }) => {
   await openScenario(page, "map-tile-source-failing");
 
-  await expectRendered(page, /^base\/land$/, /^activeTraceTail$/, /^position-dot$/);
+  // The base has no feature within the first view, and the drag keeps the camera from returning there.
+  await dragMap(page);
+  await locateMap(page).evaluate(({ map }: MapContainer) => void map.setZoom(9));
+
+  await expectRendered(page, /^base\/sea$/);
+});
+
+test("draws the overlays and a notice while the tile source fails", async ({ page }) => {
+  await openScenario(page, "map-tile-source-failing");
+
+  await expectRendered(page, /^activeTraceTail$/, /^position-dot$/);
   await expect(page.getByTestId("map-missing-detail")).toContainText("Map detail isn’t loading");
 });
 

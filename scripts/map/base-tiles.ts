@@ -1,48 +1,59 @@
 import { cross, range } from "d3-array";
 import { gzipSync } from "fflate";
+import type { Feature } from "geojson";
 import GeoJSONVT from "geojson-vt";
-import initSqlJs from "sql.js";
 import { fromGeojsonVt } from "vt-pbf";
 import { BASE_MAX_ZOOM } from "@/domain/map/map-assets";
-import { flipTileRow } from "@/domain/regions/tile-pyramid";
+import type { TileAddress } from "@/domain/regions/region";
+import { createMbtiles } from "@dev/regions/create-mbtiles";
+import { fillClockwiseRings } from "../region/sea/fill-rings";
+import { createClockwiseRing, type Line } from "../region/sea/line";
 import { readWorldFeatures } from "./world-features";
 
-const SCHEMA = `
-  CREATE TABLE metadata (name TEXT, value TEXT);
-  CREATE TABLE tiles (zoom_level INTEGER, tile_column INTEGER, tile_row INTEGER, tile_data BLOB);
-  CREATE UNIQUE INDEX tile_index ON tiles (zoom_level, tile_column, tile_row);`;
+const TILE_EXTENT = 4096;
+const TILE_BUFFER = 64;
+const POLYGON_FEATURE_TYPE = 3;
+
+function createTileIndex(allFeatures: Feature[], zoom: number): GeoJSONVT {
+  const features = allFeatures.filter(({ properties }) => (properties?.minZoom ?? 0) <= zoom);
+  return new GeoJSONVT({ type: "FeatureCollection", features }, { extent: TILE_EXTENT, buffer: TILE_BUFFER });
+}
+
+/** The part of a tile that is not land. The style's background is land, so that a map does not open blue. */
+function createSeaLayer(landIndex: GeoJSONVT, { zoom, x, y }: TileAddress) {
+  const [min, max] = [-TILE_BUFFER, TILE_EXTENT + TILE_BUFFER];
+  const landRings = landIndex.getTile(zoom, x, y)?.features.flatMap(({ geometry }) => geometry as Line[]) ?? [];
+  const polygons = fillClockwiseRings([createClockwiseRing([min, min, max, max]), ...landRings], 0);
+  return { features: polygons.map((geometry) => ({ type: POLYGON_FEATURE_TYPE, geometry, tags: {} })) };
+}
 
 /** The world from zoom 0 to `BASE_MAX_ZOOM`, as the bytes of an MBTiles file. */
-export async function buildBaseTiles(): Promise<Uint8Array> {
-  const layers = Object.entries(readWorldFeatures());
-  const database = new (await initSqlJs()).Database();
-  database.exec(SCHEMA);
+export function buildBaseTiles(): Promise<Uint8Array> {
+  const { land, ...otherLayers } = readWorldFeatures();
 
-  const metadata = {
+  const tiles = range(BASE_MAX_ZOOM + 1).flatMap((zoom) => {
+    const landIndex = createTileIndex(land, zoom);
+    const otherIndexes = Object.entries(otherLayers).map(([name, features]) => ({
+      name,
+      index: createTileIndex(features, zoom),
+    }));
+    return cross(range(2 ** zoom), range(2 ** zoom), (x, y) => {
+      const layers = [
+        ["sea", createSeaLayer(landIndex, { zoom, x, y })] as const,
+        ...otherIndexes.map(({ name, index }) => [name, index.getTile(zoom, x, y)] as const),
+      ].filter(([, layer]) => layer?.features.length);
+      const tileBytes = fromGeojsonVt(Object.fromEntries(layers), { version: 2 });
+      return { zoom, x, y, data: gzipSync(tileBytes, { level: 9, mtime: 0 }) };
+    });
+  });
+
+  return createMbtiles(tiles, {
     name: "Taival base",
     format: "pbf",
     minzoom: "0",
     maxzoom: String(BASE_MAX_ZOOM),
     bounds: "-180,-85.0511,180,85.0511",
     attribution: "Natural Earth, GeoNames",
-    json: JSON.stringify({ vector_layers: layers.map(([id]) => ({ id, fields: {} })) }),
-  };
-  for (const row of Object.entries(metadata)) database.run("INSERT INTO metadata VALUES (?, ?)", row);
-
-  for (const zoom of range(BASE_MAX_ZOOM + 1)) {
-    const tileIndexes = layers.map(([name, allFeatures]) => {
-      const features = allFeatures.filter(({ properties }) => (properties?.minZoom ?? 0) <= zoom);
-      return { name, index: new GeoJSONVT({ type: "FeatureCollection", features }) };
-    });
-    for (const [x, y] of cross(range(2 ** zoom), range(2 ** zoom))) {
-      const tileLayers = tileIndexes
-        .map(({ name, index }) => [name, index.getTile(zoom, x, y)] as const)
-        .filter(([, tile]) => tile?.features.length);
-      if (tileLayers.length === 0) continue;
-      const tile = fromGeojsonVt(Object.fromEntries(tileLayers), { version: 2 });
-      const tileData = gzipSync(tile, { level: 9, mtime: 0 });
-      database.run("INSERT INTO tiles VALUES (?, ?, ?, ?)", [zoom, x, flipTileRow(y, zoom), tileData]);
-    }
-  }
-  return database.export();
+    json: JSON.stringify({ vector_layers: ["sea", ...Object.keys(otherLayers)].map((id) => ({ id, fields: {} })) }),
+  });
 }

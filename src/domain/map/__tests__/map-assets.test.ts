@@ -5,6 +5,7 @@ import { VectorTile } from "@mapbox/vector-tile";
 import { cross, range } from "d3-array";
 import { gunzipSync, strFromU8, unzipSync } from "fflate";
 import { PbfReader } from "pbf";
+import type { Coordinates } from "@/domain/geo/coordinates";
 import { WAYPOINT_KINDS } from "@/domain/waypoints/waypoint-symbols";
 import { readTileData } from "@/storage/mbtiles-repository";
 import { BASE_STYLE_OPTIONS, WORLD_TILE_SOURCE } from "@dev/map/map-fixtures";
@@ -14,6 +15,7 @@ import { BASE_MAX_ZOOM, MAP_FONTS } from "../map-assets";
 import { createMapStyle } from "../style/map-style";
 import { LANDMARK_POI_TYPES, OVERNIGHT_POI_TYPES, SERVICE_POI_TYPES } from "../style/poi-types";
 
+const HELSINKI = { lat: 60.17, lon: 24.94 };
 const ASSET_DIRECTORY = path.join(__dirname, "../../../assets/map");
 const baseTiles = readFileSync(path.join(ASSET_DIRECTORY, "base.mbtiles"));
 const archive = readFileSync(path.join(ASSET_DIRECTORY, "style-resources.zip"));
@@ -24,8 +26,8 @@ const layerProperties = [...style.specification.layers, ...style.overlayLayers].
   ({ layout, paint }): Record<string, unknown> => ({ ...layout, ...paint }),
 );
 
-async function readHelsinkiTile(): Promise<VectorTile> {
-  const [x, y, zoom] = pointToTile(24.94, 60.17, BASE_MAX_ZOOM);
+async function readTileAt({ lat, lon }: Coordinates): Promise<VectorTile> {
+  const [x, y, zoom] = pointToTile(lon, lat, BASE_MAX_ZOOM);
   const data = await readTileData(await openSqlJsDatabase(baseTiles), { zoom, x, y });
   return new VectorTile(new PbfReader(gunzipSync(data ?? new Uint8Array())));
 }
@@ -39,11 +41,25 @@ it("has every base layer that the style draws", async () => {
     layer.type !== "background" && layer.source === "base" ? [layer["source-layer"]] : [],
   );
 
-  expect(Object.keys((await readHelsinkiTile()).layers).sort()).toEqual(expectedNames.sort());
+  expect(Object.keys((await readTileAt(HELSINKI)).layers).sort()).toEqual(expectedNames.sort());
+});
+
+it("fills a tile in the open ocean with sea", async () => {
+  const { sea } = (await readTileAt({ lat: -45, lon: -130 })).layers;
+
+  expect(sea?.feature(0).bbox()).toEqual([-64, -64, 4160, 4160]);
+});
+
+it("has the Caspian Sea, which is a hole in a continent that crosses the antimeridian", async () => {
+  expect((await readTileAt({ lat: 44, lon: 50 })).layers).toHaveProperty("sea");
+});
+
+it("has no sea in an inland tile", async () => {
+  expect((await readTileAt({ lat: 45, lon: 95 })).layers).not.toHaveProperty("sea");
 });
 
 it("names countries in English and Finnish", async () => {
-  const { country } = (await readHelsinkiTile()).layers;
+  const { country } = (await readTileAt(HELSINKI)).layers;
   const countries = range(country?.length ?? 0).map((index) => country?.feature(index).properties);
 
   expect(countries).toContainEqual(expect.objectContaining({ "name:en": "Estonia", "name:fi": "Viro" }));

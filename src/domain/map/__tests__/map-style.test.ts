@@ -2,6 +2,7 @@ import { validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
 import { BASE_STYLE_OPTIONS, createRegion, WORLD_TILE_SOURCE } from "@dev/map/map-fixtures";
 import { createOnlineSource, createRegionSource, type DetailSource } from "../detail-sources";
 import { NO_FEATURES } from "../overlay-features";
+import { MAP_COLORS } from "../style/map-colors";
 import { createMapStyle } from "../style/map-style";
 import { getAnchorId, OVERLAY_IDS } from "../style/overlay-layers";
 
@@ -43,10 +44,16 @@ it("has an anchor for each overlay layer, in the same order", () => {
   expectDrawingOrder(listLayerIds(VECTOR_REGION), createStyle(VECTOR_REGION).overlayLayers.map(getAnchorId));
 });
 
-it("draws the base's land at every zoom", () => {
-  const landLayer = createStyle().specification.layers.find(({ id }) => id === "base/land");
+it.each(["light", "dark"] as const)("has the colour of land in the %s theme until tiles load", (theme) => {
+  const [bottomLayer] = createMapStyle({ ...BASE_STYLE_OPTIONS, theme }).specification.layers;
 
-  expect([landLayer?.minzoom, landLayer?.maxzoom]).toEqual([0, undefined]);
+  expect(bottomLayer?.paint).toEqual({ "background-color": MAP_COLORS[theme].land });
+});
+
+it("draws the base's sea at every zoom", () => {
+  const seaLayer = createStyle().specification.layers.find(({ id }) => id === "base/sea");
+
+  expect([seaLayer?.minzoom, seaLayer?.maxzoom]).toEqual([0, undefined]);
 });
 
 it("paints land between the base and a working tile source", () => {

@@ -19,7 +19,7 @@ const CITY_MAX_ZOOM = 12;
 export function createBaseLayers(colors: MapColors, language: Language): LayerTemplate[] {
   const labelOptions = { text: getLocalizedName(language), haloColor: colors.halo };
   return [
-    createFillLayer("land", selectFeatures("land", 0), colors.land),
+    createFillLayer("sea", selectFeatures("sea", 0), colors.water),
     createLineLayer(
       "river",
       { ...selectFeatures("river", 3), maxzoom: LINE_MAX_ZOOM },

@@ -98,7 +98,8 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
       ...Object.fromEntries(detailSources.map((source) => [source.id, createSource(source)])),
     },
     layers: [
-      { id: "sea", type: "background", paint: { "background-color": colors.water } },
+      // This is all that shows until the first tiles have loaded.
+      { id: "land", type: "background", paint: { "background-color": colors.land } },
       ...assignSources(createBaseLayers(colors, language), ["base"]),
       ...vectorSources.filter(({ isAvailable }) => isAvailable).map((source) => createLandCover(source, colors)),
       ...assignSources([...createTerrainLayers(colors), ...createTransportLayers(colors)], vectorSourceIds),
