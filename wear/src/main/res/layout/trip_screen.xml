@@ -2,6 +2,15 @@
   android:layout_width="match_parent"
   android:layout_height="match_parent">
 
+  <TextClock
+    android:id="@+id/clock"
+    android:layout_width="wrap_content"
+    android:layout_height="wrap_content"
+    android:layout_gravity="center"
+    android:fontFamily="sans-serif-light"
+    android:textColor="@color/secondaryText"
+    android:textSize="32sp" />
+
   <TextView
     android:id="@+id/link_message"
     android:layout_width="match_parent"
