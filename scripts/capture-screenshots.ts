@@ -53,7 +53,7 @@ async function listScenarios(browser: Browser): Promise<string[]> {
 }
 
 /**
- * A map shows only its sea background until its tiles load. It mounts once its assets are ready, and can move to its
+ * A map shows only its background until its tiles load. It mounts once its assets are ready, and can move to its
  * final area after it was first idle, so it has to stay idle for a while.
  */
 async function waitUntilDrawn(page: Page): Promise<void> {
