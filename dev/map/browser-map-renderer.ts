@@ -3,12 +3,12 @@ import { addProtocol } from "maplibre-gl";
 import baseTilesAsset from "@/assets/map/base.mbtiles";
 import styleResourcesAsset from "@/assets/map/style-resources.zip";
 import type { MapAssets } from "@/domain/map/map-assets";
-import { decompressTile } from "@/domain/regions/tile-data";
 import type { Adapters } from "@/ports/adapters";
 import type { MapRenderer } from "@/ports/map-renderer";
 import type { Network } from "@/ports/network";
 import type { SqlReader } from "@/ports/sql-database";
 import { fetchAsset } from "@dev/browser/fetch-asset";
+import { decompressTile } from "@dev/regions/decompress-tile";
 import { openSqlJsDatabase } from "@dev/simulation/sql-js-database";
 import { BrowserMapView, NETWORK_URL_PREFIX } from "./browser-map-view";
 

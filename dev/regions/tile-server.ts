@@ -1,10 +1,11 @@
 import { strToU8 } from "fflate";
 import { listDeclaredLayerNames } from "@/domain/regions/mbtiles-metadata";
 import { ROUTING_PROFILE } from "@/domain/regions/routing-profile";
-import { decompressTile, detectTileEncoding, TILE_MEDIA_TYPES } from "@/domain/regions/tile-data";
+import { detectTileEncoding, TILE_MEDIA_TYPES } from "@/domain/regions/tile-data";
 import type { HttpResponse } from "@/ports/network";
 import { listZoomLevels, readMetadata, readTileData } from "@/storage/mbtiles-repository";
 import { openSqlJsDatabase } from "@dev/simulation/sql-js-database";
+import { decompressTile } from "./decompress-tile";
 
 export const TILE_JSON_PATH = "/tiles.json";
 const TILE_PATH_PATTERN = /^\/(\d+)\/(\d+)\/(\d+)$/;

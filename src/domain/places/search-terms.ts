@@ -2,10 +2,8 @@ import { normalizeSearchText } from "@/domain/text/search-text";
 
 /** The words of `text`, in lower case and without diacritics or punctuation. A possessive "s" stays in its word. */
 export function splitSearchTerms(text: string): string[] {
-  return normalizeSearchText(text)
-    .replace(/['’](?=s\b)/g, "")
-    .split(/[^\p{L}\p{M}\p{N}]+/u)
-    .filter(Boolean);
+  const normalizedText = normalizeSearchText(text).replace(/['’](?=s\b)/g, "");
+  return normalizedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
 /** True when each of `terms` starts a word of `name`. */

@@ -1,6 +1,5 @@
-import { gunzipSync } from "fflate";
 import { hasBytesAt } from "@/utils/bytes";
-import { GZIP_SIGNATURE, isGzip } from "@/utils/gzip";
+import { GZIP_SIGNATURE } from "@/utils/gzip";
 import type { Region } from "./region";
 
 /** The values of the `format` row in MBTiles metadata. */
@@ -33,9 +32,4 @@ export function detectTileEncoding(data: Uint8Array): TileEncoding | null {
 
 export function getRegionFormat(encoding: TileEncoding): Region["format"] {
   return encoding === "pbf" ? "vector" : "raster";
-}
-
-/** Checks neither size nor checksum, so it is only for bundled tiles and those that `verifyTile` has accepted. */
-export function decompressTile(data: Uint8Array): Uint8Array {
-  return isGzip(data) ? gunzipSync(data) : data;
 }

@@ -1,16 +1,16 @@
 import { VectorTile } from "@mapbox/vector-tile";
-import { Gunzip } from "fflate";
+import { Z_NO_FLUSH, Z_OK, Z_STREAM_END, zlibInflate, zlibInflateInit2, ZStream } from "pako";
 import { PbfReader } from "pbf";
 import { concatenateBytes } from "@/utils/bytes";
-import { createChecksum } from "@/utils/checksum";
-import { GZIP_TRAILER_BYTES, isGzip } from "@/utils/gzip";
+import { isGzip } from "@/utils/gzip";
 import type { Region } from "./region";
 import { RegionError } from "./region-error";
 import { MAX_TILE_BYTES } from "./region-limits";
 import { detectTileEncoding, getRegionFormat } from "./tile-data";
 
-const GZIP_FLAGS = { offset: 3, maxValue: 0x1f };
-const INFLATE_CHUNK_BYTES = 16_384;
+/** The largest window, 15, plus 16 for the gzip header and trailer. */
+const GZIP_WINDOW_BITS = 31;
+const OUTPUT_CHUNK_BYTES = 65_536;
 
 export function assertTileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_TILE_BYTES) {
@@ -18,30 +18,26 @@ export function assertTileSize(sizeBytes: number): void {
   }
 }
 
-/** MapLibre throws in native code on a wrong gzip checksum or flag, both of which fflate ignores. */
-async function inflateAndVerify(data: Uint8Array, yieldIfDue: () => Promise<void>): Promise<Uint8Array> {
-  const flags = data[GZIP_FLAGS.offset] ?? 0;
-  if (flags > GZIP_FLAGS.maxValue) throw new Error(`gzip flags must have no reserved bits, received ${flags}`);
+/** pako is a port of zlib, so it rejects the same data on which MapLibre would throw in native code. */
+async function inflateTile(data: Uint8Array, yieldIfDue: () => Promise<void>): Promise<Uint8Array> {
+  const stream = new ZStream();
+  stream.input = data;
+  stream.avail_in = data.length;
 
-  const trailer = new DataView(data.buffer, data.byteOffset + data.length - GZIP_TRAILER_BYTES);
-  const [expectedCrc, expectedBytes] = [trailer.getUint32(0, true), trailer.getUint32(4, true)];
+  // Limiting the output of each step, not its input, bounds the time that a highly compressed tile takes.
   const chunks: Uint8Array[] = [];
-  const checksum = createChecksum();
-  const gunzip = new Gunzip((chunk) => {
-    chunks.push(chunk);
-    checksum.addBytes(chunk);
-  });
-
-  for (let offset = 0; offset < data.length; offset += INFLATE_CHUNK_BYTES) {
-    const endOffset = offset + INFLATE_CHUNK_BYTES;
-    gunzip.push(data.subarray(offset, endOffset), endOffset >= data.length);
-    assertTileSize(checksum.getByteCount());
+  let status = zlibInflateInit2(stream, GZIP_WINDOW_BITS);
+  while (status === Z_OK) {
+    stream.output = new Uint8Array(OUTPUT_CHUNK_BYTES);
+    stream.next_out = 0;
+    stream.avail_out = OUTPUT_CHUNK_BYTES;
+    status = zlibInflate(stream, Z_NO_FLUSH);
+    chunks.push(stream.output.subarray(0, stream.next_out));
+    assertTileSize(stream.total_out);
     await yieldIfDue();
   }
-  if (checksum.finishCrc() !== expectedCrc || checksum.getByteCount() !== expectedBytes) {
-    throw new Error(`gzip data must match CRC-32 ${expectedCrc} and length ${expectedBytes}`);
-  }
-
+  if (status !== Z_STREAM_END) throw new Error(`data must be valid gzip, received status ${status} ${stream.msg}`);
+  if (stream.avail_in > 0) throw new Error(`data must be one gzip stream, received ${stream.avail_in} more bytes`);
   return concatenateBytes(chunks);
 }
 
@@ -59,7 +55,8 @@ export async function verifyTile(
   if (format === "raster") return null;
 
   try {
-    const bytes = isGzip(data) ? await inflateAndVerify(data, yieldIfDue) : data;
+    const bytes = isGzip(data) ? await inflateTile(data, yieldIfDue) : data;
+    await yieldIfDue();
     const reader = new PbfReader(bytes);
     const tile = new VectorTile(reader);
     if (reader.pos !== bytes.length) throw new Error(`layers must end at ${bytes.length}, received ${reader.pos}`);

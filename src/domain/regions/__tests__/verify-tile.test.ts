@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from "node:zlib";
 import { range } from "d3-array";
-import { createVectorTiles, VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
+import { VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
 import { fc } from "@test/seeded-properties";
 import { MAX_TILE_BYTES } from "../region-limits";
 import { verifyTile } from "../verify-tile";
@@ -60,16 +60,25 @@ it("rejects a small tile that decompresses beyond the size limit", async () => {
   });
 });
 
-it("calls yieldIfDue while it decompresses a large tile", async () => {
-  const points = range(3000).map((index) => ({
-    layerName: "poi",
-    lat: 1,
-    lon: 1,
-    properties: { name: `Hut ${index}` },
-  }));
+it("rejects a tile in two gzip streams, of which MapLibre would read only the first", async () => {
+  const data = Buffer.concat([COMPRESSED_TILE_DATA, COMPRESSED_TILE_DATA]);
+
+  await expect(verifyVectorTile(data)).rejects.toMatchObject({ failure: "damaged" });
+});
+
+it("calls yieldIfDue for each 64 kB that a small tile decompresses to", async () => {
+  const bytes = Buffer.concat(Array<Uint8Array>(20_000).fill(VECTOR_TILE_DATA));
   const yieldIfDue = jest.fn(async () => {});
 
-  for (const { data } of createVectorTiles(points)) await verifyVectorTile(gzipSync(data, { level: 0 }), yieldIfDue);
+  await verifyVectorTile(gzipSync(bytes), yieldIfDue);
 
-  expect(yieldIfDue.mock.calls.length).toBeGreaterThan(3);
+  expect(yieldIfDue.mock.calls.length).toBeGreaterThan(bytes.length / 65_536);
+});
+
+it("calls yieldIfDue for an uncompressed tile, as a download stores it", async () => {
+  const yieldIfDue = jest.fn(async () => {});
+
+  await verifyVectorTile(VECTOR_TILE_DATA, yieldIfDue);
+
+  expect(yieldIfDue).toHaveBeenCalled();
 });
