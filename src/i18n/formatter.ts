@@ -37,6 +37,7 @@ export function createFormatter({ speedUnit, courseUnit, altitudeUnit, locale, u
   const unitLabels = i18n.t("common.units", { lng: language, returnObjects: true });
   const distanceUnits = DISTANCE_UNITS[speedUnit];
   const numberFormats: Intl.NumberFormat[] = [];
+  let percentFormat: Intl.NumberFormat | undefined;
 
   function formatNumber(value: number, fractionDigits = 0): string {
     const numberFormat = (numberFormats[fractionDigits] ??= new Intl.NumberFormat(locale, {
@@ -58,6 +59,12 @@ export function createFormatter({ speedUnit, courseUnit, altitudeUnit, locale, u
     metresPerDistanceUnit: METRES_PER_UNIT[distanceUnits.long],
     metresPerAltitudeUnit: METRES_PER_UNIT[altitudeUnit],
     mpsPerSpeedUnit: MPS_PER_UNIT[speedUnit],
+
+    /** Rounded down, so that unfinished work never reads 100 %. */
+    formatPercentage: (fraction: number): string => {
+      percentFormat ??= new Intl.NumberFormat(locale, { style: "percent" });
+      return percentFormat.format(Math.floor(fraction * 100) / 100);
+    },
 
     formatSpeed: (speedMps: number | null): Measurement => {
       const value = speedMps === null ? UNAVAILABLE_VALUE : formatNumber(speedMps / MPS_PER_UNIT[speedUnit], 1);

@@ -35,8 +35,6 @@ export function createRegionFormatter({ formatNumber, formatDistance, metresPerD
     formatNumber,
     formatBytes,
     formatExtent,
-    /** Rounded down, so that unfinished work never reads 100 %. */
-    formatPercentage: (fraction: number) => i18n.t("regions.percentage", { value: Math.floor(fraction * 100) }),
     describeFailure: (failure: RegionFailure) =>
       i18n.t(`regions.failures.${failure}`, { maxSize: formatBytes(MAX_REGION_FILE_BYTES).text }),
   };

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/palette";
-import { useRegionFormatter } from "@/hooks/use-region-formatter";
+import { useFormatter } from "@/hooks/use-formatter";
 import { ProgressBar } from "./progress-bar";
 import { Text } from "./text";
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** A progress bar with what is happening and a percentage above it. */
 export function ProgressStatus({ status, statusColor, fraction, detail }: Props) {
-  const { formatPercentage } = useRegionFormatter();
+  const { formatPercentage } = useFormatter();
   return (
     <View style={styles.container}>
       <View style={styles.statusRow}>

@@ -70,3 +70,7 @@ it("follows the device's 24-hour setting over its locale", () => {
 
   expect(formatter.formatTime(new Date(2026, 8, 12, 19, 48).getTime())).toBe("19:48");
 });
+
+it("never rounds unfinished work up to 100%", () => {
+  expect(createTestFormatter().formatPercentage(0.999)).toBe("99%");
+});
