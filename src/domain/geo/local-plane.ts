@@ -16,13 +16,13 @@ export interface PlanePoint {
 /** Equirectangular projection around `origin`. It is continuous across the antimeridian. */
 export function projectToPlane(origin: Coordinates, point: Coordinates): PlanePoint {
   return {
-    x: normalizeSignedAngleDeg(point.lon - origin.lon) * METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE),
+    x: normalizeSignedAngleDeg(point.lon - origin.lon) * getMetresPerLonDegree(origin.lat),
     y: (point.lat - origin.lat) * METRES_PER_DEGREE,
   };
 }
 
 export function unprojectFromPlane(origin: Coordinates, point: PlanePoint): Coordinates {
-  const lonOffsetDeg = point.x / (METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE));
+  const lonOffsetDeg = point.x / getMetresPerLonDegree(origin.lat);
   return { lat: origin.lat + point.y / METRES_PER_DEGREE, lon: normalizeSignedAngleDeg(origin.lon + lonOffsetDeg) };
 }
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@/domain/units/durations";
 import { transliterateText } from "./display-text";
 
 /** A value in ASCII, and the suffix that follows it in small type. */
@@ -23,7 +24,7 @@ export interface UnitFormatter {
 }
 
 /** From here on the hours take two digits, and the seconds no longer fit beside the distance. */
-const MAX_DURATION_WITH_SECONDS_MS = 10 * 3_600_000;
+const MAX_DURATION_WITH_SECONDS_MS = 10 * HOUR_MS;
 
 function transliterateReadout({ value, unit }: Readout): Readout {
   return { value: transliterateText(value), unit: transliterateText(unit) };
