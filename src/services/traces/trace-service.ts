@@ -42,7 +42,10 @@ export interface TraceService {
   subscribeToChanges: (listener: () => void) => Unsubscribe;
 }
 
-export function createTraceService(context: ServiceContext, { trip }: { trip: TripService }): TraceService {
+export function createTraceService(
+  context: ServiceContext,
+  { trip }: { trip: Pick<TripService, "subscribeToSavedTraces"> },
+): TraceService {
   const { database, clock, scheduler } = context;
   const changes = createEventEmitter();
   // Summaries, trims and purges span several statements, between which a trace's points must not change.
