@@ -6,6 +6,9 @@ export const FONTS = {
   bold: "Inter_700Bold",
 };
 
+/** Text follows the system's text size up to this factor. */
+export const MAX_TEXT_SCALE = 2;
+
 export const NO_BREAK_SPACE = "\u00A0";
 
 export const TEXT_VARIANTS = {

@@ -1,13 +1,12 @@
 import { useAtomValue } from "jotai";
-import { locationAccessAtom } from "@/atoms/location-atoms";
-import { findLocationBlocker } from "@/domain/location/location-access";
+import { locationBlockerAtom } from "@/atoms/dashboard-atoms";
 import { logError } from "@/utils/log-error";
 import { useRuntime } from "./use-runtime";
 
 /** What prevents fixes, if anything does. `resolveBlocker` opens the system prompt or settings page that removes it. */
 export function useLocationBlocker() {
   const { device, location } = useRuntime();
-  const blocker = findLocationBlocker(useAtomValue(locationAccessAtom));
+  const blocker = useAtomValue(locationBlockerAtom);
   const resolvers = {
     undetermined: location.requestForegroundPermission,
     denied: device.openAppSettings,

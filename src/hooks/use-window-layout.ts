@@ -1,6 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
-import { TWO_COLUMN_MIN_WIDTH } from "@/constants/layout";
+import { SHORT_WINDOW_MAX_HEIGHT, TWO_COLUMN_MIN_WIDTH } from "@/constants/layout";
+import { MAX_TEXT_SCALE } from "@/constants/typography";
 
 const LARGE_TEXT_MIN_SCALE = 1.3;
 
@@ -11,8 +12,9 @@ export function useWindowLayout() {
   return {
     width,
     height,
-    fontScale,
+    fontScale: Math.min(fontScale, MAX_TEXT_SCALE),
     hasTwoColumns: width >= TWO_COLUMN_MIN_WIDTH,
+    isShort: height < SHORT_WINDOW_MAX_HEIGHT,
     hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
   };
 }

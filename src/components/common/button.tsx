@@ -27,6 +27,7 @@ export interface ButtonProps {
   isLarge?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
+  maxTextScale?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -40,6 +41,7 @@ export function Button({
   isLarge,
   isDisabled = false,
   isLoading = false,
+  maxTextScale,
   style,
   testID,
 }: ButtonProps) {
@@ -61,7 +63,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} color={iconColor ?? content} />}
-      <Text variant="subtitle" color={content} style={styles.label}>
+      <Text variant="subtitle" color={content} maxFontSizeMultiplier={maxTextScale} style={styles.label}>
         {label}
       </Text>
     </Touchable>

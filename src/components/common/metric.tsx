@@ -1,12 +1,12 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { SPACING } from "@/constants/layout";
-import { FONTS } from "@/constants/typography";
+import { FONTS, MAX_TEXT_SCALE } from "@/constants/typography";
 import { type Measurement, UNAVAILABLE_VALUE } from "@/i18n/formatter";
 import { Text } from "./text";
 
 /** Larger figures grow less with the system's text size, because they are already legible. */
 const SIZES = {
-  small: { fontSize: 20, unitFontSize: 13, maxScale: 2 },
+  small: { fontSize: 20, unitFontSize: 13, maxScale: MAX_TEXT_SCALE },
   medium: { fontSize: 28, unitFontSize: 13, maxScale: 1.5 },
   large: { fontSize: 42, unitFontSize: 14, maxScale: 1 },
   extraLarge: { fontSize: 56, unitFontSize: 18, maxScale: 1 },

@@ -1,8 +1,9 @@
 import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { type ReactNode, use } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SINGLE_COLUMN_MAX_WIDTH, SPACING } from "@/constants/layout";
+import { SINGLE_COLUMN_MAX_WIDTH } from "@/constants/layout";
+import { ColumnFooter, ScrollingColumn } from "./scrolling-column";
 
 interface Props {
   header: ReactNode;
@@ -32,17 +33,13 @@ export function Screen({ header, children, footer, isScrollable = true, isFullWi
         <View style={[styles.fill, !isFullWidth && styles.singleColumn]}>
           {header}
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={[styles.content, !footer && styles.contentToEdge]}
-            >
-              {children}
-            </ScrollView>
+            <ScrollingColumn footer={footer}>{children}</ScrollingColumn>
           ) : (
-            <View style={styles.fill}>{children}</View>
+            <>
+              <View style={styles.fill}>{children}</View>
+              {Boolean(footer) && <ColumnFooter>{footer}</ColumnFooter>}
+            </>
           )}
-          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -52,12 +49,4 @@ export function Screen({ header, children, footer, isScrollable = true, isFullWi
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   singleColumn: { alignSelf: "center", width: "100%", maxWidth: SINGLE_COLUMN_MAX_WIDTH },
-  content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tight },
-  contentToEdge: { paddingBottom: SPACING.gap },
-  footer: {
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.tight,
-    paddingBottom: SPACING.gap,
-  },
 });

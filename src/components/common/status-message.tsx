@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
@@ -16,9 +17,10 @@ interface Props {
 
 /** An empty, error or permission state, centred in the space that it is given. */
 export function StatusMessage({ icon, title, message, children, testID }: Props) {
+  const { isShort } = useWindowLayout();
   return (
-    <View testID={testID} style={styles.container}>
-      <IconTile icon={icon} size={72} />
+    <View testID={testID} style={[styles.container, isShort && styles.compact]}>
+      {!isShort && <IconTile icon={icon} size={72} />}
       <View style={styles.group}>
         <Text role="heading" variant="title" style={styles.centered}>
           {title}
@@ -36,6 +38,7 @@ export function StatusMessage({ icon, title, message, children, testID }: Props)
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.wide, padding: SPACING.wide },
+  compact: { gap: SPACING.screen, padding: SPACING.screen },
   group: { width: "100%", maxWidth: 320, gap: SPACING.gap },
   centered: { textAlign: "center" },
 });

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
-import { FONTS } from "@/constants/typography";
+import { FONTS, MAX_TEXT_SCALE } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
@@ -35,7 +35,7 @@ export function TextField({ label, value, onChangeText, errorText, isSearch = fa
     onChangeText(newText);
   }
 
-  const idleBorderColor = isSearch ? colors.surface : colors.secondaryText;
+  const idleBorderColor = isSearch ? colors.divider : colors.secondaryText;
   const validBorderColor = isFocused ? colors.primary : idleBorderColor;
   return (
     <View style={styles.field}>
@@ -65,7 +65,7 @@ export function TextField({ label, value, onChangeText, errorText, isSearch = fa
           selectionColor={Platform.OS === "ios" ? colors.primary : colors.primaryContainer}
           keyboardAppearance={dark ? "dark" : "light"}
           returnKeyType={isSearch ? "search" : "done"}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={[styles.input, { color: colors.text }]}
           {...inputProps}
         />

@@ -1,7 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { Keyboard } from "react-native";
 import { ModalBackground, ModalLayer } from "@/components/common/modal-layer";
 import { Text } from "@/components/common/text";
+import { mockAndroidBackButton } from "@test/android-back";
 import { renderComponent } from "./render-component";
 
 function ScreenWithModal({ isOpen = true, onDismiss }: { isOpen?: boolean; onDismiss?: () => void }) {
@@ -15,13 +16,6 @@ function ScreenWithModal({ isOpen = true, onDismiss }: { isOpen?: boolean; onDis
       )}
     </ModalBackground>
   );
-}
-
-/** Returns a function that presses the button and returns whether the app consumed the press. */
-function mockAndroidBackButton(): () => unknown {
-  jest.replaceProperty(Platform, "OS", "android");
-  const addListener = jest.spyOn(BackHandler, "addEventListener");
-  return () => addListener.mock.lastCall?.[1]({ type: "hardwareBackPress", timeStamp: 0 });
 }
 
 it("hides the screen, but not the modal, from screen readers", async () => {
