@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
@@ -12,6 +13,7 @@ export function StartupFailure({ error, onRestart }: { error: unknown; onRestart
   const cause = error instanceof UnsupportedSchemaError ? "newerData" : "storage";
   return (
     <PaperProvider theme={theme}>
+      <StatusBar style="auto" />
       <View style={[styles.fill, { backgroundColor: theme.colors.background }]}>
         <Screen header={null}>
           <FailureMessage

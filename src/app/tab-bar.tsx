@@ -32,18 +32,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View
         style={[
           styles.bar,
-          { backgroundColor: colors.surface, borderColor: colors.divider, paddingBottom: insets.bottom },
+          { backgroundColor: colors.surface, borderColor: colors.divider },
+          { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom },
         ]}
       >
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ name, icon }) => {
             const isSelected = name === selectedName;
+            const label = t(`common.tabs.${name}`);
             const color = isSelected ? "primary" : "secondaryText";
             return (
               <Touchable
                 key={name}
                 role="tab"
                 aria-selected={isSelected}
+                // The label barely grows with the text size, so iOS enlarges it on a long press.
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={label}
                 onPress={() => navigation.navigate(name)}
                 testID={`tab-${name}`}
                 style={styles.tab}
@@ -56,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   maxFontSizeMultiplier={1.15}
                   style={[styles.label, isSelected && styles.selectedLabel]}
                 >
-                  {t(`common.tabs.${name}`)}
+                  {label}
                 </Text>
               </Touchable>
             );
