@@ -25,3 +25,28 @@ for (const scenario of MAIN_SCENARIOS) {
     }
   });
 }
+
+for (const viewport of [
+  { width: 568, height: 320 },
+  { width: 667, height: 375 },
+]) {
+  test(`the main values and trip controls need no scrolling at ${viewport.width} × ${viewport.height}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+
+    await openScenario(page, "dashboard-paused", { language: "fi" });
+
+    await expect(page.getByTestId("main-panel")).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId("trip-stop")).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test("the trip controls keep to one row at 200 % text size", async ({ page }) => {
+  await openScenario(page, "dashboard-paused", { language: "fi", textScale: "2" });
+
+  const resetBox = await page.getByTestId("trip-reset").boundingBox();
+  const stopBox = await page.getByTestId("trip-stop").boundingBox();
+
+  expect(stopBox).toMatchObject({ y: resetBox?.y });
+});

@@ -8,7 +8,7 @@ interface Props {
   maxTextScale?: number;
 }
 
-function Pace({ maxTextScale }: Required<Props>) {
+function Pace({ maxTextScale }: Props) {
   const { text } = useLiveValue(measurementAtoms.pace);
   return (
     <Text variant="caption" color="secondaryText" isTabular maxFontSizeMultiplier={maxTextScale}>
@@ -18,7 +18,7 @@ function Pace({ maxTextScale }: Required<Props>) {
 }
 
 /** The pace, unless there is something more urgent to say. */
-export function SpeedCaption({ maxTextScale = 2 }: Props) {
+export function SpeedCaption({ maxTextScale }: Props) {
   const { t } = useTranslation();
   const gpsState = useLiveValue(gpsStateAtom);
   const accuracy = useLiveValue(accuracyTextAtom);
@@ -37,7 +37,8 @@ export function SpeedCaption({ maxTextScale = 2 }: Props) {
       variant="control"
       color="accent"
       maxFontSizeMultiplier={maxTextScale}
-      aria-live="polite"
+      // The accuracy of a weak fix changes every second.
+      aria-live={gpsState === "weak" ? "off" : "polite"}
       testID="speed-warning"
     >
       {warning}

@@ -8,7 +8,6 @@ import { glassesStateAtom } from "@/atoms/glasses-atoms";
 import { watchStateAtom } from "@/atoms/watch-atoms";
 import { Sheet } from "@/components/common/sheet";
 import { LoggingSettings } from "@/components/settings/logging-settings";
-import { SPACING } from "@/constants/layout";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { StatusChip } from "./status-chip";
@@ -106,5 +105,5 @@ export function StatusChips() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, paddingHorizontal: SPACING.screen },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

@@ -3,14 +3,25 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { hasActiveTraceAtom, hasTripTotalsAtom, isTripActiveAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
 import { locationAccessAtom } from "@/atoms/location-atoms";
-import { Button } from "@/components/common/button";
+import { Button, type ButtonProps } from "@/components/common/button";
 import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { SPACING } from "@/constants/layout";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { BackgroundPermissionDialog } from "./background-permission-dialog";
 
-export function TripControls() {
+/** The width of the three buttons with their icons, in Finnish at normal text size. */
+const MIN_WIDTH_WITH_ICONS = 290;
+/** Without icons, the three labels fit one row of the narrowest phone up to this scale. */
+const MAX_LABEL_SCALE = 1.5;
+
+function ControlButton({ rowWidth, icon, ...buttonProps }: ButtonProps & { rowWidth: number }) {
+  const hasIcon = rowWidth >= MIN_WIDTH_WITH_ICONS * useWindowLayout().fontScale;
+  return <Button {...buttonProps} isLarge icon={hasIcon ? icon : undefined} maxTextScale={MAX_LABEL_SCALE} />;
+}
+
+export function TripControls({ width }: { width: number }) {
   const { t } = useTranslation();
   const { trip } = useRuntime();
   const status = useLiveValue(tripStatusAtom);
@@ -28,8 +39,8 @@ export function TripControls() {
   return (
     <View style={styles.row}>
       {hasTotals && (
-        <Button
-          isLarge
+        <ControlButton
+          rowWidth={width}
           variant="secondary"
           icon="restore"
           label={t("dashboard.controls.reset")}
@@ -40,16 +51,16 @@ export function TripControls() {
       )}
       {isTripActive ? (
         <>
-          <Button
-            isLarge
+          <ControlButton
+            rowWidth={width}
             icon={pauseAction === "pause" ? "pause" : "play"}
             label={t(`dashboard.controls.${pauseAction}`)}
             onPress={() => void trip.runCommand(pauseAction)}
             style={styles.mainButton}
             testID={`trip-${pauseAction}`}
           />
-          <Button
-            isLarge
+          <ControlButton
+            rowWidth={width}
             variant="secondary"
             icon="stop"
             iconColor="error"
@@ -60,8 +71,8 @@ export function TripControls() {
           />
         </>
       ) : (
-        <Button
-          isLarge
+        <ControlButton
+          rowWidth={width}
           icon="play"
           label={t(status === "ready" ? "dashboard.controls.startTrace" : "dashboard.controls.startTrip")}
           onPress={canUpgradePermission ? () => setOpenDialog("backgroundPermission") : startTrip}

@@ -19,13 +19,19 @@ const ICONS = {
   autoPaused: "pause-circle",
   notSaved: "alert",
 } as const;
-const MAX_TEXT_SCALE = 1.3;
+const BAR_MAX_TEXT_SCALE = 1.3;
 
 function TripTotals() {
   const distance = useLiveValue(measurementAtoms.distance);
   const duration = useLiveValue(measurementAtoms.duration);
   return (
-    <Text color="onPrimary" isTabular numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.totals}>
+    <Text
+      color="onPrimary"
+      isTabular
+      numberOfLines={1}
+      maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}
+      style={styles.totals}
+    >
       {distance.text} · {duration.text}
     </Text>
   );
@@ -56,7 +62,7 @@ export function TripStatusBar() {
       ]}
     >
       <Icon name={ICONS[status]} size={18} color="onPrimary" />
-      <Text variant="control" color="onPrimary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <Text variant="control" color="onPrimary" maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}>
         {t(`dashboard.status.${status}`)}
       </Text>
       <TripTotals />

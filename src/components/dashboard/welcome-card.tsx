@@ -7,16 +7,13 @@ import { SPACING } from "@/constants/layout";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { TrailIllustration } from "./trail-illustration";
 
-/** In a lower window, the illustration would push the button out of view. */
-const ILLUSTRATION_MIN_WINDOW_HEIGHT = 500;
-
 /** The first launch. It explains the system's location prompt before it appears. */
 export function WelcomeCard({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation();
-  const { height } = useWindowLayout();
+  const { isShort } = useWindowLayout();
   return (
     <Panel isPadded={false} style={styles.card} testID="location-access-card">
-      {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && <TrailIllustration />}
+      {!isShort && <TrailIllustration />}
       <View style={styles.body}>
         <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
           {t("dashboard.access.undetermined.title")}
