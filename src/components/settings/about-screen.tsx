@@ -2,13 +2,15 @@ import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppLogo } from "@/components/common/app-logo";
+import { ListPanel } from "@/components/common/list-panel";
 import { ListRow } from "@/components/common/list-row";
-import { Panel } from "@/components/common/panel";
 import { Screen } from "@/components/common/screen";
 import { StackHeader } from "@/components/common/screen-header";
 import { SectionLabel } from "@/components/common/section-label";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
+import { useWindowLayout } from "@/hooks/use-window-layout";
+import { SectionColumns } from "./section-columns";
 
 const PRIVACY_TOPICS = [
   { topic: "local", icon: "shield-lock-outline" },
@@ -20,8 +22,9 @@ const CREDIT_TOPICS = ["mapData", "altitudeData", "software"] as const;
 
 export function AboutScreen() {
   const { t } = useTranslation();
+  const { hasTwoColumns } = useWindowLayout();
   return (
-    <Screen header={<StackHeader title={t("settings.about.title")} />}>
+    <Screen header={<StackHeader title={t("settings.about.title")} />} isFullWidth={hasTwoColumns}>
       <View style={styles.identity}>
         <AppLogo size={64} />
         <View style={styles.identityText}>
@@ -34,27 +37,37 @@ export function AboutScreen() {
           </Text>
         </View>
       </View>
-      <SectionLabel>{t("settings.about.privacy")}</SectionLabel>
-      <Panel isPadded={false}>
-        {PRIVACY_TOPICS.map(({ topic, icon }) => (
-          <ListRow
-            key={topic}
-            icon={icon}
-            title={t(`settings.about.${topic}.title`)}
-            subtitle={t(`settings.about.${topic}.text`)}
-          />
-        ))}
-      </Panel>
-      <SectionLabel>{t("settings.about.credits")}</SectionLabel>
-      <Panel isPadded={false}>
-        {CREDIT_TOPICS.map((topic) => (
-          <ListRow
-            key={topic}
-            title={t(`settings.about.${topic}.title`)}
-            subtitle={t(`settings.about.${topic}.text`)}
-          />
-        ))}
-      </Panel>
+      <SectionColumns
+        first={
+          <>
+            <SectionLabel>{t("settings.about.privacy")}</SectionLabel>
+            <ListPanel>
+              {PRIVACY_TOPICS.map(({ topic, icon }) => (
+                <ListRow
+                  key={topic}
+                  icon={icon}
+                  title={t(`settings.about.${topic}.title`)}
+                  subtitle={t(`settings.about.${topic}.text`)}
+                />
+              ))}
+            </ListPanel>
+          </>
+        }
+        second={
+          <>
+            <SectionLabel>{t("settings.about.credits")}</SectionLabel>
+            <ListPanel>
+              {CREDIT_TOPICS.map((topic) => (
+                <ListRow
+                  key={topic}
+                  title={t(`settings.about.${topic}.title`)}
+                  subtitle={t(`settings.about.${topic}.text`)}
+                />
+              ))}
+            </ListPanel>
+          </>
+        }
+      />
     </Screen>
   );
 }
