@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
 import { glassesBrightnessAtom } from "@/atoms/glasses-atoms";
-import { settingsAtom } from "@/atoms/settings-atoms";
 import { Icon } from "@/components/common/icon";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
 import { Slider } from "@/components/common/slider";
@@ -12,6 +11,7 @@ import { SPACING } from "@/constants/layout";
 import { MAX_BRIGHTNESS } from "@/domain/glasses/glasses";
 import { settingsSchema } from "@/domain/settings/settings";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useSetting } from "@/hooks/use-setting";
 
 export function BrightnessControl() {
   const { t } = useTranslation();
@@ -44,8 +44,7 @@ export function BrightnessControl() {
 
 export function LayoutControl() {
   const { t } = useTranslation();
-  const { settings } = useRuntime();
-  const { glassesLayout } = useAtomValue(settingsAtom);
+  const [layout, setLayout] = useSetting("glassesLayout");
   const isNavigationSupported = useAtomValue(isNavigationSupportedAtom);
   if (!isNavigationSupported) return null;
 
@@ -58,8 +57,8 @@ export function LayoutControl() {
       <SegmentedPicker
         label={t("glasses.layout.title")}
         options={layouts.map((value) => ({ value, label: t(`glasses.layout.${value}`) }))}
-        value={glassesLayout}
-        onChange={(layout) => void settings.updateSettings({ glassesLayout: layout })}
+        value={layout}
+        onChange={setLayout}
         testID="glasses-layout"
       />
     </View>

@@ -1,0 +1,65 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/common/icon";
+import { IconButton } from "@/components/common/icon-button";
+import { Text } from "@/components/common/text";
+import { Touchable } from "@/components/common/touchable";
+import { SpeedCaption } from "@/components/dashboard/speed-caption";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+
+const UNLOCK_PRESS_DURATION_MS = 800;
+/** Two lines fit the bar up to this scale. */
+const BAR_MAX_TEXT_SCALE = 1.3;
+
+export function LockBar() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isLocked, setIsLocked] = useState(false);
+  // Also blocks Android's back button and the back swipe on iOS.
+  usePreventRemove(isLocked, () => undefined);
+  return (
+    <View style={styles.bar}>
+      <View style={styles.caption}>
+        <SpeedCaption maxTextScale={BAR_MAX_TEXT_SCALE} />
+      </View>
+      {isLocked ? (
+        <Touchable
+          delayLongPress={UNLOCK_PRESS_DURATION_MS}
+          onLongPress={() => setIsLocked(false)}
+          accessibilityActions={[{ name: "activate" }]}
+          onAccessibilityAction={() => setIsLocked(false)}
+          testID="heads-up-unlock"
+          style={styles.unlock}
+        >
+          <Text variant="control" color="primary" maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}>
+            {t("trek.headsUp.unlock")}
+          </Text>
+          <Icon name="lock" size={24} color="primary" />
+        </Touchable>
+      ) : (
+        <>
+          <IconButton
+            icon="lock-open-variant-outline"
+            label={t("trek.headsUp.lock")}
+            onPress={() => setIsLocked(true)}
+            testID="heads-up-lock"
+          />
+          <IconButton
+            icon="close"
+            label={t("common.close")}
+            onPress={() => navigation.goBack()}
+            testID="heads-up-close"
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", alignItems: "center", height: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.tight },
+  caption: { flex: 1, paddingLeft: SPACING.screen },
+  unlock: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, paddingHorizontal: SPACING.screen },
+});
