@@ -1,10 +1,19 @@
+import { type Coordinates, offsetCoordinates } from "@/domain/geo/coordinates";
 import type { LocationAccess } from "@/domain/location/location-access";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
-import type { Walker } from "@dev/simulation/walker";
+import { HELSINKI_START, type Walker } from "@dev/simulation/walker";
 import { addHelsinkiTerrain, recordHelsinkiWalk, startHelsinkiLoop } from "./helsinki-walk";
 
+const UTSJOKI: Coordinates = { lat: 69.9078, lon: 27.0265 };
+
 const recordShortWalk = (app: SimulatedApp) => recordHelsinkiWalk(app, 8);
+
+async function fillDiskDuringWalk(app: SimulatedApp): Promise<void> {
+  await recordShortWalk(app);
+  app.adapters.sqlDatabase.setDiskFull(true);
+  await app.advanceTime(10_000);
+}
 
 function createAccessScenario(access: Partial<LocationAccess>): Scenario {
   return {
@@ -33,6 +42,15 @@ function createRecoveryScenario(downtimeMin: number): Scenario {
   };
 }
 
+function createDaylightScenario(position: Coordinates, isoTime: string): Scenario {
+  return {
+    configure({ walker, adapters: { clock } }) {
+      walker.position = position;
+      clock.shiftWallClock(Date.parse(isoTime) - clock.getTimeMs());
+    },
+  };
+}
+
 export const dashboardPreview: FeaturePreview = {
   configure({ receiver }) {
     receiver.transformFix = addHelsinkiTerrain;
@@ -55,17 +73,52 @@ export const dashboardPreview: FeaturePreview = {
       interactions: ["trip-start"],
     },
     "dashboard-foreground-only": { ...createAccessScenario({ permission: "foreground" }), prepare: recordShortWalk },
+    "dashboard-background-gap": {
+      ...createAccessScenario({ permission: "foreground" }),
+      async prepare(app) {
+        await recordShortWalk(app);
+        app.adapters.device.setAppActive(false);
+        await app.advanceTime(4 * 60_000);
+        app.adapters.device.setAppActive(true);
+      },
+    },
+    "dashboard-access-lost": {
+      async prepare(app) {
+        await recordShortWalk(app);
+        app.adapters.locationProvider.setAccess({ areServicesEnabled: false });
+        await app.advanceTime(15_000);
+      },
+    },
     "dashboard-recovered-running": createRecoveryScenario(3),
     "dashboard-recovered-paused": createRecoveryScenario(20),
     "dashboard-reset": { prepare: recordShortWalk, interactions: ["trip-reset"] },
     "dashboard-short-trace": { isClockStopped: true, interactions: ["trip-start", "trip-stop"] },
     "dashboard-logging": { interactions: ["logging-chip"] },
-    "dashboard-disk-full": {
+    "dashboard-logging-off": { settings: { loggingEnabled: false } },
+    "dashboard-reset-not-logging": {
+      settings: { loggingEnabled: false },
+      prepare: recordShortWalk,
+      interactions: ["trip-reset"],
+    },
+    "dashboard-large-values": {
+      settings: {
+        speedUnit: "mph",
+        altitudeUnit: "ft",
+        courseUnit: "compassPoints",
+        coordinateFormat: "degreesMinutesSeconds",
+      },
+      configure: ({ receiver }) => (receiver.transformFix = (fix) => ({ ...fix, altM: 4810 })),
       async prepare(app) {
-        await recordShortWalk(app);
-        app.adapters.sqlDatabase.setDiskFull(true);
-        await app.advanceTime(10_000);
+        app.walker.speedMps = 50;
+        app.walker.path = [offsetCoordinates(app.walker.position, 500_000, 292)];
+        await app.runtime.trip.runCommand("start");
+        await app.advanceTime(8 * 60_000);
       },
     },
+    "dashboard-night": createDaylightScenario(HELSINKI_START, "2026-09-12T22:30+03:00"),
+    "dashboard-midnight-sun": createDaylightScenario(UTSJOKI, "2027-06-21T12:00+03:00"),
+    "dashboard-polar-night": createDaylightScenario(UTSJOKI, "2026-12-21T12:00+02:00"),
+    "dashboard-disk-full": { prepare: fillDiskDuringWalk },
+    "dashboard-disk-full-status-bar": { prepare: fillDiskDuringWalk, tab: "Devices" },
   },
 };

@@ -76,6 +76,7 @@ export const glassesPreview: FeaturePreview = {
 
     "glasses-connected": { ...createTripScenario(), isClockStopped: false },
     "glasses-low-battery": createScenario((_app, { emulator }) => emulator.setBatteryPercent(12)),
+    "glasses-forget": { tab: "Devices", interactions: ["glasses-forget"] },
     "glasses-bluetooth-off": createScenario((_app, transport) => transport.setBluetoothState("off")),
     "glasses-reconnecting": createScenario((_app, transport) => transport.setInRange(false), 7000),
     "glasses-powered-off": createScenario((_app, transport) => transport.setInRange(false), 200_000),

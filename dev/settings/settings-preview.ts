@@ -1,6 +1,16 @@
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
+import { type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 
 const SETTINGS: Scenario = { screen: { name: "Settings" } };
+
+function createServerTestScenario(behaviour: FakeValhallaServer["behaviour"]): Scenario {
+  return {
+    ...SETTINGS,
+    isClockStopped: true,
+    configure: ({ adapters }) => (startFakeValhallaServer(adapters.network).behaviour = behaviour),
+    interactions: ["router-url", "server-test"],
+  };
+}
 
 export const settingsPreview: FeaturePreview = {
   scenarios: {
@@ -11,11 +21,10 @@ export const settingsPreview: FeaturePreview = {
       ...SETTINGS,
       interactions: ["tile-source-url", { testId: "server-address", text: "my map server" }],
     },
-    "settings-server-unreachable": {
-      ...SETTINGS,
-      configure: ({ adapters }) => adapters.network.setOnline(false),
-      interactions: ["router-url", { testId: "server-address", text: "router.test" }, "server-test"],
-    },
+    "settings-server-testing": createServerTestScenario("stall"),
+    "settings-server-working": createServerTestScenario("ok"),
+    "settings-server-unreachable": createServerTestScenario("refuse"),
+    "settings-server-unexpected-reply": createServerTestScenario("invalidReply"),
     "settings-about": { screen: { name: "About" } },
   },
 };
