@@ -1,19 +1,27 @@
-import { useAtomValue } from "jotai";
+import { atom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { languageAtom } from "@/atoms/device-atoms";
-import { guidancePlanAtom } from "@/atoms/navigation-atoms";
+import { guidanceAtom, guidancePlanAtom } from "@/atoms/navigation-atoms";
 import type { Directions } from "@/domain/navigation/directions";
 import { formatCorrectiveTurn } from "@/i18n/directions-formatter";
 import type { ArrowHeading } from "./use-arrow-heading";
 import { useFormatter } from "./use-formatter";
+import { useLiveValue } from "./use-live-value";
 
-/** The headline is a distance wherever there is one. A corrective turn is worded to agree with `heading`. */
+const isWrongWayAtom = atom((get) => get(guidanceAtom)?.navState.direction.isWrongWay ?? false);
+
+/** The headline is the distance to go, or else what has happened. A corrective turn is worded to agree with `heading`. */
 export function useDirectionsText(directions: Directions, heading: ArrowHeading | null) {
   const { t } = useTranslation();
   const { formatRoundedDistance } = useFormatter();
   const language = useAtomValue(languageAtom);
   const plan = useAtomValue(guidancePlanAtom);
+  const isWrongWay = useLiveValue(isWrongWayAtom);
 
+  // A distance above "Turn around" would read as the distance to that turn.
+  if (directions.kind === "alongLine" && isWrongWay) {
+    return { headline: t("navigation.guidance.wrongWay"), instruction: t("navigation.guidance.turnAround") };
+  }
   switch (directions.kind) {
     case "arrived":
       return { headline: t("navigation.arrived"), instruction: plan?.destination.label ?? "" };

@@ -14,10 +14,11 @@ interface Props {
   children?: ReactNode;
   /** The height at the bottom that another view or the system covers. */
   bottomInset: number;
+  hasArrived: boolean;
 }
 
-/** The map with its floating controls. */
-export function GuidanceMapArea({ children, bottomInset }: Props) {
+/** The map with its floating controls. After arrival, it shows the whole route. */
+export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -27,7 +28,10 @@ export function GuidanceMapArea({ children, bottomInset }: Props) {
   return (
     <View style={styles.area}>
       <View style={StyleSheet.absoluteFill}>
-        <GuidanceMap camera={isOverview ? "overview" : "courseUp"} insets={{ top: topInset, bottom: bottomInset }} />
+        <GuidanceMap
+          camera={isOverview || hasArrived ? "overview" : "courseUp"}
+          insets={{ top: topInset, bottom: bottomInset }}
+        />
       </View>
       <View
         onLayout={onLayout}
@@ -45,21 +49,25 @@ export function GuidanceMapArea({ children, bottomInset }: Props) {
             testID="minimise-guidance"
           />
         </View>
-        <IconButton
-          icon={isOverview ? "navigation" : "map-marker-path"}
-          label={t(isOverview ? "navigation.guidance.recentre" : "navigation.guidance.overview")}
-          isFloating
-          onPress={() => setIsOverview(!isOverview)}
-          testID="toggle-overview"
-        />
-        <IconButton
-          icon={isVoiceEnabled ? "volume-high" : "volume-off"}
-          color={isVoiceEnabled ? "text" : "error"}
-          label={t(isVoiceEnabled ? "navigation.guidance.mute" : "navigation.guidance.unmute")}
-          isFloating
-          onPress={() => setIsVoiceEnabled(!isVoiceEnabled)}
-          testID="toggle-voice"
-        />
+        {!hasArrived && (
+          <>
+            <IconButton
+              icon={isOverview ? "navigation" : "map-marker-path"}
+              label={t(isOverview ? "navigation.guidance.recentre" : "navigation.guidance.overview")}
+              isFloating
+              onPress={() => setIsOverview(!isOverview)}
+              testID="toggle-overview"
+            />
+            <IconButton
+              icon={isVoiceEnabled ? "volume-high" : "volume-off"}
+              color={isVoiceEnabled ? "text" : "error"}
+              label={t(isVoiceEnabled ? "navigation.guidance.mute" : "navigation.guidance.unmute")}
+              isFloating
+              onPress={() => setIsVoiceEnabled(!isVoiceEnabled)}
+              testID="toggle-voice"
+            />
+          </>
+        )}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
+import { atom, useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -22,6 +22,13 @@ import { StepList } from "./step-list";
 
 const TALL_COLUMN_MIN_HEIGHT = 700;
 
+const hasArrivedAtom = atom((get) => get(directionsAtom)?.kind === "arrived");
+
+interface LayoutProps {
+  hasArrived: boolean;
+  onOpenSteps: () => void;
+}
+
 function LargeArrow() {
   const directions = useLiveValue(directionsAtom);
   return (
@@ -31,13 +38,13 @@ function LargeArrow() {
   );
 }
 
-function StackedLayout({ onOpenSteps }: { onOpenSteps: () => void }) {
+function StackedLayout({ hasArrived, onOpenSteps }: LayoutProps) {
   const insets = useSafeAreaInsets();
   // With large text, the banner would cover what the card leaves of the map.
   const isBannerOnMap = !useWindowLayout().hasLargeText;
   return (
     <>
-      <GuidanceMapArea bottomInset={RADIUS}>
+      <GuidanceMapArea hasArrived={hasArrived} bottomInset={RADIUS}>
         <InstructionCard onOpenSteps={onOpenSteps} />
         {isBannerOnMap && <LocationBanner />}
       </GuidanceMapArea>
@@ -51,7 +58,7 @@ function StackedLayout({ onOpenSteps }: { onOpenSteps: () => void }) {
   );
 }
 
-function SideBySideLayout({ steps, onOpenSteps }: { steps: Step[] | null; onOpenSteps: () => void }) {
+function SideBySideLayout({ steps, hasArrived, onOpenSteps }: LayoutProps & { steps: Step[] | null }) {
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowLayout();
   const isTall = height / fontScale >= TALL_COLUMN_MIN_HEIGHT;
@@ -79,7 +86,7 @@ function SideBySideLayout({ steps, onOpenSteps }: { steps: Step[] | null; onOpen
           </ScrollView>
         )}
       </View>
-      <GuidanceMapArea bottomInset={insets.bottom}>
+      <GuidanceMapArea hasArrived={hasArrived} bottomInset={insets.bottom}>
         <LocationBanner />
       </GuidanceMapArea>
     </View>
@@ -92,6 +99,7 @@ export function GuidanceScreen() {
   const openTab = useOpenTab();
   const isFocused = useIsFocused();
   const plan = useAtomValue(guidancePlanAtom);
+  const hasArrived = useLiveValue(hasArrivedAtom);
   const [areStepsOpen, setAreStepsOpen] = useState(false);
   useKeepScreenAwake();
 
@@ -100,14 +108,14 @@ export function GuidanceScreen() {
     if (shouldClose) openTab("Dashboard");
   }, [shouldClose, openTab]);
 
-  const steps = plan?.kind === "route" ? plan.steps : null;
+  const steps = plan?.kind === "route" && !hasArrived ? plan.steps : null;
   const openSteps = () => setAreStepsOpen(true);
   return (
     <View style={styles.fill} testID="guidance-screen">
       {hasTwoColumns || width > height ? (
-        <SideBySideLayout steps={steps} onOpenSteps={openSteps} />
+        <SideBySideLayout steps={steps} hasArrived={hasArrived} onOpenSteps={openSteps} />
       ) : (
-        <StackedLayout onOpenSteps={openSteps} />
+        <StackedLayout hasArrived={hasArrived} onOpenSteps={openSteps} />
       )}
       {areStepsOpen && steps && (
         <Sheet title={t("navigation.guidance.steps")} isScrollable={false} onClose={() => setAreStepsOpen(false)}>

@@ -28,11 +28,15 @@ const TONES = {
 
 const OFF_ROUTE_KEYS = { none: "offRoute", routing: "rerouting", failed: "rerouteFailed" } as const;
 
-function getTone({ kind }: Directions, { navState }: Guidance, isDark: boolean) {
+function isWrongWay({ kind }: Directions, { navState }: Guidance): boolean {
+  return kind === "alongLine" && navState.direction.isWrongWay;
+}
+
+function getTone(directions: Directions, guidance: Guidance, isDark: boolean) {
   const alertTone = isDark ? TONES.darkAlert : TONES.alert;
-  if (kind === "noFix") return TONES.waiting;
-  if (kind === "offRoute") return navState.hasJoined ? alertTone : TONES.waiting;
-  return kind === "alongLine" && navState.direction.isWrongWay ? alertTone : TONES.normal;
+  if (directions.kind === "noFix") return TONES.waiting;
+  if (directions.kind === "offRoute") return guidance.navState.hasJoined ? alertTone : TONES.waiting;
+  return isWrongWay(directions, guidance) ? alertTone : TONES.normal;
 }
 
 interface Props {
@@ -49,7 +53,7 @@ function CardContent({ directions, guidance, onOpenSteps }: Props & { directions
   const { headline, instruction } = useDirectionsText(directions, heading);
   const { fill, content } = getTone(directions, guidance, dark);
 
-  const hasDistance = directions.kind !== "arrived" && directions.kind !== "noFix";
+  const hasDistance = directions.kind !== "arrived" && directions.kind !== "noFix" && !isWrongWay(directions, guidance);
   const hasFooter = directions.kind !== "arrived" && (heading !== null || guidance.plan.kind === "route");
   return (
     <Panel isPadded={false} isFloating testID="instruction-card">

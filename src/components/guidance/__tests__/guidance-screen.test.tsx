@@ -1,11 +1,12 @@
 import { formatterAtom, settingsAtom } from "@/atoms/settings-atoms";
+import { getDistanceM } from "@/domain/geo/coordinates";
 import { HOUR_MS } from "@/domain/units/durations";
 import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { advanceTime, pressButton, pressTestId, renderApp } from "@test/render-app";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 let app: SimulatedApp;
 
@@ -71,6 +72,12 @@ describe("100 m along a 600 m route", () => {
     expect(screen.queryByTestId("guidance-bar")).not.toBeOnTheScreen();
   });
 
+  it("says to turn around, without a distance, after a walk back along the route", async () => {
+    await act(() => app.walkStraight(70, 180));
+
+    expect(screen.getByTestId("instruction-card")).toHaveTextContent(/^Wrong wayTurn around/);
+  });
+
   it("replaces the turn when the fix is lost", async () => {
     app.walker.hasSignal = false;
 
@@ -80,13 +87,22 @@ describe("100 m along a 600 m route", () => {
   });
 });
 
-it("names the destination on arrival", async () => {
-  await startGuidance(app);
-  await app.advanceTime(430_000);
+describe("on arrival", () => {
+  beforeEach(async () => {
+    await startGuidance(app);
+    await app.advanceTime(430_000);
+    await openGuidance();
+  });
 
-  await openGuidance();
+  it("names the destination", () => {
+    expect(screen.getByTestId("instruction-card")).toHaveTextContent("You have arrivedKirkkokatu 18");
+  });
 
-  expect(screen.getByTestId("instruction-card")).toHaveTextContent("You have arrivedKirkkokatu 18");
+  it("centres the whole route", () => {
+    const { camera } = app.adapters.mapRenderer.getProps();
+
+    expect(camera && getDistanceM(camera.center, toCoordinates([100, 200]))).toBeLessThan(1);
+  });
 });
 
 it("shows the route's hardest grade", async () => {
