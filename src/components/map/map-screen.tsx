@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { droppedPinAtom, followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
+import { droppedPinAtom, followStateAtom, mapAssetsAtom, shownTraceAtom } from "@/atoms/map-atoms";
 import { DownloadAreaDialog } from "@/components/regions/download-area-dialog";
 import { TracePickerSheet } from "@/components/traces/trace-picker-sheet";
 import { SPACING } from "@/constants/layout";
@@ -31,6 +31,7 @@ export function MapScreen() {
   const insets = useSafeAreaInsets();
   const [{ mode, suspension }, dispatchFollowEvent] = useAtom(followStateAtom);
   const shownTrace = useAtomValue(shownTraceAtom);
+  const hasMapFailed = useAtomValue(mapAssetsAtom) === "failed";
   const [pin, setPin] = useAtom(droppedPinAtom);
   const [modal, setModal] = useState<Modal | null>(null);
   const [hasViewport, setHasViewport] = useState(false);
@@ -74,13 +75,15 @@ export function MapScreen() {
   return (
     <View testID="map-screen" style={styles.screen}>
       <BrowsableMap onViewportChange={handleViewportChange}>{renderCard()}</BrowsableMap>
-      <MapControls
-        mode={mode}
-        isSuspended={suspension !== null}
-        onSelectMode={selectMode}
-        onResume={() => dispatchFollowEvent({ type: "resume", zoom: viewportRef.current?.zoom ?? POSITION_ZOOM })}
-        onOpenLayers={() => setModal({ name: "layers" })}
-      />
+      {!hasMapFailed && (
+        <MapControls
+          mode={mode}
+          isSuspended={suspension !== null}
+          onSelectMode={selectMode}
+          onResume={() => dispatchFollowEvent({ type: "resume", zoom: viewportRef.current?.zoom ?? POSITION_ZOOM })}
+          onOpenLayers={() => setModal({ name: "layers" })}
+        />
+      )}
       {modal?.name === "layers" && (
         <LayersSheet onDownloadArea={hasViewport ? openDownloadDialog : undefined} onClose={closeModal} />
       )}

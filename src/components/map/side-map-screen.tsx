@@ -10,14 +10,14 @@ interface Props {
   children: ReactNode;
   /** Stays at thumb height below the scrolling content. */
   footer?: ReactNode;
-  /** A `MapPanel`. */
+  /** A `MapPanel`. Null keeps one column in any window. */
   sideMap: ReactNode;
   testID: string;
 }
 
 /** A scrolling column, with a map beside it when the window has room for two columns. */
 export function SideMapScreen({ header, children, footer, sideMap, testID }: Props) {
-  const { hasTwoColumns } = useWindowLayout();
+  const hasTwoColumns = useWindowLayout().hasTwoColumns && sideMap !== null;
   return (
     <Screen header={header} isScrollable={false} isFullWidth={hasTwoColumns} testID={testID}>
       <View style={styles.columns}>

@@ -13,6 +13,7 @@ import { useGuidanceStart } from "@/hooks/use-guidance-start";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSetting } from "@/hooks/use-setting";
 import { useWindowLayout } from "@/hooks/use-window-layout";
+import { DestinationFigures } from "./destination-figures";
 import { DestinationMap } from "./destination-map";
 import { DestinationRow } from "./destination-row";
 import { LocationBanner } from "./location-banner";
@@ -66,7 +67,8 @@ function DestinationPanel({ destination }: { destination: Destination }) {
 export function SelectedDestination({ destination }: { destination: Destination }) {
   const { destinations, navigation } = useRuntime();
   const { openWhenStarted } = useGuidanceStart();
-  const { hasTwoColumns } = useWindowLayout();
+  const { width, height, hasTwoColumns } = useWindowLayout();
+  const isMapBeside = hasTwoColumns && width > height;
   const request = useAtomValue(routeRequestAtom);
 
   async function startGuidance(start: (destination: Destination) => Promise<boolean>): Promise<void> {
@@ -78,7 +80,7 @@ export function SelectedDestination({ destination }: { destination: Destination 
   const map = <DestinationMap destination={destination} />;
   return (
     <NavigateLayout
-      sideMap={map}
+      sideMap={isMapBeside ? map : null}
       footer={<StartButtons onStartRoute={startRoute} onStartStraightLine={startStraightLine} />}
     >
       {request.state === "failed" && (
@@ -91,7 +93,7 @@ export function SelectedDestination({ destination }: { destination: Destination 
       )}
       <DestinationPanel destination={destination} />
       <LocationBanner />
-      {!hasTwoColumns && map}
+      {isMapBeside ? <DestinationFigures destination={destination} /> : map}
     </NavigateLayout>
   );
 }

@@ -57,6 +57,7 @@ export function TracePickerSheet({ title, onPick, onClose }: Props) {
         }
         onEndReached={list.loadMore}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
       />
     </Sheet>
@@ -64,6 +65,6 @@ export function TracePickerSheet({ title, onPick, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.tight },
+  search: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tight },
   list: { paddingLeft: SPACING.tight, paddingRight: SPACING.panel },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { Button } from "@/components/common/button";
 import { ConfirmDialog } from "@/components/common/confirm-dialog";
@@ -65,6 +66,7 @@ export function TrimButton({ trace, keptEndpoints, isDisabled }: Props) {
         icon="content-cut"
         isDisabled={isDisabled}
         onPress={() => setIsConfirming(true)}
+        style={styles.button}
         testID="trim-trace"
       />
       {isConfirming && (
@@ -92,3 +94,7 @@ export function TrimButton({ trace, keptEndpoints, isDisabled }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Metric } from "@/components/common/metric";
-import { MetricGrid } from "@/components/common/metric-grid";
 import { Panel } from "@/components/common/panel";
 import { Screen } from "@/components/common/screen";
 import { StackHeader } from "@/components/common/screen-header";
@@ -13,33 +11,33 @@ import { SPACING } from "@/constants/layout";
 import { listProfileQuantities } from "@/domain/traces/profile";
 import type { TraceDetail } from "@/domain/traces/summary";
 import { type Endpoints, getSeqRange } from "@/domain/traces/trace";
-import { getTrimmedTotals, moveTrimHandle, sliceSegments, type TrimHandle } from "@/domain/traces/trim";
-import { useFormatter } from "@/hooks/use-formatter";
+import { moveTrimHandle, sliceSegments, type TrimHandle } from "@/domain/traces/trim";
 import { useTraceEndpoints } from "@/hooks/use-trace-endpoints";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { TrimButton } from "./trim-button";
 import { TrimHandleRow } from "./trim-handle-row";
 import { TrimTimeline } from "./trim-timeline";
+import { TrimTotalsPanel } from "./trim-totals-panel";
 
 /** The controls stand below the map wherever both fit, because a wider timeline gives a finer cut. */
 const STACKED_MIN_HEIGHT = 640;
 
-export function TrimEditor({
-  detail: { trace, segments, profile },
-  endpoints,
-}: {
+/** Leaves room for the totals on the smallest phone. */
+const MAP_MIN_HEIGHT = 110;
+
+interface Props {
   detail: TraceDetail;
   endpoints: Endpoints;
-}) {
+}
+
+export function TrimEditor({ detail: { trace, segments, profile }, endpoints }: Props) {
   const { t } = useTranslation();
-  const { formatAltitude, formatDistance, formatDuration } = useFormatter();
   const { height, hasTwoColumns } = useWindowLayout();
   const fullRange = getSeqRange(endpoints);
   const [keptRange, setKeptRange] = useState(fullRange);
   // The handles follow the finger at once, and the preview as soon as their points have been looked up.
   const kept = useTraceEndpoints(trace.id, keptRange).value ?? endpoints;
 
-  const totals = getTrimmedTotals(trace, kept);
   const isUnchanged = kept.firstPoint.seq === fullRange.firstSeq && kept.lastPoint.seq === fullRange.lastSeq;
   const quantities = listProfileQuantities(profile);
   // Speed shows best where a walk turned into a ride.
@@ -50,30 +48,11 @@ export function TrimEditor({
     setKeptRange((range) => moveTrimHandle(range, handle, seq, fullRange));
   }
 
-  const totalsPanel = (
-    <Panel color="primaryContainer">
-      <MetricGrid columnCount={3}>
-        <Metric
-          label={t("traces.statistics.distance")}
-          measurement={formatDistance(totals.distanceM)}
-          testID="trimmed-distance"
-        />
-        <Metric
-          label={t("traces.statistics.duration")}
-          measurement={formatDuration(totals.durationMs)}
-          testID="trimmed-duration"
-        />
-        <Metric
-          label={t("traces.statistics.ascent")}
-          measurement={formatAltitude(trace.altMaxM === null ? null : totals.ascentM)}
-        />
-      </MetricGrid>
-    </Panel>
-  );
+  const totalsPanel = <TrimTotalsPanel trace={trace} keptEndpoints={kept} />;
   const footer = (
-    <View style={isSideBySide && styles.footerRow}>
-      {isSideBySide && <View style={styles.column}>{totalsPanel}</View>}
-      <View style={isSideBySide && styles.column}>
+    <View style={hasTwoColumns && styles.footerRow}>
+      {hasTwoColumns && <View style={styles.column}>{totalsPanel}</View>}
+      <View style={hasTwoColumns && styles.column}>
         <TrimButton trace={trace} keptEndpoints={kept} isDisabled={isUnchanged} />
       </View>
     </View>
@@ -82,7 +61,7 @@ export function TrimEditor({
     <Screen isFullWidth header={<StackHeader title={t("traces.trim.title")} />} footer={footer} testID="trim-screen">
       <View style={[styles.layout, isSideBySide && styles.columns]}>
         <View style={isSideBySide ? styles.column : styles.map}>
-          <MapPanel>
+          <MapPanel minHeight={MAP_MIN_HEIGHT}>
             <TraceMap
               segments={sliceSegments(segments, kept.firstPoint, kept.lastPoint)}
               dimmedSegments={[
@@ -109,7 +88,7 @@ export function TrimEditor({
               keptRange={keptRange}
               onMoveHandle={moveHandle}
             />
-            <View>
+            <View style={hasTwoColumns && !isSideBySide && styles.handleColumns}>
               <TrimHandleRow
                 name="start"
                 timeMs={kept.firstPoint.ts}
@@ -126,7 +105,7 @@ export function TrimEditor({
               />
             </View>
           </Panel>
-          {!isSideBySide && totalsPanel}
+          {!hasTwoColumns && totalsPanel}
         </View>
       </View>
     </Screen>
@@ -138,7 +117,8 @@ const styles = StyleSheet.create({
   columns: { flexDirection: "row" },
   column: { flexGrow: 1, flexBasis: 0 },
   map: { flexGrow: 1 },
-  footerRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  handleColumns: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  footerRow: { flexDirection: "row", gap: SPACING.gap },
   controls: { gap: SPACING.gap },
   timelinePanel: { flexGrow: 1, paddingBottom: SPACING.gap },
   timelineHeader: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },

@@ -61,6 +61,6 @@ export function TrimHandleRow({ name, timeMs, distanceM, pointCount, onMove }: P
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.gap },
-  value: { flex: 1 },
+  row: { minWidth: 260, flexDirection: "row", alignItems: "center", marginRight: -SPACING.gap },
+  value: { flexGrow: 1, flexShrink: 1 },
 });
