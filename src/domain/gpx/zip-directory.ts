@@ -1,14 +1,17 @@
 import { strFromU8 } from "fflate";
 import { assertWithinLimit, ImportError } from "./import-error";
+import {
+  DEFLATE_METHOD,
+  DIRECTORY_HEADER_SIGNATURE,
+  ENCRYPTED_FLAG,
+  END_RECORD_SIGNATURE,
+  LOCAL_HEADER_SIGNATURE,
+  STORED_METHOD,
+  ZIP64_END_RECORD_SIGNATURE,
+} from "./zip-format";
 
 // fflate's `Unzip` ignores the central directory. It finds the end of an entry by searching the compressed bytes for
 // a signature, which they contain by chance once in 1.4 GB, and it accepts a zip that is cut off between two entries.
-// Field offsets are from PKWARE's APPNOTE, section 4.3.
-
-const LOCAL_HEADER_SIGNATURE = 0x04034b50;
-const DIRECTORY_HEADER_SIGNATURE = 0x02014b50;
-const END_RECORD_SIGNATURE = 0x06054b50;
-const ZIP64_END_RECORD_SIGNATURE = 0x06064b50;
 
 export const LOCAL_HEADER_SIZE = 30;
 const DIRECTORY_HEADER_SIZE = 46;
@@ -21,9 +24,6 @@ const MAX_DIRECTORY_SIZE = 32e6;
 
 const ZIP64_EXTRA_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
-const ENCRYPTED_FLAG = 1;
-const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
 
 export interface ZipEntry {
   path: string;
@@ -34,6 +34,12 @@ export interface ZipEntry {
   byteCount: number;
   compressedByteCount: number;
   headerOffset: number;
+}
+
+export interface DirectoryLocation {
+  entryCount: number;
+  byteCount: number;
+  offset: number;
 }
 
 export function createDamagedZipError(message: string): ImportError {
@@ -67,7 +73,7 @@ function findEndRecord(tail: Uint8Array): number {
 }
 
 /** `tail` is the last `MAX_TAIL_SIZE` bytes of the zip. */
-export function locateDirectory(tail: Uint8Array): { entryCount: number; byteCount: number; offset: number } {
+export function locateDirectory(tail: Uint8Array): DirectoryLocation {
   const endOffset = findEndRecord(tail);
   const readField = createFieldReader(tail, endOffset);
   const readZip64Field = createFieldReader(tail, endOffset - ZIP64_END_RECORD_SIZE);

@@ -93,7 +93,7 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
     progress.pointCount = listedTraces.reduce((sum, { pointCount }) => sum + pointCount, waypointCount);
 
     return writeFile("zip", async (fileSink) => {
-      const zip = createZipWriter(fileSink, transfer);
+      const zip = createZipWriter(fileSink, transfer, clock.getTimeMs());
       const getUniqueStem = createUniqueNamer();
       if (waypointCount > 0) {
         await zip.addEntry(`${getUniqueStem("waypoints")}.gpx`, writeWaypoints);

@@ -1,3 +1,4 @@
+import { buf as updateCrc } from "crc-32";
 import { Inflate } from "fflate";
 import { isGpxPath } from "@/domain/gpx/file-names";
 import { assertWithinLimit, BYTES_PER_GB, ImportError } from "@/domain/gpx/import-error";
@@ -11,7 +12,6 @@ import {
   type ZipEntry,
 } from "@/domain/gpx/zip-directory";
 import type { ImportFile } from "@/ports/trace-file-store";
-import { createChecksum } from "@/utils/checksum";
 import { type ByteSink, forEachSlice, readRange, streamRange } from "./file-reader";
 import type { Transfer } from "./transfer";
 
@@ -68,13 +68,13 @@ export async function streamZipEntry(
   sliceSize: number,
   sink: ByteSink,
 ): Promise<void> {
-  const checksum = createChecksum();
+  let crc = 0;
+  let byteCount = 0;
 
   async function handleSlice(slice: Uint8Array): Promise<void> {
-    checksum.addBytes(slice);
-    if (checksum.getByteCount() > entry.byteCount) {
-      throw createDamagedZipError(`${entry.path} exceeds ${entry.byteCount} bytes`);
-    }
+    crc = updateCrc(slice, crc) >>> 0;
+    byteCount += slice.length;
+    if (byteCount > entry.byteCount) throw createDamagedZipError(`${entry.path} exceeds ${entry.byteCount} bytes`);
     await sink(slice);
   }
 
@@ -83,7 +83,6 @@ export async function streamZipEntry(
   const dataSink = entry.isDeflated ? createInflatingSink(contentSink) : contentSink;
   await streamRange(file, dataOffset, entry.compressedByteCount, dataSink);
 
-  if (checksum.finishCrc() !== entry.crc) {
-    throw createDamagedZipError(`the CRC-32 of ${entry.path} is not ${entry.crc}`);
-  }
+  if (crc !== entry.crc)
+    throw createDamagedZipError(`the CRC-32 of ${entry.path} must be ${entry.crc}, received ${crc}`);
 }

@@ -1,4 +1,13 @@
-import { type DeflateOptions, Zip, ZipDeflate } from "fflate";
+import { buf as updateCrc } from "crc-32";
+import { Deflate, type DeflateOptions } from "fflate";
+import {
+  encodeDataDescriptor,
+  encodeDirectoryHeader,
+  encodeEndRecord,
+  encodeLocalHeader,
+  getDosTime,
+  type WrittenZipEntry,
+} from "@/domain/gpx/zip-records";
 import { type ByteSink, forEachSlice } from "./file-reader";
 import type { Transfer } from "./transfer";
 
@@ -14,34 +23,46 @@ interface ZipWriter {
   end: () => Promise<void>;
 }
 
-export function createZipWriter(sink: ByteSink, transfer: Transfer): ZipWriter {
-  const pendingChunks: Uint8Array[] = [];
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    if (bytes.length > 0) pendingChunks.push(bytes);
-  });
+export function createZipWriter(sink: ByteSink, transfer: Transfer, timeMs: number): ZipWriter {
+  const dosTime = getDosTime(timeMs);
+  const entries: WrittenZipEntry[] = [];
+  let writtenByteCount = 0;
 
-  async function flushChunks(): Promise<void> {
-    for (const bytes of pendingChunks.splice(0)) await sink(bytes);
+  async function writeBytes(bytes: Uint8Array): Promise<void> {
+    writtenByteCount += bytes.length;
+    if (bytes.length > 0) await sink(bytes);
   }
 
   return {
     async addEntry(path, writeContent) {
-      const entry = new ZipDeflate(path, DEFLATE_OPTIONS);
+      const entry = { path, headerOffset: writtenByteCount, crc: 0, byteCount: 0, compressedByteCount: 0 };
+      const deflatedChunks: Uint8Array[] = [];
+      const deflater = new Deflate(DEFLATE_OPTIONS, (bytes) => deflatedChunks.push(bytes));
 
-      async function deflateSlice(slice: Uint8Array): Promise<void> {
+      async function deflateSlice(slice: Uint8Array, isLast = false): Promise<void> {
         await transfer.yieldOrAbort();
-        entry.push(slice);
-        await flushChunks();
+        entry.crc = updateCrc(slice, entry.crc) >>> 0;
+        entry.byteCount += slice.length;
+        deflater.push(slice, isLast);
+        for (const bytes of deflatedChunks.splice(0)) {
+          entry.compressedByteCount += bytes.length;
+          await writeBytes(bytes);
+        }
       }
 
-      zip.add(entry);
+      await writeBytes(encodeLocalHeader(entry, dosTime));
       await writeContent((bytes) => forEachSlice(bytes, DEFLATE_SLICE_SIZE, deflateSlice));
-      entry.push(new Uint8Array(), true);
+      await deflateSlice(new Uint8Array(), true);
+      await writeBytes(encodeDataDescriptor(entry));
+      entries.push(entry);
     },
     async end() {
-      zip.end();
-      await flushChunks();
+      const offset = writtenByteCount;
+      for (const entry of entries) {
+        await transfer.yieldOrAbort();
+        await writeBytes(encodeDirectoryHeader(entry, dosTime));
+      }
+      await writeBytes(encodeEndRecord({ entryCount: entries.length, byteCount: writtenByteCount - offset, offset }));
     },
   };
 }
