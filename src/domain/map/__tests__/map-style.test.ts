@@ -60,6 +60,15 @@ it("paints land between the base and a working tile source", () => {
   expectDrawingOrder(listLayerIds(ONLINE_SOURCE), ["base/lake", "online/land", "online/water"]);
 });
 
+it("draws the base's names above a region's sea and below its names", () => {
+  expectDrawingOrder(listLayerIds(VECTOR_REGION), [
+    "region-vector/water",
+    "base/city",
+    "base/country",
+    "region-vector/town",
+  ]);
+});
+
 it("leaves the base visible under a failing tile source", () => {
   expect(listLayerIds(createOnlineSource(WORLD_TILE_SOURCE, false))).not.toContain("online/land");
 });

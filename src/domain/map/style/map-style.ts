@@ -4,7 +4,7 @@ import type { DetailSource } from "@/domain/map/detail-sources";
 import { BASE_MAX_ZOOM, type MapAssets } from "@/domain/map/map-assets";
 import type { Language } from "@/domain/settings/language";
 import type { Settings } from "@/domain/settings/settings";
-import { createBaseLayers } from "./base-layers";
+import { BASE_COVER_MIN_ZOOM, createBaseLabelLayers, createBaseLayers } from "./base-layers";
 import { createLabelLayers } from "./label-layers";
 import type { LayerTemplate } from "./layer-builders";
 import { MAP_COLORS, type MapColors, type MapTheme } from "./map-colors";
@@ -13,9 +13,6 @@ import { createTerrainLayers } from "./terrain-layers";
 import { createTransportLayers } from "./transport-layers";
 
 const RASTER_TILE_SIZE = 256;
-
-/** From this zoom, the base's coast and lakes are visibly wrong beside detail. */
-const LAND_COVER_MIN_ZOOM = 9;
 
 export interface MapStyleOptions {
   assets: MapAssets;
@@ -53,7 +50,7 @@ function createLandCover({ id, minZoom }: DetailSource, colors: MapColors): Laye
     id: `${id}/land`,
     type: "fill",
     source: "coverage",
-    minzoom: Math.max(minZoom, LAND_COVER_MIN_ZOOM),
+    minzoom: Math.max(minZoom, BASE_COVER_MIN_ZOOM),
     filter: ["==", ["get", "sourceId"], id],
     // An antialiased edge would show as a line between the region's sea and the base's.
     paint: { "fill-color": colors.land, "fill-antialias": false },
@@ -103,6 +100,7 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
       ...assignSources(createBaseLayers(colors, language), ["base"]),
       ...vectorSources.filter(({ isAvailable }) => isAvailable).map((source) => createLandCover(source, colors)),
       ...assignSources([...createTerrainLayers(colors), ...createTransportLayers(colors)], vectorSourceIds),
+      ...assignSources(createBaseLabelLayers(colors, language), ["base"]),
       // Street names stay readable on a route, except that a raster map, which has its own labels, must cover ours.
       ...(rasters.length > 0 ? [...labels, ...rasters, ...lineAnchors] : [...lineAnchors, ...labels]),
       ...markerOverlays.map(createAnchor),
