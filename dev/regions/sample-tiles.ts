@@ -1,10 +1,10 @@
 import { toByteArray } from "base64-js";
+import { group } from "d3-array";
 import { fromGeojsonVt } from "vt-pbf";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { POINT_FEATURE_TYPE } from "@/domain/regions/tile-data";
 import { projectToTileGrid } from "@/domain/regions/tile-pyramid";
 import type { StoredTile } from "@/storage/mbtiles-repository";
-import { group } from "d3-array";
 
 const ZOOM = 14;
 const TILE_EXTENT = 4096;

@@ -56,6 +56,7 @@ export async function verifyTile(
 
   try {
     const bytes = isGzip(data) ? await inflateTile(data, yieldIfDue) : data;
+    // Downloaded tiles are not compressed, so nothing has yielded for them yet.
     await yieldIfDue();
     const reader = new PbfReader(bytes);
     const tile = new VectorTile(reader);

@@ -28,10 +28,15 @@ function estimateArea(bounds = createArea(10, 10)) {
 }
 
 describe("estimateDownload", () => {
-  it("extrapolates the size from a small sample", async () => {
+  it("extrapolates the size to the whole area", async () => {
     expect(await estimateArea()).toMatchObject({
       plan: { tileCount: 100, estimatedBytes: 100 * VECTOR_TILE_DATA.length },
     });
+  });
+
+  it("samples 16 tiles at the highest zoom", async () => {
+    await estimateArea();
+
     expect(source.servedTileUrls).toHaveLength(16);
   });
 

@@ -78,8 +78,8 @@ it("builds a raster region's thumbnail from its images", async () => {
   ]);
 });
 
-it("draws a vector region's roads and parks in its thumbnail", async () => {
+it.each(["majorRoad", "vegetation", "water"] as const)("draws %s in a vector region's thumbnail", async (layerName) => {
   const { paths } = await app.runtime.regions.getThumbnail(await installRegionFile(app));
 
-  expect(paths).toMatchObject({ majorRoad: expect.stringMatching(/^M/), vegetation: expect.stringMatching(/^M/) });
+  expect(paths[layerName]).toMatch(/^M/);
 });

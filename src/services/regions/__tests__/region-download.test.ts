@@ -137,11 +137,17 @@ it("keeps the screen awake only while it runs", async () => {
   expect(app.adapters.device.keepAwakeCount).toBe(0);
 });
 
-it("removes the download completely when it is cancelled", async () => {
+it("deletes the files of a cancelled download", async () => {
   await app.runtime.regions.deleteRegion(await startFaultyDownload());
 
   expect(app.adapters.regionFiles.listFiles()).toEqual([]);
+});
+
+it("does not list a cancelled download after a relaunch", async () => {
+  await app.runtime.regions.deleteRegion(await startFaultyDownload());
+
   app = await app.relaunchApp();
+
   expect(getDownloads()).toEqual([]);
 });
 

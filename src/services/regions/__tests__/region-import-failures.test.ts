@@ -5,9 +5,9 @@ import type { RegionFailure } from "@/domain/regions/region-error";
 import { MAX_REGION_FILE_BYTES, MAX_TILE_BYTES, RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
 import type { PickedRegionFile } from "@/ports/region-file-store";
 import { createMbtiles, editMbtiles } from "@dev/regions/create-mbtiles";
-import { createPickedFile } from "@dev/regions/picked-file";
 import { importPickedFile } from "@dev/regions/install-region";
 import { HELSINKI_REGION_PATH } from "@dev/regions/install-region-file";
+import { createPickedFile } from "@dev/regions/picked-file";
 import { createVectorTiles } from "@dev/regions/sample-tiles";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 

@@ -4,9 +4,9 @@ import { range } from "d3-array";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { installedRegionsAtom, regionImportAtom } from "@/atoms/region-atoms";
 import { createMbtiles, editMbtiles } from "@dev/regions/create-mbtiles";
-import { createPickedFile } from "@dev/regions/picked-file";
 import { importPickedFile, installRegion } from "@dev/regions/install-region";
 import { HELSINKI_REGION_PATH, installRegionFile } from "@dev/regions/install-region-file";
+import { createPickedFile } from "@dev/regions/picked-file";
 import { PNG_TILE_DATA, VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 
