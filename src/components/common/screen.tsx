@@ -21,11 +21,13 @@ interface Props {
 export function Screen({ header, children, footer, isScrollable = true, isFullWidth = false, testID }: Props) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const scrollsToEdge = isScrollable && !footer;
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingBottom: scrollsToEdge ? 0 : bottomInset,
   };
   return (
     <KeyboardAvoidingView behavior="padding" testID={testID} style={styles.fill}>
@@ -33,7 +35,9 @@ export function Screen({ header, children, footer, isScrollable = true, isFullWi
         <View style={[styles.fill, !isFullWidth && styles.singleColumn]}>
           {header}
           {isScrollable ? (
-            <ScrollingColumn footer={footer}>{children}</ScrollingColumn>
+            <ScrollingColumn footer={footer} bottomInset={bottomInset}>
+              {children}
+            </ScrollingColumn>
           ) : (
             <>
               <View style={styles.fill}>{children}</View>

@@ -6,16 +6,18 @@ interface Props {
   children: ReactNode;
   /** Stays at thumb height below the scrolling content. */
   footer?: ReactNode;
+  /** The height of a system bar that the content scrolls behind. Only for a column without a footer. */
+  bottomInset?: number;
 }
 
 /** A stack of panels with the screen's padding. */
-export function ScrollingColumn({ children, footer }: Props) {
+export function ScrollingColumn({ children, footer, bottomInset = 0 }: Props) {
   return (
     <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, !footer && styles.contentToEdge]}
+        contentContainerStyle={[styles.content, !footer && { paddingBottom: SPACING.gap + bottomInset }]}
       >
         {children}
       </ScrollView>
@@ -30,7 +32,6 @@ export function ColumnFooter({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tight },
-  contentToEdge: { paddingBottom: SPACING.gap },
   footer: {
     gap: SPACING.gap,
     paddingHorizontal: SPACING.screen,

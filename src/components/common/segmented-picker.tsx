@@ -59,7 +59,8 @@ export function SegmentedPicker<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS },
   option: { flexGrow: 1, minWidth: 44, padding: INSET },
-  halfOption: { minWidth: "49%" },
+  // Just under half, so that a rounding error cannot wrap the second option.
+  halfOption: { minWidth: "49.8%" },
   fill: {
     flexGrow: 1,
     alignItems: "center",
