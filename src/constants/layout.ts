@@ -23,6 +23,8 @@ export const FLOATING_SHADOW = "0 2px 8px rgba(0, 0, 0, 0.18)";
 
 /** The window width from which screens use two columns. */
 export const TWO_COLUMN_MIN_WIDTH = 720;
+/** The smallest phone in landscape. A narrower window, such as half of a split screen, is laid out as in portrait. */
+export const LANDSCAPE_MIN_WIDTH = 568;
 /** A window below this height, such as a phone in landscape, has no room for stacked layouts or illustrations. */
 export const SHORT_WINDOW_MAX_HEIGHT = 500;
 export const SINGLE_COLUMN_MAX_WIDTH = 640;

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
-import { SHORT_WINDOW_MAX_HEIGHT, TWO_COLUMN_MIN_WIDTH } from "@/constants/layout";
+import { LANDSCAPE_MIN_WIDTH, SHORT_WINDOW_MAX_HEIGHT, TWO_COLUMN_MIN_WIDTH } from "@/constants/layout";
 import { MAX_TEXT_SCALE } from "@/constants/typography";
 
 const LARGE_TEXT_MIN_SCALE = 1.3;
@@ -14,6 +14,7 @@ export function useWindowLayout() {
     height,
     fontScale: Math.min(fontScale, MAX_TEXT_SCALE),
     hasTwoColumns: width >= TWO_COLUMN_MIN_WIDTH,
+    isLandscape: width > height && width >= LANDSCAPE_MIN_WIDTH,
     isShort: height < SHORT_WINDOW_MAX_HEIGHT,
     hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
   };

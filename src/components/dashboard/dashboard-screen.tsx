@@ -5,11 +5,8 @@ import { useLocationUpdates } from "@/hooks/use-location-updates";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ColumnLayout, LandscapePhoneLayout, PortraitTabletLayout } from "./dashboard-layouts";
 
-/** The smallest phone. Only a split screen is both short and narrower. */
-const LANDSCAPE_PHONE_MIN_WIDTH = 568;
-
 export function DashboardScreen() {
-  const { width, height, isShort, hasTwoColumns } = useWindowLayout();
+  const { width, isLandscape, isShort, hasTwoColumns } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const blocker = useAtomValue(locationBlockerAtom);
   const isTripActive = useAtomValue(isTripActiveAtom);
@@ -20,7 +17,7 @@ export function DashboardScreen() {
     // A trip that has lost location access can still be stopped and saved.
     hasControls: blocker === null || isTripActive,
   };
-  if (isShort && width >= LANDSCAPE_PHONE_MIN_WIDTH) return <LandscapePhoneLayout {...layoutProps} />;
-  if (hasTwoColumns && height > width) return <PortraitTabletLayout {...layoutProps} />;
+  if (isShort && isLandscape) return <LandscapePhoneLayout {...layoutProps} />;
+  if (hasTwoColumns && !isLandscape) return <PortraitTabletLayout {...layoutProps} />;
   return <ColumnLayout {...layoutProps} />;
 }

@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { accuracyTextAtom, gpsStateAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
+import { accuracyTextAtom, gpsStateAtom, locationBlockerAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
 import { isTabletAtom } from "@/atoms/device-atoms";
 import { glassesStateAtom } from "@/atoms/glasses-atoms";
 import { watchStateAtom } from "@/atoms/watch-atoms";
@@ -16,6 +16,7 @@ const GPS_APPEARANCES = {
   good: { icon: "crosshairs-gps", color: "success" },
   weak: { icon: "crosshairs", color: "accent" },
   waiting: { icon: "crosshairs-question", color: "secondaryText" },
+  blocked: { icon: "crosshairs-off", color: "secondaryText" },
 } as const;
 
 const TRIP_APPEARANCES = {
@@ -29,7 +30,8 @@ const TRIP_APPEARANCES = {
 
 function GpsChip() {
   const { t } = useTranslation();
-  const state = useLiveValue(gpsStateAtom);
+  const gpsState = useLiveValue(gpsStateAtom);
+  const state = useAtomValue(locationBlockerAtom) ? "blocked" : gpsState;
   const accuracy = useLiveValue(accuracyTextAtom);
   const text = state === "good" ? `±${accuracy}` : t(`dashboard.chips.gps.${state}`);
   return <StatusChip name={t("dashboard.chips.gps.name")} text={text} {...GPS_APPEARANCES[state]} testID="gps-chip" />;

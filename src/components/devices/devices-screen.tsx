@@ -34,23 +34,23 @@ function renderMainAction(bluetoothProblem: BluetoothProblem | null, isPaired: b
 
 export function DevicesScreen() {
   const { t } = useTranslation();
-  const { hasTwoColumns } = useWindowLayout();
+  const { isLandscape, isShort } = useWindowLayout();
   const pairedGlasses = useAtomValue(pairedGlassesAtom);
   const mainAction = renderMainAction(useAtomValue(bluetoothProblemAtom), pairedGlasses !== null);
   return (
     <Screen
       header={<TabHeader title={t("common.tabs.Devices")} />}
-      footer={!hasTwoColumns && mainAction}
-      isFullWidth={hasTwoColumns}
+      footer={!isLandscape && mainAction}
+      isFullWidth
       testID="devices-screen"
     >
-      <View style={[styles.stack, hasTwoColumns && styles.columns]}>
-        <View style={hasTwoColumns && styles.mainColumn}>
+      <View style={[styles.stack, isLandscape && styles.columns]}>
+        <View style={isLandscape && styles.mainColumn}>
           {pairedGlasses ? <PairedGlassesPanel pairedGlasses={pairedGlasses} /> : <PairingPanel />}
         </View>
-        <View style={[styles.stack, hasTwoColumns && styles.sideColumn]}>
-          {hasTwoColumns && mainAction}
-          {(!pairedGlasses || hasTwoColumns) && <SupportedGlassesPanel />}
+        <View style={[styles.stack, isLandscape && styles.sideColumn]}>
+          {isLandscape && mainAction}
+          {(!pairedGlasses || (isLandscape && !isShort)) && <SupportedGlassesPanel />}
           <WatchPanel />
         </View>
       </View>

@@ -6,6 +6,7 @@ import { ButtonRow } from "@/components/common/button-row";
 import type { Fix } from "@/domain/location/fix";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { logError } from "@/utils/log-error";
 
 interface Props {
@@ -22,6 +23,7 @@ export function PositionActions({ fix, isLive, coordinatesText, formatName, onCl
   const { textSharing, waypoints } = useRuntime();
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const { isShort } = useWindowLayout();
   const [isCopied, setIsCopied] = useState(false);
 
   function copyPosition() {
@@ -52,7 +54,7 @@ export function PositionActions({ fix, isLive, coordinatesText, formatName, onCl
   const markButton: ButtonProps = {
     label: t("trek.waypoints.mark"),
     icon: "flag-plus-outline",
-    isLarge: true,
+    isLarge: !isShort,
     onPress: markPosition,
     testID: "position-mark",
   };

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { atom, useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { coarseLatAtom, coarseLonAtom, livePositionTextAtom } from "@/atoms/position-atoms";
@@ -15,6 +15,9 @@ import { PositionSheet } from "./position-sheet";
 
 /** At normal text size. With less room, the daylight summary moves below the position. */
 const MIN_POSITION_WIDTH = 140;
+
+/** Not component state, because turning the device mounts the row again in another layout. */
+const isSheetOpenAtom = atom(false);
 
 /** Leaves the space between latitude and longitude as the only line break. */
 function preventBreaksInAngles(text: string): string {
@@ -38,7 +41,7 @@ export function PositionRow() {
   const positionText = useLiveValue(livePositionTextAtom);
   const lat = useLiveValue(coarseLatAtom);
   const lon = useLiveValue(coarseLonAtom);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useAtom(isSheetOpenAtom);
 
   if (lat === null || lon === null) {
     return (

@@ -15,8 +15,8 @@ import { useSetting } from "@/hooks/use-setting";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { PositionActions } from "./position-actions";
 
-/** The longest line, 119° 31′ 59.5″ W, fits the sheet at this fraction of the window's width. */
-const FONT_SIZE_PER_WIDTH = 0.098;
+/** The longest line, 119° 31′ 59.5″ W, fits the sheet at this fraction of the window's shorter side. */
+const FONT_SIZE_FRACTION = 0.098;
 const MAX_FONT_SIZE = 48;
 
 export function PositionSheet({ onClose }: { onClose: () => void }) {
@@ -26,7 +26,8 @@ export function PositionSheet({ onClose }: { onClose: () => void }) {
   const isLive = useLiveValue(liveFixAtom) !== null;
   const fix = useLiveValue(lastKnownFixAtom);
   const timeMs = useCurrentTime(1000);
-  const fontSize = Math.min(MAX_FONT_SIZE, useWindowLayout().width * FONT_SIZE_PER_WIDTH);
+  const { width, height } = useWindowLayout();
+  const fontSize = Math.min(MAX_FONT_SIZE, Math.min(width, height) * FONT_SIZE_FRACTION);
   if (!fix) return null;
 
   const age = formatter.formatRoundedDuration(Math.max(0, timeMs - fix.ts));
