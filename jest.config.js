@@ -58,6 +58,7 @@ const appProject = {
   preset: "jest-expo",
   testMatch: ["**/*.test.tsx", "<rootDir>/src/platform/**/*.test.ts"],
   setupFiles: ["<rootDir>/test/jest-setup.tsx"],
+  setupFilesAfterEnv: ["<rootDir>/test/unmount-after-each.ts"],
 };
 
 module.exports = { projects: [logicProject, appProject], testTimeout: 120_000 };
