@@ -4,10 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { AppLogo } from "@/components/common/app-logo";
 import { ListPanel } from "@/components/common/list-panel";
 import { ListRow } from "@/components/common/list-row";
+import { Panel } from "@/components/common/panel";
 import { Screen } from "@/components/common/screen";
 import { StackHeader } from "@/components/common/screen-header";
 import { SectionLabel } from "@/components/common/section-label";
 import { Text } from "@/components/common/text";
+import { TrailIllustration } from "@/components/dashboard/trail-illustration";
 import { SPACING } from "@/constants/layout";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { SectionColumns } from "./section-columns";
@@ -20,11 +22,13 @@ const PRIVACY_TOPICS = [
 
 const CREDIT_TOPICS = ["mapData", "altitudeData", "software"] as const;
 
-export function AboutScreen() {
+function IdentityPanel() {
   const { t } = useTranslation();
-  const { hasTwoColumns } = useWindowLayout();
+  const { hasTwoColumns, isShort } = useWindowLayout();
+  const hasIllustration = hasTwoColumns && !isShort;
   return (
-    <Screen header={<StackHeader title={t("settings.about.title")} />} isFullWidth={hasTwoColumns}>
+    <Panel isPadded={false} style={hasIllustration && styles.illustratedPanel}>
+      {hasIllustration && <TrailIllustration />}
       <View style={styles.identity}>
         <AppLogo size={64} />
         <View style={styles.identityText}>
@@ -37,6 +41,16 @@ export function AboutScreen() {
           </Text>
         </View>
       </View>
+    </Panel>
+  );
+}
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  const { hasTwoColumns } = useWindowLayout();
+  return (
+    <Screen header={<StackHeader title={t("settings.about.title")} />} isFullWidth={hasTwoColumns}>
+      <IdentityPanel />
       <SectionColumns
         first={
           <>
@@ -73,6 +87,7 @@ export function AboutScreen() {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: "row", alignItems: "center", gap: SPACING.panel, paddingVertical: SPACING.gap },
+  illustratedPanel: { flexGrow: 1, overflow: "hidden" },
+  identity: { flexDirection: "row", alignItems: "center", gap: SPACING.panel, padding: SPACING.panel },
   identityText: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { Banner } from "@/components/common/banner";
 import { Button } from "@/components/common/button";
 import { Dialog } from "@/components/common/dialog";
 import { ListRow } from "@/components/common/list-row";
+import { Text } from "@/components/common/text";
 import { TextField } from "@/components/common/text-field";
 import { parseServerUrl, type ServerTestResult } from "@/domain/settings/settings";
 import { useSetting } from "@/hooks/use-setting";
@@ -37,7 +38,6 @@ function ServerDialog({ settingKey, testServer, onClose }: Props & { onClose: ()
   return (
     <Dialog
       title={t(`settings.servers.${settingKey}.title`)}
-      message={t(`settings.servers.${settingKey}.hint`)}
       onDismiss={text === savedUrl ? onClose : undefined}
       actions={[
         { label: t("common.cancel"), variant: "secondary", onPress: onClose, testID: "dialog-cancel" },
@@ -56,7 +56,7 @@ function ServerDialog({ settingKey, testServer, onClose }: Props & { onClose: ()
         testID="server-address"
       />
       <Button
-        variant="tonal"
+        variant="secondary"
         label={t("settings.servers.test")}
         isDisabled={!url}
         isLoading={result === "pending"}
@@ -70,6 +70,10 @@ function ServerDialog({ settingKey, testServer, onClose }: Props & { onClose: ()
           message={t(`settings.servers.results.${result}`)}
         />
       )}
+      {/* The hint comes last, so that the field stays in view above the keyboard. */}
+      <Text variant="caption" color="secondaryText">
+        {t(`settings.servers.${settingKey}.hint`)}
+      </Text>
     </Dialog>
   );
 }
