@@ -31,6 +31,19 @@ const recordShortWalk = (app: SimulatedApp) => recordHelsinkiWalk(app, 5);
 const WAYPOINT_LIST: Scenario = { prepare: recordShortWalk, screen: { name: "Waypoints" } };
 const HEADS_UP: Scenario = { prepare: recordShortWalk, screen: { name: "HeadsUp" } };
 
+function createHeadsUpGuidanceScenario(driftM: number): Scenario {
+  return {
+    ...HEADS_UP,
+    async prepare(app) {
+      await recordShortWalk(app);
+      const server = await startGuidance(app);
+      server.behaviour = "refuse";
+      app.walker.driftM = driftM;
+      await app.advanceTime(15_000);
+    },
+  };
+}
+
 export const trekPreview: FeaturePreview = {
   createAdapters: () => ({
     textSharing: {
@@ -77,14 +90,9 @@ export const trekPreview: FeaturePreview = {
     "waypoints-editor": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-edit"] },
     "waypoints-delete": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-delete"] },
     "heads-up": HEADS_UP,
-    "heads-up-navigating": {
-      ...HEADS_UP,
-      async prepare(app) {
-        await recordShortWalk(app);
-        await startGuidance(app);
-        await app.advanceTime(10_000);
-      },
-    },
+    "heads-up-navigating": createHeadsUpGuidanceScenario(0),
+    // Driving routes come from the fake server, which refuses the reroute.
+    "heads-up-off-route": { ...createHeadsUpGuidanceScenario(60), settings: { travelMode: "drive" } },
     "heads-up-waiting": { screen: { name: "HeadsUp" }, configure: ({ walker }) => (walker.hasSignal = false) },
     "heads-up-locked": { ...HEADS_UP, interactions: ["heads-up-lock"] },
   },

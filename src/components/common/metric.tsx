@@ -1,6 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { SPACING } from "@/constants/layout";
-import { FONTS, MAX_TEXT_SCALE } from "@/constants/typography";
+import { FONTS, MAX_TEXT_SCALE, TEXT_VARIANTS } from "@/constants/typography";
 import { type Measurement, UNAVAILABLE_VALUE } from "@/i18n/formatter";
 import { Text } from "./text";
 
@@ -28,9 +28,12 @@ export interface MetricProps {
   label: string;
   measurement: Measurement;
   size?: keyof typeof SIZES;
-  /** The value shrinks until it fits these limits together with its unit. */
+  /** The value shrinks until it fits this width together with its unit. */
   maxWidth?: number;
-  maxValueHeight?: number;
+  /** A fixed line height, which the value shrinks to fit. */
+  valueHeight?: number;
+  /** Enlarges the label and the unit. */
+  captionScale?: number;
   style?: StyleProp<ViewStyle>;
   /** Set on the value alone, without label or unit. */
   testID?: string;
@@ -42,27 +45,33 @@ export function Metric({
   measurement,
   size = "small",
   maxWidth = Infinity,
-  maxValueHeight = Infinity,
+  valueHeight,
+  captionScale = 1,
   style,
   testID,
 }: MetricProps) {
   const { value, unit, text } = measurement;
-  const { unitFontSize, maxScale } = SIZES[size];
+  const { maxScale } = SIZES[size];
+  const unitFontSize = SIZES[size].unitFontSize * captionScale;
   const maxValueWidth = maxWidth - SPACING.tight - estimateWidthEm(unit) * unitFontSize;
   const fontSize = Math.max(
     unitFontSize,
-    Math.min(SIZES[size].fontSize, maxValueWidth / estimateWidthEm(value), maxValueHeight / LINE_HEIGHT_EM),
+    Math.min(SIZES[size].fontSize, maxValueWidth / estimateWidthEm(value), (valueHeight ?? Infinity) / LINE_HEIGHT_EM),
   );
   const isAvailable = value !== UNAVAILABLE_VALUE;
   const valueStyle = {
     fontFamily: isAvailable ? FONTS.semiBold : FONTS.regular,
     fontSize,
-    lineHeight: fontSize * LINE_HEIGHT_EM,
+    lineHeight: valueHeight ?? fontSize * LINE_HEIGHT_EM,
     letterSpacing: fontSize * LETTER_SPACING_EM,
+  };
+  const labelStyle = {
+    fontSize: TEXT_VARIANTS.label.fontSize * captionScale,
+    lineHeight: TEXT_VARIANTS.label.lineHeight * captionScale,
   };
   return (
     <View accessible role="group" aria-label={`${label} ${text}`} style={style}>
-      <Text variant="label" color="secondaryText">
+      <Text variant="label" color="secondaryText" style={labelStyle}>
         {label}
       </Text>
       <View style={styles.valueRow}>

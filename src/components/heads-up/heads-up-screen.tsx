@@ -19,16 +19,20 @@ const METRIC_NAMES = ["speed", "distance", "course", "altitude"] as const;
 const DIRECTIONS_FRACTION = { height: 0.28, width: 0.38 };
 /** Gives values of up to four characters the same size. */
 const MAX_VALUE_HEIGHT_PER_WIDTH = 0.38;
+const LARGE_CELL_MIN_SIZE = 160;
+const LARGE_CELL_CAPTION_SCALE = 1.4;
 
 const hasDirectionsAtom = atom((get) => get(directionsAtom) !== null);
 
 function MetricCells({ width, height, columnCount }: { width: number; height: number; columnCount: number }) {
-  const { fontScale } = useWindowLayout();
+  const { fontScale, hasLargeText } = useWindowLayout();
   const rowCount = METRIC_NAMES.length / columnCount;
   const cellWidth = Math.floor((width + SPACING.gap) / columnCount - SPACING.gap);
   const cellHeight = (height + SPACING.gap) / rowCount - SPACING.gap;
-  const labelHeight = TEXT_VARIANTS.label.lineHeight * fontScale;
-  const maxValueHeight = Math.min(cellHeight - labelHeight - SPACING.panel, cellWidth * MAX_VALUE_HEIGHT_PER_WIDTH);
+  const isLargeCell = Math.min(cellWidth, cellHeight) >= LARGE_CELL_MIN_SIZE;
+  const captionScale = isLargeCell && !hasLargeText ? LARGE_CELL_CAPTION_SCALE : 1;
+  const labelHeight = TEXT_VARIANTS.label.lineHeight * captionScale * fontScale;
+  const valueHeight = Math.min(cellHeight - labelHeight - SPACING.panel, cellWidth * MAX_VALUE_HEIGHT_PER_WIDTH);
   return (
     <View style={[styles.grid, { width }]}>
       {METRIC_NAMES.map((name) => (
@@ -37,7 +41,8 @@ function MetricCells({ width, height, columnCount }: { width: number; height: nu
             name={name}
             size="fullScreen"
             maxWidth={cellWidth - 2 * SPACING.panel}
-            maxValueHeight={maxValueHeight}
+            valueHeight={valueHeight}
+            captionScale={captionScale}
             testID={`heads-up-${name}`}
           />
         </Panel>
