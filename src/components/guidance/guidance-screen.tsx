@@ -50,8 +50,8 @@ function StackedLayout({ hasArrived, onOpenSteps }: LayoutProps) {
       </GuidanceMapArea>
       <Panel isFloating isPadded={false} style={[styles.bottomPanel, { paddingBottom: insets.bottom }]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
-          {!isBannerOnMap && <LocationBanner />}
           <GuidanceSummary />
+          {!isBannerOnMap && <LocationBanner />}
         </ScrollView>
       </Panel>
     </>

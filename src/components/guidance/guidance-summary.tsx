@@ -31,40 +31,59 @@ function ProgressSummary({ guidance }: { guidance: Guidance }) {
   const remainingMs = estimateRemainingMs(guidance.plan, guidance.navState, guidance.movingSpeedMps);
   const arrivalTimeMs = useCurrentTime(1000) + remainingMs;
   const arrival = remainingMs > MAX_TIME_ONLY_MS ? formatDay(arrivalTimeMs) : formatTime(arrivalTimeMs);
+
+  const remaining = (
+    <Metric
+      label={t("navigation.guidance.remaining")}
+      measurement={formatRoundedDistance(guidance.navState.remainingM)}
+      size={hasLargeText ? "small" : "large"}
+      testID="guidance-remaining"
+    />
+  );
+  const totals = (
+    <MetricGrid columnCount={3}>
+      {hasLargeText && remaining}
+      <Metric
+        label={t("navigation.guidance.travelled")}
+        measurement={formatDistance(travelledM)}
+        testID="guidance-travelled"
+      />
+      <LiveMetric name="speed" testID="guidance-speed" />
+      <Metric
+        label={t("navigation.guidance.arrival")}
+        measurement={createMeasurement(arrival)}
+        testID="guidance-arrival"
+      />
+    </MetricGrid>
+  );
+  const notes = <RouteNotes guidance={guidance} arrivalTimeMs={arrivalTimeMs} />;
+  const endButton = (
+    <Button
+      label={t("navigation.guidance.end")}
+      variant="destructiveSecondary"
+      isLarge
+      onPress={navigation.endNavigation}
+      testID="end-navigation"
+    />
+  );
+
+  if (hasLargeText) {
+    return (
+      <>
+        {totals}
+        {notes}
+        {endButton}
+      </>
+    );
+  }
   return (
     <>
       <View style={styles.row}>
-        <Metric
-          label={t("navigation.guidance.remaining")}
-          measurement={formatRoundedDistance(guidance.navState.remainingM)}
-          size="large"
-          testID="guidance-remaining"
-        />
-        <Button
-          label={t("navigation.guidance.end")}
-          variant="destructiveSecondary"
-          isLarge
-          onPress={navigation.endNavigation}
-          testID="end-navigation"
-          style={hasLargeText && styles.wideButton}
-        />
+        {remaining}
+        {endButton}
       </View>
-      <RouteNotes guidance={guidance} arrivalTimeMs={arrivalTimeMs} />
-      <View style={[styles.totals, { borderColor: colors.divider }]}>
-        <MetricGrid columnCount={3}>
-          <Metric
-            label={t("navigation.guidance.travelled")}
-            measurement={formatDistance(travelledM)}
-            testID="guidance-travelled"
-          />
-          <LiveMetric name="speed" testID="guidance-speed" />
-          <Metric
-            label={t("navigation.guidance.arrival")}
-            measurement={createMeasurement(arrival)}
-            testID="guidance-arrival"
-          />
-        </MetricGrid>
-      </View>
+      {notes}
+      <View style={[styles.totals, { borderColor: colors.divider }]}>{totals}</View>
     </>
   );
 }
@@ -109,6 +128,5 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
   },
   totals: { borderTopWidth: 1, paddingTop: SPACING.gap },
-  wideButton: { flexGrow: 1 },
   doneButton: { minWidth: 140 },
 });

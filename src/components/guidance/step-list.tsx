@@ -7,6 +7,7 @@ import type { Step } from "@/domain/routing/route";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ManeuverIcon } from "./maneuver-icon";
 
 function StepDistance({ distanceM }: { distanceM: number | null }) {
@@ -25,6 +26,8 @@ function CurrentStepDistance() {
 function StepRow({ step, isCurrent }: { step: Step; isCurrent: boolean }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { hasLargeText } = useWindowLayout();
+  const distance = isCurrent ? <CurrentStepDistance /> : <StepDistance distanceM={step.distanceM} />;
   return (
     <View accessible testID="step-row" style={[styles.row, isCurrent && { backgroundColor: colors.primaryContainer }]}>
       <ManeuverIcon
@@ -40,8 +43,9 @@ function StepRow({ step, isCurrent }: { step: Step; isCurrent: boolean }) {
             {t("navigation.guidance.offPath")}
           </Text>
         )}
+        {hasLargeText && distance}
       </View>
-      {isCurrent ? <CurrentStepDistance /> : <StepDistance distanceM={step.distanceM} />}
+      {!hasLargeText && distance}
     </View>
   );
 }

@@ -19,9 +19,6 @@ const COLLAPSED_ROW_COUNT = 10;
 /** Four columns of figures fit the narrowest phone up to this text scale. */
 const MAX_TEXT_SCALE = 1.4;
 
-/** Fits "999.99" at the default text size. */
-const DISTANCE_COLUMN_WIDTH = 52;
-
 function getSplitSpeedMps(split: Split): number | null {
   return getAverageSpeedMps(split.distanceM, split.movingMs);
 }
@@ -31,8 +28,10 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
   const { colors } = useAppTheme();
   const { formatAltitude, formatDistance, formatPace } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { fontScale } = useWindowLayout();
-  const distanceStyle = { width: DISTANCE_COLUMN_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE) };
+  // With large text, the figures need the width of the bars too.
+  const hasBars = !useWindowLayout().hasLargeText;
+  const distanceStyle = hasBars ? styles.distance : styles.fill;
+  const cellStyle = [styles.cell, hasBars ? styles.narrowCell : styles.fill];
 
   const hasTimes = trace.durationMs !== null;
   const paceColumns = [
@@ -65,22 +64,18 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
         <Text variant="control" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE} style={distanceStyle}>
           {endDistance.value}
         </Text>
-        <View style={styles.barTrack}>
-          <View
-            style={[
-              styles.bar,
-              { width: `${(100 * getBarValue(split)) / maxBarValue}%`, backgroundColor: colors.primary },
-            ]}
-          />
-        </View>
+        {hasBars && (
+          <View style={styles.fill}>
+            <View
+              style={[
+                styles.bar,
+                { width: `${(100 * getBarValue(split)) / maxBarValue}%`, backgroundColor: colors.primary },
+              ]}
+            />
+          </View>
+        )}
         {columns.map(({ title, formatCell }) => (
-          <Text
-            key={title}
-            variant="captionStrong"
-            isTabular
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            style={styles.cell}
-          >
+          <Text key={title} variant="captionStrong" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE} style={cellStyle}>
             {formatCell(split)}
           </Text>
         ))}
@@ -96,9 +91,9 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
           <Text variant="label" color="secondaryText" maxFontSizeMultiplier={1} style={distanceStyle}>
             {formatDistance(null).unit}
           </Text>
-          <View style={styles.barTrack} />
+          {hasBars && <View style={styles.fill} />}
           {columns.map(({ title }) => (
-            <Text key={title} variant="label" color="secondaryText" maxFontSizeMultiplier={1} style={styles.cell}>
+            <Text key={title} variant="label" color="secondaryText" maxFontSizeMultiplier={1} style={cellStyle}>
               {title}
             </Text>
           ))}
@@ -121,7 +116,9 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: 22 },
-  barTrack: { flex: 1 },
+  fill: { flex: 1 },
+  distance: { width: 52 },
   bar: { height: SPACING.gap, borderRadius: SPACING.tight },
-  cell: { width: "20%", minWidth: 62, maxWidth: 80, textAlign: "right" },
+  cell: { textAlign: "right" },
+  narrowCell: { width: "20%", minWidth: 62, maxWidth: 80 },
 });
