@@ -4,7 +4,6 @@ import { directionsAtom, guidanceAtom, rerouteStateAtom } from "@/atoms/navigati
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { RADIUS, SPACING } from "@/constants/layout";
-import type { ColorName } from "@/constants/palette";
 import { FONTS } from "@/constants/typography";
 import type { Directions } from "@/domain/navigation/directions";
 import type { Guidance } from "@/domain/navigation/guidance";
@@ -14,30 +13,12 @@ import { useDirectionsText } from "@/hooks/use-directions-text";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { DirectionsSymbol } from "./directions-symbol";
+import { getTone, isWrongWay } from "./directions-tone";
 import { InstructionFooter } from "./instruction-footer";
 
 const COMPACT_MAX_HEIGHT = 640;
 
-const TONES = {
-  normal: { fill: "primary", content: "onPrimary" },
-  alert: { fill: "error", content: "onError" },
-  // The dark theme's error colour is too close to its primary colour to tell apart at a glance.
-  darkAlert: { fill: "errorContainer", content: "error" },
-  waiting: { fill: "warningContainer", content: "warning" },
-} satisfies Record<string, { fill: ColorName; content: ColorName }>;
-
 const OFF_ROUTE_KEYS = { none: "offRoute", routing: "rerouting", failed: "rerouteFailed" } as const;
-
-function isWrongWay({ kind }: Directions, { navState }: Guidance): boolean {
-  return kind === "alongLine" && navState.direction.isWrongWay;
-}
-
-function getTone(directions: Directions, guidance: Guidance, isDark: boolean) {
-  const alertTone = isDark ? TONES.darkAlert : TONES.alert;
-  if (directions.kind === "noFix") return TONES.waiting;
-  if (directions.kind === "offRoute") return guidance.navState.hasJoined ? alertTone : TONES.waiting;
-  return isWrongWay(directions, guidance) ? alertTone : TONES.normal;
-}
 
 interface Props {
   /** Omitted when the steps are already on screen. */
