@@ -1,5 +1,5 @@
 import { expect, test } from "@playwright/test";
-import { advanceTime, DESKTOP_VIEWPORT, openScenario } from "./preview-page";
+import { advanceTime, advanceTimeInBackground, DESKTOP_VIEWPORT, openScenario } from "./preview-page";
 
 test("guides from a typed address to arrival along Helsinki's streets", async ({ page }) => {
   await openScenario(page, "navigate-recents");
@@ -12,10 +12,7 @@ test("guides from a typed address to arrival along Helsinki's streets", async ({
   await expect(page.getByTestId("step-row").last()).toContainText("Arrive at your destination");
   await page.getByTestId("sheet-close").click();
 
-  // The walk passes with the screen off, which also spares the browser from drawing a map for each fix.
-  await page.evaluate(() => window.taival.app.adapters.device.setAppActive(false));
-  await advanceTime(page, 600_000);
-  await page.evaluate(() => window.taival.app.adapters.device.setAppActive(true));
+  await advanceTimeInBackground(page, 600_000);
 
   await expect(page.getByTestId("guidance-headline")).toHaveText("You have arrived");
   await page.getByTestId("finish-navigation").click();

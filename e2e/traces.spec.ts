@@ -16,6 +16,11 @@ async function dragAcross(element: Locator, startFraction: number, endFraction: 
   await mouse.up();
 }
 
+/** A chart is drawn only after its width has been measured. A touch before that has no position on its axis. */
+function locateChart(page: Page, testId: string): Locator {
+  return page.getByTestId(testId).locator("svg");
+}
+
 function swipeRow(page: Page, traceId: string): Promise<void> {
   return dragAcross(page.getByTestId(`trace-row-${traceId}`), 0.9, 0.2);
 }
@@ -67,16 +72,16 @@ test("scrolling reaches the oldest of 100 traces without mounting every row", as
 test("dragging across the profile moves its cursor along the trace", async ({ page }) => {
   await openScenario(page, "traces-detail");
 
-  await dragAcross(page.getByTestId("profile-chart"), 0.2, 0.65);
+  await dragAcross(locateChart(page, "profile-chart"), 0.2, 0.65);
 
   await expect(page.getByTestId("profile-readout")).toHaveText(/^\d+ mat 1\.\d\d km$/);
 });
 
 test("a tap on the profile draws the cursor on the map", async ({ page }) => {
   await openScenario(page, "traces-detail");
-  const mapElement = page.getByTestId("trace-detail").locator("[data-map-state]");
+  const mapElement = page.getByTestId("trace-detail").locator('[data-map-state="idle"]');
 
-  await page.getByTestId("profile-chart").click();
+  await locateChart(page, "profile-chart").click();
 
   await expect
     .poll(() =>
@@ -88,7 +93,7 @@ test("a tap on the profile draws the cursor on the map", async ({ page }) => {
 test("dragging the end handle back past a bus ride trims it from the trace", async ({ page }) => {
   await openScenario(page, "traces-trim");
 
-  await dragAcross(page.getByTestId("trim-timeline"), 0.98, 0.7);
+  await dragAcross(locateChart(page, "trim-timeline"), 0.98, 0.7);
   await expect(page.getByTestId("trimmed-distance")).toHaveText(/^0\.6\d$/);
   await page.getByTestId("trim-trace").click();
   await page.getByTestId("dialog-confirm").click();
