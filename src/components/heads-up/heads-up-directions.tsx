@@ -1,13 +1,18 @@
 import { StyleSheet, View } from "react-native";
-import { directionsAtom } from "@/atoms/navigation-atoms";
+import { directionsAtom, guidanceAtom } from "@/atoms/navigation-atoms";
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { DirectionsArrow } from "@/components/guidance/directions-arrow";
+import { getTone } from "@/components/guidance/directions-tone";
 import { SPACING } from "@/constants/layout";
 import { FONTS, TEXT_VARIANTS } from "@/constants/typography";
+import { useAppTheme } from "@/hooks/use-app-theme";
 import { useArrowHeading } from "@/hooks/use-arrow-heading";
 import { useDirectionsText } from "@/hooks/use-directions-text";
 import { useLiveValue } from "@/hooks/use-live-value";
+
+/** Leaves room for the caption that names a bearing arrow's source. */
+const CAPTIONED_ARROW_SCALE = 0.75;
 
 interface Props {
   width: number;
@@ -17,18 +22,28 @@ interface Props {
 }
 
 export function HeadsUpDirections({ width, height, isStacked }: Props) {
+  const { dark } = useAppTheme();
+  const guidance = useLiveValue(guidanceAtom);
   const directions = useLiveValue(directionsAtom) ?? { kind: "noFix" };
-  const { headline, instruction } = useDirectionsText(directions, useArrowHeading(directions));
+  const heading = useArrowHeading(directions);
+  const { headline, instruction } = useDirectionsText(directions, heading);
+  if (!guidance) return null;
+
+  const { fill, content } = getTone(directions, guidance, dark);
   const arrowSize = isStacked ? Math.min(height * 0.38, width * 0.48) : Math.min(height * 0.62, width * 0.3);
   const fontSize = arrowSize * 0.52;
   const instructionSize = Math.max(TEXT_VARIANTS.title.fontSize, fontSize * 0.32);
   const textAlign = isStacked ? "center" : "left";
   return (
-    <Panel color="primary" isPadded={false} style={[styles.panel, !isStacked && styles.row, { width, height }]}>
-      <DirectionsArrow directions={directions} size={arrowSize} color="onPrimary" />
+    <Panel color={fill} isPadded={false} style={[styles.panel, !isStacked && styles.row, { width, height }]}>
+      <DirectionsArrow
+        directions={directions}
+        size={heading ? arrowSize * CAPTIONED_ARROW_SCALE : arrowSize}
+        color={content}
+      />
       <View style={!isStacked && styles.textBeside}>
         <Text
-          color="onPrimary"
+          color={content}
           isTabular
           allowFontScaling={false}
           numberOfLines={1}
@@ -39,7 +54,7 @@ export function HeadsUpDirections({ width, height, isStacked }: Props) {
         </Text>
         <Text
           variant="title"
-          color="onPrimary"
+          color={content}
           numberOfLines={3}
           maxFontSizeMultiplier={1.3}
           style={{ fontSize: instructionSize, lineHeight: instructionSize * 1.3, textAlign }}

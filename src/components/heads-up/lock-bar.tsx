@@ -1,17 +1,36 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { atom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { directionsAtom, guidanceAtom } from "@/atoms/navigation-atoms";
 import { Icon } from "@/components/common/icon";
 import { IconButton } from "@/components/common/icon-button";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { SpeedCaption } from "@/components/dashboard/speed-caption";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { useLiveValue } from "@/hooks/use-live-value";
 
 const UNLOCK_PRESS_DURATION_MS = 800;
 /** Two lines fit the bar up to this scale. */
 const BAR_MAX_TEXT_SCALE = 1.3;
+
+const routeWarningAtom = atom((get) => {
+  if (get(directionsAtom)?.kind !== "offRoute") return null;
+  return get(guidanceAtom)?.navState.hasJoined ? "offRoute" : "notJoined";
+});
+
+function BarCaption() {
+  const { t } = useTranslation();
+  const routeWarning = useLiveValue(routeWarningAtom);
+  if (!routeWarning) return <SpeedCaption maxTextScale={BAR_MAX_TEXT_SCALE} />;
+  return (
+    <Text role="alert" variant="control" color="error" maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}>
+      {t(`navigation.guidance.${routeWarning}`)}
+    </Text>
+  );
+}
 
 export function LockBar() {
   const { t } = useTranslation();
@@ -22,7 +41,7 @@ export function LockBar() {
   return (
     <View style={styles.bar}>
       <View style={styles.caption}>
-        <SpeedCaption maxTextScale={BAR_MAX_TEXT_SCALE} />
+        <BarCaption />
       </View>
       {isLocked ? (
         <Touchable

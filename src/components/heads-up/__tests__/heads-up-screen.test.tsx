@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import { launchApp } from "@dev/simulation/simulated-app";
-import { pressTestId, renderApp, user } from "@test/render-app";
+import { advanceTime, pressTestId, renderApp, user } from "@test/render-app";
 
 async function openHeadsUp() {
   const app = await launchApp();
@@ -26,6 +26,19 @@ it("shows the next turn while navigating", async () => {
   await pressTestId("main-panel");
 
   expect(screen.getByTestId("heads-up")).toHaveTextContent(/Turn right onto Mikonkatu/);
+});
+
+it("says when the user is off route", async () => {
+  const app = await launchApp();
+  const server = await startGuidance(app);
+  await renderApp(app);
+  await pressTestId("main-panel");
+
+  server.behaviour = "refuse";
+  app.walker.driftM = 60;
+  await advanceTime(app, 15_000);
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Off route");
 });
 
 it("keeps the screen awake only while it is open", async () => {
