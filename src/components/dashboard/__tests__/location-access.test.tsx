@@ -36,6 +36,12 @@ it.each([
   expect(app.adapters.device.openedSettings).toEqual([expectedPage]);
 });
 
+it("shows GPS as off while location is denied", async () => {
+  await renderWithAccess({ permission: "denied" });
+
+  expect(screen.getByTestId("gps-chip")).toHaveAccessibleName("GPS: Off");
+});
+
 it("requests background permission at Start, after explaining it", async () => {
   const app = await renderWithAccess({ permission: "foreground", canRequestBackground: true });
 
