@@ -64,7 +64,7 @@ function createFlowSchema(directory: string) {
   return z.tuple([headerSchema, z.array(commandSchema).min(1)]);
 }
 
-it.each([...listFiles(".maestro/flows", ".yaml"), ...listFiles(".maestro/subflows", ".yaml")])(
+it.each(["flows", "subflows", "tablet-flows"].flatMap((directory) => listFiles(`.maestro/${directory}`, ".yaml")))(
   "%s uses only known commands, test ids and texts",
   (flowPath) => {
     const documents = parseAllDocuments(readFileSync(flowPath, "utf8")).map((document) => document.toJS());

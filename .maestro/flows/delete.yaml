@@ -1,5 +1,5 @@
 appId: app.taival
-name: A swiped trace can be deleted
+name: A swiped trace can be deleted, and leaves the map's picker
 ---
 - runFlow: ../subflows/record-trace.yaml
 - swipe:
@@ -12,3 +12,10 @@ name: A swiped trace can be deleted
     id: dialog-confirm
 - assertVisible:
     id: traces-empty
+- tapOn:
+    id: tab-Map
+- tapOn:
+    text: Stored trace
+- assertVisible:
+    id: trace-picker
+- assertVisible: No traces yet — start one from the dashboard

@@ -1,5 +1,5 @@
 appId: app.taival
-name: Movement during a pause is not counted
+name: Paused time is not counted
 ---
 - runFlow: ../subflows/launch-fresh-install.yaml
 - tapOn:
@@ -10,5 +10,4 @@ name: Movement during a pause is not counted
 - tapOn:
     id: trip-resume
 - assertVisible:
-    id: duration-value
-    text: 0:00:[01]\d
+    text: Duration 0:00:[01]\d

@@ -10,7 +10,12 @@ name: Units change at once
 - tapOn:
     id: speed-unit-mph
 - tapOn:
+    id: altitude-unit-ft
+- tapOn:
     id: go-back
 - assertVisible:
-    id: distance-value
-    text: 0\.0[34]
+    text: .*Distance 0\.0[34].mi.*
+- assertVisible:
+    text: Avg speed .*mph
+- assertVisible:
+    text: .*Altitude .*ft.*
