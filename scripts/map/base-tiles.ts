@@ -7,7 +7,7 @@ import { BASE_MAX_ZOOM } from "@/domain/map/map-assets";
 import type { TileAddress } from "@/domain/regions/region";
 import { createMbtiles } from "@dev/regions/create-mbtiles";
 import { fillClockwiseRings } from "../region/sea/fill-rings";
-import { createClockwiseRing, type Line } from "../region/sea/line";
+import { createClockwiseRing } from "../region/sea/line";
 import { readWorldFeatures } from "./world-features";
 
 const TILE_EXTENT = 4096;
@@ -22,7 +22,10 @@ function createTileIndex(allFeatures: Feature[], zoom: number): GeoJSONVT {
 /** The part of a tile that is not land. The style's background is land, so that a map does not open blue. */
 function createSeaLayer(landIndex: GeoJSONVT, { zoom, x, y }: TileAddress) {
   const [min, max] = [-TILE_BUFFER, TILE_EXTENT + TILE_BUFFER];
-  const landRings = landIndex.getTile(zoom, x, y)?.features.flatMap(({ geometry }) => geometry as Line[]) ?? [];
+  const landRings =
+    landIndex
+      .getTile(zoom, x, y)
+      ?.features.flatMap((feature) => (feature.type === POLYGON_FEATURE_TYPE ? feature.geometry : [])) ?? [];
   const polygons = fillClockwiseRings([createClockwiseRing([min, min, max, max]), ...landRings], 0);
   return { features: polygons.map((geometry) => ({ type: POLYGON_FEATURE_TYPE, geometry, tags: {} })) };
 }
@@ -42,7 +45,8 @@ export function buildBaseTiles(): Promise<Uint8Array> {
         ["sea", createSeaLayer(landIndex, { zoom, x, y })] as const,
         ...otherIndexes.map(({ name, index }) => [name, index.getTile(zoom, x, y)] as const),
       ].filter(([, layer]) => layer?.features.length);
-      const tileBytes = fromGeojsonVt(Object.fromEntries(layers), { version: 2 });
+      // @types/vt-pbf declares tile indexes where the function takes tiles.
+      const tileBytes = fromGeojsonVt(Object.fromEntries(layers) as never, { version: 2 });
       return { zoom, x, y, data: gzipSync(tileBytes, { level: 9, mtime: 0 }) };
     });
   });

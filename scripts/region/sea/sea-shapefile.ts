@@ -30,9 +30,9 @@ async function writeShapefile(polygons: Polygon[], workDirectory: string): Promi
   const rows = polygons.map((_, id) => ({ id }));
   // A shapefile's rings run the opposite way to GeoJSON's.
   const geometries = polygons.map((rings) => rings.map((ring) => [...ring].reverse()));
-  const { shp, shx, dbf } = await promisify(encodeShapefile)(rows, "POLYGON", geometries);
-  for (const [extension, bytes] of Object.entries<DataView>({ shp, shx, dbf })) {
-    await writeFile(path.join(workDirectory, `sea.${extension}`), bytes);
+  const files = await promisify(encodeShapefile)(rows, "POLYGON", geometries);
+  for (const extension of ["shp", "shx", "dbf"] as const) {
+    await writeFile(path.join(workDirectory, `sea.${extension}`), files[extension] as DataView);
   }
   return path.join(workDirectory, "sea.shp");
 }
