@@ -6,5 +6,5 @@ module.exports = {
   version,
   experiments,
   platforms: ["web"],
-  web: { favicon: "../src/assets/images/icon.png" },
+  web: { favicon: require.resolve("../src/assets/images/icon.png") },
 };

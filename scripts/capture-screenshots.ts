@@ -63,7 +63,7 @@ async function waitUntilDrawn(page: Page): Promise<void> {
     .first();
   do {
     await loadingMap.waitFor({ state: "hidden", timeout: MAP_TIMEOUT_MS });
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 3000 })));
     await page.waitForTimeout(ANIMATION_DURATION_MS);
   } while (await loadingMap.isVisible());
 }
