@@ -15,6 +15,9 @@ import {
 
 /** 2.0, which introduced Deflate. */
 const ZIP_VERSION = 20;
+/** Info-ZIP's unzip ignores `UTF8_PATH_FLAG` in a zip whose host system is DOS. */
+const UNIX_HOST = 0x0300;
+const REGULAR_FILE_MODE = 0o100644;
 const DOS_EPOCH_YEAR = 1980;
 const MAX_DOS_YEAR_OFFSET = 127;
 
@@ -76,12 +79,12 @@ export function encodeDirectoryHeader(entry: WrittenZipEntry, dosTime: number): 
   const path = new TextEncoder().encode(entry.path);
   const fields: Fields = {
     signature: [4, DIRECTORY_HEADER_SIGNATURE],
-    writerVersion: [2, ZIP_VERSION],
+    writerVersion: [2, UNIX_HOST | ZIP_VERSION],
     ...getHeaderFields(entry, dosTime, path.length),
     commentLength: [2, 0],
     diskNumber: [2, 0],
     internalAttributes: [2, 0],
-    externalAttributes: [4, 0],
+    externalAttributes: [4, REGULAR_FILE_MODE * 0x10000],
     headerOffset: [4, entry.headerOffset],
   };
   return concatenateBytes([encodeFields(fields), path]);
