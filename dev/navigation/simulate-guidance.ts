@@ -1,6 +1,7 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { unprojectFromPlane } from "@/domain/geo/local-plane";
 import type { Fix } from "@/domain/location/fix";
+import { INITIAL_FIX_PIPELINE, processFix } from "@/domain/location/fix-pipeline";
 import { createRoutePlan, type GuidancePlan } from "@/domain/navigation/guidance-plan";
 import { createNavState, type NavState, reduceNavState } from "@/domain/navigation/nav-state";
 import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
@@ -36,6 +37,17 @@ export function generatePathFixes(path: Coordinates[], walkerOptions: Partial<Wa
     if (fix) fixes.push(fix);
   }
   return fixes;
+}
+
+/** The fixes that the location service would pass on. */
+export function applyFixPipeline(rawFixes: Fix[]): Fix[] {
+  let pipeline = INITIAL_FIX_PIPELINE;
+  return rawFixes.flatMap((rawFix) => {
+    const output = processFix(pipeline, rawFix, { timeMs: rawFix.ts, monotonicMs: rawFix.ts });
+    pipeline = output.pipeline;
+    if (output.result.type === "provisional") return output.result.fixes.map(({ fix }) => fix);
+    return output.result.type === "accepted" ? output.result.accepted.fix : [];
+  });
 }
 
 /** The state after each fix. */

@@ -2,8 +2,11 @@ import type { Coordinates } from "@/domain/geo/coordinates";
 import type { Route, Step } from "@/domain/routing/route";
 import type { Settings } from "@/domain/settings/settings";
 import type { Destination } from "./destination";
-import { getVertex, type LineVertex, createVertices } from "./line";
+import { createGreatCircleVertices, createVertices, getVertex, type LineVertex, MAX_PLANAR_DISTANCE_M } from "./line";
 import { createLineIndex, type LineIndex } from "./line-index";
+
+/** A user within this distance of the line is on it. */
+export const OFF_ROUTE_DISTANCE_M = 40;
 
 /** A step without a maneuver. Traces and straight lines have no known junctions, so they have no turns. */
 export type Leg = Pick<Step, "endIndex" | "isOffPath">;
@@ -16,8 +19,29 @@ export type PlanDetails = { destination: Destination; travelMode: Settings["trav
 /** What is being followed. It never changes: a reroute makes a new plan. */
 export type GuidancePlan = PlanDetails & { vertices: LineVertex[]; lineIndex: LineIndex };
 
-export function createPlan(details: PlanDetails, vertices: LineVertex[]): GuidancePlan {
-  return { ...details, vertices, lineIndex: createLineIndex(vertices) };
+/**
+ * Matching and the map treat a segment as straight on a plane, which a long great circle is not. Off-path steps stay
+ * whole, because they have no line to keep to.
+ */
+function subdivideLongSegments<Details extends PlanDetails>(details: Details, vertices: readonly LineVertex[]) {
+  const subdividedVertices = vertices.slice(0, 1);
+  let index = 1;
+  const steps = details.steps.map((step) => {
+    for (; index <= step.endIndex; index += 1) {
+      const start = getVertex(vertices, index - 1);
+      const end = getVertex(vertices, index);
+      const isLong = end.progressM - start.progressM > MAX_PLANAR_DISTANCE_M;
+      if (isLong && !step.isOffPath) subdividedVertices.push(...createGreatCircleVertices(start, end));
+      subdividedVertices.push(end);
+    }
+    return { ...step, endIndex: subdividedVertices.length - 1 };
+  });
+  return { ...details, steps, vertices: subdividedVertices.concat(vertices.slice(index)) };
+}
+
+export function createPlan(details: PlanDetails, vertices: readonly LineVertex[]): GuidancePlan {
+  const plan = subdivideLongSegments(details, vertices);
+  return { ...plan, lineIndex: createLineIndex(plan.vertices) };
 }
 
 export function createRoutePlan(

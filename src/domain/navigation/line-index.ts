@@ -18,10 +18,12 @@ export interface Projection {
   progressM: number;
   /** The distance from the position to that point. */
   offsetM: number;
+  /** The line's direction at that point, in [-180, 180]. */
+  bearingDeg: number;
 }
 
 export interface LineIndex {
-  /** One projection for each time that the line passes within `radiusM` of `position`. */
+  /** One projection for each time that the line passes within `radiusM` of `position`, in order of `progressM`. */
   findProjections: (position: Coordinates, radiusM: number) => Projection[];
   /** Projections onto the nearest parts of the line, however far away they are. Never empty. */
   findNearestProjections: (position: Coordinates) => Projection[];
@@ -39,8 +41,8 @@ function projectOntoSegment(position: Coordinates, start: Coordinates, end: Coor
   const deltaY = to.y - from.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
   const unclampedFraction = squaredLength === 0 ? 0 : -(from.x * deltaX + from.y * deltaY) / squaredLength;
-  const fraction = Math.max(0, Math.min(1, unclampedFraction));
-  return { fraction, offsetM: Math.hypot(from.x + fraction * deltaX, from.y + fraction * deltaY) };
+  const fraction = clamp(unclampedFraction, 0, 1);
+  return { fraction, deltaX, deltaY, offsetM: Math.hypot(from.x + fraction * deltaX, from.y + fraction * deltaY) };
 }
 
 /**
@@ -59,10 +61,11 @@ function projectOntoChunks(vertices: readonly LineVertex[], position: Coordinate
   segmentIndices.forEach((segmentIndex, listIndex) => {
     const start = getVertex(vertices, segmentIndex);
     const end = getVertex(vertices, segmentIndex + 1);
-    const { fraction, offsetM } = projectOntoSegment(position, start, end);
+    const { fraction, deltaX, deltaY, offsetM } = projectOntoSegment(position, start, end);
     const isEndOfRun = segmentIndices[listIndex + 1] !== segmentIndex + 1;
     if ((fraction > 0 || wasApproaching) && (fraction < 1 || isEndOfRun)) {
-      minima.push({ progressM: start.progressM + fraction * (end.progressM - start.progressM), offsetM });
+      const progressM = start.progressM + fraction * (end.progressM - start.progressM);
+      minima.push({ progressM, offsetM, bearingDeg: Math.atan2(deltaX, deltaY) / RADIANS_PER_DEGREE });
     }
     wasApproaching = fraction === 1 || isEndOfRun;
   });

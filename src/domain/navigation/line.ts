@@ -1,10 +1,13 @@
-import { bisector } from "d3-array";
+import { bisector, range } from "d3-array";
 import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
-import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
-import { projectToPlane } from "@/domain/geo/local-plane";
+import { type Coordinates, getBearingDeg, getDistanceM, offsetCoordinates } from "@/domain/geo/coordinates";
+import { getPlanarDistanceM } from "@/domain/geo/local-plane";
 
-/** Up to this length, a planar distance is within 0.1 % of the haversine distance and far cheaper. */
-const MAX_PLANAR_DISTANCE_M = 2000;
+/**
+ * Up to this length, a planar distance is within 0.1 % of the haversine distance and far cheaper, and a planar segment
+ * is within 0.5 m of the great circle at latitudes up to 80°.
+ */
+export const MAX_PLANAR_DISTANCE_M = 2000;
 
 /** `progressM` and `ascentM` accumulate from the start of the line. */
 export interface LineVertex extends Coordinates {
@@ -15,8 +18,7 @@ export interface LineVertex extends Coordinates {
 const progressBisector = bisector((vertex: LineVertex) => vertex.progressM);
 
 export function getSegmentLengthM(from: Coordinates, to: Coordinates): number {
-  const { x, y } = projectToPlane(from, to);
-  const planarDistanceM = Math.hypot(x, y);
+  const planarDistanceM = getPlanarDistanceM(from, to);
   return planarDistanceM <= MAX_PLANAR_DISTANCE_M ? planarDistanceM : getDistanceM(from, to);
 }
 
@@ -30,6 +32,21 @@ export function createVertices(points: readonly Coordinates[]): LineVertex[] {
   const vertices: LineVertex[] = [];
   for (const point of points) appendVertex(vertices, point);
   return vertices;
+}
+
+/** The vertices strictly between `start` and `end` that divide their great circle into planar segments. */
+export function createGreatCircleVertices(start: LineVertex, end: LineVertex): LineVertex[] {
+  const lengthM = end.progressM - start.progressM;
+  const segmentCount = Math.ceil(lengthM / MAX_PLANAR_DISTANCE_M);
+  const bearingDeg = getBearingDeg(start, end);
+  return range(1, segmentCount).map((index) => {
+    const fraction = index / segmentCount;
+    return {
+      ...offsetCoordinates(start, fraction * lengthM, bearingDeg),
+      progressM: start.progressM + fraction * lengthM,
+      ascentM: start.ascentM + fraction * (end.ascentM - start.ascentM),
+    };
+  });
 }
 
 export function getVertex(vertices: readonly LineVertex[], index: number): LineVertex {

@@ -55,7 +55,9 @@ export function findPrompt(plan: GuidancePlan, navState: NavState, fix: Fix): Pr
   if (turn && target.reason === "followLine") return findTurnPrompt(plan, navState, fix, turn);
 
   const doublingCount = Math.max(0, Math.floor(Math.log2(target.distanceM / OFF_ROUTE_REPEAT_BASE_M)));
-  return { kind: "target", subject: target.reason, urgency: target.reason === "offRoute" ? doublingCount : 0, target };
+  // A turn back changes the remaining distance, so the line is announced again.
+  const subject = target.reason === "followLine" && navState.hasTurnedBack ? "returnLeg" : target.reason;
+  return { kind: "target", subject, urgency: target.reason === "offRoute" ? doublingCount : 0, target };
 }
 
 export function isNewPrompt(prompt: Prompt, lastPrompt: Prompt | null): boolean {

@@ -3,15 +3,13 @@ import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coor
 import type { Fix } from "@/domain/location/fix";
 import { getStepEnd, type GuidancePlan, isOffPathStep } from "./guidance-plan";
 import { getLineLengthM, interpolateVertex } from "./line";
+import { getMovingSpeedMps } from "./motion";
 import type { NavState } from "./nav-state";
 
 /** Far enough that a few metres of position error do not swing the arrow. */
 const LOOK_AHEAD_M = 30;
 
 const LINE_END_TOLERANCE_M = 1;
-
-/** Below this speed, a receiver's course is noise. */
-const MIN_COURSE_SPEED_MPS = 0.5;
 
 const CARDINAL_DIRECTIONS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"] as const;
 
@@ -40,7 +38,7 @@ export function getTarget(plan: GuidancePlan, navState: NavState, position: Coor
 
 /** Null while standing still. */
 export function getReliableCourseDeg(fix: Fix | null): number | null {
-  return fix && (fix.speedMps ?? 0) >= MIN_COURSE_SPEED_MPS ? fix.courseDeg : null;
+  return fix && getMovingSpeedMps(fix) > 0 ? fix.courseDeg : null;
 }
 
 /** `bearingDeg` relative to `headingDeg`; right is positive. */

@@ -1,7 +1,7 @@
 import { simplifySegments } from "@/domain/geo/simplify-segments";
 import type { TracePoint } from "@/domain/traces/trace";
 import { createPlan, type GuidancePlan, type Leg } from "./guidance-plan";
-import { appendVertex, getLastVertex, getSegmentLengthM, type LineVertex } from "./line";
+import { appendVertex, getLastVertex, getSegmentLengthM, type LineVertex, MAX_PLANAR_DISTANCE_M } from "./line";
 
 /** Below a receiver's error, so no real bend is lost. */
 const SIMPLIFICATION_TOLERANCE_M = 3;
@@ -12,7 +12,7 @@ const ASCENT_RESOLUTION_M = 10;
 /** Nothing is known of the way between two segments that are farther apart than this. */
 const MIN_GAP_M = 100;
 
-/** Walking about within this distance of the end, as in a car park, need not be repeated in order to arrive. */
+/** Walking about within this distance of the end, as in a car park, is left out of the line. */
 const END_AREA_RADIUS_M = 30;
 
 export type TraceDirection = "forward" | "reverse";
@@ -80,7 +80,10 @@ export function createTracePlanBuilder(direction: TraceDirection): TracePlanBuil
     }
     previousPoint = point;
     run.push(point);
-    if (getClimbM(point) - getClimbM(run[0] ?? point) >= ASCENT_RESOLUTION_M) flushRun();
+    const runStart = run[0] ?? point;
+    const hasClimbed = getClimbM(point) - getClimbM(runStart) >= ASCENT_RESOLUTION_M;
+    // Simplification is planar, so a longer run could become one segment whose great circle misses its points.
+    if (hasClimbed || point.distanceM - runStart.distanceM >= MAX_PLANAR_DISTANCE_M) flushRun();
   }
 
   return {

@@ -1,12 +1,9 @@
-import { parsePath } from "@dev/navigation/simulate-guidance";
 import { createGuidance, type Guidance, reduceGuidance } from "../guidance";
 import { createPlan } from "../guidance-plan";
-import { createVertices } from "../line";
 import { estimateRemainingMs } from "../travel-time";
 import { createFix, createTestPlan, walkThrough } from "./guidance-fixtures";
 
-const PATH = "0,0 0,4500";
-const routePlan = createTestPlan(PATH);
+const routePlan = createTestPlan("0,0 0,4500");
 
 function getRemainingMinutes({ plan, navState, movingSpeedMps }: Guidance): number {
   return estimateRemainingMs(plan, navState, movingSpeedMps) / 60_000;
@@ -17,7 +14,7 @@ it("starts from the router's duration", () => {
 });
 
 it("adds an hour for 600 m of ascent to 4.5 km/h on a trace", () => {
-  const vertices = createVertices(parsePath(PATH)).map((vertex, index) => ({ ...vertex, ascentM: index * 600 }));
+  const vertices = routePlan.vertices.map((vertex) => ({ ...vertex, ascentM: (600 * vertex.progressM) / 4500 }));
   const plan = createPlan({ ...routePlan, kind: "trace" }, vertices);
 
   expect(getRemainingMinutes(createGuidance(plan))).toBeCloseTo(120, 1);

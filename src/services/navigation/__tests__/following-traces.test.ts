@@ -3,7 +3,7 @@ import { noticeAtom } from "@/atoms/notice-atoms";
 import type { TraceDirection } from "@/domain/navigation/trace-plan";
 import { getRemainingAscentM } from "@/domain/navigation/travel-time";
 import { deleteTrace } from "@/storage/trace-repository";
-import { type Offset, toCoordinates } from "@dev/navigation/simulate-guidance";
+import { type Offset, parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { FAKE_ROUTER_URL } from "@dev/routing/fake-valhalla-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { createStraightPath, storeGeneratedTrace } from "@dev/traces/generate-trace";
@@ -93,6 +93,16 @@ describe("a 5 km trace that climbs 300 m in 3 km and then descends 200 m", () =>
 
     expect(await hasStarted).toBe(false);
   });
+});
+
+it("announces the remaining distance after an early turn back on an out-and-back trace", async () => {
+  await storeGeneratedTrace(app, { id: "summit", path: parsePath("0,0 0,1000 0,0") });
+  await app.runtime.navigation.followTrace("summit", "forward");
+  await app.walkStraight(350);
+
+  await app.walkStraight(60, 180);
+
+  expect(app.adapters.announcer.spokenTexts.slice(1)).toEqual(["Follow the trace for 300 metres."]);
 });
 
 describe("back to start", () => {
