@@ -75,6 +75,12 @@ it("defines exactly the resources that the Wear OS app refers to", () => {
   );
 });
 
+it("declares the system library that ambient mode needs on Wear OS", () => {
+  const libraries = findMatches(WEAR_DIRECTORY, /<uses-library android:name="([\w.]+)"/g).map(([, name]) => name);
+
+  expect(libraries).toEqual(["com.google.android.wearable"]);
+});
+
 it.each([WEAR_DIRECTORY, PHONE_DIRECTORY])("uses the protocol's paths and capabilities in %s", (directory) => {
   const names = findMatches(directory, /\/taival\/\w+|taival_\w+/g).map(([name]) => name);
 

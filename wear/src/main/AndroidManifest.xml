@@ -8,6 +8,8 @@
     android:icon="@mipmap/launcher"
     android:label="Taival"
     android:theme="@style/AppTheme">
+    <!-- AmbientLifecycleObserver loads its classes from this system library. -->
+    <uses-library android:name="com.google.android.wearable" android:required="true" />
     <meta-data android:name="com.google.android.wearable.standalone" android:value="false" />
 
     <activity android:name=".TripActivity" android:exported="true" android:taskAffinity="">
