@@ -35,6 +35,10 @@ const snapshotSchema = z.object({
     fixSchema.omit({ courseDeg: true }).extend({ ...runningTotalsShape, seq: z.int(), segment: z.int() }),
   ),
   // The trip can continue without these.
+  carriedClimb: z
+    .object({ anchorM: z.number(), trend: z.enum(["level", "rising", "falling"]), gapStartAltM: z.number().nullable() })
+    .nullable()
+    .catch(null),
   lastFix: fixSchema.nullable().catch(null),
   altitudeProfile: z.array(z.tuple([z.number(), z.number()])).catch([]),
   interruption: z

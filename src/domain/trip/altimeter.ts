@@ -16,10 +16,35 @@ export interface Altimeter {
   spikeCount: number;
 }
 
-function createAltimeter(reading: AltitudeReading, ascentM: number, descentM: number): Altimeter {
+/** What one segment hands to the next. Without it, each pause would lose the smoother's lag and the counter's threshold. */
+export interface CarriedClimb extends Pick<AscentCounter, "anchorM" | "trend"> {
+  /** The change from this altitude to the next segment's first one is not counted. With null, it is. */
+  gapStartAltM: number | null;
+}
+
+export function getCarriedClimb(altimeter: Altimeter | null | undefined): CarriedClimb | null {
+  if (!altimeter) return null;
+  const { anchorM, trend } = altimeter.counter;
+  return { anchorM, trend, gapStartAltM: altimeter.altitude.readings[0].altM };
+}
+
+function createCounter(altM: number, carriedClimb: CarriedClimb | null): AscentCounter {
+  if (!carriedClimb) return { anchorM: altM, trend: "level", ascentM: 0, descentM: 0 };
+  const { anchorM, trend, gapStartAltM } = carriedClimb;
+  const excludedChangeM = gapStartAltM === null ? 0 : altM - gapStartAltM;
+  return { anchorM: anchorM + excludedChangeM, trend, ascentM: 0, descentM: 0 };
+}
+
+/** Totals are never retracted, and once there are any they include `carriedClimb`. */
+function restartCounter(counter: AscentCounter, altM: number, carriedClimb: CarriedClimb | null): AscentCounter {
+  const hasTotals = counter.ascentM > 0 || counter.descentM > 0;
+  return hasTotals ? { ...counter, anchorM: altM, trend: "level" } : createCounter(altM, carriedClimb);
+}
+
+function createAltimeter(reading: AltitudeReading, counter: AscentCounter): Altimeter {
   return {
     altitude: smoothAltitude(null, reading),
-    counter: { anchorM: reading.altM, trend: "level", ascentM, descentM },
+    counter,
     altMaxM: reading.altM,
     altMinM: reading.altM,
     acceptedCount: 1,
@@ -32,15 +57,16 @@ export function advanceAltimeter(
   altimeter: Altimeter | null,
   reading: AltitudeReading | null,
   hasStep: boolean,
+  carriedClimb: CarriedClimb | null,
 ): Altimeter | null {
   if (!reading) return altimeter;
-  if (!altimeter) return createAltimeter(reading, 0, 0);
+  if (!altimeter) return createAltimeter(reading, createCounter(reading.altM, carriedClimb));
 
   const { counter, acceptedCount, spikeCount } = altimeter;
   const lastReading = altimeter.altitude.readings[0];
   if (isAltitudeSpike(lastReading, reading)) {
     return acceptedCount < SETTLED_READING_COUNT && spikeCount >= acceptedCount
-      ? createAltimeter(reading, counter.ascentM, counter.descentM)
+      ? createAltimeter(reading, restartCounter(counter, reading.altM, carriedClimb))
       : { ...altimeter, spikeCount: spikeCount + 1 };
   }
 

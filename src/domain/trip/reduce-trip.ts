@@ -1,7 +1,6 @@
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Settings } from "@/domain/settings/settings";
 import { findDepartureTimeMs, getAutoPauseTimeMs, isBelowAutoPauseSpeed } from "./auto-pause";
-import { resumeSegmentMeter, trackAltitude } from "./segment-meter";
 import { ZERO_TOTALS } from "./totals";
 import { closeSegment, openSegment, recordFix } from "./trip-segment";
 import {
@@ -66,10 +65,8 @@ function reduceTick(previousState: TripState, timeMs: number): TripUpdate {
   const state = advanceTime(previousState, timeMs);
   const { phase } = state;
   if (phase.name !== "running" || timeMs < getAutoPauseTimeMs(phase.segment.slowSinceMs)) return createUpdate(state);
-  const { lastFix, endMs, meter } = phase.segment;
-  const recentFixes = lastFix ? [lastFix] : [];
-  const altimeter = meter?.altimeter ?? null;
-  return enterPhase(state, { name: "autoPaused", sinceMs: endMs, recentFixes, altimeter }, timeMs);
+  const { lastFix, endMs } = phase.segment;
+  return enterPhase(state, { name: "autoPaused", sinceMs: endMs, recentFixes: lastFix ? [lastFix] : [] }, timeMs);
 }
 
 function setSlowSince(state: TripState, slowSinceMs: number | null): TripState {
@@ -88,18 +85,22 @@ function reduceAutoPausedFix(
   settings: TripSettings,
 ): TripUpdate {
   if (accepted.relocatedFrom || isBelowAutoPauseSpeed(accepted.fix, settings.autoPauseKmh)) {
-    const altimeter = accepted.relocatedFrom ? null : trackAltitude(phase.altimeter, accepted.sample);
-    return createUpdate({ ...state, phase: { ...phase, recentFixes: [accepted], altimeter } });
+    const carriedClimb = accepted.relocatedFrom ? null : state.carriedClimb;
+    return createUpdate({ ...state, carriedClimb, phase: { ...phase, recentFixes: [accepted] } });
   }
 
   const recentFixes = [...phase.recentFixes, accepted];
   const departureTimeMs = findDepartureTimeMs(recentFixes);
   if (departureTimeMs === null) return createUpdate({ ...state, phase: { ...phase, recentFixes } });
 
-  const [origin = accepted] = recentFixes;
-  const meter = phase.altimeter && resumeSegmentMeter(phase.altimeter, origin.sample);
+  // A steep climb can be slower than the threshold, so the change of altitude during an auto-pause counts.
+  const carriedClimb = state.carriedClimb && { ...state.carriedClimb, gapStartAltM: null };
   // Resuming from the departure keeps the first metres and their time.
-  const resumedState = openSegment(state, Math.max(departureTimeMs, phase.sinceMs), departureTimeMs, meter);
+  const resumedState = openSegment(
+    { ...state, carriedClimb },
+    Math.max(departureTimeMs, phase.sinceMs),
+    departureTimeMs,
+  );
   return recentFixes.reduce((update, fix) => appendFix(update, fix, settings), createUpdate(resumedState));
 }
 

@@ -1,5 +1,5 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
-import { advanceAltimeter, type Altimeter } from "./altimeter";
+import { advanceAltimeter, type Altimeter, type CarriedClimb } from "./altimeter";
 import type { AltitudeReading } from "./filters/altitude-spike";
 import { addReportedSpeed, addStepSpeed, INITIAL_MAX_SPEED, type MaxSpeed } from "./filters/max-speed";
 import { getMinimumStepM } from "./filters/minimum-step";
@@ -23,6 +23,7 @@ export interface SegmentMeter {
   odometer: Odometer;
   maxSpeed: MaxSpeed;
   altimeter: Altimeter | null;
+  carriedClimb: CarriedClimb | null;
 }
 
 function readAltitude(sample: Sample, lastStep: OdometerStep | null, isExact: boolean): AltitudeReading | null {
@@ -33,7 +34,7 @@ function readAltitude(sample: Sample, lastStep: OdometerStep | null, isExact: bo
   return { timeMs, altM, vAccM: vAccM ?? DEFAULT_VERTICAL_ACCURACY_M, groundSpeedMps, isExact };
 }
 
-function createSegmentMeter(sample: Sample): SegmentMeter {
+export function createSegmentMeter(sample: Sample, carriedClimb: CarriedClimb | null): SegmentMeter {
   return {
     firstSample: sample,
     lastSample: sample,
@@ -41,7 +42,8 @@ function createSegmentMeter(sample: Sample): SegmentMeter {
     motionDetector: INITIAL_MOTION_DETECTOR,
     odometer: createOdometer(sample),
     maxSpeed: INITIAL_MAX_SPEED,
-    altimeter: advanceAltimeter(null, readAltitude(sample, null, false), false),
+    altimeter: advanceAltimeter(null, readAltitude(sample, null, false), false, carriedClimb),
+    carriedClimb,
   };
 }
 
@@ -55,14 +57,14 @@ function hasWaitedAtStart({ firstSample, lastSample, motionDetector }: SegmentMe
  * An `isExact` sample was drawn, not measured: its step counts however short it is, and it has no speed.
  */
 export function measureSample(meter: SegmentMeter | null, sample: Sample, isExact = false): SegmentMeter {
-  if (!meter) return createSegmentMeter(sample);
+  if (!meter) return createSegmentMeter(sample, null);
 
-  const { firstSample, lastSample: previous } = meter;
+  const { firstSample, lastSample: previous, carriedClimb } = meter;
   const motionDetector = detectMotion(meter.motionDetector, previous, sample);
   const isSpeedReliable = sample.speedMps !== null && isInMotion(motionDetector.motion);
   const isAtStart = meter.odometer.lastStep === null;
   if (isAtStart && !isSpeedReliable && !isExact && isConvergence(firstSample, sample)) {
-    return { ...createSegmentMeter(sample), maxSpeed: meter.maxSpeed };
+    return { ...createSegmentMeter(sample, carriedClimb), maxSpeed: meter.maxSpeed };
   }
 
   const position = smoothPosition(meter.position, previous, sample);
@@ -76,19 +78,8 @@ export function measureSample(meter: SegmentMeter | null, sample: Sample, isExac
 
   const isDeparture = isAtStart && isSpeedReliable && hasWaitedAtStart(meter);
   const reading = readAltitude(sample, odometer.lastStep, isExact);
-  const altimeter = advanceAltimeter(isDeparture ? null : meter.altimeter, reading, step !== null);
-  return { firstSample, lastSample: sample, position, motionDetector, odometer, maxSpeed, altimeter };
-}
-
-/** Follows the altitude between two segments. Its change is counted with the first step after `resumeSegmentMeter`. */
-export function trackAltitude(altimeter: Altimeter | null, sample: Sample): Altimeter | null {
-  return advanceAltimeter(altimeter, readAltitude(sample, null, false), false);
-}
-
-/** Starts a segment with the previous one's `altimeter`. A new one would lose its lag and threshold at every rest. */
-export function resumeSegmentMeter(altimeter: Altimeter, sample: Sample): SegmentMeter {
-  const counter = { ...altimeter.counter, ascentM: 0, descentM: 0 };
-  return { ...createSegmentMeter(sample), altimeter: { ...altimeter, counter } };
+  const altimeter = advanceAltimeter(isDeparture ? null : meter.altimeter, reading, step !== null, carriedClimb);
+  return { firstSample, lastSample: sample, position, motionDetector, odometer, maxSpeed, altimeter, carriedClimb };
 }
 
 export function getSegmentTotals(meter: SegmentMeter | null, movingMs: number): Totals {

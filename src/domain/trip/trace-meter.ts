@@ -1,7 +1,8 @@
 import { getPlanarDistanceM } from "@/domain/geo/local-plane";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
+import { type CarriedClimb, getCarriedClimb } from "./altimeter";
 import { MAX_SPEED_MPS } from "./sample";
-import { getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
+import { createSegmentMeter, getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
 import { addTotals, ZERO_TOTALS } from "./totals";
 
 /** The altitude filters work in time, so a step that has no duration is given that of a slow walk. */
@@ -33,6 +34,7 @@ export function createTraceMeter(emitPoint: (point: TracePoint) => void): TraceM
   let closedTotals = ZERO_TOTALS;
   let totals = ZERO_TOTALS;
   let meter: SegmentMeter | null = null;
+  let carriedClimb: CarriedClimb | null = null;
   let segmentMs = 0;
   let lastTs: number | null = null;
   let hasTimes = false;
@@ -61,7 +63,8 @@ export function createTraceMeter(emitPoint: (point: TracePoint) => void): TraceM
     const isTimed = stepSpeedMps !== null && stepSpeedMps <= MAX_SPEED_MPS;
     const timeMs = previous.timeMs + (isTimed ? intervalMs : (1000 * stepM) / UNTIMED_SPEED_MPS);
     const { lat, lon, altM, speedMps, hAccM, vAccM } = point;
-    meter = measureSample(meter, { lat, lon, timeMs, altM, speedMps, courseDeg: null, hAccM, vAccM }, !isTimed);
+    const sample = { lat, lon, timeMs, altM, speedMps, courseDeg: null, hAccM, vAccM };
+    meter = meter ? measureSample(meter, sample, !isTimed) : createSegmentMeter(sample, carriedClimb);
   }
 
   /** `next` is null at the end of a segment. */
@@ -74,6 +77,7 @@ export function createTraceMeter(emitPoint: (point: TracePoint) => void): TraceM
     emitPoint({ seq, segment, lat, lon, altM, ts, speedMps, hAccM, vAccM, distanceM, movingMs, ascentM, descentM });
     if (next) return;
     closedTotals = totals;
+    carriedClimb = getCarriedClimb(meter?.altimeter);
     meter = null;
     segmentMs = 0;
     lastTs = null;

@@ -1,7 +1,9 @@
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
+import { getCarriedClimb } from "./altimeter";
 import { extendAltitudeProfile } from "./altitude-profile";
-import { getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
+import type { Sample } from "./sample";
+import { createSegmentMeter, getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
 import { addTotals } from "./totals";
 import { getOpenTotals, type TripState, type TripUpdate } from "./trip-state";
 
@@ -9,17 +11,12 @@ import { getOpenTotals, type TripState, type TripUpdate } from "./trip-state";
 const LOG_INTERVAL_TOLERANCE_MS = 100;
 const MAX_EXTRAPOLATION_MS = 2000;
 
-export function openSegment(
-  state: TripState,
-  startMs: number,
-  earliestFixMs = startMs,
-  meter: SegmentMeter | null = null,
-): TripState {
+export function openSegment(state: TripState, startMs: number, earliestFixMs = startMs): TripState {
   const segment = {
     startMs,
     endMs: startMs,
     earliestFixMs,
-    meter,
+    meter: null,
     lastFix: null,
     lastPointMs: null,
     slowSinceMs: null,
@@ -54,24 +51,32 @@ function logLastFix(state: TripState): TripUpdate {
 export function closeSegment(openState: TripState): TripUpdate {
   const { state, points } = logLastFix(openState);
   const segmentTotals = getOpenTotals(state);
+  const { phase } = state;
   let { trace } = state;
   if (trace && state.isLogging) {
-    const hasPoints = state.phase.name === "running" && state.phase.segment.lastPointMs !== null;
+    const hasPoints = phase.name === "running" && phase.segment.lastPointMs !== null;
     const segmentIndex = trace.segmentIndex + (hasPoints ? 1 : 0);
     trace = { ...trace, closedTotals: addTotals(trace.closedTotals, segmentTotals), segmentIndex };
   }
   const closedTotals = addTotals(state.closedTotals, segmentTotals);
-  return { state: { ...state, phase: { name: "paused" }, closedTotals, trace }, points };
+  const carriedClimb = phase.name === "running" ? getCarriedClimb(phase.segment.meter?.altimeter) : state.carriedClimb;
+  return { state: { ...state, phase: { name: "paused" }, closedTotals, carriedClimb, trace }, points };
 }
 
 /** A segment starts between two fixes. Measuring from the position at `startMs` makes distance and time agree. */
-function createMeterAtStart(startMs: number, { sample, relocatedFrom }: AcceptedFix): SegmentMeter | null {
-  if (relocatedFrom) return measureSample(null, relocatedFrom);
+function findStartSample(startMs: number, { sample, relocatedFrom }: AcceptedFix): Sample | null {
+  if (relocatedFrom) return relocatedFrom;
   const { timeMs, speedMps, courseDeg } = sample;
   const elapsedMs = timeMs - startMs;
   if (!speedMps || courseDeg === null || elapsedMs <= 0 || elapsedMs > MAX_EXTRAPOLATION_MS) return null;
   const startPosition = offsetCoordinates(sample, (speedMps * elapsedMs) / 1000, courseDeg + 180);
-  return measureSample(null, { ...sample, ...startPosition, altM: null, timeMs: startMs });
+  return { ...sample, ...startPosition, altM: null, timeMs: startMs };
+}
+
+function measureFirstFix({ carriedClimb }: TripState, startMs: number, accepted: AcceptedFix): SegmentMeter {
+  const startSample = findStartSample(startMs, accepted);
+  if (!startSample) return createSegmentMeter(accepted.sample, carriedClimb);
+  return measureSample(createSegmentMeter(startSample, carriedClimb), accepted.sample);
 }
 
 /** Measures `accepted` in the open segment, and logs it when `logIntervalSec` has passed since the last point. */
@@ -80,7 +85,9 @@ export function recordFix(state: TripState, accepted: AcceptedFix, logIntervalSe
 
   const { segment } = state.phase;
   const { sample } = accepted;
-  const meter = measureSample(segment.meter ?? createMeterAtStart(segment.startMs, accepted), sample);
+  const meter = segment.meter
+    ? measureSample(segment.meter, sample)
+    : measureFirstFix(state, segment.startMs, accepted);
   const endMs = Math.max(segment.endMs, sample.timeMs);
   const distanceM = state.closedTotals.distanceM + meter.odometer.distanceM;
   const measuredState: TripState = {

@@ -7,7 +7,7 @@ import type { TripPhase, TripState, TripUpdate } from "./trip-state";
 /** After a longer gap the user may have finished, so the trip waits for them. */
 const MAX_CONTINUATION_GAP_MS = 10 * 60_000;
 
-/** The trip as if its open segment had just ended. It holds no filter state, so filters can change between releases. */
+/** The trip as if its open segment had just ended. It holds no `SegmentMeter`, so filters can change between releases. */
 export interface TripSnapshot extends Omit<TripState, "phase"> {
   status: "idle" | "recording" | "paused";
   /** Unix time. */

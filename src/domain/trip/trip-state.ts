@@ -1,7 +1,7 @@
 import type { Fix } from "@/domain/location/fix";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
-import type { Altimeter } from "./altimeter";
+import type { CarriedClimb } from "./altimeter";
 import type { AltitudeProfile } from "./altitude-profile";
 import { getSegmentTotals, type SegmentMeter } from "./segment-meter";
 import { addTotals, type Totals, ZERO_TOTALS } from "./totals";
@@ -26,8 +26,6 @@ export interface AutoPausedPhase {
   sinceMs: number;
   /** The last fix below the threshold, and every fix since. */
   recentFixes: AcceptedFix[];
-  /** As of the first of `recentFixes`. */
-  altimeter: Altimeter | null;
 }
 
 export type TripPhase =
@@ -54,6 +52,7 @@ export interface TripState {
   startedAt: number | null;
   /** The totals of the segments that have ended. */
   closedTotals: Totals;
+  carriedClimb: CarriedClimb | null;
   isLogging: boolean;
   /** Null while idle. */
   trace: TraceDraft | null;
@@ -73,6 +72,7 @@ export const INITIAL_TRIP_STATE: TripState = {
   phase: { name: "idle" },
   startedAt: null,
   closedTotals: ZERO_TOTALS,
+  carriedClimb: null,
   isLogging: false,
   trace: null,
   lastFix: null,

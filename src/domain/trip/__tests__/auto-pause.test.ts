@@ -83,3 +83,9 @@ it("counts neither the distance nor the time of a stretch below the threshold", 
 
   expect(trip).toMatchObject({ distanceM: expect.closeTo(200 + 11 * 0.5, 0), movingMs: (72 + 11 + 72) * 1000 });
 });
+
+it("counts the ascent of a stretch below the threshold", () => {
+  const fixes = generateFixes([WALK, createLeg(300, 1.8, { climbM: 100 }), WALK]);
+
+  expect(measureFixes(fixes, { autoPauseKmh: 3 }).ascentM).toBeCloseTo(100, 0);
+});
