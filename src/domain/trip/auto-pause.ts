@@ -35,3 +35,10 @@ export function findDepartureTimeMs(recentFixes: readonly AcceptedFix[]): number
   const travelMs = speedMps ? Math.round((1000 * getDistanceM(origin.fix, firstMoving.fix)) / speedMps) : 0;
   return Math.max(origin.sample.timeMs, firstMoving.sample.timeMs - travelMs);
 }
+
+/** The user was at `origin` until the departure. With its own time, an exported segment would include the whole rest. */
+export function moveToDeparture(origin: AcceptedFix, departureTimeMs: number): AcceptedFix {
+  const { fix, sample } = origin;
+  const ts = fix.ts + departureTimeMs - sample.timeMs;
+  return { ...origin, fix: { ...fix, ts }, sample: { ...sample, timeMs: departureTimeMs } };
+}

@@ -1,6 +1,6 @@
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Settings } from "@/domain/settings/settings";
-import { findDepartureTimeMs, getAutoPauseTimeMs, isBelowAutoPauseSpeed } from "./auto-pause";
+import { findDepartureTimeMs, getAutoPauseTimeMs, isBelowAutoPauseSpeed, moveToDeparture } from "./auto-pause";
 import { ZERO_TOTALS } from "./totals";
 import { closeSegment, openSegment, recordFix } from "./trip-segment";
 import {
@@ -101,7 +101,9 @@ function reduceAutoPausedFix(
     Math.max(departureTimeMs, phase.sinceMs),
     departureTimeMs,
   );
-  return recentFixes.reduce((update, fix) => appendFix(update, fix, settings), createUpdate(resumedState));
+  return recentFixes
+    .map((fix, index) => (index === 0 ? moveToDeparture(fix, departureTimeMs) : fix))
+    .reduce((update, fix) => appendFix(update, fix, settings), createUpdate(resumedState));
 }
 
 function reduceFix(state: TripState, accepted: AcceptedFix, settings: TripSettings): TripUpdate {

@@ -114,3 +114,14 @@ it("imports the export of a paused climb with the same ascent", async () => {
 
   expectFullAscent(await transferTrace(app));
 });
+
+it("imports the export of a climb without the time of an auto-pause that had no fixes", async () => {
+  const app = await startClimb({ autoPauseKmh: 1 });
+  await app.advanceTime(11_000);
+  app.adapters.clock.advanceTime(1_800_000);
+  await app.walkStraight(LEG_M);
+  const { movingMs } = getTrip(app);
+
+  // The first point is logged a second after Start.
+  expect((await transferTrace(app)).durationMs).toBe(movingMs - 1000);
+});
