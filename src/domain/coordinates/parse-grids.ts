@@ -5,8 +5,8 @@ import { type GridPoint, isInsideTm35fin, isInsideUtm, TM35FIN_ZONE, unprojectFr
 
 const BANDS = "CDEFGHJKLMNPQRSTUVWX";
 const BAND_HEIGHT_DEG = 8;
-/** A rounded or coarse reference can fall just outside the band that it names. */
-const BAND_TOLERANCE_DEG = 0.1;
+/** A rounded or coarse reference can fall just outside the band or zone that it names. */
+const EDGE_TOLERANCE_DEG = 0.1;
 const MAX_ZONE_NUMBER = 60;
 const MAX_EASTING_M = 1_000_000;
 
@@ -17,7 +17,7 @@ const GRID_POINT_PATTERN = new RegExp(`^([NEPIXY])? ?${METRES} ?([NE])?[ ,;/]+[N
 function isInsideBand({ lat }: Coordinates, band: string): boolean {
   const southLat = -80 + BANDS.indexOf(band) * BAND_HEIGHT_DEG;
   const northLat = band === "X" ? 84 : southLat + BAND_HEIGHT_DEG;
-  return lat >= southLat - BAND_TOLERANCE_DEG && lat <= northLat + BAND_TOLERANCE_DEG;
+  return lat >= southLat - EDGE_TOLERANCE_DEG && lat <= northLat + EDGE_TOLERANCE_DEG;
 }
 
 function parseMetres(wholePart = "", fraction = ""): number {
@@ -79,7 +79,7 @@ export function parseMgrs(text: string): ParsedCoordinates | null {
 
 /** The widest zones, around Svalbard, reach 6° from their central meridian. */
 function isInsideZone(lon: number, zoneNumber: number): boolean {
-  return Math.abs(lon - (zoneNumber * 6 - 183)) <= 6;
+  return Math.abs(lon - (zoneNumber * 6 - 183)) <= 6 + EDGE_TOLERANCE_DEG;
 }
 
 /** "N 6672126 E 385700". It is the only supported grid without a zone, and the label says how the text was read. */

@@ -149,3 +149,9 @@ it("never throws", () => {
     { numRuns: 1000 },
   );
 });
+
+it("reads an MGRS square whose centre is just outside its zone", () => {
+  expect(parseCoordinates("33X TV 933 992")).toEqual({
+    coordinates: { lat: expect.closeTo(72, 1), lon: expect.closeTo(9, 1) },
+  });
+});
