@@ -35,22 +35,24 @@ export function createTripSnapshot(
   return { ...fields, status: STATUS_BY_PHASE[state.phase.name], savedAt, closingPoints: closed.points, interruption };
 }
 
+export type RestoredTrip = TripUpdate & Pick<TripSnapshot, "interruption">;
+
+/** `gapMs` is negative when the clock was set back, as it can be after a flat battery. */
+export function canContinueAfter(gapMs: number): boolean {
+  return Math.abs(gapMs) <= MAX_CONTINUATION_GAP_MS;
+}
+
 /** The trip after process death. Neither the time nor the distance of the gap is counted. */
-export function restoreTrip(
-  snapshot: TripSnapshot,
-  now: ClockReading,
-): TripUpdate & Pick<TripSnapshot, "interruption"> {
+export function restoreTrip(snapshot: TripSnapshot, now: ClockReading): RestoredTrip {
   const { status, savedAt, closingPoints: points, interruption, ...fields } = snapshot;
   if (status !== "recording") return { state: { ...fields, phase: { name: status } }, points, interruption };
 
   const pausedState: TripState = { ...fields, phase: { name: "paused" } };
-  // Negative when the clock was set back, as it can be after a flat battery.
   const gapMs = now.timeMs - savedAt;
   // The fix that woke this process is older than the launch.
   const earliestFixMs = now.monotonicMs - Math.max(gapMs, 0);
-  const canContinue = Math.abs(gapMs) <= MAX_CONTINUATION_GAP_MS;
   return {
-    state: canContinue ? openSegment(pausedState, now.monotonicMs, earliestFixMs) : pausedState,
+    state: canContinueAfter(gapMs) ? openSegment(pausedState, now.monotonicMs, earliestFixMs) : pausedState,
     points,
     interruption: { cause: "processDeath", gapMs: Math.max(gapMs, 0) + (interruption?.gapMs ?? 0) },
   };

@@ -16,9 +16,6 @@ import { createUpdateRequests, type UpdateScope } from "./update-requests";
 /** Android's quick settings switch location on and off without any event for the app. */
 const POLL_INTERVAL_MS = 2000;
 
-/** More fixes than can arrive during an ordinary launch. */
-const MIN_BACKLOG_FIX_COUNT = 30;
-
 type RecordFix = (accepted: AcceptedFix) => Promise<unknown>;
 
 export interface LocationService {
@@ -29,8 +26,8 @@ export interface LocationService {
   /** Each accepted fix once, in order. A batch delivers old fixes, so compare `fix.ts` with the clock. */
   subscribeToFixes: (listener: (fix: Fix) => void) => Unsubscribe;
   /**
-   * The fixes that the system collected while no JS ran, as iOS does after it has relaunched the app in the background.
-   * Call it before `startDelivery`, which then drops them as duplicates.
+   * The fixes that have waited for this launch: the one that woke the app, or hours of them if iOS relaunched it without
+   * starting JS. Subscribers get only the newest. Call it once, before `startDelivery`.
    */
   takeBacklog: () => Promise<AcceptedFix[]>;
   /** Called once, when the trip has been restored. Until then, fixes wait in the provider. */
@@ -46,6 +43,8 @@ export async function createLocationService(
   const { store, clock, scheduler } = context;
   const fixes = createEventEmitter<Fix>();
   const publisher = await createFixPublisher(context);
+  /** The provider delivers these again, and keeps the process alive until then. */
+  const takenFixes = new Set<Fix>();
   let pipeline = INITIAL_FIX_PIPELINE;
   let hasFixSincePoll = false;
 
@@ -81,20 +80,21 @@ export async function createLocationService(
   }
 
   async function takeBacklog(): Promise<AcceptedFix[]> {
-    const waitingFixes = locationProvider.getWaitingFixes();
-    if (waitingFixes.length < MIN_BACKLOG_FIX_COUNT) return [];
-
     const backlog: AcceptedFix[] = [];
     const yieldIfDue = createYielder(clock);
-    for (const rawFix of waitingFixes) {
+    for (const rawFix of locationProvider.getWaitingFixes()) {
+      takenFixes.add(rawFix);
       const result = filterFix(rawFix);
       if (result.type === "accepted") backlog.push(result.accepted);
       await yieldIfDue();
     }
+    const newest = backlog.at(-1);
+    if (newest) notifySubscribers(newest);
     return backlog;
   }
 
   async function handleFix(rawFix: Fix, recordFix: RecordFix): Promise<void> {
+    if (takenFixes.delete(rawFix)) return;
     const result = filterFix(rawFix);
     let pendingWrite: Promise<unknown> | undefined;
     if (result.type === "weak") publisher.publishWeakFix(result.hAccM);

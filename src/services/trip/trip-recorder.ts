@@ -3,14 +3,13 @@ import { hasWriteFailedAtom, tripAtom, tripInterruptionAtom } from "@/atoms/trip
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Trace } from "@/domain/traces/trace";
 import { reduceTrip, type TripEvent } from "@/domain/trip/reduce-trip";
-import { createTripSnapshot, restoreTrip } from "@/domain/trip/trip-snapshot";
+import { createTripSnapshot } from "@/domain/trip/trip-snapshot";
 import { INITIAL_TRIP_STATE, selectTrace, selectTrip, type TripPhase, type TripUpdate } from "@/domain/trip/trip-state";
-import { readClock } from "@/services/location/read-clock";
 import type { ServiceContext } from "@/services/service-context";
 import { findTrace } from "@/storage/trace-repository";
 import { completeOrphanedTraces, loadTripSnapshot } from "@/storage/trip-repository";
 import { logError } from "@/utils/log-error";
-import { recordBacklog } from "./record-backlog";
+import { recoverTrip } from "./recover-trip";
 import { createTripWriter } from "./trip-writer";
 
 /** Without fixes, this bounds the duration that process death can lose. */
@@ -30,8 +29,7 @@ export async function createTripRecorder(
   onTraceFinished: (trace: Trace) => void,
 ): Promise<TripRecorder> {
   const { store, database, clock } = context;
-  const storedSnapshot = await loadTripSnapshot(database);
-  const snapshot = storedSnapshot && (await recordBacklog(context, storedSnapshot, backlog));
+  const snapshot = await loadTripSnapshot(database);
   let state = INITIAL_TRIP_STATE;
   let committedTrace = snapshot?.trace ? await findTrace(database, snapshot.trace.id) : null;
   let lastCommitMs = clock.getMonotonicMs();
@@ -100,7 +98,7 @@ export async function createTripRecorder(
     .catch(logError);
 
   if (snapshot) {
-    const restored = restoreTrip(snapshot, readClock(clock));
+    const restored = await recoverTrip(context, snapshot, backlog);
     state = restored.state;
     stageTrace(restored);
     store.set(tripInterruptionAtom, restored.interruption);

@@ -1,18 +1,21 @@
 import { range } from "d3-array";
+import { lastKnownFixAtom } from "@/atoms/location-atoms";
 import { tripInterruptionAtom } from "@/atoms/trip-atoms";
+import { offsetCoordinates } from "@/domain/geo/coordinates";
 import { HOUR_MS } from "@/domain/units/durations";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
-import { generateFixes, START_TIME_MS } from "@dev/trip/synthetic-fixes";
+import { generateFixes, ORIGIN, START_TIME_MS } from "@dev/trip/synthetic-fixes";
 import { getTrip, readPoints, readTraces, startWalk } from "./trip-fixtures";
 
-/** The process dies. After `gapMs` the system collects `fixCount` fixes at 1 m/s, and then the app is opened. */
-function relaunchWithBacklog(app: SimulatedApp, gapMs: number, fixCount = 601): Promise<SimulatedApp> {
+/** The process dies. After `gapMs` the system collects `fixCount` fixes at 1 m/s. The app is opened `ageMs` later. */
+function relaunchWithBacklog(app: SimulatedApp, gapMs: number, fixCount = 601, ageMs = 0): Promise<SimulatedApp> {
   const snapshot = app.takeSnapshot();
   const firstFixTs = snapshot.timeMs + gapMs;
   const fixes = generateFixes([{ durationSec: fixCount - 1, speedMps: 1 }]);
   return launchApp({
-    snapshot: { ...snapshot, timeMs: firstFixTs + (fixCount - 1) * 1000 },
-    configure({ adapters: { locationProvider } }) {
+    snapshot: { ...snapshot, timeMs: firstFixTs + (fixCount - 1) * 1000 + ageMs },
+    configure({ adapters: { locationProvider }, walker }) {
+      walker.position = offsetCoordinates(ORIGIN, fixCount - 1 + ageMs / 1000, 0);
       locationProvider.notification = { title: "From the previous process", body: "" };
       for (const fix of fixes) void locationProvider.emitFix({ ...fix, ts: fix.ts - START_TIME_MS + firstFixTs });
     },
@@ -47,6 +50,35 @@ it.each([
   const app = await relaunchWithBacklog(await startWalk(), HOUR_MS, fixCount);
 
   expect(getTrip(app).state).toBe(expectedState);
+});
+
+it("counts the time of a few waiting fixes with their distance", async () => {
+  const app = await relaunchWithBacklog(await startWalk(), 60_000, 21);
+
+  expect(getTrip(app)).toMatchObject({ distanceM: expect.closeTo(120), movingMs: 92_000 });
+});
+
+it("counts the walk between the last waiting fix and the first live one", async () => {
+  const app = await relaunchWithBacklog(await startWalk(), 60_000, 61, 300_000);
+
+  await app.walkStraight(100);
+
+  expect(getTrip(app)).toMatchObject({
+    distanceM: expect.closeTo(100 + 60 + 300 + 100, 0),
+    movingMs: (72 + 60 + 300 + 72) * 1000,
+  });
+});
+
+it("pauses the trip at the last waiting fix when that is over 10 minutes old", async () => {
+  const app = await relaunchWithBacklog(await startWalk(), 60_000, 63, 600_001);
+
+  expect(getTrip(app)).toMatchObject({ state: "paused", movingMs: (72 + 62) * 1000, pointCount: 16 + 14 });
+});
+
+it("takes the last known position from the newest waiting fix", async () => {
+  const app = await relaunchWithBacklog(await startWalk(), 60_000, 61, 300_000);
+
+  expect(app.runtime.store.get(lastKnownFixAtom)).toEqual(getTrip(app).lastFix);
 });
 
 it("adds nothing to a paused trip", async () => {

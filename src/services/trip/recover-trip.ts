@@ -1,0 +1,46 @@
+import { settingsAtom } from "@/atoms/settings-atoms";
+import type { AcceptedFix } from "@/domain/location/fix-pipeline";
+import { reduceTrip } from "@/domain/trip/reduce-trip";
+import { openSegment } from "@/domain/trip/trip-segment";
+import {
+  canContinueAfter,
+  createTripSnapshot,
+  type RestoredTrip,
+  restoreTrip,
+  type TripSnapshot,
+} from "@/domain/trip/trip-snapshot";
+import { readClock } from "@/services/location/read-clock";
+import { createYielder } from "@/services/scheduler/yielder";
+import type { ServiceContext } from "@/services/service-context";
+
+/** More fixes than arrive during one launch. They show that the system went on recording, however long the gap was. */
+const MIN_CONTINUING_FIX_COUNT = 30;
+
+/** Restores the trip as of the first fix of `backlog`, and records the fixes as a running process would have. */
+export async function recoverTrip(
+  { store, clock }: ServiceContext,
+  snapshot: TripSnapshot,
+  backlog: readonly AcceptedFix[],
+): Promise<RestoredTrip> {
+  const now = readClock(clock);
+  const newFixes = backlog.filter(({ fix }) => fix.ts > snapshot.savedAt);
+  const [first, last] = [newFixes[0], newFixes.at(-1)];
+  if (snapshot.status !== "recording" || !first || !last) return restoreTrip(snapshot, now);
+  const isContinued = canContinueAfter(first.fix.ts - snapshot.savedAt) || newFixes.length >= MIN_CONTINUING_FIX_COUNT;
+  if (!isContinued) return restoreTrip(snapshot, now);
+
+  const restored = restoreTrip(snapshot, { timeMs: first.fix.ts, monotonicMs: first.sample.timeMs });
+  const points = [...restored.points];
+  const yieldIfDue = createYielder(clock);
+  let state = openSegment(restored.state, first.sample.timeMs);
+  for (const accepted of newFixes) {
+    const update = reduceTrip(state, { type: "fix", accepted }, store.get(settingsAtom));
+    state = update.state;
+    points.push(...update.points);
+    await yieldIfDue();
+  }
+  if (canContinueAfter(now.timeMs - last.fix.ts)) return { ...restored, state, points };
+
+  const paused = restoreTrip(createTripSnapshot(state, restored.interruption, last.fix.ts), now);
+  return { ...paused, points: [...points, ...paused.points] };
+}
