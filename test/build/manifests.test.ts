@@ -54,6 +54,12 @@ describe("Android", () => {
     );
   });
 
+  it("keeps the names of exception classes, from which Expo derives error codes, in a minified build", () => {
+    expect(readFileSync("android/app/proguard-rules.pro", "utf8")).toContain(
+      "-keepnames class * extends expo.modules.kotlin.exception.CodedException",
+    );
+  });
+
   it("turns cloud backup off", async () => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readAndroidManifest());
 
