@@ -59,9 +59,15 @@ function createRouteResponse(polyline: Coordinates[], speedMps: number): HttpRes
     ...maneuver,
     street_names: [STREET_NAMES[index % STREET_NAMES.length]],
   }));
-  const maneuvers = [...namedManeuvers, { type: MANEUVER_TYPES.arrive, begin_shape_index: polyline.length - 1 }];
+  const arrival = { type: MANEUVER_TYPES.arrive, begin_shape_index: polyline.length - 1 };
+  const line = measureLine(polyline);
+  const maneuvers = [...namedManeuvers, arrival].map((maneuver, index) => {
+    const next = namedManeuvers[index + 1] ?? arrival;
+    const lengthM = line.getOffsetM(next.begin_shape_index) - line.getOffsetM(maneuver.begin_shape_index);
+    return { ...maneuver, time: lengthM / speedMps };
+  });
   const positions = polyline.map(({ lat, lon }): [number, number] => [lat, lon]);
-  const summary = { time: measureLine(polyline).totalM / speedMps };
+  const summary = { time: line.totalM / speedMps };
   return createJsonResponse(200, { trip: { summary, legs: [{ shape: encode(positions, 6), maneuvers }] } });
 }
 

@@ -9,15 +9,26 @@ import { buildRoute } from "@/services/routing/build-route";
 
 const WALKING_SPEED_MPS = 1.4;
 
+const getWalkingTimeMs = (lengthM: number) => (lengthM / WALKING_SPEED_MPS) * 1000;
+
 /** Treats every corner of `polyline` as a junction of unnamed ways. */
 export function findCornerManeuvers(polyline: Coordinates[]): RawManeuver[] {
+  const line = measureLine(polyline);
   return polyline.flatMap((point, index) => {
     const [previousPoint, nextPoint] = [polyline[index - 1], polyline[index + 1]];
     if (!previousPoint || !nextPoint) return [];
 
     const turnDeg = normalizeSignedAngleDeg(getBearingDeg(point, nextPoint) - getBearingDeg(previousPoint, point));
     if (Math.abs(turnDeg) < MIN_FULL_TURN_DEG) return [];
-    return { maneuver: classifyTurn(turnDeg), startIndex: index, endIndex: index, name: null, exitNumber: null };
+    const elapsedMs = getWalkingTimeMs(line.getOffsetM(index));
+    return {
+      maneuver: classifyTurn(turnDeg),
+      startIndex: index,
+      endIndex: index,
+      elapsedMs,
+      name: null,
+      exitNumber: null,
+    };
   });
 }
 
@@ -27,7 +38,7 @@ export function buildRouteFromPolyline(polyline: Coordinates[], lang: Language =
   if (!from || !to) throw new RangeError("polyline must not be empty");
 
   const maneuvers = findCornerManeuvers(polyline);
-  const durationMs = (measureLine(polyline).totalM / WALKING_SPEED_MPS) * 1000;
+  const durationMs = getWalkingTimeMs(measureLine(polyline).totalM);
   return buildRoute(
     { polyline, startName: null, maneuvers, durationMs, hardestGrade: null },
     { from, to, lang, fetchedAt: 0 },

@@ -20,6 +20,8 @@ const stepSchema = legSchema.extend({
   name: z.string().nullable(),
   exitNumber: z.number().nullable(),
   distanceM: z.number(),
+  /** Version 1.0.0 stored none. */
+  durationMs: z.number().default(0),
   maneuverBearingDeg: z.number(),
   endLat: z.number(),
   endLon: z.number(),

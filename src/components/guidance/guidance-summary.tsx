@@ -28,7 +28,7 @@ function ProgressSummary({ guidance }: { guidance: Guidance }) {
   const { formatDistance, formatRoundedDistance, formatTime, formatDay } = useFormatter();
   const travelledM = useLiveValue(travelledDistanceAtom);
   const { hasLargeText } = useWindowLayout();
-  const remainingMs = estimateRemainingMs(guidance.plan, guidance.navState, guidance.movingSpeedMps);
+  const remainingMs = estimateRemainingMs(guidance);
   const arrivalTimeMs = useCurrentTime(1000) + remainingMs;
   const arrival = remainingMs > MAX_TIME_ONLY_MS ? formatDay(arrivalTimeMs) : formatTime(arrivalTimeMs);
 

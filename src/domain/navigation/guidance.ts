@@ -2,14 +2,15 @@ import type { Fix } from "@/domain/location/fix";
 import { measureSample, type SegmentMeter } from "@/domain/trip/segment-meter";
 import type { GuidancePlan } from "./guidance-plan";
 import { createNavState, type NavState, reduceNavState } from "./nav-state";
-import { getPlannedSpeedMps, smoothMovingSpeedMps } from "./travel-time";
+import { smoothSpeedRatio } from "./travel-time";
 
 /** One journey, from Go to End navigation. It outlasts reroutes. */
 export interface Guidance {
   plan: GuidancePlan;
   navState: NavState;
   travelledM: number;
-  movingSpeedMps: number;
+  /** Recent moving speed ÷ planned speed. */
+  speedRatio: number;
   /** The trip computer's filters, so that `travelledM` is measured as a trip's distance is. */
   meter: SegmentMeter | null;
 }
@@ -25,7 +26,7 @@ export function createGuidance(plan: GuidancePlan, progress?: GuidanceProgress):
     plan,
     navState: createNavState(plan, progress?.progressM),
     travelledM: progress?.travelledM ?? 0,
-    movingSpeedMps: getPlannedSpeedMps(plan),
+    speedRatio: 1,
     meter: null,
   };
 }
@@ -39,7 +40,7 @@ export function getGuidanceProgress({ navState, travelledM }: Guidance): Guidanc
 }
 
 export function reduceGuidance(guidance: Guidance, fix: Fix): Guidance {
-  const { plan, navState, travelledM, movingSpeedMps } = guidance;
+  const { plan, navState, travelledM } = guidance;
   // A meter's time must not decrease, so a new meter starts when the clock has been set back.
   const meter = guidance.meter && fix.ts >= guidance.meter.lastSample.timeMs ? guidance.meter : null;
   const nextMeter = measureSample(meter, { ...fix, timeMs: fix.ts });
@@ -47,7 +48,7 @@ export function reduceGuidance(guidance: Guidance, fix: Fix): Guidance {
     plan,
     navState: reduceNavState(plan, navState, fix),
     travelledM: travelledM + nextMeter.odometer.distanceM - (meter?.odometer.distanceM ?? 0),
-    movingSpeedMps: smoothMovingSpeedMps(movingSpeedMps, fix.speedMps),
+    speedRatio: smoothSpeedRatio(guidance, fix.speedMps),
     meter: nextMeter,
   };
 }

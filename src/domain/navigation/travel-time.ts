@@ -1,5 +1,6 @@
+import { sum } from "d3-array";
 import { KMH_PER_MPS } from "@/domain/units/units";
-import type { GuidancePlan } from "./guidance-plan";
+import { findTurn, getStepEnd, getStepStart, type GuidancePlan } from "./guidance-plan";
 import { getLastVertex, getLineLengthM, interpolateVertex } from "./line";
 import type { NavState } from "./nav-state";
 
@@ -14,23 +15,43 @@ const MIN_MOVING_SPEED_MPS = 0.3;
 /** About ten minutes of fixes. */
 const SPEED_SMOOTHING_FIX_COUNT = 600;
 
-export function getPlannedSpeedMps(plan: GuidancePlan): number {
+interface TimedProgress {
+  plan: GuidancePlan;
+  navState: NavState;
+  speedRatio: number;
+}
+
+/** The router's speed for the step, or else for the whole route, or else a default. */
+function getPlannedSpeedMps(plan: GuidancePlan, stepIndex: number): number {
+  const step = findTurn(plan, stepIndex);
+  if (step && step.distanceM > 0 && step.durationMs > 0) return step.distanceM / (step.durationMs / 1000);
   const totalM = getLineLengthM(plan.vertices);
   const hasDuration = plan.kind === "route" && plan.durationMs > 0 && totalM > 0;
   return hasDuration ? totalM / (plan.durationMs / 1000) : DEFAULT_SPEED_MPS[plan.travelMode];
 }
 
-export function smoothMovingSpeedMps(movingSpeedMps: number, fixSpeedMps: number | null): number {
-  if (fixSpeedMps === null || fixSpeedMps < MIN_MOVING_SPEED_MPS) return movingSpeedMps;
-  return movingSpeedMps + (fixSpeedMps - movingSpeedMps) / SPEED_SMOOTHING_FIX_COUNT;
+export function smoothSpeedRatio({ plan, navState, speedRatio }: TimedProgress, fixSpeedMps: number | null): number {
+  if (fixSpeedMps === null || fixSpeedMps < MIN_MOVING_SPEED_MPS) return speedRatio;
+  const fixRatio = fixSpeedMps / getPlannedSpeedMps(plan, navState.stepIndex);
+  return speedRatio + (fixRatio - speedRatio) / SPEED_SMOOTHING_FIX_COUNT;
 }
 
 export function getRemainingAscentM({ vertices }: GuidancePlan, { progressM }: NavState): number {
   return getLastVertex(vertices).ascentM - interpolateVertex(vertices, progressM).ascentM;
 }
 
-/** A walker's own recent speed predicts the rest of the way. A driver's does not, because the roads change. */
-export function estimateRemainingMs(plan: GuidancePlan, navState: NavState, movingSpeedMps: number): number {
-  const speedMps = plan.kind === "route" && plan.travelMode === "drive" ? getPlannedSpeedMps(plan) : movingSpeedMps;
-  return (navState.remainingM / speedMps) * 1000 + getRemainingAscentM(plan, navState) * MS_PER_ASCENT_M;
+function getPlannedRemainingSec(plan: GuidancePlan, { stepIndex, progressM, remainingM }: NavState): number {
+  const alongLineSec = sum(plan.steps, (_step, index) => {
+    const startM = Math.max(progressM, getStepStart(plan, index).progressM);
+    return Math.max(0, getStepEnd(plan, index).progressM - startM) / getPlannedSpeedMps(plan, index);
+  });
+  const besideLineM = remainingM - (getLineLengthM(plan.vertices) - progressM);
+  return alongLineSec + besideLineM / getPlannedSpeedMps(plan, stepIndex);
+}
+
+/** A walker's recent `speedRatio` predicts the rest of the way. A driver's does not, because traffic changes. */
+export function estimateRemainingMs({ plan, navState, speedRatio }: TimedProgress): number {
+  const isDrivingRoute = plan.kind === "route" && plan.travelMode === "drive";
+  const travelSec = getPlannedRemainingSec(plan, navState) / (isDrivingRoute ? 1 : speedRatio);
+  return travelSec * 1000 + getRemainingAscentM(plan, navState) * MS_PER_ASCENT_M;
 }

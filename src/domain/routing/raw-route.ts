@@ -10,6 +10,8 @@ export interface RawManeuver {
   startIndex: number;
   /** Where it is complete: a roundabout's exit, or `startIndex` for a turn. */
   endIndex: number;
+  /** The travel time from the start of the polyline to `startIndex`. */
+  elapsedMs: number;
   /** The street or trail that follows. */
   name: string | null;
   exitNumber: number | null;

@@ -28,6 +28,7 @@ export interface Step {
   name: string | null;
   exitNumber: number | null;
   distanceM: number;
+  durationMs: number;
   /** The change of direction at the step's end, in [-180, 180). Right turns are positive. */
   maneuverBearingDeg: number;
   /** The index of the step's end in `Route.polyline`. */

@@ -1,12 +1,14 @@
+import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
+import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
 import { createGuidance, type Guidance, reduceGuidance } from "../guidance";
-import { createPlan } from "../guidance-plan";
+import { createPlan, createRoutePlan } from "../guidance-plan";
 import { estimateRemainingMs } from "../travel-time";
 import { createFix, createTestPlan, walkThrough } from "./guidance-fixtures";
 
 const routePlan = createTestPlan("0,0 0,4500");
 
-function getRemainingMinutes({ plan, navState, movingSpeedMps }: Guidance): number {
-  return estimateRemainingMs(plan, navState, movingSpeedMps) / 60_000;
+function getRemainingMinutes(guidance: Guidance): number {
+  return estimateRemainingMs(guidance) / 60_000;
 }
 
 it("starts from the router's duration", () => {
@@ -24,6 +26,26 @@ it("adapts to a slow walker", () => {
   const guidance = walkThrough("0,0 0,1500", { speedMps: 0.8 }).reduce(reduceGuidance, createGuidance(routePlan));
 
   expect(getRemainingMinutes(guidance)).toBeCloseTo(3000 / 0.8 / 60, -1);
+});
+
+describe("on a route of two 1.2 km steps", () => {
+  const route = buildRouteFromPolyline(parsePath("0,0 0,1200 1200,1200"));
+  const destination = { ...routePlan.destination, ...toCoordinates([1200, 1200]) };
+
+  function createTimedGuidance(stepMinutes: number[]): Guidance {
+    const steps = route.steps.map((step, index) => ({ ...step, durationMs: (stepMinutes[index] ?? 0) * 60_000 }));
+    return createGuidance(createRoutePlan({ ...route, steps, durationMs: 45 * 60_000 }, destination, "walk"));
+  }
+
+  it("keeps the time of a slow step while a quick one is walked as planned", () => {
+    const fixes = walkThrough("0,0 0,1120", { speedMps: 1200 / (15 * 60) });
+
+    expect(getRemainingMinutes(fixes.reduce(reduceGuidance, createTimedGuidance([15, 30])))).toBeCloseTo(1 + 30, 0);
+  });
+
+  it("uses the route's duration when its steps have none", () => {
+    expect(getRemainingMinutes(createTimedGuidance([0, 0]))).toBeCloseTo(45, 1);
+  });
 });
 
 it("is not changed by a rest", () => {

@@ -1,4 +1,3 @@
-import { sum } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { YieldOrAbort } from "../graph/graph";
 import { getPoint, unprojectFromGrid } from "../graph/grid";
@@ -24,6 +23,7 @@ export async function describePath(path: Traversal[], yieldOrAbort: YieldOrAbort
   const polyline: Coordinates[] = [];
   const maneuvers: RawManeuver[] = [];
   let startName = null;
+  let elapsedMs = 0;
   let incoming: Traversal | null = null;
 
   for (const traversal of traversals) {
@@ -35,13 +35,14 @@ export async function describePath(path: Traversal[], yieldOrAbort: YieldOrAbort
     if (incoming) {
       const index = polyline.length - 1;
       const maneuver = describeJunction(incoming, traversal);
-      maneuvers.push({ maneuver, startIndex: index, endIndex: index, name, exitNumber: null });
+      maneuvers.push({ maneuver, startIndex: index, endIndex: index, elapsedMs, name, exitNumber: null });
     } else {
       startName = name;
     }
     for (let index = incoming ? 1 : 0; index < points.length; index += 1) {
       polyline.push(unprojectFromGrid(getPoint(points, index)));
     }
+    elapsedMs += getWalkingTimeMs(edge.way, traversal.lengthM);
     incoming = traversal;
   }
 
@@ -49,7 +50,7 @@ export async function describePath(path: Traversal[], yieldOrAbort: YieldOrAbort
     polyline,
     startName,
     maneuvers,
-    durationMs: sum(traversals, ({ edge, lengthM }) => getWalkingTimeMs(edge.way, lengthM)),
+    durationMs: elapsedMs,
     hardestGrade: getHardestGrade(traversals) || null,
   };
 }

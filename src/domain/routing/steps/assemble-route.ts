@@ -21,20 +21,33 @@ type RouteWithoutText = Omit<Route, "steps" | "fetchedAt"> & { steps: StepWithou
 interface StepEnd extends Pick<Step, "maneuver" | "name" | "exitNumber" | "maneuverBearingDeg" | "isOffPath"> {
   index: number;
   offsetM: number;
+  elapsedMs: number;
 }
 
 const DEFAULT_STEP_END = { name: null, exitNumber: null, maneuverBearingDeg: 0, isOffPath: false };
 
+const getOffPathTimeMs = (lengthM: number) => (lengthM / OFF_PATH_SPEED_MPS) * 1000;
+
 function describeJoin(line: MeasuredLine, offPathBearingDeg: number, name: string | null): StepEnd {
   const maneuverBearingDeg = normalizeSignedAngleDeg(line.getDirectionDeg(0, DIRECTION_SAMPLE_M) - offPathBearingDeg);
   const maneuver = classifyTurn(maneuverBearingDeg);
-  return { ...DEFAULT_STEP_END, index: 0, offsetM: 0, maneuver, maneuverBearingDeg, name, isOffPath: true };
+  return {
+    ...DEFAULT_STEP_END,
+    index: 0,
+    offsetM: 0,
+    elapsedMs: 0,
+    maneuver,
+    maneuverBearingDeg,
+    name,
+    isOffPath: true,
+  };
 }
 
 function describeTurns(rawRoute: RawRoute, line: MeasuredLine): StepEnd[] {
-  return condenseManeuvers(rawRoute, line).map(({ maneuver, name, exitNumber, startIndex, turnDeg }) => ({
+  return condenseManeuvers(rawRoute, line).map(({ maneuver, name, exitNumber, startIndex, elapsedMs, turnDeg }) => ({
     index: startIndex,
     offsetM: line.getOffsetM(startIndex),
+    elapsedMs,
     maneuver,
     maneuverBearingDeg: turnDeg,
     name,
@@ -43,10 +56,11 @@ function describeTurns(rawRoute: RawRoute, line: MeasuredLine): StepEnd[] {
   }));
 }
 
-function describeLeave(line: MeasuredLine, offPathBearingDeg: number, index: number): StepEnd {
+function describeLeave({ polyline, durationMs }: RawRoute, line: MeasuredLine, offPathBearingDeg: number): StepEnd {
   const approachDeg = line.getDirectionDeg(line.totalM - DIRECTION_SAMPLE_M, line.totalM);
   const maneuverBearingDeg = normalizeSignedAngleDeg(offPathBearingDeg - approachDeg);
-  return { ...DEFAULT_STEP_END, index, offsetM: line.totalM, maneuver: "leavePath", maneuverBearingDeg };
+  const pathEnd = { index: polyline.length - 1, offsetM: line.totalM, elapsedMs: durationMs };
+  return { ...DEFAULT_STEP_END, ...pathEnd, maneuver: "leavePath", maneuverBearingDeg };
 }
 
 /** Condenses `rawRoute` into steps, and adds an off-path leg at each end that it does not reach. */
@@ -78,28 +92,43 @@ export function assembleRoute(rawRoute: RawRoute, from: Coordinates, to: Coordin
   if (hasMappedLeg && hasStartLeg) {
     stepEnds.unshift(describeJoin(line, getBearingDeg(from, pathStart), rawRoute.startName));
   }
-  if (hasMappedLeg && hasEndLeg) stepEnds.push(describeLeave(line, getBearingDeg(pathEnd, to), lastIndex));
+  if (hasMappedLeg && hasEndLeg) stepEnds.push(describeLeave(rawRoute, line, getBearingDeg(pathEnd, to)));
   stepEnds.push({
     ...DEFAULT_STEP_END,
     index: hasEndSegment ? lastIndex + 1 : lastIndex,
     offsetM: line.totalM + endLegM,
+    elapsedMs: rawRoute.durationMs + getOffPathTimeMs(endLegM),
     maneuver: "arrive",
     isOffPath: hasEndLeg || (hasStartLeg && !hasMappedLeg),
   });
 
+  const routeStart = { offsetM: -startLegM, elapsedMs: -getOffPathTimeMs(startLegM) };
   const steps = stepEnds.map((stepEnd, stepIndex) => {
-    const { index, offsetM, maneuver, name, exitNumber, maneuverBearingDeg, isOffPath } = stepEnd;
+    const { index, offsetM, elapsedMs, maneuver, name, exitNumber, maneuverBearingDeg, isOffPath } = stepEnd;
+    const stepStart = stepEnds[stepIndex - 1] ?? routeStart;
     const endIndex = hasStartLeg ? index + 1 : index;
     const { lat: endLat, lon: endLon } = polyline[endIndex] ?? to;
-    const distanceM = offsetM - (stepEnds[stepIndex - 1]?.offsetM ?? -startLegM);
-    return { maneuver, name, exitNumber, maneuverBearingDeg, isOffPath, distanceM, endIndex, endLat, endLon };
+    const distanceM = offsetM - stepStart.offsetM;
+    const durationMs = elapsedMs - stepStart.elapsedMs;
+    return {
+      maneuver,
+      name,
+      exitNumber,
+      maneuverBearingDeg,
+      isOffPath,
+      distanceM,
+      durationMs,
+      endIndex,
+      endLat,
+      endLon,
+    };
   });
 
   return {
     steps,
     polyline,
     totalM: startLegM + line.totalM + endLegM,
-    durationMs: Math.round(rawRoute.durationMs + ((startLegM + endLegM) / OFF_PATH_SPEED_MPS) * 1000),
+    durationMs: Math.round(rawRoute.durationMs + getOffPathTimeMs(startLegM + endLegM)),
     hardestGrade: rawRoute.hardestGrade,
   };
 }

@@ -84,6 +84,7 @@ function mergeGroup(group: ManeuverGroup, turnDeg: number): CondensedManeuver {
     maneuver: landmark?.maneuver ?? chooseDirection(group, turnDeg),
     startIndex: group.first.startIndex,
     endIndex: group.last.endIndex,
+    elapsedMs: group.first.elapsedMs,
     name: group.last.name,
     exitNumber: landmark?.exitNumber ?? null,
     turnDeg,

@@ -1,4 +1,5 @@
 import { decode } from "@mapbox/polyline";
+import { cumsum } from "d3-array";
 import { z } from "zod";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import type { RawManeuver, RawRoute } from "../raw-route";
@@ -52,6 +53,8 @@ const FAILURES_BY_ERROR_CODE: Record<number, RoutingFailure> = {
 const maneuverSchema = z.object({
   type: z.int(),
   begin_shape_index: z.int().nonnegative(),
+  /** In seconds, up to the next maneuver. */
+  time: z.number().nonnegative(),
   street_names: z.array(z.string()).optional(),
   begin_street_names: z.array(z.string()).optional(),
   roundabout_exit_count: z.int().nonnegative().optional(),
@@ -74,6 +77,7 @@ function getStreetName(maneuver: ValhallaManeuver | undefined): string | null {
 }
 
 function convertManeuvers(maneuvers: ValhallaManeuver[]): RawManeuver[] {
+  const endTimesMs = cumsum(maneuvers, ({ time }) => time * 1000);
   return maneuvers.flatMap((current, index) => {
     const maneuver = MANEUVERS_BY_TYPE[current.type];
     if (!maneuver) return [];
@@ -84,6 +88,7 @@ function convertManeuvers(maneuvers: ValhallaManeuver[]): RawManeuver[] {
       maneuver,
       startIndex: current.begin_shape_index,
       endIndex: completion.begin_shape_index,
+      elapsedMs: endTimesMs[index - 1] ?? 0,
       name: getStreetName(completion),
       exitNumber: current.roundabout_exit_count || null,
     };

@@ -30,7 +30,8 @@ function createTripReply(
   points = [FROM, { lat: 60.005, lon: 25 }, { lat: 60.0052, lon: 25 }, TO],
 ) {
   const positions = points.map(({ lat, lon }): [number, number] => [lat, lon]);
-  return { trip: { summary: { time: 90 }, legs: [{ shape: encode(positions, 6), maneuvers }] } };
+  const timedManeuvers = maneuvers.map((maneuver) => ({ time: 0, ...maneuver }));
+  return { trip: { summary: { time: 90 }, legs: [{ shape: encode(positions, 6), maneuvers: timedManeuvers }] } };
 }
 
 describe("the request", () => {
@@ -101,6 +102,14 @@ describe("a route reply", () => {
       "At the roundabout, take the second exit onto Äulestrasse",
       "Arrive at your destination",
     ]);
+  });
+
+  it("gives each step its own duration", async () => {
+    const { requestWalk, setReply } = await launchClient();
+    const start = { type: 1, begin_shape_index: 0, time: 20 };
+    setReply(200, createTripReply([start, { type: 10, begin_shape_index: 2, time: 70 }]));
+
+    expect((await requestWalk()).steps.map(({ durationMs }) => durationMs)).toEqual([20_000, 70_000]);
   });
 
   it("is accepted when it ends 1,990 m short", async () => {

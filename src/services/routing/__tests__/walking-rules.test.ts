@@ -157,4 +157,12 @@ describe("walking time", () => {
 
     expect(route.durationMs / 60_000).toBeCloseTo(expectedMinutes, 1);
   });
+
+  it("gives each step the time of its own ways", async () => {
+    const ways = [createWay({}, [0, 0], [400, 0]), createWay({ highway: "steps" }, [400, 0], [500, 0])];
+
+    const { steps } = await findRoute(ways, [0, 0], [500, 0]);
+
+    expect(steps.map(({ durationMs }) => Math.round(durationMs / 60_000))).toEqual([5, 3]);
+  });
 });

@@ -22,7 +22,7 @@ function createRawRoute(firstLegM: number, legs: Leg[], start = START): RawRoute
   const maneuvers: RawManeuver[] = [];
   for (const { turnDeg, lengthM, isBend, maneuver = classifyTurn(turnDeg), name = null } of legs) {
     const index = polyline.length - 1;
-    if (!isBend) maneuvers.push({ maneuver, name, startIndex: index, endIndex: index, exitNumber: null });
+    if (!isBend) maneuvers.push({ maneuver, name, startIndex: index, endIndex: index, elapsedMs: 0, exitNumber: null });
     bearingDeg += turnDeg;
     end = offsetCoordinates(end, lengthM, bearingDeg);
     polyline.push(end);
@@ -181,6 +181,14 @@ describe("any route", () => {
   it("has steps that add up to totalM", () => {
     fc.assert(
       fc.property(routes, ({ steps, totalM }) => expect(sum(steps, (step) => step.distanceM)).toBeCloseTo(totalM)),
+    );
+  });
+
+  it("has steps that add up to durationMs", () => {
+    fc.assert(
+      fc.property(routes, ({ steps, durationMs }) =>
+        expect(sum(steps, (step) => step.durationMs)).toBeCloseTo(durationMs, 0),
+      ),
     );
   });
 
