@@ -1,6 +1,6 @@
 import { guidanceAtom, rerouteStateAtom } from "@/atoms/navigation-atoms";
 import { isDarkAt } from "@/domain/daylight/daylight";
-import { interpolateVertex } from "@/domain/navigation/line";
+import { interpolateVertex } from "@/domain/geo/line";
 import type { NavState } from "@/domain/navigation/nav-state";
 import { HOUR_MS } from "@/domain/units/durations";
 import type { Scenario } from "@dev/browser/feature-preview";

@@ -1,7 +1,7 @@
 import { guidanceAtom } from "@/atoms/navigation-atoms";
+import { interpolateVertex } from "@/domain/geo/line";
 import { unprojectFromPlane } from "@/domain/geo/local-plane";
 import type { Destination } from "@/domain/navigation/destination";
-import { interpolateVertex } from "@/domain/navigation/line";
 import { FAKE_ROUTER_URL, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 

@@ -1,8 +1,8 @@
 import { z } from "zod";
+import type { LineVertex } from "@/domain/geo/line";
 import { destinationSchema } from "@/domain/navigation/destination";
 import type { GuidanceProgress } from "@/domain/navigation/guidance";
 import { createPlan, type GuidancePlan, type PlanDetails } from "@/domain/navigation/guidance-plan";
-import type { LineVertex } from "@/domain/navigation/line";
 import type { Maneuver } from "@/domain/routing/route";
 import { settingsSchema } from "@/domain/settings/settings";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";

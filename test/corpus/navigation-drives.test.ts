@@ -1,5 +1,5 @@
 import { range } from "d3-array";
-import { getLineLengthM } from "@/domain/navigation/line";
+import { getLineLengthM } from "@/domain/geo/line";
 import {
   applyFixPipeline,
   createPolylinePlan,

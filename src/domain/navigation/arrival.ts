@@ -1,6 +1,6 @@
+import { getLineLengthM, getSegmentLengthM, interpolateVertex } from "@/domain/geo/line";
 import type { Fix } from "@/domain/location/fix";
 import type { GuidancePlan } from "./guidance-plan";
-import { getLineLengthM, getSegmentLengthM, interpolateVertex } from "./line";
 import { getMovingSpeedMps } from "./motion";
 import type { ProgressMatch } from "./progress-tracker";
 

@@ -1,8 +1,14 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
+import {
+  createGreatCircleVertices,
+  createVertices,
+  getVertex,
+  type LineVertex,
+  MAX_PLANAR_DISTANCE_M,
+} from "@/domain/geo/line";
 import type { Route, Step } from "@/domain/routing/route";
 import type { Settings } from "@/domain/settings/settings";
 import type { Destination } from "./destination";
-import { createGreatCircleVertices, createVertices, getVertex, type LineVertex, MAX_PLANAR_DISTANCE_M } from "./line";
 import { createLineIndex, type LineIndex } from "./line-index";
 
 /** A user within this distance of the line is on it. */

@@ -3,10 +3,10 @@ import Flatbush from "flatbush";
 import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from "@/domain/geo/angles";
 import { getLineBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { getVertex, type LineVertex } from "@/domain/geo/line";
 import { getMetresPerLonDegree, projectToPlane } from "@/domain/geo/local-plane";
 import { projectLatitude } from "@/domain/geo/mercator";
 import { clamp } from "@/utils/clamp";
-import { getVertex, type LineVertex } from "./line";
 
 /** The R-tree holds one box per chunk of consecutive segments, which keeps it quick to build. */
 const SEGMENTS_PER_CHUNK = 8;

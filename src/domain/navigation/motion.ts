@@ -1,9 +1,9 @@
 import { RADIANS_PER_DEGREE } from "@/domain/geo/angles";
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { getSegmentLengthM } from "@/domain/geo/line";
 import { projectToPlane, unprojectFromPlane } from "@/domain/geo/local-plane";
 import type { Fix } from "@/domain/location/fix";
 import { clamp } from "@/utils/clamp";
-import { getSegmentLengthM } from "./line";
 
 /** Below this speed, a receiver's course is noise. */
 const MIN_MOVING_SPEED_MPS = 0.5;

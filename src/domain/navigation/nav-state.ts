@@ -1,9 +1,9 @@
 import { min } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { getLineLengthM, getSegmentLengthM, interpolateVertex } from "@/domain/geo/line";
 import type { Fix } from "@/domain/location/fix";
 import { isAtDestination, isShortcutToDestination, isStopAtDestination } from "./arrival";
 import { getStepEnd, getStepStart, type GuidancePlan, isOffPathStep, OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
-import { getLineLengthM, getSegmentLengthM, interpolateVertex } from "./line";
 import { findOppositePasses } from "./opposite-passes";
 import {
   createJoiningTracker,

@@ -1,6 +1,6 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { interpolateVertex } from "@/domain/geo/line";
 import { type GuidancePlan, OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
-import { interpolateVertex } from "./line";
 import type { Projection } from "./line-index";
 
 /** The passes must coincide for this far each way. The next leg of a switchback also runs the opposite way, but briefly. */

@@ -1,5 +1,4 @@
 import { least } from "d3-array";
-import { createPlan, type GuidancePlan, OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
 import {
   appendVertex,
   createVertices,
@@ -8,7 +7,8 @@ import {
   getVertex,
   interpolateVertex,
   type LineVertex,
-} from "./line";
+} from "@/domain/geo/line";
+import { createPlan, type GuidancePlan, OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
 import type { Projection } from "./line-index";
 import { createLegs } from "./trace-plan";
 

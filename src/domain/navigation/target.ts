@@ -1,8 +1,8 @@
 import { normalizeBearingDeg, normalizeSignedAngleDeg } from "@/domain/geo/angles";
 import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
+import { getLineLengthM, interpolateVertex } from "@/domain/geo/line";
 import type { Fix } from "@/domain/location/fix";
 import { getStepEnd, type GuidancePlan, isOffPathStep } from "./guidance-plan";
-import { getLineLengthM, interpolateVertex } from "./line";
 import { getMovingSpeedMps } from "./motion";
 import type { NavState } from "./nav-state";
 

@@ -1,7 +1,13 @@
+import {
+  appendVertex,
+  getLastVertex,
+  getSegmentLengthM,
+  type LineVertex,
+  MAX_PLANAR_DISTANCE_M,
+} from "@/domain/geo/line";
 import { simplifySegments } from "@/domain/geo/simplify-segments";
 import type { TracePoint } from "@/domain/traces/trace";
 import { createPlan, type GuidancePlan, type Leg } from "./guidance-plan";
-import { appendVertex, getLastVertex, getSegmentLengthM, type LineVertex, MAX_PLANAR_DISTANCE_M } from "./line";
 
 /** Below a receiver's error, so no real bend is lost. */
 const SIMPLIFICATION_TOLERANCE_M = 3;

@@ -1,4 +1,4 @@
-import { getSegmentLengthM, interpolateVertex, type LineVertex } from "./line";
+import { getSegmentLengthM, interpolateVertex, type LineVertex } from "@/domain/geo/line";
 
 const WRONG_WAY_DISTANCE_M = 40;
 const RECOVERY_DISTANCE_M = 15;

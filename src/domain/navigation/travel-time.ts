@@ -1,7 +1,7 @@
 import { sum } from "d3-array";
+import { getLastVertex, getLineLengthM, interpolateVertex } from "@/domain/geo/line";
 import { KMH_PER_MPS } from "@/domain/units/units";
 import { findTurn, getStepEnd, getStepStart, type GuidancePlan } from "./guidance-plan";
-import { getLastVertex, getLineLengthM, interpolateVertex } from "./line";
 import type { NavState } from "./nav-state";
 
 const DEFAULT_SPEED_MPS = { walk: 4.5 / KMH_PER_MPS, drive: 50 / KMH_PER_MPS };

@@ -1,7 +1,7 @@
 import { min, range } from "d3-array";
+import { createVertices, getLastVertex, getSegmentLengthM, interpolateVertex } from "@/domain/geo/line";
 import { type Offset, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { fc } from "@test/seeded-properties";
-import { createVertices, getLastVertex, getSegmentLengthM, interpolateVertex } from "../line";
 import { createLineIndex } from "../line-index";
 
 const metres = fc.integer({ min: -60, max: 60 });

@@ -1,9 +1,9 @@
 import { max } from "d3-array";
+import { createVertices } from "@/domain/geo/line";
 import type { Fix } from "@/domain/location/fix";
 import { applyFixPipeline, parsePath, simulateGuidance } from "@dev/navigation/simulate-guidance";
 import { WALKING_SPEED_MPS } from "@dev/simulation/walker";
 import { createPlan, type GuidancePlan } from "../guidance-plan";
-import { createVertices } from "../line";
 import { getTarget } from "../target";
 import {
   addCorrelatedNoise,

@@ -1,6 +1,6 @@
+import { getLastVertex, getLineLengthM } from "@/domain/geo/line";
 import type { TracePoint } from "@/domain/traces/trace";
 import type { GuidancePlan } from "../guidance-plan";
-import { getLastVertex, getLineLengthM } from "../line";
 import { removeSideTrips } from "../side-trips";
 import { getTarget } from "../target";
 import { applyFixes, buildTracePlan, createFix, createTraceSegment } from "./guidance-fixtures";

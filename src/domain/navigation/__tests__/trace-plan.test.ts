@@ -1,4 +1,4 @@
-import { getLastVertex } from "../line";
+import { getLastVertex } from "@/domain/geo/line";
 import { applyFixes, buildTracePlan, createTraceSegment, walkThrough } from "./guidance-fixtures";
 
 it("keeps only the vertices that shape the line", () => {
