@@ -36,7 +36,13 @@ const snapshotSchema = z.object({
   ),
   // The trip can continue without these.
   carriedClimb: z
-    .object({ anchorM: z.number(), trend: z.enum(["level", "rising", "falling"]), gapStartAltM: z.number().nullable() })
+    .object({
+      anchorM: z.number(),
+      trend: z.enum(["level", "rising", "falling"]),
+      lastReading: z.object({ altM: z.number(), timeMs: z.number() }),
+      isReliable: z.boolean(),
+      isGapCounted: z.boolean(),
+    })
     .nullable()
     .catch(null),
   lastFix: fixSchema.nullable().catch(null),

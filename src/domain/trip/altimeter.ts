@@ -16,22 +16,23 @@ export interface Altimeter {
   spikeCount: number;
 }
 
-/** What one segment hands to the next. Without it, each pause would lose the smoother's lag and the counter's threshold. */
+/** Passed to the next segment. Without it, each pause would lose the smoother's lag and the counter's threshold. */
 export interface CarriedClimb extends Pick<AscentCounter, "anchorM" | "trend"> {
-  /** The change from this altitude to the next segment's first one is not counted. With null, it is. */
-  gapStartAltM: number | null;
+  lastReading: Pick<AltitudeReading, "altM" | "timeMs">;
+  /** False while the receiver may still have been converging on its altitude. */
+  isReliable: boolean;
+  /** Whether the change from `lastReading` to the next segment's first reading counts. */
+  isGapCounted: boolean;
 }
 
-export function getCarriedClimb(altimeter: Altimeter | null | undefined): CarriedClimb | null {
-  if (!altimeter) return null;
-  const { anchorM, trend } = altimeter.counter;
-  return { anchorM, trend, gapStartAltM: altimeter.altitude.readings[0].altM };
+export function isSettled({ acceptedCount }: Altimeter): boolean {
+  return acceptedCount >= SETTLED_READING_COUNT;
 }
 
 function createCounter(altM: number, carriedClimb: CarriedClimb | null): AscentCounter {
   if (!carriedClimb) return { anchorM: altM, trend: "level", ascentM: 0, descentM: 0 };
-  const { anchorM, trend, gapStartAltM } = carriedClimb;
-  const excludedChangeM = gapStartAltM === null ? 0 : altM - gapStartAltM;
+  const { anchorM, trend, lastReading, isGapCounted } = carriedClimb;
+  const excludedChangeM = isGapCounted ? 0 : altM - lastReading.altM;
   return { anchorM: anchorM + excludedChangeM, trend, ascentM: 0, descentM: 0 };
 }
 
@@ -52,6 +53,15 @@ function createAltimeter(reading: AltitudeReading, counter: AscentCounter): Alti
   };
 }
 
+/** Across a counted gap the spike filter continues. The result is null while it rejects `reading`. */
+function startAltimeter(reading: AltitudeReading, carriedClimb: CarriedClimb | null): Altimeter | null {
+  const altimeter = createAltimeter(reading, createCounter(reading.altM, carriedClimb));
+  if (!carriedClimb?.isGapCounted) return altimeter;
+  return isAltitudeSpike(carriedClimb.lastReading, reading)
+    ? null
+    : { ...altimeter, acceptedCount: SETTLED_READING_COUNT };
+}
+
 /** The vertical filters, in order. Ascent is counted only with a horizontal step, so that a rest adds none. */
 export function advanceAltimeter(
   altimeter: Altimeter | null,
@@ -60,12 +70,12 @@ export function advanceAltimeter(
   carriedClimb: CarriedClimb | null,
 ): Altimeter | null {
   if (!reading) return altimeter;
-  if (!altimeter) return createAltimeter(reading, createCounter(reading.altM, carriedClimb));
+  if (!altimeter) return startAltimeter(reading, carriedClimb);
 
   const { counter, acceptedCount, spikeCount } = altimeter;
   const lastReading = altimeter.altitude.readings[0];
   if (isAltitudeSpike(lastReading, reading)) {
-    return acceptedCount < SETTLED_READING_COUNT && spikeCount >= acceptedCount
+    return !isSettled(altimeter) && spikeCount >= acceptedCount
       ? createAltimeter(reading, restartCounter(counter, reading.altM, carriedClimb))
       : { ...altimeter, spikeCount: spikeCount + 1 };
   }

@@ -94,7 +94,7 @@ function reduceAutoPausedFix(
   if (departureTimeMs === null) return createUpdate({ ...state, phase: { ...phase, recentFixes } });
 
   // A steep climb can be slower than the threshold, so the change of altitude during an auto-pause counts.
-  const carriedClimb = state.carriedClimb && { ...state.carriedClimb, gapStartAltM: null };
+  const carriedClimb = state.carriedClimb && { ...state.carriedClimb, isGapCounted: state.carriedClimb.isReliable };
   // Resuming from the departure keeps the first metres and their time.
   const resumedState = openSegment(
     { ...state, carriedClimb },

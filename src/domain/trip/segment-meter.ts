@@ -1,5 +1,5 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
-import { advanceAltimeter, type Altimeter, type CarriedClimb } from "./altimeter";
+import { advanceAltimeter, type Altimeter, type CarriedClimb, isSettled } from "./altimeter";
 import type { AltitudeReading } from "./filters/altitude-spike";
 import { addReportedSpeed, addStepSpeed, INITIAL_MAX_SPEED, type MaxSpeed } from "./filters/max-speed";
 import { getMinimumStepM } from "./filters/minimum-step";
@@ -80,6 +80,14 @@ export function measureSample(meter: SegmentMeter | null, sample: Sample, isExac
   const reading = readAltitude(sample, odometer.lastStep, isExact);
   const altimeter = advanceAltimeter(isDeparture ? null : meter.altimeter, reading, step !== null, carriedClimb);
   return { firstSample, lastSample: sample, position, motionDetector, odometer, maxSpeed, altimeter, carriedClimb };
+}
+
+export function getCarriedClimb(meter: SegmentMeter | null): CarriedClimb | null {
+  if (!meter?.altimeter) return null;
+  const { anchorM, trend } = meter.altimeter.counter;
+  const [{ altM, timeMs }] = meter.altimeter.altitude.readings;
+  const isReliable = isSettled(meter.altimeter) && meter.odometer.lastStep !== null;
+  return { anchorM, trend, lastReading: { altM, timeMs }, isReliable, isGapCounted: false };
 }
 
 export function getSegmentTotals(meter: SegmentMeter | null, movingMs: number): Totals {

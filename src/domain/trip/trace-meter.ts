@@ -1,8 +1,14 @@
 import { getPlanarDistanceM } from "@/domain/geo/local-plane";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
-import { type CarriedClimb, getCarriedClimb } from "./altimeter";
+import type { CarriedClimb } from "./altimeter";
 import { MAX_SPEED_MPS } from "./sample";
-import { createSegmentMeter, getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
+import {
+  createSegmentMeter,
+  getCarriedClimb,
+  getSegmentTotals,
+  measureSample,
+  type SegmentMeter,
+} from "./segment-meter";
 import { addTotals, ZERO_TOTALS } from "./totals";
 
 /** The altitude filters work in time, so a step that has no duration is given that of a slow walk. */
@@ -77,7 +83,7 @@ export function createTraceMeter(emitPoint: (point: TracePoint) => void): TraceM
     emitPoint({ seq, segment, lat, lon, altM, ts, speedMps, hAccM, vAccM, distanceM, movingMs, ascentM, descentM });
     if (next) return;
     closedTotals = totals;
-    carriedClimb = getCarriedClimb(meter?.altimeter);
+    carriedClimb = getCarriedClimb(meter);
     meter = null;
     segmentMs = 0;
     lastTs = null;

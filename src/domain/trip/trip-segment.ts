@@ -1,9 +1,14 @@
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
-import { getCarriedClimb } from "./altimeter";
 import { extendAltitudeProfile } from "./altitude-profile";
 import type { Sample } from "./sample";
-import { createSegmentMeter, getSegmentTotals, measureSample, type SegmentMeter } from "./segment-meter";
+import {
+  createSegmentMeter,
+  getCarriedClimb,
+  getSegmentTotals,
+  measureSample,
+  type SegmentMeter,
+} from "./segment-meter";
 import { addTotals } from "./totals";
 import { getOpenTotals, type TripState, type TripUpdate } from "./trip-state";
 
@@ -59,7 +64,7 @@ export function closeSegment(openState: TripState): TripUpdate {
     trace = { ...trace, closedTotals: addTotals(trace.closedTotals, segmentTotals), segmentIndex };
   }
   const closedTotals = addTotals(state.closedTotals, segmentTotals);
-  const carriedClimb = phase.name === "running" ? getCarriedClimb(phase.segment.meter?.altimeter) : state.carriedClimb;
+  const carriedClimb = phase.name === "running" ? getCarriedClimb(phase.segment.meter) : state.carriedClimb;
   return { state: { ...state, phase: { name: "paused" }, closedTotals, carriedClimb, trace }, points };
 }
 

@@ -89,3 +89,16 @@ it("counts the ascent of a stretch below the threshold", () => {
 
   expect(measureFixes(fixes, { autoPauseKmh: 3 }).ascentM).toBeCloseTo(100, 0);
 });
+
+it("drops an altitude spike that spans the departure", () => {
+  const fixes = generateFixes([{ ...WALK, climbM: 5 }, createRest(30), WALK]);
+  const spikedFixes = fixes.map((fix, index) => (index >= 100 && index < 110 ? { ...fix, altM: 500 + index } : fix));
+
+  expect(measureFixes(spikedFixes, { autoPauseKmh: 1 })).toMatchObject({ ascentM: 0, altMaxM: expect.closeTo(405) });
+});
+
+it("counts no ascent while the altitude converges during a wait at the start", () => {
+  const fixes = generateFixes([{ ...createRest(120), climbM: 30 }, WALK]);
+
+  expect(measureFixes(fixes, { autoPauseKmh: 1 }).ascentM).toBe(0);
+});

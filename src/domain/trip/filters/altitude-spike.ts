@@ -17,7 +17,10 @@ export interface AltitudeReading {
 }
 
 /** The limit grows with the time since `lastAccepted`, so a lasting change of altitude is accepted in the end. */
-export function isAltitudeSpike(lastAccepted: AltitudeReading, reading: AltitudeReading): boolean {
+export function isAltitudeSpike(
+  lastAccepted: Pick<AltitudeReading, "altM" | "timeMs">,
+  reading: AltitudeReading,
+): boolean {
   const maxRateMps = MAX_CLIMB_RATE_MPS + MAX_GRADIENT * reading.groundSpeedMps;
   const toleranceM = Math.max(MIN_TOLERANCE_M, ACCURACY_FACTOR * reading.vAccM);
   return Math.abs(reading.altM - lastAccepted.altM) > toleranceM + maxRateMps * getIntervalSec(lastAccepted, reading);
