@@ -11,8 +11,8 @@ const SHARED_TYPES: Record<ExportFileType, SharingOptions> = {
   zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
 };
 
-function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+function deleteIfExists(directory: Directory): void {
+  if (directory.exists) directory.delete();
 }
 
 /** Each file has a directory of its own, so that it keeps its name and overwrites nothing that is still being read. */
@@ -23,11 +23,13 @@ function createTemporaryDirectory(): Directory {
 }
 
 /** For "Open with", iOS puts a copy in Documents/Inbox, which the app has to delete. */
-function getInboxCopy(file: File): File {
-  return new File(Paths.document, "Inbox", file.name);
+function deleteInboxCopy(file: File): void {
+  const inbox = new Directory(Paths.document, "Inbox");
+  const copy = inbox.exists ? inbox.list().find(({ name }) => name === file.name) : undefined;
+  copy?.delete();
 }
 
-function openLocalFile(file: File, temporaryCopy: File | Directory): ImportFile {
+function openLocalFile(file: File, deleteTemporaryCopy: () => void): ImportFile {
   const handle = file.open(FileMode.ReadOnly);
   return {
     name: file.name,
@@ -38,7 +40,7 @@ function openLocalFile(file: File, temporaryCopy: File | Directory): ImportFile 
     },
     close() {
       handle.close();
-      deleteIfExists(temporaryCopy);
+      deleteTemporaryCopy();
     },
   };
 }
@@ -53,7 +55,7 @@ async function openContentUrl(url: string): Promise<ImportFile> {
     await new File(url).copy(directory);
     const [copy] = directory.list();
     if (!(copy instanceof File)) throw new Error(`copying url ${url} produced no file`);
-    return openLocalFile(copy, directory);
+    return openLocalFile(copy, () => deleteIfExists(directory));
   } catch (error) {
     directory.delete();
     throw error;
@@ -62,8 +64,8 @@ async function openContentUrl(url: string): Promise<ImportFile> {
 
 function createExportFile(fileName: string, type: ExportFileType): ExportFile {
   const directory = createTemporaryDirectory();
-  const file = new File(directory, fileName);
-  file.create();
+  // `new File(directory, fileName)` would leave square brackets unescaped, and Android throws on such a URI.
+  const file = directory.createFile(fileName, null);
   const handle = file.open(FileMode.WriteOnly);
   return {
     appendBytes: (bytes) => handle.writeBytes(bytes),
@@ -91,10 +93,10 @@ export function createTraceFileStore(): TraceFileStore {
     async openFile(url) {
       if (url.startsWith("content:")) return openContentUrl(url);
       const file = new File(url);
-      return openLocalFile(file, getInboxCopy(file));
+      return openLocalFile(file, () => deleteInboxCopy(file));
     },
     discardUnopenedFile(url) {
-      if (url.startsWith("file:")) deleteIfExists(getInboxCopy(new File(url)));
+      if (url.startsWith("file:")) deleteInboxCopy(new File(url));
     },
     createExportFile,
     deleteTemporaryFiles: () => deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)),

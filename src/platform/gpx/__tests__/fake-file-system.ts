@@ -19,6 +19,7 @@ class Entry {
 
   constructor(...segments: (string | Entry)[]) {
     this.uri = segments.map((segment) => (typeof segment === "string" ? segment : segment.uri)).join("/");
+    if (/[[\]]/.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
   }
 
   get exists(): boolean {
@@ -37,18 +38,20 @@ class Entry {
 
 export class Directory extends Entry {
   create(): void {}
+
+  createFile(name: string): File {
+    const file = new File(this, encodeURIComponent(name));
+    if (file.exists) throw new Error(`uri ${file.uri} already exists`);
+    files.set(file.uri, []);
+    return file;
+  }
 }
 
 export class File extends Entry {
   static pickFileAsync = jest.fn();
 
   get name(): string {
-    return this.uri.replace(/.*\//, "");
-  }
-
-  create(): void {
-    if (this.exists) throw new Error(`uri ${this.uri} already exists`);
-    files.set(this.uri, []);
+    return decodeURIComponent(this.uri.replace(/.*\//, ""));
   }
 
   async copy(directory: Directory): Promise<void> {

@@ -43,13 +43,16 @@ describe("importing", () => {
     expect(await store.openFile(CONTENT_URL)).toMatchObject({ name: "Hetta.gpx", byteCount: 2 });
   });
 
-  it.each([CONTENT_URL, EXTERNAL_URL])("leaves only the original of %s on closing", async (url) => {
-    files.set(url, [1]);
+  it.each([CONTENT_URL, EXTERNAL_URL, "file:///sdcard/hike%5B2%5D.gpx"])(
+    "leaves only the original of %s on closing",
+    async (url) => {
+      files.set(url, [1]);
 
-    (await store.openFile(url)).close();
+      (await store.openFile(url)).close();
 
-    expect([...files.keys()]).toEqual([url]);
-  });
+      expect([...files.keys()]).toEqual([url]);
+    },
+  );
 
   it("deletes the copy that iOS made of a file that is refused unopened", () => {
     files.set(INBOX_URL, [1]);
@@ -83,6 +86,12 @@ describe("exporting", () => {
       UTI: "com.topografix.gpx",
       anchor: { x: expect.any(Number), y: expect.any(Number) },
     });
+  });
+
+  it("shares a file whose name has square brackets", async () => {
+    await store.createExportFile("Hike[2].gpx", "gpx").share();
+
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringContaining("/Hike%5B2%5D.gpx"), expect.anything());
   });
 
   it("closes a shared file", async () => {
