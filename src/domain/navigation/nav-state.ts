@@ -127,8 +127,9 @@ function reduceOffRouteFix(plan: GuidancePlan, navState: NavState, fix: Fix): Na
 
 function updateDirection(plan: GuidancePlan, navState: NavState, progressM: number, fix: Fix): TravelDirection {
   const wasOnLine = navState.hasJoined && navState.state === "active";
-  if (!wasOnLine || isProgressJump(plan.vertices, navState.progressM, progressM))
+  if (!wasOnLine || isProgressJump(plan.vertices, navState.progressM, progressM)) {
     return createTravelDirection(progressM);
+  }
   return updateTravelDirection(navState.direction, navState.progressM, progressM, fix.hAccM);
 }
 

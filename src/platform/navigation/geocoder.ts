@@ -1,7 +1,6 @@
 import { geocodeAsync, type LocationGeocodedLocation, reverseGeocodeAsync } from "expo-location";
+import { MAX_MATCH_COUNT } from "@/domain/navigation/destination-matches";
 import { type AddressMatch, type Geocoder, GeocodingError, type GeocodingFailure } from "@/ports/geocoder";
-
-const MAX_MATCH_COUNT = 10;
 
 /** Android's codes. Any other error on either platform means that the lookup service was not reached. */
 const FAILURES_BY_ERROR_CODE: Record<string, GeocodingFailure> = {

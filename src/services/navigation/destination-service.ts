@@ -65,8 +65,9 @@ export async function createDestinationService(
     const matches = await searcher.searchMatches(text);
     const [match, otherMatch] = matches.filter(({ source }) => source === "address");
     // An ambiguous address stays in the list of matches, for the user to choose from.
-    if (match && !otherMatch)
+    if (match && !otherMatch) {
       selectDestination({ ...match, label: name || match.label, detail: text, source: "contact" });
+    }
   }
 
   async function pickContact(): Promise<void> {

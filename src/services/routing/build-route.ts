@@ -1,7 +1,7 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { RawRoute } from "@/domain/routing/raw-route";
-import type { Route } from "@/domain/routing/route";
-import { assembleRoute } from "@/domain/routing/steps/assemble-route";
+import type { Route, Step } from "@/domain/routing/route";
+import { assembleRoute, type StepWithoutText } from "@/domain/routing/steps/assemble-route";
 import type { Language } from "@/domain/settings/language";
 import { i18n } from "@/i18n";
 import { formatInstruction } from "./format-instruction";
@@ -16,13 +16,17 @@ interface RouteOptions {
   fetchedAt: number;
 }
 
-/** The last stage of both routers, so that their steps are condensed and worded alike. */
-export function buildRoute(rawRoute: RawRoute, { from, to, lang, fetchedAt }: RouteOptions): Route {
+/** `startName` is the street or trail on which the first step begins. */
+export function addInstructions(steps: StepWithoutText[], lang: Language, startName: string | null): Step[] {
   const { t } = TRANSLATORS[lang];
-  const route = assembleRoute(rawRoute, from, to);
-  const steps = route.steps.map((step, index) => {
-    const previousStep = route.steps[index - 1];
-    return { ...step, instruction: formatInstruction(t, step, previousStep ? previousStep.name : rawRoute.startName) };
+  return steps.map((step, index) => {
+    const previousStep = steps[index - 1];
+    return { ...step, instruction: formatInstruction(t, step, previousStep ? previousStep.name : startName) };
   });
-  return { ...route, steps, fetchedAt };
+}
+
+/** The last stage of both routers, so that their steps are condensed and formatted alike. */
+export function buildRoute(rawRoute: RawRoute, { from, to, lang, fetchedAt }: RouteOptions): Route {
+  const route = assembleRoute(rawRoute, from, to);
+  return { ...route, steps: addInstructions(route.steps, lang, rawRoute.startName), fetchedAt };
 }

@@ -6,10 +6,10 @@ import {
   travelledDistanceAtom,
 } from "@/atoms/navigation-atoms";
 import { tripAtom } from "@/atoms/trip-atoms";
+import { HOUR_MS } from "@/domain/units/durations";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 
-const HOUR_MS = 3_600_000;
 const WALK_100_M_MS = 72_000;
 
 let app: SimulatedApp;
