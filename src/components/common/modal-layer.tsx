@@ -4,13 +4,10 @@ import { type ReactNode, use, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
-import Animated, { FadeIn, FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useAndroidBack } from "@/hooks/use-android-back";
 import { useAppTheme } from "@/hooks/use-app-theme";
-
-const ENTERING_DURATION_MS = 180;
 
 const openModalCountAtom = atom(0);
 
@@ -61,17 +58,15 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
   return (
     <Portal>
       <NavigationContext value={navigation}>
-        <Animated.View entering={FadeIn.duration(ENTERING_DURATION_MS)} style={StyleSheet.absoluteFill}>
-          <Pressable
-            role="button"
-            aria-label={t("common.close")}
-            importantForAccessibility="no"
-            disabled={!onDismiss}
-            onPress={() => onDismiss?.()}
-            style={[styles.fill, { backgroundColor: colors.backdrop }]}
-            testID="modal-backdrop"
-          />
-        </Animated.View>
+        <Pressable
+          role="button"
+          aria-label={t("common.close")}
+          importantForAccessibility="no"
+          disabled={!onDismiss}
+          onPress={() => onDismiss?.()}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+          testID="modal-backdrop"
+        />
         <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={() => onDismiss?.()} style={styles.layer}>
           <View
             style={[
@@ -80,8 +75,7 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
               isSheet ? styles.sheetArea : [styles.dialogArea, { marginBottom: insets.bottom }],
             ]}
           >
-            <Animated.View
-              entering={FadeInDown.duration(ENTERING_DURATION_MS)}
+            <View
               style={[
                 styles.surface,
                 { backgroundColor: colors.surface, borderColor: colors.divider },
@@ -89,7 +83,7 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
               ]}
             >
               {children}
-            </Animated.View>
+            </View>
           </View>
         </KeyboardAvoidingView>
       </NavigationContext>
