@@ -3,7 +3,6 @@ import { ProfileArea, ProfileMarker } from "@/components/common/profile-area";
 import { FONTS } from "@/constants/typography";
 import type { ProfileQuantity, ProfileSample } from "@/domain/traces/profile";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { useFormatter } from "@/hooks/use-formatter";
 import { AXIS_FONT_SIZE, CHART_HEIGHT, type ProfileScales, projectSamples } from "./profile-scales";
 
 /** A distance label nearer than this to the right edge would be clipped if it were centred on its tick. */
@@ -18,7 +17,6 @@ interface PlotProps {
 /** A component of its own, so that moving the cursor does not compute the path again. */
 function ProfilePlot({ samples, quantity, scales }: PlotProps) {
   const { colors } = useAppTheme();
-  const distanceUnitLabel = useFormatter().formatDistance(null).unit;
   const { plot, valueTicks, distanceTicks, getX, getY } = scales;
   const labelProps = { fontFamily: FONTS.regular, fontSize: AXIS_FONT_SIZE, fill: colors.secondaryText };
   const points = projectSamples(samples, quantity, ({ distanceM }) => getX(distanceM), getY);
@@ -32,14 +30,14 @@ function ProfilePlot({ samples, quantity, scales }: PlotProps) {
           </SvgText>
         </G>
       ))}
-      {distanceTicks.map(({ position, label }, index) => (
+      {distanceTicks.map(({ position, label }) => (
         <SvgText
           key={label}
           transform={`translate(${position} ${CHART_HEIGHT - 4})`}
           textAnchor={position > plot.right - LABEL_HALF_WIDTH ? "end" : "middle"}
           {...labelProps}
         >
-          {index === distanceTicks.length - 1 ? `${label} ${distanceUnitLabel}` : label}
+          {label}
         </SvgText>
       ))}
       <ProfileArea points={points} baselineY={plot.bottom} />

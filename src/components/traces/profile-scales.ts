@@ -1,7 +1,7 @@
 import { extent } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import type { ProfileQuantity, ProfileSample } from "@/domain/traces/profile";
-import type { Formatter } from "@/i18n/formatter";
+import { createMeasurement, type Formatter } from "@/i18n/formatter";
 
 export const CHART_HEIGHT = 144;
 export const AXIS_FONT_SIZE = 11;
@@ -42,13 +42,22 @@ export function projectSamples(
   });
 }
 
-function createTicks(values: number[], getPosition: (value: number) => number, formatter: Formatter): Tick[] {
+/** The last label ends in `unitLabel`. */
+function createTicks(
+  values: number[],
+  getPosition: (value: number) => number,
+  unitLabel: string,
+  formatter: Formatter,
+): Tick[] {
   const [first = 0, second = first + 1] = values;
   // Steps are 1, 2 or 5 times a power of ten. The factor keeps rounding error from lowering 0.1 below that power.
   const fractionDigits = Math.max(-Math.floor(Math.log10((second - first) * 1.5)), 0);
-  return values.map((value) => ({
+  return values.map((value, index) => ({
     position: getPosition(value),
-    label: formatter.formatNumber(value, fractionDigits),
+    label: createMeasurement(
+      formatter.formatNumber(value, fractionDigits),
+      index === values.length - 1 ? unitLabel : "",
+    ).text,
   }));
 }
 
@@ -60,18 +69,20 @@ export function createProfileScales(
   formatter: Formatter,
 ) {
   const valueUnit = quantity === "altM" ? formatter.metresPerAltitudeUnit : formatter.mpsPerSpeedUnit;
+  const valueUnitLabel = (quantity === "altM" ? formatter.formatAltitude(null) : formatter.formatSpeed(null)).unit;
   const distanceUnit = formatter.metresPerDistanceUnit;
   const [top, right, bottom] = [MARGIN.top, width - MARGIN.right, CHART_HEIGHT - MARGIN.bottom];
 
   const valueDomain = getValueDomain(samples, quantity).map((value) => value / valueUnit);
   const valueScale = scaleLinear(valueDomain, [bottom, top]).nice(VALUE_TICK_COUNT);
-  const valueTicks = createTicks(valueScale.ticks(VALUE_TICK_COUNT), valueScale, formatter);
+  const valueTicks = createTicks(valueScale.ticks(VALUE_TICK_COUNT), valueScale, valueUnitLabel, formatter);
 
   const left = Math.max(...valueTicks.map(({ label }) => label.length)) * AXIS_CHARACTER_WIDTH + AXIS_LABEL_GAP;
   const distanceScale = scaleLinear([0, (samples.at(-1)?.distanceM ?? 0) / distanceUnit], [left, right]);
   const distanceTicks = createTicks(
     distanceScale.ticks((right - left) / DISTANCE_TICK_SPACING),
     distanceScale,
+    formatter.formatDistance(null).unit,
     formatter,
   );
 

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: 22 },
   fill: { flex: 1 },
   distance: { width: 52 },
-  bar: { height: SPACING.gap, borderRadius: SPACING.tight },
+  bar: { minWidth: SPACING.gap, height: SPACING.gap, borderRadius: SPACING.tight },
   cell: { textAlign: "right" },
   narrowCell: { width: "20%", minWidth: 62, maxWidth: 80 },
 });

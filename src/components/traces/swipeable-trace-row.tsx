@@ -114,6 +114,6 @@ export function SwipeableTraceRow({
 const styles = StyleSheet.create({
   cover: { paddingHorizontal: SPACING.screen },
   panel: { flexDirection: "row", borderWidth: 2 },
-  actions: { flexDirection: "row", gap: SPACING.gap, paddingRight: SPACING.screen },
+  actions: { flexDirection: "row", gap: SPACING.screen, paddingRight: SPACING.screen },
   action: { minWidth: 72, alignItems: "center", justifyContent: "center", padding: SPACING.gap, borderRadius: RADIUS },
 });

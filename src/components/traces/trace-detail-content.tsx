@@ -8,7 +8,7 @@ import { MapPanel } from "@/components/map/map-panel";
 import { TraceMap } from "@/components/map/trace-map";
 import { FollowTraceButton } from "@/components/navigate/follow-trace-button";
 import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
-import type { ProfileSample } from "@/domain/traces/profile";
+import { listProfileQuantities, type ProfileSample } from "@/domain/traces/profile";
 import { SPLIT_UNITS } from "@/domain/traces/splits";
 import type { TraceDetail } from "@/domain/traces/summary";
 import { useLayoutSize } from "@/hooks/use-layout-size";
@@ -68,6 +68,8 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
   const isPrimaryPinned = height / fontScale >= PINNED_MIN_HEIGHT.primary;
   const isSecondaryPinned = height / fontScale >= PINNED_MIN_HEIGHT.secondary;
   const isWide = windowWidth > height && width / fontScale >= WIDE_MIN_WIDTH;
+  // A trace without a profile has too few statistics to fill a column.
+  const areStatisticsBeside = isWide && listProfileQuantities(profile).length > 0;
   const isNarrow = windowWidth / fontScale < THREE_COLUMN_MIN_WIDTH;
   const mapMinHeight = Math.max(height * MAP_HEIGHT_FRACTION, MAP_MIN_HEIGHT);
 
@@ -80,10 +82,10 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
               <TraceMap segments={segments} cursor={cursor} />
             </MapPanel>
           </View>
-          {isWide && <TraceStatisticsPanel trace={trace} columnCount={2} style={styles.sideColumn} />}
+          {areStatisticsBeside && <TraceStatisticsPanel trace={trace} columnCount={2} style={styles.sideColumn} />}
         </View>
         <ProfilePanel samples={profile} cursor={cursor} onCursorChange={setTouchedSample} />
-        {!isWide && <TraceStatisticsPanel trace={trace} columnCount={isNarrow ? 2 : 3} />}
+        {!areStatisticsBeside && <TraceStatisticsPanel trace={trace} columnCount={isNarrow ? 2 : 3} />}
         {!isSecondaryPinned && <SecondaryButtons traceId={trace.id} />}
         {!isPrimaryPinned && <FollowTraceButton traceId={trace.id} />}
         <SplitsPanel key={trace.id} trace={trace} splits={splits[SPLIT_UNITS[speedUnit]]} />
@@ -107,7 +109,7 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen },
   mapRow: { flexGrow: 1, flexDirection: "row", gap: SPACING.gap },
-  sideColumn: { width: "38%", minWidth: 270, justifyContent: "space-between" },
+  sideColumn: { width: "38%", minWidth: 270 },
   footer: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
   wideFooter: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
   largeButton: { minHeight: LARGE_TOUCH_TARGET_SIZE },

@@ -30,6 +30,12 @@ export function TracePickerSheet({ title, onPick, onClose }: Props) {
     onClose();
   }
 
+  function importFiles() {
+    // The import's result leads to another screen, which this sheet would cover.
+    onClose();
+    void gpx.importPickedFiles();
+  }
+
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false} testID="trace-picker">
       {traceCount >= SEARCH_MIN_TRACE_COUNT && (
@@ -46,12 +52,7 @@ export function TracePickerSheet({ title, onPick, onClose }: Props) {
           <TraceListStatus
             list={list}
             emptyActions={
-              <Button
-                label={t("traces.import")}
-                icon="tray-arrow-down"
-                variant="tonal"
-                onPress={() => void gpx.importPickedFiles()}
-              />
+              <Button label={t("traces.import")} icon="tray-arrow-down" variant="tonal" onPress={importFiles} />
             }
           />
         }
@@ -65,6 +66,6 @@ export function TracePickerSheet({ title, onPick, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tight },
-  list: { paddingLeft: SPACING.tight, paddingRight: SPACING.panel },
+  search: { paddingHorizontal: SPACING.panel, paddingBottom: SPACING.tight },
+  list: { paddingHorizontal: SPACING.panel - SPACING.gap },
 });

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { type PressableProps, StyleSheet, View } from "react-native";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
@@ -16,11 +17,15 @@ interface Props extends Omit<PressableProps, "style"> {
 
 /** A trace's thumbnail, name, date and totals, as one button. */
 export function TraceRow({ trace, isInMonthGroup = false, ...pressableProps }: Props) {
+  const { t } = useTranslation();
   const formatter = useFormatter();
   const thumbnailSize = useThumbnailSize();
 
   const dayText = isInMonthGroup ? formatter.formatDay(trace.createdAt) : formatter.formatDate(trace.createdAt);
-  const dateText = trace.durationMs === null ? dayText : `${dayText} · ${formatter.formatTime(trace.createdAt)}`;
+  const dateText =
+    trace.durationMs === null
+      ? dayText
+      : t("traces.dateAndTime", { date: dayText, time: formatter.formatTime(trace.createdAt) });
 
   return (
     <Touchable style={styles.row} {...pressableProps}>

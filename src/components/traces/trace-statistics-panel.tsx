@@ -9,7 +9,6 @@ import type { Trace } from "@/domain/traces/trace";
 import { getAverageSpeedMps } from "@/domain/trip/trip";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormatter } from "@/hooks/use-formatter";
-import type { Formatter } from "@/i18n/formatter";
 
 /** Related figures are neighbours in either layout. */
 const ORDER_BY_COLUMN_COUNT = {
@@ -17,11 +16,18 @@ const ORDER_BY_COLUMN_COUNT = {
   3: ["distance", "duration", "average-speed", "ascent", "descent", "max-speed", "highest", "lowest", "average-pace"],
 } as const;
 
-/** "12 September 2026, 10:29 – 14:10". The end has a date of its own when it falls on another day. */
-function formatPeriod(startMs: number, endMs: number, { formatDate, formatTime }: Formatter): string {
-  const [startDate, endDate] = [formatDate(startMs), formatDate(endMs)];
-  const endText = endDate === startDate ? formatTime(endMs) : `${endDate}, ${formatTime(endMs)}`;
-  return `${startDate}, ${formatTime(startMs)} – ${endText}`;
+/** "12 September 2026 · 10:29 – 14:10". The end has a date of its own when it falls on another day. */
+function PeriodText({ startMs, endMs }: { startMs: number; endMs: number }) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatter();
+  const formatDateAndTime = (timeMs: number) =>
+    t("traces.dateAndTime", { date: formatDate(timeMs), time: formatTime(timeMs) });
+  const endText = formatDate(endMs) === formatDate(startMs) ? formatTime(endMs) : formatDateAndTime(endMs);
+  return (
+    <Text variant="caption" color="secondaryText">
+      {`${formatDateAndTime(startMs)} – ${endText}`}
+    </Text>
+  );
 }
 
 function getMissingDataKey(hasTimes: boolean, hasAltitude: boolean) {
@@ -38,8 +44,7 @@ interface Props {
 export function TraceStatisticsPanel({ trace, columnCount, style }: Props) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const formatter = useFormatter();
-  const { formatAltitude, formatDistance, formatDuration, formatNumber, formatPace, formatSpeed } = formatter;
+  const { formatAltitude, formatDistance, formatDuration, formatNumber, formatPace, formatSpeed } = useFormatter();
 
   const hasTimes = trace.durationMs !== null;
   const hasAltitude = trace.altMaxM !== null;
@@ -75,11 +80,7 @@ export function TraceStatisticsPanel({ trace, columnCount, style }: Props) {
         })}
       </MetricGrid>
       <View style={[styles.notes, { borderColor: colors.divider }]}>
-        {hasTimes && trace.endedAt !== null && (
-          <Text variant="caption" color="secondaryText">
-            {formatPeriod(trace.createdAt, trace.endedAt, formatter)}
-          </Text>
-        )}
+        {hasTimes && trace.endedAt !== null && <PeriodText startMs={trace.createdAt} endMs={trace.endedAt} />}
         <Text variant="caption" color="secondaryText">
           {t("traces.statistics.points", { count: trace.pointCount, formattedCount: formatNumber(trace.pointCount) })}
         </Text>

@@ -2,12 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/common/icon";
 import { IconButton } from "@/components/common/icon-button";
 import { Panel } from "@/components/common/panel";
 import { Screen } from "@/components/common/screen";
 import { TabHeader } from "@/components/common/screen-header";
 import { Text } from "@/components/common/text";
-import { SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
+import { SIDE_COLUMN_WIDTH, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useTraceList } from "@/hooks/use-trace-list";
 import { useWindowLayout } from "@/hooks/use-window-layout";
@@ -55,6 +56,7 @@ export function TracesScreen() {
         {selectedTrace && <TraceDetailPane traceId={selectedTrace.id} />}
         {hasDetailPane && !selectedTrace && (
           <Panel style={styles.emptyPane}>
+            <Icon name="map-marker-path" size={36} color="secondaryText" />
             <Text color="secondaryText">{t("traces.noSelection")}</Text>
           </Panel>
         )}
@@ -67,5 +69,12 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row" },
   column: { width: "100%" },
   sideColumn: { width: "46%", maxWidth: SIDE_COLUMN_WIDTH },
-  emptyPane: { flex: 1, alignItems: "center", justifyContent: "center", margin: SPACING.screen, marginLeft: 0 },
+  emptyPane: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    marginTop: TOUCH_TARGET_SIZE,
+    marginRight: SPACING.screen,
+    marginBottom: SPACING.gap,
+  },
 });

@@ -117,6 +117,15 @@ it("follows a picked trace", async () => {
   expect(await screen.findByTestId("instruction-card")).toHaveTextContent(/^1.0 kmFollow the trace/);
 });
 
+it("closes the empty trace picker for an import", async () => {
+  await openNavigate();
+  await pressTestId("pick-trace");
+
+  await pressButton("Import GPX");
+
+  expect(screen.queryByTestId("trace-picker", { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
 it("goes back to the start of the active trace", async () => {
   await app.runtime.trip.runCommand("start");
   await app.walkStraight(200);
