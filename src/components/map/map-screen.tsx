@@ -36,6 +36,7 @@ export function MapScreen() {
   const [modal, setModal] = useState<Modal | null>(null);
   const [hasViewport, setHasViewport] = useState(false);
   const viewportRef = useRef<MapViewport>(null);
+  const checkedPinRef = useRef<Coordinates>(null);
 
   const closeModal = () => setModal(null);
   const openTracePicker = () => setModal({ name: "tracePicker" });
@@ -54,7 +55,10 @@ export function MapScreen() {
 
   function revealCoveredPin({ nativeEvent }: LayoutChangeEvent): void {
     const viewport = viewportRef.current;
-    if (!pin || !viewport) return;
+    // A later layout, as on rotation, arrives before the viewport that belongs to it.
+    const isNewPin = pin !== checkedPinRef.current;
+    checkedPinRef.current = pin;
+    if (!pin || !viewport || !isNewPin) return;
     const { x, width, height } = nativeEvent.layout;
     const isAboveCard = getPixelsAboveBottomEdge(viewport, pin) > height + SPACING.wide;
     const isBesideCard = getPixelsFromLeftEdge(viewport, pin) > insets.left + x + width + SPACING.wide;

@@ -28,7 +28,7 @@ export function StoredTraceCard({ trace, onChange }: { trace: Trace; onChange: (
         <TraceFigures trace={trace} />
       </Touchable>
       <IconButton
-        icon="swap-horizontal"
+        icon="format-list-bulleted"
         label={t("map.storedTrace.change")}
         onPress={onChange}
         testID="map-change-trace"

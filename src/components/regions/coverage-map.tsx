@@ -1,4 +1,4 @@
-import { FollowingMap } from "@/components/map/following-map";
+import { MapCanvas } from "@/components/map/map-canvas";
 import { MAP_CAPTIONS_INSET } from "@/components/map/map-layout";
 import { MapPanel } from "@/components/map/map-panel";
 import { type Bounds, getLineBounds } from "@/domain/geo/bounds";
@@ -28,7 +28,7 @@ export function CoverageMap({ installedAreas, incompleteAreas }: Props) {
   const bounds = getLineBounds([...installedOutlines, ...incompleteOutlines].flat());
   return (
     <MapPanel>
-      <FollowingMap
+      <MapCanvas
         target={bounds && { kind: "bounds", bounds }}
         cameraPadding={CAMERA_PADDING}
         overlays={{
