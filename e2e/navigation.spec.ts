@@ -31,3 +31,12 @@ test("the dev panel's drift raises the off-route banner until a new route is fou
   await advanceTime(page, 20_000);
   await expect(page.getByTestId("off-route-status")).toBeHidden();
 });
+
+test("a tap on a tablet's side map sets the destination", async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openScenario(page, "navigate-empty", { device: "tablet", panel: "off" });
+
+  await page.getByTestId("navigate-screen").locator('[data-map-state="idle"]').click();
+
+  await expect(page.getByTestId("selected-destination")).toContainText("Dropped pin");
+});

@@ -62,7 +62,8 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
   "navigate-location-denied": createSelectionScenario(LIBRARY, {
     configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "denied" }),
   }),
-  "navigate-locating": createGoScenario({
+  "navigate-locating": createSelectionScenario(LIBRARY, {
+    interactions: ["go"],
     configure({ adapters, walker }) {
       adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true });
       walker.hasSignal = false;

@@ -2,19 +2,18 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { type CameraTarget, type MapInsets, NO_INSETS } from "@/domain/map/camera";
-import type { OverlayFeatures } from "@/domain/map/style/overlay-layers";
+import type { MapViewProps } from "@/ports/map-renderer";
 import { MapCanvas } from "./map-canvas";
 import { ResumeButton } from "./resume-button";
 
-interface Props {
+interface Props extends Pick<MapViewProps, "overlays" | "onPress"> {
   target: CameraTarget | null;
-  overlays: OverlayFeatures;
   insets?: MapInsets;
   cameraPadding?: MapInsets;
 }
 
 /** A gesture suspends following until the button is pressed or the kind of `target` changes. */
-export function FollowingMap({ target, overlays, insets = NO_INSETS, cameraPadding }: Props) {
+export function FollowingMap({ target, overlays, insets = NO_INSETS, cameraPadding, onPress }: Props) {
   const [suspendedKind, setSuspendedKind] = useState<CameraTarget["kind"]>();
   if (suspendedKind && suspendedKind !== target?.kind) setSuspendedKind(undefined);
 
@@ -26,6 +25,7 @@ export function FollowingMap({ target, overlays, insets = NO_INSETS, cameraPaddi
         insets={insets}
         cameraPadding={cameraPadding}
         hasWaypoints
+        onPress={onPress}
         onGestureStart={() => setSuspendedKind(target?.kind)}
       />
       {suspendedKind && (

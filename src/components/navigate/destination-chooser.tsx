@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { least } from "d3-array";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -7,13 +8,13 @@ import { ListRow } from "@/components/common/list-row";
 import { Panel } from "@/components/common/panel";
 import { ProgressStatus } from "@/components/common/progress-status";
 import { TextField } from "@/components/common/text-field";
-import { LiveMap } from "@/components/map/live-map";
-import { MapPanel } from "@/components/map/map-panel";
+import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import { useAndroidBack } from "@/hooks/use-android-back";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ContactAddressSheet } from "./contact-address-sheet";
 import { DestinationList } from "./destination-list";
+import { DestinationMap } from "./destination-map";
 import { NavigateLayout } from "./navigate-layout";
 import { RecentDestinations } from "./recent-destinations";
 import { SearchFailureBanner } from "./search-failure-banner";
@@ -41,6 +42,7 @@ function SearchResults({ search, onSubmit }: { search: DestinationSearch; onSubm
         </Panel>
       )}
       {matches.length > 0 && <DestinationList items={matches} testID="match" />}
+      {state === "finished" && matches.length === 0 && <SourceButtons />}
     </>
   );
 }
@@ -57,13 +59,13 @@ export function DestinationChooser() {
     void destinations.submitSearch(search.text);
   }
 
-  const map = (
-    <MapPanel>
-      <LiveMap />
-    </MapPanel>
-  );
+  function selectMapPoint(point: Coordinates): void {
+    const nearestMatch = least(search.matches, (match) => getDistanceM(point, match));
+    destinations.selectDestination(nearestMatch ?? { ...point, label: t("map.pin.title"), source: "map" });
+  }
+
   return (
-    <NavigateLayout sideMap={map}>
+    <NavigateLayout sideMap={<DestinationMap destinations={search.matches} onPress={selectMapPoint} />}>
       <TextField
         isSearch
         label={t(hasLargeText ? "navigation.search.shortLabel" : "navigation.search.label")}

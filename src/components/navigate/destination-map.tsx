@@ -2,22 +2,36 @@ import { FollowingMap } from "@/components/map/following-map";
 import { MAP_CAPTIONS_INSET, MAP_PIN_INSET } from "@/components/map/map-layout";
 import { MapPanel } from "@/components/map/map-panel";
 import { getLineBounds } from "@/domain/geo/bounds";
-import { createPointFeatures } from "@/domain/map/overlay-features";
-import type { Destination } from "@/domain/navigation/destination";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { createPointFeatures, NO_FEATURES } from "@/domain/map/overlay-features";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
+import { usePositionZoom } from "@/hooks/use-position-zoom";
 
 const CAMERA_PADDING = { top: MAP_PIN_INSET, right: 20, bottom: MAP_CAPTIONS_INSET, left: 20 };
 
-/** The position and `destination` together, so that a wrong match shows before the user sets off. */
-export function DestinationMap({ destination }: { destination: Destination }) {
-  const { overlays, fix } = useLiveOverlays();
-  const bounds = getLineBounds(fix ? [fix, destination] : [destination]);
+/** Fits below a banner on the smallest phone. */
+const MIN_HEIGHT = 120;
+
+interface Props {
+  destinations: Coordinates[];
+  onPress?: (point: Coordinates) => void;
+}
+
+/** The position and `destinations` together, so that a wrong match shows before the user sets off. */
+export function DestinationMap({ destinations, onPress }: Props) {
+  const { overlays, fix, routeLine, activeTraceBounds } = useLiveOverlays();
+  const points = fix ? [fix, ...destinations] : destinations;
+  const [firstPoint = null] = points;
+  const zoom = usePositionZoom(firstPoint, Boolean(activeTraceBounds ?? routeLine));
+  const bounds = points.length > 1 ? getLineBounds(points) : null;
+  const pins = { ...NO_FEATURES, features: destinations.flatMap((point) => createPointFeatures(point).features) };
   return (
-    <MapPanel>
+    <MapPanel minHeight={MIN_HEIGHT}>
       <FollowingMap
-        target={bounds && { kind: "bounds", bounds }}
+        target={bounds ? { kind: "bounds", bounds } : firstPoint && { kind: "point", point: firstPoint, zoom }}
         cameraPadding={CAMERA_PADDING}
-        overlays={{ ...overlays, destination: createPointFeatures(destination) }}
+        overlays={destinations.length > 0 ? { ...overlays, destination: pins } : overlays}
+        onPress={onPress}
       />
     </MapPanel>
   );

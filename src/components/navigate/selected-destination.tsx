@@ -77,7 +77,7 @@ export function SelectedDestination({ destination }: { destination: Destination 
 
   const startRoute = () => void startGuidance(navigation.startRoute);
   const startStraightLine = () => void startGuidance(navigation.startStraightLine);
-  const map = <DestinationMap destination={destination} />;
+  const map = <DestinationMap destinations={[destination]} />;
   return (
     <NavigateLayout
       sideMap={isMapBeside ? map : null}

@@ -29,6 +29,15 @@ it("lists address matches with their distance", async () => {
   expect(await screen.findByTestId("match-0")).toHaveTextContent(/^Töölönlahdenkatu 4.*880 m/);
 });
 
+it("offers the other sources when nothing matches", async () => {
+  await openNavigate();
+
+  await user.paste(screen.getByTestId("destination-search"), "Atlantis");
+  await pressTestId("submit-search");
+
+  expect(await screen.findByTestId("source-map")).toBeOnTheScreen();
+});
+
 it("clears the search at Android's back button", async () => {
   await openNavigate();
   const pressBack = mockAndroidBackButton();
@@ -56,6 +65,16 @@ it("explains how to allow contacts after a refusal", async () => {
 
   expect(screen.getByText(/Open settings and allow Contacts/)).toBeOnTheScreen();
   expect(app.adapters.device.openedSettings).toEqual(["app"]);
+});
+
+it("lets the user dismiss a contact's failure", async () => {
+  app.adapters.contactPicker.result = CONTACT_PICK_RESULTS.noAddress;
+  await openNavigate();
+  await pressButton("Contact");
+
+  await pressButton("Dismiss");
+
+  expect(screen.queryByTestId("search-failure")).not.toBeOnTheScreen();
 });
 
 it("lets the user choose among a contact's addresses", async () => {
@@ -88,7 +107,7 @@ it("clears the recent destinations after confirmation", async () => {
   await pressTestId("clear-recents");
   await pressTestId("dialog-confirm");
 
-  expect(screen.getByText("Places you navigate to appear here.")).toBeOnTheScreen();
+  expect(screen.getByText("Your destinations will appear here.")).toBeOnTheScreen();
 });
 
 it.each([
