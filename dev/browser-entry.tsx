@@ -1,6 +1,6 @@
 import "./browser/preview.css";
 import { registerRootComponent } from "expo";
-import { Suspense } from "react";
+import { useEffect, useState } from "react";
 import { App } from "@/app/app";
 import { DevPanel } from "./browser/dev-panel";
 import type { Scenario } from "./browser/feature-preview";
@@ -11,6 +11,7 @@ import { runPlayback } from "./browser/playback";
 import { readPreviewOptions } from "./browser/preview-options";
 import { exposePreview } from "./browser/preview-window";
 import { simulateTextScale } from "./browser/text-scale";
+import type { SimulatedApp } from "./simulation/simulated-app";
 
 function getScenario(name: string): Scenario {
   const namedScenario = SCENARIOS.get(name);
@@ -43,6 +44,8 @@ async function playScenario(): Promise<void> {
 }
 
 function Preview() {
+  const [app, setApp] = useState<SimulatedApp>();
+  useEffect(() => void launchedApp.then(setApp), []);
   return (
     <div className="preview" data-panel={options.panel}>
       <div className="device" data-device={options.device}>
@@ -53,11 +56,7 @@ function Preview() {
           initialNavigationState={initialNavigationState}
         />
       </div>
-      {options.panel === "on" && (
-        <Suspense>
-          <DevPanel launchedApp={launchedApp} options={options} playback={playback} />
-        </Suspense>
-      )}
+      {app && options.panel === "on" && <DevPanel app={app} options={options} playback={playback} />}
     </div>
   );
 }

@@ -1,4 +1,3 @@
-import { use } from "react";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import { FEATURE_PREVIEWS, SCENARIOS } from "./feature-previews";
@@ -9,13 +8,12 @@ import { changePreviewOption, type PreviewOptions } from "./preview-options";
 const REPLAY_SPEEDS = [0, 1, 2, 5, 10, 30, 100];
 
 interface Props {
-  launchedApp: Promise<SimulatedApp>;
+  app: SimulatedApp;
   options: PreviewOptions;
   playback: Playback;
 }
 
-export function DevPanel({ launchedApp, options, playback }: Props) {
-  const app = use(launchedApp);
+export function DevPanel({ app, options, playback }: Props) {
   const { device, network, sqlDatabase } = app.adapters;
   return (
     <aside className="dev-panel">

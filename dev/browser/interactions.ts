@@ -2,6 +2,7 @@ import type { Interaction } from "./feature-preview";
 
 const POLL_INTERVAL_MS = 100;
 const MAX_POLL_COUNT = 300;
+const IDLE_TIMEOUT_MS = 2000;
 
 async function waitForElement(testId: string): Promise<HTMLElement> {
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
@@ -15,7 +16,10 @@ async function waitForElement(testId: string): Promise<HTMLElement> {
 
 export async function performInteraction(interaction: Interaction): Promise<void> {
   if (typeof interaction === "string") {
-    (await waitForElement(interaction)).click();
+    const button = await waitForElement(interaction);
+    // React Native Web enables a button's press handler in an effect, after the element already looks enabled.
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
+    button.click();
     return;
   }
   const input = await waitForElement(interaction.testId);
