@@ -47,6 +47,12 @@ async function requestReroute(app: SimulatedApp, behaviour: FakeValhallaServer["
   await walkUntil(app, () => app.runtime.store.get(rerouteStateAtom) !== "none");
 }
 
+/** Helsinki has no mountain paths. */
+async function gradeRoutesAsAlpine({ runtime: { routing } }: SimulatedApp): Promise<void> {
+  const { route } = routing;
+  routing.route = async (...request) => ({ ...(await route(...request)), hardestGrade: 4 });
+}
+
 async function loseSignal(app: SimulatedApp): Promise<void> {
   app.walker.hasSignal = false;
   await app.advanceTime(11_000);
@@ -95,6 +101,7 @@ export const GUIDANCE_SCENARIOS: Record<string, Scenario> = {
   "guidance-off-route": createScenario([walkTowardsTurn, leaveRoute], { isClockStopped: true }),
   "guidance-rerouting": createScenario([(app) => requestReroute(app, "stall")], { isClockStopped: true }),
   "guidance-reroute-failed": createScenario([(app) => requestReroute(app, "refuse")]),
+  "guidance-alpine": createScenario([gradeRoutesAsAlpine, walkTowardsTurn]),
   "guidance-no-fix": createScenario([walkTowardsTurn, loseSignal]),
   "guidance-arrived": createScenario([walkTowardsTurn, (app) => walkUntil(app, ({ state }) => state === "arrived")]),
   "guidance-trace": createScenario([startTrace, joinTrace]),

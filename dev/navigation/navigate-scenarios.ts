@@ -58,6 +58,13 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
   "navigate-contact-no-address": createContactScenario("noAddress"),
   "navigate-contacts-denied": createContactScenario("denied"),
   "navigate-trace-direction": { tab: "Navigate", interactions: ["pick-trace", `pick-trace-${SAMPLE_TRACE_ID}`] },
+  "navigate-trace-loading": {
+    tab: "Navigate",
+    async prepare({ runtime }) {
+      runtime.navigation.followTrace = () => new Promise(() => undefined);
+    },
+    interactions: ["pick-trace", `pick-trace-${SAMPLE_TRACE_ID}`, "follow-forward"],
+  },
   "navigate-destination": createSelectionScenario(LIBRARY),
   "navigate-location-denied": createSelectionScenario(LIBRARY, {
     configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "denied" }),

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { directionsAtom } from "@/atoms/navigation-atoms";
+import { directionsAtom, guidanceAtom } from "@/atoms/navigation-atoms";
 import { Icon } from "@/components/common/icon";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
@@ -13,6 +13,7 @@ import { useArrowHeading } from "@/hooks/use-arrow-heading";
 import { useDirectionsText } from "@/hooks/use-directions-text";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { DirectionsSymbol } from "./directions-symbol";
+import { isWrongWay } from "./directions-tone";
 
 const MAX_TEXT_SCALE = 1.3;
 
@@ -23,9 +24,10 @@ function BarContent({ directions }: { directions: Directions }) {
   const insets = useSafeAreaInsets();
   const heading = useArrowHeading(directions);
   const { headline, instruction } = useDirectionsText(directions, heading);
-  const isOffRoute = directions.kind === "offRoute";
+  const guidance = useLiveValue(guidanceAtom);
+  const isAlert = directions.kind === "offRoute" || (guidance !== null && isWrongWay(directions, guidance));
   const barStyle = {
-    backgroundColor: isOffRoute ? colors.errorContainer : colors.primaryContainer,
+    backgroundColor: isAlert ? colors.errorContainer : colors.primaryContainer,
     paddingLeft: SPACING.panel + insets.left,
     paddingRight: SPACING.panel + insets.right,
   };
@@ -36,7 +38,7 @@ function BarContent({ directions }: { directions: Directions }) {
       testID="guidance-bar"
       style={[styles.bar, barStyle]}
     >
-      <DirectionsSymbol directions={directions} heading={heading} size={22} color={isOffRoute ? "error" : "primary"} />
+      <DirectionsSymbol directions={directions} heading={heading} size={22} color={isAlert ? "error" : "primary"} />
       <Text variant="control" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {headline}
       </Text>

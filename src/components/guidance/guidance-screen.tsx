@@ -69,7 +69,7 @@ function SideBySideLayout({ steps, hasArrived, onOpenSteps }: LayoutProps & { st
       >
         {isTall ? (
           <View style={[styles.sideContent, styles.fill]}>
-            <InstructionCard />
+            <InstructionCard onOpenSteps={onOpenSteps} />
             <Panel isPadded={false} style={styles.middlePanel}>
               {steps ? <StepList steps={steps} /> : <LargeArrow />}
             </Panel>

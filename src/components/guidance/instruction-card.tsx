@@ -21,8 +21,7 @@ const COMPACT_MAX_HEIGHT = 640;
 const OFF_ROUTE_KEYS = { none: "offRoute", routing: "rerouting", failed: "rerouteFailed" } as const;
 
 interface Props {
-  /** Omitted when the steps are already on screen. */
-  onOpenSteps?: () => void;
+  onOpenSteps: () => void;
 }
 
 function CardContent({ directions, guidance, onOpenSteps }: Props & { directions: Directions; guidance: Guidance }) {

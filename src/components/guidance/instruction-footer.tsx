@@ -65,12 +65,12 @@ function InstructionDetail({ directions, heading, guidance: { plan, navState } }
   );
 }
 
-export function InstructionFooter({ onOpenSteps, ...detailProps }: DetailProps & { onOpenSteps?: () => void }) {
+export function InstructionFooter({ onOpenSteps, ...detailProps }: DetailProps & { onOpenSteps: () => void }) {
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>
       <InstructionDetail {...detailProps} />
-      {onOpenSteps && detailProps.guidance.plan.kind === "route" && (
+      {detailProps.guidance.plan.kind === "route" && (
         <IconButton
           icon="format-list-bulleted"
           label={t("navigation.guidance.steps")}

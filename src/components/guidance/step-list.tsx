@@ -1,6 +1,7 @@
+import { atom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { guidanceAtom, stepIndexAtom } from "@/atoms/navigation-atoms";
+import { directionsAtom, guidanceAtom, stepIndexAtom } from "@/atoms/navigation-atoms";
 import { Text } from "@/components/common/text";
 import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
 import type { Step } from "@/domain/routing/route";
@@ -9,6 +10,12 @@ import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ManeuverIcon } from "./maneuver-icon";
+
+/** Otherwise the next step has no known distance, and would contradict the way back that the card shows. */
+const isFollowingRouteAtom = atom((get) => {
+  const kind = get(directionsAtom)?.kind;
+  return kind === "turn" || kind === "straightLine";
+});
 
 function StepDistance({ distanceM }: { distanceM: number | null }) {
   const { formatRoundedDistance } = useFormatter();
@@ -23,11 +30,12 @@ function CurrentStepDistance() {
   return <StepDistance distanceM={useLiveValue(guidanceAtom)?.navState.distToStepM ?? null} />;
 }
 
-function StepRow({ step, isCurrent }: { step: Step; isCurrent: boolean }) {
+function StepRow({ step, isNext }: { step: Step; isNext: boolean }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { hasLargeText } = useWindowLayout();
-  const distance = isCurrent ? <CurrentStepDistance /> : <StepDistance distanceM={step.distanceM} />;
+  const isCurrent = useLiveValue(isFollowingRouteAtom) && isNext;
+  const distance = isCurrent ? <CurrentStepDistance /> : <StepDistance distanceM={isNext ? null : step.distanceM} />;
   return (
     <View accessible testID="step-row" style={[styles.row, isCurrent && { backgroundColor: colors.primaryContainer }]}>
       <ManeuverIcon
@@ -57,7 +65,7 @@ export function StepList({ steps }: { steps: Step[] }) {
     <FlatList
       data={steps.slice(stepIndex)}
       keyExtractor={(_step, index) => String(stepIndex + index)}
-      renderItem={({ item, index }) => <StepRow step={item} isCurrent={index === 0} />}
+      renderItem={({ item, index }) => <StepRow step={item} isNext={index === 0} />}
       initialNumToRender={16}
       tabIndex={0}
       testID="step-list"

@@ -78,6 +78,15 @@ describe("100 m along a 600 m route", () => {
     expect(screen.getByTestId("instruction-card")).toHaveTextContent(/^Wrong wayTurn around/);
   });
 
+  it("lists the next step without a distance while off route", async () => {
+    app.walker.driftM = 60;
+    await advanceTime(app, 3000);
+
+    await pressTestId("open-steps");
+
+    expect(screen.getAllByTestId("step-row")[0]).toHaveTextContent("Turn right onto Mikonkatu— m");
+  });
+
   it("replaces the turn when the fix is lost", async () => {
     app.walker.hasSignal = false;
 
