@@ -50,6 +50,6 @@ export function SymbolPicker({ symbol, onChange }: { symbol: string; onChange: (
 const styles = StyleSheet.create({
   field: { gap: SPACING.tight },
   options: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.tight },
-  option: { flexGrow: 1, minWidth: "23%", alignItems: "center", paddingVertical: SPACING.gap, borderRadius: RADIUS },
-  wideOption: { minWidth: "48%" },
+  option: { flexGrow: 1, flexBasis: "23%", alignItems: "center", paddingVertical: SPACING.gap, borderRadius: RADIUS },
+  wideOption: { flexBasis: "48%" },
 });
