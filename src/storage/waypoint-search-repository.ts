@@ -3,17 +3,19 @@ import { RADIANS_PER_DEGREE } from "@/domain/geo/angles";
 import { getDistanceM } from "@/domain/geo/coordinates";
 import { normalizeSearchText } from "@/domain/text/search-text";
 import type { Waypoint, WaypointSearch } from "@/domain/waypoints/waypoint";
-import type { SqlReader } from "@/ports/sql-database";
+import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 import type { Database } from "./database";
 import { createNameFilter } from "./name-filter";
 import { PAGE_SIZE } from "./row-pages";
 import { WAYPOINT_COLUMNS } from "./waypoint-repository";
 
+const SEARCH_NAME = "coalesce(searchName, lower(name))";
+
 export async function searchWaypoints(
   reader: SqlReader,
   { searchText, origin, limit }: WaypointSearch,
 ): Promise<Waypoint[]> {
-  const { condition, words } = createNameFilter(searchText, "coalesce(searchName, lower(name))");
+  const { condition, words } = createNameFilter(searchText, SEARCH_NAME);
   if (!origin) {
     const sql = `SELECT ${WAYPOINT_COLUMNS.join()} FROM waypoints WHERE ${condition} ORDER BY rowid LIMIT ?`;
     return reader.query<Waypoint>(sql, [...words, limit]);
@@ -27,6 +29,18 @@ export async function searchWaypoints(
     [origin.lon, Math.cos(origin.lat * RADIANS_PER_DEGREE), origin.lat, ...words, limit],
   );
   return sort(waypoints, (waypoint) => getDistanceM(origin, waypoint));
+}
+
+export async function countMatchingWaypoints(reader: SqlReader, searchText: string): Promise<number> {
+  const { condition, words } = createNameFilter(searchText, SEARCH_NAME);
+  const sql = `SELECT count(*) AS count FROM waypoints WHERE ${condition}`;
+  const [row] = await reader.query<{ count: number }>(sql, words);
+  return row?.count ?? 0;
+}
+
+export async function deleteMatchingWaypoints(transaction: SqlWriter, searchText: string): Promise<void> {
+  const { condition, words } = createNameFilter(searchText, SEARCH_NAME);
+  await transaction.run(`DELETE FROM waypoints WHERE ${condition}`, words);
 }
 
 /** Sets `searchName` in a page of the rows that were stored before that column existed. False when there were none. */

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { Button } from "@/components/common/button";
@@ -10,7 +9,7 @@ import { TextField } from "@/components/common/text-field";
 import { SPACING } from "@/constants/layout";
 import { MAX_NAME_LENGTH } from "@/domain/text/name";
 import { useFormatter } from "@/hooks/use-formatter";
-import { useWaypointList, type WaypointListQuery } from "@/hooks/use-waypoint-list";
+import type { WaypointListQuery } from "@/hooks/use-waypoint-list";
 import { WaypointRow } from "./waypoint-row";
 
 /** In screen heights. Each mounted row measures its distance at every fix, so the default of 21 mounts too many. */
@@ -39,11 +38,15 @@ function ListStatus({ list, onClearSearch }: { list: WaypointListQuery; onClearS
   );
 }
 
-export function WaypointList() {
+interface Props {
+  list: WaypointListQuery;
+  searchText: string;
+  onChangeSearchText: (searchText: string) => void;
+}
+
+export function WaypointList({ list, searchText, onChangeSearchText }: Props) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const [searchText, setSearchText] = useState("");
-  const list = useWaypointList(searchText.trim());
   const items = list.value?.items ?? [];
   // The field must stay mounted, and keep the keyboard, while the result of a cleared search is loading.
   const hasSearchField = items.length > 0 || Boolean(list.value?.searchText);
@@ -57,7 +60,7 @@ export function WaypointList() {
             isSearch
             label={t("trek.waypoints.search")}
             value={searchText}
-            onChangeText={setSearchText}
+            onChangeText={onChangeSearchText}
             maxLength={MAX_NAME_LENGTH}
             autoCapitalize="none"
             autoCorrect={false}
@@ -65,7 +68,7 @@ export function WaypointList() {
           />
         ) : undefined
       }
-      ListEmptyComponent={<ListStatus list={list} onClearSearch={() => setSearchText("")} />}
+      ListEmptyComponent={<ListStatus list={list} onClearSearch={() => onChangeSearchText("")} />}
       ListFooterComponent={
         list.value?.isTruncated ? (
           <Text variant="caption" color="secondaryText" style={styles.footer}>

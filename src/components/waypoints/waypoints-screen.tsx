@@ -1,19 +1,28 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/button";
 import { Screen } from "@/components/common/screen";
 import { StackHeader } from "@/components/common/screen-header";
 import { useLocationUpdates } from "@/hooks/use-location-updates";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWaypointList } from "@/hooks/use-waypoint-list";
+import { DeleteWaypointsButton } from "./delete-waypoints-button";
 import { WaypointList } from "./waypoint-list";
 
 export function WaypointsScreen() {
   const { t } = useTranslation();
   const { waypoints } = useRuntime();
+  const [searchText, setSearchText] = useState("");
+  const list = useWaypointList(searchText.trim());
   useLocationUpdates();
+
+  const deleteButton = list.value && list.value.items.length > 0 && (
+    <DeleteWaypointsButton searchText={list.value.searchText} onDelete={() => setSearchText("")} />
+  );
   return (
     <Screen
       isScrollable={false}
-      header={<StackHeader title={t("trek.waypoints.title")} />}
+      header={<StackHeader title={t("trek.waypoints.title")} actions={deleteButton} />}
       footer={
         <Button
           isLarge
@@ -24,7 +33,7 @@ export function WaypointsScreen() {
         />
       }
     >
-      <WaypointList />
+      <WaypointList list={list} searchText={searchText} onChangeSearchText={setSearchText} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { parseName } from "@/domain/text/name";
 import type { Waypoint, WaypointSearch } from "@/domain/waypoints/waypoint";
 import { WAYPOINT_SYMBOLS } from "@/domain/waypoints/waypoint-symbols";
 import { i18n } from "@/i18n";
+import type { SqlWriter } from "@/ports/sql-database";
 import type { Unsubscribe } from "@/ports/subscription";
 import { reportSaveFailure } from "@/services/report-save-failure";
 import type { ServiceContext } from "@/services/service-context";
@@ -21,7 +22,12 @@ import {
   findWaypoint,
   saveWaypoint,
 } from "@/storage/waypoint-repository";
-import { fillNextSearchNames, searchWaypoints } from "@/storage/waypoint-search-repository";
+import {
+  countMatchingWaypoints,
+  deleteMatchingWaypoints,
+  fillNextSearchNames,
+  searchWaypoints,
+} from "@/storage/waypoint-search-repository";
 import { createEventEmitter } from "@/utils/event-emitter";
 import { logError } from "@/utils/log-error";
 
@@ -29,12 +35,14 @@ import { logError } from "@/utils/log-error";
 export interface WaypointService {
   countWaypoints: () => Promise<number>;
   searchWaypoints: (search: WaypointSearch) => Promise<Waypoint[]>;
+  countMatchingWaypoints: (searchText: string) => Promise<number>;
   /** Every waypoint in `area` or, when there are too many to draw, an even sample of them. It may include others. */
   listMapWaypoints: (area: Bounds) => Promise<Waypoint[]>;
-  /** These three report a failure with a notice and never reject. */
+  /** These four report a failure with a notice and never reject. */
   markCurrentPosition: () => Promise<void>;
   markMapPoint: (point: Coordinates) => Promise<void>;
   removeWaypoint: (waypointId: string) => Promise<void>;
+  removeMatchingWaypoints: (searchText: string) => Promise<void>;
   /** Rejects when the name is invalid or the write fails, so that the editor can keep what was typed. */
   updateWaypoint: (waypoint: Waypoint) => Promise<void>;
   /** Opens the waypoint's sheet above the current screen. */
@@ -86,7 +94,16 @@ export function createWaypointService({ store, database, clock }: ServiceContext
     while (await fillNextSearchNames(database)) await clock.yieldToEventLoop();
   }
 
+  /** On a full disk the search still runs, and compares the names that are not filled in lower case. */
+  async function prepareSearch(searchText: string): Promise<void> {
+    if (searchText !== "") await fillSearchNames().catch(logError);
+  }
+
   const reportWriteFailure = (error: unknown) => reportSaveFailure(store, error);
+
+  function commitDeletion(deleteRows: (transaction: SqlWriter) => Promise<void>): Promise<void> {
+    return database.runTransaction(deleteRows).then(changes.emit).catch(reportWriteFailure);
+  }
 
   return {
     updateWaypoint,
@@ -96,9 +113,12 @@ export function createWaypointService({ store, database, clock }: ServiceContext
     countWaypoints: () => countWaypoints(database),
     listMapWaypoints: (area) => listMapWaypoints(database, area),
     async searchWaypoints(search) {
-      // On a full disk the search still runs, and compares the names that are not filled in lower case.
-      if (search.searchText !== "") await fillSearchNames().catch(logError);
+      await prepareSearch(search.searchText);
       return searchWaypoints(database, search);
+    },
+    async countMatchingWaypoints(searchText) {
+      await prepareSearch(searchText);
+      return countMatchingWaypoints(database, searchText);
     },
     markMapPoint: (point) => enqueue(() => addWaypoint(point, null)).catch(reportWriteFailure),
     async markCurrentPosition() {
@@ -106,10 +126,10 @@ export function createWaypointService({ store, database, clock }: ServiceContext
       if (fix) await enqueue(() => addWaypoint(fix, fix.altM)).catch(reportWriteFailure);
       else store.set(noticeAtom, { message: i18n.t("trek.waypoints.noFix") });
     },
-    removeWaypoint: (waypointId) =>
-      database
-        .runTransaction((transaction) => deleteWaypoint(transaction, waypointId))
-        .then(changes.emit)
-        .catch(reportWriteFailure),
+    removeWaypoint: (waypointId) => commitDeletion((transaction) => deleteWaypoint(transaction, waypointId)),
+    async removeMatchingWaypoints(searchText) {
+      await prepareSearch(searchText);
+      await commitDeletion((transaction) => deleteMatchingWaypoints(transaction, searchText));
+    },
   };
 }

@@ -4,7 +4,7 @@ import { offsetCoordinates } from "@/domain/geo/coordinates";
 import { MAX_LISTED_WAYPOINT_COUNT } from "@/domain/waypoints/waypoint";
 import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
 import { importFiles } from "@dev/gpx/transfer-files";
-import { launchApp } from "@dev/simulation/simulated-app";
+import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { HELSINKI_START } from "@dev/simulation/walker";
 import { listWaypoints } from "@test/list-waypoints";
 import { advanceTime, pressButton, pressTestId, renderApp, user } from "@test/render-app";
@@ -20,6 +20,11 @@ async function openWaypoints(distancesM: number[] = []) {
   await pressTestId("position-row");
   await pressTestId("position-waypoints");
   return app;
+}
+
+async function importHuts(app: SimulatedApp, waypointCount: number) {
+  await act(() => importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(waypointCount)) }));
+  await act(app.runtime.gpx.dismissResult);
 }
 
 async function editName(name: string) {
@@ -75,8 +80,7 @@ it.each([
 ])("shows $hintCount hints to search with $waypointCount waypoints", async ({ waypointCount, hintCount }) => {
   const app = await openWaypoints();
 
-  await act(() => importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(waypointCount)) }));
-  await act(app.runtime.gpx.dismissResult);
+  await importHuts(app, waypointCount);
 
   expect(screen.queryAllByText(/Search by name to find the others/)).toHaveLength(hintCount);
 });
@@ -125,6 +129,46 @@ it("deletes a waypoint after confirmation", async () => {
   await pressTestId("dialog-confirm");
 
   expect(await screen.findByText("No waypoints yet")).toBeOnTheScreen();
+});
+
+describe("deleting many waypoints", () => {
+  it("deletes all of them without a search", async () => {
+    await openWaypoints([200, 900]);
+
+    await pressButton("Delete all waypoints");
+    await pressTestId("dialog-confirm");
+
+    expect(await screen.findByText("No waypoints yet")).toBeOnTheScreen();
+  });
+
+  it("leaves those that the search does not match", async () => {
+    await openWaypoints([200, 900]);
+    await user.paste(screen.getByTestId("waypoint-search"), "2");
+
+    await pressButton("Delete the matching waypoints");
+    await pressTestId("dialog-confirm");
+
+    expect(await screen.findByTestId("waypoint-row")).toHaveTextContent(/^Waypoint 1/);
+  });
+
+  it("counts the matches beyond the list's limit in its question", async () => {
+    const app = await openWaypoints([200]);
+    await importHuts(app, MAX_LISTED_WAYPOINT_COUNT + 2);
+    await user.paste(screen.getByTestId("waypoint-search"), "hut");
+
+    await pressButton("Delete the matching waypoints");
+
+    expect(await screen.findByText("Delete 502 waypoints?")).toBeOnTheScreen();
+  });
+
+  it("deletes nothing when it is cancelled", async () => {
+    const app = await openWaypoints([200, 900]);
+
+    await pressButton("Delete all waypoints");
+    await pressTestId("dialog-cancel");
+
+    expect(await listWaypoints(app)).toHaveLength(2);
+  });
 });
 
 it("makes a waypoint the destination", async () => {
