@@ -11,6 +11,7 @@ import type { Destination } from "@/domain/navigation/destination";
 import type { PlaceKind } from "@/domain/places/place";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 
 const ICONS: Record<Destination["source"] | PlaceKind, IconName> = {
   map: "map-marker-outline",
@@ -48,14 +49,15 @@ interface Props {
 /** A destination's name, kind and straight-line distance. */
 export function DestinationRow({ destination, ...rowProps }: Props) {
   const { formatRoundedDistance } = useFormatter();
+  const { hasLargeText } = useWindowLayout();
   const fix = useLiveValue(lastKnownFixAtom);
   const subtitle = useDestinationDetail(destination);
   const distance = fix ? formatRoundedDistance(getDistanceM(fix, destination)).text : undefined;
-  // Beside a trailing control, a distance column would break a long name in mid-word.
+  // A distance column beside a trailing control, or an icon beside large text, would break a long name in mid-word.
   const hasDistanceColumn = !rowProps.trailing;
   return (
     <ListRow
-      icon={ICONS[destination.placeKind ?? destination.source]}
+      icon={hasLargeText ? undefined : ICONS[destination.placeKind ?? destination.source]}
       title={destination.label}
       subtitle={hasDistanceColumn ? subtitle : [distance, subtitle].filter(Boolean).join(" · ")}
       detail={hasDistanceColumn ? distance : undefined}
