@@ -50,3 +50,12 @@ test("the trip controls keep to one row at 200 % text size", async ({ page }) =>
 
   expect(stopBox).toMatchObject({ y: resetBox?.y });
 });
+
+test("the status chips keep to one row on a small phone", async ({ page }) => {
+  await openScenario(page, "dashboard-signal-lost");
+
+  const gpsBox = await page.getByTestId("gps-chip").boundingBox();
+  const watchBox = await page.getByTestId("watch-chip").boundingBox();
+
+  expect(watchBox).toMatchObject({ y: gpsBox?.y });
+});

@@ -115,6 +115,13 @@ export const dashboardPreview: FeaturePreview = {
         await app.advanceTime(8 * 60_000);
       },
     },
+    "dashboard-devices-disconnected": {
+      async prepare(app) {
+        app.adapters.glassesTransport.setInRange(false);
+        app.adapters.watchLink.setState("appNotInstalled");
+        await recordShortWalk(app);
+      },
+    },
     "dashboard-night": createDaylightScenario(HELSINKI_START, "2026-09-12T22:30+03:00"),
     "dashboard-midnight-sun": createDaylightScenario(UTSJOKI, "2027-06-21T12:00+03:00"),
     "dashboard-polar-night": createDaylightScenario(UTSJOKI, "2026-12-21T12:00+02:00"),

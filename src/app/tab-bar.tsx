@@ -6,7 +6,7 @@ import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { TripStatusBar } from "@/components/dashboard/trip-status-bar";
 import { GuidanceBar } from "@/components/guidance/guidance-bar";
-import { LARGE_TOUCH_TARGET_SIZE, SINGLE_COLUMN_MAX_WIDTH } from "@/constants/layout";
+import { LARGE_TOUCH_TARGET_SIZE, SINGLE_COLUMN_MAX_WIDTH, SPACING } from "@/constants/layout";
 import { FONTS } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useGeoUrlRedirect } from "@/hooks/use-geo-url-redirect";
@@ -74,8 +74,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: "center" },
-  tabs: { flexDirection: "row", width: "100%", maxWidth: SINGLE_COLUMN_MAX_WIDTH },
+  tabs: { flexDirection: "row", width: "100%", maxWidth: SINGLE_COLUMN_MAX_WIDTH, paddingHorizontal: SPACING.tight },
   tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, minHeight: LARGE_TOUCH_TARGET_SIZE },
-  label: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 14 },
+  label: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
   selectedLabel: { fontFamily: FONTS.bold },
 });

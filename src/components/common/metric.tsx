@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { FONTS, MAX_TEXT_SCALE, TEXT_VARIANTS } from "@/constants/typography";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { type Measurement, UNAVAILABLE_VALUE } from "@/i18n/formatter";
 import { Text } from "./text";
 
@@ -14,6 +15,8 @@ const SIZES = {
   fullScreen: { fontSize: 220, unitFontSize: 24, maxScale: 1 },
 };
 
+/** A unit follows the system's text size up to at least this size, even when its value does not. */
+const LEGIBLE_UNIT_FONT_SIZE = 22;
 const LINE_HEIGHT_EM = 1.15;
 const LETTER_SPACING_EM = -0.035;
 
@@ -50,10 +53,13 @@ export function Metric({
   style,
   testID,
 }: MetricProps) {
+  const { fontScale } = useWindowLayout();
   const { value, unit, text } = measurement;
   const { maxScale } = SIZES[size];
   const unitFontSize = SIZES[size].unitFontSize * captionScale;
-  const maxValueWidth = maxWidth - SPACING.tight - estimateWidthEm(unit) * unitFontSize;
+  const maxUnitScale = Math.max(maxScale, LEGIBLE_UNIT_FONT_SIZE / unitFontSize);
+  const unitWidth = estimateWidthEm(unit) * unitFontSize * Math.min(fontScale, maxUnitScale);
+  const maxValueWidth = maxWidth - SPACING.tight - unitWidth;
   const fontSize = Math.max(
     unitFontSize,
     Math.min(SIZES[size].fontSize, maxValueWidth / estimateWidthEm(value), (valueHeight ?? Infinity) / LINE_HEIGHT_EM),
@@ -86,7 +92,7 @@ export function Metric({
         </Text>
         <Text
           color="secondaryText"
-          maxFontSizeMultiplier={maxScale}
+          maxFontSizeMultiplier={maxUnitScale}
           style={{ fontSize: unitFontSize, lineHeight: unitFontSize * LINE_HEIGHT_EM }}
         >
           {unit}

@@ -59,6 +59,8 @@ export function CourseDial({ size }: { size: number }) {
   const courseDeg = useLiveValue(roundedCourseDegAtom);
   const { text } = useLiveValue(measurementAtoms.course);
   const label = t("dashboard.metrics.course");
+  // A compass point such as WNW is wider than any value in degrees.
+  const fontSize = size * (/^[A-Z]{3}$/.test(text) ? 0.16 : 0.19);
   return (
     <View accessible role="group" aria-label={`${label} ${text}`} style={[styles.dial, { width: size, height: size }]}>
       <Svg viewBox={VIEW_BOX} width={size} height={size} style={styles.face} aria-hidden>
@@ -72,7 +74,7 @@ export function CourseDial({ size }: { size: number }) {
         allowFontScaling={false}
         color={courseDeg === null ? "secondaryText" : "text"}
         testID="course-value"
-        style={[styles.value, { fontSize: size * 0.19, lineHeight: size * 0.23 }]}
+        style={[styles.value, { fontSize, lineHeight: size * 0.23 }]}
       >
         {text}
       </Text>

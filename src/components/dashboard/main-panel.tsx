@@ -5,6 +5,8 @@ import { Divider } from "react-native-paper";
 import { Panel } from "@/components/common/panel";
 import { Touchable } from "@/components/common/touchable";
 import { SPACING } from "@/constants/layout";
+import { TEXT_VARIANTS } from "@/constants/typography";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 import { CourseDial } from "./course-dial";
 import { LiveMetric } from "./live-metric";
 import { SpeedCaption } from "./speed-caption";
@@ -12,10 +14,12 @@ import { SpeedCaption } from "./speed-caption";
 const MAX_DIAL_SIZE = 128;
 const MAX_DIAL_WIDTH_FRACTION = 0.4;
 const DISTANCE_WIDTH_FRACTION = 0.52;
+const SPEED_LABEL_AND_CAPTION_HEIGHT = TEXT_VARIANTS.label.lineHeight + TEXT_VARIANTS.caption.lineHeight;
 
 export function MainPanel({ width }: { width: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasLargeText } = useWindowLayout();
   const contentWidth = width - 2 * SPACING.panel;
   const dialSize = Math.min(MAX_DIAL_SIZE, contentWidth * MAX_DIAL_WIDTH_FRACTION);
   const distanceWidth = contentWidth * DISTANCE_WIDTH_FRACTION;
@@ -32,12 +36,14 @@ export function MainPanel({ width }: { width: number }) {
               name="speed"
               size="hero"
               maxWidth={contentWidth - dialSize - SPACING.gap}
+              valueHeight={dialSize - SPEED_LABEL_AND_CAPTION_HEIGHT}
               testID="speed-value"
             />
-            <SpeedCaption />
+            {!hasLargeText && <SpeedCaption />}
           </View>
           <CourseDial size={dialSize} />
         </View>
+        {hasLargeText && <SpeedCaption />}
         <Divider bold />
         <View style={styles.row}>
           <LiveMetric

@@ -1,5 +1,4 @@
-import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { atom, useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { accuracyTextAtom, gpsStateAtom, locationBlockerAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
@@ -28,6 +27,9 @@ const TRIP_APPEARANCES = {
   autoPaused: { icon: "pause-circle", color: "accent" },
 } as const;
 
+/** Not component state, because turning the device mounts the chips again in another layout. */
+const isLoggingSheetOpenAtom = atom(false);
+
 function GpsChip() {
   const { t } = useTranslation();
   const gpsState = useLiveValue(gpsStateAtom);
@@ -40,7 +42,7 @@ function GpsChip() {
 function LoggingChip() {
   const { t } = useTranslation();
   const status = useLiveValue(tripStatusAtom);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useAtom(isLoggingSheetOpenAtom);
   const name = t("dashboard.chips.trip.name");
   return (
     <>

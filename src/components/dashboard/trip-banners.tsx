@@ -3,6 +3,7 @@ import { isTripActiveAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
 import { locationAccessAtom } from "@/atoms/location-atoms";
 import { hasWriteFailedAtom, tripInterruptionAtom } from "@/atoms/trip-atoms";
 import { Banner } from "@/components/common/banner";
+import { NO_BREAK_SPACE } from "@/constants/typography";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -16,7 +17,7 @@ export function TripBanners() {
   const isTripActive = useLiveValue(isTripActiveAtom);
   const isPaused = useLiveValue(tripStatusAtom) === "paused";
   const isForegroundOnly = useLiveValue(locationAccessAtom).permission === "foreground";
-  const duration = formatRoundedDuration(interruption?.gapMs ?? 0);
+  const duration = formatRoundedDuration(interruption?.gapMs ?? 0).replaceAll(" ", NO_BREAK_SPACE);
   const openSettingsAction = { label: t("common.openSettings"), onPress: () => void device.openAppSettings() };
   return (
     <>

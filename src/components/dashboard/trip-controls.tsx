@@ -11,8 +11,8 @@ import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { BackgroundPermissionDialog } from "./background-permission-dialog";
 
-/** The width of the three buttons with their icons, in Finnish at normal text size. */
-const MIN_WIDTH_WITH_ICONS = 290;
+/** In a narrower row, the icons would leave the main button narrower than the other two, in Finnish. */
+const MIN_WIDTH_WITH_ICONS = 310;
 /** Without icons, the three labels fit one row of the narrowest phone up to this scale. */
 const MAX_LABEL_SCALE = 1.5;
 

@@ -39,7 +39,7 @@ describe("reception", () => {
 
     await advanceTime(app, 11_000);
 
-    expect(screen.getByText("Weak GPS signal (±85 m)")).toBeOnTheScreen();
+    expect(screen.getByText("Weak GPS (±85 m)")).toBeOnTheScreen();
   });
 });
 
