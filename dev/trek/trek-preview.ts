@@ -6,6 +6,7 @@ import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
 import { importFiles } from "@dev/gpx/transfer-files";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import type { Walker } from "@dev/simulation/walker";
 
 const SAMPLE_WAYPOINTS: Omit<Waypoint, "id" | "createdAt">[] = [
   {
@@ -31,14 +32,14 @@ const recordShortWalk = (app: SimulatedApp) => recordHelsinkiWalk(app, 5);
 const WAYPOINT_LIST: Scenario = { prepare: recordShortWalk, screen: { name: "Waypoints" } };
 const HEADS_UP: Scenario = { prepare: recordShortWalk, screen: { name: "HeadsUp" } };
 
-function createHeadsUpGuidanceScenario(driftM: number): Scenario {
+function createHeadsUpGuidanceScenario(walkerChanges: Partial<Walker>): Scenario {
   return {
     ...HEADS_UP,
     async prepare(app) {
       await recordShortWalk(app);
       const server = await startGuidance(app);
       server.behaviour = "refuse";
-      app.walker.driftM = driftM;
+      Object.assign(app.walker, walkerChanges);
       await app.advanceTime(15_000);
     },
   };
@@ -90,9 +91,10 @@ export const trekPreview: FeaturePreview = {
     "waypoints-editor": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-edit"] },
     "waypoints-delete": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-delete"] },
     "heads-up": HEADS_UP,
-    "heads-up-navigating": createHeadsUpGuidanceScenario(0),
+    "heads-up-navigating": createHeadsUpGuidanceScenario({}),
+    "heads-up-signal-lost": createHeadsUpGuidanceScenario({ hasSignal: false }),
     // Driving routes come from the fake server, which refuses the reroute.
-    "heads-up-off-route": { ...createHeadsUpGuidanceScenario(60), settings: { travelMode: "drive" } },
+    "heads-up-off-route": { ...createHeadsUpGuidanceScenario({ driftM: 60 }), settings: { travelMode: "drive" } },
     "heads-up-waiting": { screen: { name: "HeadsUp" }, configure: ({ walker }) => (walker.hasSignal = false) },
     "heads-up-locked": { ...HEADS_UP, interactions: ["heads-up-lock"] },
   },

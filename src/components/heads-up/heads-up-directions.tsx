@@ -31,8 +31,9 @@ export function HeadsUpDirections({ width, height, isStacked }: Props) {
 
   const { fill, content } = getTone(directions, guidance, dark);
   const arrowSize = isStacked ? Math.min(height * 0.38, width * 0.48) : Math.min(height * 0.62, width * 0.3);
-  const fontSize = arrowSize * 0.52;
-  const instructionSize = Math.max(TEXT_VARIANTS.title.fontSize, fontSize * 0.32);
+  const isDistance = /\d/.test(headline);
+  const fontSize = arrowSize * (isDistance ? 0.52 : 0.22);
+  const instructionSize = Math.max(TEXT_VARIANTS[isDistance ? "title" : "body"].fontSize, arrowSize * 0.165);
   const textAlign = isStacked ? "center" : "left";
   return (
     <Panel color={fill} isPadded={false} style={[styles.panel, !isStacked && styles.row, { width, height }]}>
@@ -44,16 +45,19 @@ export function HeadsUpDirections({ width, height, isStacked }: Props) {
       <View style={!isStacked && styles.textBeside}>
         <Text
           color={content}
-          isTabular
+          isTabular={isDistance}
           allowFontScaling={false}
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[styles.headline, { fontSize, lineHeight: fontSize * 1.2, textAlign }]}
+          style={[
+            styles.headline,
+            { fontSize, lineHeight: fontSize * 1.2, letterSpacing: fontSize * -0.03, textAlign },
+          ]}
         >
           {headline}
         </Text>
         <Text
-          variant="title"
+          variant={isDistance ? "title" : "body"}
           color={content}
           numberOfLines={3}
           maxFontSizeMultiplier={1.3}
@@ -70,5 +74,5 @@ const styles = StyleSheet.create({
   panel: { justifyContent: "center", gap: SPACING.panel, paddingHorizontal: SPACING.panel },
   row: { flexDirection: "row", alignItems: "center" },
   textBeside: { flex: 1 },
-  headline: { fontFamily: FONTS.bold, letterSpacing: -1 },
+  headline: { fontFamily: FONTS.bold },
 });
