@@ -47,6 +47,7 @@ export function TextField({ label, value, onChangeText, errorText, isSearch = fa
       <View
         style={[
           styles.box,
+          text === "" && styles.boxWithoutButton,
           { backgroundColor: colors.surface, borderColor: errorText ? colors.error : validBorderColor },
         ]}
       >
@@ -92,6 +93,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS,
   },
+  boxWithoutButton: { paddingRight: SPACING.screen },
   input: {
     flex: 1,
     minWidth: 0,

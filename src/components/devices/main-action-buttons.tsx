@@ -29,7 +29,7 @@ export function BluetoothSettingsButton({ problem }: { problem: "off" | "denied"
   return (
     <Button
       label={t("common.openSettings")}
-      icon="cog-outline"
+      icon="bluetooth-settings"
       isLarge
       onPress={() => void openSettings()}
       testID="glasses-open-settings"

@@ -10,9 +10,20 @@ import { SPACING } from "@/constants/layout";
 import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
 import { type Settings, settingsSchema } from "@/domain/settings/settings";
 import { useSetting } from "@/hooks/use-setting";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 
 /** Halti, where every supported format applies. */
 const EXAMPLE_POSITION = { lat: 69.3079, lon: 21.2722 };
+
+function FormatExample({ format }: { format: Settings["coordinateFormat"] }) {
+  const { hasLargeText } = useWindowLayout();
+  const { text, lines } = formatCoordinates(EXAMPLE_POSITION, format);
+  return (
+    <Text variant="caption" color="secondaryText" isTabular>
+      {hasLargeText ? lines.join("\n") : text}
+    </Text>
+  );
+}
 
 export function CoordinateFormatRow() {
   const { t } = useTranslation();
@@ -49,9 +60,7 @@ export function CoordinateFormatRow() {
               />
               <View style={styles.text}>
                 <Text variant="bodyStrong">{t(`trek.formats.${format}`)}</Text>
-                <Text variant="caption" color="secondaryText" isTabular>
-                  {formatCoordinates(EXAMPLE_POSITION, format).text}
-                </Text>
+                <FormatExample format={format} />
               </View>
             </Touchable>
           ))}

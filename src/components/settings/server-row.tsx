@@ -57,7 +57,7 @@ function ServerDialog({ settingKey, testServer, onClose }: Props & { onClose: ()
       />
       <Button
         variant="secondary"
-        label={t("settings.servers.test")}
+        label={t(result === "pending" ? "settings.servers.testing" : "settings.servers.test")}
         isDisabled={!url}
         isLoading={result === "pending"}
         onPress={() => url && void testUrl(url)}
