@@ -36,6 +36,15 @@ function createPairingScenario(prepare: (transport: FakeTransport) => unknown): 
   return { ...createScanScenario(1000, prepare), interactions: ["glasses-pair-0"] };
 }
 
+/** `durationMs` into pairing with glasses that were found but do not answer. */
+function createStalledPairingScenario(durationMs: number): Scenario {
+  const scanScenario = createScanScenario(1000, (transport) => (transport.connectDelayMs = Infinity));
+  return createScenario(async (app) => {
+    await scanScenario.prepare?.(app);
+    await pairEmulatedGlasses(app);
+  }, durationMs);
+}
+
 /** As `createScenario`, during a trip. */
 function createTripScenario(prepare?: (app: SimulatedApp) => unknown, durationMs?: number): Scenario {
   return createScenario(async (app) => {
@@ -73,6 +82,9 @@ export const glassesPreview: FeaturePreview = {
     "glasses-unsupported": createScanScenario(0, (transport) => transport.setBluetoothState("unsupported")),
     "glasses-connecting": createPairingScenario((transport) => (transport.connectDelayMs = 3000)),
     "glasses-pairing-failed": createPairingScenario(({ emulator }) => (emulator.firmwareVersion = "v4.6.0b")),
+    "glasses-wrong-device": createPairingScenario(({ emulator }) => (emulator.serviceUuids = [])),
+    "glasses-pairing-timeout": createStalledPairingScenario(15_000),
+    "dashboard-glasses-connecting": { ...createStalledPairingScenario(1000), tab: "Dashboard" },
 
     "glasses-connected": { ...createTripScenario(), isClockStopped: false },
     "glasses-low-battery": createScenario((_app, { emulator }) => emulator.setBatteryPercent(12)),

@@ -93,7 +93,7 @@ const FOREGROUND_ONLY = createScenario([walkTowardsTurn], {
     adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true }),
 });
 
-export const GUIDANCE_SCENARIOS: Record<string, Scenario> = {
+export const GUIDANCE_SCENARIOS = {
   "guidance-turn": createScenario([walkTowardsTurn]),
   "guidance-steps": createScenario([walkTowardsTurn], { interactions: ["open-steps"] }),
   "guidance-overview": createScenario([walkTowardsTurn], { interactions: ["toggle-overview", "toggle-voice"] }),
@@ -113,4 +113,4 @@ export const GUIDANCE_SCENARIOS: Record<string, Scenario> = {
   "guidance-straight-line": createScenario([standWithCompass]),
   "guidance-foreground-only": FOREGROUND_ONLY,
   "guidance-background-permission": { ...FOREGROUND_ONLY, interactions: ["background-location-action"] },
-};
+} satisfies Record<string, Scenario>;

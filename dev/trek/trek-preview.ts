@@ -4,9 +4,8 @@ import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
 import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
 import { importFiles } from "@dev/gpx/transfer-files";
-import { startGuidance } from "@dev/navigation/start-guidance";
+import { GUIDANCE_SCENARIOS } from "@dev/navigation/guidance-scenarios";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
-import type { Walker } from "@dev/simulation/walker";
 
 const SAMPLE_WAYPOINTS: Omit<Waypoint, "id" | "createdAt">[] = [
   {
@@ -32,15 +31,25 @@ const recordShortWalk = (app: SimulatedApp) => recordHelsinkiWalk(app, 5);
 const WAYPOINT_LIST: Scenario = { prepare: recordShortWalk, screen: { name: "Waypoints" } };
 const HEADS_UP: Scenario = { prepare: recordShortWalk, screen: { name: "HeadsUp" } };
 
-function createHeadsUpGuidanceScenario(walkerChanges: Partial<Walker>): Scenario {
+const MANY_WAYPOINTS: Scenario = {
+  ...WAYPOINT_LIST,
+  async prepare(app) {
+    await recordShortWalk(app);
+    await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(2000)) });
+    app.runtime.gpx.dismissResult();
+  },
+};
+const HUT_SEARCH = { testId: "waypoint-search", text: "hut 2" };
+
+/** The state of one of the guidance scenarios, on the heads-up screen during a trip. */
+function createHeadsUpScenario(guidanceScenario: Scenario): Scenario {
   return {
-    ...HEADS_UP,
+    ...guidanceScenario,
+    tab: "Dashboard",
+    screen: HEADS_UP.screen,
     async prepare(app) {
-      await recordShortWalk(app);
-      const server = await startGuidance(app);
-      server.behaviour = "refuse";
-      Object.assign(app.walker, walkerChanges);
-      await app.advanceTime(15_000);
+      await app.runtime.trip.runCommand("start");
+      await guidanceScenario.prepare?.(app);
     },
   };
 }
@@ -66,6 +75,14 @@ export const trekPreview: FeaturePreview = {
   },
   scenarios: {
     position: { prepare: recordShortWalk, interactions: ["position-row"] },
+    "position-copied": {
+      async prepare(app) {
+        await recordShortWalk(app);
+        // A browser allows the clipboard only after a real tap.
+        app.runtime.textSharing.copyText = async () => undefined;
+      },
+      interactions: ["position-row", "position-copy"],
+    },
     "position-last-known": {
       settings: { coordinateFormat: "degreesMinutesSeconds" },
       async prepare(app) {
@@ -77,24 +94,20 @@ export const trekPreview: FeaturePreview = {
     },
     waypoints: WAYPOINT_LIST,
     "waypoints-empty": { ...WAYPOINT_LIST, isFreshInstall: true },
-    "waypoints-many": {
-      ...WAYPOINT_LIST,
-      async prepare(app) {
-        await recordShortWalk(app);
-        await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(2000)) });
-        app.runtime.gpx.dismissResult();
-      },
-      interactions: [{ testId: "waypoint-search", text: "hut 2" }],
-    },
+    "waypoints-many": { ...MANY_WAYPOINTS, interactions: [HUT_SEARCH] },
+    "waypoints-delete-matches": { ...MANY_WAYPOINTS, interactions: [HUT_SEARCH, "waypoints-delete-matches"] },
+    "waypoints-delete-all": { ...MANY_WAYPOINTS, interactions: ["waypoints-delete-all"] },
     "waypoints-no-match": { ...WAYPOINT_LIST, interactions: [{ testId: "waypoint-search", text: "sauna" }] },
     "waypoints-details": { ...WAYPOINT_LIST, interactions: ["waypoint-row"] },
     "waypoints-editor": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-edit"] },
     "waypoints-delete": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-delete"] },
     "heads-up": HEADS_UP,
-    "heads-up-navigating": createHeadsUpGuidanceScenario({}),
-    "heads-up-signal-lost": createHeadsUpGuidanceScenario({ hasSignal: false }),
-    // Driving routes come from the fake server, which refuses the reroute.
-    "heads-up-off-route": { ...createHeadsUpGuidanceScenario({ driftM: 60 }), settings: { travelMode: "drive" } },
+    "heads-up-navigating": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-turn"]),
+    "heads-up-signal-lost": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-no-fix"]),
+    "heads-up-off-route": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-off-route"]),
+    "heads-up-wrong-way": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-wrong-way"]),
+    "heads-up-not-joined": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-not-joined"]),
+    "heads-up-arrived": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-arrived"]),
     "heads-up-waiting": { screen: { name: "HeadsUp" }, configure: ({ walker }) => (walker.hasSignal = false) },
     "heads-up-locked": { ...HEADS_UP, interactions: ["heads-up-lock"] },
   },

@@ -18,6 +18,7 @@ export function DeleteWaypointsButton({ searchText, onDelete }: Props) {
   const { waypoints } = useRuntime();
   // The text is kept with its count, so that a search which finishes later cannot change what is deleted.
   const [selection, setSelection] = useState<{ searchText: string; count: number } | null>(null);
+  const scope = searchText === "" ? "all" : "matches";
 
   function selectMatches(): void {
     waypoints.countMatchingWaypoints(searchText).then((count) => setSelection({ searchText, count }), logError);
@@ -27,9 +28,9 @@ export function DeleteWaypointsButton({ searchText, onDelete }: Props) {
     <>
       <IconButton
         icon="trash-can-outline"
-        label={t(searchText === "" ? "trek.waypoints.deleteMany.all" : "trek.waypoints.deleteMany.matches")}
+        label={t(`trek.waypoints.deleteMany.${scope}`)}
         onPress={selectMatches}
-        testID="waypoints-delete-matches"
+        testID={`waypoints-delete-${scope}`}
       />
       {selection && (
         <ConfirmDialog
