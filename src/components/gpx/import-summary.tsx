@@ -20,7 +20,7 @@ function FailurePanel({ failure: { fileName, message } }: { failure: ImportFailu
   );
 }
 
-/** What an import added, what it skipped, and why any of its files failed. */
+/** Why any of an import's files failed, what it added and what it skipped. */
 export function ImportSummary({ result }: { result: ImportResult }) {
   const { t } = useTranslation();
   const { formatNumber, formatDistance } = useFormatter();
@@ -33,6 +33,9 @@ export function ImportSummary({ result }: { result: ImportResult }) {
   if (!hasAdditions && failures.length === 0) return null;
   return (
     <View style={styles.container}>
+      {failures.map((failure, index) => (
+        <FailurePanel key={index} failure={failure} />
+      ))}
       {hasAdditions && (
         <Panel color="background" isPadded={false}>
           {firstTrace && (
@@ -52,9 +55,6 @@ export function ImportSummary({ result }: { result: ImportResult }) {
           {t("gpx.result.duplicates", getCountOptions(duplicateCount))}
         </Text>
       )}
-      {failures.map((failure, index) => (
-        <FailurePanel key={index} failure={failure} />
-      ))}
     </View>
   );
 }
