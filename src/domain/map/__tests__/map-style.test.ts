@@ -64,10 +64,24 @@ it("draws the base's names above a region's sea and below its names", () => {
   expectDrawingOrder(listLayerIds(VECTOR_REGION), [
     "region-vector/water",
     "base/city",
+    "base/uncovered-city",
     "base/country",
     "region-vector/town",
   ]);
 });
+
+it.each([
+  { isAvailable: true, expectedFilter: ["all", ["!", ["within", expect.objectContaining({ type: "Polygon" })]]] },
+  { isAvailable: false, expectedFilter: undefined },
+])(
+  "hides the base's cities inside a source only while it is available: $isAvailable",
+  ({ isAvailable, expectedFilter }) => {
+    const { layers } = createStyle(createOnlineSource(WORLD_TILE_SOURCE, isAvailable)).specification;
+    const cityLayer = layers.filter((layer) => layer.type === "symbol").find(({ id }) => id === "base/uncovered-city");
+
+    expect(cityLayer?.filter).toEqual(expectedFilter);
+  },
+);
 
 it("leaves the base visible under a failing tile source", () => {
   expect(listLayerIds(createOnlineSource(WORLD_TILE_SOURCE, false))).not.toContain("online/land");

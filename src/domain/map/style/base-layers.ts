@@ -1,9 +1,11 @@
+import type { Polygon } from "geojson";
 import type { Language } from "@/domain/settings/language";
-import { getLocalizedName, interpolateByZoom } from "./expressions";
+import { type Expression, getLocalizedName, interpolateByZoom } from "./expressions";
 import {
   createFillLayer,
   createLabelLayer,
   createLineLayer,
+  type FeatureSelection,
   type LayerTemplate,
   selectFeatures,
 } from "./layer-builders";
@@ -15,31 +17,27 @@ const LINE_MAX_ZOOM = 10;
 /** From this zoom, the base's coast and lakes are visibly wrong beside detail, which therefore covers the whole base. */
 export const BASE_COVER_MIN_ZOOM = 9;
 
-/** Above this zoom, a region's own label no longer displaces the base's, which the region's edge would cut in two. */
+/** Above this zoom, a city is wider than the screen. */
 const CITY_MAX_ZOOM = 12;
 
-function createCityLayer(id: string, minZoom: number, maxZoom: number, colors: MapColors, language: Language) {
-  return createLabelLayer(
-    id,
-    { ...selectFeatures("city", minZoom), maxzoom: maxZoom },
-    {
-      text: getLocalizedName(language),
-      size: interpolateByZoom({ 3: 11, 7: ["match", ["get", "minZoom"], 3, 16, 13] }),
-      color: colors.label,
-      haloColor: colors.halo,
-      layout: {
-        "symbol-sort-key": ["get", "minZoom"],
-        "icon-image": "city",
-        "text-anchor": "bottom",
-        "text-offset": [0, -0.6],
-        "text-padding": 6,
-      },
+function createCityLayer(id: string, selection: FeatureSelection, colors: MapColors, language: Language) {
+  return createLabelLayer(id, selection, {
+    text: getLocalizedName(language),
+    size: interpolateByZoom({ 3: 11, 7: ["match", ["get", "minZoom"], 3, 16, 13] }),
+    color: colors.label,
+    haloColor: colors.halo,
+    layout: {
+      "symbol-sort-key": ["get", "minZoom"],
+      "icon-image": "city",
+      "text-anchor": "bottom",
+      "text-offset": [0, -0.6],
+      "text-padding": 6,
     },
-  );
+  });
 }
 
 /** The bundled world. Its areas have no `maxzoom`, so they show wherever detail is missing. */
-export function createBaseLayers(colors: MapColors, language: Language): LayerTemplate[] {
+export function createBaseLayers(colors: MapColors): LayerTemplate[] {
   return [
     createFillLayer("sea", selectFeatures("sea", 0), colors.water),
     createLineLayer(
@@ -59,14 +57,19 @@ export function createBaseLayers(colors: MapColors, language: Language): LayerTe
         width: interpolateByZoom({ 0: 0.5, 6: 1.2 }),
       },
     ),
-    createCityLayer("covered-city", BASE_COVER_MIN_ZOOM, CITY_MAX_ZOOM, colors, language),
   ];
 }
 
-/** For zooms below `BASE_COVER_MIN_ZOOM`. They lie above detail, whose sea and forests would hide parts of them. */
-export function createBaseLabelLayers(colors: MapColors, language: Language): LayerTemplate[] {
+/**
+ * These lie above detail, whose land and sea would hide parts of them. From `BASE_COVER_MIN_ZOOM`, the cities inside
+ * `coveredAreas` are left to the detail's own labels.
+ */
+export function createBaseLabelLayers(colors: MapColors, language: Language, coveredAreas: Polygon[]): LayerTemplate[] {
+  const uncoveredConditions = coveredAreas.map((area): Expression => ["!", ["within", area]]);
+  const uncoveredCities = selectFeatures("city", BASE_COVER_MIN_ZOOM, ...uncoveredConditions);
   return [
-    createCityLayer("city", 3, BASE_COVER_MIN_ZOOM, colors, language),
+    createCityLayer("city", { ...selectFeatures("city", 3), maxzoom: BASE_COVER_MIN_ZOOM }, colors, language),
+    createCityLayer("uncovered-city", { ...uncoveredCities, maxzoom: CITY_MAX_ZOOM }, colors, language),
     createLabelLayer(
       "country",
       { ...selectFeatures("country", 1), maxzoom: 7 },

@@ -14,7 +14,7 @@ export type LayerTemplate =
   | Omit<CircleLayerSpecification, "source">
   | Omit<SymbolLayerSpecification, "source">;
 
-interface FeatureSelection {
+export interface FeatureSelection {
   "source-layer"?: string;
   filter?: Expression;
   minzoom?: number;

@@ -1,5 +1,5 @@
 import type { LayerSpecification, SourceSpecification, StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
-import type { Feature } from "geojson";
+import type { Feature, Polygon } from "geojson";
 import type { DetailSource } from "@/domain/map/detail-sources";
 import { BASE_MAX_ZOOM, type MapAssets } from "@/domain/map/map-assets";
 import type { Language } from "@/domain/settings/language";
@@ -38,10 +38,14 @@ function createSource({ format, location, bounds, minZoom, maxZoom }: DetailSour
     : { type: "raster", ...location, ...range, tileSize: RASTER_TILE_SIZE };
 }
 
-function createCoverageFeature({ id, bounds: [west, south, east, north] }: DetailSource): Feature {
+function createCoveredArea({ bounds: [west, south, east, north] }: DetailSource): Polygon {
   // prettier-ignore
   const ring = [[west, south], [east, south], [east, north], [west, north], [west, south]];
-  return { type: "Feature", properties: { sourceId: id }, geometry: { type: "Polygon", coordinates: [ring] } };
+  return { type: "Polygon", coordinates: [ring] };
+}
+
+function createCoverageFeature(source: DetailSource): Feature {
+  return { type: "Feature", properties: { sourceId: source.id }, geometry: createCoveredArea(source) };
 }
 
 /** OpenMapTiles has sea polygons but no land polygons, so land is painted over the base. */
@@ -72,6 +76,7 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
   const colors = MAP_COLORS[theme];
   const vectorSources = detailSources.filter(({ format }) => format === "vector");
   const vectorSourceIds = vectorSources.map(({ id }) => id);
+  const availableSources = vectorSources.filter(({ isAvailable }) => isAvailable);
   const lineOverlays = createLineOverlayLayers(colors);
   const markerOverlays = createMarkerOverlayLayers(colors);
 
@@ -97,10 +102,10 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
     layers: [
       // This is all that shows until the first tiles have loaded.
       { id: "land", type: "background", paint: { "background-color": colors.land } },
-      ...assignSources(createBaseLayers(colors, language), ["base"]),
-      ...vectorSources.filter(({ isAvailable }) => isAvailable).map((source) => createLandCover(source, colors)),
+      ...assignSources(createBaseLayers(colors), ["base"]),
+      ...availableSources.map((source) => createLandCover(source, colors)),
       ...assignSources([...createTerrainLayers(colors), ...createTransportLayers(colors)], vectorSourceIds),
-      ...assignSources(createBaseLabelLayers(colors, language), ["base"]),
+      ...assignSources(createBaseLabelLayers(colors, language, availableSources.map(createCoveredArea)), ["base"]),
       // Street names stay readable on a route, except that a raster map, which has its own labels, must cover ours.
       ...(rasters.length > 0 ? [...labels, ...rasters, ...lineAnchors] : [...lineAnchors, ...labels]),
       ...markerOverlays.map(createAnchor),
