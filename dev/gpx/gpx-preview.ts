@@ -2,7 +2,7 @@ import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { createBrowserTraceFiles } from "./browser-trace-files";
 import { GpxPanelSection } from "./gpx-panel-section";
-import { createGpx, createTrackElement, createWaypointElement } from "./sample-gpx";
+import { createGpx, createTrackElement, createWaypointElement, createWaypointGridElements } from "./sample-gpx";
 import { importFiles, selectFiles } from "./transfer-files";
 
 const FILE_NAME = "Pallas-Hetta day 1.gpx";
@@ -35,6 +35,9 @@ export const gpxPreview: FeaturePreview = {
       await stallTransfer(app, 400_000, app.runtime.gpx.importPickedFiles);
     }),
     "gpx-imported": createScenario((app) => importFiles(app, { [FILE_NAME]: createHike() })),
+    "gpx-waypoints-imported": createScenario((app) =>
+      importFiles(app, { "Huts.gpx": createGpx(createWaypointGridElements(1200)) }),
+    ),
     "gpx-already-imported": createScenario(async (app) => {
       await importFiles(app, { [FILE_NAME]: createHike() });
       await importFiles(app, { [FILE_NAME]: createHike() });

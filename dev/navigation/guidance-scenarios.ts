@@ -2,7 +2,10 @@ import { guidanceAtom, rerouteStateAtom } from "@/atoms/navigation-atoms";
 import { isDarkAt } from "@/domain/daylight/daylight";
 import { interpolateVertex } from "@/domain/geo/line";
 import type { NavState } from "@/domain/navigation/nav-state";
+import type { Route, Step } from "@/domain/routing/route";
+import type { Language } from "@/domain/settings/language";
 import { HOUR_MS } from "@/domain/units/durations";
+import { addInstructions } from "@/services/routing/build-route";
 import type { Scenario } from "@dev/browser/feature-preview";
 import type { FakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
@@ -47,10 +50,20 @@ async function requestReroute(app: SimulatedApp, behaviour: FakeValhallaServer["
   await walkUntil(app, () => app.runtime.store.get(rerouteStateAtom) !== "none");
 }
 
-/** Helsinki has no mountain paths. */
-async function gradeRoutesAsAlpine({ runtime: { routing } }: SimulatedApp): Promise<void> {
-  const { route } = routing;
-  routing.route = async (...request) => ({ ...(await route(...request)), hardestGrade: 4 });
+/** A stage that gives routes what the sample region lacks, such as a mountain path or a roundabout. */
+function editRoutes(editRoute: (route: Route, language: Language) => Route) {
+  return async ({ runtime: { routing } }: SimulatedApp) => {
+    const { route } = routing;
+    routing.route = async (from, to, mode, language) => editRoute(await route(from, to, mode, language), language);
+  };
+}
+
+function editSteps(changes: Partial<Step>) {
+  const editStep = (step: Step) => (step.maneuver === "arrive" ? step : { ...step, ...changes });
+  return editRoutes((route, language) => ({
+    ...route,
+    steps: addInstructions(route.steps.map(editStep), language, null),
+  }));
 }
 
 async function loseSignal(app: SimulatedApp): Promise<void> {
@@ -101,7 +114,12 @@ export const GUIDANCE_SCENARIOS = {
   "guidance-off-route": createScenario([walkTowardsTurn, leaveRoute], { isClockStopped: true }),
   "guidance-rerouting": createScenario([(app) => requestReroute(app, "stall")], { isClockStopped: true }),
   "guidance-reroute-failed": createScenario([(app) => requestReroute(app, "refuse")]),
-  "guidance-alpine": createScenario([gradeRoutesAsAlpine, walkTowardsTurn]),
+  "guidance-alpine": createScenario([editRoutes((route) => ({ ...route, hardestGrade: 4 })), walkTowardsTurn]),
+  "guidance-roundabout": createScenario([
+    editSteps({ maneuver: "roundabout", exitNumber: 3, name: "Kaisaniemenkatu" }),
+    walkTowardsTurn,
+  ]),
+  "guidance-off-path": createScenario([editSteps({ isOffPath: true }), walkTowardsTurn]),
   "guidance-no-fix": createScenario([walkTowardsTurn, loseSignal]),
   "guidance-arrived": createScenario([walkTowardsTurn, (app) => walkUntil(app, ({ state }) => state === "arrived")]),
   "guidance-trace": createScenario([startTrace, joinTrace]),

@@ -5,7 +5,7 @@ import { ROUTING_PROFILE } from "@/domain/regions/routing-profile";
 import type { Scenario } from "@dev/browser/feature-preview";
 import { acquireFix } from "@dev/map/acquire-fix";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
-import { editMbtiles } from "./create-mbtiles";
+import { createMbtiles, editMbtiles } from "./create-mbtiles";
 import {
   createFakeTileSource,
   FAKE_TILE_SOURCE_URL,
@@ -18,6 +18,7 @@ import { loadHelsinkiBytes } from "./helsinki-asset";
 import { SAMPLE_TILE_ORIGIN, serveHelsinkiTiles } from "./helsinki-region";
 import { importPickedFile, installRegion } from "./install-region";
 import { createPickedFile } from "./picked-file";
+import { PNG_TILE_DATA } from "./sample-tiles";
 
 const NUUKSIO_BOUNDS: Bounds = [24.4, 60.24, 24.7, 60.36];
 const FINLAND_BOUNDS: Bounds = [20, 59.7, 31.6, 70.1];
@@ -38,6 +39,11 @@ async function installUnroutableRegion(app: SimulatedApp): Promise<void> {
   const sql = `DELETE FROM metadata WHERE name = '${ROUTING_PROFILE.metadataKey}';
     UPDATE metadata SET value = '24.936,60.171,24.953,60.179' WHERE name = 'bounds'`;
   await installRegion(app, "Kaisaniemi.mbtiles", await editMbtiles(await loadHelsinkiBytes(), sql));
+}
+
+async function installRasterRegion(app: SimulatedApp): Promise<void> {
+  const tile = { zoom: 12, x: 2327, y: 1182, data: PNG_TILE_DATA };
+  await installRegion(app, "Nuuksio topographic.mbtiles", await createMbtiles([tile]));
 }
 
 const STALLED_DOWNLOAD: Scenario = {
@@ -63,6 +69,7 @@ function createAreaDownloadScenario(onFault: FakeTileSource["onFault"]): Scenari
 export const REGION_SCENARIOS: Record<string, Scenario> = {
   "regions-empty": { ...OFFLINE_MAPS, isFreshInstall: true },
   "regions-list": { ...OFFLINE_MAPS, prepare: installUnroutableRegion },
+  "regions-raster": { ...OFFLINE_MAPS, prepare: installRasterRegion },
   "regions-details": { ...OFFLINE_MAPS, prepare: installUnroutableRegion, interactions: ["region-actions"] },
   "regions-rename": {
     ...OFFLINE_MAPS,
