@@ -84,9 +84,14 @@ export function measureSample(meter: SegmentMeter | null, sample: Sample, isExac
 
 export function getCarriedClimb(meter: SegmentMeter | null): CarriedClimb | null {
   if (!meter?.altimeter) return null;
+  const hasStep = meter.odometer.lastStep !== null;
+  // Before the first step a change of altitude can be convergence, so only the previous segment's climb is passed on.
+  if (!hasStep && !meter.carriedClimb?.isGapCounted)
+    return meter.carriedClimb && { ...meter.carriedClimb, isReliable: false };
+
   const { anchorM, trend } = meter.altimeter.counter;
   const [{ altM, timeMs }] = meter.altimeter.altitude.readings;
-  const isReliable = isSettled(meter.altimeter) && meter.odometer.lastStep !== null;
+  const isReliable = isSettled(meter.altimeter) && hasStep;
   return { anchorM, trend, lastReading: { altM, timeMs }, isReliable, isGapCounted: false };
 }
 

@@ -125,3 +125,30 @@ it("imports the export of a climb without the time of an auto-pause that had no 
   // The first point is logged a second after Start.
   expect((await transferTrace(app)).durationMs).toBe(movingMs - 1000);
 });
+
+it("measures the same ascent with two pauses and no step between them", async () => {
+  const app = await startClimb();
+
+  for (const command of ["pause", "resume", "pause", "resume"] as const) {
+    await app.runtime.trip.runCommand(command);
+    await app.advanceTime(2000);
+  }
+  await app.walkStraight(LEG_M);
+
+  expectFullAscent(getTrip(app));
+});
+
+it("adds no ascent when the altitude converges at the start and a pause precedes the first step", async () => {
+  const app = await launchApp();
+  await app.runtime.trip.runCommand("start");
+  for (let second = 0; second < 60; second += 1) {
+    app.walker.altM += 1;
+    await app.advanceTime(1000);
+  }
+
+  await app.runtime.trip.runCommand("pause");
+  await app.runtime.trip.runCommand("resume");
+  await app.walkStraight(LEG_M);
+
+  expect(getTrip(app).ascentM).toBe(0);
+});
