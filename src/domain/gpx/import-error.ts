@@ -6,6 +6,8 @@ export const IMPORT_LIMITS = {
   traceCount: 20_000,
   pointsPerTrace: 20_000_000,
   waypointCount: 50_000,
+  /** A backup holds the waypoints of every earlier import. */
+  zipWaypointCount: 1_000_000,
   elementDepth: 64,
   /** Characters between two start tags, all of which the parser has to buffer. */
   textLength: 2_000_000,

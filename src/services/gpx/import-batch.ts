@@ -26,7 +26,12 @@ export interface ImportBatch {
   commit: () => Promise<ImportedContent>;
 }
 
-export function createImportBatch(context: ServiceContext, traces: TraceService, transfer: Transfer): ImportBatch {
+export function createImportBatch(
+  context: ServiceContext,
+  traces: TraceService,
+  transfer: Transfer,
+  waypointLimit: "waypointCount" | "zipWaypointCount",
+): ImportBatch {
   const { database } = context;
   const isDuplicateTrace = createDuplicateChecker(database, transfer);
   const newTraces: Trace[] = [];
@@ -53,7 +58,7 @@ export function createImportBatch(context: ServiceContext, traces: TraceService,
     async addWaypoints(gpxWaypoints) {
       if (gpxWaypoints.length === 0) return;
       stagedWaypointCount += gpxWaypoints.length;
-      assertWithinLimit("waypointCount", stagedWaypointCount);
+      assertWithinLimit(waypointLimit, stagedWaypointCount);
       const defaultName = i18n.t("gpx.unnamedWaypoint");
       const waypoints = gpxWaypoints.map((waypoint) => ({
         ...waypoint,

@@ -90,17 +90,23 @@ export async function importFiles(
     fileName = file.name;
   }
 
-  async function importFile(url: string): Promise<void> {
-    await rollBackImport(context, traces);
-    const batch = createImportBatch(context, traces, transfer);
+  async function stageFile(url: string): Promise<ImportBatch> {
     const file = await openFile(url);
     try {
       fileName = file.name;
-      const readFile = isZip(await readRange(file, 0, 2)) ? readZipFile : readGpxFile;
+      const isZipFile = isZip(await readRange(file, 0, 2));
+      const batch = createImportBatch(context, traces, transfer, isZipFile ? "zipWaypointCount" : "waypointCount");
+      const readFile = isZipFile ? readZipFile : readGpxFile;
       await readFile(file, batch);
+      return batch;
     } finally {
       file.close();
     }
+  }
+
+  async function importFile(url: string): Promise<void> {
+    await rollBackImport(context, traces);
+    const batch = await stageFile(url);
     const content = await batch.commit();
     result.traces = result.traces.concat(content.traces);
     result.waypointCount += content.waypointCount;

@@ -1,5 +1,6 @@
 import { strFromU8, unzipSync } from "fflate";
 import { tripAtom } from "@/atoms/trip-atoms";
+import { IMPORT_LIMITS } from "@/domain/gpx/import-error";
 import { PAGE_SIZE } from "@/storage/row-pages";
 import { createGpx, createPointElement, createWaypointGridElements } from "@dev/gpx/sample-gpx";
 import { exportBackup, importFiles } from "@dev/gpx/transfer-files";
@@ -35,6 +36,13 @@ function omitId<Row extends { id: string }>({ id, ...fields }: Row) {
 }
 
 describe("restoring on a new phone", () => {
+  it("accepts more waypoints than one GPX file may have", async () => {
+    await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(4)) });
+    jest.replaceProperty(IMPORT_LIMITS, "waypointCount", 3);
+
+    expect(await listWaypoints(await restoreOnNewPhone())).toHaveLength(4);
+  });
+
   it("gives a recorded trace its name, dates and exact totals", async () => {
     await recordZigzag();
 

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import { strToU8, Zip, ZipPassThrough, zipSync } from "fflate";
 import { IMPORT_LIMITS } from "@/domain/gpx/import-error";
-import { createGpx, createTrackElement } from "@dev/gpx/sample-gpx";
+import { createGpx, createTrackElement, createWaypointGridElements } from "@dev/gpx/sample-gpx";
 import { importFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { fc } from "@test/seeded-properties";
@@ -101,6 +101,13 @@ it.each([
   jest.replaceProperty(IMPORT_LIMITS, limit, value);
 
   expect(await getFailureCode(zipSync({ "1.gpx": strToU8("not GPX"), "2.gpx": FIRST_DAY }))).toBe(limit);
+});
+
+it("limits the waypoints of all entries together", async () => {
+  jest.replaceProperty(IMPORT_LIMITS, "zipWaypointCount", 3);
+  const twoWaypoints = strToU8(createGpx(createWaypointGridElements(2)));
+
+  expect(await getFailureCode(zipSync({ "1.gpx": twoWaypoints, "2.gpx": twoWaypoints }))).toBe("zipWaypointCount");
 });
 
 it("never imports changed points from a zip with a corrupt byte", async () => {
