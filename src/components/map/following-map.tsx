@@ -7,13 +7,21 @@ import { MapCanvas } from "./map-canvas";
 import { ResumeButton } from "./resume-button";
 
 interface Props extends Pick<MapViewProps, "overlays" | "onPress"> {
+  onViewportChange?: MapViewProps["onViewportChange"];
   target: CameraTarget | null;
   insets?: MapInsets;
   cameraPadding?: MapInsets;
 }
 
 /** A gesture suspends following until the button is pressed or the kind of `target` changes. */
-export function FollowingMap({ target, overlays, insets = NO_INSETS, cameraPadding, onPress }: Props) {
+export function FollowingMap({
+  target,
+  overlays,
+  insets = NO_INSETS,
+  cameraPadding,
+  onPress,
+  onViewportChange,
+}: Props) {
   const [suspendedKind, setSuspendedKind] = useState<CameraTarget["kind"]>();
   if (suspendedKind && suspendedKind !== target?.kind) setSuspendedKind(undefined);
 
@@ -26,6 +34,7 @@ export function FollowingMap({ target, overlays, insets = NO_INSETS, cameraPaddi
         cameraPadding={cameraPadding}
         hasWaypoints
         onPress={onPress}
+        onViewportChange={onViewportChange}
         onGestureStart={() => setSuspendedKind(target?.kind)}
       />
       {suspendedKind && (

@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import { least } from "d3-array";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -8,7 +7,8 @@ import { ListRow } from "@/components/common/list-row";
 import { Panel } from "@/components/common/panel";
 import { ProgressStatus } from "@/components/common/progress-status";
 import { TextField } from "@/components/common/text-field";
-import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { findPressedPin } from "@/domain/map/pressed-pin";
 import { useAndroidBack } from "@/hooks/use-android-back";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
@@ -59,9 +59,9 @@ export function DestinationChooser() {
     void destinations.submitSearch(search.text);
   }
 
-  function selectMapPoint(point: Coordinates): void {
-    const nearestMatch = least(search.matches, (match) => getDistanceM(point, match));
-    destinations.selectDestination(nearestMatch ?? { ...point, label: t("map.pin.title"), source: "map" });
+  function selectMapPoint(point: Coordinates, zoom: number): void {
+    const pressedMatch = findPressedPin(search.matches, point, zoom);
+    destinations.selectDestination(pressedMatch ?? { ...point, label: t("map.pin.title"), source: "map" });
   }
 
   return (

@@ -1,11 +1,14 @@
+import { useRef } from "react";
 import { FollowingMap } from "@/components/map/following-map";
 import { MAP_CAPTIONS_INSET, MAP_PIN_INSET } from "@/components/map/map-layout";
 import { MapPanel } from "@/components/map/map-panel";
 import { getLineBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { POSITION_ZOOM } from "@/domain/map/camera";
 import { createPointFeatures, NO_FEATURES } from "@/domain/map/overlay-features";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { usePositionZoom } from "@/hooks/use-position-zoom";
+import { useRuntime } from "@/hooks/use-runtime";
 
 const CAMERA_PADDING = { top: MAP_PIN_INSET, right: 20, bottom: MAP_CAPTIONS_INSET, left: 20 };
 
@@ -14,11 +17,13 @@ const MIN_HEIGHT = 120;
 
 interface Props {
   destinations: Coordinates[];
-  onPress?: (point: Coordinates) => void;
+  onPress?: (point: Coordinates, zoom: number) => void;
 }
 
 /** The position and `destinations` together, so that a wrong match shows before the user sets off. */
 export function DestinationMap({ destinations, onPress }: Props) {
+  const { isPressSupported } = useRuntime().map;
+  const shownZoomRef = useRef(POSITION_ZOOM);
   const { overlays, fix, routeLine, activeTraceBounds } = useLiveOverlays();
   const points = fix ? [fix, ...destinations] : destinations;
   const [firstPoint = null] = points;
@@ -31,7 +36,8 @@ export function DestinationMap({ destinations, onPress }: Props) {
         target={bounds ? { kind: "bounds", bounds } : firstPoint && { kind: "point", point: firstPoint, zoom }}
         cameraPadding={CAMERA_PADDING}
         overlays={destinations.length > 0 ? { ...overlays, destination: pins } : overlays}
-        onPress={onPress}
+        onViewportChange={(viewport) => (shownZoomRef.current = viewport.zoom)}
+        onPress={onPress && isPressSupported ? (point) => onPress(point, shownZoomRef.current) : undefined}
       />
     </MapPanel>
   );
