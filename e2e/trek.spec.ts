@@ -22,7 +22,7 @@ test("guides the user back to a marked waypoint while offline", async ({ page })
   expect(await page.evaluate(() => window.taival.app.adapters.network.requests.length)).toBe(0);
 });
 
-test("the position sheet stays open when the phone is turned", async ({ page }) => {
+test("the position sheet stays open when the phone is rotated", async ({ page }) => {
   await openScenario(page, "position");
 
   await page.setViewportSize({ width: 844, height: 390 });

@@ -20,21 +20,34 @@ export function useDirectionsText(directions: Directions, heading: ArrowHeading 
 
   // A distance above "Turn around" would read as the distance to that turn.
   if (directions.kind === "alongLine" && isWrongWay) {
-    return { headline: t("navigation.guidance.wrongWay"), instruction: t("navigation.guidance.turnAround") };
+    return {
+      headline: t("navigation.guidance.wrongWay"),
+      instruction: t("navigation.guidance.turnAround"),
+      hasDistance: false,
+    };
   }
   switch (directions.kind) {
     case "arrived":
-      return { headline: t("navigation.arrived"), instruction: plan?.destination.label ?? "" };
+      return { headline: t("navigation.arrived"), instruction: plan?.destination.label ?? "", hasDistance: false };
     case "noFix":
-      return { headline: t("navigation.guidance.noFix"), instruction: t("navigation.guidance.noFixDetail") };
+      return {
+        headline: t("navigation.guidance.noFix"),
+        instruction: t("navigation.guidance.noFixDetail"),
+        hasDistance: false,
+      };
     case "turn":
-      return { headline: formatRoundedDistance(directions.distToStepM).text, instruction: directions.instruction };
+      return {
+        headline: formatRoundedDistance(directions.distToStepM).text,
+        instruction: directions.instruction,
+        hasDistance: true,
+      };
     default: {
       const { kind, distanceM, bearingDeg, instruction } = directions;
       const isCompassTurn = kind === "offRoute" && heading?.source === "compass";
       return {
         headline: formatRoundedDistance(distanceM).text,
         instruction: isCompassTurn ? formatCorrectiveTurn(heading.arrowDeg, bearingDeg, language) : instruction,
+        hasDistance: true,
       };
     }
   }

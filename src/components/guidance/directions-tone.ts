@@ -10,14 +10,13 @@ const TONES = {
   waiting: { fill: "warningContainer", content: "warning" },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
-export function isWrongWay({ kind }: Directions, { navState }: Guidance): boolean {
-  return kind === "alongLine" && navState.direction.isWrongWay;
+/** Off a line that the user has joined, or going the wrong way along it. */
+export function needsAlert({ kind }: Directions, { navState }: Guidance): boolean {
+  return (kind === "offRoute" && navState.hasJoined) || (kind === "alongLine" && navState.direction.isWrongWay);
 }
 
 /** The colours of a panel that shows `directions`. */
 export function getTone(directions: Directions, guidance: Guidance, isDark: boolean) {
-  const alertTone = isDark ? TONES.darkAlert : TONES.alert;
-  if (directions.kind === "noFix") return TONES.waiting;
-  if (directions.kind === "offRoute") return guidance.navState.hasJoined ? alertTone : TONES.waiting;
-  return isWrongWay(directions, guidance) ? alertTone : TONES.normal;
+  if (needsAlert(directions, guidance)) return isDark ? TONES.darkAlert : TONES.alert;
+  return directions.kind === "noFix" || directions.kind === "offRoute" ? TONES.waiting : TONES.normal;
 }

@@ -13,9 +13,9 @@ import { useArrowHeading } from "@/hooks/use-arrow-heading";
 import { useDirectionsText } from "@/hooks/use-directions-text";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { DirectionsSymbol } from "./directions-symbol";
-import { isWrongWay } from "./directions-tone";
+import { needsAlert } from "./directions-tone";
 
-const MAX_TEXT_SCALE = 1.3;
+const MAX_BAR_TEXT_SCALE = 1.3;
 
 function BarContent({ directions }: { directions: Directions }) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ function BarContent({ directions }: { directions: Directions }) {
   const heading = useArrowHeading(directions);
   const { headline, instruction } = useDirectionsText(directions, heading);
   const guidance = useLiveValue(guidanceAtom);
-  const isAlert = directions.kind === "offRoute" || (guidance !== null && isWrongWay(directions, guidance));
+  const isAlert = guidance !== null && needsAlert(directions, guidance);
   const barStyle = {
     backgroundColor: isAlert ? colors.errorContainer : colors.primaryContainer,
     paddingLeft: SPACING.panel + insets.left,
@@ -39,10 +39,10 @@ function BarContent({ directions }: { directions: Directions }) {
       style={[styles.bar, barStyle]}
     >
       <DirectionsSymbol directions={directions} heading={heading} size={22} color={isAlert ? "error" : "primary"} />
-      <Text variant="control" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <Text variant="control" isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
         {headline}
       </Text>
-      <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.instruction}>
+      <Text numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.instruction}>
         {instruction}
       </Text>
       <Icon name="chevron-right" />

@@ -13,7 +13,7 @@ import { useDirectionsText } from "@/hooks/use-directions-text";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { DirectionsSymbol } from "./directions-symbol";
-import { getTone, isWrongWay } from "./directions-tone";
+import { getTone } from "./directions-tone";
 import { InstructionFooter } from "./instruction-footer";
 
 const COMPACT_MAX_HEIGHT = 640;
@@ -30,10 +30,9 @@ function CardContent({ directions, guidance, onOpenSteps }: Props & { directions
   const isCompact = useWindowLayout().height < COMPACT_MAX_HEIGHT;
   const rerouteState = useLiveValue(rerouteStateAtom);
   const heading = useArrowHeading(directions);
-  const { headline, instruction } = useDirectionsText(directions, heading);
+  const { headline, instruction, hasDistance } = useDirectionsText(directions, heading);
   const { fill, content } = getTone(directions, guidance, dark);
 
-  const hasDistance = directions.kind !== "arrived" && directions.kind !== "noFix" && !isWrongWay(directions, guidance);
   const hasFooter = directions.kind !== "arrived" && (heading !== null || guidance.plan.kind === "route");
   return (
     <Panel isPadded={false} isFloating testID="instruction-card">

@@ -11,7 +11,7 @@ import type { ArrowHeading } from "@/hooks/use-arrow-heading";
 import { useFormatter } from "@/hooks/use-formatter";
 import { ManeuverIcon } from "./maneuver-icon";
 
-const MAX_TEXT_SCALE = 1.4;
+const MAX_FOOTER_TEXT_SCALE = 1.4;
 
 interface DetailProps {
   directions: Directions;
@@ -28,10 +28,15 @@ function InstructionDetail({ directions, heading, guidance: { plan, navState } }
     return (
       <View style={styles.detail}>
         <Icon name="compass-outline" size={20} />
-        <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}>
           {formatCourse(directions.bearingDeg).text}
         </Text>
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.shrinking}>
+        <Text
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}
+          style={styles.shrinking}
+        >
           {t(`navigation.guidance.arrowSource.${heading.source}`)}
         </Text>
       </View>
@@ -43,7 +48,12 @@ function InstructionDetail({ directions, heading, guidance: { plan, navState } }
     return (
       <View style={styles.detail}>
         <Icon name="map-marker-outline" size={20} />
-        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.shrinking}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}
+          style={styles.shrinking}
+        >
           {plan.destination.label}
         </Text>
       </View>
@@ -54,11 +64,11 @@ function InstructionDetail({ directions, heading, guidance: { plan, navState } }
   const label = t("navigation.guidance.thenLabel", { distance, instruction: nextTurn.instruction });
   return (
     <View accessible role="group" aria-label={label} testID="following-turn" style={styles.detail}>
-      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}>
         {t("navigation.guidance.then")}
       </Text>
       <ManeuverIcon maneuver={nextTurn.maneuver} turnDeg={nextTurn.maneuverBearingDeg} size={20} color="text" />
-      <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}>
         {distance}
       </Text>
     </View>

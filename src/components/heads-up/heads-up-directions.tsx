@@ -26,14 +26,13 @@ export function HeadsUpDirections({ width, height, isStacked }: Props) {
   const guidance = useLiveValue(guidanceAtom);
   const directions = useLiveValue(directionsAtom) ?? { kind: "noFix" };
   const heading = useArrowHeading(directions);
-  const { headline, instruction } = useDirectionsText(directions, heading);
+  const { headline, instruction, hasDistance } = useDirectionsText(directions, heading);
   if (!guidance) return null;
 
   const { fill, content } = getTone(directions, guidance, dark);
   const arrowSize = isStacked ? Math.min(height * 0.38, width * 0.48) : Math.min(height * 0.62, width * 0.3);
-  const isDistance = /\d/.test(headline);
-  const fontSize = arrowSize * (isDistance ? 0.52 : 0.22);
-  const instructionSize = Math.max(TEXT_VARIANTS[isDistance ? "title" : "body"].fontSize, arrowSize * 0.165);
+  const fontSize = arrowSize * (hasDistance ? 0.52 : 0.22);
+  const instructionSize = Math.max(TEXT_VARIANTS[hasDistance ? "title" : "body"].fontSize, arrowSize * 0.165);
   const textAlign = isStacked ? "center" : "left";
   return (
     <Panel color={fill} isPadded={false} style={[styles.panel, !isStacked && styles.row, { width, height }]}>
@@ -45,7 +44,7 @@ export function HeadsUpDirections({ width, height, isStacked }: Props) {
       <View style={!isStacked && styles.textBeside}>
         <Text
           color={content}
-          isTabular={isDistance}
+          isTabular={hasDistance}
           allowFontScaling={false}
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -57,7 +56,7 @@ export function HeadsUpDirections({ width, height, isStacked }: Props) {
           {headline}
         </Text>
         <Text
-          variant={isDistance ? "title" : "body"}
+          variant={hasDistance ? "title" : "body"}
           color={content}
           numberOfLines={3}
           maxFontSizeMultiplier={1.3}

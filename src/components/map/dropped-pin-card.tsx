@@ -20,7 +20,7 @@ import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRuntime } from "@/hooks/use-runtime";
 
 /** Larger text would wrap, and the card would cover most of the map. */
-const MAX_TEXT_SCALE = 1.6;
+const MAX_CARD_TEXT_SCALE = 1.6;
 
 function PinDistance({ pin }: { pin: Coordinates }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ function PinDistance({ pin }: { pin: Coordinates }) {
 
   const bearingDeg = getBearingDeg(fix, pin);
   return (
-    <Text variant="captionStrong" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+    <Text variant="captionStrong" isTabular maxFontSizeMultiplier={MAX_CARD_TEXT_SCALE}>
       {t("map.pin.distance", {
         distance: formatRoundedDistance(getDistanceM(fix, pin)).text,
         bearing: `${formatCourse(bearingDeg, "degrees").text} ${formatCourse(bearingDeg, "compassPoints").text}`,
@@ -79,11 +79,11 @@ export function DroppedPinCard({ pin, onLayout, onClose }: Props) {
     <Panel isFloating onLayout={onLayout} testID="map-pin-card">
       <View style={styles.header}>
         <View style={styles.text}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_CARD_TEXT_SCALE}>
             {t("map.pin.title")}
           </Text>
           <PinDistance pin={pin} />
-          <Text variant="caption" color="secondaryText" selectable maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text variant="caption" color="secondaryText" selectable maxFontSizeMultiplier={MAX_CARD_TEXT_SCALE}>
             {formatCoordinates(pin, coordinateFormat).text}
           </Text>
         </View>

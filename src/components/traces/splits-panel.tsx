@@ -17,7 +17,7 @@ import { useWindowLayout } from "@/hooks/use-window-layout";
 const COLLAPSED_ROW_COUNT = 10;
 
 /** Four columns of figures fit the narrowest phone up to this text scale. */
-const MAX_TEXT_SCALE = 1.4;
+const MAX_TABLE_TEXT_SCALE = 1.4;
 
 function getSplitSpeedMps(split: Split): number | null {
   return getAverageSpeedMps(split.distanceM, split.movingMs);
@@ -61,7 +61,7 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
         style={styles.row}
         testID="split-row"
       >
-        <Text variant="control" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE} style={distanceStyle}>
+        <Text variant="control" isTabular maxFontSizeMultiplier={MAX_TABLE_TEXT_SCALE} style={distanceStyle}>
           {endDistance.value}
         </Text>
         {hasBars && (
@@ -75,7 +75,13 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
           </View>
         )}
         {columns.map(({ title, formatCell }) => (
-          <Text key={title} variant="captionStrong" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE} style={cellStyle}>
+          <Text
+            key={title}
+            variant="captionStrong"
+            isTabular
+            maxFontSizeMultiplier={MAX_TABLE_TEXT_SCALE}
+            style={cellStyle}
+          >
             {formatCell(split)}
           </Text>
         ))}

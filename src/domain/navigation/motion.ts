@@ -6,7 +6,7 @@ import type { Fix } from "@/domain/location/fix";
 import { clamp } from "@/utils/clamp";
 
 /** Below this speed, a receiver's course is noise. */
-const MIN_MOVING_SPEED_MPS = 0.5;
+const MIN_COURSE_SPEED_MPS = 0.5;
 
 /** A position is averaged over about five fixes. One that is this far from its prediction is taken as it is. */
 const MIN_SMOOTHING_GAIN = 0.2;
@@ -34,7 +34,7 @@ export interface Motion {
 
 /** Zero while standing still. */
 export function getMovingSpeedMps({ speedMps }: Fix): number {
-  return speedMps !== null && speedMps >= MIN_MOVING_SPEED_MPS ? speedMps : 0;
+  return speedMps !== null && speedMps >= MIN_COURSE_SPEED_MPS ? speedMps : 0;
 }
 
 function predictPosition(origin: Coordinates, courseDeg: number | null, travelM: number): Coordinates {

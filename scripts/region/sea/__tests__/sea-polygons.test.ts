@@ -94,7 +94,7 @@ describe("an incomplete coastline", () => {
     expect(getArea(createSea("110,50 -10,50", "40,60 50,60 50,70 40,70"))).toBeCloseTo(4900);
   });
 
-  it("does not close its only line into an island, which would flood the mainland", () => {
+  it("does not close its only line into an island, which would classify the mainland as sea", () => {
     expect(getSurface(createSea("40,30 45,25 50,30"), [50, 80])).toBe("land");
   });
 

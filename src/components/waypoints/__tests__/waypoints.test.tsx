@@ -151,7 +151,7 @@ describe("deleting many waypoints", () => {
     expect(await screen.findByTestId("waypoint-row")).toHaveTextContent(/^Waypoint 1/);
   });
 
-  it("counts the matches beyond the list's limit in its question", async () => {
+  it("counts the matches beyond the list's limit in the confirmation dialog", async () => {
     const app = await openWaypoints([200]);
     await importHuts(app, MAX_LISTED_WAYPOINT_COUNT + 2);
     await user.paste(screen.getByTestId("waypoint-search"), "hut");
