@@ -70,18 +70,26 @@ it("draws the base's names above a region's sea and below its names", () => {
   ]);
 });
 
-it.each([
-  { isAvailable: true, expectedFilter: ["all", ["!", ["within", expect.objectContaining({ type: "Polygon" })]]] },
-  { isAvailable: false, expectedFilter: undefined },
-])(
-  "hides the base's cities inside a source only while it is available: $isAvailable",
-  ({ isAvailable, expectedFilter }) => {
-    const { layers } = createStyle(createOnlineSource(WORLD_TILE_SOURCE, isAvailable)).specification;
-    const cityLayer = layers.filter((layer) => layer.type === "symbol").find(({ id }) => id === "base/uncovered-city");
+describe("the base's cities at close zooms", () => {
+  function getCityFilter(source: DetailSource) {
+    const { layers } = createStyle(source).specification;
+    return layers.filter((layer) => layer.type === "symbol").find(({ id }) => id === "base/uncovered-city")?.filter;
+  }
 
-    expect(cityLayer?.filter).toEqual(expectedFilter);
-  },
-);
+  it("are hidden inside a source that labels them", () => {
+    expect(getCityFilter(ONLINE_SOURCE)).toEqual([
+      "all",
+      ["!", ["within", expect.objectContaining({ type: "Polygon" })]],
+    ]);
+  });
+
+  it.each([
+    ["is failing", { isAvailable: false }],
+    ["has no tiles at those zooms", { minZoom: 13 }],
+  ])("stay inside a source that %s", (_description, changes) => {
+    expect(getCityFilter({ ...ONLINE_SOURCE, ...changes })).toBeUndefined();
+  });
+});
 
 it("leaves the base visible under a failing tile source", () => {
   expect(listLayerIds(createOnlineSource(WORLD_TILE_SOURCE, false))).not.toContain("online/land");

@@ -77,6 +77,7 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
   const vectorSources = detailSources.filter(({ format }) => format === "vector");
   const vectorSourceIds = vectorSources.map(({ id }) => id);
   const availableSources = vectorSources.filter(({ isAvailable }) => isAvailable);
+  const coveredAreas = availableSources.filter(({ minZoom }) => minZoom <= BASE_COVER_MIN_ZOOM).map(createCoveredArea);
   const lineOverlays = createLineOverlayLayers(colors);
   const markerOverlays = createMarkerOverlayLayers(colors);
 
@@ -105,7 +106,7 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
       ...assignSources(createBaseLayers(colors), ["base"]),
       ...availableSources.map((source) => createLandCover(source, colors)),
       ...assignSources([...createTerrainLayers(colors), ...createTransportLayers(colors)], vectorSourceIds),
-      ...assignSources(createBaseLabelLayers(colors, language, availableSources.map(createCoveredArea)), ["base"]),
+      ...assignSources(createBaseLabelLayers(colors, language, coveredAreas), ["base"]),
       // Street names stay readable on a route, except that a raster map, which has its own labels, must cover ours.
       ...(rasters.length > 0 ? [...labels, ...rasters, ...lineAnchors] : [...lineAnchors, ...labels]),
       ...markerOverlays.map(createAnchor),
