@@ -12,6 +12,11 @@
   outline: none;
 }
 
+/* The browser ignores `selectionColor`. */
+.device ::selection {
+  background: color-mix(in srgb, currentColor 20%, transparent);
+}
+
 .device * {
   scrollbar-width: none;
 }

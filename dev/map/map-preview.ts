@@ -1,4 +1,4 @@
-import { droppedPinAtom, mapAssetsAtom } from "@/atoms/map-atoms";
+import { droppedPinAtom, followStateAtom, mapAssetsAtom } from "@/atoms/map-atoms";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
 import { SAMPLE_TILE_SOURCE_URL } from "@dev/regions/helsinki-region";
@@ -32,9 +32,9 @@ export const mapPreview: FeaturePreview = {
       tab: "Map",
       async prepare(app) {
         await recordWalk(app);
+        app.runtime.store.set(followStateAtom, { type: "selectMode", mode: "activeTrace" });
         app.runtime.store.set(droppedPinAtom, KLUUVI);
       },
-      interactions: ["map-follow-activeTrace"],
     },
     "map-layers": { ...STANDING, interactions: ["map-layers"] },
     "map-base": { ...STANDING, isFreshInstall: true },

@@ -11,7 +11,7 @@ const TILE_EXTENT = 4096;
 
 /** One pixel. */
 export const PNG_TILE_DATA = toByteArray(
-  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==",
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGM4f3cHAATjAmV+XPz1AAAAAElFTkSuQmCC",
 );
 
 export interface PointFeature extends Coordinates {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { ImportFailure, ImportResult } from "@/atoms/transfer-atoms";
 import { ListRow } from "@/components/common/list-row";
 import { Panel } from "@/components/common/panel";
+import { SectionLabel } from "@/components/common/section-label";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -36,6 +37,7 @@ export function ImportSummary({ result }: { result: ImportResult }) {
       {failures.map((failure, index) => (
         <FailurePanel key={index} failure={failure} />
       ))}
+      {hasAdditions && failures.length > 0 && <SectionLabel>{t("gpx.result.added")}</SectionLabel>}
       {hasAdditions && (
         <Panel color="background" isPadded={false}>
           {firstTrace && (

@@ -1,6 +1,7 @@
-import { useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { noticeAtom } from "@/atoms/notice-atoms";
 import { regionDownloadsAtom } from "@/atoms/region-atoms";
 import type { ButtonProps } from "@/components/common/button";
 import { Dialog } from "@/components/common/dialog";
@@ -13,6 +14,13 @@ export function DownloadProgressDialog({ regionId, onClose }: { regionId: string
   const { t } = useTranslation();
   const { regions } = useRuntime();
   const download = useAtomValue(regionDownloadsAtom).find(({ region }) => region.id === regionId);
+  const setNotice = useSetAtom(noticeAtom);
+  const failure = download?.failure;
+
+  useEffect(() => {
+    // The dialog shows the failure itself, so its snackbar would only repeat it behind the backdrop.
+    if (failure) setNotice(null);
+  }, [failure, setNotice]);
 
   useEffect(() => {
     if (!download) onClose();

@@ -39,25 +39,27 @@ export function RegionSheet({ region, onShow, onRename, onDelete, onClose }: Pro
           {attribution}
         </Text>
       )}
-      <ButtonRow
-        buttons={[
-          {
-            variant: "secondary",
-            icon: "pencil-outline",
-            label: t("common.rename"),
-            onPress: onRename,
-            testID: "rename-region",
-          },
-          {
-            variant: "destructiveSecondary",
-            icon: "trash-can-outline",
-            label: t("common.delete"),
-            onPress: onDelete,
-            testID: "delete-region",
-          },
-        ]}
-      />
-      <Button isLarge icon="map-outline" label={t("regions.region.show")} onPress={onShow} testID="show-region" />
+      <View style={styles.actions}>
+        <ButtonRow
+          buttons={[
+            {
+              variant: "secondary",
+              icon: "pencil-outline",
+              label: t("common.rename"),
+              onPress: onRename,
+              testID: "rename-region",
+            },
+            {
+              variant: "destructiveSecondary",
+              icon: "trash-can-outline",
+              label: t("common.delete"),
+              onPress: onDelete,
+              testID: "delete-region",
+            },
+          ]}
+        />
+        <Button isLarge icon="map-outline" label={t("regions.region.show")} onPress={onShow} testID="show-region" />
+      </View>
     </Sheet>
   );
 }
@@ -65,4 +67,5 @@ export function RegionSheet({ region, onShow, onRename, onDelete, onClose }: Pro
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.screen },
   details: { flex: 1, gap: SPACING.tight },
+  actions: { gap: SPACING.gap },
 });
