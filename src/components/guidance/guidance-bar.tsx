@@ -42,7 +42,7 @@ function BarContent({ directions }: { directions: Directions }) {
       <Text variant="control" isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
         {headline}
       </Text>
-      <Text numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.instruction}>
+      <Text numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.instruction}>
         {instruction}
       </Text>
       <Icon name="chevron-right" />
@@ -58,5 +58,5 @@ export function GuidanceBar() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
-  instruction: { flex: 1 },
+  instruction: { flex: 1, paddingVertical: SPACING.tight },
 });
