@@ -5,8 +5,9 @@ import type { Adapters } from "@/ports/adapters";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import type { Simulator } from "@dev/simulation/simulator";
 
-/** A test id to tap, or text to enter into the field with that test id. */
-export type Interaction = string | { testId: string; text: string; shouldSubmit?: boolean };
+/** A tap on a test id, text typed into one, or scrolling to one. */
+export type Interaction =
+  string | { testId: string; text: string; shouldSubmit?: boolean } | { scrollToTestId: string };
 
 /** A named state, opened with `?scenario=NAME` and captured by `npm run screenshots`. */
 export interface Scenario {

@@ -22,6 +22,10 @@ export async function performInteraction(interaction: Interaction): Promise<void
     button.click();
     return;
   }
+  if ("scrollToTestId" in interaction) {
+    (await waitForElement(interaction.scrollToTestId)).scrollIntoView({ block: "nearest" });
+    return;
+  }
   const input = await waitForElement(interaction.testId);
   // React ignores an input event unless the value was assigned through the prototype's setter.
   Reflect.set(Object.getPrototypeOf(input) as object, "value", interaction.text, input);

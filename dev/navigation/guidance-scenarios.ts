@@ -1,3 +1,4 @@
+import { cumsum } from "d3-array";
 import { guidanceAtom, rerouteStateAtom } from "@/atoms/navigation-atoms";
 import { isDarkAt } from "@/domain/daylight/daylight";
 import { interpolateVertex } from "@/domain/geo/line";
@@ -14,6 +15,8 @@ import { LIBRARY, NATIONAL_PARK } from "./sample-destinations";
 import { followGuidance, startGuidance } from "./start-guidance";
 
 const MAX_WALK_SEC = 3600;
+const MIN_SHOWN_PROGRESS_M = 150;
+const SHOWN_TURN_DISTANCE_M = 80;
 
 async function walkUntil(app: SimulatedApp, isReached: (navState: NavState) => boolean): Promise<void> {
   for (let elapsedSec = 0; elapsedSec < MAX_WALK_SEC; elapsedSec += 1) {
@@ -26,7 +29,11 @@ async function walkUntil(app: SimulatedApp, isReached: (navState: NavState) => b
 
 async function walkTowardsTurn(app: SimulatedApp): Promise<void> {
   await startGuidance(app, LIBRARY);
-  await walkUntil(app, ({ progressM, distToStepM }) => progressM > 150 && distToStepM > 78 && distToStepM < 82);
+  await walkUntil(
+    app,
+    ({ progressM, distToStepM }) =>
+      progressM > MIN_SHOWN_PROGRESS_M && Math.abs(distToStepM - SHOWN_TURN_DISTANCE_M) < 2,
+  );
 }
 
 async function leaveRoute(app: SimulatedApp): Promise<void> {
@@ -58,12 +65,14 @@ function editRoutes(editRoute: (route: Route, language: Language) => Route) {
   };
 }
 
-function editSteps(changes: Partial<Step>) {
-  const editStep = (step: Step) => (step.maneuver === "arrive" ? step : { ...step, ...changes });
-  return editRoutes((route, language) => ({
-    ...route,
-    steps: addInstructions(route.steps.map(editStep), language, null),
-  }));
+/** Changes the step on which `walkTowardsTurn` ends. */
+function editShownStep(changes: Partial<Step>) {
+  return editRoutes((route, language) => {
+    const stepEndsM = cumsum(route.steps, ({ distanceM }) => distanceM);
+    const shownIndex = stepEndsM.findIndex((endM) => endM > MIN_SHOWN_PROGRESS_M + SHOWN_TURN_DISTANCE_M);
+    const steps = route.steps.map((step, index) => (index === shownIndex ? { ...step, ...changes } : step));
+    return { ...route, steps: addInstructions(steps, language, null) };
+  });
 }
 
 async function loseSignal(app: SimulatedApp): Promise<void> {
@@ -116,10 +125,10 @@ export const GUIDANCE_SCENARIOS = {
   "guidance-reroute-failed": createScenario([(app) => requestReroute(app, "refuse")]),
   "guidance-alpine": createScenario([editRoutes((route) => ({ ...route, hardestGrade: 4 })), walkTowardsTurn]),
   "guidance-roundabout": createScenario([
-    editSteps({ maneuver: "roundabout", exitNumber: 3, name: "Kaisaniemenkatu" }),
+    editShownStep({ maneuver: "roundabout", exitNumber: 3, name: "Kaisaniemenkatu" }),
     walkTowardsTurn,
   ]),
-  "guidance-off-path": createScenario([editSteps({ isOffPath: true }), walkTowardsTurn]),
+  "guidance-off-path": createScenario([editShownStep({ isOffPath: true }), walkTowardsTurn]),
   "guidance-no-fix": createScenario([walkTowardsTurn, loseSignal]),
   "guidance-arrived": createScenario([walkTowardsTurn, (app) => walkUntil(app, ({ state }) => state === "arrived")]),
   "guidance-trace": createScenario([startTrace, joinTrace]),

@@ -3,8 +3,15 @@ import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import { WatchPanelSection } from "./watch-panel-section";
 
+const SHOW_PANEL = [{ scrollToTestId: "watch-panel" }];
+
 function createStateScenario(state: WatchState): Scenario {
-  return { tab: "Devices", isFreshInstall: true, configure: ({ adapters }) => adapters.watchLink.setState(state) };
+  return {
+    tab: "Devices",
+    isFreshInstall: true,
+    configure: ({ adapters }) => adapters.watchLink.setState(state),
+    interactions: SHOW_PANEL,
+  };
 }
 
 export const watchPreview: FeaturePreview = {
@@ -15,6 +22,10 @@ export const watchPreview: FeaturePreview = {
     "watch-app-not-installed": createStateScenario("appNotInstalled"),
     "watch-not-reachable": createStateScenario("notReachable"),
     "watch-reachable": createStateScenario("reachable"),
-    "watch-tablet": { tab: "Devices", configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES.tablet) },
+    "watch-tablet": {
+      tab: "Devices",
+      configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES.tablet),
+      interactions: SHOW_PANEL,
+    },
   },
 };
