@@ -11,6 +11,7 @@ interface Props extends Pick<MapViewProps, "overlays" | "onPress"> {
   target: CameraTarget | null;
   insets?: MapInsets;
   cameraPadding?: MapInsets;
+  hasDetailNotice?: boolean;
 }
 
 /** A gesture suspends following until the button is pressed or the kind of `target` changes. */
@@ -19,6 +20,7 @@ export function FollowingMap({
   overlays,
   insets = NO_INSETS,
   cameraPadding,
+  hasDetailNotice,
   onPress,
   onViewportChange,
 }: Props) {
@@ -32,6 +34,7 @@ export function FollowingMap({
         overlays={overlays}
         insets={insets}
         cameraPadding={cameraPadding}
+        hasDetailNotice={hasDetailNotice}
         hasWaypoints
         onPress={onPress}
         onViewportChange={onViewportChange}
