@@ -101,6 +101,8 @@ async function turnBack(app: SimulatedApp): Promise<void> {
   app.walker.path =
     guidance?.plan.vertices.filter(({ progressM }) => progressM < guidance.navState.progressM).reverse() ?? [];
   await walkUntil(app, ({ direction }) => direction.isWrongWay);
+  // Continues to a straight street, where the arrow points backwards.
+  await app.advanceTime(85_000);
 }
 
 async function standWithCompass(app: SimulatedApp): Promise<void> {
