@@ -14,6 +14,7 @@ export const fixSchema = z.object({
   hAccM: z.number(),
   vAccM: z.number().nullable(),
   ts: z.number(),
+  receiverTs: z.number().optional(),
 });
 
 export async function loadLastFix(keyValueStore: KeyValueStore): Promise<Fix | null> {

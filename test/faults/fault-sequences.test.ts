@@ -71,3 +71,28 @@ it("records and saves a walk after any sequence of faults", async () => {
 
   await fc.assert(property, { numRuns: SEQUENCE_COUNT });
 });
+
+it.each([
+  { offsetMs: -3000, afterStatementCount: 10, newerFixCount: 2 },
+  { offsetMs: -8000, afterStatementCount: 15, newerFixCount: 0 },
+])(
+  "ignores a fix that is delivered again after process death, with a clock offset of $offsetMs ms",
+  async ({ offsetMs, afterStatementCount, newerFixCount }) => {
+    const { runStep, endRun } = await startRun();
+    await runStep(FIRST_STEP);
+    await runStep([{ type: "clockChange", offsetMs, affectsFixes: false }]);
+    await runStep([
+      { type: "death", death: { afterStatementCount, downtimeMs: 0, nextAfterStatementCount: Infinity } },
+    ]);
+    const movement = { ...STEADY_WALK, fixCount: 3, isSpeedReported: false };
+    const before = await runStep([
+      { type: "move", movement },
+      { type: "watchCommand", action: "start" },
+    ]);
+
+    const after = await runStep([{ type: "lateFix", newerFixCount }]);
+    await endRun();
+
+    expect(after.trip.pointCount).toBe(before.trip.pointCount);
+  },
+);

@@ -73,7 +73,8 @@ export function processFix(
 
   const relocatedFrom = jumpFilter.isRelocation ? jumpFilter.accepted.firstSample : null;
   const recentSamples = updateSampleWindow(relocatedFrom ? [] : pipeline.recentSamples, sample);
-  const fix = { ...values, ...deriveVelocity(recentSamples, sample), ts: measuredAt.timeMs };
+  const fix: Fix = { ...values, ...deriveVelocity(recentSamples, sample), ts: measuredAt.timeMs };
+  if (timeline.clockOffsetMs !== 0) fix.receiverTs = fix.ts - timeline.clockOffsetMs;
   return {
     pipeline: { timeline, jumpFilter, recentSamples, jumpedFixes: [] },
     result: { type: "accepted", accepted: { fix, sample, relocatedFrom } },

@@ -9,4 +9,6 @@ export interface Fix extends Coordinates {
   vAccM: number | null;
   /** Unix time of the measurement, in whole milliseconds. */
   ts: number;
+  /** The receiver's own time, when `ts` has been moved to the device's clock. */
+  receiverTs?: number;
 }

@@ -21,6 +21,9 @@ export type TripEvent =
 
 export type TripSettings = Pick<Settings, "autoPauseKmh" | "loggingEnabled" | "logIntervalSec">;
 
+/** A fix that is farther behind the last recorded one means that the clock was set back. */
+const MAX_REDELIVERY_LAG_MS = 10_000;
+
 function createUpdate(state: TripState): TripUpdate {
   return { state, points: [] };
 }
@@ -106,9 +109,17 @@ function reduceAutoPausedFix(
     .reduce((update, fix) => appendFix(update, fix, settings), createUpdate(resumedState));
 }
 
+/** After process death, the background task can deliver the last fixes that the previous process recorded. */
+function isAlreadyRecorded({ lastFix, phase }: TripState, { fix }: AcceptedFix): boolean {
+  if (!lastFix) return false;
+  const isSegmentStart = phase.name === "running" && phase.segment.lastFix === null;
+  // Only the previous process knew the offset between the two clocks, so the receiver's own times are compared.
+  const lagMs = (lastFix.receiverTs ?? lastFix.ts) - (fix.receiverTs ?? fix.ts);
+  return lagMs >= 0 && lagMs <= (isSegmentStart ? MAX_REDELIVERY_LAG_MS : 0);
+}
+
 function reduceFix(state: TripState, accepted: AcceptedFix, settings: TripSettings): TripUpdate {
-  // After process death, the background task can deliver a fix that the previous process recorded.
-  if (accepted.fix.ts === state.lastFix?.ts) return createUpdate(state);
+  if (isAlreadyRecorded(state, accepted)) return createUpdate(state);
 
   const { phase } = state;
   const { timeMs } = accepted.sample;
