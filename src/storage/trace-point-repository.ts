@@ -1,5 +1,6 @@
 import type { TracePoint } from "@/domain/traces/trace";
 import type { SqlReader, SqlValue, SqlWriter } from "@/ports/sql-database";
+import { PAGE_SIZE } from "./row-pages";
 import { findKeptSeqRange } from "./trace-trim-repository";
 
 const POINT_COLUMNS = [
@@ -18,9 +19,6 @@ const POINT_COLUMNS = [
   "descentM",
 ] as const satisfies (keyof TracePoint)[];
 
-/** Rows per statement. It bounds memory use, and the time for which one page occupies the JS thread. */
-export const POINT_PAGE_SIZE = 500;
-
 const ROW_PLACEHOLDERS = `(?1, ${POINT_COLUMNS.map(() => "?").join()})`;
 
 export async function insertTracePoints(
@@ -28,8 +26,8 @@ export async function insertTracePoints(
   traceId: string,
   points: readonly TracePoint[],
 ): Promise<void> {
-  for (let offset = 0; offset < points.length; offset += POINT_PAGE_SIZE) {
-    const page = points.slice(offset, offset + POINT_PAGE_SIZE);
+  for (let offset = 0; offset < points.length; offset += PAGE_SIZE) {
+    const page = points.slice(offset, offset + PAGE_SIZE);
     const parameters: SqlValue[] = [traceId];
     for (const point of page) parameters.push(...POINT_COLUMNS.map((column) => point[column]));
     await transaction.run(
@@ -55,10 +53,10 @@ export async function openPointCursor(
     if (lastReadSeq === undefined) return [];
     const page = await reader.query<TracePoint>(
       `SELECT ${POINT_COLUMNS.join()} FROM tracePoints
-       WHERE traceId = ? AND seq > ? AND seq <= ? ORDER BY seq LIMIT ${POINT_PAGE_SIZE}`,
+       WHERE traceId = ? AND seq > ? AND seq <= ? ORDER BY seq LIMIT ${PAGE_SIZE}`,
       [traceId, lastReadSeq, Math.min(untilSeq, lastSeq)],
     );
-    lastReadSeq = page[POINT_PAGE_SIZE - 1]?.seq;
+    lastReadSeq = page[PAGE_SIZE - 1]?.seq;
     return page;
   };
 }

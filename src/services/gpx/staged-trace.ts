@@ -4,7 +4,8 @@ import { assertWithinLimit } from "@/domain/gpx/import-error";
 import { MIN_TRACE_POINT_COUNT, type Trace, type TracePoint } from "@/domain/traces/trace";
 import { createTraceMeter } from "@/domain/trip/trace-meter";
 import type { ServiceContext } from "@/services/service-context";
-import { insertTracePoints, POINT_PAGE_SIZE, readTracePoints } from "@/storage/trace-point-repository";
+import { PAGE_SIZE } from "@/storage/row-pages";
+import { insertTracePoints, readTracePoints } from "@/storage/trace-point-repository";
 import { saveTrace } from "@/storage/trace-repository";
 import type { Transfer } from "./transfer";
 
@@ -69,8 +70,8 @@ export function createStagedTrace(context: ServiceContext, transfer: Transfer): 
 
   async function storeFullPages(): Promise<void> {
     assertWithinLimit("pointsPerTrace", pointCount);
-    while (unstoredPoints.length >= POINT_PAGE_SIZE) {
-      const page = unstoredPoints.splice(0, POINT_PAGE_SIZE);
+    while (unstoredPoints.length >= PAGE_SIZE) {
+      const page = unstoredPoints.splice(0, PAGE_SIZE);
       await database.runTransaction(async (transaction) => {
         if (!isRowStored) await saveTrace(transaction, { ...PLACEHOLDER_TRACE, id });
         await insertTracePoints(transaction, id, page);
