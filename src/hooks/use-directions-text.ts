@@ -1,14 +1,11 @@
-import { atom, useAtomValue } from "jotai";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { languageAtom } from "@/atoms/device-atoms";
-import { guidanceAtom, guidancePlanAtom } from "@/atoms/navigation-atoms";
+import { guidancePlanAtom } from "@/atoms/navigation-atoms";
 import type { Directions } from "@/domain/navigation/directions";
 import { formatCorrectiveTurn } from "@/i18n/directions-formatter";
 import type { ArrowHeading } from "./use-arrow-heading";
 import { useFormatter } from "./use-formatter";
-import { useLiveValue } from "./use-live-value";
-
-const isWrongWayAtom = atom((get) => get(guidanceAtom)?.navState.direction.isWrongWay ?? false);
 
 /** The headline is the distance to go, or else what has happened. A corrective turn is worded to agree with `heading`. */
 export function useDirectionsText(directions: Directions, heading: ArrowHeading | null) {
@@ -16,16 +13,7 @@ export function useDirectionsText(directions: Directions, heading: ArrowHeading 
   const { formatRoundedDistance } = useFormatter();
   const language = useAtomValue(languageAtom);
   const plan = useAtomValue(guidancePlanAtom);
-  const isWrongWay = useLiveValue(isWrongWayAtom);
 
-  // A distance above "Turn around" would read as the distance to that turn.
-  if (directions.kind === "alongLine" && isWrongWay) {
-    return {
-      headline: t("navigation.guidance.wrongWay"),
-      instruction: t("navigation.guidance.turnAround"),
-      hasDistance: false,
-    };
-  }
   switch (directions.kind) {
     case "arrived":
       return { headline: t("navigation.arrived"), instruction: plan?.destination.label ?? "", hasDistance: false };
@@ -33,6 +21,13 @@ export function useDirectionsText(directions: Directions, heading: ArrowHeading 
       return {
         headline: t("navigation.guidance.noFix"),
         instruction: t("navigation.guidance.noFixDetail"),
+        hasDistance: false,
+      };
+    case "wrongWay":
+      // A distance above "Turn around" would read as the distance to that turn.
+      return {
+        headline: t("navigation.guidance.wrongWay"),
+        instruction: t("navigation.guidance.turnAround"),
         hasDistance: false,
       };
     case "turn":

@@ -17,7 +17,7 @@ const DIRECTIONS_KINDS = {
   offRoute: "offRoute",
   straightLine: "straightLine",
   offPath: "straightLine",
-  wrongWay: "alongLine",
+  wrongWay: "wrongWay",
   followLine: "alongLine",
 } as const satisfies Record<Target["reason"], Directions["kind"]>;
 

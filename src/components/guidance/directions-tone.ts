@@ -12,7 +12,7 @@ const TONES = {
 
 /** Off a line that the user has joined, or going the wrong way along it. */
 export function needsAlert({ kind }: Directions, { navState }: Guidance): boolean {
-  return (kind === "offRoute" && navState.hasJoined) || (kind === "alongLine" && navState.direction.isWrongWay);
+  return (kind === "offRoute" && navState.hasJoined) || kind === "wrongWay";
 }
 
 /** The colours of a panel that shows `directions`. */

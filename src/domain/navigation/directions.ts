@@ -13,8 +13,8 @@ export type Directions =
     }
   /** `bearingDeg` is from true north. `arrowDeg` is relative to the course, and null when the course is unknown. */
   | {
-      /** `alongLine` points along a line that has no turns, or back along a route that is travelled the wrong way. */
-      kind: "straightLine" | "alongLine" | "offRoute";
+      /** `alongLine` points along a line that has no turns. */
+      kind: "straightLine" | "alongLine" | "wrongWay" | "offRoute";
       bearingDeg: number;
       arrowDeg: number | null;
       distanceM: number;

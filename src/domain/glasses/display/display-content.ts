@@ -90,6 +90,7 @@ function getDirectionsContent(
         messageVariants: getTurnMessageVariants(directions, labels),
       };
     case "offRoute":
+    case "wrongWay":
     case "alongLine":
     case "straightLine": {
       const { kind, arrowDeg, bearingDeg, distanceM } = directions;

@@ -100,6 +100,10 @@ describe("the directions display", () => {
     expect(getText({ directions: OFF_ROUTE })).toContain("60 m OFF ROUTE");
   });
 
+  it("says so when the wearer goes the wrong way", () => {
+    expect(getText({ directions: { ...OFF_ROUTE, kind: "wrongWay" } })).toContain("WRONG WAY");
+  });
+
   it("points back to the route when off route", () => {
     expect(getArrowDeg({ directions: OFF_ROUTE })).toBe(-90);
   });

@@ -26,7 +26,7 @@ const directions: fc.Arbitrary<Directions | null> = fc.oneof(
     exitNumber: fc.option(fc.nat(12)),
   }),
   fc.record({
-    kind: fc.constantFrom("offRoute", "straightLine", "alongLine"),
+    kind: fc.constantFrom("offRoute", "wrongWay", "straightLine", "alongLine"),
     bearingDeg: fc.nat(359),
     arrowDeg: fc.option(arrowDeg, { freq: 2 }),
     distanceM: stepDistanceM,
