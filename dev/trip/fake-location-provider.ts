@@ -57,7 +57,7 @@ export function createFakeLocationProvider(device: Pick<Device, "isAppActive">):
       const isAllowed = provider.promptAnswers.background === "allow";
       provider.setAccess({ permission: isAllowed ? "background" : "foreground", canRequestBackground: false });
     },
-    getWaitingFixes: () => [...waitingFixes],
+    takeWaitingFixes: async () => waitingFixes.splice(0),
     setFixHandler(handler) {
       handleFix = handler;
       for (const fix of waitingFixes.splice(0)) void handler(fix);

@@ -12,10 +12,10 @@ export interface LocationProvider {
   requestForegroundPermission: () => Promise<void>;
   /** On Android it also asks for permission to show the notification. */
   requestBackgroundPermission: () => Promise<void>;
-  /** The fixes that have arrived before `setFixHandler`, in order of arrival. */
-  getWaitingFixes: () => Fix[];
+  /** Removes the fixes that await a handler, oldest first. The process stays alive for them until `setFixHandler`. */
+  takeWaitingFixes: () => Promise<Fix[]>;
   /**
-   * Receives unvalidated fixes from both sources, including those that arrived before this call.
+   * Receives unvalidated fixes from both sources, beginning with those that are still waiting.
    * The system keeps a background process alive until the handler's promise settles.
    */
   setFixHandler: (handleFix: (fix: Fix) => Promise<void>) => void;

@@ -1,17 +1,15 @@
 import { Location, LocationProfile, LocationUpdatesHandle, type PositionWatchHandle } from "expo-location/next";
 import { defineTask } from "expo-task-manager";
 import { AppState, Platform } from "react-native";
-import type { Fix } from "@/domain/location/fix";
 import type { LocationProvider } from "@/ports/location-provider";
 import { logError } from "@/utils/log-error";
 import { convertPosition, type ReportedPosition } from "./convert-position";
+import { createFixQueue } from "./fix-queue";
 import { createLocationPermissions } from "./location-permissions";
 
 /** The system stores this name with the registration, so it must stay the same across releases. */
 const TASK_NAME = "taival-location";
 const WATCH_INTERVAL_SEC = 1;
-
-type FixHandler = (fix: Fix) => Promise<void>;
 
 /** Call it at module scope: expo-task-manager unregisters a task whose event arrives before its definition. */
 export function createLocationProvider(): LocationProvider {
@@ -19,18 +17,12 @@ export function createLocationProvider(): LocationProvider {
   // On Android, a task with the fitness profile gets one fix per 10 s and 25 m, up to two minutes late.
   const taskProfile = isAndroid ? LocationProfile.AUTOMOTIVE_NAVIGATION : LocationProfile.FITNESS;
   const task = new LocationUpdatesHandle(TASK_NAME).withProfile(taskProfile);
+  const { deliverFix, takeWaitingFixes, setFixHandler } = createFixQueue();
   let watcher: PositionWatchHandle | null = null;
-  const waitingFixes = new Set<Fix>();
-  let setFixHandler = (_handler: FixHandler) => {};
-  const fixHandler = new Promise<FixHandler>((resolve) => (setFixHandler = resolve));
 
   async function deliverPosition(position: ReportedPosition): Promise<void> {
     const fix = convertPosition(position);
-    if (!fix) return;
-    waitingFixes.add(fix);
-    const handleFix = await fixHandler;
-    waitingFixes.delete(fix);
-    await handleFix(fix);
+    if (fix) await deliverFix(fix);
   }
 
   // `defineLocationTask` would not wait for the write, and the system may end the process when the task returns.
@@ -41,7 +33,7 @@ export function createLocationProvider(): LocationProvider {
 
   return {
     ...createLocationPermissions(),
-    getWaitingFixes: () => [...waitingFixes],
+    takeWaitingFixes,
     setFixHandler,
     startWatching(onError) {
       watcher = Location.watchPosition({

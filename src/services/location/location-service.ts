@@ -43,8 +43,6 @@ export async function createLocationService(
   const { store, clock, scheduler } = context;
   const fixes = createEventEmitter<Fix>();
   const publisher = await createFixPublisher(context);
-  /** The provider delivers these again, and keeps the process alive until then. */
-  const takenFixes = new Set<Fix>();
   let pipeline = INITIAL_FIX_PIPELINE;
   let hasFixSincePoll = false;
 
@@ -82,8 +80,7 @@ export async function createLocationService(
   async function takeBacklog(): Promise<AcceptedFix[]> {
     const backlog: AcceptedFix[] = [];
     const yieldIfDue = createYielder(clock);
-    for (const rawFix of locationProvider.getWaitingFixes()) {
-      takenFixes.add(rawFix);
+    for (const rawFix of await locationProvider.takeWaitingFixes()) {
       const result = filterFix(rawFix);
       if (result.type === "accepted") backlog.push(result.accepted);
       await yieldIfDue();
@@ -94,7 +91,6 @@ export async function createLocationService(
   }
 
   async function handleFix(rawFix: Fix, recordFix: RecordFix): Promise<void> {
-    if (takenFixes.delete(rawFix)) return;
     const result = filterFix(rawFix);
     let pendingWrite: Promise<unknown> | undefined;
     if (result.type === "weak") publisher.publishWeakFix(result.hAccM);

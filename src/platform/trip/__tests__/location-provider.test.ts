@@ -6,6 +6,7 @@ import { createLocationProvider } from "../location-provider";
 const mockTask = { withProfile: jest.fn(), start: jest.fn(), stop: jest.fn(), hasStarted: jest.fn() };
 const mockWatcher = { withInterval: jest.fn(), restart: jest.fn(), dispose: jest.fn() };
 
+jest.mock("@/platform/system/system-module", () => ({ systemModule: { roundTripAsync: jest.fn() } }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-location/next", () => ({
   LocationProfile: { AUTOMOTIVE_NAVIGATION: "automotiveNavigation", FITNESS: "fitness" },
@@ -65,15 +66,12 @@ describe("the task", () => {
     expect(events).toEqual(["stored 1000", "returned"]);
   });
 
-  it("lists an early fix as waiting until there is a handler", async () => {
-    const provider = createProvider("ios");
-    const taskRun = runTask({ data: POSITION });
-    expect(provider.getWaitingFixes()).toMatchObject([{ ts: 1000 }]);
+  it("lists an early fix as waiting", async () => {
+    const provider = createProvider("android");
 
-    provider.setFixHandler(jest.fn());
-    await taskRun;
+    void runTask({ data: POSITION });
 
-    expect(provider.getWaitingFixes()).toEqual([]);
+    expect(await provider.takeWaitingFixes()).toMatchObject([{ ts: 1000 }]);
   });
 
   it("delivers nothing for an error event", async () => {
