@@ -13,6 +13,7 @@ export function createFakeWatchLink(): FakeWatchLink {
   let handlers: WatchLinkHandlers | null = null;
 
   const link: FakeWatchLink = {
+    system: "watchOs",
     state: "notPaired",
     async startListening(newHandlers) {
       handlers = newHandlers;

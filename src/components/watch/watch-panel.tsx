@@ -1,7 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 import { isTabletAtom } from "@/atoms/device-atoms";
 import { watchStateAtom } from "@/atoms/watch-atoms";
 import { Panel } from "@/components/common/panel";
@@ -18,11 +17,6 @@ const APPEARANCES = {
   unsupported: { icon: "watch", statusColor: "secondaryText" },
 } as const;
 
-function getHintKey(state: keyof typeof APPEARANCES) {
-  if (state !== "notPaired" && state !== "appNotInstalled") return `watch.hints.${state}` as const;
-  return `watch.hints.${state}.${Platform.OS === "ios" ? "ios" : "android"}` as const;
-}
-
 /** The watch section of the Devices screen. */
 export function WatchPanel() {
   const { t } = useTranslation();
@@ -30,6 +24,7 @@ export function WatchPanel() {
   const isVisible = useIsScreenVisible();
   const watchState = useAtomValue(watchStateAtom);
   const state = useAtomValue(isTabletAtom) ? "unsupported" : watchState;
+  const isSetupState = state === "notPaired" || state === "appNotInstalled";
 
   useEffect(() => {
     if (isVisible) watch.refreshState();
@@ -38,7 +33,9 @@ export function WatchPanel() {
   return (
     <Panel testID="watch-panel">
       <DeviceHeader name={t("watch.name")} status={t(`watch.states.${state}`)} {...APPEARANCES[state]} />
-      <Text color="secondaryText">{t(getHintKey(state))}</Text>
+      <Text color="secondaryText">
+        {t(isSetupState ? `watch.hints.${state}.${watch.system}` : `watch.hints.${state}`)}
+      </Text>
     </Panel>
   );
 }

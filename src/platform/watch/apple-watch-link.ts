@@ -5,6 +5,7 @@ import { logError } from "@/utils/log-error";
 /** Loading the library activates `WCSession`, so `loadLibrary` is not called until the link is used. */
 export function createAppleWatchLink(loadLibrary: () => Promise<typeof WatchConnectivity>): WatchLink {
   return {
+    system: "watchOs",
     async startListening({ answerRequest, onStatusChange }) {
       const { watchEvents } = await loadLibrary();
       // This comes first, because the library flushes its buffered events when any listener is added.

@@ -16,6 +16,7 @@ const getModule = () => requireNativeModule<TaivalWearLinkModule>("TaivalWearLin
 
 export function createWearOsLink(): WatchLink {
   return {
+    system: "wearOs",
     async startListening({ answerRequest, onStatusChange }) {
       const wearModule = getModule();
       wearModule.addListener("onRequest", ({ nodeId, json }) => {

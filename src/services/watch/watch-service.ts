@@ -16,7 +16,7 @@ const LOCATION_HOLD_MS = 30_000;
 /** iOS reports no watch until its session has activated, and the library has no event for that. */
 const ACTIVATION_DELAY_MS = 2000;
 
-export interface WatchService {
+export interface WatchService extends Pick<WatchLink, "system"> {
   /** Reads the link's state again. Neither platform announces every change. */
   refreshState: () => void;
 }
@@ -26,7 +26,8 @@ export function createWatchService(
   { watchLink, location, trip }: { watchLink: WatchLink; location: LocationService; trip: TripService },
 ): WatchService {
   const { store, scheduler } = context;
-  if (store.get(isTabletAtom)) return { refreshState() {} };
+  const { system } = watchLink;
+  if (store.get(isTabletAtom)) return { system, refreshState() {} };
 
   const responder = createWatchResponder(context, { location, trip });
   let releaseUpdates: Unsubscribe | null = null;
@@ -68,5 +69,5 @@ export function createWatchService(
   scheduler.scheduleTask(ACTIVATION_DELAY_MS, refreshState);
   store.sub(isAppActiveAtom, refreshState);
 
-  return { refreshState };
+  return { system, refreshState };
 }

@@ -45,7 +45,7 @@ it("launches without a watch when the link fails to start", async () => {
 });
 
 it("never calls the link on a tablet", async () => {
-  const watchLink = { startListening: jest.fn(), getStatus: jest.fn() };
+  const watchLink = { system: "watchOs" as const, startListening: jest.fn(), getStatus: jest.fn() };
   const app = await launchApp({
     configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES.tablet),
     createAdapters: () => ({ watchLink }),
