@@ -1,6 +1,7 @@
 import { atom } from "jotai";
 import type { Fix } from "@/domain/location/fix";
-import type { LocationAccess } from "@/domain/location/location-access";
+import { findLocationBlocker, type LocationAccess } from "@/domain/location/location-access";
+import { formatterAtom } from "./settings-atoms";
 
 /** The newest accepted fix, with speed and course derived where the receiver gave none. Null after 10 s without one. */
 export const liveFixAtom = atom<Fix | null>(null);
@@ -18,4 +19,17 @@ export const locationAccessAtom = atom<LocationAccess>({
   isPrecise: true,
   areServicesEnabled: true,
   canRequestBackground: true,
+});
+
+export const locationBlockerAtom = atom((get) => findLocationBlocker(get(locationAccessAtom)));
+export const gpsStateAtom = atom((get) => get(gpsStatusAtom).state);
+
+export const accuracyTextAtom = atom((get) => {
+  const status = get(gpsStatusAtom);
+  return get(formatterAtom).formatAltitude(status.state === "waiting" ? null : status.hAccM).text;
+});
+
+export const roundedCourseDegAtom = atom((get) => {
+  const courseDeg = get(liveFixAtom)?.courseDeg ?? null;
+  return courseDeg === null ? null : Math.round(courseDeg);
 });

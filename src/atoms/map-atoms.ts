@@ -6,7 +6,6 @@ import type { DetailSource } from "@/domain/map/detail-sources";
 import { INITIAL_FOLLOW_STATE, reduceFollowState } from "@/domain/map/follow";
 import type { MapAssets } from "@/domain/map/map-assets";
 import type { Trace } from "@/domain/traces/trace";
-import { tripAtom } from "./trip-atoms";
 
 export const mapAssetsAtom = atom<MapAssets | "pending" | "failed">("pending");
 
@@ -15,8 +14,6 @@ export const followStateAtom = atomWithReducer(INITIAL_FOLLOW_STATE, reduceFollo
 
 /** Up to date only while a map is visible. */
 export const activeTraceLineAtom = atom(EMPTY_ACTIVE_TRACE_LINE);
-
-export const isLoggingAtom = atom((get) => get(tripAtom).state === "running" && get(tripAtom).activeTraceId !== null);
 
 /** The stored trace that the Map tab draws, in every follow mode. */
 export const shownTraceAtom = atom<{ trace: Trace; segments: Coordinates[][] } | null>(null);

@@ -1,7 +1,6 @@
 import { atom } from "jotai";
 import type { ImportErrorCode } from "@/domain/gpx/import-error";
 import type { Trace } from "@/domain/traces/trace";
-import { tripAtom } from "./trip-atoms";
 
 export interface TransferProgress {
   type: "progress";
@@ -36,5 +35,3 @@ export interface ExportFailure {
 
 /** What `TransferDialog` shows. */
 export const transferAtom = atom<TransferProgress | ImportResult | ExportFailure | null>(null);
-
-export const isTripRunningAtom = atom((get) => get(tripAtom).state === "running");

@@ -1,7 +1,8 @@
 import { useEffect } from "react";
 import { lastKnownFixAtom, liveFixAtom } from "@/atoms/location-atoms";
-import { activeTraceLineAtom, isLoggingAtom } from "@/atoms/map-atoms";
+import { activeTraceLineAtom } from "@/atoms/map-atoms";
 import { markedDestinationAtom, routeLineAtom } from "@/atoms/navigation-atoms";
+import { isLoggingAtom } from "@/atoms/trip-atoms";
 import { extendTail } from "@/domain/map/active-trace-line";
 import { createLineFeatures, createPointFeatures, createPositionFeatures } from "@/domain/map/overlay-features";
 import type { OverlayFeatures } from "@/domain/map/style/overlay-layers";

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { locationBlockerAtom } from "@/atoms/dashboard-atoms";
+import { locationBlockerAtom } from "@/atoms/location-atoms";
 import { logError } from "@/utils/log-error";
 import { useRuntime } from "./use-runtime";
 

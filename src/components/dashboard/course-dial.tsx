@@ -2,7 +2,7 @@ import { range } from "d3-array";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Text as SvgText } from "react-native-svg";
-import { roundedCourseDegAtom } from "@/atoms/dashboard-atoms";
+import { roundedCourseDegAtom } from "@/atoms/location-atoms";
 import { measurementAtoms } from "@/atoms/measurement-atoms";
 import { Text } from "@/components/common/text";
 import { FONTS } from "@/constants/typography";

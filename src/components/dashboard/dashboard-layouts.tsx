@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { locationBlockerAtom } from "@/atoms/dashboard-atoms";
+import { locationBlockerAtom } from "@/atoms/location-atoms";
 import { Screen } from "@/components/common/screen";
 import { ScrollingColumn } from "@/components/common/scrolling-column";
 import { LiveMap } from "@/components/map/live-map";

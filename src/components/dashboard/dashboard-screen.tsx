@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { isTripActiveAtom, locationBlockerAtom } from "@/atoms/dashboard-atoms";
+import { locationBlockerAtom } from "@/atoms/location-atoms";
+import { isTripActiveAtom } from "@/atoms/trip-atoms";
 import { useLocationUpdates } from "@/hooks/use-location-updates";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ColumnLayout, LandscapePhoneLayout, PortraitTabletLayout } from "./dashboard-layouts";

@@ -3,7 +3,7 @@ import { scaleLinear } from "d3-scale";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
-import { altitudeProfileAtom } from "@/atoms/dashboard-atoms";
+import { altitudeProfileAtom } from "@/atoms/trip-atoms";
 import { Panel } from "@/components/common/panel";
 import { ProfileArea, ProfileMarker } from "@/components/common/profile-area";
 import { Text } from "@/components/common/text";

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { accuracyTextAtom, gpsStateAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
+import { accuracyTextAtom, gpsStateAtom } from "@/atoms/location-atoms";
 import { measurementAtoms } from "@/atoms/measurement-atoms";
+import { tripStatusAtom } from "@/atoms/trip-atoms";
 import { Text } from "@/components/common/text";
 import { useLiveValue } from "@/hooks/use-live-value";
 

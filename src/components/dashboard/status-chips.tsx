@@ -1,9 +1,10 @@
 import { atom, useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { accuracyTextAtom, gpsStateAtom, locationBlockerAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
 import { isTabletAtom } from "@/atoms/device-atoms";
 import { glassesStateAtom } from "@/atoms/glasses-atoms";
+import { accuracyTextAtom, gpsStateAtom, locationBlockerAtom } from "@/atoms/location-atoms";
+import { tripStatusAtom } from "@/atoms/trip-atoms";
 import { watchStateAtom } from "@/atoms/watch-atoms";
 import { Sheet } from "@/components/common/sheet";
 import { LoggingSettings } from "@/components/settings/logging-settings";

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { isTripActiveAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
 import { locationAccessAtom } from "@/atoms/location-atoms";
-import { hasWriteFailedAtom, tripInterruptionAtom } from "@/atoms/trip-atoms";
+import { hasWriteFailedAtom, isTripActiveAtom, tripInterruptionAtom, tripStatusAtom } from "@/atoms/trip-atoms";
 import { Banner } from "@/components/common/banner";
 import { NO_BREAK_SPACE } from "@/constants/typography";
 import { useFormatter } from "@/hooks/use-formatter";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { hasActiveTraceAtom, hasTripTotalsAtom, isTripActiveAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
 import { locationAccessAtom } from "@/atoms/location-atoms";
+import { hasActiveTraceAtom, hasTripTotalsAtom, isTripActiveAtom, tripStatusAtom } from "@/atoms/trip-atoms";
 import { Button, type ButtonProps } from "@/components/common/button";
 import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { SPACING } from "@/constants/layout";

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { tripStatusAtom } from "@/atoms/dashboard-atoms";
 import { measurementAtoms } from "@/atoms/measurement-atoms";
-import { hasWriteFailedAtom } from "@/atoms/trip-atoms";
+import { hasWriteFailedAtom, tripStatusAtom } from "@/atoms/trip-atoms";
 import { Icon } from "@/components/common/icon";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";

@@ -2,13 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  type ExportFailure,
-  type ImportResult,
-  transferAtom,
-  type TransferProgress,
-  isTripRunningAtom,
-} from "@/atoms/transfer-atoms";
+import { type ExportFailure, type ImportResult, transferAtom, type TransferProgress } from "@/atoms/transfer-atoms";
+import { isTripRunningAtom } from "@/atoms/trip-atoms";
 import type { ButtonProps } from "@/components/common/button";
 import { Dialog } from "@/components/common/dialog";
 import { ProgressStatus } from "@/components/common/progress-status";

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { hasActiveTraceAtom } from "@/atoms/dashboard-atoms";
 import { liveFixAtom } from "@/atoms/location-atoms";
+import { hasActiveTraceAtom } from "@/atoms/trip-atoms";
 import type { FollowMode } from "@/domain/map/follow";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useLocationBlocker } from "@/hooks/use-location-blocker";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { hasActiveTraceAtom } from "@/atoms/dashboard-atoms";
+import { hasActiveTraceAtom } from "@/atoms/trip-atoms";
 import { Button } from "@/components/common/button";
 import { ListPanel } from "@/components/common/list-panel";
 import { ListRow } from "@/components/common/list-row";

@@ -1,8 +1,7 @@
 import uuid from "react-native-uuid";
-import { hasTripTotalsAtom, isTripActiveAtom, tripStatusAtom } from "@/atoms/dashboard-atoms";
 import { liveFixAtom } from "@/atoms/location-atoms";
 import { measurementAtoms } from "@/atoms/measurement-atoms";
-import { tripAtom } from "@/atoms/trip-atoms";
+import { hasTripTotalsAtom, isTripActiveAtom, tripAtom, tripStatusAtom } from "@/atoms/trip-atoms";
 import {
   isCommandCurrent,
   MAX_COMMAND_AGE_MS,
