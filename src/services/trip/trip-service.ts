@@ -74,8 +74,8 @@ export async function createTripService(
 
   /** A pause keeps the request, because updates could not start again when a watch resumes from the background. */
   function updateLocationRequest(): void {
-    const { state } = store.get(tripAtom);
-    if (state === "running") releaseUpdates ??= location.requestUpdates("background");
+    const { state, isAutoPaused } = store.get(tripAtom);
+    if (state === "running" || isAutoPaused) releaseUpdates ??= location.requestUpdates("background");
     if (state === "idle") {
       releaseUpdates?.();
       releaseUpdates = null;

@@ -7,15 +7,18 @@ import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { generateFixes, ORIGIN, START_TIME_MS } from "@dev/trip/synthetic-fixes";
 import { getTrip, readPoints, readTraces, startWalk } from "./trip-fixtures";
 
-/** The process dies. After `gapMs` the system collects `fixCount` fixes at 1 m/s. The app is opened `ageMs` later. */
-function relaunchWithBacklog(app: SimulatedApp, gapMs: number, fixCount = 601, ageMs = 0): Promise<SimulatedApp> {
+/** The process dies. After `gapMs` the system collects `fixCount` fixes at 1 Hz. The app is opened `ageMs` later. */
+function relaunchWithBacklog(
+  app: SimulatedApp,
+  { gapMs = 60_000, fixCount = 601, ageMs = 0, speedMps = 1 },
+): Promise<SimulatedApp> {
   const snapshot = app.takeSnapshot();
   const firstFixTs = snapshot.timeMs + gapMs;
-  const fixes = generateFixes([{ durationSec: fixCount - 1, speedMps: 1 }]);
+  const fixes = generateFixes([{ durationSec: fixCount - 1, speedMps }]);
   return launchApp({
     snapshot: { ...snapshot, timeMs: firstFixTs + (fixCount - 1) * 1000 + ageMs },
     configure({ adapters: { locationProvider }, walker }) {
-      walker.position = offsetCoordinates(ORIGIN, fixCount - 1 + ageMs / 1000, 0);
+      walker.position = offsetCoordinates(ORIGIN, speedMps * (fixCount - 1 + ageMs / 1000), 0);
       locationProvider.notification = { title: "From the previous process", body: "" };
       for (const fix of fixes) void locationProvider.emitFix({ ...fix, ts: fix.ts - START_TIME_MS + firstFixTs });
     },
@@ -24,20 +27,20 @@ function relaunchWithBacklog(app: SimulatedApp, gapMs: number, fixCount = 601, a
 
 describe.each([60_000, HOUR_MS])("a backlog that begins %d ms after process death", (gapMs) => {
   it("adds its distance and time to a trip that keeps running", async () => {
-    const app = await relaunchWithBacklog(await startWalk(), gapMs);
+    const app = await relaunchWithBacklog(await startWalk(), { gapMs });
 
     expect(getTrip(app)).toMatchObject({ state: "running", distanceM: expect.closeTo(700), movingMs: 672_000 });
   });
 
   it("is stored once, as a segment of the same trace", async () => {
-    const app = await relaunchWithBacklog(await startWalk(), gapMs);
+    const app = await relaunchWithBacklog(await startWalk(), { gapMs });
 
     expect(await readTraces(app)).toMatchObject([{ pointCount: 16 + 121 }]);
     expect((await readPoints(app)).map((point) => point.segment)).toEqual(range(137).map((seq) => (seq < 16 ? 0 : 1)));
   });
 
   it("is not part of the reported gap", async () => {
-    const { runtime } = await relaunchWithBacklog(await startWalk(), gapMs);
+    const { runtime } = await relaunchWithBacklog(await startWalk(), { gapMs });
 
     expect(runtime.store.get(tripInterruptionAtom)).toEqual({ cause: "processDeath", gapMs });
   });
@@ -47,19 +50,19 @@ it.each([
   [29, "paused"],
   [30, "running"],
 ])("with %d waiting fixes after a long gap, the trip is %s", async (fixCount, expectedState) => {
-  const app = await relaunchWithBacklog(await startWalk(), HOUR_MS, fixCount);
+  const app = await relaunchWithBacklog(await startWalk(), { gapMs: HOUR_MS, fixCount });
 
   expect(getTrip(app).state).toBe(expectedState);
 });
 
 it("counts the time of a few waiting fixes with their distance", async () => {
-  const app = await relaunchWithBacklog(await startWalk(), 60_000, 21);
+  const app = await relaunchWithBacklog(await startWalk(), { fixCount: 21 });
 
   expect(getTrip(app)).toMatchObject({ distanceM: expect.closeTo(120), movingMs: 92_000 });
 });
 
 it("counts the walk between the last waiting fix and the first live one", async () => {
-  const app = await relaunchWithBacklog(await startWalk(), 60_000, 61, 300_000);
+  const app = await relaunchWithBacklog(await startWalk(), { fixCount: 61, ageMs: 300_000 });
 
   await app.walkStraight(100);
 
@@ -70,20 +73,32 @@ it("counts the walk between the last waiting fix and the first live one", async 
 });
 
 it("pauses the trip at the last waiting fix when that is over 10 minutes old", async () => {
-  const app = await relaunchWithBacklog(await startWalk(), 60_000, 63, 600_001);
+  const app = await relaunchWithBacklog(await startWalk(), { fixCount: 63, ageMs: 600_001 });
 
   expect(getTrip(app)).toMatchObject({ state: "paused", movingMs: (72 + 62) * 1000, pointCount: 16 + 14 });
 });
 
 it("takes the last known position from the newest waiting fix", async () => {
-  const app = await relaunchWithBacklog(await startWalk(), 60_000, 61, 300_000);
+  const app = await relaunchWithBacklog(await startWalk(), { fixCount: 61, ageMs: 300_000 });
 
   expect(app.runtime.store.get(lastKnownFixAtom)).toEqual(getTrip(app).lastFix);
+});
+
+it("auto-resumes in the background after a backlog that ends in an auto-pause", async () => {
+  const previousApp = await startWalk();
+  await previousApp.runtime.settings.updateSettings({ autoPauseKmh: 1 });
+  const app = await relaunchWithBacklog(previousApp, { speedMps: 0 });
+  expect(getTrip(app).isAutoPaused).toBe(true);
+
+  app.adapters.device.setAppActive(false);
+  await app.walkStraight(100);
+
+  expect(getTrip(app)).toMatchObject({ state: "running", distanceM: expect.closeTo(200, 0) });
 });
 
 it("adds nothing to a paused trip", async () => {
   const pausedApp = await startWalk();
   await pausedApp.runtime.trip.runCommand("pause");
 
-  expect(getTrip(await relaunchWithBacklog(pausedApp, HOUR_MS))).toEqual(getTrip(pausedApp));
+  expect(getTrip(await relaunchWithBacklog(pausedApp, { gapMs: HOUR_MS }))).toEqual(getTrip(pausedApp));
 });
