@@ -17,25 +17,25 @@ const WRITE_TIMEOUT_MS = 5000;
 /** Writes a byte stream to the command characteristic, one acknowledged chunk at a time, under flow control. */
 export function createChunkWriter(connection: GattConnection, scheduler: Scheduler) {
   const chunkSize = clamp(connection.mtu - ATT_HEADER_SIZE, MIN_CHUNK_SIZE, MAX_CHUNK_SIZE);
-  /** Not null while paused. */
-  let cancelPauseTimeout: (() => void) | null = null;
+  const pauseTimer = scheduler.createTimer();
+  let isPaused = false;
   let continueWriting: (() => void) | undefined;
 
   function resumeWrites(): void {
-    cancelPauseTimeout?.();
-    cancelPauseTimeout = null;
+    isPaused = false;
+    pauseTimer.cancel();
     continueWriting?.();
   }
 
   function pauseWrites(): void {
-    cancelPauseTimeout?.();
-    cancelPauseTimeout = scheduler.scheduleTask(MAX_PAUSE_MS, resumeWrites);
+    isPaused = true;
+    pauseTimer.restart(MAX_PAUSE_MS, resumeWrites);
   }
 
   /** Calls must not overlap. */
   async function writeBytes(bytes: number[]): Promise<void> {
     for (let offset = 0; offset < bytes.length; offset += chunkSize) {
-      while (cancelPauseTimeout) await new Promise<void>((resolve) => (continueWriting = resolve));
+      while (isPaused) await new Promise<void>((resolve) => (continueWriting = resolve));
       const chunk = Uint8Array.from(bytes.slice(offset, offset + chunkSize));
       await scheduler.runWithTimeout(WRITE_TIMEOUT_MS, () => connection.write(CHARACTERISTICS.commands, chunk));
     }

@@ -5,7 +5,6 @@ import {
   glassesScreenAtom,
 } from "@/atoms/glasses-atoms";
 import type { GlassesLink, OpenGlassesLink } from "@/ports/glasses-link";
-import type { Unsubscribe } from "@/ports/subscription";
 import type { LocationService } from "@/services/location/location-service";
 import type { ServiceContext } from "@/services/service-context";
 
@@ -39,27 +38,17 @@ export function startGlassesSession(
   { store, clock, scheduler }: ServiceContext,
   { deviceId, openLink, location, onConnected, onLoss, onAttemptFailed }: SessionOptions,
 ): GlassesSession {
+  /** Each state has one deadline: the attempt's timeout, the next refresh or the next attempt. */
+  const timer = scheduler.createTimer();
+  const locationRequest = location.createRequest("background");
   let hasEnded = false;
   let link: GlassesLink | null = null;
   let linkController = new AbortController();
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let disconnectedAtMs = clock.getMonotonicMs();
-  let cancelTask: (() => void) | undefined;
-  let cancelLocationRequest: Unsubscribe | null = null;
-
-  /** Each state has one deadline: the attempt's timeout, the next refresh or the next attempt. */
-  function replaceTask(delayMs: number, run: () => void): void {
-    cancelTask?.();
-    cancelTask = scheduler.scheduleTask(delayMs, run);
-  }
-
-  function releaseLocation(): void {
-    cancelLocationRequest?.();
-    cancelLocationRequest = null;
-  }
 
   function refreshDisplay(): void {
-    replaceTask(REFRESH_INTERVAL_MS, refreshDisplay);
+    timer.restart(REFRESH_INTERVAL_MS, refreshDisplay);
     link?.showScreen(store.get(glassesScreenAtom));
   }
 
@@ -67,9 +56,9 @@ export function startGlassesSession(
     const nowMs = clock.getMonotonicMs();
     const isProbablyPoweredOff = nowMs - disconnectedAtMs >= POWER_OFF_DELAY_MS;
     // Location updates keep the process running, and Android cannot restart them from the background.
-    if (isProbablyPoweredOff) releaseLocation();
+    if (isProbablyPoweredOff) locationRequest.release();
     store.set(glassesConnectionAtom, { state: "reconnecting", retryAtMs: nowMs + retryDelayMs, isProbablyPoweredOff });
-    replaceTask(retryDelayMs, () => void attemptConnection());
+    timer.restart(retryDelayMs, () => void attemptConnection());
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
@@ -87,7 +76,7 @@ export function startGlassesSession(
   function handleConnection(openedLink: GlassesLink): void {
     link = openedLink;
     retryDelayMs = FIRST_RETRY_DELAY_MS;
-    cancelLocationRequest ??= location.requestUpdates("background");
+    locationRequest.acquire();
     store.set(glassesConnectionAtom, { state: "connected" });
     refreshDisplay();
     onConnected();
@@ -98,7 +87,7 @@ export function startGlassesSession(
     const { signal } = linkController;
     store.set(glassesConnectionAtom, { state: "connecting" });
     store.set(glassesBatteryPercentAtom, null);
-    replaceTask(CONNECT_TIMEOUT_MS, handleFailure);
+    timer.restart(CONNECT_TIMEOUT_MS, handleFailure);
     try {
       const openedLink = await openLink({
         deviceId,
@@ -130,8 +119,8 @@ export function startGlassesSession(
     setBrightness: (brightness) => link?.setBrightness(brightness),
     endSession() {
       hasEnded = true;
-      cancelTask?.();
-      releaseLocation();
+      timer.cancel();
+      locationRequest.release();
       store.set(glassesConnectionAtom, { state: "disconnected" });
       void closeLink();
     },

@@ -16,8 +16,8 @@ interface FixPublisher {
 /** Writes the fix atoms, clears them when they become stale, and stores the last known fix. */
 export async function createFixPublisher(context: ServiceContext): Promise<FixPublisher> {
   const { store, clock, scheduler, keyValueStore } = context;
-  let cancelStatusTimeout = () => {};
-  let cancelLiveFixTimeout = () => {};
+  const statusTimer = scheduler.createTimer();
+  const liveFixTimer = scheduler.createTimer();
   let lastSaveMs = -Infinity;
 
   function saveLastKnownFix(): void {
@@ -28,8 +28,7 @@ export async function createFixPublisher(context: ServiceContext): Promise<FixPu
   }
 
   function publishStatus(state: "weak" | "good", hAccM: number, timeoutMs: number): void {
-    cancelStatusTimeout();
-    cancelStatusTimeout = scheduler.scheduleTask(timeoutMs, () => store.set(gpsStatusAtom, { state: "waiting" }));
+    statusTimer.restart(timeoutMs, () => store.set(gpsStatusAtom, { state: "waiting" }));
     const status = store.get(gpsStatusAtom);
     if (status.state !== state || status.hAccM !== hAccM) store.set(gpsStatusAtom, { state, hAccM });
   }
@@ -48,8 +47,7 @@ export async function createFixPublisher(context: ServiceContext): Promise<FixPu
 
       const timeoutMs = sample.timeMs + STALE_FIX_MS - nowMs;
       if (timeoutMs <= 0) return;
-      cancelLiveFixTimeout();
-      cancelLiveFixTimeout = scheduler.scheduleTask(timeoutMs, () => store.set(liveFixAtom, null));
+      liveFixTimer.restart(timeoutMs, () => store.set(liveFixAtom, null));
       store.set(liveFixAtom, fix);
       publishStatus("good", fix.hAccM, timeoutMs);
     },

@@ -11,7 +11,7 @@ import { createEventEmitter } from "@/utils/event-emitter";
 import { logError } from "@/utils/log-error";
 import { createFixPublisher } from "./fix-publisher";
 import { readClock } from "./read-clock";
-import { createUpdateRequests, type UpdateScope } from "./update-requests";
+import { createUpdateRequests, type UpdateRequest, type UpdateScope } from "./update-requests";
 
 /** Android's quick settings switch location on and off without any event for the app. */
 const POLL_INTERVAL_MS = 2000;
@@ -20,6 +20,8 @@ type RecordFix = (accepted: AcceptedFix) => Promise<unknown>;
 
 export interface LocationService {
   /** Updates run for as long as any request is held. A `background` request keeps them running with the screen off. */
+  createRequest: (scope: UpdateScope) => UpdateRequest;
+  /** Acquires a new request, and returns the function that releases it. */
   requestUpdates: (scope: UpdateScope) => Unsubscribe;
   /** False when a new request would get no fixes until the user opens the app or changes a setting. */
   canDeliverFixes: () => boolean;
@@ -110,7 +112,12 @@ export async function createLocationService(
   pollProvider();
 
   return {
-    requestUpdates: requests.requestUpdates,
+    createRequest: requests.createRequest,
+    requestUpdates(scope) {
+      const request = requests.createRequest(scope);
+      request.acquire();
+      return request.release;
+    },
     canDeliverFixes: requests.canDeliverFixes,
     subscribeToFixes: fixes.subscribe,
     takeBacklog,

@@ -4,14 +4,19 @@ import { locationAccessAtom } from "@/atoms/location-atoms";
 import { findLocationBlocker } from "@/domain/location/location-access";
 import { i18n } from "@/i18n";
 import type { LocationProvider } from "@/ports/location-provider";
-import type { Unsubscribe } from "@/ports/subscription";
 import type { ServiceContext } from "@/services/service-context";
 import { logError } from "@/utils/log-error";
 
 export type UpdateScope = "foreground" | "background";
 
+/** Both functions are idempotent. */
+export interface UpdateRequest {
+  acquire: () => void;
+  release: () => void;
+}
+
 interface UpdateRequests {
-  requestUpdates: (scope: UpdateScope) => Unsubscribe;
+  createRequest: (scope: UpdateScope) => UpdateRequest;
   hasRequests: () => boolean;
   canDeliverFixes: () => boolean;
   /** Also ends background updates that an earlier process left running. */
@@ -88,12 +93,17 @@ export function createUpdateRequests({ store }: ServiceContext, provider: Locati
     canDeliverFixes: () =>
       !findLocationBlocker(store.get(locationAccessAtom)) &&
       (store.get(isAppActiveAtom) || backgroundState === "running"),
-    requestUpdates(scope) {
+    createRequest(scope) {
       const request = { scope };
-      requests.add(request);
-      applyRequests();
-      return () => {
-        if (requests.delete(request)) applyRequests();
+      return {
+        acquire() {
+          if (requests.has(request)) return;
+          requests.add(request);
+          applyRequests();
+        },
+        release() {
+          if (requests.delete(request)) applyRequests();
+        },
       };
     },
   };

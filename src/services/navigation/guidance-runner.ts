@@ -40,12 +40,11 @@ export async function createGuidanceRunner(
     const guidance = store.get(guidanceAtom);
     if (guidance) runGuidance(replacePlan(guidance, plan));
   });
-  let releaseUpdates: (() => void) | null = null;
-  let cancelArrivalTimeout: (() => void) | null = null;
+  const locationRequest = location.createRequest("background");
+  const arrivalTimer = scheduler.createTimer();
 
   function stopTracking(): void {
-    releaseUpdates?.();
-    releaseUpdates = null;
+    locationRequest.release();
     rerouter.cancelReroute();
     storage.clearGuidance();
   }
@@ -56,7 +55,7 @@ export async function createGuidanceRunner(
     prompter.announceGuidance(guidance, fix);
     if (guidance.navState.state === "arrived") {
       stopTracking();
-      cancelArrivalTimeout = scheduler.scheduleTask(ARRIVAL_DISPLAY_MS, endGuidance);
+      arrivalTimer.restart(ARRIVAL_DISPLAY_MS, endGuidance);
     } else {
       rerouter.checkGuidance(guidance, fix);
       storage.saveGuidance(guidance);
@@ -64,10 +63,10 @@ export async function createGuidanceRunner(
   }
 
   function runGuidance(guidance: Guidance): void {
-    cancelArrivalTimeout?.();
+    arrivalTimer.cancel();
     rerouter.cancelReroute();
     prompter.resetPrompts();
-    releaseUpdates ??= location.requestUpdates("background");
+    locationRequest.acquire();
 
     const fix = store.get(liveFixAtom);
     if (fix) return applyFix(guidance, fix);
@@ -76,7 +75,7 @@ export async function createGuidanceRunner(
   }
 
   function endGuidance(): void {
-    cancelArrivalTimeout?.();
+    arrivalTimer.cancel();
     prompter.resetPrompts();
     stopTracking();
     store.set(guidanceAtom, null);

@@ -50,7 +50,6 @@ export function createTileClient({ network, scheduler, clock }: ServiceContext) 
   }
 
   async function sendRequest(url: string, timeoutMs: number, parentSignal: AbortSignal): Promise<HttpResponse> {
-    assertNotAborted(parentSignal);
     try {
       return await scheduler.runWithTimeout(timeoutMs, (signal) => network.sendRequest({ url, signal }), parentSignal);
     } catch (error) {
@@ -91,10 +90,10 @@ export function createTileClient({ network, scheduler, clock }: ServiceContext) 
   ): Promise<(Address & StoredTile)[]> {
     assertNotAborted(signal);
     const batch = new AbortController();
-    const unsubscribe = subscribeToAbort(signal, () => batch.abort());
+    const batchSignal = AbortSignal.any([signal, batch.signal]);
 
     async function fetchTile(address: Address): Promise<(Address & StoredTile) | null> {
-      const data = await fetchBody(getTileUrl(source, address), policy, batch.signal);
+      const data = await fetchBody(getTileUrl(source, address), policy, batchSignal);
       // A captive portal answers every request with status 200 and a login page.
       if (data) await verifyTile(data, source.format, createYielder(clock)).catch(rejectAsUnexpected);
       return data && { ...address, data };
@@ -105,7 +104,6 @@ export function createTileClient({ network, scheduler, clock }: ServiceContext) 
       return tiles.filter((tile) => tile !== null);
     } finally {
       batch.abort();
-      unsubscribe();
     }
   }
 

@@ -38,7 +38,6 @@ export function createValhallaRouter({
     async route(from, to, mode, lang, signal) {
       const { routerUrl, maxHikingDifficulty } = store.get(settingsAtom);
       if (routerUrl === "") throw new RoutingError("notConfigured", "routerUrl is empty");
-      if (signal?.aborted) throw new RoutingError("noConnection", "signal aborted before the request was sent");
 
       const request = createRouteRequest(from, to, mode, maxHikingDifficulty);
       const { status, body } = await requestJson(getEndpointUrl(routerUrl, "route"), request, signal);

@@ -9,7 +9,8 @@ export interface Job<Result = void> {
 /** Runs an import, export or download. The screen stays on meanwhile, because a locked phone suspends the app. */
 export function startJob<Result>(device: Device, work: (signal: AbortSignal) => Promise<Result>): Job<Result> {
   const controller = new AbortController();
-  const completion = work(controller.signal).finally(device.keepScreenAwake());
+  const releaseScreen = device.keepScreenAwake();
+  const completion = work(controller.signal).finally(releaseScreen);
 
   return {
     completion,

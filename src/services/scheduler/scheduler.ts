@@ -1,19 +1,26 @@
 import type { Clock } from "@/ports/clock";
-import { subscribeToAbort } from "@/utils/abort";
+import { assertNotAborted, subscribeToAbort } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 
 export class TimeoutError extends Error {}
 
 type CancelTask = () => void;
 
+/** Holds at most one task. */
+interface Timer {
+  restart: (delayMs: number, run: () => void) => void;
+  cancel: () => void;
+}
+
 /** Replaces `setTimeout`, which does not fire while an Android app is in the background. */
 export interface Scheduler {
   scheduleTask: (delayMs: number, run: () => void) => CancelTask;
+  createTimer: () => Timer;
   /** Clock ticks call this. So should every native event handler, because ticks can be late during deep sleep. */
   runDueTasks: () => void;
   /**
    * Rejects with `TimeoutError` when `work` has not settled within `timeoutMs`. The signal that `work` receives aborts
-   * then, or as soon as `parentSignal` does.
+   * then, or as soon as `parentSignal` does. Rejects without calling `work` when `parentSignal` has already aborted.
    */
   runWithTimeout: <Result>(
     timeoutMs: number,
@@ -31,6 +38,17 @@ export function createScheduler(clock: Clock): Scheduler {
     return () => void tasks.delete(task);
   }
 
+  function createTimer(): Timer {
+    let cancelTask: CancelTask = () => {};
+    return {
+      restart(delayMs, run) {
+        cancelTask();
+        cancelTask = scheduleTask(delayMs, run);
+      },
+      cancel: () => cancelTask(),
+    };
+  }
+
   function runDueTasks(): void {
     const nowMs = clock.getMonotonicMs();
     const dueTasks = [...tasks].filter((task) => task.deadlineMs <= nowMs).sort((a, b) => a.deadlineMs - b.deadlineMs);
@@ -46,11 +64,12 @@ export function createScheduler(clock: Clock): Scheduler {
     }
   }
 
-  function runWithTimeout<Result>(
+  async function runWithTimeout<Result>(
     timeoutMs: number,
     work: (signal: AbortSignal) => Promise<Result>,
     parentSignal?: AbortSignal,
   ): Promise<Result> {
+    assertNotAborted(parentSignal);
     const controller = new AbortController();
     const unsubscribe = subscribeToAbort(parentSignal, () => controller.abort());
 
@@ -64,5 +83,5 @@ export function createScheduler(clock: Clock): Scheduler {
   }
 
   clock.subscribeToTicks(runDueTasks);
-  return { scheduleTask, runDueTasks, runWithTimeout };
+  return { scheduleTask, createTimer, runDueTasks, runWithTimeout };
 }

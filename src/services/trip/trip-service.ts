@@ -57,7 +57,7 @@ export async function createTripService(
   const { store, clock } = context;
   const savedTraces = createEventEmitter<string>();
   const recorder = await createTripRecorder(context, await location.takeBacklog(), reportFinishedTrace);
-  let releaseUpdates: Unsubscribe | null = null;
+  const locationRequest = location.createRequest("background");
 
   function reportFinishedTrace(trace: Trace): void {
     if (isTraceDiscarded(trace)) {
@@ -75,11 +75,8 @@ export async function createTripService(
   /** A pause keeps the request, because updates could not start again when a watch resumes from the background. */
   function updateLocationRequest(): void {
     const { state, isAutoPaused } = store.get(tripAtom);
-    if (state === "running" || isAutoPaused) releaseUpdates ??= location.requestUpdates("background");
-    if (state === "idle") {
-      releaseUpdates?.();
-      releaseUpdates = null;
-    }
+    if (state === "running" || isAutoPaused) locationRequest.acquire();
+    if (state === "idle") locationRequest.release();
   }
 
   function updateSuspension(): void {

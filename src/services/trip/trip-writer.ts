@@ -45,10 +45,10 @@ export function createTripWriter(
   { getSnapshot, onTraceCommitted }: TripWriterOptions,
 ): TripWriter {
   const enqueue = pLimit(1);
+  const retryTimer = scheduler.createTimer();
   /** In order. There are several when a trip ends and another starts while the disk is full. */
   let stagedWrites: TraceWrite[] = [];
   let hasChanges = false;
-  let cancelRetry = () => {};
 
   function stageTrace(trace: Trace, points: readonly TracePoint[]): void {
     const lastWrite = stagedWrites.at(-1);
@@ -67,7 +67,7 @@ export function createTripWriter(
     const writes = stagedWrites;
     stagedWrites = [];
     hasChanges = false;
-    cancelRetry();
+    retryTimer.cancel();
 
     try {
       await database.runTransaction(async (transaction) => {
@@ -76,7 +76,7 @@ export function createTripWriter(
       });
     } catch (error) {
       stagedWrites = [...writes, ...stagedWrites];
-      cancelRetry = scheduler.scheduleTask(RETRY_DELAY_MS, () => void commitChanges());
+      retryTimer.restart(RETRY_DELAY_MS, () => void commitChanges());
       if (!store.get(hasWriteFailedAtom)) logError(error);
       store.set(hasWriteFailedAtom, true);
       return;

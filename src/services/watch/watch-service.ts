@@ -2,7 +2,6 @@ import { isAppActiveAtom, isTabletAtom } from "@/atoms/device-atoms";
 import { watchStateAtom } from "@/atoms/watch-atoms";
 import { decodeRequest, encodeMessage } from "@/domain/watch/watch-protocol";
 import { getWatchState } from "@/domain/watch/watch-state";
-import type { Unsubscribe } from "@/ports/subscription";
 import type { WatchLink } from "@/ports/watch-link";
 import type { LocationService } from "@/services/location/location-service";
 import type { ServiceContext } from "@/services/service-context";
@@ -30,8 +29,8 @@ export function createWatchService(
   if (store.get(isTabletAtom)) return { system, refreshState() {} };
 
   const responder = createWatchResponder(context, { location, trip });
-  let releaseUpdates: Unsubscribe | null = null;
-  let cancelRelease = () => {};
+  const locationRequest = location.createRequest("background");
+  const releaseTimer = scheduler.createTimer();
   let latestReadId = 0;
 
   async function readState(): Promise<void> {
@@ -46,12 +45,8 @@ export function createWatchService(
 
   /** Gives the watch live values when no trip is running. */
   function holdLocationUpdates(): void {
-    releaseUpdates ??= location.requestUpdates("background");
-    cancelRelease();
-    cancelRelease = scheduler.scheduleTask(LOCATION_HOLD_MS, () => {
-      releaseUpdates?.();
-      releaseUpdates = null;
-    });
+    locationRequest.acquire();
+    releaseTimer.restart(LOCATION_HOLD_MS, locationRequest.release);
   }
 
   async function answerRequest(json: string): Promise<string> {

@@ -1,4 +1,5 @@
 import { createScheduler, TimeoutError } from "@/services/scheduler/scheduler";
+import { AbortError } from "@/utils/abort";
 import { createFakeClock } from "@dev/simulation/fake-clock";
 
 function createTestScheduler() {
@@ -75,4 +76,40 @@ it("aborts the work's signal when parentSignal aborts", async () => {
   }
 
   expect(await scheduler.runWithTimeout(10_000, abortParent, parent.signal)).toBe(true);
+});
+
+it("does not start work when parentSignal has already aborted", async () => {
+  const work = jest.fn();
+
+  await expect(createTestScheduler().scheduler.runWithTimeout(10_000, work, AbortSignal.abort())).rejects.toThrow(
+    AbortError,
+  );
+
+  expect(work).not.toHaveBeenCalled();
+});
+
+describe("a timer", () => {
+  it("runs only the task of its last restart", () => {
+    const { scheduler, advanceTime } = createTestScheduler();
+    const timer = scheduler.createTimer();
+    const task = jest.fn();
+
+    timer.restart(1000, () => task("first"));
+    timer.restart(2000, () => task("second"));
+    advanceTime(2000);
+
+    expect(task.mock.calls).toEqual([["second"]]);
+  });
+
+  it("runs no task after cancel", () => {
+    const { scheduler, advanceTime } = createTestScheduler();
+    const timer = scheduler.createTimer();
+    const task = jest.fn();
+    timer.restart(1000, task);
+
+    timer.cancel();
+    advanceTime(1000);
+
+    expect(task).not.toHaveBeenCalled();
+  });
 });
