@@ -1,3 +1,4 @@
+import { isOutOfSequence, type OptionalTime } from "@/domain/trip/time-sequence";
 import { DAY_MS } from "@/domain/units/durations";
 import type { GpxPoint } from "./gpx-content";
 
@@ -5,16 +6,8 @@ import type { GpxPoint } from "./gpx-content";
 const ORDER_TOLERANCE_MS = 60_000;
 const MAX_EDGE_GAP_MS = 30 * DAY_MS;
 
-type Time = number | null | undefined;
-
-/** A clock correction is not an outlier, because the times after it do not return to the earlier sequence. */
-function isOutOfSequence(previousMs: Time, timeMs: Time, nextMs: Time): boolean {
-  if (!previousMs || !timeMs || !nextMs || previousMs > nextMs) return false;
-  return timeMs < previousMs - ORDER_TOLERANCE_MS || timeMs > nextMs + ORDER_TOLERANCE_MS;
-}
-
 /** A track's first or last time has one neighbour, so it is judged against the nearest two. */
-function isEdgeOutlier(edgeMs: Time, nearestMs: Time, secondNearestMs: Time): boolean {
+function isEdgeOutlier(edgeMs: OptionalTime, nearestMs: OptionalTime, secondNearestMs: OptionalTime): boolean {
   if (!edgeMs || !nearestMs || !secondNearestMs) return false;
   return Math.abs(edgeMs - nearestMs) > MAX_EDGE_GAP_MS && Math.abs(nearestMs - secondNearestMs) <= MAX_EDGE_GAP_MS;
 }
@@ -34,7 +27,7 @@ export function createTimeFilter<Point extends GpxPoint>(onPoint: (point: Point)
     addPoint(next) {
       if (previous && current) {
         if (!lastEmitted && isEdgeOutlier(previous.ts, current.ts, next.ts)) previous = { ...previous, ts: null };
-        if (isOutOfSequence(previous.ts, current.ts, next.ts)) current = { ...current, ts: null };
+        if (isOutOfSequence(previous.ts, current.ts, next.ts, ORDER_TOLERANCE_MS)) current = { ...current, ts: null };
         onPoint(previous);
       }
       lastEmitted = previous;

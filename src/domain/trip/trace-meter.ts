@@ -9,6 +9,7 @@ import {
   measureSample,
   type SegmentMeter,
 } from "./segment-meter";
+import { isOutOfSequence } from "./time-sequence";
 import { addTotals, ZERO_TOTALS } from "./totals";
 
 /** The altitude filters work in time, so a step that has no duration is given that of a slow walk. */
@@ -24,12 +25,6 @@ export interface TraceMeter {
   addPoint: (point: UnmeasuredPoint) => void;
   /** Emits the last point. */
   finishTrace: () => TraceTotals;
-}
-
-/** False for a single time that lies outside those of its neighbours. A clock correction moves `nextTs` too. */
-function isTimeInSequence(previousTs: number | null, ts: number, nextTs: number | null): boolean {
-  if (previousTs === null || nextTs === null || nextTs < previousTs) return true;
-  return previousTs <= ts && ts <= nextTs;
 }
 
 /**
@@ -49,7 +44,7 @@ export function createTraceMeter(emitPoint: (point: TracePoint) => void): TraceM
 
   /** Returns the time since the previous point, or 0 when it is unknown. */
   function advanceTime(ts: number | null, nextTs: number | null): number {
-    if (ts === null || !isTimeInSequence(lastTs, ts, nextTs)) return 0;
+    if (ts === null || isOutOfSequence(lastTs, ts, nextTs)) return 0;
     const intervalMs = Math.max(0, ts - (lastTs ?? ts));
     hasTimes = true;
     lastTs = ts;

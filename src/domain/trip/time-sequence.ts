@@ -1,0 +1,15 @@
+export type OptionalTime = number | null | undefined;
+
+/**
+ * True for a single time that lies over `toleranceMs` outside those of its neighbours. A clock correction is not out of
+ * sequence, because it moves `nextMs` too.
+ */
+export function isOutOfSequence(
+  previousMs: OptionalTime,
+  timeMs: OptionalTime,
+  nextMs: OptionalTime,
+  toleranceMs = 0,
+): boolean {
+  if (typeof previousMs !== "number" || typeof timeMs !== "number" || typeof nextMs !== "number") return false;
+  return previousMs <= nextMs && (timeMs < previousMs - toleranceMs || timeMs > nextMs + toleranceMs);
+}
