@@ -6,7 +6,7 @@ import { settingsAtom } from "@/atoms/settings-atoms";
 import { tripAtom, tripInterruptionAtom } from "@/atoms/trip-atoms";
 import type { Trace } from "@/domain/traces/trace";
 import type { TripEvent } from "@/domain/trip/reduce-trip";
-import type { Trip, TripAction } from "@/domain/trip/trip";
+import type { TripAction } from "@/domain/trip/trip";
 import { i18n } from "@/i18n";
 import type { Clock } from "@/ports/clock";
 import type { Unsubscribe } from "@/ports/subscription";
@@ -26,10 +26,10 @@ export type TripCommandResult = "applied" | "ignored" | "needsApp";
 
 export interface TripService {
   /**
-   * Buttons, watch commands and fixes take effect in call order, and `precondition` sees the result of all earlier
-   * ones. Never rejects: a failed write is reported through `hasWriteFailedAtom` and retried.
+   * Buttons, watch commands and fixes take effect in call order, because `action` is applied synchronously.
+   * Never rejects: a failed write is reported through `hasWriteFailedAtom` and retried.
    */
-  runCommand: (action: TripAction, precondition?: (trip: Trip) => boolean) => Promise<TripCommandResult>;
+  runCommand: (action: TripAction) => Promise<TripCommandResult>;
   dismissInterruption: () => void;
   /** Called after a trace has been committed as complete. */
   subscribeToSavedTraces: (listener: (traceId: string) => void) => Unsubscribe;
@@ -102,9 +102,8 @@ export async function createTripService(
 
   return {
     subscribeToSavedTraces: savedTraces.subscribe,
-    async runCommand(action, precondition) {
+    async runCommand(action) {
       const trip = store.get(tripAtom);
-      if (precondition && !precondition(trip)) return "ignored";
       const beginsRecording =
         (action === "start" && trip.state === "idle") || (action === "resume" && trip.state === "paused");
       if (beginsRecording && !location.canDeliverFixes()) return "needsApp";

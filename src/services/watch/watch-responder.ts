@@ -65,12 +65,8 @@ export function createWatchResponder(
   }
 
   async function runCommand(command: WatchCommand): Promise<WatchCommandResult> {
-    let isCurrent = false;
-    const result = await trip.runCommand(command.action, () => {
-      isCurrent = isCommandCurrent(command, tripEpoch, getPhoneTimeMs());
-      return isCurrent;
-    });
-    return isCurrent ? result : "stale";
+    if (!isCommandCurrent(command, tripEpoch, getPhoneTimeMs())) return "stale";
+    return trip.runCommand(command.action);
   }
 
   function runCommandOnce(command: WatchCommand): Promise<WatchCommandResult> {

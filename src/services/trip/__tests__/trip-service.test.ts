@@ -75,12 +75,12 @@ describe("commands", () => {
     expect(await Promise.all([trip.runCommand("start"), trip.runCommand("start")])).toEqual(["applied", "ignored"]);
   });
 
-  it("evaluates a precondition after the earlier commands", async () => {
-    const { trip } = (await startWalk()).runtime;
+  it("applies a command before its write has finished", async () => {
+    const app = await startWalk();
 
-    const results = [trip.runCommand("pause"), trip.runCommand("stop", ({ state }) => state === "running")];
+    void app.runtime.trip.runCommand("pause");
 
-    expect(await Promise.all(results)).toEqual(["applied", "ignored"]);
+    expect(getTrip(app).state).toBe("paused");
   });
 
   it("cannot start without location permission", async () => {
