@@ -1,7 +1,9 @@
 import type { Fix } from "@/domain/location/fix";
 import { type Totals, ZERO_TOTALS } from "./totals";
 
-export type TripAction = "start" | "stop" | "pause" | "resume" | "reset";
+export const TRIP_ACTIONS = ["start", "stop", "pause", "resume", "reset"] as const;
+
+export type TripAction = (typeof TRIP_ACTIONS)[number];
 
 /** `movingMs` advances every second while the trip is running, with or without fixes. */
 export interface Trip extends Totals {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { TRIP_ACTIONS } from "@/domain/trip/trip";
 import { parseJson } from "@/utils/parse-json";
 
 const PROTOCOL_VERSION = 1;
@@ -11,7 +12,7 @@ const envelopeSchema = z.object({ protocolVersion: z.number() });
 const commandSchema = z.object({
   type: z.literal("command"),
   commandId: z.string().min(1).max(64),
-  action: z.enum(["start", "stop", "pause", "resume", "reset"]),
+  action: z.enum(TRIP_ACTIONS),
   tripEpoch: z.string(),
   phoneTimeMs: z.int(),
 });

@@ -1,7 +1,7 @@
 import { toByteArray } from "base64-js";
-import { Linking, Platform } from "react-native";
 import { type BleError, BleErrorCode, BleManager, type Device, ScanMode, State } from "react-native-ble-plx";
 import type { BluetoothState, ScanFailure } from "@/domain/glasses/glasses";
+import { openSystemSettings } from "@/platform/system/system-settings";
 import type { Advertisement, GlassesTransport } from "@/ports/glasses-transport";
 import { logError } from "@/utils/log-error";
 import {
@@ -47,9 +47,7 @@ export function createGlassesTransport(): GlassesTransport {
       return () => subscription.remove();
     },
 
-    // iOS has no public link to its Bluetooth page.
-    openBluetoothSettings: () =>
-      Platform.OS === "android" ? Linking.sendIntent("android.settings.BLUETOOTH_SETTINGS") : Linking.openSettings(),
+    openBluetoothSettings: () => openSystemSettings("android.settings.BLUETOOTH_SETTINGS"),
 
     startScan(onAdvertisement, onFailure) {
       const handleError = (error: BleError) => onFailure(getScanFailure(error));

@@ -5,11 +5,7 @@ import type { Device } from "@/ports/device";
 import { logError } from "@/utils/log-error";
 import { readDeviceProfile } from "./device-profile";
 import { systemModule } from "./system-module";
-
-/** iOS can open only the app's own page. */
-function openSystemSettings(androidAction: string): Promise<void> {
-  return Platform.OS === "android" ? Linking.sendIntent(androidAction) : Linking.openSettings();
-}
+import { openSystemSettings } from "./system-settings";
 
 /** On iOS, "inactive" means visible behind a system prompt or Control Centre. */
 function isVisibleState(state: string | null | undefined): boolean {
