@@ -4,11 +4,13 @@ import { METRES_PER_DEGREE } from "@/domain/geo/local-plane";
 import { type IndexedPlace, listPlaceNames } from "@/domain/places/place";
 import { BASE_DISTANCE_M, MATCH_FACTORS, type PlaceMatch } from "@/domain/places/place-ranking";
 import { isAddressQuery, splitSearchTerms } from "@/domain/places/search-terms";
-import type { SqlReader, SqlWriter } from "@/ports/sql-database";
+import type { SqlReader, SqlValue, SqlWriter } from "@/ports/sql-database";
 
 /** Leaves ten results after the entries of long streets and rivers have been merged. */
 const MAX_MATCH_COUNT = 100;
-const PLACES_PER_STATEMENT = 100;
+const PLACES_PER_STATEMENT = 200;
+/** About 1 cm, at which a coordinate fits in 4 bytes. */
+const UNITS_PER_DEGREE = 1e7;
 
 const COLUMNS = [
   "kind",
@@ -21,7 +23,10 @@ const COLUMNS = [
   "lon",
 ] as const satisfies (keyof IndexedPlace)[];
 
-/** Each region's index is a file of its own, so that neither indexing nor searching delays a trip's recording. */
+/**
+ * Each region's index is a file of its own, so that neither indexing nor searching delays a trip's recording. An index is
+ * never migrated: those of versions 1.0 and 1.1 store `lat` and `lon`, and lack `latUnits` and `lonUnits`.
+ */
 export async function createPlaceIndex(transaction: SqlWriter): Promise<void> {
   await transaction.runScript(`
     DROP TABLE IF EXISTS places;
@@ -34,15 +39,14 @@ export async function createPlaceIndex(transaction: SqlWriter): Promise<void> {
       nameFi TEXT,
       nameLatin TEXT,
       distanceFactor REAL NOT NULL,
-      lat REAL NOT NULL,
-      lon REAL NOT NULL,
-      searchText TEXT NOT NULL
+      latUnits INTEGER NOT NULL,
+      lonUnits INTEGER NOT NULL,
+      searchText TEXT NOT NULL,
+      lat REAL AS (CAST(latUnits AS REAL) / ${UNITS_PER_DEGREE}),
+      lon REAL AS (CAST(lonUnits AS REAL) / ${UNITS_PER_DEGREE})
     );
-    CREATE VIRTUAL TABLE placeTerms USING fts4(content="", nameTerms, addressTerms);
-    CREATE TRIGGER indexPlace AFTER INSERT ON places BEGIN
-      INSERT INTO placeTerms (docid, nameTerms, addressTerms)
-      VALUES (new.id, iif(new.kind = 'address', '', new.searchText), iif(new.kind = 'address', new.searchText, ''));
-    END`);
+    -- matchinfo=fts3 omits each row's word counts, which ranking does not use.
+    CREATE VIRTUAL TABLE placeTerms USING fts4(content="", matchinfo=fts3, nameTerms, addressTerms)`);
 }
 
 /** "|first name|second name|": the bars let a query recognise the start and the end of each name. */
@@ -51,15 +55,38 @@ function createSearchText(place: IndexedPlace): string {
   return `|${names.join("|")}|`;
 }
 
+/** The stored columns of `places` after `id`, in order. */
+function createPlaceRow(place: IndexedPlace): SqlValue[] {
+  return [
+    place.kind,
+    place.name,
+    place.nameEn,
+    place.nameFi,
+    place.nameLatin,
+    place.distanceFactor,
+    Math.round(place.lat * UNITS_PER_DEGREE),
+    Math.round(place.lon * UNITS_PER_DEGREE),
+    createSearchText(place),
+  ];
+}
+
 export async function insertPlaces(transaction: SqlWriter, places: IndexedPlace[]): Promise<void> {
-  const rowPlaceholders = `(${COLUMNS.map(() => "?").join()}, ?)`;
+  // The rows are one JSON parameter, because expo-sqlite converts each parameter on the JS thread.
   for (let index = 0; index < places.length; index += PLACES_PER_STATEMENT) {
-    const batch = places.slice(index, index + PLACES_PER_STATEMENT);
     await transaction.run(
-      `INSERT INTO places (${COLUMNS.join()}, searchText) VALUES ${batch.map(() => rowPlaceholders).join()}`,
-      batch.flatMap((place) => [...COLUMNS.map((column) => place[column]), createSearchText(place)]),
+      `INSERT INTO places
+       SELECT NULL, value->>0, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->>7, value->>8
+       FROM json_each(?)`,
+      [JSON.stringify(places.slice(index, index + PLACES_PER_STATEMENT).map(createPlaceRow))],
     );
   }
+  // One statement, because FTS writes a segment for each.
+  await transaction.run(
+    `INSERT INTO placeTerms (docid, nameTerms, addressTerms)
+     SELECT id, iif(kind = 'address', '', searchText), iif(kind = 'address', searchText, '')
+     FROM places WHERE id > (SELECT max(id) FROM places) - ?`,
+    [places.length],
+  );
 }
 
 /** `terms` comes from `splitSearchTerms`, so it has no query operators. Costs are squared, as SQLite may lack sqrt. */

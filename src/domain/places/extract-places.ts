@@ -36,20 +36,37 @@ const KIND_OVERRIDES = new Map<string, PlaceKind>([
 const CELLS_PER_TILE_SIDE = 16;
 const FEATURES_PER_SLICE = 100;
 
-function readText(properties: Properties, key: string): string | null {
-  const value = properties[key];
-  return value === undefined ? null : truncateName(String(value)) || null;
+/** As a fraction of the tile. */
+interface Anchor {
+  x: number;
+  y: number;
 }
 
-function readName(properties: Properties, kind: PlaceKind): string | null {
-  if (kind !== "address") return readText(properties, "name") ?? readText(properties, "name:latin");
-  const street = readText(properties, "street");
-  const houseNumber = readText(properties, "housenumber");
-  return street && houseNumber && `${street} ${houseNumber}`;
+type TextReader = (value: Properties[string] | undefined) => string | null;
+
+/** Caches its results, because a street's name recurs in each of its ways and addresses. */
+function createTextReader(): TextReader {
+  const texts = new Map<Properties[string], string>();
+  return (value) => {
+    if (value === undefined) return null;
+    let text = texts.get(value);
+    if (text === undefined) {
+      text = truncateName(String(value));
+      texts.set(value, text);
+    }
+    return text || null;
+  };
 }
 
-/** A feature's middle vertex as a fraction of the tile. Vertices in the tile's buffer belong to its neighbour. */
-function findAnchor(feature: VectorTileFeature): { x: number; y: number } | null {
+function readName(properties: Properties, kind: PlaceKind, readText: TextReader): string | null {
+  if (kind !== "address") return readText(properties.name) ?? readText(properties["name:latin"]);
+  const street = readText(properties.street);
+  const houseNumber = street && readText(properties.housenumber);
+  return houseNumber && `${street} ${houseNumber}`;
+}
+
+/** A feature's middle vertex. Vertices in the tile's buffer belong to its neighbour. */
+function findAnchor(feature: VectorTileFeature): Anchor | null {
   const { extent } = feature;
   const vertices = feature
     .loadGeometry()
@@ -59,43 +76,48 @@ function findAnchor(feature: VectorTileFeature): { x: number; y: number } | null
   return vertex ? { x: vertex.x / extent, y: vertex.y / extent } : null;
 }
 
-function readPlace(feature: VectorTileFeature, layerKind: PlaceKind, { zoom, x, y }: TileAddress) {
-  const { properties } = feature;
-  const name = readName(properties, layerKind);
-  const anchor = name && findAnchor(feature);
-  if (!name || !anchor) return null;
-
-  const featureClass = String(properties.subclass ?? properties.class);
-  const kind = KIND_OVERRIDES.get(featureClass) ?? layerKind;
-  const [lon, , , lat] = tileToBBOX([x + anchor.x, y + anchor.y, zoom]);
-  const cell = [anchor.x, anchor.y].map((fraction) => Math.floor(fraction * CELLS_PER_TILE_SIDE));
-  const place: IndexedPlace = {
-    kind,
-    name,
-    nameEn: readText(properties, "name:en") ?? readText(properties, "name_en"),
-    nameFi: readText(properties, "name:fi"),
-    nameLatin: readText(properties, "name:latin"),
-    distanceFactor: getDistanceFactor(kind, featureClass),
-    lat,
-    lon,
-  };
-  return { place, mergeKey: [kind, name, ...(feature.type === POINT_FEATURE_TYPE ? cell : [])].join() };
+/** An anchor on the tile's far edge is in an extra row or column. */
+function getCellIndex({ x, y }: Anchor): number {
+  return Math.floor(y * CELLS_PER_TILE_SIDE) * (CELLS_PER_TILE_SIDE + 1) + Math.floor(x * CELLS_PER_TILE_SIDE);
 }
 
 /** The named features of a tile in the OpenMapTiles schema. */
 export async function extractPlaces(
   tile: VectorTile,
-  address: TileAddress,
+  { zoom, x, y }: TileAddress,
   yieldIfDue: () => Promise<void>,
 ): Promise<IndexedPlace[]> {
   const places = new Map<string, IndexedPlace>();
+  const readText = createTextReader();
+
+  function addPlace(feature: VectorTileFeature, layerKind: PlaceKind): void {
+    const { properties } = feature;
+    const name = readName(properties, layerKind, readText);
+    const anchor = name && findAnchor(feature);
+    if (!name || !anchor) return;
+
+    const featureClass = String(properties.subclass ?? properties.class);
+    const kind = KIND_OVERRIDES.get(featureClass) ?? layerKind;
+    const [lon, , , lat] = tileToBBOX([x + anchor.x, y + anchor.y, zoom]);
+    const cellIndex = feature.type === POINT_FEATURE_TYPE ? getCellIndex(anchor) : null;
+    places.set(`${kind},${cellIndex},${name}`, {
+      kind,
+      name,
+      nameEn: readText(properties["name:en"]) ?? readText(properties.name_en),
+      nameFi: readText(properties["name:fi"]),
+      nameLatin: readText(properties["name:latin"]),
+      distanceFactor: getDistanceFactor(kind, featureClass),
+      lat,
+      lon,
+    });
+  }
+
   for (const [layerName, layerKind] of Object.entries(LAYER_KINDS)) {
     const layer = tile.layers[layerName];
     if (!layer) continue;
     for (let index = 0; index < layer.length; index += 1) {
       if (index % FEATURES_PER_SLICE === 0) await yieldIfDue();
-      const result = readPlace(layer.feature(index), layerKind, address);
-      if (result) places.set(result.mergeKey, result.place);
+      addPlace(layer.feature(index), layerKind);
     }
   }
   return [...places.values()];

@@ -23,5 +23,6 @@ export interface IndexedPlace extends Coordinates {
 
 /** The local name comes first. */
 export function listPlaceNames({ name, nameEn, nameFi, nameLatin }: IndexedPlace): string[] {
+  if (nameEn === null && nameFi === null && nameLatin === null) return [name];
   return [...new Set([name, nameEn, nameFi, nameLatin])].filter((text) => text !== null);
 }

@@ -1,9 +1,13 @@
 import { normalizeSearchText } from "@/domain/text/search-text";
 
+const ASCII_WORDS_PATTERN = /^[a-z\d]+(?: [a-z\d]+)*$/;
+
 /** The words of `text`, in lower case and without diacritics or punctuation. A possessive "s" stays in its word. */
 export function splitSearchTerms(text: string): string[] {
-  const normalizedText = normalizeSearchText(text).replace(/['’](?=s\b)/g, "");
-  return normalizedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const normalizedText = normalizeSearchText(text);
+  // Indexing calls this for each name of a region, and Unicode classes are slow on Hermes.
+  if (ASCII_WORDS_PATTERN.test(normalizedText)) return normalizedText.split(" ");
+  return normalizedText.replace(/['’](?=s\b)/g, "").match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
 /** True when each of `terms` starts a word of `name`. */

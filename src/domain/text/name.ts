@@ -25,5 +25,6 @@ export function parseName(text: string): string {
 
 /** For names that come from a file, where rejecting a long one would help nobody. The result may be empty. */
 export function truncateName(text: string): string {
-  return Array.from(normalizeName(text)).slice(0, MAX_NAME_LENGTH).join("").trimEnd();
+  const name = normalizeName(text);
+  return name.length <= MAX_NAME_LENGTH ? name : Array.from(name).slice(0, MAX_NAME_LENGTH).join("").trimEnd();
 }

@@ -17,7 +17,7 @@ import type { RegionDirectory } from "./region-directory";
 
 /** OpenMapTiles has every name at this zoom. */
 const INDEXED_ZOOM = 14;
-const PLACES_PER_TRANSACTION = 2000;
+const PLACES_PER_TRANSACTION = 10_000;
 const INDEX_BYTES_PER_PLACE = 120;
 
 /** A damaged image only leaves a gap in the map, so its signature is all that needs checking. */
@@ -83,7 +83,8 @@ export async function scanTiles(
       const tile = await verifyTile(data, format, yieldIfDue);
       for (const layerName of Object.keys(tile?.layers ?? {})) layerNames.add(layerName);
       if (tile && address.zoom === indexedZoom) {
-        unsavedPlaces = unsavedPlaces.concat(await extractPlaces(tile, address, yieldIfDue).catch(rejectAsDamaged));
+        const places = await extractPlaces(tile, address, yieldIfDue).catch(rejectAsDamaged);
+        for (const place of places) unsavedPlaces.push(place);
       }
       if (unsavedPlaces.length >= PLACES_PER_TRANSACTION) await savePlaces();
     }
