@@ -10,6 +10,7 @@ import { advanceWalker } from "@dev/simulation/walker";
 import { createLongTrek } from "@dev/traces/long-trek";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
 import { readAllPoints } from "../read-all-points";
+import { getRelativeError } from "../relative-error";
 
 /** A divisor of 30. A phone's own rate, 1, takes several minutes. */
 const FIX_INTERVAL_SEC = Number(process.env.TREK_FIX_INTERVAL_SEC ?? 30);
@@ -56,6 +57,8 @@ async function walkDay(): Promise<void> {
 }
 
 async function recordTrek(): Promise<Trace> {
+  // Each failed attempt to reconnect the glasses is logged.
+  jest.spyOn(console, "warn").mockImplementation();
   const { runtime, adapters, walker, receiver } = app;
   const { path = [] } = createLongTrek(FIX_INTERVAL_SEC);
   Object.assign(walker, { position: path[0], path });
@@ -100,11 +103,11 @@ describe("a five-day trek in the background, with timers frozen and no network",
   });
 
   it("measures the distance within 1 percent", () => {
-    expect(Math.abs(trace.distanceM / (WALKING_SEC * SPEED_MPS) - 1)).toBeLessThan(0.01);
+    expect(getRelativeError(trace.distanceM, WALKING_SEC * SPEED_MPS)).toBeLessThan(0.01);
   });
 
   it("measures the ascent within 3 percent", () => {
-    expect(Math.abs(trace.ascentM / (WALKING_SEC * SPEED_MPS * GRADIENT) - 1)).toBeLessThan(0.03);
+    expect(getRelativeError(trace.ascentM, WALKING_SEC * SPEED_MPS * GRADIENT)).toBeLessThan(0.03);
   });
 
   it("reconnects the glasses within two minutes after every dropout", () => {
@@ -125,7 +128,7 @@ describe("that trek, exported and then imported on another phone", () => {
   });
 
   it.each(["distanceM", "durationMs", "ascentM"] as const)("measures the same %s within 1 percent", (total) => {
-    expect(Math.abs((importedTrace?.[total] ?? NaN) / (trace[total] ?? NaN) - 1)).toBeLessThan(0.01);
+    expect(getRelativeError(importedTrace?.[total] ?? NaN, trace[total])).toBeLessThan(0.01);
   });
 
   it("keeps each point's segment, time and position", async () => {

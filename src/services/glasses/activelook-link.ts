@@ -21,6 +21,7 @@ import { IncompatibleGlassesError, MAX_BRIGHTNESS } from "@/domain/glasses/glass
 import type { GlassesLink, GlassesLinkOptions } from "@/ports/glasses-link";
 import type { GattCharacteristic, GattConnection, GlassesTransport } from "@/ports/glasses-transport";
 import type { Scheduler } from "@/services/scheduler/scheduler";
+import { logError } from "@/utils/log-error";
 import { createChunkWriter } from "./chunk-writer";
 
 async function assertCompatible(connection: GattConnection): Promise<void> {
@@ -31,6 +32,10 @@ async function assertCompatible(connection: GattConnection): Promise<void> {
   if (!isFirmwareSupported(firmwareVersion)) {
     throw new IncompatibleGlassesError("outdatedFirmware", `firmwareVersion ${firmwareVersion} is too old`);
   }
+}
+
+function logMalformedByte(): void {
+  logError(new Error("the responses characteristic sent a byte that starts no valid frame"));
 }
 
 export async function openActiveLookLink(
@@ -84,8 +89,10 @@ export async function openActiveLookLink(
   function sendBytes(bytes: number[]): Promise<void> {
     activeWrite = writer
       .writeBytes(bytes)
-      .catch(() => {
-        if (!signal.aborted) onLoss();
+      .catch((error) => {
+        if (signal.aborted) return;
+        logError(error);
+        onLoss();
       })
       .finally(() => (activeWrite = null));
     return activeWrite;
@@ -105,7 +112,7 @@ export async function openActiveLookLink(
   }
 
   subscribeToCharacteristic(CHARACTERISTICS.control, handleControl);
-  subscribeToCharacteristic(CHARACTERISTICS.responses, createFrameParser(handleResponse));
+  subscribeToCharacteristic(CHARACTERISTICS.responses, createFrameParser(handleResponse, logMalformedByte));
   subscribeToCharacteristic(CHARACTERISTICS.battery, handleBattery);
   handleBattery(await connection.read(CHARACTERISTICS.battery));
   await writer.writeBytes([...encodeDisplayPowerOn(), ...encodeClear(), ...encodeSettingsQuery()]);

@@ -7,6 +7,7 @@ import {
 import type { GlassesLink, OpenGlassesLink } from "@/ports/glasses-link";
 import type { LocationService } from "@/services/location/location-service";
 import type { ServiceContext } from "@/services/service-context";
+import { logError } from "@/utils/log-error";
 
 const REFRESH_INTERVAL_MS = 1000;
 const CONNECT_TIMEOUT_MS = 15_000;
@@ -98,7 +99,9 @@ export function startGlassesSession(
       });
       if (!signal.aborted) handleConnection(openedLink);
     } catch (error) {
-      if (!signal.aborted) handleFailure(error);
+      if (signal.aborted) return;
+      logError(error);
+      handleFailure(error);
     }
   }
 

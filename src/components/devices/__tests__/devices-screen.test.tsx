@@ -108,6 +108,7 @@ describe("with paired glasses", () => {
   });
 
   it("replaces the preview with a countdown after a lost link", async () => {
+    jest.spyOn(console, "warn").mockImplementation();
     const { app, transport } = await openDevices({ isPaired: true });
 
     await act(() => transport.setInRange(false));

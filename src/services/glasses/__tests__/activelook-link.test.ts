@@ -19,6 +19,8 @@ async function expectFaultFreePicture({ picture }: GlassesEmulator, tripDuration
   expect(Buffer.compare(picture.pixels, emulator.picture.pixels)).toBe(0);
 }
 
+beforeEach(() => void jest.spyOn(console, "warn").mockImplementation());
+
 it("sends only commands that the glasses accept", async () => {
   const { app, emulator } = await launchWithTrip();
 
@@ -32,14 +34,14 @@ describe("chunking", () => {
     [23, 20],
     [185, 182],
     [517, 253],
-  ])("fills chunks at an MTU of %d to %d bytes", async (mtu, expectedSize) => {
+  ])("fills chunks at an MTU of %d to %d bytes", async (mtu, expectedChunkSize) => {
     const { app, transport, emulator } = await launchWithGlasses({ mtu });
     const transformChunk = jest.spyOn(emulator, "transformChunk");
 
     transport.dropLink();
     await app.walkStraight(10, 120);
 
-    expect(Math.max(...transformChunk.mock.calls.map(([chunk]) => chunk.length))).toBe(expectedSize);
+    expect(Math.max(...transformChunk.mock.calls.map(([chunk]) => chunk.length))).toBe(expectedChunkSize);
   });
 
   it("draws the same picture when frames span chunks", async () => {
@@ -52,8 +54,8 @@ describe("chunking", () => {
 });
 
 describe("flow control", () => {
-  /** Asserts flow control on the first of a refresh's 20-byte chunks. */
-  async function pauseDuringRefresh() {
+  /** The glasses request a pause on the first of a refresh's 20-byte chunks. */
+  async function launchWithPausedRefresh() {
     const setup = await launchWithGlasses({ mtu: 23 });
     const { app, emulator } = setup;
     jest.spyOn(emulator, "transformChunk").mockImplementationOnce((chunk) => {
@@ -66,17 +68,19 @@ describe("flow control", () => {
     return setup;
   }
 
-  it("waits 1 s for the resume notification before the next chunk", async () => {
-    const { app, emulator } = await pauseDuringRefresh();
+  it.each([
+    [999, 20],
+    [1000, 40],
+  ])("after %d ms without a resume notification, has sent %d bytes", async (elapsedMs, expectedByteCount) => {
+    const { app, emulator } = await launchWithPausedRefresh();
 
-    await app.advanceTime(999);
-    expect(emulator.receivedByteCount).toBe(20);
-    await app.advanceTime(1);
-    expect(emulator.receivedByteCount).toBe(40);
+    await app.advanceTime(elapsedMs);
+
+    expect(emulator.receivedByteCount).toBe(expectedByteCount);
   });
 
   it("completes the interrupted refresh on the resume notification", async () => {
-    const { app, emulator, getText } = await pauseDuringRefresh();
+    const { app, emulator, getText } = await launchWithPausedRefresh();
 
     emulator.setFlowControl(false);
     await app.adapters.clock.yieldToEventLoop();
@@ -99,7 +103,7 @@ describe("flow control", () => {
 describe("error recovery", () => {
   it.each([
     ["a corrupt flush frame", (chunk: Uint8Array) => chunk.with(-1, 0)],
-    ["an erase command that the glasses refuse", (chunk: Uint8Array) => chunk.with(7, 0x99)],
+    ["an erase command that the glasses reject", (chunk: Uint8Array) => chunk.with(7, 0x99)],
   ])("restores the picture after %s", async (_name, corruptChunk) => {
     const { app, emulator } = await launchWithTrip();
     jest.spyOn(emulator, "transformChunk").mockImplementationOnce(corruptChunk);
@@ -110,26 +114,29 @@ describe("error recovery", () => {
     await expectFaultFreePicture(emulator, 4000);
   });
 
-  it("drops a link whose write is not acknowledged in 5 s", async () => {
+  it.each([
+    [4999, "connected"],
+    [5000, "disconnected"],
+  ])("after %d ms without a write acknowledgement, the link is %s", async (elapsedMs, expectedState) => {
     const { app, store, emulator } = await launchWithGlasses();
     emulator.writeDelayMs = Infinity;
     app.runtime.glasses.setBrightness(3);
     await app.advanceTime(1000);
 
-    await app.advanceTime(4999);
-    expect(store.get(glassesStateAtom)).toBe("connected");
-    await app.advanceTime(1);
-    expect(store.get(glassesStateAtom)).toBe("disconnected");
+    await app.advanceTime(elapsedMs);
+
+    expect(store.get(glassesStateAtom)).toBe(expectedState);
   });
 });
 
 describe("a slow link", () => {
-  it("skips screens instead of falling behind", async () => {
+  it("skips refreshes instead of queueing them", async () => {
     const { app, emulator, getText } = await launchWithTrip();
     emulator.writeDelayMs = 3000;
 
     await app.advanceTime(129_000);
 
+    // The duration is 0:02:09, so this is at most 9 s old.
     expect(getText()).toContain("0:02 :0");
   });
 

@@ -15,6 +15,8 @@ async function launchWithoutGlasses() {
   return { app, store: app.runtime.store, glasses: app.runtime.glasses, transport: app.adapters.glassesTransport };
 }
 
+beforeEach(() => void jest.spyOn(console, "warn").mockImplementation());
+
 describe("scanning", () => {
   it("lists each pair of glasses once, and no other device", async () => {
     const { app, store, glasses } = await launchWithoutGlasses();
@@ -59,6 +61,7 @@ describe("scanning", () => {
     const { app, store, glasses, transport } = await launchWithoutGlasses();
     transport.bluetoothState = "denied";
     await glasses.scanForGlasses();
+    expect(store.get(bluetoothProblemAtom)).toBe("denied");
 
     app.adapters.device.setAppActive(false);
     transport.bluetoothState = "on";

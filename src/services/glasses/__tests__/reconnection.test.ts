@@ -18,7 +18,18 @@ async function launchAndLoseLink() {
   return { ...setup, delaysSec };
 }
 
+beforeEach(() => void jest.spyOn(console, "warn").mockImplementation());
 afterEach(() => jest.useRealTimers());
+
+it("logs the error of a failed attempt", async () => {
+  const { app } = await launchAndLoseLink();
+
+  await app.advanceTime(2000);
+
+  expect(console.warn).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.stringContaining("unreachable") }),
+  );
+});
 
 it("backs off from 2 s to 60 s in the background with JS timers frozen", async () => {
   const { app, delaysSec } = await launchAndLoseLink();
