@@ -36,18 +36,30 @@ it("converts live values when units change, and leaves stored points as they are
   expect(await readPoints(app)).toEqual(storedPoints);
 });
 
-it("excludes a 60 s pause from duration and average, and starts a new segment", async () => {
-  const app = await startTripOnDashboard();
-  await act(() => app.walkStraight(100));
+describe("a 60 s pause between two walks", () => {
+  async function recordPausedTrip(): Promise<SimulatedApp> {
+    const app = await startTripOnDashboard();
+    await act(() => app.walkStraight(100));
 
-  await pressTestId("trip-pause");
-  await advanceTime(app, 60_000);
-  await pressTestId("trip-resume");
-  await act(() => app.walkStraight(100));
+    await pressTestId("trip-pause");
+    await advanceTime(app, 60_000);
+    await pressTestId("trip-resume");
+    await act(() => app.walkStraight(100));
+    return app;
+  }
 
-  expect(screen.getByTestId("duration-value")).toHaveTextContent("0:02:24");
-  expect(screen.getByTestId("average-speed-value")).toHaveTextContent("5.0");
-  expect(new Set((await readPoints(app)).map((point) => point.segment))).toEqual(new Set([0, 1]));
+  it("is excluded from duration and average speed", async () => {
+    await recordPausedTrip();
+
+    expect(screen.getByTestId("duration-value")).toHaveTextContent("0:02:24");
+    expect(screen.getByTestId("average-speed-value")).toHaveTextContent("5.0");
+  });
+
+  it("starts a new segment", async () => {
+    const app = await recordPausedTrip();
+
+    expect(new Set((await readPoints(app)).map((point) => point.segment))).toEqual(new Set([0, 1]));
+  });
 });
 
 it("discards a trace of one fix, with a notice", async () => {

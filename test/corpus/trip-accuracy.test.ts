@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import { median } from "d3-array";
 import { z } from "zod";
+import { getRelativeError } from "../relative-error";
 import { getCorpusPath } from "./corpus-path";
 
 const truthSchema = z.object({ kind: z.string(), distanceM: z.number().nullable(), ascentM: z.number().nullable() });
@@ -24,10 +25,6 @@ let results: z.infer<typeof resultSchema>[];
 
 function getResult(fileName: string) {
   return resultSchema.parse(results.find((result) => path.basename(result.file) === fileName));
-}
-
-function getRelativeError(actual: number, expected: number | null): number {
-  return Math.abs(actual / (expected ?? NaN) - 1);
 }
 
 beforeAll(() => {

@@ -17,7 +17,7 @@ function createRecordingMapView(urls: string[]): MapRenderer["MapView"] {
   };
 }
 
-async function watchMap(app: SimulatedApp): Promise<void> {
+async function advanceTimeOnMap(app: SimulatedApp): Promise<void> {
   await screen.findByTestId("map-view");
   await advanceTime(app, 60_000);
 }
@@ -48,15 +48,15 @@ it("makes no network request during a whole trip inside an installed region, tho
 
   await pressTestId("trip-start");
   await openTab("Map");
-  await watchMap(app);
+  await advanceTimeOnMap(app);
   await walkToPlace(app, "Ateneum");
   await openTab("Map");
-  await watchMap(app);
+  await advanceTimeOnMap(app);
   await openTab("Dashboard");
   await pressTestId("trip-stop");
   await openTab("Traces");
   await user.press(await screen.findByTestId(/^trace-row/));
-  await watchMap(app);
+  await advanceTimeOnMap(app);
 
   expect([...network.requests, ...geocoder.queries, ...mapUrls]).toEqual([]);
 });

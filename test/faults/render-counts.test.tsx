@@ -21,11 +21,11 @@ async function renderProfiledApp(): Promise<void> {
     </Profiler>,
   );
   await screen.findByTestId("tab-Dashboard", { includeHiddenElements: true });
-  await passSeconds(TRANSITION_SEC);
+  await advanceSeconds(TRANSITION_SEC);
 }
 
 /** Each second has its own `act`, because React merges the updates within one. */
-async function passSeconds(durationSec: number): Promise<void> {
+async function advanceSeconds(durationSec: number): Promise<void> {
   for (let second = 0; second < durationSec; second += 1) {
     await advanceTime(app, 1000);
     await act(() => jest.advanceTimersByTime(1000));
@@ -34,7 +34,7 @@ async function passSeconds(durationSec: number): Promise<void> {
 
 async function countCommits(durationSec: number): Promise<number> {
   onCommit.mockClear();
-  await passSeconds(durationSec);
+  await advanceSeconds(durationSec);
   return onCommit.mock.calls.length;
 }
 
@@ -78,14 +78,14 @@ describe("with a trip, guidance and glasses running", () => {
   });
 
   async function countBackgroundCommits(): Promise<number> {
-    await passSeconds(TRANSITION_SEC);
+    await advanceSeconds(TRANSITION_SEC);
     await act(() => app.adapters.device.setAppActive(false));
     // Long enough to pass a turn and a change of minute.
     return countCommits(180);
   }
 
   it("renders once for each fix in the foreground", async () => {
-    await passSeconds(TRANSITION_SEC);
+    await advanceSeconds(TRANSITION_SEC);
 
     expect(await countCommits(10)).toBe(10);
   });

@@ -3,6 +3,7 @@ import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import { measureFixes } from "@dev/trip/measure-fixes";
 import { createFix, createLeg, generateFixes, ORIGIN, START_TIME_MS } from "@dev/trip/synthetic-fixes";
+import { getRelativeError } from "@test/relative-error";
 
 const RECEIVERS: [string, Partial<Fix>][] = [
   ["speed and course", {}],
@@ -10,10 +11,6 @@ const RECEIVERS: [string, Partial<Fix>][] = [
   ["no speed", { speedMps: null, courseDeg: null }],
   ["a speed stuck at 0", { speedMps: 0, courseDeg: null }],
 ];
-
-function getRelativeError(actual: number, expected: number): number {
-  return Math.abs(actual / expected - 1);
-}
 
 function createFixesAt(positions: [lat: number, lon: number][], intervalMs: number): Fix[] {
   return positions.map(([lat, lon], index) => createFix({ lat, lon, ts: START_TIME_MS + index * intervalMs }));

@@ -118,7 +118,7 @@ it("logs the first and last fix of each segment", () => {
 });
 
 describe("in any order of events", () => {
-  const eventNames = fc.array(
+  const eventNamesArbitrary = fc.array(
     fc.oneof(
       fc.constantFrom<EventName>("movingFix", "slowFix"),
       fc.constantFrom<EventName>("pause", "resume", "suspend", "unsuspend", "tick", "settingsChanged"),
@@ -128,7 +128,7 @@ describe("in any order of events", () => {
 
   it("distance and duration never decrease", () => {
     fc.assert(
-      fc.property(eventNames, (names) => {
+      fc.property(eventNamesArbitrary, (names) => {
         const { trips, points } = applyEvents(["start", ...names, "stop"]);
         const steps = [...pairs(trips), ...pairs(points)];
 
@@ -139,7 +139,7 @@ describe("in any order of events", () => {
 
   it("points are numbered without gaps or duplicates", () => {
     fc.assert(
-      fc.property(eventNames, (names) => {
+      fc.property(eventNamesArbitrary, (names) => {
         const { points } = applyEvents(["start", ...names, "stop"]);
 
         expect(points.map((point) => point.seq)).toEqual(range(points.length));

@@ -39,12 +39,16 @@ it("shares one native subscription between listeners", async () => {
   expect(watchHeadingAsync).toHaveBeenCalledTimes(1);
 });
 
-it("stops the sensor when the last listener leaves", async () => {
-  const unsubscribe = createCompass().subscribeToHeading(jest.fn());
+it.each([
+  [1, 0],
+  [2, 1],
+])("after %d of 2 listeners unsubscribe, has stopped the sensor %d times", async (unsubscribeCount, expectedCount) => {
+  const compass = createCompass();
+  const unsubscribers = [compass.subscribeToHeading(jest.fn()), compass.subscribeToHeading(jest.fn())];
   await flushPromises();
 
-  unsubscribe();
+  for (const unsubscribe of unsubscribers.slice(0, unsubscribeCount)) unsubscribe();
   await flushPromises();
 
-  expect(subscription.remove).toHaveBeenCalledTimes(1);
+  expect(subscription.remove).toHaveBeenCalledTimes(expectedCount);
 });

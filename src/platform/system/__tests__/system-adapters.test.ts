@@ -4,18 +4,31 @@ import { sendHttpRequest } from "@/platform/system/http-request";
 import { openSqlDatabase } from "@/platform/system/sql-database";
 import { systemModule } from "@/platform/system/system-module";
 
+const mockSubscription = { remove: jest.fn() };
+
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("@/platform/system/system-module", () => ({
-  systemModule: { addListener: jest.fn(() => ({ remove: jest.fn() })) },
+  systemModule: { addListener: jest.fn(() => mockSubscription) },
 }));
 
 it("ticks on the native event, which arrives while JS timers are frozen", () => {
   const listener = jest.fn();
-
   const unsubscribe = createClock().subscribeToTicks(listener);
+  const [eventName, emitEvent] = jest.mocked(systemModule.addListener).mock.lastCall ?? [];
+
+  emitEvent?.();
   unsubscribe();
 
-  expect(systemModule.addListener).toHaveBeenCalledWith("onTick", listener);
+  expect(eventName).toBe("onTick");
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it("removes the native tick listener on unsubscribe", () => {
+  const unsubscribe = createClock().subscribeToTicks(jest.fn());
+
+  unsubscribe();
+
+  expect(mockSubscription.remove).toHaveBeenCalledTimes(1);
 });
 
 it("passes SQL values as bound parameters", async () => {

@@ -2,6 +2,7 @@ import { getLineBounds } from "@/domain/geo/bounds";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { generateWalk, insertTrace, measureWalk, storeGeneratedTrace } from "@dev/traces/generate-trace";
 import { HELSINKI_LOOP } from "@dev/traces/helsinki-paths";
+import { recordQueries } from "@test/record-queries";
 import { SLICE_SIZE } from "../scan-points";
 import { RECOVERY_DELAY_MS } from "../trace-service";
 
@@ -43,13 +44,7 @@ it("launches, lists and opens a trace without reading its points", async () => {
   const statements: string[] = [];
   const { runtime } = await launchApp({
     snapshot: app.takeSnapshot(),
-    configure({ adapters: { sqlDatabase } }) {
-      const { query } = sqlDatabase;
-      sqlDatabase.query = (sql, parameters) => {
-        statements.push(sql);
-        return query(sql, parameters);
-      };
-    },
+    configure: ({ adapters }) => recordQueries(adapters.sqlDatabase, statements),
   });
 
   await runtime.traces.listTraces("", 10);

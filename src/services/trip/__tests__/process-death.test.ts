@@ -3,6 +3,7 @@ import { tripInterruptionAtom } from "@/atoms/trip-atoms";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
 import { createFix } from "@dev/trip/synthetic-fixes";
+import { recordQueries } from "@test/record-queries";
 import { getTrip, readPoints, readTraces, startWalk } from "./trip-fixtures";
 
 const MINUTE_MS = 60_000;
@@ -33,19 +34,10 @@ it("keeps every committed point, and ends the segment with its last fix", async 
 
 it("does not read the points to restore the trip", async () => {
   const statements: string[] = [];
-  const app = await startWalk({
-    createAdapters: ({ adapters: { sqlDatabase } }) => ({
-      sqlDatabase: {
-        ...sqlDatabase,
-        query(sql, parameters) {
-          statements.push(sql);
-          return sqlDatabase.query(sql, parameters);
-        },
-      },
-    }),
-  });
+  const app = await startWalk({ configure: ({ adapters }) => recordQueries(adapters.sqlDatabase, statements) });
 
   expect(getTrip(await app.relaunchApp()).distanceM).toBeCloseTo(100);
+  expect(statements).toContainEqual(expect.stringContaining("FROM trip"));
   expect(statements.filter((sql) => sql.includes("tracePoints"))).toEqual([]);
 });
 

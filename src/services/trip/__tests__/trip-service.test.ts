@@ -17,7 +17,7 @@ describe("Stop", () => {
     ]);
   });
 
-  it("tells subscribers which trace was saved", async () => {
+  it("notifies subscribers of the saved trace", async () => {
     const app = await startWalk();
     const { activeTraceId } = getTrip(app);
     const listener = jest.fn();
@@ -147,6 +147,17 @@ it("ignores a cached fix from before Start", async () => {
   expect(getTrip(app)).toMatchObject({ distanceM: 0, pointCount: 1 });
 });
 
+it("counts a walk without signal at the first fix after it", async () => {
+  const app = await startWalk({ settings: { autoPauseKmh: 1 } });
+  app.walker.hasSignal = false;
+  await app.walkStraight(400);
+
+  app.walker.hasSignal = true;
+  await app.advanceTime(1000);
+
+  expect(getTrip(app)).toMatchObject({ movingMs: 361_000, distanceM: expect.closeTo(500) });
+});
+
 describe("duration", () => {
   it("continues through signal loss, without an auto-pause", async () => {
     const app = await startWalk({ settings: { autoPauseKmh: 1 } });
@@ -154,10 +165,6 @@ describe("duration", () => {
     app.walker.hasSignal = false;
     await app.walkStraight(400);
     expect(getTrip(app)).toMatchObject({ state: "running", movingMs: 360_000 });
-
-    app.walker.hasSignal = true;
-    await app.advanceTime(1000);
-    expect(getTrip(app)).toMatchObject({ movingMs: 361_000, distanceM: expect.closeTo(500) });
   });
 
   it("ends at the auto-pause although the device sleeps through it", async () => {

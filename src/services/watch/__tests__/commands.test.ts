@@ -1,3 +1,4 @@
+import { TRIP_ACTIONS } from "@/domain/trip/trip";
 import { getTrip, readTraces } from "@/services/trip/__tests__/trip-fixtures";
 import { fc } from "@test/seeded-properties";
 import { createCommand, launchWithWatch, pollSnapshot, sendAction, sendCommand, walkWithWatch } from "./watch-requests";
@@ -35,7 +36,7 @@ describe("a current command", () => {
     const stop = await createCommand(app, "stop");
     await app.runtime.trip.runCommand("pause");
 
-    expect(await sendCommand(app, stop)).toMatchObject({ result: "applied" });
+    expect(await sendCommand(app, stop)).toMatchObject({ result: "applied", snapshot: { tripState: "idle" } });
   });
 
   it("is unaffected by a correction of the phone's clock", async () => {
@@ -60,9 +61,9 @@ describe("a late command", () => {
   });
 
   it("never changes a later trip, even within the same millisecond", async () => {
-    const actions = fc.constantFrom("start", "stop", "pause", "resume", "reset");
+    const actionArbitrary = fc.constantFrom(...TRIP_ACTIONS);
     await fc.assert(
-      fc.asyncProperty(actions, fc.constantFrom("stop", "reset"), async (lateAction, endingAction) => {
+      fc.asyncProperty(actionArbitrary, fc.constantFrom("stop", "reset"), async (lateAction, endingAction) => {
         const app = await launchWithWatch();
         await app.runtime.trip.runCommand("start");
         const lateCommand = await createCommand(app, lateAction);
@@ -134,7 +135,7 @@ describe("Start on a locked phone", () => {
     expect(await sendAction(app, "start")).toMatchObject({ result: "needsApp", snapshot: { tripState: "idle" } });
   });
 
-  it("works while the watch is keeping location updates on", async () => {
+  it("is applied while the watch is keeping location updates on", async () => {
     const app = await launchWithWatch();
     await pollSnapshot(app);
     await app.advanceTime(1000);

@@ -1,25 +1,27 @@
 import uuid from "react-native-uuid";
 import type { TripAction } from "@/domain/trip/trip";
 import { encodeMessage, type WatchCommand, type WatchReply, type WatchSnapshot } from "@/domain/watch/watch-protocol";
+import { startWalk } from "@/services/trip/__tests__/trip-fixtures";
 import { launchApp, type LaunchOptions, type SimulatedApp } from "@dev/simulation/simulated-app";
 
-export function launchWithWatch(options: LaunchOptions = {}): Promise<SimulatedApp> {
-  return launchApp({
+function addWatchSetup(options: LaunchOptions): LaunchOptions {
+  return {
     ...options,
     configure(simulator) {
       simulator.adapters.watchLink.setState("reachable");
+      simulator.walker.altM = 2108;
       options.configure?.(simulator);
     },
-  });
+  };
+}
+
+export function launchWithWatch(options: LaunchOptions = {}): Promise<SimulatedApp> {
+  return launchApp(addWatchSetup(options));
 }
 
 /** A trip that has covered 100 m northwards at 5 km/h, at an altitude of 2108 m. */
-export async function walkWithWatch(options?: LaunchOptions): Promise<SimulatedApp> {
-  const app = await launchWithWatch(options);
-  app.walker.altM = 2108;
-  await app.runtime.trip.runCommand("start");
-  await app.walkStraight(100);
-  return app;
+export function walkWithWatch(options: LaunchOptions = {}): Promise<SimulatedApp> {
+  return startWalk(addWatchSetup(options));
 }
 
 export async function sendJson(app: SimulatedApp, json: string): Promise<WatchReply> {

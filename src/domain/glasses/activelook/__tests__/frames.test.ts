@@ -1,12 +1,7 @@
 import { fc } from "@test/seeded-properties";
-import { createFrameParser, encodeFrame, encodeInt16, encodeString } from "../frames";
+import { encodeFrame, encodeInt16, encodeString } from "../frames";
 import { formatHex, parseHex } from "./hex";
-
-function parseChunks(...chunks: Uint8Array[]) {
-  const frames: [commandId: number, data: number[]][] = [];
-  chunks.forEach(createFrameParser(({ commandId, data }) => frames.push([commandId, [...data]])));
-  return frames;
-}
+import { parseFrames } from "./parse-frames";
 
 describe("encodeFrame", () => {
   // The examples of the ActiveLook API documentation, sections 3.1 to 5.11.
@@ -45,25 +40,30 @@ describe("createFrameParser", () => {
   it.each(["FF010005AA", "FF0102070201AA", "FF01100006AA", "FF0114000A04030201AA"])(
     "reads the documented clear frame %s",
     (hex) => {
-      expect(parseChunks(parseHex(hex))).toEqual([[0x01, []]]);
+      expect(parseFrames(parseHex(hex))).toEqual([{ commandId: 0x01, data: [] }]);
     },
   );
 
   it("reads start and end bytes inside data as data", () => {
-    expect(parseChunks(parseHex("FF340007AAFFAA"))).toEqual([[0x34, [0xaa, 0xff]]]);
+    expect(parseFrames(parseHex("FF340007AAFFAA"))).toEqual([{ commandId: 0x34, data: [0xaa, 0xff] }]);
   });
 
   it("resumes after a frame with a wrong length", () => {
-    expect(parseChunks(parseHex("FF62000B0D31322E35AA"), parseHex("FF010005AA"))).toEqual([[0x01, []]]);
+    expect(parseFrames(parseHex("FF62000B0D31322E35AA"), parseHex("FF010005AA"))).toEqual([
+      { commandId: 0x01, data: [] },
+    ]);
   });
 
   it("reads the same frames wherever the stream is split", () => {
-    const frameArbitrary = fc.tuple(fc.nat(255), fc.array(fc.nat(255), { maxLength: 512, size: "max" }));
+    const frameArbitrary = fc.record({
+      commandId: fc.nat(255),
+      data: fc.array(fc.nat(255), { maxLength: 512, size: "max" }),
+    });
     fc.assert(
       fc.property(fc.array(frameArbitrary, { maxLength: 3 }), fc.nat(600), (frames, splitIndex) => {
-        const bytes = Uint8Array.from(frames.flatMap(([commandId, data]) => encodeFrame(commandId, data)));
+        const bytes = Uint8Array.from(frames.flatMap(({ commandId, data }) => encodeFrame(commandId, data)));
 
-        expect(parseChunks(bytes.slice(0, splitIndex), bytes.slice(splitIndex))).toEqual(frames);
+        expect(parseFrames(bytes.slice(0, splitIndex), bytes.slice(splitIndex))).toEqual(frames);
       }),
     );
   });

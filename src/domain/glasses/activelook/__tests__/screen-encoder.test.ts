@@ -5,14 +5,8 @@ import { createEmulatorFirmware } from "@dev/glasses/emulator-firmware";
 import { measureTraffic, recordHourOfScreens } from "@dev/glasses/measure-traffic";
 import { fc } from "@test/seeded-properties";
 import { COMMAND_IDS } from "../commands";
-import { createFrameParser, type Frame } from "../frames";
 import { encodeScreenChanges, encodeWholeScreen } from "../screen-encoder";
-
-function parseFrames(bytes: number[]): Frame[] {
-  const frames: Frame[] = [];
-  createFrameParser((frame) => frames.push(frame))(Uint8Array.from(bytes));
-  return frames;
-}
+import { parseFrames } from "./parse-frames";
 
 it("puts a right turn's tip at a smaller device x and a larger device y than its stem", () => {
   const frames = parseFrames(encodeWholeScreen(createScreen({ directions: RIGHT_TURN })));
