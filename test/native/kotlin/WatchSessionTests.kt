@@ -14,23 +14,23 @@ private class SessionHarness {
     val enabledActions get() = Action.entries.filter(session::isActionEnabled)
 
     fun receiveFixture(
-        name: String,
+        fixtureName: String,
         commandId: Any? = commands.lastOrNull()?.get("commandId"),
     ) {
-        session.receiveReply(decodeReply(REPLIES.getValue(name) + ("commandId" to commandId)))
+        session.receiveReply(decodeReply(REPLIES.getValue(fixtureName) + ("commandId" to commandId)))
     }
 
-    fun advanceSeconds(count: Int) = repeat(count) { session.advanceSecond() }
+    fun advanceSeconds(durationSec: Int) = repeat(durationSec) { session.advanceSecond() }
 }
 
 private fun runSessionTest(
     name: String,
-    firstReply: String? = "running",
+    initialFixture: String? = "running",
     body: SessionHarness.() -> Unit,
 ) {
     runTest(name) {
         val harness = SessionHarness()
-        if (firstReply != null) harness.receiveFixture(firstReply)
+        if (initialFixture != null) harness.receiveFixture(initialFixture)
         harness.body()
     }
 }
@@ -42,7 +42,7 @@ fun runWatchSessionTests() {
 }
 
 private fun runLinkTests() {
-    runSessionTest("is connecting until the first reply", firstReply = null) {
+    runSessionTest("is connecting until the first reply", initialFixture = null) {
         assertEquals(Status.CONNECTING, session.status)
     }
 
@@ -51,10 +51,10 @@ private fun runLinkTests() {
         assertEquals(List(5) { REQUESTS["poll"] }, requests)
     }
 
-    for ((seconds, status) in listOf(2 to Status.LOGGING, 3 to Status.NOT_REACHABLE)) {
-        runSessionTest("shows $status after $seconds s without a reply") {
-            advanceSeconds(seconds)
-            assertEquals(status, session.status)
+    for ((elapsedSec, expectedStatus) in listOf(2 to Status.LOGGING, 3 to Status.NOT_REACHABLE)) {
+        runSessionTest("shows $expectedStatus after $elapsedSec s without a reply") {
+            advanceSeconds(elapsedSec)
+            assertEquals(expectedStatus, session.status)
         }
     }
 
@@ -64,25 +64,26 @@ private fun runLinkTests() {
         assertEquals(emptyList(), sentActions)
     }
 
-    for ((reply, status) in listOf("appNotRunning" to Status.NEEDS_APP, "unsupportedVersion" to Status.NEEDS_UPDATE)) {
-        runSessionTest("shows $status after the $reply fixture") {
-            receiveFixture(reply)
-            assertEquals(status, session.status)
+    val statusByFixture = mapOf("appNotRunning" to Status.NEEDS_APP, "unsupportedVersion" to Status.NEEDS_UPDATE)
+    for ((fixtureName, expectedStatus) in statusByFixture) {
+        runSessionTest("shows $expectedStatus after the $fixtureName fixture") {
+            receiveFixture(fixtureName)
+            assertEquals(expectedStatus, session.status)
         }
     }
 }
 
 private fun runCommandTests() {
-    runSessionTest("offers only Start before the first trip", firstReply = "idle") {
+    runSessionTest("enables only Start before the first trip", initialFixture = "idle") {
         assertEquals(listOf(Action.START), enabledActions)
     }
 
-    runSessionTest("keeps showing the phone's state until the phone replies") {
+    runSessionTest("leaves the status unchanged until a command's reply") {
         session.pressButton(Action.PAUSE)
         assertEquals(Status.LOGGING, session.status)
     }
 
-    runSessionTest("offers Resume once Pause is applied") {
+    runSessionTest("enables Resume once Pause is applied") {
         session.pressButton(Action.PAUSE)
         receiveFixture("applied")
         assertEquals(listOf(Action.STOP, Action.RESUME, Action.RESET), enabledActions)
@@ -93,37 +94,37 @@ private fun runCommandTests() {
         assertEquals(listOf("stop"), sentActions)
     }
 
-    runSessionTest("keeps waiting when another command's result arrives") {
+    runSessionTest("ignores a result with another commandId") {
         session.pressButton(Action.PAUSE)
         receiveFixture("applied", commandId = "earlier")
         assertEquals(emptyList(), enabledActions)
     }
 
-    runSessionTest("reports a command that has no result after 3 s") {
+    runSessionTest("times out a command that has no result after 3 s") {
         session.pressButton(Action.STOP)
         advanceSeconds(3)
         receiveFixture("running")
         assertEquals(Status.COMMAND_FAILED, session.status)
     }
 
-    runSessionTest("does not repeat a lost command") {
+    runSessionTest("does not retry a command after its timeout") {
         session.pressButton(Action.STOP)
         advanceSeconds(60)
         receiveFixture("running")
         assertEquals(listOf("stop"), sentActions)
     }
 
-    for ((seconds, status) in listOf(5 to Status.COMMAND_FAILED, 6 to Status.LOGGING)) {
-        runSessionTest("shows $status $seconds s after a stale command") {
+    for ((elapsedSec, expectedStatus) in listOf(5 to Status.COMMAND_FAILED, 6 to Status.LOGGING)) {
+        runSessionTest("shows $expectedStatus $elapsedSec s after a stale command") {
             session.pressButton(Action.STOP)
             receiveFixture("stale")
-            advanceSeconds(seconds)
+            advanceSeconds(elapsedSec)
             receiveFixture("running")
-            assertEquals(status, session.status)
+            assertEquals(expectedStatus, session.status)
         }
     }
 
-    runSessionTest("keeps asking for the app after a refused Start", firstReply = "idle") {
+    runSessionTest("retains NEEDS_APP across polls after a rejected Start", initialFixture = "idle") {
         session.pressButton(Action.START)
         receiveFixture("needsApp")
         receiveFixture("idle")
@@ -132,9 +133,10 @@ private fun runCommandTests() {
 }
 
 private fun runResetTests() {
-    runSessionTest("sends no Reset for an active trip when cancelled") {
+    runSessionTest("ignores a confirmation of Reset after its cancellation") {
         session.pressButton(Action.RESET)
         session.cancelReset()
+        session.confirmReset()
         assertEquals(emptyList(), sentActions)
     }
 
@@ -145,7 +147,7 @@ private fun runResetTests() {
         assertEquals(listOf("reset"), sentActions)
     }
 
-    runSessionTest("sends Reset for a stopped trip at once", firstReply = "idle") {
+    runSessionTest("sends Reset for a stopped trip without confirmation", initialFixture = "idle") {
         session.receiveReply(Reply.Poll(checkNotNull(session.snapshot).copy(canReset = true)))
         session.pressButton(Action.RESET)
         assertEquals(listOf("reset"), sentActions)
