@@ -3,6 +3,7 @@ import type { Fix } from "@/domain/location/fix";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { KMH_PER_MPS } from "@/domain/units/units";
 import { MIN_STEP_M } from "./filters/minimum-step";
+import type { Segment } from "./trip-state";
 
 const AUTO_PAUSE_DELAY_MS = 10_000;
 /** A speed that stays above the threshold this long resumes the trip, however inaccurate the positions are. */
@@ -34,6 +35,18 @@ export function findDepartureTimeMs(recentFixes: readonly AcceptedFix[]): number
   const { speedMps } = firstMoving.fix;
   const travelMs = speedMps ? Math.round((1000 * getDistanceM(origin.fix, firstMoving.fix)) / speedMps) : 0;
   return Math.max(origin.sample.timeMs, firstMoving.sample.timeMs - travelMs);
+}
+
+/** True when the pause became due before `accepted`, and the user had not set off again by then. */
+export function isAutoPauseOverdue(
+  { slowSinceMs, lastFix }: Segment,
+  accepted: AcceptedFix,
+  autoPauseKmh: number | null,
+): boolean {
+  if (slowSinceMs === null) return false;
+  const isMoving = lastFix && !accepted.relocatedFrom && !isBelowAutoPauseSpeed(accepted.fix, autoPauseKmh);
+  const departureTimeMs = isMoving ? findDepartureTimeMs([lastFix, accepted]) : null;
+  return (departureTimeMs ?? accepted.sample.timeMs) > getAutoPauseTimeMs(slowSinceMs);
 }
 
 /** The user was at `origin` until the departure. With its own time, an exported segment would include the whole rest. */

@@ -1,6 +1,12 @@
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Settings } from "@/domain/settings/settings";
-import { findDepartureTimeMs, getAutoPauseTimeMs, isBelowAutoPauseSpeed, moveToDeparture } from "./auto-pause";
+import {
+  findDepartureTimeMs,
+  getAutoPauseTimeMs,
+  isAutoPauseOverdue,
+  isBelowAutoPauseSpeed,
+  moveToDeparture,
+} from "./auto-pause";
 import { ZERO_TOTALS } from "./totals";
 import { closeSegment, openSegment, recordFix } from "./trip-segment";
 import {
@@ -126,8 +132,7 @@ function reduceFix(state: TripState, accepted: AcceptedFix, settings: TripSettin
   if (phase.name === "autoPaused") return reduceAutoPausedFix(state, phase, accepted, settings);
   if (phase.name !== "running" || timeMs < phase.segment.earliestFixMs) return createUpdate(state);
 
-  const isAutoPauseOverdue = timeMs > getAutoPauseTimeMs(phase.segment.slowSinceMs);
-  if (isAutoPauseOverdue) {
+  if (isAutoPauseOverdue(phase.segment, accepted, settings.autoPauseKmh)) {
     return chainUpdate(reduceTick(state, timeMs), (pausedState) => reduceFix(pausedState, accepted, settings));
   }
 

@@ -8,7 +8,7 @@ import { addTotals, type Totals, ZERO_TOTALS } from "./totals";
 import type { Trip } from "./trip";
 
 /** An unbroken period of recording. Its times are on the monotonic clock. */
-interface Segment {
+export interface Segment {
   startMs: number;
   endMs: number;
   /** An older fix comes from the platform's cache, and is ignored. */

@@ -69,6 +69,13 @@ it("excludes a rest whose fixes end before the pause is due", () => {
   expect(measureFixes(fixes, { autoPauseKmh: 1 }).movingMs).toBe((72 + 11 + 72) * 1000);
 });
 
+it("keeps one segment when the first fix after the due time shows an earlier departure", () => {
+  const fixes = generateFixes([WALK, createRest(5), WALK]);
+  fixes.splice(78, 10);
+
+  expect(measureFixes(fixes, { autoPauseKmh: 1 }).points.at(-1)?.segment).toBe(0);
+});
+
 it("does not change the ascent of a climb with many rests", () => {
   const fixes = generateFixes(range(20).flatMap(() => [createLeg(50, 2, { climbM: 15 }), createRest(30)]));
 
