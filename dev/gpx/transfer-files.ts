@@ -1,6 +1,7 @@
 import { type ImportResult, transferAtom } from "@/atoms/transfer-atoms";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import type { SharedFile } from "./fake-trace-file-store";
+import { createGpx, createWaypointGridElements } from "./sample-gpx";
 
 /** File contents by name. */
 type Files = Record<string, string | Uint8Array>;
@@ -16,6 +17,10 @@ export async function importFiles(app: SimulatedApp, files: Files): Promise<Impo
   const result = app.runtime.store.get(transferAtom);
   if (result?.type !== "importResult") throw new Error(`expected an importResult, received ${JSON.stringify(result)}`);
   return result;
+}
+
+export function importWaypointGrid(app: SimulatedApp, waypointCount: number): Promise<ImportResult> {
+  return importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(waypointCount)) });
 }
 
 function takeSharedFile(app: SimulatedApp): SharedFile {

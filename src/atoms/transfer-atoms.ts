@@ -31,6 +31,8 @@ export interface ExportFailure {
   step: "write" | "share";
   /** Null for "Export all". */
   traceId: string | null;
+  /** Translated text that names the limit which the backup exceeds. Trying again cannot help. */
+  limitMessage?: string;
 }
 
 /** What `TransferDialog` shows. */

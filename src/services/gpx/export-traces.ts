@@ -1,3 +1,4 @@
+import { assertWithinBackupLimit } from "@/domain/gpx/backup-limits";
 import { createUniqueNamer, getBackupFileName, getFileStem } from "@/domain/gpx/file-names";
 import {
   createPointFormatter,
@@ -9,6 +10,7 @@ import {
   TRACK_END,
 } from "@/domain/gpx/gpx-writer";
 import type { Trace } from "@/domain/traces/trace";
+import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { ExportFile, ExportFileType, TraceFileStore } from "@/ports/trace-file-store";
 import type { ServiceContext } from "@/services/service-context";
 import { listBackupTraces } from "@/storage/backup-repository";
@@ -26,6 +28,15 @@ const POINTS_PER_SLICE = 125;
 
 function isExportable(trace: Trace | null): trace is Trace {
   return trace?.status === "complete" || trace?.status === "recording";
+}
+
+function formatWaypoints(waypoints: Waypoint[]): string {
+  const elements = waypoints.map((waypoint) => {
+    const element = formatWaypoint(waypoint);
+    assertWithinBackupLimit("waypointLength", element.length, waypoint.name);
+    return element;
+  });
+  return elements.join("");
 }
 
 /** Both functions resolve with a complete file that is ready to share, or with null when there is nothing to export. */
@@ -73,7 +84,7 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
 
   async function writeWaypoints(sink: ByteSink): Promise<void> {
     await sink(encoder.encode(formatGpxStart("standard")));
-    await readWaypoints(database, (page) => writePoints(page, (slice) => slice.map(formatWaypoint).join(""), sink));
+    await readWaypoints(database, (page) => writePoints(page, formatWaypoints, sink));
     await sink(encoder.encode(GPX_END));
   }
 
@@ -88,9 +99,13 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
   async function exportBackup(): Promise<ExportFile | null> {
     const listedTraces = await listBackupTraces(database);
     const waypointCount = await countWaypoints(database);
-    if (listedTraces.length === 0 && waypointCount === 0) return null;
+    if (listedTraces.ids.length === 0 && waypointCount === 0) return null;
+    assertWithinBackupLimit("traceCount", listedTraces.ids.length);
+    assertWithinBackupLimit("pointCount", listedTraces.pointCount);
+    assertWithinBackupLimit("pointsPerTrace", listedTraces.maxPointCount);
+    assertWithinBackupLimit("waypointCount", waypointCount);
     progress.fileName = getBackupFileName(clock.getTimeMs());
-    progress.pointCount = listedTraces.reduce((sum, { pointCount }) => sum + pointCount, waypointCount);
+    progress.pointCount = listedTraces.pointCount + waypointCount;
 
     return writeFile("zip", async (fileSink) => {
       const zip = createZipWriter(fileSink, transfer, clock.getTimeMs());
@@ -98,7 +113,7 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
       if (waypointCount > 0) {
         await zip.addEntry(`${getUniqueStem("waypoints")}.gpx`, writeWaypoints);
       }
-      for (const { id } of listedTraces) {
+      for (const id of listedTraces.ids) {
         const trace = await findTrace(database, id);
         if (!isExportable(trace)) continue;
         const path = `${getUniqueStem(getFileStem(trace.name))}.gpx`;

@@ -1,6 +1,8 @@
 import pLimit from "p-limit";
 import { noticeAtom } from "@/atoms/notice-atoms";
+import { formatterAtom } from "@/atoms/settings-atoms";
 import { type ExportFailure, type ImportResult, transferAtom } from "@/atoms/transfer-atoms";
+import { BACKUP_LIMITS, BackupLimitError } from "@/domain/gpx/backup-limits";
 import { i18n } from "@/i18n";
 import type { ExportFile } from "@/ports/trace-file-store";
 import { type Job, startJob } from "@/services/scheduler/job";
@@ -80,6 +82,11 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
     });
   }
 
+  function describeLimit({ limit, itemName }: BackupLimitError): string {
+    const value = store.get(formatterAtom).formatNumber(BACKUP_LIMITS[limit]);
+    return i18n.t(`gpx.backupLimits.${limit}`, { value, name: itemName });
+  }
+
   async function exportAndShare(traceId: string | null): Promise<void> {
     let step: ExportFailure["step"] = "write";
     try {
@@ -89,8 +96,9 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
       else store.set(noticeAtom, { message: i18n.t("gpx.nothingToExport") });
     } catch (error) {
       if (error instanceof AbortError) return;
-      logError(error);
-      store.set(transferAtom, { type: "exportFailure", step, traceId });
+      const limitMessage = error instanceof BackupLimitError ? describeLimit(error) : undefined;
+      if (!limitMessage) logError(error);
+      store.set(transferAtom, { type: "exportFailure", step, traceId, limitMessage });
     }
   }
 

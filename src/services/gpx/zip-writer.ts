@@ -1,5 +1,7 @@
 import { buf as updateCrc } from "crc-32";
 import { Deflate, type DeflateOptions } from "fflate";
+import { assertWithinBackupLimit } from "@/domain/gpx/backup-limits";
+import { BYTES_PER_GB } from "@/domain/gpx/import-error";
 import {
   encodeDataDescriptor,
   encodeDirectoryHeader,
@@ -23,13 +25,16 @@ interface ZipWriter {
   end: () => Promise<void>;
 }
 
+/** Its functions reject with `BackupLimitError` as soon as the zip exceeds a size limit. */
 export function createZipWriter(sink: ByteSink, transfer: Transfer, timeMs: number): ZipWriter {
   const dosTime = getDosTime(timeMs);
   const entries: WrittenZipEntry[] = [];
   let writtenByteCount = 0;
+  let unzippedByteCount = 0;
 
   async function writeBytes(bytes: Uint8Array): Promise<void> {
     writtenByteCount += bytes.length;
+    assertWithinBackupLimit("fileSizeGB", writtenByteCount / BYTES_PER_GB);
     if (bytes.length > 0) await sink(bytes);
   }
 
@@ -43,6 +48,9 @@ export function createZipWriter(sink: ByteSink, transfer: Transfer, timeMs: numb
         await transfer.yieldOrAbort();
         entry.crc = updateCrc(slice, entry.crc) >>> 0;
         entry.byteCount += slice.length;
+        unzippedByteCount += slice.length;
+        assertWithinBackupLimit("entrySizeGB", entry.byteCount / BYTES_PER_GB, path);
+        assertWithinBackupLimit("unzippedSizeGB", unzippedByteCount / BYTES_PER_GB);
         deflater.push(slice, isLast);
         for (const bytes of deflatedChunks.splice(0)) {
           entry.compressedByteCount += bytes.length;
