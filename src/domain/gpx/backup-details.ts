@@ -5,7 +5,10 @@ import type { PointDetails, TraceDetails } from "./gpx-content";
 
 // A recorded trace's totals come from every fix, not only from the logged points, so a backup has to carry them.
 
-const totalSchema = z.number().nonnegative();
+/** In metres or milliseconds: over 300 years, yet small enough for exact sums. A larger total is corrupt. */
+const MAX_TOTAL = 1e13;
+
+const totalSchema = z.number().min(0).max(MAX_TOTAL);
 const timeSchema = z.number().min(0).max(Date.UTC(9999, 0));
 
 const traceDetailsSchema: z.ZodType<TraceDetails> = z.object({
@@ -40,7 +43,9 @@ function isPointValues(values: unknown): values is PointValues {
   return (
     Array.isArray(values) &&
     values.length === POINT_VALUE_COUNT &&
-    values.every((value, index) => Number.isFinite(value) || (value === null && index >= REQUIRED_POINT_VALUE_COUNT))
+    values.every((value, index) =>
+      value === null ? index >= REQUIRED_POINT_VALUE_COUNT : typeof value === "number" && Math.abs(value) <= MAX_TOTAL,
+    )
   );
 }
 

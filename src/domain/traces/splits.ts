@@ -40,7 +40,8 @@ export function createSplitBuilder(start: RunningTotals, end: RunningTotals, uni
   let previous = start;
 
   function addPoint(point: RunningTotals): void {
-    while (nextBoundaryM <= point.distanceM && nextBoundaryM <= maxBoundaryM) {
+    // The count ends the loop when a corrupt `start` is so large that adding `splitLengthM` does not change it.
+    while (nextBoundaryM <= point.distanceM && nextBoundaryM <= maxBoundaryM && boundaries.length < MAX_SPLIT_COUNT) {
       boundaries.push(interpolateTotals(previous, point, nextBoundaryM));
       nextBoundaryM += splitLengthM;
     }

@@ -67,6 +67,14 @@ describe("splits", () => {
     expect(splits.km[0]?.movingMs).toBe(530_000);
   });
 
+  it("number at most 100 when the running distance is too large to be incremented", () => {
+    const { trace, points } = createWalk(100);
+
+    const { splits } = summarizeTrace({ trace, points: points.map((point) => ({ ...point, distanceM: 1e20 })) });
+
+    expect(splits.km.length).toBeLessThanOrEqual(100);
+  });
+
   it("add up to the trace's totals", () => {
     fc.assert(
       fc.property(fc.integer({ min: 20, max: 9000 }), fc.integer({ min: 20, max: 900 }), (distanceM, intervalSec) => {

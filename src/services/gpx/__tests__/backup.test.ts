@@ -134,6 +134,18 @@ describe("a backup file that another program has edited", () => {
     expect((await getOnlyTrace(await restoreOnNewPhone(lines.join("\n")))).distanceM).toBeCloseTo(500, -1);
   });
 
+  it("is measured again when a running total is implausibly large", async () => {
+    const content = (await exportBackupLines()).join("\n").replace(/pointDetails>\[[^,]+/, "pointDetails>[1e14");
+
+    expect((await listPoints(await restoreOnNewPhone(content)))[0]).toMatchObject({ distanceM: 0 });
+  });
+
+  it("is measured again when the trace's total is implausibly large", async () => {
+    const content = (await exportBackupLines()).join("\n").replace(/"distanceM":[^,]+/, '"distanceM":1e20');
+
+    expect((await getOnlyTrace(await restoreOnNewPhone(content))).distanceM).toBeCloseTo(1000, -2);
+  });
+
   it("is stored once when a point has been added", async () => {
     const lines = await exportBackupLines();
     lines.splice(lines.indexOf("</trkseg>"), 0, createPointElement(0));
