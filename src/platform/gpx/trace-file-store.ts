@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync, type SharingOptions } from "expo-sharing";
-import { Dimensions } from "react-native";
+import { Dimensions, Platform } from "react-native";
 import uuid from "react-native-uuid";
 import type { ExportFile, ExportFileType, ImportFile, TraceFileStore } from "@/ports/trace-file-store";
 
@@ -83,20 +83,30 @@ function createExportFile(fileName: string, type: ExportFileType): ExportFile {
 }
 
 export function createTraceFileStore(): TraceFileStore {
+  const pickerCopyUrls = new Set<string>();
+
+  function deleteSystemCopy(url: string): void {
+    const file = new File(url);
+    if (!pickerCopyUrls.delete(url)) deleteInboxCopy(file);
+    else if (file.exists) file.delete();
+  }
+
   return {
     async pickFiles() {
       // No type filter: Android has no MIME type for GPX, so each provider labels it differently.
       const { result } = await File.pickFileAsync({ multipleFiles: true });
-      return result?.map((file) => file.uri) ?? [];
+      const urls = result?.map((file) => file.uri) ?? [];
+      // iOS hands over temporary copies, and Android the user's own files.
+      if (Platform.OS === "ios") for (const url of urls) pickerCopyUrls.add(url);
+      return urls;
     },
     getByteCount: (url) => new File(url).size ?? 0,
     async openFile(url) {
       if (url.startsWith("content:")) return openContentUrl(url);
-      const file = new File(url);
-      return openLocalFile(file, () => deleteInboxCopy(file));
+      return openLocalFile(new File(url), () => deleteSystemCopy(url));
     },
     discardUnopenedFile(url) {
-      if (url.startsWith("file:")) deleteInboxCopy(new File(url));
+      if (url.startsWith("file:")) deleteSystemCopy(url);
     },
     createExportFile,
     deleteTemporaryFiles: () => deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)),

@@ -113,13 +113,16 @@ export async function importFiles(
     result.duplicateCount += content.duplicateCount;
   }
 
-  for (const url of urls) {
+  for (const [index, url] of urls.entries()) {
     fileName = getUrlFileName(url);
     transfer.showProgress("importing", fileName, null);
     try {
       await importFile(url);
     } catch (error) {
-      if (error instanceof AbortError) break;
+      if (error instanceof AbortError) {
+        for (const unopenedUrl of urls.slice(index + 1)) traceFiles.discardUnopenedFile(unopenedUrl);
+        break;
+      }
       result.failures.push(describeFailure(context, fileName, error));
     }
   }

@@ -7,6 +7,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const CONTENT_URL = "content://mail/attachments/42";
 const INBOX_URL = "file:///Documents/Inbox/hike.gpx";
+const PICKER_COPY_URL = "file:///tmp/Taival-Inbox/hike.gpx";
 const EXTERNAL_URL = "file:///sdcard/hike.gpx";
 
 const store = createTraceFileStore();
@@ -60,6 +61,26 @@ describe("importing", () => {
     store.discardUnopenedFile(INBOX_URL);
 
     expect(files.size).toBe(0);
+  });
+
+  describe("the copy that the iOS picker made", () => {
+    beforeEach(async () => {
+      files.set(PICKER_COPY_URL, [1]);
+      File.pickFileAsync.mockResolvedValueOnce({ canceled: false, result: [new File(PICKER_COPY_URL)] });
+      await store.pickFiles();
+    });
+
+    it("is deleted on closing", async () => {
+      (await store.openFile(PICKER_COPY_URL)).close();
+
+      expect(files.size).toBe(0);
+    });
+
+    it("is deleted when it is discarded unopened", () => {
+      store.discardUnopenedFile(PICKER_COPY_URL);
+
+      expect(files.size).toBe(0);
+    });
   });
 
   it("deletes the copy that iOS made on closing", async () => {

@@ -81,6 +81,16 @@ describe("all or nothing", () => {
     expect(await countRows(app)).toEqual(NO_ROWS);
   });
 
+  it("discards the files that a cancelled import had not opened", async () => {
+    const discardUnopenedFile = jest.spyOn(app.adapters.traceFiles, "discardUnopenedFile");
+    selectFiles(app, { "long.gpx": LONG_FILE, "next.gpx": LONG_FILE });
+    runMidway(app, app.runtime.gpx.cancelTransfer);
+
+    await app.runtime.gpx.importPickedFiles();
+
+    expect(discardUnopenedFile.mock.calls).toEqual([[expect.stringContaining("next.gpx")]]);
+  });
+
   it("stores nothing after a read error", async () => {
     await importLongFile(() => Promise.reject(new Error("EIO")));
 
