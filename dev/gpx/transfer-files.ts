@@ -12,6 +12,7 @@ export function selectFiles({ adapters: { traceFiles } }: SimulatedApp, files: F
 }
 
 export async function importFiles(app: SimulatedApp, files: Files): Promise<ImportResult> {
+  app.runtime.gpx.dismissResult();
   selectFiles(app, files);
   await app.runtime.gpx.importPickedFiles();
   const result = app.runtime.store.get(transferAtom);

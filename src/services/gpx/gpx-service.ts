@@ -29,6 +29,16 @@ function isEmptyResult({ traces, waypointCount, duplicateCount, failures }: Impo
   return traces.length + waypointCount + duplicateCount + failures.length === 0;
 }
 
+function mergeResults(a: ImportResult, b: ImportResult): ImportResult {
+  return {
+    type: "importResult",
+    traces: a.traces.concat(b.traces),
+    waypointCount: a.waypointCount + b.waypointCount,
+    duplicateCount: a.duplicateCount + b.duplicateCount,
+    failures: a.failures.concat(b.failures),
+  };
+}
+
 export function createGpxService(context: ServiceContext, dependencies: GpxDependencies): GpxService {
   const { store, device } = context;
   const { traceFiles, traces } = dependencies;
@@ -61,9 +71,12 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
 
   async function importUrls(urls: string[]): Promise<void> {
     const importedTraces = await runTransfer(async (transfer) => {
+      // "Open with" can start an import before the user has read the previous one's result.
+      const previous = store.get(transferAtom);
       const result = await importFiles(context, dependencies, urls, transfer);
-      if (isEmptyResult(result)) store.set(noticeAtom, { message: i18n.t("gpx.importCancelled") });
-      else store.set(transferAtom, result);
+      const shownResult = previous?.type === "importResult" ? mergeResults(previous, result) : result;
+      if (isEmptyResult(shownResult)) store.set(noticeAtom, { message: i18n.t("gpx.importCancelled") });
+      else store.set(transferAtom, shownResult);
       return result.traces;
     });
     // The result is already on screen while the summaries are built.

@@ -139,6 +139,18 @@ describe("sources", () => {
     expect(await listTraces(app)).toHaveLength(1);
   });
 
+  it("reports two files that are opened in succession together", async () => {
+    app.adapters.device.openUrl(app.adapters.traceFiles.addFile("bad.gpx", "<kml/>"));
+    app.adapters.device.openUrl(app.adapters.traceFiles.addFile("hike.gpx", HIKE));
+
+    await new Promise<void>((resolve) => app.runtime.traces.subscribeToChanges(resolve));
+
+    expect(app.runtime.store.get(transferAtom)).toMatchObject({
+      traces: [{ name: "Pyhä" }],
+      failures: [{ fileName: "bad.gpx" }],
+    });
+  });
+
   it("imports the file that launched the app", async () => {
     const launchedApp = await launchApp({
       configure({ adapters }) {
