@@ -43,6 +43,10 @@ it("reduces an HTML attribution to its text", () => {
   expect(parseFields({ attribution }).attribution).toBe("© Alps & Co");
 });
 
+it("decodes the character references in an attribution", () => {
+  expect(parseFields({ attribution: "&#xA9; Institut G&#233;ographique" }).attribution).toBe("© Institut Géographique");
+});
+
 it.each([
   [{ taival_profile: "1" }, true],
   [{}, false],
