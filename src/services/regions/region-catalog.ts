@@ -41,26 +41,33 @@ export function createRegionCatalog({ store, database }: ServiceContext, directo
     store.set(regionDownloadsAtom, (downloads) => downloads.filter((download) => download.region.id !== regionId));
   }
 
+  /** Never rejects: a row that cannot be deleted now is deleted at the next launch. */
+  function deleteRow(regionId: string): Promise<void> {
+    return database.runTransaction((transaction) => deleteRegionRow(transaction, regionId)).catch(logError);
+  }
+
   /** The files go first, because on a full disk the database cannot commit until they have. */
   async function deleteRegion(regionId: string): Promise<void> {
     store.set(installedRegionsAtom, (regions) => regions.filter((region) => region.id !== regionId));
     removeDownload(regionId);
     await directory.deleteFiles(regionId);
-    await database.runTransaction((transaction) => deleteRegionRow(transaction, regionId)).catch(logError);
+    await deleteRow(regionId);
     measureStorage();
   }
 
   async function loadRegions(): Promise<void> {
-    // A row outlives its files when the process dies during a deletion.
-    const regions = (await listCompleteRegions(database))
-      .map(createRegion)
-      .filter(({ id }) => Object.values(getRegionFileNames(id)).every(directory.hasFile));
+    const fileNames = new Set(directory.listFileNames());
+    const regions: Region[] = [];
+    for (const description of await listCompleteRegions(database)) {
+      const hasFiles = Object.values(getRegionFileNames(description.id)).every((name) => fileNames.has(name));
+      // A row outlives its files when the process dies during a deletion.
+      if (hasFiles) regions.push(createRegion(description));
+      else await deleteRow(description.id);
+    }
     const downloads = (await listDownloads(database))
       .map(createPausedDownload)
       .map((download) =>
-        directory.hasFile(getRegionFileNames(download.region.id).tiles)
-          ? download
-          : { ...download, completedTileCount: 0 },
+        fileNames.has(getRegionFileNames(download.region.id).tiles) ? download : { ...download, completedTileCount: 0 },
       );
     store.set(installedRegionsAtom, regions);
     store.set(regionDownloadsAtom, downloads);
@@ -96,9 +103,9 @@ export function createRegionCatalog({ store, database }: ServiceContext, directo
   }
 
   async function saveProgress(progress: DownloadProgress): Promise<void> {
-    const { region, completedTileCount } = progress;
+    const { region, tileSourceUrl, completedTileCount } = progress;
     await database.runTransaction((transaction) => saveDownloadProgress(transaction, progress));
-    updateDownload(region.id, { completedTileCount, sizeBytes: directory.getSizeBytes(region.id) });
+    updateDownload(region.id, { tileSourceUrl, completedTileCount, sizeBytes: directory.getSizeBytes(region.id) });
     measureStorage();
   }
 

@@ -46,7 +46,7 @@ export function createRegionDirectory(regionFiles: RegionFileStore) {
     getTileDatabase: (regionId: string) => getDatabase(getRegionFileNames(regionId).tiles),
     getPlaceIndex: (regionId: string) => getDatabase(getRegionFileNames(regionId).placeIndex),
     getSizeBytes: (regionId: string) => sum(listRegionFiles(regionId), (file) => file.sizeBytes),
-    hasFile: (fileName: string) => regionFiles.listFiles().some(({ name }) => name === fileName),
+    listFileNames: () => regionFiles.listFiles().map(({ name }) => name),
     getAvailableBytes,
 
     assertStorageAvailable(requiredBytes: number): void {

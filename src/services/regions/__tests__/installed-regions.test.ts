@@ -27,6 +27,12 @@ it("does not list a region whose files are gone", async () => {
   expect(getRegions(await launchApp({ snapshot: { ...app.takeSnapshot(), regionFiles: {} } }))).toEqual([]);
 });
 
+it("deletes the row of a region whose files are gone", async () => {
+  const { runtime } = await launchApp({ snapshot: { ...app.takeSnapshot(), regionFiles: {} } });
+
+  expect(await runtime.database.query("SELECT id FROM regions")).toEqual([]);
+});
+
 it("counts all of a region's files in its size", () => {
   expect(region.sizeBytes).toBe(sum(app.adapters.regionFiles.listFiles(), (file) => file.sizeBytes));
 });
