@@ -2,10 +2,11 @@ import { sum } from "d3-array";
 import uuid from "react-native-uuid";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { regionDownloadsAtom } from "@/atoms/region-atoms";
+import { settingsAtom } from "@/atoms/settings-atoms";
 import { canSupplyRegion } from "@/domain/regions/download-area";
 import { createMetadata } from "@/domain/regions/mbtiles-metadata";
 import type { RegionDescription } from "@/domain/regions/region";
-import { getRegionFailure, RegionError } from "@/domain/regions/region-error";
+import { getRegionFailure, RegionError, type RegionFailure } from "@/domain/regions/region-error";
 import type { DownloadPlan, DownloadProgress } from "@/domain/regions/region-transfer";
 import { listTiles } from "@/domain/regions/tile-pyramid";
 import type { TileSource } from "@/domain/regions/tile-source";
@@ -22,6 +23,8 @@ import { DOWNLOAD_POLICY, type TileClient } from "./tile-client";
 
 /** Progress is committed after each batch, so an interruption repeats at most this many requests. */
 const TILES_PER_BATCH = 32;
+/** The failures whose message asks the user to correct the tile source in Settings. */
+const SETTINGS_FAILURES: RegionFailure[] = ["refused", "unexpectedReply"];
 
 interface Dependencies {
   tileClient: TileClient;
@@ -34,6 +37,10 @@ export function createRegionDownloader(
   { tileClient, directory, catalog }: Dependencies,
 ) {
   const jobs = new Map<string, Job>();
+
+  function findDownload(regionId: string): DownloadProgress | undefined {
+    return store.get(regionDownloadsAtom).find(({ region }) => region.id === regionId);
+  }
 
   async function fetchUnchangedSource(download: DownloadProgress, signal: AbortSignal): Promise<TileSource> {
     const source = await tileClient.fetchTileSource(download.tileSourceUrl, DOWNLOAD_POLICY, signal);
@@ -61,6 +68,17 @@ export function createRegionDownloader(
     }
   }
 
+  /** Rejects with `error` unless Settings names another source of the same map, as after a corrected key. */
+  async function retryWithConfiguredSource(regionId: string, error: unknown, signal: AbortSignal): Promise<void> {
+    const download = findDownload(regionId);
+    const { tileSourceUrl } = store.get(settingsAtom);
+    if (!download || !SETTINGS_FAILURES.includes(getRegionFailure(error))) throw error;
+    if (tileSourceUrl === "" || tileSourceUrl === download.tileSourceUrl) throw error;
+    const source = await tileClient.fetchTileSource(tileSourceUrl, DOWNLOAD_POLICY, signal);
+    if (!canSupplyRegion(source, download.region)) throw error;
+    await downloadTiles({ ...download, tileSourceUrl }, signal);
+  }
+
   async function installRegion(region: RegionDescription, signal: AbortSignal): Promise<void> {
     const { encoding } = await scanTiles(region.id, { clock, directory, signal });
     const tileDatabase = await directory.getTileDatabase(region.id);
@@ -73,7 +91,7 @@ export function createRegionDownloader(
     const { region } = download;
     try {
       catalog.updateDownload(region.id, { status: "downloading", failure: null });
-      await downloadTiles(download, signal);
+      await downloadTiles(download, signal).catch((error) => retryWithConfiguredSource(region.id, error, signal));
       catalog.updateDownload(region.id, { status: "indexing" });
       await installRegion(region, signal);
     } catch (error) {
@@ -87,7 +105,7 @@ export function createRegionDownloader(
   }
 
   async function resumeDownload(regionId: string): Promise<void> {
-    const download = store.get(regionDownloadsAtom).find(({ region }) => region.id === regionId);
+    const download = findDownload(regionId);
     if (!download) return;
     const job = jobs.get(regionId) ?? startJob(device, (signal) => runDownload(download, signal));
     jobs.set(regionId, job);

@@ -1,3 +1,4 @@
+import { strToU8 } from "fflate";
 import { installedRegionsAtom, regionDownloadsAtom } from "@/atoms/region-atoms";
 import type { RegionFailure } from "@/domain/regions/region-error";
 import { RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
@@ -149,6 +150,47 @@ it("does not list a cancelled download after a relaunch", async () => {
   app = await app.relaunchApp();
 
   expect(getDownloads()).toEqual([]);
+});
+
+describe("after the tile source in Settings has changed", () => {
+  const NEW_ORIGIN = "https://new-tiles.test";
+
+  async function selectNewTileSource(tileJsonFields = {}): Promise<void> {
+    const tileJson = JSON.stringify({ ...source.tileJson, tiles: [`${NEW_ORIGIN}/{z}/{x}/{y}`], ...tileJsonFields });
+    app.adapters.network.servers.set(NEW_ORIGIN, async ({ url }) => ({
+      status: 200,
+      body: url.endsWith(".json") ? strToU8(tileJson) : VECTOR_TILE_DATA,
+    }));
+    await app.runtime.settings.updateSettings({ tileSourceUrl: `${NEW_ORIGIN}/tiles.json` });
+  }
+
+  it("resumes a refused download from the new source", async () => {
+    const regionId = await startFaultyDownload(replyWithStatus(403));
+    await selectNewTileSource();
+
+    await app.runtime.regions.resumeDownload(regionId);
+
+    await expectCompleteRegion();
+  });
+
+  it("does not mix in the tiles of a new source that has a different map", async () => {
+    const regionId = await startFaultyDownload(replyWithStatus(403));
+    await selectNewTileSource({ format: "png" });
+
+    await app.runtime.regions.resumeDownload(regionId);
+
+    expectPausedDownload("refused");
+  });
+
+  it("resumes from the original source while that still answers", async () => {
+    const regionId = await startFaultyDownload(replyWithStatus(403));
+    await selectNewTileSource();
+    repairServer();
+
+    await app.runtime.regions.resumeDownload(regionId);
+
+    expect(source.servedTileUrls).toHaveLength(36);
+  });
 });
 
 describe("after process death", () => {
