@@ -9,26 +9,35 @@ const TOLERANCE_DEG = 1e-9;
 
 const STAGED_COLUMNS = WRITTEN_WAYPOINT_COLUMNS.join();
 
+/**
+ * The stored waypoints that duplicate the row `imported`. SQLite cannot search the index by `lon` within a range of `lat`,
+ * and would scan a whole row of a grid, so `latitudes` steps through the distinct values in that range.
+ */
+const SELECT_DUPLICATES = `
+  WITH RECURSIVE latitudes (value) AS (
+    SELECT (SELECT min(lat) FROM waypoints WHERE lat >= imported.lat - ${TOLERANCE_DEG})
+    UNION ALL
+    SELECT (SELECT min(lat) FROM waypoints WHERE lat > value) FROM latitudes WHERE value <= imported.lat + ${TOLERANCE_DEG}
+  )
+  SELECT 1 FROM latitudes CROSS JOIN waypoints
+  WHERE value <= imported.lat + ${TOLERANCE_DEG} AND lat = value
+    AND lon BETWEEN imported.lon - ${TOLERANCE_DEG} AND imported.lon + ${TOLERANCE_DEG}
+    AND (name = imported.name OR createdAt = imported.createdAt)`;
+
 /** Skips a waypoint when a stored one at its position has its name or, in case that has been changed, its time. */
 export async function stageWaypoints(transaction: SqlWriter, waypoints: Waypoint[]): Promise<void> {
   await transaction.run(
     `WITH imported (${STAGED_COLUMNS}) AS (VALUES ${waypoints.map(() => WAYPOINT_PLACEHOLDERS).join()})
-     INSERT INTO stagedWaypoints (${STAGED_COLUMNS}) SELECT * FROM imported WHERE NOT EXISTS (
-       SELECT 1 FROM waypoints
-       WHERE lat BETWEEN imported.lat - ${TOLERANCE_DEG} AND imported.lat + ${TOLERANCE_DEG}
-         AND abs(lon - imported.lon) <= ${TOLERANCE_DEG}
-         AND (name = imported.name OR createdAt = imported.createdAt)
-     )`,
+     INSERT INTO stagedWaypoints (${STAGED_COLUMNS}) SELECT * FROM imported WHERE NOT EXISTS (${SELECT_DUPLICATES})`,
     waypoints.flatMap(getWaypointValues),
   );
 }
 
 /** Makes the traces and the staged waypoints visible, and returns the number of waypoints added. */
 export async function commitImport(transaction: SqlWriter, traceIds: string[]): Promise<number> {
-  await transaction.run(
-    `UPDATE traces SET status = 'complete' WHERE id IN (${traceIds.map(() => "?").join()})`,
-    traceIds,
-  );
+  await transaction.run("UPDATE traces SET status = 'complete' WHERE id IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(traceIds),
+  ]);
   await transaction.runScript(
     `INSERT INTO waypoints (${STAGED_COLUMNS}) SELECT ${STAGED_COLUMNS} FROM stagedWaypoints`,
   );

@@ -1,15 +1,27 @@
+import { str as updateCrc } from "crc-32";
 import { createPointFormatter } from "@/domain/gpx/gpx-writer";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
 import type { SqlReader } from "@/ports/sql-database";
 import { readTraceStarts, type TraceStart } from "@/storage/import-repository";
-import { openPointCursor } from "@/storage/trace-point-repository";
+import { openPointCursor, readTracePoints } from "@/storage/trace-point-repository";
 import { findEndpoints } from "@/storage/trace-trim-repository";
 import type { Transfer } from "./transfer";
 
+/** When more traces share a first point, as routes from one trailhead do, their checksums narrow the candidates. */
+const MAX_COMPARED_TRACE_COUNT = 4;
+
+function addToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}
+
 /** Compares the points as exported text, so that a trace equals its own export despite rounding. */
 async function isPrefixOf(reader: SqlReader, traceId: string, otherId: string, transfer: Transfer): Promise<boolean> {
-  const [readPage, formatPage] = [await openPointCursor(reader, traceId), createPointFormatter("standard")];
-  const [readOtherPage, formatOtherPage] = [await openPointCursor(reader, otherId), createPointFormatter("standard")];
+  const readPage = await openPointCursor(reader, traceId);
+  const readOtherPage = await openPointCursor(reader, otherId);
+  const formatPage = createPointFormatter("standard");
+  const formatOtherPage = createPointFormatter("standard");
   for (let page = await readPage(); page.length > 0; page = await readPage()) {
     const text = formatPage(page);
     const otherPage = await readOtherPage();
@@ -27,15 +39,21 @@ function formatPoint(point: TracePoint): string {
 async function indexTraceStarts(reader: SqlReader, transfer: Transfer): Promise<Map<string, TraceStart[]>> {
   const startsByText = new Map<string, TraceStart[]>();
   await readTraceStarts(reader, async (starts) => {
-    for (const start of starts) {
-      const text = formatPoint(start);
-      const equalStarts = startsByText.get(text);
-      if (equalStarts) equalStarts.push(start);
-      else startsByText.set(text, [start]);
-    }
+    for (const start of starts) addToGroup(startsByText, formatPoint(start), start);
     await transfer.yieldOrAbort();
   });
   return startsByText;
+}
+
+/** The CRC-32 of the text that `isPrefixOf` compares. */
+async function computeChecksum(reader: SqlReader, traceId: string, transfer: Transfer): Promise<number> {
+  const formatPage = createPointFormatter("standard");
+  let checksum = 0;
+  await readTracePoints(reader, traceId, async (page) => {
+    checksum = updateCrc(formatPage(page), checksum);
+    await transfer.yieldOrAbort();
+  });
+  return checksum;
 }
 
 /**
@@ -47,12 +65,31 @@ export function createDuplicateChecker(
   transfer: Transfer,
 ): (stagedTrace: Trace, isUnfinished: boolean) => Promise<boolean> {
   let startsByText: Map<string, TraceStart[]> | undefined;
+  /** By the text of a first point, and then by checksum. Filled when a staged trace starts at that point. */
+  const checksumIndexes = new Map<string, Map<number, TraceStart[]>>();
+
+  async function indexChecksums(starts: TraceStart[]): Promise<Map<number, TraceStart[]>> {
+    const index = new Map<number, TraceStart[]>();
+    for (const start of starts) addToGroup(index, await computeChecksum(reader, start.traceId, transfer), start);
+    return index;
+  }
+
+  async function listCandidates(traceId: string, isUnfinished: boolean): Promise<TraceStart[]> {
+    startsByText ??= await indexTraceStarts(reader, transfer);
+    const endpoints = await findEndpoints(reader, traceId);
+    if (!endpoints) return [];
+    const startText = formatPoint(endpoints.firstPoint);
+    const starts = startsByText.get(startText) ?? [];
+    // An unfinished trace also matches a longer one, whose checksum differs.
+    if (isUnfinished || starts.length <= MAX_COMPARED_TRACE_COUNT) return starts;
+
+    const index = checksumIndexes.get(startText) ?? (await indexChecksums(starts));
+    checksumIndexes.set(startText, index);
+    return index.get(await computeChecksum(reader, traceId, transfer)) ?? [];
+  }
 
   return async ({ id, pointCount }, isUnfinished) => {
-    startsByText ??= await indexTraceStarts(reader, transfer);
-    const endpoints = await findEndpoints(reader, id);
-    const candidates = endpoints && startsByText.get(formatPoint(endpoints.firstPoint));
-    for (const candidate of candidates ?? []) {
+    for (const candidate of await listCandidates(id, isUnfinished)) {
       const hasMatchingLength = isUnfinished ? candidate.pointCount >= pointCount : candidate.pointCount === pointCount;
       if (hasMatchingLength && (await isPrefixOf(reader, id, candidate.traceId, transfer))) return true;
     }

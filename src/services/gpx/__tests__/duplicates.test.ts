@@ -42,6 +42,26 @@ it("recognises a trace that was stored after a whole page of others", async () =
   expect(await countAddedTraces(createGpx(elements.at(-1) ?? ""))).toBe(0);
 });
 
+describe("with many stored loops that have the same start and length", () => {
+  function createLoopElement(index: number): string {
+    return `<rte><rtept lat="68" lon="24"/><rtept lat="68.01" lon="${24 + index / 100}"/><rtept lat="68" lon="24"/></rte>`;
+  }
+
+  beforeEach(() => importFiles(app, { "loops.gpx": createGpx(range(50).map(createLoopElement).join("")) }));
+
+  it("adds only a new loop", async () => {
+    expect(await countAddedTraces(createGpx([0, 49, 50].map(createLoopElement).join("")))).toBe(1);
+  });
+
+  it("does not compare every pair of loops", async () => {
+    const query = jest.spyOn(app.adapters.sqlDatabase, "query");
+
+    await countAddedTraces(createGpx(range(50).map(createLoopElement).join("")));
+
+    expect(query.mock.calls.length).toBeLessThan((50 * 50) / 2);
+  });
+});
+
 it("recognises a trace that has been renamed", async () => {
   await app.runtime.traces.renameTrace(traceId, "Day 1");
 
@@ -90,4 +110,12 @@ it.each([
   ["position", createWaypointElement("Hut", 1)],
 ])("imports a waypoint that has another %s", async (_field, element) => {
   expect((await importFiles(app, { "more.gpx": createGpx(element) })).waypointCount).toBe(1);
+});
+
+it("recognises each of several waypoints whose latitudes differ by less than an export's rounding", async () => {
+  const createElements = (latStepDeg: number) =>
+    range(3).map((index) => `<wpt lat="${60 + index * latStepDeg}" lon="24"><name>Cairn ${index}</name></wpt>`);
+  await importFiles(app, { "cairns.gpx": createGpx(createElements(1e-10).join("")) });
+
+  expect((await importFiles(app, { "rounded.gpx": createGpx(createElements(0).join("")) })).duplicateCount).toBe(3);
 });
