@@ -33,5 +33,5 @@ export function DirectionsArrow({ directions, size, color, hasCaption = true }: 
 
 const styles = StyleSheet.create({
   arrow: { alignItems: "center", gap: SPACING.tight },
-  caption: { minWidth: 88, textAlign: "center" },
+  caption: { minWidth: 112, marginHorizontal: -SPACING.screen, textAlign: "center" },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { directionsAtom, guidanceAtom } from "@/atoms/navigation-atoms";
 import { Icon } from "@/components/common/icon";
@@ -23,7 +23,7 @@ function BarContent({ directions }: { directions: Directions }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const heading = useArrowHeading(directions);
-  const { headline, instruction } = useDirectionsText(directions, heading);
+  const { headline, instruction, hasDistance } = useDirectionsText(directions, heading);
   const guidance = useLiveValue(guidanceAtom);
   const isAlert = guidance !== null && needsAlert(directions, guidance);
   const barStyle = {
@@ -39,12 +39,19 @@ function BarContent({ directions }: { directions: Directions }) {
       style={[styles.bar, barStyle]}
     >
       <DirectionsSymbol directions={directions} heading={heading} size={22} color={isAlert ? "error" : "primary"} />
-      <Text variant="control" isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
-        {headline}
-      </Text>
-      <Text numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.instruction}>
-        {instruction}
-      </Text>
+      <View style={[styles.text, hasDistance && styles.textRow]}>
+        <Text variant="control" isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
+          {headline}
+        </Text>
+        <Text
+          variant={hasDistance ? "body" : "caption"}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          style={styles.instruction}
+        >
+          {instruction}
+        </Text>
+      </View>
       <Icon name="chevron-right" />
     </Touchable>
   );
@@ -58,5 +65,7 @@ export function GuidanceBar() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
-  instruction: { flex: 1, paddingVertical: SPACING.tight },
+  text: { flex: 1, paddingVertical: SPACING.tight },
+  textRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  instruction: { flexShrink: 1 },
 });

@@ -5,9 +5,12 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/common/icon-button";
 import { GuidanceMap } from "@/components/map/guidance-map";
-import { SPACING } from "@/constants/layout";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useSetting } from "@/hooks/use-setting";
+
+/** Three buttons, with their gaps and padding. A lower map has no room for an overview or its button. */
+const OVERVIEW_MIN_HEIGHT = 3 * (TOUCH_TARGET_SIZE + SPACING.gap) + SPACING.screen;
 
 interface Props {
   /** Floats above the top of the map. */
@@ -23,6 +26,8 @@ export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height: topInset, onLayout } = useLayoutSize();
+  const controlsLayout = useLayoutSize();
+  const isMapLow = controlsLayout.height > 0 && controlsLayout.height < OVERVIEW_MIN_HEIGHT;
   const [isOverview, setIsOverview] = useState(false);
   const [isVoiceEnabled, setIsVoiceEnabled] = useSetting("voiceEnabled");
   return (
@@ -39,7 +44,10 @@ export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
       >
         {children}
       </View>
-      <View style={[styles.controls, { marginBottom: bottomInset, marginRight: insets.right }]}>
+      <View
+        onLayout={controlsLayout.onLayout}
+        style={[styles.controls, { marginBottom: bottomInset, marginRight: insets.right }]}
+      >
         <View style={styles.topControl}>
           <IconButton
             icon="arrow-collapse"
@@ -49,24 +57,24 @@ export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
             testID="minimise-guidance"
           />
         </View>
+        {!hasArrived && (isOverview || !isMapLow) && (
+          <IconButton
+            icon={isOverview ? "navigation" : "map-marker-path"}
+            label={t(isOverview ? "navigation.guidance.recentre" : "navigation.guidance.overview")}
+            isFloating
+            onPress={() => setIsOverview(!isOverview)}
+            testID="toggle-overview"
+          />
+        )}
         {!hasArrived && (
-          <>
-            <IconButton
-              icon={isOverview ? "navigation" : "map-marker-path"}
-              label={t(isOverview ? "navigation.guidance.recentre" : "navigation.guidance.overview")}
-              isFloating
-              onPress={() => setIsOverview(!isOverview)}
-              testID="toggle-overview"
-            />
-            <IconButton
-              icon={isVoiceEnabled ? "volume-high" : "volume-off"}
-              color={isVoiceEnabled ? "text" : "error"}
-              label={t(isVoiceEnabled ? "navigation.guidance.mute" : "navigation.guidance.unmute")}
-              isFloating
-              onPress={() => setIsVoiceEnabled(!isVoiceEnabled)}
-              testID="toggle-voice"
-            />
-          </>
+          <IconButton
+            icon={isVoiceEnabled ? "volume-high" : "volume-off"}
+            color={isVoiceEnabled ? "text" : "error"}
+            label={t(isVoiceEnabled ? "navigation.guidance.mute" : "navigation.guidance.unmute")}
+            isFloating
+            onPress={() => setIsVoiceEnabled(!isVoiceEnabled)}
+            testID="toggle-voice"
+          />
         )}
       </View>
     </View>

@@ -8,94 +8,23 @@ import { directionsAtom, guidancePlanAtom } from "@/atoms/navigation-atoms";
 import { Panel } from "@/components/common/panel";
 import { Sheet } from "@/components/common/sheet";
 import { LocationBanner } from "@/components/navigate/location-banner";
-import { RADIUS, SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
-import type { Step } from "@/domain/routing/route";
+import { RADIUS, SPACING } from "@/constants/layout";
 import { useKeepScreenAwake } from "@/hooks/use-keep-screen-awake";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useWindowLayout } from "@/hooks/use-window-layout";
-import { DirectionsArrow } from "./directions-arrow";
 import { GuidanceMapArea } from "./guidance-map-area";
+import { GuidanceSideColumn } from "./guidance-side-column";
 import { GuidanceSummary } from "./guidance-summary";
 import { InstructionCard } from "./instruction-card";
 import { StepList } from "./step-list";
 
-const TALL_COLUMN_MIN_HEIGHT = 700;
-
 const hasArrivedAtom = atom((get) => get(directionsAtom)?.kind === "arrived");
-
-interface LayoutProps {
-  hasArrived: boolean;
-  onOpenSteps: () => void;
-}
-
-function LargeArrow() {
-  const directions = useLiveValue(directionsAtom);
-  return (
-    <View style={styles.largeArrow}>
-      {directions && <DirectionsArrow directions={directions} size={200} color="primary" hasCaption={false} />}
-    </View>
-  );
-}
-
-function StackedLayout({ hasArrived, onOpenSteps }: LayoutProps) {
-  const insets = useSafeAreaInsets();
-  // With large text, the banner would cover what the card leaves of the map.
-  const isBannerOnMap = !useWindowLayout().hasLargeText;
-  return (
-    <>
-      <GuidanceMapArea hasArrived={hasArrived} bottomInset={RADIUS}>
-        <InstructionCard onOpenSteps={onOpenSteps} />
-        {isBannerOnMap && <LocationBanner />}
-      </GuidanceMapArea>
-      <Panel isFloating isPadded={false} style={[styles.bottomPanel, { paddingBottom: insets.bottom }]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
-          <GuidanceSummary />
-          {!isBannerOnMap && <LocationBanner />}
-        </ScrollView>
-      </Panel>
-    </>
-  );
-}
-
-function SideBySideLayout({ steps, hasArrived, onOpenSteps }: LayoutProps & { steps: Step[] | null }) {
-  const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowLayout();
-  const isTall = height / fontScale >= TALL_COLUMN_MIN_HEIGHT;
-  return (
-    <View style={styles.columns}>
-      <View
-        style={[styles.sideColumn, { marginTop: insets.top, marginBottom: insets.bottom, marginLeft: insets.left }]}
-      >
-        {isTall ? (
-          <View style={[styles.sideContent, styles.fill]}>
-            <InstructionCard onOpenSteps={onOpenSteps} />
-            <Panel isPadded={false} style={styles.middlePanel}>
-              {steps ? <StepList steps={steps} /> : <LargeArrow />}
-            </Panel>
-            <Panel>
-              <GuidanceSummary />
-            </Panel>
-          </View>
-        ) : (
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.sideContent}>
-            <InstructionCard onOpenSteps={onOpenSteps} />
-            <Panel style={styles.stretchedSummary}>
-              <GuidanceSummary />
-            </Panel>
-          </ScrollView>
-        )}
-      </View>
-      <GuidanceMapArea hasArrived={hasArrived} bottomInset={insets.bottom}>
-        <LocationBanner />
-      </GuidanceMapArea>
-    </View>
-  );
-}
 
 export function GuidanceScreen() {
   const { t } = useTranslation();
-  const { width, height, hasTwoColumns } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const { width, height, hasTwoColumns, hasLargeText } = useWindowLayout();
   const openTab = useOpenTab();
   const isFocused = useIsFocused();
   const plan = useAtomValue(guidancePlanAtom);
@@ -109,13 +38,24 @@ export function GuidanceScreen() {
   }, [shouldClose, openTab]);
 
   const steps = plan?.kind === "route" && !hasArrived ? plan.steps : null;
-  const openSteps = () => setAreStepsOpen(true);
+  const openSteps = steps ? () => setAreStepsOpen(true) : undefined;
+  const isSideBySide = hasTwoColumns || width > height;
+  // With large text, the banner would cover what the card leaves of the map.
+  const isBannerOnMap = isSideBySide || !hasLargeText;
   return (
-    <View style={styles.fill} testID="guidance-screen">
-      {hasTwoColumns || width > height ? (
-        <SideBySideLayout steps={steps} hasArrived={hasArrived} onOpenSteps={openSteps} />
-      ) : (
-        <StackedLayout hasArrived={hasArrived} onOpenSteps={openSteps} />
+    <View style={[styles.fill, isSideBySide && styles.columns]} testID="guidance-screen">
+      {isSideBySide && <GuidanceSideColumn steps={steps} onOpenSteps={openSteps} />}
+      <GuidanceMapArea hasArrived={hasArrived} bottomInset={isSideBySide ? insets.bottom : RADIUS}>
+        {!isSideBySide && <InstructionCard onOpenSteps={openSteps} />}
+        {isBannerOnMap && <LocationBanner />}
+      </GuidanceMapArea>
+      {!isSideBySide && (
+        <Panel isFloating isPadded={false} style={[styles.bottomPanel, { paddingBottom: insets.bottom }]}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
+            <GuidanceSummary />
+            {!isBannerOnMap && <LocationBanner />}
+          </ScrollView>
+        </Panel>
       )}
       {areStepsOpen && steps && (
         <Sheet title={t("navigation.guidance.steps")} isScrollable={false} onClose={() => setAreStepsOpen(false)}>
@@ -128,18 +68,7 @@ export function GuidanceScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  columns: { flexDirection: "row" },
   bottomPanel: { maxHeight: "45%", marginTop: -RADIUS, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   summary: { gap: SPACING.gap, padding: SPACING.panel },
-  columns: { flex: 1, flexDirection: "row" },
-  sideColumn: { width: SIDE_COLUMN_WIDTH, maxWidth: "55%" },
-  sideContent: {
-    flexGrow: 1,
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.tight,
-    paddingBottom: SPACING.gap,
-  },
-  middlePanel: { flex: 1, overflow: "hidden" },
-  largeArrow: { flex: 1, justifyContent: "center" },
-  stretchedSummary: { flexGrow: 1, justifyContent: "space-around" },
 });

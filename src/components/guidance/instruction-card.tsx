@@ -21,7 +21,8 @@ const COMPACT_MAX_HEIGHT = 640;
 const OFF_ROUTE_KEYS = { none: "offRoute", routing: "rerouting", failed: "rerouteFailed" } as const;
 
 interface Props {
-  onOpenSteps: () => void;
+  /** Omitted when there are no steps, or when they are already in view. */
+  onOpenSteps?: () => void;
 }
 
 function CardContent({ directions, guidance, onOpenSteps }: Props & { directions: Directions; guidance: Guidance }) {

@@ -75,12 +75,12 @@ function InstructionDetail({ directions, heading, guidance: { plan, navState } }
   );
 }
 
-export function InstructionFooter({ onOpenSteps, ...detailProps }: DetailProps & { onOpenSteps: () => void }) {
+export function InstructionFooter({ onOpenSteps, ...detailProps }: DetailProps & { onOpenSteps?: () => void }) {
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>
       <InstructionDetail {...detailProps} />
-      {detailProps.guidance.plan.kind === "route" && (
+      {onOpenSteps && (
         <IconButton
           icon="format-list-bulleted"
           label={t("navigation.guidance.steps")}
