@@ -1,6 +1,8 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { statusBarsHeightAtom } from "@/atoms/notice-atoms";
 import { Icon, type IconName } from "@/components/common/icon";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
@@ -23,12 +25,15 @@ const TABS: { name: keyof TabParamList; icon: IconName }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const setStatusBarsHeight = useSetAtom(statusBarsHeightAtom);
   const selectedName = state.routeNames[state.index];
   useGeoUrlRedirect();
   return (
     <View>
-      <GuidanceBar />
-      {selectedName !== "Dashboard" && <TripStatusBar />}
+      <View onLayout={({ nativeEvent }) => setStatusBarsHeight(nativeEvent.layout.height)}>
+        <GuidanceBar />
+        {selectedName !== "Dashboard" && <TripStatusBar />}
+      </View>
       <View
         style={[
           styles.bar,

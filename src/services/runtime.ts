@@ -52,6 +52,7 @@ export async function createRuntime(adapters: Adapters) {
     store,
     database,
     clock,
+    scheduler,
     device,
     compass,
     textSharing,

@@ -1,8 +1,10 @@
-import { useAtom, useAtomValue } from "jotai";
+import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useMemo } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { droppedPinAtom, followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
+import { noticeAtom } from "@/atoms/notice-atoms";
 import { getLineBounds } from "@/domain/geo/bounds";
+import type { Coordinates } from "@/domain/geo/coordinates";
 import type { MapViewport } from "@/domain/map/camera";
 import { getFollowTarget } from "@/domain/map/follow";
 import { createLineFeatures, createPointFeatures, createTraceEndFeatures } from "@/domain/map/overlay-features";
@@ -29,6 +31,7 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
   const { isShort, hasTwoColumns, hasLargeText } = useWindowLayout();
   const [followState, dispatchFollowEvent] = useAtom(followStateAtom);
   const [pin, setPin] = useAtom(droppedPinAtom);
+  const setNotice = useSetAtom(noticeAtom);
   const shownTrace = useAtomValue(shownTraceAtom);
   const { overlays, fix, routeLine, activeTraceBounds } = useLiveOverlays();
   const defaultZoom = usePositionZoom(fix, Boolean(activeTraceBounds ?? routeLine ?? shownTrace));
@@ -41,6 +44,12 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
       traceEnds: createTraceEndFeatures(segments),
     };
   }, [shownTrace]);
+
+  function dropPin(point: Coordinates): void {
+    setPin(point);
+    // The hint that asked for the pin would cover its card.
+    setNotice(null);
+  }
 
   const target = getFollowTarget(followState, { position: fix, activeTraceBounds, storedTraceBounds, defaultZoom });
   // A position stays in the middle of the screen. A trace also has to stay clear of the buttons.
@@ -61,7 +70,7 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
       hasWaypoints
       onGestureStart={() => dispatchFollowEvent({ type: "gesture" })}
       onViewportChange={onViewportChange}
-      onPress={map.isPressSupported ? setPin : undefined}
+      onPress={map.isPressSupported ? dropPin : undefined}
       onWaypointPress={waypoints.openWaypoint}
     >
       {children}
