@@ -116,6 +116,14 @@ export function createFormatter({ speedUnit, courseUnit, altitudeUnit, locale, u
       );
     },
 
+    /** "40 s", "18 min", "3:41 h". */
+    formatAge: (ageMs: number): Measurement => {
+      const minutes = Math.floor(ageMs / 60_000);
+      if (minutes === 0) return createMeasurement(String(Math.floor(ageMs / 1000)), "s");
+      if (minutes < 60) return createMeasurement(String(minutes), "min");
+      return createMeasurement(`${Math.floor(minutes / 60)}:${padToTwoDigits(minutes % 60)}`, "h");
+    },
+
     /** "3 h 41 min", "18 min", "40 s". */
     formatRoundedDuration: (durationMs: number): string => {
       if (durationMs < 59_500) return `${Math.round(durationMs / 1000)} s`;

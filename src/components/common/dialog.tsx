@@ -14,12 +14,14 @@ interface Props {
   icon?: IconName;
   /** The main action comes last. */
   actions: ButtonProps[];
+  /** Why the main action failed. It stays in view above the actions. */
+  errorText?: string | null;
   onDismiss?: () => void;
   children?: ReactNode;
   testID?: string;
 }
 
-export function Dialog({ title, message, icon, actions, onDismiss, children, testID }: Props) {
+export function Dialog({ title, message, icon, actions, errorText, onDismiss, children, testID }: Props) {
   return (
     <ModalLayer position="center" onDismiss={onDismiss}>
       <ScrollView
@@ -36,6 +38,11 @@ export function Dialog({ title, message, icon, actions, onDismiss, children, tes
         {children}
       </ScrollView>
       <View style={styles.actions}>
+        {Boolean(errorText) && (
+          <Text role="alert" variant="caption" color="error">
+            {errorText}
+          </Text>
+        )}
         <ButtonRow buttons={actions} />
       </View>
     </ModalLayer>
@@ -44,5 +51,5 @@ export function Dialog({ title, message, icon, actions, onDismiss, children, tes
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.screen, padding: SPACING.wide, paddingBottom: SPACING.gap },
-  actions: { padding: SPACING.wide, paddingTop: SPACING.screen },
+  actions: { gap: SPACING.gap, padding: SPACING.wide, paddingTop: SPACING.screen },
 });

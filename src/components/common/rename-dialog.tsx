@@ -22,7 +22,6 @@ export function RenameDialog({ title, initialName, onSave, onClose, children, ha
   const [name, setName] = useState(initialName);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const nameError = findNameError(name);
-  const saveErrorText = hasSaveFailed ? t("common.saveFailed") : null;
 
   function saveName() {
     if (nameError) return;
@@ -36,6 +35,7 @@ export function RenameDialog({ title, initialName, onSave, onClose, children, ha
     <Dialog
       title={title}
       onDismiss={name === initialName && !hasOtherChanges ? onClose : undefined}
+      errorText={hasSaveFailed ? t("common.saveFailed") : null}
       actions={[
         { label: t("common.cancel"), variant: "secondary", onPress: onClose, testID: "dialog-cancel" },
         { label: t("common.save"), isDisabled: nameError !== null, onPress: saveName, testID: "dialog-confirm" },
@@ -48,7 +48,7 @@ export function RenameDialog({ title, initialName, onSave, onClose, children, ha
         value={name}
         onChangeText={setName}
         onSubmitEditing={saveName}
-        errorText={nameError ? t(`common.${nameError}`, { maxLength: MAX_NAME_LENGTH }) : saveErrorText}
+        errorText={nameError && t(`common.${nameError}`, { maxLength: MAX_NAME_LENGTH })}
         testID="name-input"
       />
       {children}

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { accuracyTextAtom, gpsStateAtom } from "@/atoms/location-atoms";
+import { accuracyTextAtom, gpsStateAtom, locationBlockerAtom } from "@/atoms/location-atoms";
 import { measurementAtoms } from "@/atoms/measurement-atoms";
 import { tripStatusAtom } from "@/atoms/trip-atoms";
 import { Text } from "@/components/common/text";
@@ -21,11 +21,13 @@ function Pace({ maxTextScale }: Props) {
 /** The pace, unless there is something more urgent to say. */
 export function SpeedCaption({ maxTextScale }: Props) {
   const { t } = useTranslation();
+  const blocker = useLiveValue(locationBlockerAtom);
   const gpsState = useLiveValue(gpsStateAtom);
   const accuracy = useLiveValue(accuracyTextAtom);
   const tripStatus = useLiveValue(tripStatusAtom);
 
   function getWarning(): string | null {
+    if (blocker) return t(`common.locationBlocker.${blocker}`);
     if (gpsState === "waiting") return t("dashboard.waitingForGps");
     if (gpsState === "weak") return t("dashboard.weakFix", { accuracy });
     return tripStatus === "paused" || tripStatus === "autoPaused" ? t(`dashboard.status.${tripStatus}`) : null;

@@ -80,12 +80,15 @@ export function TransferDialog() {
     };
   }
 
-  function getExportFailureProps({ step, traceId }: ExportFailure): DialogProps {
+  function getExportFailureProps({ step, traceId, limitMessage }: ExportFailure): DialogProps {
+    const retryExport = () => (traceId === null ? gpx.exportAll() : gpx.exportTrace(traceId));
     return {
       icon: "file-alert-outline",
       title: t("gpx.exportFailed.title"),
-      message: t(`gpx.exportFailed.${step}`),
-      actions: createActions(t("common.retry"), () => (traceId === null ? gpx.exportAll() : gpx.exportTrace(traceId))),
+      message: limitMessage ?? t(`gpx.exportFailed.${step}`),
+      actions: limitMessage
+        ? [{ label: t("common.close"), onPress: gpx.dismissResult }]
+        : createActions(t("common.retry"), retryExport),
     };
   }
 

@@ -26,7 +26,12 @@ function BarCaption() {
   const routeWarning = useLiveValue(routeWarningAtom);
   if (!routeWarning) return <SpeedCaption maxTextScale={BAR_MAX_TEXT_SCALE} />;
   return (
-    <Text role="alert" variant="control" color="error" maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}>
+    <Text
+      role="alert"
+      variant="control"
+      color={routeWarning === "offRoute" ? "error" : "warning"}
+      maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}
+    >
       {t(`navigation.guidance.${routeWarning}`)}
     </Text>
   );

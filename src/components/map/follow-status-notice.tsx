@@ -4,7 +4,7 @@ import { liveFixAtom } from "@/atoms/location-atoms";
 import { hasActiveTraceAtom } from "@/atoms/trip-atoms";
 import type { FollowMode } from "@/domain/map/follow";
 import { useLiveValue } from "@/hooks/use-live-value";
-import { useLocationBlocker } from "@/hooks/use-location-blocker";
+import { useLocationBlockerNotice } from "@/hooks/use-location-blocker-notice";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { MapNotice } from "./map-notice";
 
@@ -14,23 +14,11 @@ const hasLiveFixAtom = atom((get) => get(liveFixAtom) !== null);
 export function FollowStatusNotice({ mode }: { mode: FollowMode }) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const { blocker, resolveBlocker } = useLocationBlocker();
+  const blockerNotice = useLocationBlockerNotice();
   const hasLiveFix = useLiveValue(hasLiveFixAtom);
   const hasActiveTrace = useLiveValue(hasActiveTraceAtom);
 
-  if (blocker) {
-    return (
-      <MapNotice
-        icon="crosshairs-off"
-        message={t(`map.status.${blocker}`)}
-        action={{
-          label: t(blocker === "undetermined" ? "map.status.allow" : "common.openSettings"),
-          onPress: resolveBlocker,
-        }}
-        testID="map-location-blocked"
-      />
-    );
-  }
+  if (blockerNotice) return <MapNotice icon="crosshairs-off" {...blockerNotice} testID="map-location-blocked" />;
   if (mode === "activeTrace" && !hasActiveTrace) {
     return (
       <MapNotice

@@ -5,7 +5,7 @@ import { IconButton } from "@/components/common/icon-button";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
 import { SPACING } from "@/constants/layout";
 import { FOLLOW_MODES, type FollowMode } from "@/domain/map/follow";
-import { useRuntime } from "@/hooks/use-runtime";
+import { useMarkPosition } from "@/hooks/use-mark-position";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { MAP_CARD_MAX_WIDTH } from "./map-layout";
 import { ResumeButton } from "./resume-button";
@@ -20,7 +20,7 @@ interface Props {
 
 export function MapControls({ mode, isSuspended, onSelectMode, onResume, onOpenLayers }: Props) {
   const { t } = useTranslation();
-  const { waypoints } = useRuntime();
+  const markPosition = useMarkPosition();
   const { top, left, right } = useSafeAreaInsets();
   const { hasTwoColumns } = useWindowLayout();
   return (
@@ -45,7 +45,7 @@ export function MapControls({ mode, isSuspended, onSelectMode, onResume, onOpenL
         <IconButton
           icon="flag-plus-outline"
           label={t("map.markPosition")}
-          onPress={() => void waypoints.markCurrentPosition()}
+          onPress={markPosition}
           isFloating
           testID="map-mark-position"
         />

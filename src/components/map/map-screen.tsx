@@ -71,9 +71,14 @@ export function MapScreen() {
       // The key causes a layout event for each new pin.
       return <DroppedPinCard key={pin.lat} pin={pin} onLayout={revealCoveredPin} onClose={() => setPin(null)} />;
     }
-    if (mode === "storedTrace" && shownTrace)
-      return <StoredTraceCard trace={shownTrace.trace} onChange={openTracePicker} />;
-    return <FollowStatusNotice mode={mode} />;
+    return (
+      <>
+        <FollowStatusNotice mode={mode} />
+        {mode === "storedTrace" && shownTrace && (
+          <StoredTraceCard trace={shownTrace.trace} onChange={openTracePicker} />
+        )}
+      </>
+    );
   }
 
   return (

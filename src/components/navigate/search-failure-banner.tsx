@@ -9,16 +9,17 @@ import { useRuntime } from "@/hooks/use-runtime";
 export function SearchFailureBanner({ failure, searchText }: { failure: SearchFailure; searchText: string }) {
   const { t } = useTranslation();
   const { destinations, device, location } = useRuntime();
-  const canRequestLocation = useAtomValue(locationAccessAtom).permission === "undetermined";
+  const { permission } = useAtomValue(locationAccessAtom);
 
   const retry = { label: t("common.retry"), onPress: () => void destinations.submitSearch(searchText) };
   const openSettings = { label: t("common.openSettings"), onPress: () => void device.openAppSettings() };
   const allow = { label: t("navigation.location.allow"), onPress: () => void location.requestForegroundPermission() };
   const pickAgain = { label: t("navigation.sources.anotherContact"), onPress: () => void destinations.pickContact() };
+  const locationActions = { undetermined: allow, denied: openSettings, foreground: retry, background: retry };
   const variants: Record<SearchFailure, { icon: IconName; action?: typeof retry }> = {
     noConnection: { icon: "wifi-off", action: retry },
     noGeocoder: { icon: "magnify-close" },
-    needsLocation: { icon: "map-marker-off-outline", action: canRequestLocation ? allow : openSettings },
+    needsLocation: { icon: "map-marker-off-outline", action: locationActions[permission] },
     noMatch: { icon: "magnify-close" },
     contactsDenied: { icon: "account-lock-outline", action: openSettings },
     contactUnreadable: { icon: "account-lock-outline", action: openSettings },

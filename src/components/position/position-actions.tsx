@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ButtonProps } from "@/components/common/button";
 import { ButtonRow } from "@/components/common/button-row";
 import type { Fix } from "@/domain/location/fix";
 import { useFormatter } from "@/hooks/use-formatter";
+import { useReportFailure } from "@/hooks/use-report-failure";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
-import { logError } from "@/utils/log-error";
+
+const COPIED_LABEL_DURATION_MS = 3000;
 
 interface Props {
   fix: Fix;
@@ -20,14 +22,19 @@ interface Props {
 
 export function PositionActions({ fix, isLive, coordinatesText, formatName, onClose }: Props) {
   const { t } = useTranslation();
-  const { textSharing, waypoints } = useRuntime();
+  const { scheduler, textSharing, waypoints } = useRuntime();
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { isShort } = useWindowLayout();
+  const reportFailure = useReportFailure();
   const [isCopied, setIsCopied] = useState(false);
+  useEffect(
+    () => (isCopied ? scheduler.scheduleTask(COPIED_LABEL_DURATION_MS, () => setIsCopied(false)) : undefined),
+    [isCopied, scheduler],
+  );
 
   function copyPosition() {
-    textSharing.copyText(coordinatesText).then(() => setIsCopied(true), logError);
+    textSharing.copyText(coordinatesText).then(() => setIsCopied(true), reportFailure);
   }
 
   function sharePosition() {
@@ -38,7 +45,7 @@ export function PositionActions({ fix, isLive, coordinatesText, formatName, onCl
       date: formatter.formatDate(fix.ts),
       time: formatter.formatTime(fix.ts),
     });
-    textSharing.shareText(`${description}\ngeo:${fix.lat.toFixed(5)},${fix.lon.toFixed(5)}`).catch(logError);
+    textSharing.shareText(`${description}\ngeo:${fix.lat.toFixed(5)},${fix.lon.toFixed(5)}`).catch(reportFailure);
   }
 
   function openWaypoints() {

@@ -30,7 +30,7 @@ export function PositionSheet({ onClose }: { onClose: () => void }) {
   const fontSize = Math.min(MAX_FONT_SIZE, Math.min(width, height) * FONT_SIZE_FRACTION);
   if (!fix) return null;
 
-  const age = formatter.formatRoundedDuration(Math.max(0, timeMs - fix.ts));
+  const age = formatter.formatAge(Math.max(0, timeMs - fix.ts));
   const { format, lines, text } = formatCoordinates(fix, preferredFormat);
   const formatName = format === "tm35fin" ? t("trek.formats.tm35fin") : `${t(`trek.formats.${format}`)}, WGS 84`;
   const accuracy = formatter.formatAltitude(fix.hAccM);
@@ -59,11 +59,7 @@ export function PositionSheet({ onClose }: { onClose: () => void }) {
       <MetricGrid columnCount={3}>
         <Metric label={t("trek.position.accuracy")} measurement={{ ...accuracy, value: `±${accuracy.value}` }} />
         <Metric label={t("dashboard.metrics.altitude")} measurement={formatter.formatAltitude(fix.altM)} />
-        <Metric
-          label={t("trek.position.age")}
-          measurement={{ value: age, unit: "", text: age }}
-          testID="position-age"
-        />
+        <Metric label={t("trek.position.age")} measurement={age} />
       </MetricGrid>
       <PositionActions fix={fix} isLive={isLive} coordinatesText={text} formatName={formatName} onClose={onClose} />
     </Sheet>

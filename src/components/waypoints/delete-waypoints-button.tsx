@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { IconButton } from "@/components/common/icon-button";
 import { useFormatter } from "@/hooks/use-formatter";
+import { useReportFailure } from "@/hooks/use-report-failure";
 import { useRuntime } from "@/hooks/use-runtime";
-import { logError } from "@/utils/log-error";
 
 interface Props {
   searchText: string;
@@ -16,12 +16,13 @@ export function DeleteWaypointsButton({ searchText, onDelete }: Props) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { waypoints } = useRuntime();
+  const reportFailure = useReportFailure();
   // The text is kept with its count, so that a search which finishes later cannot change what is deleted.
   const [selection, setSelection] = useState<{ searchText: string; count: number } | null>(null);
   const scope = searchText === "" ? "all" : "matches";
 
   function selectMatches(): void {
-    waypoints.countMatchingWaypoints(searchText).then((count) => setSelection({ searchText, count }), logError);
+    waypoints.countMatchingWaypoints(searchText).then((count) => setSelection({ searchText, count }), reportFailure);
   }
 
   return (

@@ -71,7 +71,7 @@ export function WaypointList({ list, searchText, onChangeSearchText }: Props) {
       ListEmptyComponent={<ListStatus list={list} onClearSearch={() => onChangeSearchText("")} />}
       ListFooterComponent={
         list.value?.isTruncated ? (
-          <Text variant="caption" color="secondaryText" style={styles.footer}>
+          <Text variant="caption" color="secondaryText" style={styles.footer} testID="waypoints-truncated">
             {t("trek.waypoints.truncated", { formattedCount: formatNumber(items.length) })}
           </Text>
         ) : undefined

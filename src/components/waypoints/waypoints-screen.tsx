@@ -4,14 +4,14 @@ import { Button } from "@/components/common/button";
 import { Screen } from "@/components/common/screen";
 import { StackHeader } from "@/components/common/screen-header";
 import { useLocationUpdates } from "@/hooks/use-location-updates";
-import { useRuntime } from "@/hooks/use-runtime";
+import { useMarkPosition } from "@/hooks/use-mark-position";
 import { useWaypointList } from "@/hooks/use-waypoint-list";
 import { DeleteWaypointsButton } from "./delete-waypoints-button";
 import { WaypointList } from "./waypoint-list";
 
 export function WaypointsScreen() {
   const { t } = useTranslation();
-  const { waypoints } = useRuntime();
+  const markPosition = useMarkPosition();
   const [searchText, setSearchText] = useState("");
   const list = useWaypointList(searchText.trim());
   useLocationUpdates();
@@ -28,7 +28,7 @@ export function WaypointsScreen() {
           isLarge
           label={t("trek.waypoints.mark")}
           icon="flag-plus-outline"
-          onPress={() => void waypoints.markCurrentPosition()}
+          onPress={markPosition}
           testID="waypoints-mark"
         />
       }

@@ -74,3 +74,12 @@ it("follows the device's 24-hour setting over its locale", () => {
 it("never rounds unfinished work up to 100%", () => {
   expect(createTestFormatter().formatPercentage(0.999)).toBe("99%");
 });
+
+it.each([
+  [59_999, "59 s"],
+  [60_000, "1 min"],
+  [3_599_999, "59 min"],
+  [3_900_000, "1:05 h"],
+])("formats an age of %i ms as %s", (ageMs, expectedText) => {
+  expect(createTestFormatter().formatAge(ageMs).text).toBe(expectedText);
+});

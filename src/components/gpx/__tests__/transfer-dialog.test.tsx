@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { transferAtom } from "@/atoms/transfer-atoms";
 import { createGpx, createTrackElement, createWaypointElement } from "@dev/gpx/sample-gpx";
 import { importFiles, selectFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -89,4 +90,18 @@ it("retries a failed export", async () => {
   await pressButton("Try again");
 
   await waitFor(() => expect(app.adapters.traceFiles.sharedFiles).toMatchObject([{ type: "zip" }]));
+});
+
+it("offers no retry for a backup that is past a limit", async () => {
+  app.runtime.store.set(transferAtom, {
+    type: "exportFailure",
+    step: "write",
+    traceId: null,
+    limitMessage: "Too large",
+  });
+
+  await renderApp(app);
+
+  expect(screen.getByTestId("transfer-dialog")).toHaveTextContent(/Too large/);
+  expect(screen.queryByRole("button", { name: "Try again" })).not.toBeOnTheScreen();
 });

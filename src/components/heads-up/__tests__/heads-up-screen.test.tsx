@@ -18,6 +18,15 @@ it("shows the main values after a tap on the main panel", async () => {
   expect(screen.getByTestId("heads-up")).toHaveTextContent(/Speed5\.0km\/hDistance0\.08kmCourse\d+°Altitude12m/);
 });
 
+it("says so when location is switched off", async () => {
+  const app = await openHeadsUp();
+
+  app.adapters.locationProvider.setAccess({ areServicesEnabled: false });
+  await advanceTime(app, 15_000);
+
+  expect(screen.getByTestId("speed-warning")).toHaveTextContent("Location is off");
+});
+
 it("shows the next turn while navigating", async () => {
   const app = await launchApp();
   await startGuidance(app);

@@ -38,6 +38,30 @@ it("offers the other sources when nothing matches", async () => {
   expect(await screen.findByTestId("source-map")).toBeOnTheScreen();
 });
 
+it("offers to repeat a search once the location permission that it needed is granted", async () => {
+  app = await launchApp({
+    configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "undetermined" }),
+  });
+  app.adapters.geocoder.behaviour = "needsLocation";
+  await openNavigate();
+  await user.paste(screen.getByTestId("destination-search"), "Töölönlahdenkatu");
+  await pressTestId("submit-search");
+
+  await pressButton("Allow location");
+
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+it("hides the hint to pick a point when a pin is dropped", async () => {
+  await openNavigate();
+  await pressTestId("source-map");
+  await screen.findByTestId("notice");
+
+  await act(() => app.adapters.mapRenderer.getProps().onPress?.(LIBRARY));
+
+  expect(screen.queryByTestId("notice")).not.toBeOnTheScreen();
+});
+
 it("clears the search at Android's back button", async () => {
   await openNavigate();
   const pressBack = mockAndroidBackButton();

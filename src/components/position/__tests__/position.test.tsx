@@ -29,6 +29,28 @@ it("copies the coordinates alone", async () => {
   expect(app.adapters.textSharing.copiedTexts).toEqual(["60.16748° N, 24.94775° E"]);
 });
 
+it("offers Copy again 3 s after copying", async () => {
+  const app = await renderWithFix();
+  await pressTestId("position-row");
+  await pressTestId("position-copy");
+  await screen.findByText("Copied");
+
+  await advanceTime(app, 3000);
+
+  expect(screen.getByTestId("position-copy")).toHaveTextContent("Copy");
+});
+
+it("reports a failure to share", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const app = await renderWithFix();
+  jest.spyOn(app.adapters.textSharing, "shareText").mockRejectedValue(new Error("the share sheet is unavailable"));
+
+  await pressTestId("position-row");
+  await pressTestId("position-share");
+
+  expect(await screen.findByText("That didn’t work. Try again.")).toBeOnTheScreen();
+});
+
 it("shares the coordinates with their accuracy, date and a geo link", async () => {
   const app = await renderWithFix();
 
@@ -48,7 +70,7 @@ it("keeps the last known position, with its age, when the fix is lost", async ()
   await pressTestId("position-row");
 
   expect(screen.getByTestId("position-coordinates")).toHaveTextContent("60.16748° N 24.94775° E");
-  expect(screen.getByTestId("position-age")).toHaveTextContent("2 min");
+  expect(screen.getByLabelText("Age 2 min")).toBeOnTheScreen();
 });
 
 it("shows how much daylight is left", async () => {

@@ -51,6 +51,17 @@ it("does not mark an outdated position", async () => {
   expect(await listWaypoints(app)).toEqual([]);
 });
 
+it("leads to the location settings when a position is marked with location off", async () => {
+  const app = await openWaypoints();
+  app.adapters.locationProvider.setAccess({ areServicesEnabled: false });
+  await advanceTime(app, 15_000);
+
+  await pressTestId("waypoints-mark");
+  await pressButton("Open settings");
+
+  expect(app.adapters.device.openedSettings).toEqual(["location"]);
+});
+
 it("lists the nearest waypoint first", async () => {
   await openWaypoints([900, 200]);
 
