@@ -50,10 +50,16 @@ export function MainPanel({ width }: { width: number }) {
             name="distance"
             size="large"
             maxWidth={distanceWidth - SPACING.gap}
-            style={{ width: distanceWidth }}
+            style={[styles.total, { width: distanceWidth }]}
             testID="distance-value"
           />
-          <LiveMetric name="altitude" size="large" maxWidth={contentWidth - distanceWidth} testID="altitude-value" />
+          <LiveMetric
+            name="altitude"
+            size="large"
+            maxWidth={contentWidth - distanceWidth}
+            style={styles.total}
+            testID="altitude-value"
+          />
         </View>
       </Panel>
     </Touchable>
@@ -63,4 +69,6 @@ export function MainPanel({ width }: { width: number }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   speed: { flex: 1, justifyContent: "space-between" },
+  // A value that has shrunk to fit stays level with the bottom of the other.
+  total: { justifyContent: "space-between" },
 });

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { atom, useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { locationAccessAtom } from "@/atoms/location-atoms";
@@ -16,6 +16,9 @@ const MIN_WIDTH_WITH_ICONS = 310;
 /** Without icons, the three labels fit one row of the narrowest phone up to this scale. */
 const MAX_LABEL_SCALE = 1.5;
 
+/** Not component state, because turning the device mounts the controls again in another layout. */
+const openDialogAtom = atom<"reset" | "backgroundPermission" | null>(null);
+
 function ControlButton({ rowWidth, icon, ...buttonProps }: ButtonProps & { rowWidth: number }) {
   const hasIcon = rowWidth >= MIN_WIDTH_WITH_ICONS * useWindowLayout().fontScale;
   return <Button {...buttonProps} isLarge icon={hasIcon ? icon : undefined} maxTextScale={MAX_LABEL_SCALE} />;
@@ -29,7 +32,7 @@ export function TripControls({ width }: { width: number }) {
   const hasTotals = useLiveValue(hasTripTotalsAtom);
   const hasActiveTrace = useLiveValue(hasActiveTraceAtom);
   const access = useLiveValue(locationAccessAtom);
-  const [openDialog, setOpenDialog] = useState<"reset" | "backgroundPermission" | null>(null);
+  const [openDialog, setOpenDialog] = useAtom(openDialogAtom);
   const pauseAction = status === "paused" || status === "autoPaused" ? "resume" : "pause";
   const closeDialog = () => setOpenDialog(null);
   const resetTrip = () => void trip.runCommand("reset");

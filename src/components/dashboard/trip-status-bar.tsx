@@ -27,7 +27,7 @@ function TripTotals() {
     <Text
       color="onPrimary"
       isTabular
-      numberOfLines={1}
+      numberOfLines={2}
       maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}
       style={styles.totals}
     >

@@ -2,11 +2,13 @@ import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
+import { Button } from "@/components/common/button";
 import { ButtonRow } from "@/components/common/button-row";
 import { MapPanel } from "@/components/map/map-panel";
 import { TraceMap } from "@/components/map/trace-map";
-import { FollowTraceButton } from "@/components/navigate/follow-trace-button";
+import { TraceDirectionSheet } from "@/components/navigate/trace-direction-sheet";
 import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
 import { listProfileQuantities, type ProfileSample } from "@/domain/traces/profile";
 import { SPLIT_UNITS } from "@/domain/traces/splits";
@@ -58,10 +60,13 @@ function SecondaryButtons({ traceId, buttonStyle }: { traceId: string; buttonSty
 }
 
 export function TraceDetailContent({ detail: { trace, segments, profile, splits } }: { detail: TraceDetail }) {
+  const { t } = useTranslation();
   const { speedUnit } = useAtomValue(settingsAtom);
+  const isNavigationSupported = useAtomValue(isNavigationSupportedAtom);
   const { width: windowWidth, height, fontScale } = useWindowLayout();
   const { width, onLayout } = useLayoutSize();
   const [touchedSample, setTouchedSample] = useState<ProfileSample | null>(null);
+  const [isDirectionSheetOpen, setIsDirectionSheetOpen] = useState(false);
 
   // The sample may belong to the previously selected trace, or to a part that has since been trimmed.
   const cursor = touchedSample && profile.includes(touchedSample) ? touchedSample : null;
@@ -73,6 +78,16 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
   const isNarrow = windowWidth / fontScale < THREE_COLUMN_MIN_WIDTH;
   const mapMinHeight = Math.max(height * MAP_HEIGHT_FRACTION, MAP_MIN_HEIGHT);
 
+  const followButton = isNavigationSupported && (
+    <Button
+      label={t("navigation.trace.followThis")}
+      icon="navigation-variant"
+      isLarge
+      onPress={() => setIsDirectionSheetOpen(true)}
+      testID="follow-trace"
+    />
+  );
+  const hasFooter = isSecondaryPinned || (isPrimaryPinned && isNavigationSupported);
   return (
     <>
       <ScrollView onLayout={onLayout} contentContainerStyle={styles.content} testID="trace-detail">
@@ -87,20 +102,21 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
         <ProfilePanel samples={profile} cursor={cursor} onCursorChange={setTouchedSample} />
         {!areStatisticsBeside && <TraceStatisticsPanel trace={trace} columnCount={isNarrow ? 2 : 3} />}
         {!isSecondaryPinned && <SecondaryButtons traceId={trace.id} />}
-        {!isPrimaryPinned && <FollowTraceButton traceId={trace.id} />}
+        {!isPrimaryPinned && followButton}
         <SplitsPanel key={trace.id} trace={trace} splits={splits[SPLIT_UNITS[speedUnit]]} />
       </ScrollView>
-      {isPrimaryPinned && (
+      {hasFooter && (
         <View style={[styles.footer, isWide && styles.wideFooter]}>
           {isSecondaryPinned && (
             <View style={isWide && styles.fill}>
               <SecondaryButtons traceId={trace.id} buttonStyle={isWide && styles.largeButton} />
             </View>
           )}
-          <View style={isWide && styles.sideColumn}>
-            <FollowTraceButton traceId={trace.id} />
-          </View>
+          {followButton && <View style={isWide && styles.sideColumn}>{followButton}</View>}
         </View>
+      )}
+      {isDirectionSheetOpen && (
+        <TraceDirectionSheet traceId={trace.id} onClose={() => setIsDirectionSheetOpen(false)} />
       )}
     </>
   );

@@ -44,7 +44,11 @@ export function TrimTimeline({ samples, quantity, fullRange, keptRange, onMoveHa
   const dragRef = useRef<{ handle: TrimHandle; offsetX: number }>({ handle: "lastSeq", offsetX: 0 });
 
   const seqScale = scaleLinear([fullRange.firstSeq, fullRange.lastSeq], [HANDLE_WIDTH, width - HANDLE_WIDTH]);
-  const plot = quantity && <TimelinePlot samples={samples} quantity={quantity} getX={seqScale} />;
+  const plot = quantity ? (
+    <TimelinePlot samples={samples} quantity={quantity} getX={seqScale} />
+  ) : (
+    <Line x2={width} y1={HEIGHT / 2} y2={HEIGHT / 2} stroke={colors.primary} strokeWidth={2} />
+  );
   const startX = seqScale(keptRange.firstSeq);
   const endX = seqScale(keptRange.lastSeq);
 

@@ -29,6 +29,14 @@ it.each([
   expect(screen.getByTestId("watch-panel")).toHaveTextContent(expectedText);
 });
 
+it("names the watch system that the phone can pair with", async () => {
+  await renderApp(await launchApp({ configure: ({ adapters }) => (adapters.watchLink.system = "wearOs") }));
+
+  await openTab("Devices");
+
+  expect(screen.getByTestId("watch-panel")).toHaveTextContent(/Pair a Wear OS watch/);
+});
+
 it("finds an unannounced watch when Devices opens", async () => {
   const app = await launchApp();
   await renderApp(app);
