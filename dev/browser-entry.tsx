@@ -40,7 +40,7 @@ async function playScenario(): Promise<void> {
   if (!isRestored) {
     for (const interaction of scenario.interactions ?? []) await performInteraction(interaction);
   }
-  exposePreview({ app, playback, scenarioNames: [...SCENARIOS.keys()] });
+  exposePreview({ app, playback, scenario, scenarioNames: [...SCENARIOS.keys()] });
 }
 
 function Preview() {
@@ -55,6 +55,7 @@ function Preview() {
           onRestart={() => location.reload()}
           initialNavigationState={initialNavigationState}
         />
+        {app && scenario.Overlay && <scenario.Overlay app={app} />}
       </div>
       {app && options.panel === "on" && <DevPanel app={app} options={options} playback={playback} />}
     </div>

@@ -57,6 +57,7 @@ async function listScenarios(browser: Browser): Promise<string[]> {
  * final area after it was first idle, so it has to stay idle for a while.
  */
 async function waitUntilDrawn(page: Page): Promise<void> {
+  if (await page.evaluate(() => window.taival.scenario.isMapStalled)) return page.waitForTimeout(ANIMATION_DURATION_MS);
   const loadingMap = page
     .locator('[data-testid="map-loading"], [data-map-state="loading"]')
     .filter({ visible: true })

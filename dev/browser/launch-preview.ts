@@ -1,7 +1,6 @@
 import type { Settings } from "@/domain/settings/settings";
 import type { Adapters } from "@/ports/adapters";
 import { sendHttpRequest } from "@/platform/system/http-request";
-import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import { launchApp, type LaunchOptions, type SimulatedApp } from "@dev/simulation/simulated-app";
 import type { Scenario } from "./feature-preview";
 import { FEATURE_PREVIEWS } from "./feature-previews";
@@ -14,9 +13,9 @@ function createLaunchOptions(options: PreviewOptions, scenario: Scenario): Launc
   const featureSettings = scenario.isFreshInstall ? [] : FEATURE_PREVIEWS.map((feature) => feature.settings);
   return {
     settings: Object.assign({}, ...featureSettings, scenario.settings) as Partial<Settings>,
+    deviceName: scenario.deviceName ?? options.device,
+    locale: LOCALES[options.language],
     configure(simulator) {
-      simulator.adapters.device.locale = LOCALES[options.language];
-      simulator.adapters.device.profile = DEVICE_PROFILES[options.device];
       // A server address typed into Settings is really contacted.
       simulator.adapters.network.fallbackHandler = sendHttpRequest;
       for (const feature of FEATURE_PREVIEWS) feature.configure?.(simulator);

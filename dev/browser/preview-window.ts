@@ -1,9 +1,11 @@
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import type { Scenario } from "./feature-preview";
 import type { Playback } from "./playback";
 
 interface PreviewHandle {
   app: SimulatedApp;
   playback: Playback;
+  scenario: Scenario;
   scenarioNames: string[];
 }
 

@@ -1,5 +1,6 @@
 .preview,
 .device {
+  position: relative;
   display: flex;
   flex: 1;
   min-width: 0;

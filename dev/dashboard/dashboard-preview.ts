@@ -1,6 +1,7 @@
 import { type Coordinates, offsetCoordinates } from "@/domain/geo/coordinates";
 import type { LocationAccess } from "@/domain/location/location-access";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
+import { startGuidance } from "@dev/navigation/start-guidance";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { HELSINKI_START, type Walker } from "@dev/simulation/walker";
 import { addHelsinkiTerrain, recordHelsinkiWalk, startHelsinkiLoop } from "./helsinki-walk";
@@ -13,6 +14,11 @@ async function fillDiskDuringWalk(app: SimulatedApp): Promise<void> {
   await recordShortWalk(app);
   app.adapters.sqlDatabase.setDiskFull(true);
   await app.advanceTime(10_000);
+}
+
+async function navigateDuringWalk(app: SimulatedApp): Promise<void> {
+  await recordShortWalk(app);
+  await startGuidance(app);
 }
 
 function createAccessScenario(access: Partial<LocationAccess>): Scenario {
@@ -51,6 +57,8 @@ function createDaylightScenario(position: Coordinates, isoTime: string): Scenari
   };
 }
 
+const AUTO_PAUSED: Scenario = { ...createWalkerScenario({ path: [] }), settings: { autoPauseKmh: 1 } };
+
 export const dashboardPreview: FeaturePreview = {
   configure({ receiver }) {
     receiver.transformFix = addHelsinkiTerrain;
@@ -60,8 +68,9 @@ export const dashboardPreview: FeaturePreview = {
     "fresh-install": { ...createAccessScenario({ permission: "undetermined" }), isFreshInstall: true },
     "dashboard-idle": createAccessScenario({}),
     "dashboard-paused": { prepare: recordShortWalk, interactions: ["trip-pause"] },
-    "dashboard-auto-paused": { ...createWalkerScenario({ path: [] }), settings: { autoPauseKmh: 1 } },
+    "dashboard-auto-paused": AUTO_PAUSED,
     "dashboard-stopped": { prepare: recordShortWalk, interactions: ["trip-stop"] },
+    "dashboard-stopped-navigating": { prepare: navigateDuringWalk, interactions: ["trip-stop"] },
     "dashboard-waiting": { configure: ({ walker }) => (walker.hasSignal = false) },
     "dashboard-signal-lost": createWalkerScenario({ hasSignal: false }),
     "dashboard-weak-fix": createWalkerScenario({ hAccM: 85 }),
@@ -91,10 +100,21 @@ export const dashboardPreview: FeaturePreview = {
     },
     "dashboard-recovered-running": createRecoveryScenario(3),
     "dashboard-recovered-paused": createRecoveryScenario(20),
+    "dashboard-all-banners": {
+      ...createAccessScenario({ permission: "foreground" }),
+      async prepare(app) {
+        await recordShortWalk(app);
+        const relaunchedApp = await app.relaunchApp(3 * 60_000);
+        relaunchedApp.adapters.sqlDatabase.setDiskFull(true);
+        await relaunchedApp.advanceTime(10_000);
+        return relaunchedApp;
+      },
+    },
     "dashboard-reset": { prepare: recordShortWalk, interactions: ["trip-reset"] },
     "dashboard-short-trace": { isClockStopped: true, interactions: ["trip-start", "trip-stop"] },
     "dashboard-logging": { interactions: ["logging-chip"] },
     "dashboard-logging-off": { settings: { loggingEnabled: false } },
+    "dashboard-logging-sheet-off": { settings: { loggingEnabled: false }, interactions: ["logging-chip"] },
     "dashboard-reset-not-logging": {
       settings: { loggingEnabled: false },
       prepare: recordShortWalk,
@@ -122,10 +142,17 @@ export const dashboardPreview: FeaturePreview = {
         await recordShortWalk(app);
       },
     },
+    "dashboard-watch-not-reachable": {
+      deviceName: "phone",
+      configure: ({ adapters }) => adapters.watchLink.setState("notReachable"),
+    },
     "dashboard-night": createDaylightScenario(HELSINKI_START, "2026-09-12T22:30+03:00"),
     "dashboard-midnight-sun": createDaylightScenario(UTSJOKI, "2027-06-21T12:00+03:00"),
     "dashboard-polar-night": createDaylightScenario(UTSJOKI, "2026-12-21T12:00+02:00"),
     "dashboard-disk-full": { prepare: fillDiskDuringWalk },
+    "dashboard-both-bars": { prepare: navigateDuringWalk, tab: "Map" },
+    "dashboard-running-status-bar": { settings: { loggingEnabled: false }, prepare: recordShortWalk, tab: "Traces" },
+    "dashboard-auto-paused-status-bar": { ...AUTO_PAUSED, tab: "Traces" },
     "dashboard-disk-full-status-bar": { prepare: fillDiskDuringWalk, tab: "Devices" },
   },
 };

@@ -1,5 +1,6 @@
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
+import { GUIDANCE_SCENARIOS } from "@dev/navigation/guidance-scenarios";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { GlassesPanelSection } from "./glasses-panel-section";
@@ -65,6 +66,11 @@ function createGuidanceScenario(durationMs: number, driftM = 0): Scenario {
   return { ...scenario, settings: { travelMode: "drive" } };
 }
 
+/** The state of one of the guidance scenarios, on the glasses. */
+function createDirectionsScenario(name: keyof typeof GUIDANCE_SCENARIOS): Scenario {
+  return { ...GUIDANCE_SCENARIOS[name], tab: "Devices", screen: undefined };
+}
+
 export const glassesPreview: FeaturePreview = {
   addSampleData: async (app) => void (await pairEmulatedGlasses(app)),
   PanelSection: GlassesPanelSection,
@@ -72,6 +78,7 @@ export const glassesPreview: FeaturePreview = {
     "glasses-not-paired": { isFreshInstall: true, tab: "Devices" },
     "glasses-scanning": createScanScenario(0),
     "glasses-found": createScanScenario(1000),
+    "glasses-scan-finished": createScanScenario(10_000),
     "glasses-none-found": createScanScenario(10_000, (transport) => transport.setInRange(false)),
     "glasses-scan-failed": createScanScenario(1000, (transport) => (transport.scanFailure = "failed")),
     "glasses-location-needed": {
@@ -79,6 +86,7 @@ export const glassesPreview: FeaturePreview = {
       configure: ({ adapters }) => adapters.locationProvider.setAccess({ areServicesEnabled: false }),
     },
     "glasses-permission-denied": createScanScenario(0, (transport) => transport.setBluetoothState("denied")),
+    "glasses-not-paired-bluetooth-off": createScanScenario(0, (transport) => transport.setBluetoothState("off")),
     "glasses-unsupported": createScanScenario(0, (transport) => transport.setBluetoothState("unsupported")),
     "glasses-connecting": createPairingScenario((transport) => (transport.connectDelayMs = 3000)),
     "glasses-pairing-failed": createPairingScenario(({ emulator }) => (emulator.firmwareVersion = "v4.6.0b")),
@@ -90,6 +98,7 @@ export const glassesPreview: FeaturePreview = {
     "glasses-low-battery": createScenario((_app, { emulator }) => emulator.setBatteryPercent(12)),
     "glasses-forget": { tab: "Devices", interactions: ["glasses-forget"] },
     "glasses-bluetooth-off": createScenario((_app, transport) => transport.setBluetoothState("off")),
+    "glasses-paired-permission-denied": createScenario((_app, transport) => transport.setBluetoothState("denied")),
     "glasses-reconnecting": createScenario((_app, transport) => transport.setInRange(false), 7000),
     "glasses-powered-off": createScenario((_app, transport) => transport.setInRange(false), 200_000),
 
@@ -101,6 +110,11 @@ export const glassesPreview: FeaturePreview = {
     },
     "glasses-directions": createGuidanceScenario(86_000),
     "glasses-off-route": createGuidanceScenario(15_000, 60),
+    "glasses-last-step": createGuidanceScenario(360_000),
+    "glasses-trace": createDirectionsScenario("guidance-trace"),
+    "glasses-wrong-way": createDirectionsScenario("guidance-wrong-way"),
+    "glasses-compass-point": createDirectionsScenario("guidance-straight-line"),
+    "glasses-directions-no-fix": createDirectionsScenario("guidance-no-fix"),
     "glasses-arrived": createGuidanceScenario(425_000),
   },
 };

@@ -1,3 +1,5 @@
+import { transferAtom } from "@/atoms/transfer-atoms";
+import { i18n } from "@/i18n";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { createBrowserTraceFiles } from "./browser-trace-files";
@@ -29,6 +31,9 @@ export const gpxPreview: FeaturePreview = {
   createAdapters: ({ adapters }) => ({ traceFiles: createBrowserTraceFiles(adapters.traceFiles) }),
   PanelSection: GpxPanelSection,
   scenarios: {
+    "gpx-opening": createScenario(async ({ runtime }) =>
+      runtime.store.set(transferAtom, { type: "progress", phase: "importing", fileName: "", fraction: null }),
+    ),
     "gpx-importing": createScenario(async (app) => {
       await app.runtime.trip.runCommand("start");
       selectFiles(app, { [FILE_NAME]: createHike() });
@@ -51,9 +56,20 @@ export const gpxPreview: FeaturePreview = {
       }),
     ),
     "gpx-import-failed": createScenario((app) => importFiles(app, { [FILE_NAME]: createHike().slice(0, 50_000) })),
+    "gpx-several-failed": createScenario((app) =>
+      importFiles(app, { "Day 1.gpx": "", "Day 2.gpx": "<kml/>", "Day 3.gpx": createGpx(""), "Days 4-5.zip": "PK" }),
+    ),
     "gpx-exporting": createScenario(async (app) => {
       await importFiles(app, { [FILE_NAME]: createHike() });
       await stallTransfer(app, 120_000, app.runtime.gpx.exportAll);
+    }),
+    "gpx-backup-too-large": createScenario(async ({ runtime }) => {
+      const limitMessage = i18n.t("gpx.backupLimits.traceCount", { value: (20_000).toLocaleString(i18n.language) });
+      runtime.store.set(transferAtom, { type: "exportFailure", step: "write", traceId: null, limitMessage });
+    }),
+    "gpx-share-failed": createScenario((app) => {
+      app.adapters.traceFiles.onShare = () => Promise.reject(new Error("the share sheet is unavailable"));
+      return app.runtime.gpx.exportAll();
     }),
     "gpx-export-failed": createScenario((app) => {
       app.adapters.traceFiles.freeByteCount = 0;

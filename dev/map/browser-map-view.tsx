@@ -85,6 +85,7 @@ export function BrowserMapView(props: MapViewProps) {
     }
 
     map.on("style.load", () => setLoadedMap(map));
+    map.on("load", () => (map.getCanvas().dataset.testid = "loaded-map"));
     map.on("render", () => setMapState(map, areTilesLoaded(map, getProps().mapStyle) ? "idle" : "loading"));
     map.on("movestart", (event) => event.originalEvent && getProps().onGestureStart?.());
     map.on("wheel", () => getProps().onGestureStart?.());

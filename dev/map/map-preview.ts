@@ -1,4 +1,5 @@
 import { droppedPinAtom, followStateAtom, mapAssetsAtom } from "@/atoms/map-atoms";
+import type { LocationAccess } from "@/domain/location/location-access";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
 import { SAMPLE_TILE_SOURCE_URL } from "@dev/regions/helsinki-region";
@@ -6,18 +7,40 @@ import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
 import { acquireFix } from "./acquire-fix";
 import { createBrowserMapRenderer } from "./browser-map-renderer";
+import { PAN_MAP } from "./pan-map";
 
 const KLUUVI = { lat: 60.1698, lon: 24.9472 };
+const SHOW_STORED_TRACE = ["map-follow-storedTrace", `pick-trace-${SAMPLE_TRACE_ID}`];
 
 const recordWalk = (app: SimulatedApp) => recordHelsinkiWalk(app, 14);
+const dropPin = async ({ runtime }: SimulatedApp) => runtime.store.set(droppedPinAtom, KLUUVI);
 
 const STANDING: Scenario = { tab: "Map", prepare: acquireFix };
+const LOADING: Scenario = {
+  tab: "Map",
+  isMapStalled: true,
+  async prepare({ runtime }) {
+    runtime.map.loadAssets = () => new Promise(() => undefined);
+  },
+};
 const WALK: Scenario = { tab: "Map", prepare: recordWalk };
+const DROPPED_PIN: Scenario = {
+  tab: "Map",
+  async prepare(app) {
+    await recordWalk(app);
+    app.runtime.store.set(followStateAtom, { type: "selectMode", mode: "activeTrace" });
+    await dropPin(app);
+  },
+};
 const WALK_WITHOUT_REGION: Scenario = {
   ...WALK,
   isFreshInstall: true,
   settings: { tileSourceUrl: SAMPLE_TILE_SOURCE_URL },
 };
+
+function createAccessScenario(access: Partial<LocationAccess>): Scenario {
+  return { tab: "Map", configure: ({ adapters }) => adapters.locationProvider.setAccess(access) };
+}
 
 export const mapPreview: FeaturePreview = {
   createAdapters: ({ adapters }) => ({ mapRenderer: createBrowserMapRenderer(adapters) }),
@@ -27,15 +50,14 @@ export const mapPreview: FeaturePreview = {
     "map-no-active-trace": { ...STANDING, interactions: ["map-follow-activeTrace"] },
     "map-trace-picker": { ...STANDING, interactions: ["map-follow-storedTrace"] },
     "map-trace-picker-empty": { ...STANDING, isFreshInstall: true, interactions: ["map-follow-storedTrace"] },
-    "map-stored-trace": { ...STANDING, interactions: ["map-follow-storedTrace", `pick-trace-${SAMPLE_TRACE_ID}`] },
-    "map-dropped-pin": {
-      tab: "Map",
-      async prepare(app) {
-        await recordWalk(app);
-        app.runtime.store.set(followStateAtom, { type: "selectMode", mode: "activeTrace" });
-        app.runtime.store.set(droppedPinAtom, KLUUVI);
-      },
-    },
+    "map-stored-trace": { ...STANDING, interactions: SHOW_STORED_TRACE },
+    "map-dropped-pin": DROPPED_PIN,
+    "map-dropped-pin-no-fix": { tab: "Map", configure: ({ walker }) => (walker.hasSignal = false), prepare: dropPin },
+    "map-dropped-pin-wifi-tablet": { ...DROPPED_PIN, deviceName: "wifi-tablet" },
+    "map-panned": { ...WALK, interactions: [PAN_MAP], isClockStopped: true },
+    "map-waypoint-marked": { ...STANDING, interactions: ["map-mark-position"] },
+    "map-two-notices": { ...STANDING, isFreshInstall: true, interactions: ["map-follow-activeTrace"] },
+    "map-layers-empty": { ...STANDING, isFreshInstall: true, interactions: ["map-layers"] },
     "map-layers": { ...STANDING, interactions: ["map-layers"] },
     "map-base": { ...STANDING, isFreshInstall: true },
     "map-tile-source": WALK_WITHOUT_REGION,
@@ -52,10 +74,15 @@ export const mapPreview: FeaturePreview = {
         await app.advanceTime(15_000);
       },
     },
-    "map-location-denied": {
-      tab: "Map",
-      configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "denied" }),
+    "map-location-undetermined": createAccessScenario({ permission: "undetermined" }),
+    "map-location-denied": createAccessScenario({ permission: "denied" }),
+    "map-approximate": createAccessScenario({ isPrecise: false }),
+    "map-stored-trace-services-off": {
+      ...createAccessScenario({ areServicesEnabled: false }),
+      interactions: SHOW_STORED_TRACE,
     },
+    "map-loading": LOADING,
+    "map-layers-loading": { ...LOADING, interactions: ["map-layers"] },
     "map-setup-failed": {
       tab: "Map",
       async prepare({ runtime }) {

@@ -8,6 +8,7 @@ import type { Language } from "@/domain/settings/language";
 import { HOUR_MS } from "@/domain/units/durations";
 import { addInstructions } from "@/services/routing/build-route";
 import type { Scenario } from "@dev/browser/feature-preview";
+import { PAN_MAP } from "@dev/map/pan-map";
 import type { FakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
@@ -80,6 +81,11 @@ async function loseSignal(app: SimulatedApp): Promise<void> {
   await app.advanceTime(11_000);
 }
 
+async function disableLocationServices(app: SimulatedApp): Promise<void> {
+  app.adapters.locationProvider.setAccess({ areServicesEnabled: false });
+  await app.advanceTime(15_000);
+}
+
 async function waitForDarkness({ adapters: { clock } }: SimulatedApp): Promise<void> {
   while (!isDarkAt(LIBRARY, clock.getTimeMs())) clock.shiftWallClock(HOUR_MS);
 }
@@ -112,6 +118,14 @@ async function standWithCompass(app: SimulatedApp): Promise<void> {
   await app.advanceTime(3000);
 }
 
+function createManeuverScenario(maneuver: Step["maneuver"]): Scenario {
+  return createScenario([editShownStep({ maneuver }), walkTowardsTurn]);
+}
+
+const NOT_JOINED = createScenario([startTrace, (app) => app.advanceTime(10_000)], {
+  configure: ({ walker }) => (walker.position = { lat: 60.1785, lon: 24.9505 }),
+});
+
 const FOREGROUND_ONLY = createScenario([walkTowardsTurn], {
   configure: ({ adapters }) =>
     adapters.locationProvider.setAccess({ permission: "foreground", canRequestBackground: true }),
@@ -119,9 +133,15 @@ const FOREGROUND_ONLY = createScenario([walkTowardsTurn], {
 
 export const GUIDANCE_SCENARIOS = {
   "guidance-turn": createScenario([walkTowardsTurn]),
-  "guidance-steps": createScenario([walkTowardsTurn], { interactions: ["open-steps"] }),
+  "guidance-steps": createScenario([editShownStep({ isOffPath: true }), walkTowardsTurn], {
+    interactions: [{ optionalTestId: "open-steps" }],
+  }),
   "guidance-overview": createScenario([walkTowardsTurn], { interactions: ["toggle-overview", "toggle-voice"] }),
   "guidance-minimised": createScenario([walkTowardsTurn], { screen: undefined }),
+  "guidance-minimised-no-fix": createScenario([walkTowardsTurn, loseSignal], { screen: undefined }),
+  "guidance-minimised-wrong-way": createScenario([startTrace, joinTrace, turnBack], { screen: undefined }),
+  "guidance-minimised-not-joined": { ...NOT_JOINED, screen: undefined },
+  "guidance-panned": createScenario([walkTowardsTurn], { interactions: [PAN_MAP], isClockStopped: true }),
   "guidance-off-route": createScenario([walkTowardsTurn, leaveRoute], { isClockStopped: true }),
   "guidance-rerouting": createScenario([(app) => requestReroute(app, "stall")], { isClockStopped: true }),
   "guidance-reroute-failed": createScenario([(app) => requestReroute(app, "refuse")]),
@@ -130,16 +150,29 @@ export const GUIDANCE_SCENARIOS = {
     editShownStep({ maneuver: "roundabout", exitNumber: 3, name: "Kaisaniemenkatu" }),
     walkTowardsTurn,
   ]),
+  "guidance-sharp-turn": createManeuverScenario("sharpRight"),
+  "guidance-fork": createManeuverScenario("keepRight"),
+  "guidance-exit": createManeuverScenario("exitRight"),
+  "guidance-u-turn": createManeuverScenario("uTurn"),
+  "guidance-merge": createManeuverScenario("merge"),
+  "guidance-ferry": createManeuverScenario("ferry"),
+  "guidance-stairs": createManeuverScenario("stairs"),
   "guidance-off-path": createScenario([editShownStep({ isOffPath: true }), walkTowardsTurn]),
   "guidance-no-fix": createScenario([walkTowardsTurn, loseSignal]),
+  "guidance-access-lost": createScenario([walkTowardsTurn, disableLocationServices]),
+  "guidance-last-step": createScenario(
+    [(app) => startGuidance(app), (app) => walkUntil(app, ({ remainingM }) => remainingM < 100)],
+    { settings: { travelMode: "drive" } },
+  ),
   "guidance-arrived": createScenario([walkTowardsTurn, (app) => walkUntil(app, ({ state }) => state === "arrived")]),
   "guidance-trace": createScenario([startTrace, joinTrace]),
   "guidance-wrong-way": createScenario([startTrace, joinTrace, turnBack]),
   "guidance-after-dark": createScenario([waitForDarkness, startTrace, joinTrace]),
-  "guidance-not-joined": createScenario([startTrace, (app) => app.advanceTime(10_000)], {
-    configure: ({ walker }) => (walker.position = { lat: 60.1785, lon: 24.9505 }),
-  }),
+  "guidance-not-joined": NOT_JOINED,
   "guidance-straight-line": createScenario([standWithCompass]),
+  "guidance-no-compass": createScenario([standWithCompass], {
+    configure: ({ adapters }) => (adapters.compass.setHeading = () => undefined),
+  }),
   "guidance-foreground-only": FOREGROUND_ONLY,
   "guidance-background-permission": { ...FOREGROUND_ONLY, interactions: ["background-location-action"] },
 } satisfies Record<string, Scenario>;

@@ -2,7 +2,6 @@ import { routeRequestAtom } from "@/atoms/navigation-atoms";
 import type { Destination } from "@/domain/navigation/destination";
 import type { Scenario } from "@dev/browser/feature-preview";
 import { type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
-import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
 import { CONTACT_PICK_RESULTS } from "./fake-contact-picker";
@@ -45,10 +44,24 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
       await app.walkStraight(150, 268);
     },
   },
+  "navigate-recents-no-fix": { tab: "Navigate", configure: ({ walker }) => (walker.hasSignal = false) },
+  "navigate-map-hint": { tab: "Navigate", interactions: ["source-map"] },
   "navigate-clear-recents": { tab: "Navigate", interactions: ["clear-recents"] },
   "navigate-typing": { tab: "Navigate", interactions: [{ testId: "destination-search", text: "kai" }] },
   "navigate-matches": createSearchScenario("Mannerheimintie"),
   "navigate-searching": createSearchScenario("Kaivokatu", ({ adapters }) => (adapters.geocoder.behaviour = "stall")),
+  "navigate-searching-suggestions": {
+    ...createSearchScenario("Cathedral", ({ adapters }) => (adapters.geocoder.behaviour = "stall")),
+    isClockStopped: true,
+  },
+  "navigate-no-geocoder": createSearchScenario(
+    "Atlantis 404",
+    ({ adapters }) => (adapters.geocoder.behaviour = "noGeocoder"),
+  ),
+  "navigate-search-needs-location": createSearchScenario("Atlantis 404", ({ adapters }) => {
+    adapters.geocoder.behaviour = "needsLocation";
+    adapters.locationProvider.setAccess({ permission: "undetermined" });
+  }),
   "navigate-no-match": createSearchScenario("Atlantis 404"),
   "navigate-search-offline": createSearchScenario("Kaivokatu", ({ adapters }) => adapters.network.setOnline(false)),
   "navigate-coordinates": { tab: "Navigate", interactions: [{ testId: "destination-search", text: "60,1737 24,938" }] },
@@ -56,6 +69,7 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
   "navigate-contact": createContactScenario("oneAddress"),
   "navigate-contact-addresses": createContactScenario("severalAddresses"),
   "navigate-contact-no-address": createContactScenario("noAddress"),
+  "navigate-contact-unreadable": createContactScenario("unreadable"),
   "navigate-contacts-denied": createContactScenario("denied"),
   "navigate-trace-direction": { tab: "Navigate", interactions: ["pick-trace", `pick-trace-${SAMPLE_TRACE_ID}`] },
   "navigate-trace-loading": {
@@ -65,7 +79,18 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
     },
     interactions: ["pick-trace", `pick-trace-${SAMPLE_TRACE_ID}`, "follow-forward"],
   },
+  "navigate-back-to-start-loading": {
+    tab: "Navigate",
+    async prepare({ runtime }) {
+      await runtime.trip.runCommand("start");
+      runtime.navigation.retraceToStart = () => new Promise(() => undefined);
+    },
+    interactions: ["back-to-start"],
+  },
   "navigate-destination": createSelectionScenario(LIBRARY),
+  "navigate-location-undetermined": createSelectionScenario(LIBRARY, {
+    configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "undetermined" }),
+  }),
   "navigate-location-denied": createSelectionScenario(LIBRARY, {
     configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "denied" }),
   }),
@@ -100,8 +125,5 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
       runtime.store.set(routeRequestAtom, { state: "failed", failure: "tooDifficult", requiredGrade: 4 });
     },
   },
-  "navigate-unsupported": {
-    tab: "Navigate",
-    configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES["wifi-tablet"]),
-  },
+  "navigate-unsupported": { tab: "Navigate", deviceName: "wifi-tablet" },
 };

@@ -15,6 +15,13 @@ function createServerTestScenario(behaviour: FakeValhallaServer["behaviour"]): S
 export const settingsPreview: FeaturePreview = {
   scenarios: {
     settings: { ...SETTINGS, settings: { autoPauseKmh: 1 } },
+    "settings-navigation": { ...SETTINGS, interactions: [{ scrollToTestId: "router-url" }] },
+    "settings-app": { ...SETTINGS, interactions: [{ scrollToTestId: "open-about" }] },
+    "settings-wifi-tablet": {
+      ...SETTINGS,
+      deviceName: "wifi-tablet",
+      interactions: [{ scrollToTestId: "tile-source-url" }],
+    },
     "settings-coordinates": { ...SETTINGS, interactions: ["coordinate-format"] },
     "settings-server": { ...SETTINGS, isFreshInstall: true, interactions: ["router-url"] },
     "settings-server-invalid": {
@@ -26,5 +33,6 @@ export const settingsPreview: FeaturePreview = {
     "settings-server-unreachable": createServerTestScenario("refuse"),
     "settings-server-unexpected-reply": createServerTestScenario("invalidReply"),
     "settings-about": { screen: { name: "About" } },
+    "settings-credits": { screen: { name: "About" }, interactions: [{ scrollToTestId: "credit-software" }] },
   },
 };

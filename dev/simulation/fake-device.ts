@@ -8,6 +8,8 @@ export const DEVICE_PROFILES = {
   "wifi-tablet": { formFactor: "tablet", cellularHardware: "absent" },
 } satisfies Record<string, DeviceProfile>;
 
+export type DeviceName = keyof typeof DEVICE_PROFILES;
+
 interface FakeDevice extends Device {
   locale: string;
   profile: DeviceProfile;

@@ -2,11 +2,14 @@ import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Settings } from "@/domain/settings/settings";
 import type { Adapters } from "@/ports/adapters";
 import { createRuntime, type Runtime } from "@/services/runtime";
+import { DEVICE_PROFILES, type DeviceName } from "./fake-device";
 import { createSimulator, type Simulator, type Snapshot } from "./simulator";
 
 export interface LaunchOptions {
   snapshot?: Partial<Snapshot>;
   settings?: Partial<Settings>;
+  deviceName?: DeviceName;
+  locale?: string;
   /** Sets the fakes up before each launch. */
   configure?: (simulator: Simulator) => void;
   /** Adapters to hand in instead of the simulator's fakes. */
@@ -26,6 +29,8 @@ export async function launchApp(options: LaunchOptions = {}): Promise<SimulatedA
   const simulator = await createSimulator(options.snapshot);
   const { adapters, walker } = simulator;
   adapters.buildDefaults = { ...options.settings };
+  if (options.deviceName) adapters.device.profile = DEVICE_PROFILES[options.deviceName];
+  if (options.locale) adapters.device.locale = options.locale;
   options.configure?.(simulator);
   const runtime = await createRuntime({ ...adapters, ...options.createAdapters?.(simulator) });
   await adapters.clock.yieldToEventLoop();

@@ -54,7 +54,23 @@ function interceptSummaryQueries(getResult: () => Promise<never>) {
 const failQueries = interceptSummaryQueries(() => Promise.reject(new Error("disk I/O error")));
 const suspendQueries = interceptSummaryQueries(() => new Promise(() => undefined));
 
-const trimScenario = createTraceScenario("TrimTrace", {
+const LINE_ONLY_TRACE = { name: "Route drawn at home", startTimeMs: null, getAltitudeM: () => null };
+const SHOW_SPLITS = [{ scrollToTestId: "trace-splits" }];
+
+const DETAIL: Scenario = { tab: "Traces", screen: SAMPLE_DETAIL };
+const LONG_DETAIL = createTraceScenario("TraceDetail", {
+  ...createLongTrek(120),
+  name: "Five days across the fells, from Hetta towards Kilpisjärvi",
+});
+const UNTIMED_DETAIL = createTraceScenario("TraceDetail", { name: "Planned park walk", startTimeMs: null });
+const NO_ALTITUDE_DETAIL = createTraceScenario("TraceDetail", { name: "Sunday walk", getAltitudeM: () => null });
+const PICKER: Scenario = {
+  tab: "Navigate",
+  isFreshInstall: true,
+  prepare: addManyTraces,
+  interactions: ["pick-trace"],
+};
+const TRIM = createTraceScenario("TrimTrace", {
   name: "Walk, then the bus home",
   getSpeedMps: (distanceM) =>
     distanceM < BUS_STOP_DISTANCE_M ? getWalkingSpeedMps(distanceM) : getBusSpeedMps(distanceM),
@@ -65,36 +81,63 @@ export const tracesPreview: FeaturePreview = {
   scenarios: {
     "traces-list": { tab: "Traces" },
     "traces-many": { tab: "Traces", isFreshInstall: true, prepare: addManyTraces },
-    "traces-picker-search": {
-      tab: "Navigate",
+    "traces-list-line-only": {
+      ...createTraceScenario("TraceDetail", LINE_ONLY_TRACE),
       isFreshInstall: true,
-      prepare: addManyTraces,
-      interactions: ["pick-trace"],
+      screen: undefined,
     },
+    "traces-swiped": {
+      tab: "Traces",
+      interactions: [{ dragTestId: `trace-row-${SAMPLE_TRACE_ID}`, startFraction: 0.9, endFraction: 0.2 }],
+    },
+    "traces-picker-search": PICKER,
+    "traces-picker-no-match": { ...PICKER, interactions: ["pick-trace", { testId: "trace-search", text: "Halti" }] },
+    "traces-picker-loading": { ...PICKER, prepare: suspendQueries },
+    "traces-picker-failed": { ...PICKER, prepare: failQueries },
     "traces-empty": { tab: "Traces", isFreshInstall: true },
     "traces-loading": { tab: "Traces", prepare: suspendQueries },
     "traces-failed": { tab: "Traces", prepare: failQueries },
     "traces-no-match": { tab: "Traces", interactions: [{ testId: "trace-search", text: "Halti" }] },
     "traces-actions": { tab: "Traces", interactions: [SAMPLE_ACTIONS] },
     "traces-rename": { tab: "Traces", interactions: [SAMPLE_ACTIONS, "trace-action-rename"] },
+    "traces-rename-too-long": {
+      tab: "Traces",
+      interactions: [SAMPLE_ACTIONS, "trace-action-rename", { testId: "name-input", text: "Pallas ".repeat(10) }],
+    },
     "traces-delete": { tab: "Traces", interactions: [SAMPLE_ACTIONS, "trace-action-delete"] },
+    "traces-deleted": { tab: "Traces", interactions: [SAMPLE_ACTIONS, "trace-action-delete", "dialog-confirm"] },
     "traces-export-all": { tab: "Traces", interactions: ["export-all"] },
-    "traces-detail": { tab: "Traces", screen: SAMPLE_DETAIL },
-    "traces-detail-failed": { tab: "Traces", screen: SAMPLE_DETAIL, prepare: failQueries },
-    "traces-detail-deleted": { tab: "Traces", screen: SAMPLE_DETAIL, isFreshInstall: true },
-    "traces-detail-long": createTraceScenario("TraceDetail", {
-      ...createLongTrek(120),
-      name: "Five days across the fells, from Hetta towards Kilpisjärvi",
-    }),
-    "traces-detail-no-times": createTraceScenario("TraceDetail", { name: "Planned park walk", startTimeMs: null }),
-    "traces-detail-no-altitude": createTraceScenario("TraceDetail", { name: "Sunday walk", getAltitudeM: () => null }),
-    "traces-detail-line-only": createTraceScenario("TraceDetail", {
-      name: "Route drawn at home",
-      startTimeMs: null,
-      getAltitudeM: () => null,
-    }),
-    "traces-trim": trimScenario,
-    "traces-trim-confirm": { ...trimScenario, interactions: ["trim-end-earlier", "trim-trace"] },
+    "traces-detail": DETAIL,
+    "traces-detail-cursor": {
+      ...DETAIL,
+      interactions: [{ dragTestId: "profile-chart", startFraction: 0.2, endFraction: 0.6 }],
+    },
+    "traces-detail-speed": { ...DETAIL, interactions: ["profile-speedMps"] },
+    "traces-detail-wifi-tablet": { ...DETAIL, deviceName: "wifi-tablet" },
+    "traces-detail-loading": { ...DETAIL, prepare: suspendQueries },
+    "traces-detail-failed": { ...DETAIL, prepare: failQueries },
+    "traces-detail-deleted": { ...DETAIL, isFreshInstall: true },
+    "traces-detail-long": LONG_DETAIL,
+    "traces-detail-no-times": UNTIMED_DETAIL,
+    "traces-detail-no-altitude": NO_ALTITUDE_DETAIL,
+    "traces-detail-line-only": createTraceScenario("TraceDetail", LINE_ONLY_TRACE),
+    "traces-pane-failed": {
+      tab: "Traces",
+      async prepare({ runtime }) {
+        runtime.traces.loadDetail = () => Promise.reject(new Error("disk I/O error"));
+      },
+    },
+    "traces-splits": { ...LONG_DETAIL, interactions: SHOW_SPLITS },
+    "traces-splits-no-times": { ...UNTIMED_DETAIL, interactions: SHOW_SPLITS },
+    "traces-splits-no-altitude": { ...NO_ALTITUDE_DETAIL, interactions: SHOW_SPLITS },
+    "traces-trim": TRIM,
+    "traces-trim-shortened": {
+      ...TRIM,
+      interactions: [{ dragTestId: "trim-timeline", startFraction: 0.98, endFraction: 0.7 }],
+    },
+    "traces-trim-line-only": createTraceScenario("TrimTrace", LINE_ONLY_TRACE),
+    "traces-trim-failed": { tab: "Traces", screen: { ...SAMPLE_DETAIL, name: "TrimTrace" }, prepare: failQueries },
+    "traces-trim-confirm": { ...TRIM, interactions: ["trim-end-earlier", "trim-trace"] },
     "traces-trimming": {
       tab: "Traces",
       screen: { ...SAMPLE_DETAIL, name: "TrimTrace" },

@@ -41,6 +41,15 @@ const MANY_WAYPOINTS: Scenario = {
 };
 const HUT_SEARCH = { testId: "waypoint-search", text: "hut 2" };
 
+function createQueryScenario(getResult: () => Promise<never>): Scenario {
+  return {
+    ...WAYPOINT_LIST,
+    async prepare({ runtime }) {
+      runtime.waypoints.searchWaypoints = getResult;
+    },
+  };
+}
+
 /** The state of one of the guidance scenarios, on the heads-up screen during a trip. */
 function createHeadsUpScenario(guidanceScenario: Scenario): Scenario {
   return {
@@ -83,6 +92,18 @@ export const trekPreview: FeaturePreview = {
       },
       interactions: ["position-row", "position-copy"],
     },
+    "position-grid": {
+      settings: { coordinateFormat: "tm35fin" },
+      prepare: recordShortWalk,
+      interactions: ["position-row"],
+    },
+    "position-share-failed": {
+      async prepare(app) {
+        await recordShortWalk(app);
+        app.runtime.textSharing.shareText = () => Promise.reject(new Error("the share sheet is unavailable"));
+      },
+      interactions: ["position-row", "position-share"],
+    },
     "position-last-known": {
       settings: { coordinateFormat: "degreesMinutesSeconds" },
       async prepare(app) {
@@ -94,21 +115,47 @@ export const trekPreview: FeaturePreview = {
     },
     waypoints: WAYPOINT_LIST,
     "waypoints-empty": { ...WAYPOINT_LIST, isFreshInstall: true },
+    "waypoints-loading": createQueryScenario(() => new Promise(() => undefined)),
+    "waypoints-failed": createQueryScenario(() => Promise.reject(new Error("disk I/O error"))),
+    "waypoints-location-off": {
+      screen: WAYPOINT_LIST.screen,
+      configure: ({ adapters }) => adapters.locationProvider.setAccess({ areServicesEnabled: false }),
+      interactions: ["waypoints-mark"],
+    },
     "waypoints-many": { ...MANY_WAYPOINTS, interactions: [HUT_SEARCH] },
+    "waypoints-truncated": { ...MANY_WAYPOINTS, interactions: [{ scrollToTestId: "waypoints-truncated" }] },
     "waypoints-delete-matches": { ...MANY_WAYPOINTS, interactions: [HUT_SEARCH, "waypoints-delete-matches"] },
     "waypoints-delete-all": { ...MANY_WAYPOINTS, interactions: ["waypoints-delete-all"] },
     "waypoints-no-match": { ...WAYPOINT_LIST, interactions: [{ testId: "waypoint-search", text: "sauna" }] },
     "waypoints-details": { ...WAYPOINT_LIST, interactions: ["waypoint-row"] },
+    "waypoints-details-minimal": {
+      screen: WAYPOINT_LIST.screen,
+      deviceName: "wifi-tablet",
+      configure: ({ walker }) => (walker.hasSignal = false),
+      prepare: async ({ runtime }) => runtime.waypoints.openWaypoint("sample-2"),
+    },
     "waypoints-editor": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-edit"] },
+    "waypoints-save-failed": {
+      ...WAYPOINT_LIST,
+      prepare: async ({ adapters }) => adapters.sqlDatabase.setDiskFull(true),
+      interactions: ["waypoint-row", "waypoint-edit", "dialog-confirm"],
+    },
     "waypoints-delete": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-delete"] },
     "heads-up": HEADS_UP,
     "heads-up-navigating": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-turn"]),
+    "heads-up-straight-line": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-straight-line"]),
+    "heads-up-access-lost": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-access-lost"]),
     "heads-up-signal-lost": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-no-fix"]),
     "heads-up-off-route": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-off-route"]),
     "heads-up-wrong-way": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-wrong-way"]),
     "heads-up-not-joined": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-not-joined"]),
     "heads-up-arrived": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-arrived"]),
     "heads-up-waiting": { screen: { name: "HeadsUp" }, configure: ({ walker }) => (walker.hasSignal = false) },
+    "heads-up-weak-fix": {
+      screen: HEADS_UP.screen,
+      configure: ({ walker }) => (walker.hAccM = 85),
+      interactions: ["heads-up-lock"],
+    },
     "heads-up-locked": { ...HEADS_UP, interactions: ["heads-up-lock"] },
   },
 };

@@ -151,3 +151,11 @@
   display: flex;
   gap: 12px;
 }
+
+.watch-overlay {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: #232927;
+}

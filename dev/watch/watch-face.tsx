@@ -33,7 +33,14 @@ interface ButtonProps {
 
 function RoundButton({ icon, label, isEnabled = true, onPress }: ButtonProps) {
   return (
-    <button data-icon={icon} title={label} aria-label={label} disabled={!isEnabled} onClick={onPress}>
+    <button
+      data-icon={icon}
+      data-testid={`watch-button-${icon}`}
+      title={label}
+      aria-label={label}
+      disabled={!isEnabled}
+      onClick={onPress}
+    >
       <Icon name={icon} />
     </button>
   );

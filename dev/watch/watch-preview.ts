@@ -1,16 +1,19 @@
 import type { WatchState } from "@/domain/watch/watch-state";
+import type { WatchLink } from "@/ports/watch-link";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
-import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
+import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
+import { WatchOverlay } from "./watch-overlay";
 import { WatchPanelSection } from "./watch-panel-section";
 
-const SHOW_PANEL = [{ scrollToTestId: "watch-panel" }];
+const PANEL: Scenario = { tab: "Devices", deviceName: "phone", interactions: [{ scrollToTestId: "watch-panel" }] };
+const FACE: Scenario = { deviceName: "phone", Overlay: WatchOverlay };
+const RUNNING_FACE: Scenario = { ...FACE, prepare: (app) => recordHelsinkiWalk(app, 8) };
 
-function createStateScenario(state: WatchState): Scenario {
+function createStateScenario(state: WatchState, system: WatchLink["system"] = "watchOs"): Scenario {
   return {
-    tab: "Devices",
+    ...PANEL,
     isFreshInstall: true,
-    configure: ({ adapters }) => adapters.watchLink.setState(state),
-    interactions: SHOW_PANEL,
+    configure: ({ adapters }) => Object.assign(adapters.watchLink, { state, system }),
   };
 }
 
@@ -19,13 +22,18 @@ export const watchPreview: FeaturePreview = {
   PanelSection: WatchPanelSection,
   scenarios: {
     "watch-not-paired": createStateScenario("notPaired"),
+    "watch-not-paired-wear-os": createStateScenario("notPaired", "wearOs"),
     "watch-app-not-installed": createStateScenario("appNotInstalled"),
+    "watch-app-not-installed-wear-os": createStateScenario("appNotInstalled", "wearOs"),
     "watch-not-reachable": createStateScenario("notReachable"),
     "watch-reachable": createStateScenario("reachable"),
-    "watch-tablet": {
-      tab: "Devices",
-      configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES.tablet),
-      interactions: SHOW_PANEL,
-    },
+    "watch-tablet": { ...PANEL, deviceName: "tablet" },
+
+    "watch-face-idle": FACE,
+    "watch-face-running": RUNNING_FACE,
+    "watch-face-paused": { ...RUNNING_FACE, interactions: ["watch-button-pause"] },
+    "watch-face-reset": { ...RUNNING_FACE, interactions: ["watch-button-reset"] },
+    "watch-face-no-fix": { ...FACE, configure: ({ walker }) => (walker.hasSignal = false) },
+    "watch-face-not-reachable": { ...FACE, configure: ({ adapters }) => adapters.watchLink.setState("notReachable") },
   },
 };
