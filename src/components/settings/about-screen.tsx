@@ -74,6 +74,7 @@ export function AboutScreen() {
               {CREDIT_TOPICS.map((topic) => (
                 <ListRow
                   key={topic}
+                  testID={`credit-${topic}`}
                   title={t(`settings.about.${topic}.title`)}
                   subtitle={t(`settings.about.${topic}.text`)}
                 />
