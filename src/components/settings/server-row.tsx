@@ -6,7 +6,7 @@ import { Dialog } from "@/components/common/dialog";
 import { ListRow } from "@/components/common/list-row";
 import { Text } from "@/components/common/text";
 import { TextField } from "@/components/common/text-field";
-import { parseServerUrl, type ServerTestResult } from "@/domain/settings/settings";
+import { parseServerUrl, type ServerTestResult } from "@/domain/settings/server-url";
 import { useSetting } from "@/hooks/use-setting";
 
 interface Props {

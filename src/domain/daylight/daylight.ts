@@ -16,8 +16,8 @@ export function getDaylight({ lat, lon }: Coordinates, timeMs: number): Daylight
     ])
     .filter(({ endsAt }) => endsAt > timeMs && endsAt <= timeMs + DAY_MS);
 
-  const isSunStayingUp = today.sunset === null && !today.alwaysDown;
-  return least(upcomingEnds, ({ endsAt }) => endsAt) ?? { state: isSunStayingUp ? "polarDay" : "polarNight" };
+  const isPolarDay = today.sunset === null && !today.alwaysDown;
+  return least(upcomingEnds, ({ endsAt }) => endsAt) ?? { state: isPolarDay ? "polarDay" : "polarNight" };
 }
 
 export function isDarkAt(coordinates: Coordinates, timeMs: number): boolean {

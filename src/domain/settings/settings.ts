@@ -1,10 +1,8 @@
 import { z } from "zod";
+import { serverUrlSchema } from "./server-url";
 
 export const AUTO_PAUSE_RANGE_KMH = { min: 0.5, max: 3 };
 export const LOG_INTERVAL_RANGE_SEC = { min: 1, max: 30 };
-
-/** An empty string means that no server is configured. */
-const serverUrlSchema = z.union([z.literal(""), z.url({ protocol: /^https?$/ })]);
 
 export const settingsSchema = z.object({
   speedUnit: z.enum(["kmh", "mph", "knots", "mps"]),
@@ -51,15 +49,3 @@ export function pickValidSettings(storedValue: Record<string, unknown>): Partial
   return Object.fromEntries(validKeys.map((key) => [key, storedValue[key]]));
 }
 
-/** A server address as typed or pasted, with `https://` as the default scheme. Null when it is not an HTTP(S) URL. */
-export function parseServerUrl(text: string): string | null {
-  const trimmedText = text.trim();
-  if (trimmedText === "") return "";
-  if (/\s/.test(trimmedText)) return null;
-
-  const url = trimmedText.includes("://") ? trimmedText : `https://${trimmedText}`;
-  return serverUrlSchema.safeParse(url.replace(/^https?/i, (scheme) => scheme.toLowerCase())).data ?? null;
-}
-
-/** `unexpectedReply`: something answered, but not the expected kind of server. */
-export type ServerTestResult = "ok" | "unreachable" | "unexpectedReply";

@@ -5,14 +5,14 @@ export const METRES_PER_UNIT = { m: 1, ft: 0.3048, km: 1000, mi: 1609.344, nmi: 
 
 export type LengthUnit = keyof typeof METRES_PER_UNIT;
 
+export const KMH_PER_MPS = 3.6;
+
 export const MPS_PER_UNIT: Record<Settings["speedUnit"], number> = {
-  kmh: METRES_PER_UNIT.km / 3600,
+  kmh: 1 / KMH_PER_MPS,
   mph: METRES_PER_UNIT.mi / 3600,
   knots: METRES_PER_UNIT.nmi / 3600,
   mps: 1,
 };
-
-export const KMH_PER_MPS = 3.6;
 
 /** Distance follows the speed unit. `short` is for distances such as that to the next turn. */
 export const DISTANCE_UNITS: Record<Settings["speedUnit"], { long: LengthUnit; short: LengthUnit }> = {

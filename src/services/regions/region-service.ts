@@ -6,7 +6,7 @@ import { getRegionFailure } from "@/domain/regions/region-error";
 import type { RegionThumbnail } from "@/domain/regions/region-thumbnail";
 import type { DownloadEstimate, DownloadPlan } from "@/domain/regions/region-transfer";
 import type { TileSource } from "@/domain/regions/tile-source";
-import type { ServerTestResult } from "@/domain/settings/settings";
+import type { ServerTestResult } from "@/domain/settings/server-url";
 import type { RegionFileStore } from "@/ports/region-file-store";
 import type { SqlReader } from "@/ports/sql-database";
 import type { ServiceContext } from "@/services/service-context";

@@ -1,4 +1,4 @@
-import { parseServerUrl } from "../settings";
+import { parseServerUrl } from "../server-url";
 
 it.each([
   [" router.test/api\n", "https://router.test/api"],

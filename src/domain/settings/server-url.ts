@@ -1,0 +1,17 @@
+import { z } from "zod";
+
+/** An empty string means that no server is configured. */
+export const serverUrlSchema = z.union([z.literal(""), z.url({ protocol: /^https?$/ })]);
+
+/** A server address as typed or pasted, with `https://` as the default scheme. Null when it is not an HTTP(S) URL. */
+export function parseServerUrl(text: string): string | null {
+  const trimmedText = text.trim();
+  if (trimmedText === "") return "";
+  if (/\s/.test(trimmedText)) return null;
+
+  const url = trimmedText.includes("://") ? trimmedText : `https://${trimmedText}`;
+  return serverUrlSchema.safeParse(url.replace(/^https?/i, (scheme) => scheme.toLowerCase())).data ?? null;
+}
+
+/** `unexpectedReply`: something answered, but not the expected kind of server. */
+export type ServerTestResult = "ok" | "unreachable" | "unexpectedReply";
