@@ -1,6 +1,7 @@
 import "./browser/preview.css";
 import { registerRootComponent } from "expo";
 import { useEffect, useState } from "react";
+import { useColorScheme } from "react-native";
 import { App } from "@/app/app";
 import { DevPanel } from "./browser/dev-panel";
 import type { Scenario } from "./browser/feature-preview";
@@ -10,6 +11,7 @@ import { launchPreview } from "./browser/launch-preview";
 import { runPlayback } from "./browser/playback";
 import { readPreviewOptions } from "./browser/preview-options";
 import { exposePreview } from "./browser/preview-window";
+import { saveSnapshot } from "./browser/snapshot-storage";
 import { simulateTextScale } from "./browser/text-scale";
 import type { SimulatedApp } from "./simulation/simulated-app";
 
@@ -40,14 +42,15 @@ async function playScenario(): Promise<void> {
   if (!isRestored) {
     for (const interaction of scenario.interactions ?? []) await performInteraction(interaction);
   }
-  exposePreview({ app, playback, scenario, scenarioNames: [...SCENARIOS.keys()] });
+  exposePreview({ app, playback, scenario, scenarioNames: [...SCENARIOS.keys()], saveSnapshot: () => saveSnapshot(options.scenario, app.takeSnapshot()) });
 }
 
 function Preview() {
   const [app, setApp] = useState<SimulatedApp>();
+  const colorScheme = useColorScheme();
   useEffect(() => void launchedApp.then(setApp), []);
   return (
-    <div className="preview" data-panel={options.panel}>
+    <div className="preview" data-panel={options.panel} data-color-scheme={colorScheme}>
       <div className="device" data-device={options.device}>
         <App
           runtime={runtime}

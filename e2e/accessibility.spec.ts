@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 import { auditScreen } from "./audit-screen";
-import { openScenario } from "./preview-page";
+import { openScenario, selectColorScheme } from "./preview-page";
 
 const MAIN_SCENARIOS = [
   "helsinki-walk",
@@ -20,7 +20,7 @@ for (const scenario of MAIN_SCENARIOS) {
     await openScenario(page, scenario, { language: "fi" });
 
     for (const colorScheme of ["light", "dark"] as const) {
-      await page.emulateMedia({ colorScheme });
+      await selectColorScheme(page, colorScheme);
       await expect.poll(() => auditScreen(page)).toEqual([]);
     }
   });

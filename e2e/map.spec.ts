@@ -1,12 +1,12 @@
 import { expect, type Page, test } from "@playwright/test";
 import type { GeoJSONSource } from "maplibre-gl";
 import type { MapContainer } from "@dev/map/browser-map-view";
-import { advanceTime, openScenario } from "./preview-page";
+import { advanceTime, locateIdleMap, openScenario } from "./preview-page";
 
 const MAP_CENTER = { x: 195, y: 350 };
 
 function locateMap(page: Page) {
-  return page.getByTestId("map-screen").locator('[data-map-state="idle"]');
+  return locateIdleMap(page, "map-screen");
 }
 
 /** The names of the features on screen, empty for unnamed ones, in the layers whose id matches `layerIdPattern`. */

@@ -1,5 +1,5 @@
 import { expect, test } from "@playwright/test";
-import { advanceTime, advanceTimeInBackground, DESKTOP_VIEWPORT, openScenario } from "./preview-page";
+import { advanceTime, advanceTimeInBackground, DESKTOP_VIEWPORT, locateIdleMap, openScenario } from "./preview-page";
 
 test("guides from a typed address to arrival along Helsinki's streets", async ({ page }) => {
   await openScenario(page, "navigate-recents");
@@ -36,7 +36,7 @@ test("a tap on a tablet's side map sets the destination", async ({ page }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   await openScenario(page, "navigate-empty", { device: "tablet", panel: "off" });
 
-  await page.getByTestId("navigate-screen").locator('[data-map-state="idle"]').click();
+  await locateIdleMap(page, "navigate-screen").click();
 
   await expect(page.getByTestId("selected-destination")).toContainText("Dropped pin");
 });

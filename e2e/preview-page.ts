@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import type { PreviewOptions } from "@dev/browser/preview-options";
 
 const START_TIME = "2026-09-12T10:00:00Z";
@@ -17,6 +17,17 @@ export async function openScenario(page: Page, scenario: string, options: Partia
     .goto(`/?${query.toString()}`, { timeout: LOAD_TIMEOUT_MS })
     .then(() => page.waitForFunction(() => "taival" in window, undefined, { polling: 100, timeout: LOAD_TIMEOUT_MS }));
   await Promise.race([scenarioLoad, pageError]);
+}
+
+/** Matches once the screen's map has drawn its tiles. */
+export function locateIdleMap(page: Page, screenTestId: string): Locator {
+  return page.getByTestId(screenTestId).locator('[data-map-state="idle"]');
+}
+
+/** Changes the system's theme, and waits until the app has drawn it. */
+export async function selectColorScheme(page: Page, colorScheme: "light" | "dark"): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.locator(`.preview[data-color-scheme="${colorScheme}"]`).waitFor();
 }
 
 /** Much faster than `advanceTime` on a screen with a map, because nothing is drawn meanwhile. */

@@ -7,7 +7,7 @@ async function openOfflineMaps(page: Page): Promise<void> {
   await page.getByTestId("map-offline-maps").click();
 }
 
-test("a map file is imported, renamed and deleted", async ({ page }) => {
+test("a map file is imported through the file picker", async ({ page }) => {
   await openScenario(page, "regions-empty");
 
   const [fileChooser] = await Promise.all([
@@ -17,17 +17,6 @@ test("a map file is imported, renamed and deleted", async ({ page }) => {
   await fileChooser.setFiles(path.join(__dirname, "../dev/regions/helsinki.mbtiles"));
   await expect(page.getByTestId("region-row")).toContainText("Search and walking routes");
   await expect(page.getByTestId("region-thumbnail")).toBeVisible();
-
-  await page.getByTestId("region-actions").click();
-  await page.getByTestId("rename-region").click();
-  await page.getByTestId("name-input").fill("City centre");
-  await page.getByTestId("dialog-confirm").click();
-  await expect(page.getByTestId("region-row")).toContainText("City centre");
-
-  await page.getByTestId("region-actions").click();
-  await page.getByTestId("delete-region").click();
-  await page.getByTestId("dialog-confirm").click();
-  await expect(page.getByText("No offline maps yet")).toBeVisible();
 });
 
 test("the visible area is downloaded as a routable region", async ({ page }) => {

@@ -5,7 +5,7 @@ import pLimit from "p-limit";
 import { z } from "zod";
 import { auditScreen } from "../e2e/audit-screen";
 import { findChromiumPath } from "../e2e/chromium";
-import { openScenario } from "../e2e/preview-page";
+import { openScenario, selectColorScheme } from "../e2e/preview-page";
 
 const DEVICES = {
   small: { width: 320, height: 568, insets: { top: 20 }, device: "phone" },
@@ -98,7 +98,7 @@ async function captureScenario(browser: Browser, { scenario, size, language }: C
     await page.evaluate(() => window.taival.app.advanceTime(window.taival.playback.speed * 2000));
     await page.evaluate(() => (window.taival.playback.speed = 0));
     for (const theme of themes) {
-      await page.emulateMedia({ colorScheme: theme });
+      await selectColorScheme(page, theme);
       await waitUntilDrawn(page);
       const filePath = path.join(values["output-directory"], `${scenario}.${size}.${language}.${theme}.png`);
       await page.screenshot({ path: filePath });

@@ -7,6 +7,8 @@ interface PreviewHandle {
   playback: Playback;
   scenario: Scenario;
   scenarioNames: string[];
+  /** Stores the data that a reload continues from, without waiting for the next playback step. */
+  saveSnapshot: () => Promise<void>;
 }
 
 declare global {
