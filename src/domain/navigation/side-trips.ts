@@ -18,11 +18,17 @@ const SAME_PATH_DISTANCE_M = 10;
 /** A shorter return to the same spot can be a switchback, which must not be cut. */
 const MIN_SIDE_TRIP_M = 300;
 
-/** At the user's own position, a short return is more likely a turn back than a switchback. */
-const MIN_TURN_BACK_M = 50;
-
 /** The legs of so long a switchback are farther apart than this, while a receiver's error has had time to change. */
 const LONG_SIDE_TRIP = { minLengthM: 600, samePathDistanceM: 20 };
+
+/**
+ * At the user's own position, a shorter return counts too. The legs of a switchback spread by more than this fraction
+ * of their combined length, and the two passes of a turn back by less.
+ */
+const TURN_BACK = { minLengthM: 20, maxSpread: 1 / 12 };
+
+/** Two recordings of one path can each be as far from it as a user who is still on route. */
+const MAX_DRIFT_M = 2 * OFF_ROUTE_DISTANCE_M;
 
 /** Tortuosity is length ÷ greatest distance from the first point. It is about 2 for a switchback. */
 const WANDERING = { minTortuosity: 3, maxRadiusM: 50 };
@@ -32,14 +38,18 @@ const VERTICES_PER_SLICE = 200;
 /** A recorded line in reverse, so that its first vertex is the user's position. */
 interface RecordedLine {
   vertices: readonly LineVertex[];
-  /** The passes near `vertex` from `minProgressM` on, in order. A gap in the recording is no pass. */
-  findPasses: (vertex: LineVertex, minProgressM: number) => Projection[];
+  /** The passes within `radiusM` of `vertex` and at least `minLengthM` after it, in order. A gap is no pass. */
+  findPasses: (vertex: LineVertex, minLengthM: number, radiusM: number) => Projection[];
 }
 
 function isSideTrip(start: LineVertex, { progressM, offsetM }: Projection): boolean {
   const lengthM = progressM - start.progressM;
   if (lengthM >= LONG_SIDE_TRIP.minLengthM) return offsetM <= LONG_SIDE_TRIP.samePathDistanceM;
   return lengthM >= MIN_SIDE_TRIP_M && offsetM <= SAME_PATH_DISTANCE_M;
+}
+
+function isTurnBack({ progressM, offsetM }: Projection): boolean {
+  return offsetM <= Math.min(TURN_BACK.maxSpread * progressM, LONG_SIDE_TRIP.samePathDistanceM);
 }
 
 /** True when the line stays in one spot up to `pass`, as it does when the user walks about during a rest. */
@@ -50,31 +60,34 @@ function isWandering(vertices: readonly LineVertex[], pass: Projection): boolean
   return pass.offsetM <= radiusM && (!firstOutside || firstOutside.progressM > pass.progressM);
 }
 
-/** The progress at which the line leaves the user's position after a short turn back or a rest, or else 0. */
-function findDepartureM({ vertices, findPasses }: RecordedLine): number {
-  const passes = findPasses(getVertex(vertices, 0), MIN_TURN_BACK_M);
-  return passes.findLast((pass) => pass.offsetM <= SAME_PATH_DISTANCE_M || isWandering(vertices, pass))?.progressM ?? 0;
-}
-
 /**
- * The progress of the pass that the user is already retracing, or else 0. A receiver's error can put that pass too far
- * away to end a side trip, but two passes that stay side by side up to a side trip are one path.
+ * The progress from which the user is already retracing the line, or else infinity. A receiver's error can put that part
+ * too far away to end a side trip, but two passes that stay side by side up to a side trip are one path.
  */
-async function findRetracedM(
+async function findRetracedFromM(
   { vertices, findPasses }: RecordedLine,
   yieldToEventLoop: () => Promise<void>,
 ): Promise<number> {
   for (const [index, vertex] of vertices.entries()) {
     if (index % VERTICES_PER_SLICE === 0) await yieldToEventLoop();
-    const passes = findPasses(vertex, vertex.progressM + MIN_SIDE_TRIP_M);
+    const passes = findPasses(vertex, MIN_SIDE_TRIP_M, MAX_DRIFT_M);
     if (passes.length === 0) break;
     const returnPass = passes.find((pass) => isSideTrip(vertex, pass));
-    if (returnPass) {
-      const retracedPasses = findPasses(getVertex(vertices, 0), returnPass.progressM);
-      return least(retracedPasses, ({ offsetM }) => offsetM)?.progressM ?? 0;
-    }
+    if (returnPass) return returnPass.progressM;
   }
-  return 0;
+  return Infinity;
+}
+
+/** The progress at which the way back begins. It is 0 unless the user has been at the same spot before. */
+async function findStartM(line: RecordedLine, yieldToEventLoop: () => Promise<void>): Promise<number> {
+  const passes = line.findPasses(getVertex(line.vertices, 0), TURN_BACK.minLengthM, OFF_ROUTE_DISTANCE_M);
+  const retracedFromM = await findRetracedFromM(line, yieldToEventLoop);
+  const retracedPasses = passes.filter((pass) => pass.progressM >= retracedFromM || isTurnBack(pass));
+  const retracedPass =
+    retracedPasses.findLast(({ offsetM }) => offsetM <= SAME_PATH_DISTANCE_M) ??
+    least(retracedPasses, ({ offsetM }) => offsetM);
+  const restPass = passes.findLast((pass) => isWandering(line.vertices, pass));
+  return Math.max(retracedPass?.progressM ?? 0, restPass?.progressM ?? 0);
 }
 
 /** Leaves out each part of a trace that returns to where it began, so that the way back does not repeat a summit. */
@@ -87,13 +100,13 @@ export async function removeSideTrips(
   const isInGap = (progressM: number) => gapEndIndices.has(findNextVertexIndex(vertices, progressM));
   const line: RecordedLine = {
     vertices,
-    findPasses: (vertex, minProgressM) =>
+    findPasses: (vertex, minLengthM, radiusM) =>
       lineIndex
-        .findProjections(vertex, OFF_ROUTE_DISTANCE_M)
-        .filter(({ progressM }) => progressM >= minProgressM && !isInGap(progressM)),
+        .findProjections(vertex, radiusM)
+        .filter(({ progressM }) => progressM - vertex.progressM >= minLengthM && !isInGap(progressM)),
   };
 
-  const startM = Math.max(findDepartureM(line), await findRetracedM(line, yieldToEventLoop));
+  const startM = await findStartM(line, yieldToEventLoop);
   const start = interpolateVertex(vertices, startM);
   const keptVertices = createVertices([start]);
   const keptGapEndIndices: number[] = [];
@@ -106,7 +119,7 @@ export async function removeSideTrips(
     if (gapEndIndices.has(index)) keptGapEndIndices.push(keptVertices.length);
     appendVertex(keptVertices, vertex, vertex.ascentM - removedAscentM);
 
-    const returnPass = line.findPasses(vertex, vertex.progressM).findLast((pass) => isSideTrip(vertex, pass));
+    const returnPass = line.findPasses(vertex, MIN_SIDE_TRIP_M, OFF_ROUTE_DISTANCE_M).findLast((pass) => isSideTrip(vertex, pass));
     if (returnPass) {
       const returnPoint = interpolateVertex(vertices, returnPass.progressM);
       removedAscentM += returnPoint.ascentM - vertex.ascentM;

@@ -27,12 +27,14 @@ export function getTarget(plan: GuidancePlan, navState: NavState, position: Coor
     return { reason, bearingDeg: getBearingDeg(position, point), distanceM: getDistanceM(position, point) };
   }
 
-  if (navState.state === "offRoute") return createTarget("offRoute", interpolateVertex(plan.vertices, progressM));
+  const pointOnLine = interpolateVertex(plan.vertices, progressM);
+  if (navState.state === "offRoute") return createTarget("offRoute", pointOnLine);
   const hasReachedLineEnd = getLineLengthM(plan.vertices) - direction.turningPointM < LINE_END_TOLERANCE_M;
   if (plan.kind === "straightLine" || hasReachedLineEnd) return createTarget("straightLine", plan.destination);
   if (isOffPathStep(plan, stepIndex)) return createTarget("offPath", getStepEnd(plan, stepIndex));
 
-  const pointAhead = interpolateVertex(plan.vertices, progressM + LOOK_AHEAD_M);
+  // From beside the line, a nearer point would show the way to the line more than the way along it.
+  const pointAhead = interpolateVertex(plan.vertices, progressM + LOOK_AHEAD_M + getDistanceM(position, pointOnLine));
   return { ...createTarget(direction.isWrongWay ? "wrongWay" : "followLine", pointAhead), distanceM: distToStepM };
 }
 

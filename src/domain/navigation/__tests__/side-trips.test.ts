@@ -18,6 +18,12 @@ it.each([
   ["keeps a long switchback whose legs are 30 m apart", "0,0 400,0 400,30 0,30 0,500", 1300],
   ["keeps a loop that passes 30 m from the user", "0,0 0,500 500,500 500,0 30,0 30,-500", 2470],
   ["leaves out a turn back of 60 m at the user's position", "0,0 0,60 5,60 5,-500", 500],
+  ["leaves out a turn back of 15 m at the user's position", "0,0 0,15 1,15 1,-500", 500],
+  ["leaves out a turn back of 100 m whose passes are 16 m apart", "0,0 8,100 16,0 16,-500", 500],
+  ["keeps a switchback of 100 m whose legs spread to 18 m", "0,0 9,100 18,0 18,-500", 700],
+  ["leaves out a way down that strayed 75 m from the way up", "30,0 75,100 0,200 0,600 0,-500", 500],
+  ["keeps a way down that strayed 85 m from the way up", "30,0 85,100 0,200 0,600 0,-500", 945],
+  ["keeps a way down that ends 45 m from the way up", "45,0 0,200 0,600 0,-500", 905],
   ["leaves out a long spur whose passes are 18 m apart", "0,0 0,500 18,500 18,-500", 500],
 ])("%s", async (_description, path, expectedM) => {
   const plan = await buildReturnPlan(createTraceSegment(path));
@@ -27,6 +33,7 @@ it.each([
 
 it.each([
   ["the way down has drifted 30 m from the way up", "0,0 30,200 30,600 30,-500"],
+  ["the way up bends 35 m beside the user", "0,0 35,200 35,600 35,0 60,-20 0,-500"],
   ["the user has walked about during a rest", "0,0 0,35 -30,30 -30,15 30,35 20,-500"],
 ])("begins towards a start in the south when %s", async (_description, path) => {
   const plan = await buildReturnPlan(createTraceSegment(path));
