@@ -28,6 +28,14 @@ export function replyWithStatus(status: number, text = ""): RequestHandler {
   return async () => ({ status, body: strToU8(text) });
 }
 
+/** Answers with status 404, and makes the TileJSON of `source` describe a raster map from then on. */
+export function replyAsChangedSource(source: FakeTileSource): RequestHandler {
+  return (request) => {
+    source.tileJson = { ...source.tileJson, format: "png" };
+    return replyWithStatus(404)(request);
+  };
+}
+
 export function createFakeTileSource(tileData: Uint8Array): FakeTileSource {
   const handleRequest: RequestHandler = async (request) => {
     if (request.url === FAKE_TILE_SOURCE_URL) {

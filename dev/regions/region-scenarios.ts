@@ -1,7 +1,9 @@
 import { noticeAtom } from "@/atoms/notice-atoms";
+import { regionDownloadsAtom, regionImportAtom } from "@/atoms/region-atoms";
 import type { Bounds } from "@/domain/geo/bounds";
 import { RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
 import { ROUTING_PROFILE } from "@/domain/regions/routing-profile";
+import { countTiles } from "@/domain/regions/tile-pyramid";
 import type { Scenario } from "@dev/browser/feature-preview";
 import { acquireFix } from "@dev/map/acquire-fix";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
@@ -10,6 +12,7 @@ import {
   createFakeTileSource,
   FAKE_TILE_SOURCE_URL,
   type FakeTileSource,
+  replyAsChangedSource,
   replyWithStatus,
   stallRequest,
   startAreaDownload,
@@ -22,17 +25,19 @@ import { PNG_TILE_DATA } from "./sample-tiles";
 
 const NUUKSIO_BOUNDS: Bounds = [24.4, 60.24, 24.7, 60.36];
 const FINLAND_BOUNDS: Bounds = [20, 59.7, 31.6, 70.1];
+const PICKED_FILE_NAME = "Pallas-Yllästunturi.mbtiles";
 
 const OFFLINE_MAPS: Scenario = { screen: { name: "OfflineMaps" }, isClockStopped: true };
 const OPEN_DOWNLOAD_DIALOG = ["map-layers", "download-area"];
 const DOWNLOAD_DIALOG: Scenario = { tab: "Map", prepare: acquireFix, interactions: OPEN_DOWNLOAD_DIALOG };
 
-async function selectWorldTileSource(app: SimulatedApp, behaviour: Partial<FakeTileSource> = {}): Promise<void> {
+async function selectWorldTileSource(app: SimulatedApp, behaviour: Partial<FakeTileSource> = {}): Promise<FakeTileSource> {
   const { body } = await serveHelsinkiTiles({ url: `${SAMPLE_TILE_ORIGIN}/12/2331/1185` });
   const source = createFakeTileSource(body);
   // The minimum zoom keeps a map behind the dialog from drawing this one tile everywhere.
   Object.assign(source, { tileJson: { ...source.tileJson, minzoom: 13 } }, behaviour).connect(app);
   await app.runtime.settings.updateSettings({ tileSourceUrl: FAKE_TILE_SOURCE_URL });
+  return source;
 }
 
 async function installUnroutableRegion(app: SimulatedApp): Promise<void> {
@@ -46,21 +51,21 @@ async function installRasterRegion(app: SimulatedApp): Promise<void> {
   await installRegion(app, "Nuuksio topographic.mbtiles", await createMbtiles([tile]));
 }
 
-const STALLED_DOWNLOAD: Scenario = {
-  ...OFFLINE_MAPS,
-  async prepare(app) {
-    await selectWorldTileSource(app, { remainingTileCount: 200 });
-    await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio");
-  },
-};
+async function startStalledDownload(app: SimulatedApp): Promise<void> {
+  await selectWorldTileSource(app, { remainingTileCount: 200 });
+  await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio");
+}
 
-/** Starts a download from the map. `onFault` answers after 300 tiles. */
-function createAreaDownloadScenario(onFault: FakeTileSource["onFault"]): Scenario {
+const STALLED_DOWNLOAD: Scenario = { ...OFFLINE_MAPS, prepare: startStalledDownload };
+
+/** Starts a download from the map. The fault handler answers after 300 tiles. */
+function createAreaDownloadScenario(createFaultHandler: (source: FakeTileSource) => FakeTileSource["onFault"]): Scenario {
   return {
     tab: "Map",
     interactions: [...OPEN_DOWNLOAD_DIALOG, { testId: "name-input", text: "Nuuksio" }, "start-download"],
     async prepare(app) {
-      await selectWorldTileSource(app, { remainingTileCount: 300, onFault });
+      const source = await selectWorldTileSource(app, { remainingTileCount: 300 });
+      source.onFault = createFaultHandler(source);
       app.runtime.map.showBounds(NUUKSIO_BOUNDS);
     },
   };
@@ -68,9 +73,16 @@ function createAreaDownloadScenario(onFault: FakeTileSource["onFault"]): Scenari
 
 export const REGION_SCENARIOS: Record<string, Scenario> = {
   "regions-empty": { ...OFFLINE_MAPS, isFreshInstall: true },
+  "regions-empty-with-source": {
+    ...OFFLINE_MAPS,
+    isFreshInstall: true,
+    prepare: async (app) => void (await selectWorldTileSource(app)),
+  },
   "regions-list": { ...OFFLINE_MAPS, prepare: installUnroutableRegion },
   "regions-raster": { ...OFFLINE_MAPS, prepare: installRasterRegion },
   "regions-details": { ...OFFLINE_MAPS, prepare: installUnroutableRegion, interactions: ["region-actions"] },
+  "regions-details-routable": { ...OFFLINE_MAPS, interactions: ["region-actions"] },
+  "regions-details-raster": { ...OFFLINE_MAPS, prepare: installRasterRegion, interactions: ["region-actions"] },
   "regions-rename": {
     ...OFFLINE_MAPS,
     interactions: ["region-actions", "rename-region", { testId: "name-input", text: "" }],
@@ -79,22 +91,46 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
   "regions-importing": {
     ...OFFLINE_MAPS,
     async prepare(app) {
-      const file = createPickedFile("Pallas-Yllästunturi.mbtiles", await loadHelsinkiBytes());
-      async function readSlowly(maxByteCount: number): Promise<Uint8Array> {
-        await new Promise((resolve) => setTimeout(resolve, 300));
-        return file.readBytes(Math.min(maxByteCount, 4000));
+      const file = createPickedFile(PICKED_FILE_NAME, await loadHelsinkiBytes());
+      async function readUntilStalled(maxByteCount: number): Promise<Uint8Array> {
+        const bytes = await file.readBytes(maxByteCount);
+        return bytes.length > 0 ? bytes : new Promise(() => undefined);
       }
-      void importPickedFile(app, { ...file, readBytes: readSlowly });
+      void importPickedFile(app, { ...file, sizeBytes: 3 * file.sizeBytes, readBytes: readUntilStalled });
     },
+  },
+  "regions-import-checking": {
+    ...OFFLINE_MAPS,
+    prepare: async ({ runtime }) =>
+      runtime.store.set(regionImportAtom, { status: "checking", fileName: PICKED_FILE_NAME, fraction: 0.6 }),
   },
   "regions-import-failed": {
     ...OFFLINE_MAPS,
     async prepare(app) {
       const truncatedBytes = (await loadHelsinkiBytes()).subarray(0, 50_000);
-      await importPickedFile(app, createPickedFile("Pallas-Yllästunturi.mbtiles", truncatedBytes));
+      await importPickedFile(app, createPickedFile(PICKED_FILE_NAME, truncatedBytes));
     },
   },
   "regions-downloading": STALLED_DOWNLOAD,
+  "regions-download-paused": { ...STALLED_DOWNLOAD, interactions: ["pause-download"] },
+  "regions-download-indexing": {
+    ...OFFLINE_MAPS,
+    async prepare(app) {
+      await startStalledDownload(app);
+      app.runtime.store.set(regionDownloadsAtom, (downloads) =>
+        downloads.map((download) => ({ ...download, status: "indexing", completedTileCount: countTiles(download.region) })),
+      );
+    },
+  },
+  "regions-download-source-changed": {
+    ...OFFLINE_MAPS,
+    async prepare(app) {
+      const source = await selectWorldTileSource(app, { remainingTileCount: 150 });
+      source.onFault = replyAsChangedSource(source);
+      await app.runtime.regions.resumeDownload(await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio"));
+      app.runtime.store.set(noticeAtom, null);
+    },
+  },
   "regions-discard": { ...STALLED_DOWNLOAD, interactions: ["discard-download"] },
   "regions-download-interrupted": {
     ...OFFLINE_MAPS,
@@ -106,6 +142,18 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
     },
   },
   "regions-area-estimate": DOWNLOAD_DIALOG,
+  "regions-area-name-required": {
+    ...DOWNLOAD_DIALOG,
+    interactions: [...OPEN_DOWNLOAD_DIALOG, { testId: "name-input", text: "" }],
+  },
+  "regions-area-starting": {
+    ...DOWNLOAD_DIALOG,
+    interactions: [...OPEN_DOWNLOAD_DIALOG, "start-download"],
+    async prepare(app) {
+      await acquireFix(app);
+      app.runtime.regions.startDownload = () => new Promise(() => undefined);
+    },
+  },
   "regions-area-estimating": {
     ...DOWNLOAD_DIALOG,
     async prepare(app) {
@@ -113,8 +161,13 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
       await selectWorldTileSource(app, { remainingTileCount: 0 });
     },
   },
-  "regions-area-downloading": createAreaDownloadScenario(stallRequest),
-  "regions-area-refused": createAreaDownloadScenario(replyWithStatus(403)),
+  "regions-area-downloading": createAreaDownloadScenario(() => stallRequest),
+  "regions-area-refused": createAreaDownloadScenario(() => replyWithStatus(403)),
+  "regions-area-source-changed": createAreaDownloadScenario(replyAsChangedSource),
+  "regions-area-outside-coverage": {
+    ...DOWNLOAD_DIALOG,
+    prepare: async ({ runtime }) => runtime.map.showBounds(NUUKSIO_BOUNDS),
+  },
   "regions-area-too-large": {
     ...DOWNLOAD_DIALOG,
     async prepare(app) {

@@ -6,6 +6,7 @@ import {
   createFakeTileSource,
   FAKE_TILE_SOURCE_URL,
   type FakeTileSource,
+  replyAsChangedSource,
   replyWithStatus,
 } from "@dev/regions/fake-tile-source";
 import { installRegion } from "@dev/regions/install-region";
@@ -147,10 +148,20 @@ describe("Download this area", () => {
     expect(await screen.findByTestId("start-download")).toBeEnabled();
   });
 
-  it("leaves no file when it is cancelled", async () => {
+  it("continues when discarding it is not confirmed", async () => {
     await startInterruptedDownload();
 
-    await pressTestId("cancel-download");
+    await pressButton("Discard");
+    await pressButton("Cancel");
+
+    expect(screen.getByText("Downloading")).toBeOnTheScreen();
+  });
+
+  it("leaves no file when it is discarded", async () => {
+    await startInterruptedDownload();
+
+    await pressButton("Discard");
+    await pressTestId("dialog-confirm");
 
     expect(screen.queryByTestId("download-progress")).not.toBeOnTheScreen();
     expect(app.adapters.regionFiles.listFiles()).toEqual([]);
@@ -165,6 +176,25 @@ describe("Download this area", () => {
 
     expect(await screen.findByText("Paused, incomplete")).toBeOnTheScreen();
     expect(screen.queryByTestId("region-row")).not.toBeOnTheScreen();
+  });
+
+  describe("after the server's map has changed", () => {
+    beforeEach(async () => {
+      source.onFault = replyAsChangedSource(source);
+      await startInterruptedDownload();
+      await screen.findByText(/The server’s map has changed/);
+    });
+
+    it("cannot be resumed from the dialog", () => {
+      expect(screen.queryByTestId("resume-download")).not.toBeOnTheScreen();
+    });
+
+    it("cannot be resumed from Offline maps", async () => {
+      await pressButton("Close");
+      await openOfflineMaps();
+
+      expect(screen.getByTestId("download-card")).not.toHaveTextContent(/Resume/);
+    });
   });
 
   it("completes when it is resumed after a refusal", async () => {

@@ -1,12 +1,14 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { regionDownloadsAtom } from "@/atoms/region-atoms";
 import type { ButtonProps } from "@/components/common/button";
 import { Dialog } from "@/components/common/dialog";
 import { Text } from "@/components/common/text";
+import { canResumeDownload } from "@/domain/regions/region-transfer";
 import { useRuntime } from "@/hooks/use-runtime";
+import { DiscardDownloadDialog } from "./discard-download-dialog";
 import { DownloadProgressView } from "./download-progress-view";
 
 /** Closes by itself when the download completes, which a snackbar then confirms. */
@@ -15,6 +17,7 @@ export function DownloadProgressDialog({ regionId, onClose }: { regionId: string
   const { regions } = useRuntime();
   const download = useAtomValue(regionDownloadsAtom).find(({ region }) => region.id === regionId);
   const setNotice = useSetAtom(noticeAtom);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const failure = download?.failure;
 
   useEffect(() => {
@@ -26,34 +29,40 @@ export function DownloadProgressDialog({ regionId, onClose }: { regionId: string
     if (!download) onClose();
   }, [download, onClose]);
   if (!download) return null;
+  if (isConfirmingDiscard) {
+    return <DiscardDownloadDialog download={download} onClose={() => setIsConfirmingDiscard(false)} />;
+  }
 
-  const isPaused = download.status === "paused";
+  const isRunning = download.status !== "paused";
+  const canResume = canResumeDownload(download);
+  const discardAction: ButtonProps = {
+    label: t("regions.download.discard"),
+    onPress: () => setIsConfirmingDiscard(true),
+    testID: "discard-download",
+  };
+  const resumeAction: ButtonProps = {
+    label: t("regions.download.resume"),
+    onPress: () => void regions.resumeDownload(regionId),
+    testID: "resume-download",
+  };
   const runningActions: ButtonProps[] = [
-    {
-      label: t("common.cancel"),
-      variant: "secondary",
-      onPress: () => void regions.deleteRegion(regionId),
-      testID: "cancel-download",
-    },
+    { ...discardAction, variant: "secondary" },
     { label: t("regions.download.hide"), onPress: onClose, testID: "hide-download" },
   ];
   const pausedActions: ButtonProps[] = [
     { label: t("common.close"), variant: "secondary", onPress: onClose, testID: "hide-download" },
-    {
-      label: t("regions.download.resume"),
-      onPress: () => void regions.resumeDownload(regionId),
-      testID: "resume-download",
-    },
+    canResume ? resumeAction : discardAction,
   ];
   return (
     <Dialog
       title={download.region.name}
-      actions={isPaused ? pausedActions : runningActions}
+      actions={isRunning ? runningActions : pausedActions}
       onDismiss={onClose}
       testID="download-progress"
     >
       <DownloadProgressView download={download} />
-      <Text color="secondaryText">{t(isPaused ? "regions.download.resumeLater" : "regions.keepOpen")}</Text>
+      {isRunning && <Text color="secondaryText">{t("regions.keepOpen")}</Text>}
+      {canResume && <Text color="secondaryText">{t("regions.download.resumeLater")}</Text>}
     </Dialog>
   );
 }

@@ -19,6 +19,11 @@ export interface RegionDownload extends DownloadProgress {
   sizeBytes: number;
 }
 
+/** Tiles of the server's new map would not match those that are already stored. */
+export function canResumeDownload({ status, failure }: RegionDownload): boolean {
+  return status === "paused" && failure !== "sourceChanged";
+}
+
 export interface DownloadPlan {
   region: Omit<RegionDescription, "id" | "name">;
   tileSourceUrl: string;
