@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { App } from "@/app/app";
 import type { TabParamList } from "@/app/route-types";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
@@ -17,6 +17,11 @@ export async function pressTestId(testId: string): Promise<void> {
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await user.press(await screen.findByRole("button", { name }));
+}
+
+/** What a screen reader does for a custom action, or to adjust a slider. */
+export async function fireAccessibilityAction(element: Parameters<typeof fireEvent>[0], actionName: string): Promise<void> {
+  await fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
 }
 
 export function openTab(tabName: keyof TabParamList): Promise<void> {

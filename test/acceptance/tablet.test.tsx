@@ -1,16 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
-import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
+import type { DeviceName } from "@dev/simulation/fake-device";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { HELSINKI_START } from "@dev/simulation/walker";
 import { storeGeneratedTrace } from "@dev/traces/generate-trace";
 import { advanceTime, openTab, pressTestId, renderApp } from "@test/render-app";
 
-async function renderTablet(profileName: keyof typeof DEVICE_PROFILES): Promise<SimulatedApp> {
+async function renderTablet(deviceName: DeviceName): Promise<SimulatedApp> {
   jest.mocked(useSafeAreaFrame).mockReturnValue({ x: 0, y: 0, width: 1180, height: 820 });
-  const app = await launchApp({
-    configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES[profileName]),
-  });
+  const app = await launchApp({ deviceName });
   await storeGeneratedTrace(app, { id: "pallas", name: "Pallas" });
   await renderApp(app);
   return app;
@@ -18,11 +16,11 @@ async function renderTablet(profileName: keyof typeof DEVICE_PROFILES): Promise<
 
 // The cellular tablet proves that each test looks where the control would be.
 describe.each([
-  { profileName: "wifi-tablet", verb: "hides", controlCount: 0 },
-  { profileName: "tablet", verb: "offers", controlCount: 1 },
-] as const)("a $profileName", ({ profileName, verb, controlCount }) => {
+  { deviceName: "wifi-tablet", verb: "hides", controlCount: 0 },
+  { deviceName: "tablet", verb: "offers", controlCount: 1 },
+] as const)("a $deviceName", ({ deviceName, verb, controlCount }) => {
   it(`${verb} the Navigate screen`, async () => {
-    await renderTablet(profileName);
+    await renderTablet(deviceName);
 
     await openTab("Navigate");
 
@@ -30,7 +28,7 @@ describe.each([
   });
 
   it(`${verb} navigation to a map pin`, async () => {
-    const app = await renderTablet(profileName);
+    const app = await renderTablet(deviceName);
     await openTab("Map");
 
     await act(() => app.adapters.mapRenderer.getProps().onPress?.(HELSINKI_START));
@@ -40,7 +38,7 @@ describe.each([
   });
 
   it(`${verb} navigation to a waypoint`, async () => {
-    const app = await renderTablet(profileName);
+    const app = await renderTablet(deviceName);
     await openTab("Map");
     await advanceTime(app, 1000);
     await pressTestId("map-mark-position");
@@ -53,7 +51,7 @@ describe.each([
   });
 
   it(`${verb} following a trace`, async () => {
-    await renderTablet(profileName);
+    await renderTablet(deviceName);
 
     await openTab("Traces");
     await screen.findByTestId("export-gpx");
@@ -62,7 +60,7 @@ describe.each([
   });
 
   it(`${verb} navigation to a geo link`, async () => {
-    const app = await renderTablet(profileName);
+    const app = await renderTablet(deviceName);
 
     await act(async () => app.adapters.device.openUrl("geo:60.17,24.95"));
     await advanceTime(app, 1000);
@@ -71,7 +69,7 @@ describe.each([
   });
 
   it(`${verb} the navigation settings`, async () => {
-    await renderTablet(profileName);
+    await renderTablet(deviceName);
 
     await pressTestId("open-settings");
     await screen.findByTestId("open-about");
@@ -80,7 +78,7 @@ describe.each([
   });
 
   it("says that watches are not supported", async () => {
-    await renderTablet(profileName);
+    await renderTablet(deviceName);
 
     await openTab("Devices");
 
@@ -88,7 +86,7 @@ describe.each([
   });
 
   it("has no watch chip", async () => {
-    await renderTablet(profileName);
+    await renderTablet(deviceName);
 
     await screen.findByTestId("glasses-chip");
 

@@ -4,10 +4,6 @@ import { UnsupportedSchemaError } from "@/storage/app-database";
 import { launchApp } from "@dev/simulation/simulated-app";
 import { openTab, pressButton, renderApp } from "@test/render-app";
 
-function launchWithLocale(locale: string) {
-  return launchApp({ configure: ({ adapters }) => (adapters.device.locale = locale) });
-}
-
 async function renderFailedStart(error: Error, onRestart = jest.fn()) {
   jest.spyOn(console, "warn").mockImplementation();
   const runtime = Promise.reject(error);
@@ -24,13 +20,13 @@ it("selects the tab that is pressed", async () => {
 });
 
 it("is in Finnish on a Finnish device", async () => {
-  await renderApp(await launchWithLocale("fi-FI"));
+  await renderApp(await launchApp({ locale: "fi-FI" }));
 
   expect(screen.getByRole("tab", { name: "Kartta" })).toBeOnTheScreen();
 });
 
 it("is in English on a device in any other language", async () => {
-  await renderApp(await launchWithLocale("sv-SE"));
+  await renderApp(await launchApp({ locale: "sv-SE" }));
 
   expect(screen.getByRole("tab", { name: "Map" })).toBeOnTheScreen();
 });

@@ -1,9 +1,4 @@
-import { DEFAULT_SETTINGS } from "@/domain/settings/settings";
-import { createFormatter } from "@/i18n/formatter";
-
-function createTestFormatter(options: Partial<Parameters<typeof createFormatter>[0]> = {}) {
-  return createFormatter({ ...DEFAULT_SETTINGS, locale: "en-GB", uses24HourClock: null, ...options });
-}
+import { createTestFormatter } from "./create-test-formatter";
 
 it.each([
   ["kmh", "36.0 km/h"],

@@ -1,11 +1,9 @@
-import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings/settings";
-import { createFormatter } from "../formatter";
+import type { Settings } from "@/domain/settings/settings";
 import { createRegionFormatter } from "../region-formatter";
+import { createTestFormatter } from "./create-test-formatter";
 
 function createEnglishFormatter(settings: Partial<Settings> = {}) {
-  return createRegionFormatter(
-    createFormatter({ ...DEFAULT_SETTINGS, ...settings, locale: "en-GB", uses24HourClock: null }),
-  );
+  return createRegionFormatter(createTestFormatter(settings));
 }
 
 it.each([

@@ -67,9 +67,9 @@ it("keeps land and sea on their sides of a coast that lacks some ways and all no
 });
 
 it("gives closed rings, of which only the first is anticlockwise, for ways that cross and branch", () => {
-  const coarsePosition = createPositionArbitrary(-1, 6).map(([x, y]): Position => [x * 20, y * 20]);
+  const coarsePositionArbitrary = createPositionArbitrary(-1, 6).map(([x, y]): Position => [x * 20, y * 20]);
   fc.assert(
-    fc.property(fc.array(fc.array(coarsePosition, { minLength: 2 })), (ways) => {
+    fc.property(fc.array(fc.array(coarsePositionArbitrary, { minLength: 2 })), (ways) => {
       const invalidRings = createGridSea(ways).flatMap((polygon) =>
         polygon.filter((ring, index) => !isRing(ring) || Math.sign(getSignedAreaDeg2(ring)) !== (index === 0 ? 1 : -1)),
       );

@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { pairEmulatedGlasses } from "@dev/glasses/pair-emulated-glasses";
-import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import { launchApp, type LaunchOptions } from "@dev/simulation/simulated-app";
-import { advanceTime, openTab, pressButton, pressTestId, renderApp } from "@test/render-app";
+import { advanceTime, fireAccessibilityAction, openTab, pressButton, pressTestId, renderApp } from "@test/render-app";
 
 async function openDevices({ isPaired = false, ...options }: LaunchOptions & { isPaired?: boolean } = {}) {
   const app = await launchApp(options);
@@ -91,9 +90,7 @@ describe("with paired glasses", () => {
   it("changes the brightness of the glasses", async () => {
     const { app, emulator } = await openDevices({ isPaired: true });
 
-    await fireEvent(screen.getByTestId("glasses-brightness"), "accessibilityAction", {
-      nativeEvent: { actionName: "increment" },
-    });
+    await fireAccessibilityAction(screen.getByTestId("glasses-brightness"), "increment");
     await advanceTime(app, 1000);
 
     expect(emulator.state.luma).toBe(12);
@@ -158,7 +155,7 @@ describe("with paired glasses", () => {
   it("hides the directions layout on a tablet without cellular", async () => {
     await openDevices({
       isPaired: true,
-      configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES["wifi-tablet"]),
+      deviceName: "wifi-tablet",
     });
 
     expect(screen.getByTestId("glasses-preview")).toBeOnTheScreen();

@@ -1,6 +1,5 @@
 import { markedDestinationAtom } from "@/atoms/navigation-atoms";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
-import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import type { LaunchOptions } from "@dev/simulation/simulated-app";
 import { HELSINKI_START } from "@dev/simulation/walker";
 import { mockAndroidBackButton } from "@test/android-back";
@@ -59,7 +58,7 @@ describe("a dropped pin", () => {
   });
 
   it("has no Navigate button on a tablet without cellular", async () => {
-    await dropPin({ configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES["wifi-tablet"]) });
+    await dropPin({ deviceName: "wifi-tablet" });
 
     expect(screen.getByTestId("map-pin-card")).not.toHaveTextContent(/Navigate/);
   });

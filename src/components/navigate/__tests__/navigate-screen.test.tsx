@@ -1,7 +1,6 @@
 import { RoutingError } from "@/domain/routing/route";
 import { CONTACT_PICK_RESULTS } from "@dev/navigation/fake-contact-picker";
 import { LIBRARY } from "@dev/navigation/sample-destinations";
-import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "@dev/traces/generate-trace";
 import { mockAndroidBackButton } from "@test/android-back";
@@ -188,7 +187,7 @@ it("opens with the destination of a geo: URL that launched the app", async () =>
 });
 
 it("is replaced by a message on a tablet without cellular hardware", async () => {
-  app = await launchApp({ configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES["wifi-tablet"]) });
+  app = await launchApp({ deviceName: "wifi-tablet" });
 
   await openNavigate();
 

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { DARK_PALETTE } from "@/constants/palette";
 import { launchApp } from "@dev/simulation/simulated-app";
-import { pressTestId, renderApp, user } from "@test/render-app";
+import { fireAccessibilityAction, pressTestId, renderApp, user } from "@test/render-app";
 
 async function openSettings() {
   const app = await launchApp();
@@ -32,9 +32,7 @@ it.each([
 it("lets a screen reader adjust the logging interval", async () => {
   const getSettings = await openSettings();
 
-  await fireEvent(screen.getByRole("adjustable", { name: "Logging interval" }), "accessibilityAction", {
-    nativeEvent: { actionName: "increment" },
-  });
+  await fireAccessibilityAction(screen.getByRole("adjustable", { name: "Logging interval" }), "increment");
 
   expect(getSettings().logIntervalSec).toBe(6);
 });

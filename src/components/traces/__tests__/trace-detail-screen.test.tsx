@@ -1,9 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import type { Settings } from "@/domain/settings/settings";
 import { launchApp } from "@dev/simulation/simulated-app";
 import { HELSINKI_START } from "@dev/simulation/walker";
 import { createStraightPath, storeGeneratedTrace, type WalkOptions } from "@dev/traces/generate-trace";
-import { openTab, pressButton, pressTestId, renderApp } from "@test/render-app";
+import { fireAccessibilityAction, openTab, pressButton, pressTestId, renderApp } from "@test/render-app";
 
 /** Opens a level 2.5 km walk whose points are 10 m and 5 s apart. */
 async function openDetail(walk: WalkOptions = {}, settings: Partial<Settings> = {}) {
@@ -23,7 +23,7 @@ async function openDetail(walk: WalkOptions = {}, settings: Partial<Settings> = 
 }
 
 function adjustSlider(testId: string, actionName: "increment" | "decrement") {
-  return fireEvent(screen.getByTestId(testId), "accessibilityAction", { nativeEvent: { actionName } });
+  return fireAccessibilityAction(screen.getByTestId(testId), actionName);
 }
 
 describe("the detail", () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "@dev/traces/generate-trace";
-import { openTab, pressButton, pressTestId, renderApp } from "@test/render-app";
+import { fireAccessibilityAction, openTab, pressButton, pressTestId, renderApp } from "@test/render-app";
 
 let app: SimulatedApp;
 
@@ -66,9 +66,7 @@ it("lists a trace that is added while the screen is open", async () => {
 it("renames a trace through the row's accessibility action", async () => {
   await openList();
 
-  await fireEvent(await screen.findByTestId("trace-row-pallas"), "accessibilityAction", {
-    nativeEvent: { actionName: "rename" },
-  });
+  await fireAccessibilityAction(await screen.findByTestId("trace-row-pallas"), "rename");
   await fireEvent.changeText(await screen.findByTestId("name-input"), "Taivaskero");
   await pressTestId("dialog-confirm");
 

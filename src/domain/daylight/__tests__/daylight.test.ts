@@ -5,21 +5,22 @@ import { fc } from "@test/seeded-properties";
 const HELSINKI = { lat: 60.17, lon: 24.94 };
 const UTSJOKI = { lat: 69.91, lon: 27.03 };
 
-function expectWithinTwoMinutesOf(isoTime: string) {
+/** Matches a time within 2 minutes of `isoTime`. */
+function createTimeMatcher(isoTime: string) {
   return expect.closeTo(Date.parse(isoTime), -Math.log10(4 * 60_000));
 }
 
 it("ends Helsinki's longest day at 22:50", () => {
   expect(getDaylight(HELSINKI, Date.parse("2026-06-21T12:00+03:00"))).toEqual({
     state: "day",
-    endsAt: expectWithinTwoMinutesOf("2026-06-21T22:50+03:00"),
+    endsAt: createTimeMatcher("2026-06-21T22:50+03:00"),
   });
 });
 
 it("gives the next morning's sunrise after sunset", () => {
   expect(getDaylight(HELSINKI, Date.parse("2026-12-21T18:00+02:00"))).toEqual({
     state: "night",
-    endsAt: expectWithinTwoMinutesOf("2026-12-22T09:24+02:00"),
+    endsAt: createTimeMatcher("2026-12-22T09:24+02:00"),
   });
 });
 

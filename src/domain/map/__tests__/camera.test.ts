@@ -20,10 +20,10 @@ function getScreenOffset({ center, zoom }: MapCamera, lon: number, lat: number) 
 
 describe("fitting bounds", () => {
   it("keeps both corners inside the padded area", () => {
-    const spanDeg = fc.double({ min: 0, max: 10, noNaN: true });
-    const corner = fc.record({ west: fc.integer({ min: -170, max: 160 }), south: fc.integer({ min: -80, max: 70 }) });
+    const spanDegArbitrary = fc.double({ min: 0, max: 10, noNaN: true });
+    const cornerArbitrary = fc.record({ west: fc.integer({ min: -170, max: 160 }), south: fc.integer({ min: -80, max: 70 }) });
     fc.assert(
-      fc.property(corner, spanDeg, spanDeg, ({ west, south }, widthDeg, heightDeg) => {
+      fc.property(cornerArbitrary, spanDegArbitrary, spanDegArbitrary, ({ west, south }, widthDeg, heightDeg) => {
         const [east, north] = [west + widthDeg, south + heightDeg];
         const camera = fitBounds([west, south, east, north]);
 

@@ -67,21 +67,21 @@ describe("drawn regions", () => {
 describe("the credit", () => {
   const regionSource = createRegionSource(REGION, "/a.mbtiles");
 
-  it("names each maker in view once", () => {
+  it("shows each attribution in view once", () => {
     const sources = [createOnlineSource(WORLD_TILE_SOURCE, true), regionSource, regionSource];
 
     expect(getCredit(sources, [24.9, 60.9, 25.5, 61.5], 10)).toBe("© Tile server · © Region maker");
   });
 
-  it("names the base's makers when no detail is in view", () => {
+  it("shows the base's attribution when no detail is in view", () => {
     expect(getCredit([regionSource], [25.1, 60.9, 25.5, 61.5], 10)).toBe("Natural Earth, GeoNames");
   });
 
-  it("names a raster map's maker from the lowest zoom at which it is drawn", () => {
+  it("shows a raster map's attribution from the lowest zoom at which it is drawn", () => {
     expect(getCredit([{ ...regionSource, format: "raster", minZoom: 15 }], REGION.bounds, 13.5)).toBe("© Region maker");
   });
 
-  it("names OpenStreetMap for a vector region that states no maker", () => {
+  it("names OpenStreetMap for a vector region that has no attribution", () => {
     expect(getCredit([{ ...regionSource, attribution: "" }], REGION.bounds, 10)).toContain(
       "© OpenStreetMap contributors",
     );

@@ -17,9 +17,9 @@ it.each([
 });
 
 it("is between 40 and 100 pixels wide at any scale", () => {
-  const metresPerPixel = fc.double({ min: 0.01, max: 40_000, noNaN: true });
+  const scaleArbitrary = fc.double({ min: 0.01, max: 40_000, noNaN: true });
   fc.assert(
-    fc.property(metresPerPixel, fc.constantFrom("kmh", "mph", "knots"), (scale, speedUnit) => {
+    fc.property(scaleArbitrary, fc.constantFrom("kmh", "mph", "knots"), (scale, speedUnit) => {
       const width = Math.round(getScaleBar(scale, speedUnit).width);
 
       expect(width).toBeGreaterThanOrEqual(40);

@@ -121,6 +121,7 @@ describe("the camera", () => {
     await updateMap({ camera: null });
 
     expect(mockCameraRef.easeTo).not.toHaveBeenCalled();
+    expect(mockCameraRef.jumpTo).not.toHaveBeenCalled();
   });
 });
 

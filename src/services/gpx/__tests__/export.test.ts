@@ -7,7 +7,7 @@ import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { getOnlyTrace, runMidway } from "./stored-content";
 
 async function launchWithTrace(element: string, locale = "en-US") {
-  const app = await launchApp({ configure: ({ adapters }) => void (adapters.device.locale = locale) });
+  const app = await launchApp({ locale });
   await importFiles(app, { "hike.gpx": createGpx(element) });
   app.runtime.gpx.dismissResult();
   return { app, traceId: (await getOnlyTrace(app)).id };

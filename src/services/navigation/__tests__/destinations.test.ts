@@ -6,7 +6,6 @@ import {
 } from "@/atoms/destination-atoms";
 import { CONTACT_PICK_RESULTS } from "@dev/navigation/fake-contact-picker";
 import { LIBRARY, NATIONAL_PARK } from "@dev/navigation/sample-destinations";
-import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 
 let app: SimulatedApp;
@@ -224,7 +223,7 @@ describe("recent destinations", () => {
 });
 
 it("does not look up a geo link's address on a tablet without cellular hardware", async () => {
-  app = await launchApp({ configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES["wifi-tablet"]) });
+  app = await launchApp({ deviceName: "wifi-tablet" });
 
   app.adapters.device.openUrl("geo:0,0?q=Kaivokatu+1");
   await app.advanceTime(1000);

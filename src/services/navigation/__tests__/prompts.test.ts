@@ -4,7 +4,7 @@ import { followGuidance, startGuidance } from "@dev/navigation/start-guidance";
 import { launchApp, type LaunchOptions } from "@dev/simulation/simulated-app";
 
 const WALK_100_M_MS = 72_000;
-const FINNISH_DEVICE: LaunchOptions = { configure: ({ adapters }) => (adapters.device.locale = "fi-FI") };
+const FINNISH_DEVICE: LaunchOptions = { locale: "fi-FI" };
 
 async function launchGuidance(options?: LaunchOptions) {
   const app = await launchApp(options);

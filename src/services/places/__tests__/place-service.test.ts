@@ -188,7 +188,7 @@ describe("in regions of synthetic points", () => {
     ["en-GB", "kebne", "Kebnekaise"],
     ["en-GB", "huippu", "Kebnekaisen huippu"],
   ])("in locale %s, labels the match for %j as %s", async (locale, text, expectedLabel) => {
-    app = await launchApp({ configure: ({ adapters }) => void (adapters.device.locale = locale) });
+    app = await launchApp({ locale });
     await installPoints(createPoint("Kebnekaise", 0, "mountain_peak", { "name:fi": "Kebnekaisen huippu" }));
 
     expect(await searchLabels(text)).toEqual([expectedLabel]);

@@ -38,7 +38,11 @@ it("keeps a cleared server address empty although the build has a default", asyn
 it.each([{ logIntervalSec: 1 }, { logIntervalSec: 30 }, { autoPauseKmh: 0.5 }, { autoPauseKmh: 3 }])(
   "accepts %j",
   async (changes) => {
-    expect(await loadSettings(JSON.stringify(changes))).toMatchObject(changes);
+    const { runtime } = await launchApp();
+
+    await runtime.settings.updateSettings(changes);
+
+    expect(runtime.store.get(settingsAtom)).toMatchObject(changes);
   },
 );
 

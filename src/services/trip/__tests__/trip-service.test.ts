@@ -36,7 +36,7 @@ describe("Stop", () => {
   ])("names the trace in %s after its start at hour %d", async (locale, hour, expectedMessage) => {
     const app = await startWalk({
       snapshot: { timeMs: new Date(2026, 8, 12, hour).getTime() },
-      configure: ({ adapters }) => (adapters.device.locale = locale),
+      locale,
     });
 
     await app.runtime.trip.runCommand("stop");

@@ -1,5 +1,4 @@
 import { watchStateAtom } from "@/atoms/watch-atoms";
-import { DEVICE_PROFILES } from "@dev/simulation/fake-device";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { pollSnapshot } from "./watch-requests";
 
@@ -47,7 +46,7 @@ it("launches without a watch when the link fails to start", async () => {
 it("never calls the link on a tablet", async () => {
   const watchLink = { system: "watchOs" as const, startListening: jest.fn(), getStatus: jest.fn() };
   const app = await launchApp({
-    configure: ({ adapters }) => (adapters.device.profile = DEVICE_PROFILES.tablet),
+    deviceName: "tablet",
     createAdapters: () => ({ watchLink }),
   });
 
