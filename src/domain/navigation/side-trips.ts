@@ -119,7 +119,9 @@ export async function removeSideTrips(
     if (gapEndIndices.has(index)) keptGapEndIndices.push(keptVertices.length);
     appendVertex(keptVertices, vertex, vertex.ascentM - removedAscentM);
 
-    const returnPass = line.findPasses(vertex, MIN_SIDE_TRIP_M, OFF_ROUTE_DISTANCE_M).findLast((pass) => isSideTrip(vertex, pass));
+    const returnPass = line
+      .findPasses(vertex, MIN_SIDE_TRIP_M, OFF_ROUTE_DISTANCE_M)
+      .findLast((pass) => isSideTrip(vertex, pass));
     if (returnPass) {
       const returnPoint = interpolateVertex(vertices, returnPass.progressM);
       removedAscentM += returnPoint.ascentM - vertex.ascentM;
