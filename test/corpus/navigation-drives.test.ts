@@ -7,13 +7,10 @@ import {
   simulateGuidance,
 } from "@dev/navigation/simulate-guidance";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
-import { readReferenceLines, type ReferenceLine } from "./routing-references";
+import { MAX_ARRIVAL_LEAD_M, readReferenceLines, type ReferenceLine } from "./routing-references";
 
 const SPEED_MPS = 14;
 const PARKED_FIX_COUNT = 25;
-
-/** Along the route: the 20 m arrival radius, a last corner inside it, and the receiver's error. */
-const MAX_ARRIVAL_LEAD_M = 55;
 
 const isInTunnel = (timeMs: number) => timeMs % 70_000 > 40_000;
 

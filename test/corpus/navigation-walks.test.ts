@@ -8,10 +8,7 @@ import {
 } from "@dev/navigation/simulate-guidance";
 import { WALKING_SPEED_MPS } from "@dev/simulation/walker";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
-import { type ReferenceLine, readReferenceLines } from "./routing-references";
-
-/** Along the route: the 20 m arrival radius, a last corner inside it, and the receiver's error. */
-const MAX_ARRIVAL_LEAD_M = 55;
+import { MAX_ARRIVAL_LEAD_M, type ReferenceLine, readReferenceLines } from "./routing-references";
 
 function walkRoute({ pairIndex, polyline }: ReferenceLine) {
   const plan = createPolylinePlan(polyline);

@@ -6,6 +6,9 @@ import { getCorpusPath } from "./corpus-path";
 
 const MAX_SNAP_M = 50;
 
+/** Along the route: the 20 m arrival radius, a last corner inside it, and the receiver's error. */
+export const MAX_ARRIVAL_LEAD_M = 55;
+
 const coordinatesSchema = z.object({ lat: z.number(), lon: z.number() });
 const errorSchema = z.object({ errorCode: z.number() });
 const lineSchema = z.object({ polyline6: z.string() });

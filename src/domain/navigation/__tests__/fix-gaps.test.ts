@@ -6,18 +6,18 @@ import {
   addCorrelatedNoise,
   applyFixes,
   assertForSeeds,
-  createFix,
+  createFixAt,
   createTestPlan,
-  walkThrough,
+  generateWalkFixes,
 } from "./guidance-fixtures";
 
 function createStationaryFixes(offset: Offset, startSec: number): Fix[] {
-  return range(startSec, startSec + 10).map((timeSec) => createFix(offset, { speedMps: 0, ts: timeSec * 1000 }));
+  return range(startSec, startSec + 10).map((timeSec) => createFixAt(offset, { speedMps: 0, ts: timeSec * 1000 }));
 }
 
 describe("a drive at 14 m/s that passes its destination on the other carriageway", () => {
   const plan = createTestPlan("0,0 0,700 12,700 12,500");
-  const fixesBeforeGap = walkThrough("0,0 0,420", { speedMps: 14 }).slice(0, 29);
+  const fixesBeforeGap = generateWalkFixes("0,0 0,420", { speedMps: 14 }).slice(0, 29);
 
   it("arrives when the fixes resume at the destination", () => {
     const fixes = [...fixesBeforeGap, ...createStationaryFixes([12, 500], 66)];
@@ -30,7 +30,7 @@ describe("a drive at 14 m/s that passes its destination on the other carriageway
   });
 
   it("does not arrive during a stop on the first pass", () => {
-    const fixes = [...walkThrough("0,0 0,500", { speedMps: 14 }), ...createStationaryFixes([0, 500], 37)];
+    const fixes = [...generateWalkFixes("0,0 0,500", { speedMps: 14 }), ...createStationaryFixes([0, 500], 37)];
 
     assertForSeeds((seed) => expect(applyFixes(plan, addCorrelatedNoise(fixes, 5, seed)).state).toBe("active"));
   });
@@ -38,21 +38,21 @@ describe("a drive at 14 m/s that passes its destination on the other carriageway
 
 it("arrives at a stop that two passes explain equally well", () => {
   const plan = createTestPlan("0,0 0,560 12,560 12,500");
-  const fixes = [createFix([0, 0], { speedMps: 14 }), ...createStationaryFixes([0, 500], 45)];
+  const fixes = [createFixAt([0, 0], { speedMps: 14 }), ...createStationaryFixes([0, 500], 45)];
 
   expect(applyFixes(plan, fixes).state).toBe("arrived");
 });
 
-it("does not take an hour without fixes at the start of a 2 km loop for the walk around it", () => {
+it("has a whole 2 km loop remaining after an hour without fixes at its start", () => {
   const plan = createTestPlan("0,0 0,500 500,500 500,0 8,0");
-  const fixes = [createFix([0, 5]), ...createStationaryFixes([7, 0], 3600)];
+  const fixes = [createFixAt([0, 5]), ...createStationaryFixes([7, 0], 3600)];
 
   expect(applyFixes(plan, fixes).remainingM).toBeCloseTo(1992, 0);
 });
 
 it("follows switchbacks from one fix in 12 s", () => {
   const path = "0,0 80,0 80,15 0,15 0,30 80,30 80,45 0,45 0,60 200,60";
-  const fixes = walkThrough(path).filter(({ ts }) => ts % 12_000 === 0 && ts < 360_000);
+  const fixes = generateWalkFixes(path).filter(({ ts }) => ts % 12_000 === 0 && ts < 360_000);
 
   const states = simulateGuidance(createTestPlan(path), fixes);
 

@@ -12,6 +12,7 @@ import {
 import type { Walker } from "@dev/simulation/walker";
 import { generateWalk, measureWalk } from "@dev/traces/generate-trace";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
+import { createFix } from "@dev/trip/synthetic-fixes";
 import { fc } from "@test/seeded-properties";
 import type { GuidancePlan } from "../guidance-plan";
 import { createNavState, type NavState, reduceNavState } from "../nav-state";
@@ -33,11 +34,11 @@ export function buildTracePlan(pages: TracePoint[][], direction: TraceDirection 
   return plan;
 }
 
-export function createFix(offset: Offset, changes: Partial<Fix> = {}): Fix {
-  return { ...toCoordinates(offset), altM: 0, speedMps: 1.4, courseDeg: 0, hAccM: 5, vAccM: 3, ts: 0, ...changes };
+export function createFixAt(offset: Offset, changes: Partial<Fix> = {}): Fix {
+  return createFix({ ...toCoordinates(offset), speedMps: 1.4, courseDeg: 0, ts: 0, ...changes });
 }
 
-export function walkThrough(path: string, walkerOptions?: Partial<Walker>): Fix[] {
+export function generateWalkFixes(path: string, walkerOptions?: Partial<Walker>): Fix[] {
   return generatePathFixes(parsePath(path), walkerOptions);
 }
 

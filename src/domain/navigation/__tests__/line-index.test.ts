@@ -4,8 +4,8 @@ import { type Offset, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { fc } from "@test/seeded-properties";
 import { createLineIndex } from "../line-index";
 
-const metres = fc.integer({ min: -60, max: 60 });
-const offsets = fc.tuple(metres, metres);
+const metresArbitrary = fc.integer({ min: -60, max: 60 });
+const offsetArbitrary = fc.tuple(metresArbitrary, metresArbitrary);
 
 function createRandomWalk(moves: Offset[]) {
   let [x, y] = [0, 0];
@@ -15,8 +15,8 @@ function createRandomWalk(moves: Offset[]) {
 it("finds the distance that sampling the whole line finds", () => {
   fc.assert(
     fc.property(
-      fc.array(fc.oneof(offsets, fc.constant<Offset>([0, 0])), { minLength: 2, maxLength: 60, size: "max" }),
-      offsets,
+      fc.array(fc.oneof(offsetArbitrary, fc.constant<Offset>([0, 0])), { minLength: 2, maxLength: 60, size: "max" }),
+      offsetArbitrary,
       (moves, offset) => {
         const vertices = createRandomWalk(moves);
         const position = toCoordinates(offset);

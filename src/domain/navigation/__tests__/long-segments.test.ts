@@ -2,14 +2,21 @@ import { range } from "d3-array";
 import { simulateGuidance, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { generateWalk, measureWalk } from "@dev/traces/generate-trace";
 import { getStepEnd } from "../guidance-plan";
-import { applyFixes, buildTracePlan, createFix, createTestPlan, hasAlarm, walkThrough } from "./guidance-fixtures";
+import {
+  applyFixes,
+  buildTracePlan,
+  createFixAt,
+  createTestPlan,
+  hasAlarm,
+  generateWalkFixes,
+} from "./guidance-fixtures";
 
 describe("a route with a 78 km segment", () => {
   const PATH = "0,0 60000,50000 60000,49000";
   const plan = createTestPlan(PATH);
 
   it("raises no alarm along the segment's great circle", () => {
-    expect(hasAlarm(simulateGuidance(plan, walkThrough(PATH, { speedMps: 200 })))).toBe(false);
+    expect(hasAlarm(simulateGuidance(plan, generateWalkFixes(PATH, { speedMps: 200 })))).toBe(false);
   });
 
   it("keeps the turn at the segment's end", () => {
@@ -17,9 +24,9 @@ describe("a route with a 78 km segment", () => {
   });
 });
 
-it("keeps to a trace that runs 60 km along a parallel, which is no great circle", () => {
+it("stays active on a trace that runs 60 km along a parallel, which is no great circle", () => {
   const path = range(0, 60_001, 1000).map((x) => toCoordinates([x, 0]));
   const plan = buildTracePlan([measureWalk(generateWalk({ path, intervalSec: 360 }), "road").points]);
 
-  expect(applyFixes(plan, [createFix([30_000, 0])]).state).toBe("active");
+  expect(applyFixes(plan, [createFixAt([30_000, 0])]).state).toBe("active");
 });

@@ -7,18 +7,18 @@ import {
 import { createStraightLinePlan } from "../guidance-plan";
 import { createNavState, reduceNavState } from "../nav-state";
 import { getTarget } from "../target";
-import { applyFixes, createFix, createTestPlan, walkThrough } from "./guidance-fixtures";
+import { applyFixes, createFixAt, createTestPlan, generateWalkFixes } from "./guidance-fixtures";
 
 const CORNER = "0,0 0,200 200,200";
 const cornerPlan = createTestPlan(CORNER);
 
 function applyDrift(offsetsM: number[], hAccM = 5) {
-  return applyFixes(cornerPlan, [createFix([0, 50]), ...offsetsM.map((x) => createFix([x, 50], { hAccM }))]);
+  return applyFixes(cornerPlan, [createFixAt([0, 50]), ...offsetsM.map((x) => createFixAt([x, 50], { hAccM }))]);
 }
 
 describe("steps", () => {
   it("measures the distances to the next turn and to the destination along the route", () => {
-    const { distToStepM, remainingM } = applyFixes(cornerPlan, [createFix([10, 50])]);
+    const { distToStepM, remainingM } = applyFixes(cornerPlan, [createFixAt([10, 50])]);
 
     expect([Math.round(distToStepM), Math.round(remainingM)]).toEqual([150, 350]);
   });
@@ -27,26 +27,26 @@ describe("steps", () => {
     [15.1, 0],
     [14.9, 1],
   ])("at %d m from the first turn is on step %d", (distanceM, expectedIndex) => {
-    expect(applyFixes(cornerPlan, [createFix([0, 200 - distanceM])]).stepIndex).toBe(expectedIndex);
+    expect(applyFixes(cornerPlan, [createFixAt([0, 200 - distanceM])]).stepIndex).toBe(expectedIndex);
   });
 
   it("does not return to a step because of jitter", () => {
-    expect(applyFixes(cornerPlan, [createFix([0, 190]), createFix([0, 170])]).stepIndex).toBe(1);
+    expect(applyFixes(cornerPlan, [createFixAt([0, 190]), createFixAt([0, 170])]).stepIndex).toBe(1);
   });
 
   it("returns to a step when the user walks back along it", () => {
-    expect(applyFixes(cornerPlan, walkThrough("0,0 0,195 0,120")).stepIndex).toBe(0);
+    expect(applyFixes(cornerPlan, generateWalkFixes("0,0 0,195 0,120")).stepIndex).toBe(0);
   });
 
   it("skips the turns passed during a gap in the fixes", () => {
     const plan = createTestPlan("0,0 0,200 200,200 200,400 400,400");
 
-    expect(applyFixes(plan, [createFix([0, 10]), createFix([300, 400])]).stepIndex).toBe(3);
+    expect(applyFixes(plan, [createFixAt([0, 10]), createFixAt([300, 400])]).stepIndex).toBe(3);
   });
 
   it("passes every turn at motorway speed", () => {
     const path = "0,0 0,1000 1000,1000 1000,2000";
-    const states = simulateGuidance(createTestPlan(path), walkThrough(path, { speedMps: 35 }));
+    const states = simulateGuidance(createTestPlan(path), generateWalkFixes(path, { speedMps: 35 }));
 
     expect([...new Set(states.map(({ stepIndex }) => stepIndex))]).toEqual([0, 1, 2]);
   });
@@ -57,41 +57,41 @@ describe("arrival", () => {
     [20.1, "active"],
     [19.9, "arrived"],
   ])("at %d m from the destination is %s", (distanceM, expectedState) => {
-    const fixes = [createFix([150, 200]), createFix([200 - distanceM, 200])];
+    const fixes = [createFixAt([150, 200]), createFixAt([200 - distanceM, 200])];
 
     expect(applyFixes(cornerPlan, fixes).state).toBe(expectedState);
   });
 
   it("is final", () => {
-    expect(applyFixes(cornerPlan, walkThrough(`${CORNER} 400,200`)).state).toBe("arrived");
+    expect(applyFixes(cornerPlan, generateWalkFixes(`${CORNER} 400,200`)).state).toBe("arrived");
   });
 
   it("is immediate when the route starts at its destination", () => {
-    expect(applyFixes(createTestPlan("0,0 0,0"), [createFix([0, 0])]).state).toBe("arrived");
+    expect(applyFixes(createTestPlan("0,0 0,0"), [createFixAt([0, 0])]).state).toBe("arrived");
   });
 
   it("does not happen while passing the destination on an earlier leg", () => {
     const plan = createTestPlan("0,0 0,300 15,300 15,100");
 
-    expect(applyFixes(plan, walkThrough("0,0 0,200")).state).toBe("active");
+    expect(applyFixes(plan, generateWalkFixes("0,0 0,200")).state).toBe("active");
   });
 
   it("happens after a shortcut too short to leave the route", () => {
     const plan = createTestPlan("0,0 0,300 35,300 35,100");
 
-    expect(applyFixes(plan, walkThrough("0,0 0,100 35,100")).state).toBe("arrived");
+    expect(applyFixes(plan, generateWalkFixes("0,0 0,100 35,100")).state).toBe("arrived");
   });
 });
 
 describe("25 m beside the destination", () => {
-  const navState = applyFixes(cornerPlan, walkThrough("100,225 202,225"));
+  const navState = applyFixes(cornerPlan, generateWalkFixes("100,225 202,225"));
 
   it("has 25 m remaining", () => {
     expect(navState).toMatchObject({ state: "active", remainingM: expect.closeTo(25, 0) });
   });
 
   it("points straight at it", () => {
-    expect(getTarget(cornerPlan, navState, createFix([200, 225]))).toMatchObject({
+    expect(getTarget(cornerPlan, navState, createFixAt([200, 225]))).toMatchObject({
       reason: "straightLine",
       bearingDeg: expect.closeTo(180, 0),
     });
@@ -100,13 +100,13 @@ describe("25 m beside the destination", () => {
 
 describe("off route", () => {
   it.each([
-    ["three fixes at 40.1 m", [40.1, 40.1, 40.1], "offRoute"],
-    ["three fixes at 39.9 m", [39.9, 39.9, 39.9], "active"],
-    ["two fixes at 60 m", [60, 60], "active"],
-    ["three fixes at 60 m that are not consecutive", [60, 60, 0, 60], "active"],
-    ["a return to 35 m", [60, 60, 60, 35], "offRoute"],
-    ["a return to 29 m", [60, 60, 60, 29], "active"],
-  ])("after %s the state is as the rule says", (_description, offsetsM, expectedState) => {
+    { description: "three fixes at 40.1 m", offsetsM: [40.1, 40.1, 40.1], expectedState: "offRoute" },
+    { description: "three fixes at 39.9 m", offsetsM: [39.9, 39.9, 39.9], expectedState: "active" },
+    { description: "two fixes at 60 m", offsetsM: [60, 60], expectedState: "active" },
+    { description: "three fixes at 60 m that are not consecutive", offsetsM: [60, 60, 0, 60], expectedState: "active" },
+    { description: "a return to 35 m", offsetsM: [60, 60, 60, 35], expectedState: "offRoute" },
+    { description: "a return to 29 m", offsetsM: [60, 60, 60, 29], expectedState: "active" },
+  ])("after $description the state is $expectedState", ({ offsetsM, expectedState }) => {
     expect(applyDrift(offsetsM).state).toBe(expectedState);
   });
 
@@ -119,31 +119,31 @@ describe("off route", () => {
   });
 
   it("leads to the line from the first fix when the user has not been on it", () => {
-    expect(applyFixes(cornerPlan, [createFix([-500, 100])])).toMatchObject({ state: "offRoute", hasJoined: false });
+    expect(applyFixes(cornerPlan, [createFixAt([-500, 100])])).toMatchObject({ state: "offRoute", hasJoined: false });
   });
 
   it("accepts a shortcut to a later part of the route", () => {
-    expect(applyFixes(cornerPlan, walkThrough("0,0 0,50 120,200")).remainingM).toBeCloseTo(80, 0);
+    expect(applyFixes(cornerPlan, generateWalkFixes("0,0 0,50 120,200")).remainingM).toBeCloseTo(80, 0);
   });
 });
 
 describe("wrong way", () => {
   it.each([
-    ["30 m back", "0,0 0,150 0,120", false],
-    ["60 m back", "0,0 0,150 0,90", true],
-    ["60 m back and 20 m forward", "0,0 0,150 0,90 0,110", false],
-  ])("after %s", (_description, path, isWrongWay) => {
-    expect(applyFixes(cornerPlan, walkThrough(path)).direction.isWrongWay).toBe(isWrongWay);
+    { description: "30 m back", path: "0,0 0,150 0,120", isWrongWay: false },
+    { description: "60 m back", path: "0,0 0,150 0,90", isWrongWay: true },
+    { description: "60 m back and 20 m forward", path: "0,0 0,150 0,90 0,110", isWrongWay: false },
+  ])("is $isWrongWay after $description", ({ path, isWrongWay }) => {
+    expect(applyFixes(cornerPlan, generateWalkFixes(path)).direction.isWrongWay).toBe(isWrongWay);
   });
 
   it("is not raised by one outlier", () => {
-    const fixes = [createFix([0, 150]), createFix([0, 151]), createFix([0, 80])];
+    const fixes = [createFixAt([0, 150]), createFixAt([0, 151]), createFixAt([0, 80])];
 
     expect(applyFixes(cornerPlan, fixes).direction.isWrongWay).toBe(false);
   });
 
   it("is detected from fixes that are 70 m apart", () => {
-    const fixes = walkThrough("0,900 0,600", { speedMps: 70 });
+    const fixes = generateWalkFixes("0,900 0,600", { speedMps: 70 });
 
     expect(applyFixes(createTestPlan("0,0 0,1000"), fixes).direction.isWrongWay).toBe(true);
   });
@@ -154,15 +154,15 @@ describe("straight line", () => {
   const plan = createStraightLinePlan(toCoordinates([0, 0]), destination, "walk");
 
   it("is never off route", () => {
-    expect(applyFixes(plan, walkThrough("0,0 300,-300")).state).toBe("active");
+    expect(applyFixes(plan, generateWalkFixes("0,0 300,-300")).state).toBe("active");
   });
 
   it("measures the direct distance to the destination", () => {
-    expect(applyFixes(plan, [createFix([300, 600])]).remainingM).toBeCloseTo(500, 0);
+    expect(applyFixes(plan, [createFixAt([300, 600])]).remainingM).toBeCloseTo(500, 0);
   });
 
   it("arrives from any side", () => {
-    expect(applyFixes(plan, walkThrough("0,0 300,1100 10,1010")).state).toBe("arrived");
+    expect(applyFixes(plan, generateWalkFixes("0,0 300,1100 10,1010")).state).toBe("arrived");
   });
 });
 
@@ -179,5 +179,5 @@ it("follows a route across the antimeridian", () => {
 it("resumes on the return leg from stored progress", () => {
   const plan = createTestPlan("0,0 0,1000 0,0");
 
-  expect(reduceNavState(plan, createNavState(plan, 1690), createFix([0, 300])).remainingM).toBeCloseTo(300, 0);
+  expect(reduceNavState(plan, createNavState(plan, 1690), createFixAt([0, 300])).remainingM).toBeCloseTo(300, 0);
 });

@@ -10,10 +10,10 @@ import {
   addWhiteNoise,
   applyFixes,
   assertForSeeds,
-  createFix,
+  createFixAt,
   createTestPlan,
   hasAlarm,
-  walkThrough,
+  generateWalkFixes,
 } from "./guidance-fixtures";
 
 /** Of a walk along the whole of `plan` at `WALKING_SPEED_MPS`. */
@@ -30,25 +30,25 @@ describe("a 2 km loop whose ends are 8 m apart", () => {
   const plan = createTestPlan(LOOP);
 
   it("has its whole length remaining when the first fix is nearer its end", () => {
-    expect(applyFixes(plan, [createFix([7, 0])]).remainingM).toBeCloseTo(1992, 0);
+    expect(applyFixes(plan, [createFixAt([7, 0])]).remainingM).toBeCloseTo(1992, 0);
   });
 
   it("arrives only at the end of the walk around it", () => {
-    const states = simulateGuidance(plan, walkThrough(`7,0 ${LOOP}`));
+    const states = simulateGuidance(plan, generateWalkFixes(`7,0 ${LOOP}`));
 
     expect(states.findIndex(({ state }) => state === "arrived") * WALKING_SPEED_MPS).toBeGreaterThan(1970);
   });
 
   it("does not arrive when the user sets off the wrong way and comes back", () => {
-    expect(applyFixes(plan, walkThrough("0,0 100,0 0,0")).remainingM).toBeCloseTo(1992, 0);
+    expect(applyFixes(plan, generateWalkFixes("0,0 100,0 0,0")).remainingM).toBeCloseTo(1992, 0);
   });
+});
 
-  it("counts laps", () => {
-    const lap = "0,100 100,100 100,0 0,0";
-    const lapsPlan = createTestPlan(`0,0 ${lap} ${lap} ${lap}`);
+it("counts laps", () => {
+  const lap = "0,100 100,100 100,0 0,0";
+  const lapsPlan = createTestPlan(`0,0 ${lap} ${lap} ${lap}`);
 
-    expect(applyFixes(lapsPlan, walkThrough(`0,0 ${lap} 0,50`)).remainingM).toBeCloseTo(750, 0);
-  });
+  expect(applyFixes(lapsPlan, generateWalkFixes(`0,0 ${lap} 0,50`)).remainingM).toBeCloseTo(750, 0);
 });
 
 describe("1 km out and back on one line, with ±8 m of noise", () => {
@@ -56,14 +56,14 @@ describe("1 km out and back on one line, with ±8 m of noise", () => {
 
   it("has 1,700 m remaining after 300 m", () => {
     assertForSeeds((seed) => {
-      const { remainingM } = applyFixes(plan, addWhiteNoise(walkThrough("0,0 0,300"), 8, seed));
+      const { remainingM } = applyFixes(plan, addWhiteNoise(generateWalkFixes("0,0 0,300"), 8, seed));
 
       expect(Math.abs(remainingM - 1700)).toBeLessThan(9);
     });
   });
 
   it("rejoins the return leg after a 60 m detour from it", () => {
-    const fixes = walkThrough("0,0 0,1000 0,700 60,700 60,600 0,600 0,590");
+    const fixes = generateWalkFixes("0,0 0,1000 0,700 60,700 60,600 0,600 0,590");
     assertForSeeds((seed) => {
       expect(Math.abs(applyFixes(plan, addWhiteNoise(fixes, 8, seed)).remainingM - 590)).toBeLessThan(9);
     });
@@ -74,7 +74,7 @@ describe("six 80 m switchback legs 15 m apart", () => {
   const SWITCHBACKS = "0,0 80,0 80,15 0,15 0,30 80,30 80,45 0,45 0,60 80,60 80,75 0,75";
   const LEG_AND_BEND_M = 95;
   const plan = createTestPlan(SWITCHBACKS);
-  const fixes = walkThrough(SWITCHBACKS, { hAccM: 10 });
+  const fixes = generateWalkFixes(SWITCHBACKS, { hAccM: 10 });
 
   it("skips no leg with ±10 m of noise", () => {
     assertForSeeds((seed) => expect(getMaxProgressErrorM(plan, addWhiteNoise(fixes, 10, seed))).toBeLessThan(30));
@@ -97,28 +97,29 @@ describe("six 80 m switchback legs 15 m apart", () => {
   });
 
   it("skips no leg when every fix is nearer the next one", () => {
-    const biasedFixes = walkThrough("0,10 80,10 80,25 0,25 0,40 80,40 80,55 0,55");
+    const biasedFixes = generateWalkFixes("0,10 80,10 80,25 0,25 0,40 80,40 80,55 0,55");
 
     expect(getMaxProgressErrorM(plan, biasedFixes)).toBeLessThan(60);
   });
 
   it("skips no leg when inaccurate fixes are two legs off", () => {
-    const biasedFixes = walkThrough("0,28 80,28 80,43 0,43 0,58 80,58", { hAccM: 20 });
+    const biasedFixes = generateWalkFixes("0,28 80,28 80,43 0,43 0,58 80,58", { hAccM: 20 });
 
     expect(getMaxProgressErrorM(plan, biasedFixes)).toBeLessThan(80);
   });
 
   it("skips no leg during a long rest", () => {
-    const restFixes = Array.from({ length: 1800 }, () => createFix([30, 14], { speedMps: 0 }));
+    const restFixes = Array.from({ length: 1800 }, () => createFixAt([30, 14], { speedMps: 0 }));
 
-    expect(applyFixes(plan, [...walkThrough("0,0 30,0"), ...restFixes]).progressM).toBeCloseTo(30, 0);
+    expect(applyFixes(plan, [...generateWalkFixes("0,0 30,0"), ...restFixes]).progressM).toBeCloseTo(30, 0);
   });
 
   it("gives the bearing and distance to the route from 200 m beside it", () => {
-    const navState = applyFixes(plan, [createFix([0, 0]), ...walkThrough("0,-200 40,-200")]);
+    const navState = applyFixes(plan, [createFixAt([0, 0]), ...generateWalkFixes("0,-200 40,-200")]);
 
-    expect(getTarget(plan, navState, createFix([40, -200]))).toMatchObject({
+    expect(getTarget(plan, navState, createFixAt([40, -200]))).toMatchObject({
       reason: "offRoute",
+      bearingDeg: expect.closeTo(0, 0),
       distanceM: expect.closeTo(200, 0),
     });
   });
@@ -130,7 +131,7 @@ describe.each([18, -18])("a pavement %d m beside two turns that are 12 m apart",
   const steps = [1, 2, 3].map((endIndex) => ({ endIndex, isOffPath: false }));
   const plan = createPlan({ kind: "trace", destination, travelMode: "walk", steps }, createVertices(parsePath(JOG)));
   const pavement = `${driftM},0 ${driftM},${100 - driftM} ${12 + driftM},${100 - driftM} ${12 + driftM},170`;
-  const states = simulateGuidance(plan, walkThrough(pavement));
+  const states = simulateGuidance(plan, generateWalkFixes(pavement));
 
   it("shows the turns in order", () => {
     const stepIndices = states.map(({ stepIndex }) => stepIndex);
@@ -143,13 +144,13 @@ describe.each([18, -18])("a pavement %d m beside two turns that are 12 m apart",
   });
 });
 
-it("keeps up with a car that turns back around a roundabout", () => {
+it("keeps progressM within 5 m of a car that turns back around a roundabout", () => {
   const path = "200,3 10,3 5,10 -5,10 -10,0 -5,-10 5,-10 10,-3 200,-3 200,-200";
-  const states = simulateGuidance(createTestPlan(path), walkThrough(path, { speedMps: 8 })).slice(0, 60);
+  const states = simulateGuidance(createTestPlan(path), generateWalkFixes(path, { speedMps: 8 })).slice(0, 60);
 
   expect(max(states, ({ progressM }, index) => Math.abs(progressM - (index + 1) * 8))).toBeLessThan(5);
 });
 
 it("raises no alarm when a long out-and-back line is joined on its return leg", () => {
-  expect(hasAlarm(simulateGuidance(createTestPlan("0,0 0,8000 0,0"), walkThrough("0,500 0,0")))).toBe(false);
+  expect(hasAlarm(simulateGuidance(createTestPlan("0,0 0,8000 0,0"), generateWalkFixes("0,500 0,0")))).toBe(false);
 });

@@ -3,7 +3,7 @@ import type { TracePoint } from "@/domain/traces/trace";
 import type { GuidancePlan } from "../guidance-plan";
 import { removeSideTrips } from "../side-trips";
 import { getTarget } from "../target";
-import { applyFixes, buildTracePlan, createFix, createTraceSegment } from "./guidance-fixtures";
+import { applyFixes, buildTracePlan, createFixAt, createTraceSegment } from "./guidance-fixtures";
 
 /** The user is at the first point of `pages`. */
 function buildReturnPlan(...pages: TracePoint[][]): Promise<GuidancePlan> {
@@ -37,7 +37,7 @@ it.each([
   ["the user has walked about during a rest", "0,0 0,35 -30,30 -30,15 30,35 20,-500"],
 ])("begins towards a start in the south when %s", async (_description, path) => {
   const plan = await buildReturnPlan(createTraceSegment(path));
-  const fix = createFix([0, 0]);
+  const fix = createFixAt([0, 0]);
 
   const { bearingDeg } = getTarget(plan, applyFixes(plan, [fix]), fix);
 

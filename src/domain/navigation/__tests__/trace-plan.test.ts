@@ -1,5 +1,5 @@
 import { getLastVertex } from "@/domain/geo/line";
-import { applyFixes, buildTracePlan, createTraceSegment, walkThrough } from "./guidance-fixtures";
+import { applyFixes, buildTracePlan, createTraceSegment, generateWalkFixes } from "./guidance-fixtures";
 
 it("keeps only the vertices that shape the line", () => {
   expect(buildTracePlan([createTraceSegment("0,0 0,500 500,500")]).vertices).toHaveLength(3);
@@ -18,7 +18,7 @@ it("excludes the jitter of a rest", () => {
 it("arrives without repeating a walk around the end", () => {
   const plan = buildTracePlan([createTraceSegment("0,0 20,0 20,-20 -20,-20 -20,0 0,10 0,500")], "reverse");
 
-  expect(applyFixes(plan, walkThrough("0,500 0,0")).state).toBe("arrived");
+  expect(applyFixes(plan, generateWalkFixes("0,500 0,0")).state).toBe("arrived");
 });
 
 it.each([
@@ -27,13 +27,13 @@ it.each([
 ])("at the first pass of an end that the trace then overshoots by %d m is %s", (overshootM, expectedState) => {
   const plan = buildTracePlan([createTraceSegment(`0,-500 0,${overshootM} 5,${overshootM} 5,0`)]);
 
-  expect(applyFixes(plan, walkThrough("0,-200 0,0")).state).toBe(expectedState);
+  expect(applyFixes(plan, generateWalkFixes("0,-200 0,0")).state).toBe(expectedState);
 });
 
 it("does not arrive at the start of a loop that stays within 60 m of its end", () => {
   const plan = buildTracePlan([createTraceSegment("0,0 0,40 40,40 40,0 8,0")]);
 
-  expect(applyFixes(plan, walkThrough("0,0 0,10")).state).toBe("active");
+  expect(applyFixes(plan, generateWalkFixes("0,0 0,10")).state).toBe("active");
 });
 
 it("joins segments across a short pause", () => {
@@ -49,13 +49,15 @@ describe("a 1 km gap between segments", () => {
     ["forward", "0,100 0,200 300,700"],
     ["reverse", "0,1300 0,1200 300,700"],
   ] as const)("can be crossed %s by any way", (direction, path) => {
-    expect(applyFixes(buildTracePlan(pages, direction), walkThrough(path))).toMatchObject({
+    expect(applyFixes(buildTracePlan(pages, direction), generateWalkFixes(path))).toMatchObject({
       state: "active",
       stepIndex: 1,
     });
   });
 
   it("is off route for a walker who moves away from its far end", () => {
-    expect(applyFixes(buildTracePlan(pages), walkThrough("0,100 0,200 -100,200 -200,100")).state).toBe("offRoute");
+    expect(applyFixes(buildTracePlan(pages), generateWalkFixes("0,100 0,200 -100,200 -200,100")).state).toBe(
+      "offRoute",
+    );
   });
 });

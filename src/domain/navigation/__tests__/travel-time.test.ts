@@ -3,7 +3,7 @@ import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
 import { createGuidance, type Guidance, reduceGuidance } from "../guidance";
 import { createPlan, createRoutePlan } from "../guidance-plan";
 import { estimateRemainingMs } from "../travel-time";
-import { createFix, createTestPlan, walkThrough } from "./guidance-fixtures";
+import { createFixAt, createTestPlan, generateWalkFixes } from "./guidance-fixtures";
 
 const routePlan = createTestPlan("0,0 0,4500");
 
@@ -23,7 +23,7 @@ it("adds an hour for 600 m of ascent to 4.5 km/h on a trace", () => {
 });
 
 it("adapts to a slow walker", () => {
-  const guidance = walkThrough("0,0 0,1500", { speedMps: 0.8 }).reduce(reduceGuidance, createGuidance(routePlan));
+  const guidance = generateWalkFixes("0,0 0,1500", { speedMps: 0.8 }).reduce(reduceGuidance, createGuidance(routePlan));
 
   expect(getRemainingMinutes(guidance)).toBeCloseTo(3000 / 0.8 / 60, -1);
 });
@@ -38,7 +38,7 @@ describe("on a route of two 1.2 km steps", () => {
   }
 
   it("keeps the time of a slow step while a quick one is walked as planned", () => {
-    const fixes = walkThrough("0,0 0,1120", { speedMps: 1200 / (15 * 60) });
+    const fixes = generateWalkFixes("0,0 0,1120", { speedMps: 1200 / (15 * 60) });
 
     expect(getRemainingMinutes(fixes.reduce(reduceGuidance, createTimedGuidance([15, 30])))).toBeCloseTo(1 + 30, 0);
   });
@@ -49,7 +49,7 @@ describe("on a route of two 1.2 km steps", () => {
 });
 
 it("is not changed by a rest", () => {
-  const restFixes = Array.from({ length: 600 }, (_, index) => createFix([0, 0], { speedMps: 0.1, ts: index * 1000 }));
+  const restFixes = Array.from({ length: 600 }, (_, index) => createFixAt([0, 0], { speedMps: 0.1, ts: index * 1000 }));
   const guidance = createGuidance(routePlan);
 
   expect(getRemainingMinutes(restFixes.reduce(reduceGuidance, guidance))).toBeCloseTo(getRemainingMinutes(guidance), 3);

@@ -23,10 +23,14 @@ it("stops earlier speech, which would otherwise delay the new prompt", async () 
   await createAnnouncer().speakText("Turn right", "en");
 
   expect(stop).toHaveBeenCalledTimes(1);
+  expect(jest.mocked(stop).mock.invocationCallOrder[0]).toBeLessThan(
+    jest.mocked(speak).mock.invocationCallOrder[0] ?? 0,
+  );
 });
 
 it("holds the audio session until the speech is done", async () => {
   await createAnnouncer().speakText("Turn right", "en");
+  expect(setSessionActive.mock.calls).toEqual([[true]]);
 
   getSpeechOptions(0)?.onDone?.();
 

@@ -163,10 +163,15 @@ describe("a contact", () => {
     expect(app.adapters.contactPicker.pickCount).toBe(0);
   });
 
-  it("with one address is selected under its name, and only the address is sent", async () => {
+  it("with one address is selected under its name", async () => {
     await app.runtime.destinations.pickContact();
 
     expect(getSelection()).toMatchObject({ label: "Aino Virtanen", source: "contact", lat: 60.17035 });
+  });
+
+  it("sends only the address to the geocoder", async () => {
+    await app.runtime.destinations.pickContact();
+
     expect(app.adapters.geocoder.queries).toEqual([{ text: "Unioninkatu 29, 00170 Helsinki", lang: "en" }]);
   });
 

@@ -1,4 +1,4 @@
-import { directionsAtom, guidanceAtom } from "@/atoms/navigation-atoms";
+import { guidanceAtom } from "@/atoms/navigation-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import type { TraceDirection } from "@/domain/navigation/trace-plan";
 import { getRemainingAscentM } from "@/domain/navigation/travel-time";
@@ -7,10 +7,9 @@ import { type Offset, parsePath, toCoordinates } from "@dev/navigation/simulate-
 import { FAKE_ROUTER_URL } from "@dev/routing/fake-valhalla-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { createStraightPath, storeGeneratedTrace } from "@dev/traces/generate-trace";
+import { getDirections } from "./navigation-fixtures";
 
 let app: SimulatedApp;
-
-const getDirections = () => app.runtime.store.get(directionsAtom);
 
 function getAscentM(): number | null {
   const guidance = app.runtime.store.get(guidanceAtom);
@@ -42,7 +41,7 @@ describe("a 5 km trace that climbs 300 m in 3 km and then descends 200 m", () =>
   ] as const)("joined at 2 km and followed %s has %d m remaining", async (direction, expectedM) => {
     await followFrom([0, 2000], direction);
 
-    expect(getDirections()).toMatchObject({ kind: "alongLine", distanceM: expect.closeTo(expectedM, -1) });
+    expect(getDirections(app)).toMatchObject({ kind: "alongLine", distanceM: expect.closeTo(expectedM, -1) });
   });
 
   it.each([
@@ -57,13 +56,16 @@ describe("a 5 km trace that climbs 300 m in 3 km and then descends 200 m", () =>
   it("points the arrow along the reversed line", async () => {
     await followFrom([0, 2000], "reverse");
 
-    expect(getDirections()).toMatchObject({ bearingDeg: expect.closeTo(180, 0) });
+    expect(getDirections(app)).toMatchObject({ bearingDeg: expect.closeTo(180, 0) });
   });
 
   it("leads to its nearest point, without an alarm, from far beside it", async () => {
     await followFrom([800, 2000], "forward");
 
-    expect(getDirections()).toMatchObject({ bearingDeg: expect.closeTo(270, 0), distanceM: expect.closeTo(800, -1) });
+    expect(getDirections(app)).toMatchObject({
+      bearingDeg: expect.closeTo(270, 0),
+      distanceM: expect.closeTo(800, -1),
+    });
     expect(app.adapters.announcer.vibrations).toEqual([]);
   });
 
@@ -117,7 +119,7 @@ describe("back to start", () => {
   it("retraces the way that was walked and not the direct line", async () => {
     await walkCornerAndTurnBack();
 
-    expect(getDirections()).toMatchObject({
+    expect(getDirections(app)).toMatchObject({
       bearingDeg: expect.closeTo(270, -1),
       distanceM: expect.closeTo(400, -1.5),
     });
@@ -129,7 +131,7 @@ describe("back to start", () => {
     await app.walkStraight(200, 270);
     await app.walkStraight(190, 180);
 
-    expect(getDirections()).toEqual({ kind: "arrived" });
+    expect(getDirections(app)).toEqual({ kind: "arrived" });
   });
 
   it("does not repeat a part that has already been walked back", async () => {
@@ -138,7 +140,7 @@ describe("back to start", () => {
 
     await app.runtime.navigation.retraceToStart();
 
-    expect(getDirections()).toMatchObject({
+    expect(getDirections(app)).toMatchObject({
       bearingDeg: expect.closeTo(180, -1),
       distanceM: expect.closeTo(200, -1.5),
     });

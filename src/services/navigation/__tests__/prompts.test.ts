@@ -2,8 +2,8 @@ import type { Fix } from "@/domain/location/fix";
 import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { followGuidance, startGuidance } from "@dev/navigation/start-guidance";
 import { launchApp, type LaunchOptions } from "@dev/simulation/simulated-app";
+import { WALK_100_M_MS } from "./navigation-fixtures";
 
-const WALK_100_M_MS = 72_000;
 const FINNISH_DEVICE: LaunchOptions = { locale: "fi-FI" };
 
 async function launchGuidance(options?: LaunchOptions) {
@@ -94,13 +94,16 @@ it("speaks two close turns together, and the second again only just before it", 
   ]);
 });
 
-it("warns a driver earlier than a walker", async () => {
+it.each([
+  { speedMps: 14, expectedVibrations: ["turn"] },
+  { speedMps: 1.4, expectedVibrations: [] },
+])("at $speedMps m/s has given $expectedVibrations by 88 m before a turn", async ({ speedMps, expectedVibrations }) => {
   const { app, announcer } = await launchGuidance();
-  app.walker.speedMps = 14;
+  app.walker.speedMps = speedMps;
 
-  await app.advanceTime(8000);
+  await app.walkStraight(112);
 
-  expect(announcer.vibrations).toEqual(["turn"]);
+  expect(announcer.vibrations).toEqual(expectedVibrations);
 });
 
 it("gives no prompt for a turn that was passed in a delayed batch of fixes", async () => {

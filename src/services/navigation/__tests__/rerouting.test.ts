@@ -1,15 +1,15 @@
-import { directionsAtom, rerouteStateAtom, routeLineAtom, travelledDistanceAtom } from "@/atoms/navigation-atoms";
+import { rerouteStateAtom, routeLineAtom, travelledDistanceAtom } from "@/atoms/navigation-atoms";
 import { parsePath } from "@dev/navigation/simulate-guidance";
 import { createNearbyDestination, startGuidance } from "@dev/navigation/start-guidance";
 import type { FakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { getDirections } from "./navigation-fixtures";
 
 const WEST_DEG = 270;
 
 let app: SimulatedApp;
 let server: FakeValhallaServer;
 
-const getDirections = () => app.runtime.store.get(directionsAtom);
 const getRerouteCount = () => server.routeRequests.length - 1;
 
 beforeEach(async () => {
@@ -24,7 +24,7 @@ describe("after three fixes over 40 m from the route", () => {
   });
 
   it("gives a corrective turn and the distance back", () => {
-    expect(getDirections()).toMatchObject({
+    expect(getDirections(app)).toMatchObject({
       kind: "offRoute",
       instruction: "Turn around to reach the route",
       distanceM: expect.closeTo(43, 0),
@@ -34,13 +34,13 @@ describe("after three fixes over 40 m from the route", () => {
   it("gives a compass direction while standing still", async () => {
     await app.advanceTime(3000);
 
-    expect(getDirections()).toMatchObject({ arrowDeg: null, instruction: "Head east to reach the route" });
+    expect(getDirections(app)).toMatchObject({ arrowDeg: null, instruction: "Head east to reach the route" });
   });
 
   it("is on a new route 10 s later", async () => {
     await app.advanceTime(10_000);
 
-    expect(getDirections()?.kind).toBe("turn");
+    expect(getDirections(app)?.kind).toBe("turn");
   });
 
   it("keeps the distance travelled across the reroute", async () => {
@@ -68,14 +68,17 @@ describe("after three fixes over 40 m from the route", () => {
     expect(getRerouteCount()).toBe(expectedCount);
   });
 
-  it("waits 30 s between requests across process death", async () => {
+  it.each([
+    [29_000, 0],
+    [30_000, 1],
+  ])("%d ms after a failed reroute and process death has made %d more requests", async (durationMs, expectedCount) => {
     server.behaviour = "refuse";
     await app.advanceTime(10_000);
 
     app = await app.relaunchApp();
-    await app.advanceTime(29_000);
+    await app.advanceTime(durationMs);
 
-    expect(app.adapters.network.requests).toEqual([]);
+    expect(app.adapters.network.requests).toHaveLength(expectedCount);
   });
 
   it("keeps the cached route when the reroute fails", async () => {
@@ -109,7 +112,7 @@ describe("after three fixes over 40 m from the route", () => {
     server.releaseReplies();
     await app.advanceTime(1000);
 
-    expect(getDirections()).toBeNull();
+    expect(getDirections(app)).toBeNull();
   });
 });
 
@@ -119,7 +122,7 @@ it("allows any way along the final off-path leg of a route that ends short", asy
 
   await app.walkStraight(400);
 
-  expect(getDirections()).toMatchObject({
+  expect(getDirections(app)).toMatchObject({
     kind: "straightLine",
     instruction: "No path here: go in a straight line",
     distanceM: expect.closeTo(200, 0),
@@ -131,5 +134,5 @@ it("names the street to head for when a route starts away from the user", async 
 
   await app.runtime.navigation.startRoute(createNearbyDestination(app));
 
-  expect(getDirections()).toMatchObject({ kind: "straightLine", instruction: "No path here. Head to Kaivokatu" });
+  expect(getDirections(app)).toMatchObject({ kind: "straightLine", instruction: "No path here. Head to Kaivokatu" });
 });

@@ -1,16 +1,10 @@
-import {
-  directionsAtom,
-  guidanceAtom,
-  markedDestinationAtom,
-  routeLineAtom,
-  travelledDistanceAtom,
-} from "@/atoms/navigation-atoms";
+import { guidanceAtom, markedDestinationAtom, routeLineAtom, travelledDistanceAtom } from "@/atoms/navigation-atoms";
 import { tripAtom } from "@/atoms/trip-atoms";
 import { HOUR_MS } from "@/domain/units/durations";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
-
-const WALK_100_M_MS = 72_000;
+import { WALKING_SPEED_MPS } from "@dev/simulation/walker";
+import { getDirections, WALK_100_M_MS } from "./navigation-fixtures";
 
 let app: SimulatedApp;
 
@@ -24,7 +18,7 @@ describe("running guidance", () => {
   it("publishes the next turn", async () => {
     await app.advanceTime(WALK_100_M_MS);
 
-    expect(app.runtime.store.get(directionsAtom)).toMatchObject({
+    expect(getDirections(app)).toMatchObject({
       kind: "turn",
       instruction: "Turn right onto Mikonkatu",
       arrowDeg: expect.closeTo(90, 0),
@@ -51,7 +45,7 @@ describe("running guidance", () => {
 
     await app.advanceTime(10_000);
 
-    expect(app.runtime.store.get(directionsAtom)).toEqual({ kind: "noFix" });
+    expect(getDirections(app)).toEqual({ kind: "noFix" });
   });
 
   it("measures the distance travelled without a trip", async () => {
@@ -65,7 +59,7 @@ describe("running guidance", () => {
 
     await app.advanceTime(6 * WALK_100_M_MS);
 
-    expect(app.runtime.store.get(directionsAtom)).toEqual({ kind: "arrived" });
+    expect(getDirections(app)).toEqual({ kind: "arrived" });
   });
 
   it("stops location updates on arrival", async () => {
@@ -74,10 +68,16 @@ describe("running guidance", () => {
     expect(app.adapters.locationProvider).toMatchObject({ isWatching: false, notification: null });
   });
 
-  it("ends five minutes after arrival", async () => {
-    await app.advanceTime(6 * WALK_100_M_MS + 300_000);
+  it.each([
+    [299_000, { kind: "arrived" }],
+    [300_000, null],
+  ])("%d ms after arrival has the directions %j", async (durationMs, expectedDirections) => {
+    // The 20 m arrival radius is reached by the last fix of this walk.
+    await app.advanceTime(6 * WALK_100_M_MS - 14_000);
 
-    expect(app.runtime.store.get(directionsAtom)).toBeNull();
+    await app.advanceTime(durationMs);
+
+    expect(getDirections(app)).toEqual(expectedDirections);
   });
 
   it("stops location updates when it is ended", async () => {
@@ -114,7 +114,7 @@ describe("after process death", () => {
     const relaunchedApp = await app.relaunchApp();
     await relaunchedApp.advanceTime(1000);
 
-    expect(relaunchedApp.runtime.store.get(directionsAtom)).toMatchObject({
+    expect(getDirections(relaunchedApp)).toMatchObject({
       instruction: "Turn left onto Aleksanterinkatu",
       distToStepM: expect.closeTo(100, -1),
     });
@@ -123,11 +123,12 @@ describe("after process death", () => {
 
   it("loses at most 10 s of the distance travelled", async () => {
     await startGuidance(app);
-    await app.advanceTime(WALK_100_M_MS);
+    await app.advanceTime(WALK_100_M_MS + 7000);
+    const travelledM = app.runtime.store.get(travelledDistanceAtom);
 
     const { runtime } = await app.relaunchApp();
 
-    expect(runtime.store.get(travelledDistanceAtom)).toBeGreaterThan(80);
+    expect(travelledM - runtime.store.get(travelledDistanceAtom)).toBeLessThanOrEqual(10 * WALKING_SPEED_MPS);
   });
 
   it("continues a plan whose first save failed", async () => {

@@ -40,12 +40,15 @@ describe("joining ways", () => {
   });
 
   it("follows any line across tile borders", async () => {
-    const legs = fc.array(fc.tuple(fc.integer({ min: 50, max: 2500 }), fc.integer({ min: -1500, max: 1500 })), {
-      minLength: 1,
-    });
+    const legsArbitrary = fc.array(
+      fc.tuple(fc.integer({ min: 50, max: 2500 }), fc.integer({ min: -1500, max: 1500 })),
+      {
+        minLength: 1,
+      },
+    );
 
     await fc.assert(
-      fc.asyncProperty(legs, async (offsets) => {
+      fc.asyncProperty(legsArbitrary, async (offsets) => {
         let end: Position = [0, 0];
         const positions = [end, ...offsets.map(([eastM, northM]) => (end = [end[0] + eastM, northM]))];
         const lengthM = sum(pairs(positions.map(getCoordinates), getDistanceM));

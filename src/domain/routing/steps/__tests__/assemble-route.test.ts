@@ -163,8 +163,8 @@ describe("off-path legs", () => {
 });
 
 describe("any route", () => {
-  const legs = fc.array(fc.record({ turnDeg: fc.integer({ min: -179, max: 179 }), lengthM: fc.nat(60) }));
-  const routes = fc.tuple(legs, fc.nat(80), fc.nat(80)).map(([routeLegs, startGapM, endGapM]) => {
+  const legsArbitrary = fc.array(fc.record({ turnDeg: fc.integer({ min: -179, max: 179 }), lengthM: fc.nat(60) }));
+  const routeArbitrary = fc.tuple(legsArbitrary, fc.nat(80), fc.nat(80)).map(([routeLegs, startGapM, endGapM]) => {
     const rawRoute = createRawRoute(21, routeLegs);
     const to = offsetCoordinates(rawRoute.end, endGapM, 0);
     return { to, ...assembleRoute(rawRoute, offsetCoordinates(START, startGapM, 90), to) };
@@ -172,7 +172,7 @@ describe("any route", () => {
 
   it("has no leg under 20 m, unless it is that short itself", () => {
     fc.assert(
-      fc.property(routes, ({ steps, totalM }) =>
+      fc.property(routeArbitrary, ({ steps, totalM }) =>
         expect(steps.filter((step) => step.distanceM < Math.min(20, totalM))).toEqual([]),
       ),
     );
@@ -180,13 +180,15 @@ describe("any route", () => {
 
   it("has steps that add up to totalM", () => {
     fc.assert(
-      fc.property(routes, ({ steps, totalM }) => expect(sum(steps, (step) => step.distanceM)).toBeCloseTo(totalM)),
+      fc.property(routeArbitrary, ({ steps, totalM }) =>
+        expect(sum(steps, (step) => step.distanceM)).toBeCloseTo(totalM),
+      ),
     );
   });
 
   it("has steps that add up to durationMs", () => {
     fc.assert(
-      fc.property(routes, ({ steps, durationMs }) =>
+      fc.property(routeArbitrary, ({ steps, durationMs }) =>
         expect(sum(steps, (step) => step.durationMs)).toBeCloseTo(durationMs, 0),
       ),
     );
@@ -194,7 +196,7 @@ describe("any route", () => {
 
   it("arrives at the end of its polyline, at the destination", () => {
     fc.assert(
-      fc.property(routes, ({ steps, polyline, to }) =>
+      fc.property(routeArbitrary, ({ steps, polyline, to }) =>
         expect(steps.at(-1)).toMatchObject({
           maneuver: "arrive",
           endIndex: polyline.length - 1,
