@@ -21,6 +21,8 @@ export interface FakeValhallaServer {
   behaviour: (typeof SERVER_BEHAVIOURS)[number];
   /** The line between two points. Each of its corners becomes a turn. */
   createPolyline: (from: Coordinates, to: Coordinates) => Coordinates[];
+  /** The legs take these names in turn. */
+  streetNames: string[];
   /** Every route request received. */
   routeRequests: RouteRequest[];
   /** Answers the stalled requests with their routes. */
@@ -50,14 +52,14 @@ function createJsonResponse(status: number, body: unknown): HttpResponse {
   return { status, body: strToU8(JSON.stringify(body)) };
 }
 
-function createRouteResponse(polyline: Coordinates[], speedMps: number): HttpResponse {
+function createRouteResponse(polyline: Coordinates[], speedMps: number, streetNames: string[]): HttpResponse {
   const turns = findCornerManeuvers(polyline).map(({ maneuver, startIndex }) => ({
     type: /right/i.test(maneuver) ? MANEUVER_TYPES.right : MANEUVER_TYPES.left,
     begin_shape_index: startIndex,
   }));
   const namedManeuvers = [{ type: MANEUVER_TYPES.start, begin_shape_index: 0 }, ...turns].map((maneuver, index) => ({
     ...maneuver,
-    street_names: [STREET_NAMES[index % STREET_NAMES.length]],
+    street_names: [streetNames[index % streetNames.length]],
   }));
   const arrival = { type: MANEUVER_TYPES.arrive, begin_shape_index: polyline.length - 1 };
   const line = measureLine(polyline);
@@ -86,12 +88,17 @@ export function startFakeValhallaServer(network: { servers: Map<string, RequestH
     if (!request) return createJsonResponse(200, { version: "3.9.2", tileset_last_modified: 0 });
     if (behaviour === "noRoute") return createJsonResponse(400, { error_code: 442 });
     if (behaviour === "tooFar") return createJsonResponse(400, { error_code: 154 });
-    return createRouteResponse(server.createPolyline(...request.locations), SPEEDS_MPS[request.costing]);
+    return createRouteResponse(
+      server.createPolyline(...request.locations),
+      SPEEDS_MPS[request.costing],
+      server.streetNames,
+    );
   }
 
   const server: FakeValhallaServer = {
     behaviour: "ok",
     createPolyline: createGridPolyline,
+    streetNames: STREET_NAMES,
     routeRequests: [],
     releaseReplies: () => stalledReplies.splice(0).forEach((sendReply) => sendReply()),
   };

@@ -33,6 +33,8 @@ const planDetailsSchema: z.ZodType<PlanDetails> = z.discriminatedUnion("kind", [
   sharedDetailsSchema.extend({
     kind: z.literal("route"),
     steps: z.array(stepSchema).min(1),
+    /** Versions up to 1.1.0 stored none. */
+    startName: z.string().nullable().default(null),
     durationMs: z.number(),
     hardestGrade: z.number().nullable(),
   }),

@@ -18,7 +18,7 @@ export const OFF_ROUTE_DISTANCE_M = 40;
 export type Leg = Pick<Step, "endIndex" | "isOffPath">;
 
 export type PlanDetails = { destination: Destination; travelMode: Settings["travelMode"] } & (
-  | ({ kind: "route" } & Pick<Route, "steps" | "durationMs" | "hardestGrade">)
+  | ({ kind: "route" } & Pick<Route, "steps" | "startName" | "durationMs" | "hardestGrade">)
   | { kind: "trace" | "straightLine"; steps: Leg[] }
 );
 
@@ -51,13 +51,13 @@ export function createPlan(details: PlanDetails, vertices: readonly LineVertex[]
 }
 
 export function createRoutePlan(
-  { steps, durationMs, hardestGrade, polyline }: Route,
+  { steps, startName, durationMs, hardestGrade, polyline }: Route,
   destination: Destination,
   travelMode: Settings["travelMode"],
 ): GuidancePlan {
   // A route between identical points can consist of that one point.
   const vertices = createVertices(polyline.length > 1 ? polyline : [destination, destination]);
-  return createPlan({ kind: "route", destination, travelMode, steps, durationMs, hardestGrade }, vertices);
+  return createPlan({ kind: "route", destination, travelMode, steps, startName, durationMs, hardestGrade }, vertices);
 }
 
 export function createStraightLinePlan(

@@ -1,4 +1,5 @@
 import type { Fix } from "@/domain/location/fix";
+import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { measureSample, type SegmentMeter } from "@/domain/trip/segment-meter";
 import type { GuidancePlan } from "./guidance-plan";
 import { createNavState, type NavState, reduceNavState } from "./nav-state";
@@ -40,15 +41,16 @@ export function getGuidanceProgress({ navState, travelledM }: Guidance): Guidanc
 }
 
 export function reduceGuidance(guidance: Guidance, fix: Fix): Guidance {
-  const { plan, navState, travelledM } = guidance;
-  // A meter's time must not decrease, so a new meter starts when the clock has been set back.
-  const meter = guidance.meter && fix.ts >= guidance.meter.lastSample.timeMs ? guidance.meter : null;
-  const nextMeter = measureSample(meter, { ...fix, timeMs: fix.ts });
   return {
-    plan,
-    navState: reduceNavState(plan, navState, fix),
-    travelledM: travelledM + nextMeter.odometer.distanceM - (meter?.odometer.distanceM ?? 0),
+    ...guidance,
+    navState: reduceNavState(guidance.plan, guidance.navState, fix),
     speedRatio: smoothSpeedRatio(guidance, fix.speedMps),
-    meter: nextMeter,
   };
+}
+
+export function measureTravel(guidance: Guidance, { sample, relocatedFrom }: AcceptedFix): Guidance {
+  const meter = relocatedFrom ? measureSample(null, relocatedFrom) : guidance.meter;
+  const nextMeter = measureSample(meter, sample);
+  const stepM = nextMeter.odometer.distanceM - (meter?.odometer.distanceM ?? 0);
+  return { ...guidance, travelledM: guidance.travelledM + stepM, meter: nextMeter };
 }

@@ -42,6 +42,8 @@ export interface Step {
 /** `polyline` ends at the destination, and the last step's maneuver is `arrive`. */
 export interface Route {
   steps: Step[];
+  /** The street or trail on which the first step begins. */
+  startName: string | null;
   totalM: number;
   durationMs: number;
   polyline: Coordinates[];

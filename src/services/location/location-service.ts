@@ -18,6 +18,11 @@ const POLL_INTERVAL_MS = 2000;
 
 type RecordFix = (accepted: AcceptedFix) => Promise<unknown>;
 
+interface FixEvent extends AcceptedFix {
+  /** True for an unconfirmed jump of the position, which must not count as travel. */
+  isProvisional: boolean;
+}
+
 export interface LocationService {
   /** Updates run for as long as any request is held. A `background` request keeps them running with the screen off. */
   createRequest: (scope: UpdateScope) => UpdateRequest;
@@ -25,8 +30,8 @@ export interface LocationService {
   requestUpdates: (scope: UpdateScope) => Unsubscribe;
   /** False when a new request would get no fixes until the user opens the app or changes a setting. */
   canDeliverFixes: () => boolean;
-  /** Each accepted fix once, in order. A batch delivers old fixes, so compare `fix.ts` with the clock. */
-  subscribeToFixes: (listener: (fix: Fix) => void) => Unsubscribe;
+  /** Each accepted or provisional fix once, in order. A batch delivers old fixes, so compare `fix.ts` with the clock. */
+  subscribeToFixes: (listener: (event: FixEvent) => void) => Unsubscribe;
   /**
    * The fixes that have waited for this launch: the one that woke the app, or hours of them if iOS relaunched it without
    * starting JS. Subscribers get only the newest. Call it once, before `startDelivery`.
@@ -43,7 +48,7 @@ export async function createLocationService(
   { locationProvider }: { locationProvider: LocationProvider },
 ): Promise<LocationService> {
   const { store, clock, scheduler } = context;
-  const fixes = createEventEmitter<Fix>();
+  const fixes = createEventEmitter<FixEvent>();
   const publisher = await createFixPublisher(context);
   let pipeline = INITIAL_FIX_PIPELINE;
   let hasFixSincePoll = false;
@@ -63,10 +68,10 @@ export async function createLocationService(
     scheduler.scheduleTask(POLL_INTERVAL_MS, pollProvider);
   }
 
-  function notifySubscribers(accepted: AcceptedFix): void {
+  function notifySubscribers(accepted: AcceptedFix, isProvisional = false): void {
     try {
       publisher.publishFix(accepted);
-      fixes.emit(accepted.fix);
+      fixes.emit({ ...accepted, isProvisional });
     } catch (error) {
       // Another feature's failure must not interrupt recording.
       logError(error);
@@ -96,7 +101,7 @@ export async function createLocationService(
     const result = filterFix(rawFix);
     let pendingWrite: Promise<unknown> | undefined;
     if (result.type === "weak") publisher.publishWeakFix(result.hAccM);
-    if (result.type === "provisional") result.fixes.forEach(notifySubscribers);
+    if (result.type === "provisional") result.fixes.forEach((fix) => notifySubscribers(fix, true));
     if (result.type === "accepted") {
       hasFixSincePoll = true;
       pendingWrite = recordFix(result.accepted);

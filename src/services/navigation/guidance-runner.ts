@@ -2,7 +2,13 @@ import { languageAtom } from "@/atoms/device-atoms";
 import { liveFixAtom } from "@/atoms/location-atoms";
 import { guidanceAtom } from "@/atoms/navigation-atoms";
 import type { Fix } from "@/domain/location/fix";
-import { createGuidance, type Guidance, reduceGuidance, replacePlan } from "@/domain/navigation/guidance";
+import {
+  createGuidance,
+  type Guidance,
+  measureTravel,
+  reduceGuidance,
+  replacePlan,
+} from "@/domain/navigation/guidance";
 import type { GuidancePlan } from "@/domain/navigation/guidance-plan";
 import type { Announcer } from "@/ports/announcer";
 import type { Router } from "@/ports/router";
@@ -81,9 +87,10 @@ export async function createGuidanceRunner(
     store.set(guidanceAtom, null);
   }
 
-  location.subscribeToFixes((fix) => {
+  location.subscribeToFixes((event) => {
     const guidance = store.get(guidanceAtom);
-    if (guidance && guidance.navState.state !== "arrived") applyFix(guidance, fix);
+    if (!guidance || guidance.navState.state === "arrived") return;
+    applyFix(event.isProvisional ? guidance : measureTravel(guidance, event), event.fix);
   });
 
   store.sub(languageAtom, () => {

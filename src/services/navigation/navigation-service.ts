@@ -14,7 +14,7 @@ import { RoutingError } from "@/domain/routing/route";
 import { i18n } from "@/i18n";
 import { TimeoutError } from "@/services/scheduler/scheduler";
 import type { ServiceContext } from "@/services/service-context";
-import { assertNotAborted } from "@/utils/abort";
+import { subscribeToAbort } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 import { createGuidanceRunner, type GuidanceDependencies } from "./guidance-runner";
 import { loadTracePlan, TraceTooShortError } from "./load-trace-plan";
@@ -76,14 +76,21 @@ export async function createNavigationService(
     }
   }
 
-  /** Rejects with `TimeoutError`. */
-  async function waitForFix(): Promise<Fix> {
+  /** Rejects with `TimeoutError`. An old fix from a delayed batch never becomes the live one. */
+  async function waitForFix(signal: AbortSignal): Promise<Fix> {
     const liveFix = store.get(liveFixAtom);
     if (liveFix) return liveFix;
 
     store.set(routeRequestAtom, { state: "locating" });
     const cleanups = [dependencies.location.requestUpdates("foreground")];
-    const nextFix = new Promise<Fix>((resolve) => cleanups.push(dependencies.location.subscribeToFixes(resolve)));
+    const nextFix = new Promise<Fix>((resolve, reject) => {
+      function resolveLiveFix(): void {
+        const fix = store.get(liveFixAtom);
+        if (fix) resolve(fix);
+      }
+      cleanups.push(store.sub(liveFixAtom, resolveLiveFix));
+      cleanups.push(subscribeToAbort(signal, () => reject(signal.reason as Error)));
+    });
     try {
       return await scheduler.runWithTimeout(FIX_TIMEOUT_MS, () => nextFix);
     } finally {
@@ -92,8 +99,8 @@ export async function createNavigationService(
   }
 
   async function loadRoutePlan(destination: Destination, signal: AbortSignal): Promise<GuidancePlan> {
-    const origin = await waitForFix();
-    assertNotAborted(signal);
+    const origin = await waitForFix(signal);
+    signal.throwIfAborted();
     store.set(routeRequestAtom, { state: "routing" });
     const { travelMode } = store.get(settingsAtom);
     const route = await dependencies.router.route(origin, destination, travelMode, store.get(languageAtom), signal);
@@ -118,8 +125,8 @@ export async function createNavigationService(
   return {
     startRoute: (destination) => startPlan((signal) => loadRoutePlan(destination, signal)),
     startStraightLine: (destination) =>
-      startPlan(async () =>
-        createStraightLinePlan(await waitForFix(), destination, store.get(settingsAtom).travelMode),
+      startPlan(async (signal) =>
+        createStraightLinePlan(await waitForFix(signal), destination, store.get(settingsAtom).travelMode),
       ),
     followTrace: (traceId, direction) =>
       startPlan((signal) => loadTracePlan(context, { traceId, direction }, signal), reportTraceFailure),

@@ -6,5 +6,5 @@ import { addInstructions } from "@/services/routing/build-route";
 export function translateGuidance(guidance: Guidance, language: Language): Guidance {
   const { plan } = guidance;
   if (plan.kind !== "route") return guidance;
-  return { ...guidance, plan: { ...plan, steps: addInstructions(plan.steps, language, null) } };
+  return { ...guidance, plan: { ...plan, steps: addInstructions(plan.steps, language, plan.startName) } };
 }

@@ -16,8 +16,7 @@ interface RouteOptions {
   fetchedAt: number;
 }
 
-/** `startName` is the street or trail on which the first step begins. */
-export function addInstructions(steps: StepWithoutText[], lang: Language, startName: string | null): Step[] {
+export function addInstructions(steps: StepWithoutText[], lang: Language, startName: Route["startName"]): Step[] {
   const { t } = TRANSLATORS[lang];
   return steps.map((step, index) => {
     const previousStep = steps[index - 1];
@@ -28,5 +27,5 @@ export function addInstructions(steps: StepWithoutText[], lang: Language, startN
 /** The last stage of both routers, so that their steps are condensed and formatted alike. */
 export function buildRoute(rawRoute: RawRoute, { from, to, lang, fetchedAt }: RouteOptions): Route {
   const route = assembleRoute(rawRoute, from, to);
-  return { ...route, steps: addInstructions(route.steps, lang, rawRoute.startName), fetchedAt };
+  return { ...route, steps: addInstructions(route.steps, lang, route.startName), fetchedAt };
 }

@@ -129,6 +129,7 @@ export function assembleRoute(rawRoute: RawRoute, from: Coordinates, to: Coordin
     polyline,
     totalM: startLegM + line.totalM + endLegM,
     durationMs: Math.round(rawRoute.durationMs + getOffPathTimeMs(startLegM + endLegM)),
+    startName: rawRoute.startName,
     hardestGrade: rawRoute.hardestGrade,
   };
 }

@@ -1,7 +1,7 @@
 import { guidanceAtom, markedDestinationAtom, routeLineAtom, travelledDistanceAtom } from "@/atoms/navigation-atoms";
 import { tripAtom } from "@/atoms/trip-atoms";
 import { HOUR_MS } from "@/domain/units/durations";
-import { startGuidance } from "@dev/navigation/start-guidance";
+import { createNearbyDestination, startGuidance } from "@dev/navigation/start-guidance";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { WALKING_SPEED_MPS } from "@dev/simulation/walker";
 import { getDirections, WALK_100_M_MS } from "./navigation-fixtures";
@@ -52,6 +52,18 @@ describe("running guidance", () => {
     await app.advanceTime(WALK_100_M_MS);
 
     expect(app.runtime.store.get(travelledDistanceAtom)).toBeCloseTo(100, -1);
+  });
+
+  it.each([3, 40])("adds no distance for a position that jumps 300 m for %d s", async (durationSec) => {
+    app.adapters.network.setOnline(false);
+    await app.advanceTime(WALK_100_M_MS);
+
+    app.walker.driftM = 300;
+    await app.advanceTime(durationSec * 1000);
+    app.walker.driftM = 0;
+    await app.advanceTime(WALK_100_M_MS - durationSec * 1000);
+
+    expect(app.runtime.store.get(travelledDistanceAtom)).toBeCloseTo(200, -1.5);
   });
 
   it("arrives with the screen off and no trip", async () => {
@@ -119,6 +131,18 @@ describe("after process death", () => {
       distToStepM: expect.closeTo(100, -1),
     });
     expect(relaunchedApp.adapters.network.requests).toEqual([]);
+  });
+
+  it("keeps the wording of a first turn that stays on its street", async () => {
+    const server = await startGuidance(app);
+    server.streetNames = ["Kaivokatu"];
+    await app.runtime.navigation.startRoute(createNearbyDestination(app));
+    await app.advanceTime(1000);
+
+    const relaunchedApp = await app.relaunchApp();
+    await relaunchedApp.advanceTime(1000);
+
+    expect(getDirections(relaunchedApp)).toMatchObject({ instruction: "Turn right to stay on Kaivokatu" });
   });
 
   it("loses at most 10 s of the distance travelled", async () => {
