@@ -1,6 +1,6 @@
 import uuid from "react-native-uuid";
 import type { GpxWaypoint, ParsedTrack } from "@/domain/gpx/gpx-content";
-import { assertWithinLimit, ImportError } from "@/domain/gpx/import-error";
+import { assertWithinLimit, IMPORT_LIMITS, ImportError } from "@/domain/gpx/import-error";
 import { truncateName } from "@/domain/text/name";
 import type { Trace } from "@/domain/traces/trace";
 import { i18n } from "@/i18n";
@@ -9,6 +9,7 @@ import type { TraceService } from "@/services/traces/trace-service";
 import { commitImport, stageWaypoints } from "@/storage/import-repository";
 import { saveTrace } from "@/storage/trace-repository";
 import { createDuplicateChecker } from "./duplicate-traces";
+import type { WaypointLimit } from "./gpx-documents";
 import { createStagedTrace, type StagedTrace } from "./staged-trace";
 import type { Transfer } from "./transfer";
 
@@ -23,6 +24,8 @@ export interface ImportBatch {
   startTrace: () => StagedTrace;
   addTrace: (stagedTrace: StagedTrace, track: ParsedTrack) => Promise<void>;
   addWaypoints: (waypoints: GpxWaypoint[]) => Promise<void>;
+  /** How much of the limit on traces or on waypoints has been used, whichever is more. */
+  getLimitFraction: () => number;
   commit: () => Promise<ImportedContent>;
 }
 
@@ -30,10 +33,12 @@ export function createImportBatch(
   context: ServiceContext,
   traces: TraceService,
   transfer: Transfer,
-  waypointLimit: "waypointCount" | "zipWaypointCount",
+  waypointLimit: WaypointLimit,
 ): ImportBatch {
   const { database } = context;
   const isDuplicateTrace = createDuplicateChecker(database, transfer);
+  // Waypoint ids share this prefix: random ones would scatter the commit's writes over the whole index.
+  const batchId = uuid.v4();
   const newTraces: Trace[] = [];
   let duplicateTraceCount = 0;
   let stagedWaypointCount = 0;
@@ -57,15 +62,21 @@ export function createImportBatch(
 
     async addWaypoints(gpxWaypoints) {
       if (gpxWaypoints.length === 0) return;
+      const firstIndex = stagedWaypointCount;
       stagedWaypointCount += gpxWaypoints.length;
       assertWithinLimit(waypointLimit, stagedWaypointCount);
       const defaultName = i18n.t("gpx.unnamedWaypoint");
-      const waypoints = gpxWaypoints.map((waypoint) => ({
+      const waypoints = gpxWaypoints.map((waypoint, index) => ({
         ...waypoint,
-        id: uuid.v4(),
+        id: `${batchId}-${firstIndex + index}`,
         name: truncateName(waypoint.name) || defaultName,
       }));
       await database.runTransaction((transaction) => stageWaypoints(transaction, waypoints));
+    },
+
+    getLimitFraction() {
+      const traceCount = newTraces.length + duplicateTraceCount;
+      return Math.max(traceCount / IMPORT_LIMITS.traceCount, stagedWaypointCount / IMPORT_LIMITS[waypointLimit]);
     },
 
     async commit() {

@@ -5,7 +5,7 @@ import { createTextDecoder } from "@/domain/gpx/text-decoder";
 import { createTimeFilter } from "@/domain/gpx/time-filter";
 import { truncateName } from "@/domain/text/name";
 import { i18n } from "@/i18n";
-import type { ByteSink } from "./file-reader";
+import type { GpxDocument } from "./gpx-documents";
 import type { ImportBatch } from "./import-batch";
 import type { StagedTrace } from "./staged-trace";
 
@@ -13,17 +13,13 @@ function getDefaultTraceName(path: string): string {
   return truncateName(getBaseName(path).replace(/\.gpx$/i, "")) || i18n.t("gpx.unnamedTrace");
 }
 
-/** Adds the content of one GPX document to `batch`. `streamBytes` passes the document to its sink in short slices. */
-export async function importDocument(
-  batch: ImportBatch,
-  path: string,
-  streamBytes: (sink: ByteSink) => Promise<void>,
-): Promise<void> {
+/** Adds the content of one GPX document to `batch`. */
+export async function importDocument(batch: ImportBatch, { path, streamBytes }: GpxDocument): Promise<void> {
   const defaultName = getDefaultTraceName(path);
   const endedTracks: { stagedTrace: StagedTrace; track: ParsedTrack }[] = [];
   const waypoints: GpxWaypoint[] = [];
   let currentTrace = batch.startTrace();
-  let decodeText: ((bytes: Uint8Array) => string) | undefined;
+  const decodeText = createTextDecoder();
 
   const timeFilter = createTimeFilter((point: ParsedPoint) => currentTrace.addPoint(point));
   const reader = createGpxReader({
@@ -44,7 +40,6 @@ export async function importDocument(
   }
 
   await streamBytes(async (bytes) => {
-    decodeText ??= createTextDecoder(bytes);
     reader.write(decodeText(bytes));
     await storeParsedContent();
   });

@@ -2,7 +2,6 @@ import { formatterAtom } from "@/atoms/settings-atoms";
 import type { ImportFailure, ImportResult } from "@/atoms/transfer-atoms";
 import { getBaseName, getUrlFileName } from "@/domain/gpx/file-names";
 import { assertWithinLimit, BYTES_PER_GB, ImportError } from "@/domain/gpx/import-error";
-import { isZip } from "@/domain/gpx/zip-directory";
 import { i18n } from "@/i18n";
 import type { ImportFile, TraceFileStore } from "@/ports/trace-file-store";
 import type { ServiceContext } from "@/services/service-context";
@@ -11,14 +10,12 @@ import type { WaypointService } from "@/services/waypoints/waypoint-service";
 import { discardUncommittedImport, hasUncommittedImport } from "@/storage/import-repository";
 import { AbortError } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
-import { type ByteSink, createUnreadableError, forEachSlice, readRange, streamRange } from "./file-reader";
+import { assertCountsWithinLimits, mayExceedLimit } from "./count-content";
+import { type ByteSink, createUnreadableError } from "./file-reader";
+import { type GpxDocument, listDocuments } from "./gpx-documents";
 import { createImportBatch, type ImportBatch } from "./import-batch";
 import { importDocument } from "./import-document";
 import type { Transfer } from "./transfer";
-import { listGpxEntries, streamZipEntry } from "./zip-reader";
-
-/** Bytes that are parsed and measured between two yields. */
-const SLICE_SIZE = 8 * 1024;
 
 export interface GpxDependencies {
   traceFiles: TraceFileStore;
@@ -62,51 +59,55 @@ export async function importFiles(
     }
   }
 
-  /** Returns a function that makes a sink report progress and yield after each slice. */
-  function createProgressTracker(byteCount: number): (sink: ByteSink) => ByteSink {
-    let readByteCount = 0;
-    return (sink) => async (slice) => {
-      await sink(slice);
-      readByteCount += slice.length;
-      transfer.showProgress("importing", fileName, readByteCount / byteCount);
-      await transfer.yieldOrAbort();
+  /** Reading the result sets `fileName`, and calls `onSlice` and yields after each slice. */
+  function monitorDocument({ path, streamBytes }: GpxDocument, onSlice?: ByteSink): GpxDocument {
+    return {
+      path,
+      streamBytes(sink) {
+        fileName = getBaseName(path);
+        return streamBytes(async (slice) => {
+          await sink(slice);
+          await onSlice?.(slice);
+          await transfer.yieldOrAbort();
+        });
+      },
     };
   }
 
-  async function readGpxFile(file: ImportFile, batch: ImportBatch): Promise<void> {
-    const trackProgress = createProgressTracker(file.byteCount);
-    await importDocument(batch, file.name, (sink) =>
-      streamRange(file, 0, file.byteCount, (bytes) => forEachSlice(bytes, SLICE_SIZE, trackProgress(sink))),
-    );
-  }
-
-  async function readZipFile(file: ImportFile, batch: ImportBatch): Promise<void> {
-    const { entries, unzippedByteCount } = await listGpxEntries(file, transfer);
-    const trackProgress = createProgressTracker(unzippedByteCount);
-    for (const entry of entries) {
-      fileName = getBaseName(entry.path);
-      await importDocument(batch, entry.path, (sink) => streamZipEntry(file, entry, SLICE_SIZE, trackProgress(sink)));
-    }
+  async function stageFile(file: ImportFile): Promise<ImportBatch> {
     fileName = file.name;
-  }
+    const { documents, byteCount, waypointLimit } = await listDocuments(file, transfer);
+    const batch = createImportBatch(context, traces, transfer, waypointLimit);
+    let readByteCount = 0;
+    let isCounted = false;
 
-  async function stageFile(url: string): Promise<ImportBatch> {
-    const file = await openFile(url);
-    try {
-      fileName = file.name;
-      const isZipFile = isZip(await readRange(file, 0, 2));
-      const batch = createImportBatch(context, traces, transfer, isZipFile ? "zipWaypointCount" : "waypointCount");
-      const readFile = isZipFile ? readZipFile : readGpxFile;
-      await readFile(file, batch);
-      return batch;
-    } finally {
-      file.close();
+    async function countContent(): Promise<void> {
+      const currentFileName = fileName;
+      transfer.showProgress("importing", file.name, null);
+      await assertCountsWithinLimits(
+        documents.map((document) => monitorDocument(document)),
+        waypointLimit,
+      );
+      fileName = currentFileName;
+      isCounted = true;
     }
+
+    async function reportSlice(slice: Uint8Array): Promise<void> {
+      readByteCount += slice.length;
+      const readFraction = readByteCount / byteCount;
+      if (!isCounted && mayExceedLimit(batch.getLimitFraction(), readFraction)) await countContent();
+      transfer.showProgress("importing", fileName, readFraction);
+    }
+
+    for (const document of documents) await importDocument(batch, monitorDocument(document, reportSlice));
+    fileName = file.name;
+    return batch;
   }
 
   async function importFile(url: string): Promise<void> {
     await rollBackImport(context, traces);
-    const batch = await stageFile(url);
+    const file = await openFile(url);
+    const batch = await stageFile(file).finally(file.close);
     const content = await batch.commit();
     result.traces = result.traces.concat(content.traces);
     result.waypointCount += content.waypointCount;

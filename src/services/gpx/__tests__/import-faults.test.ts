@@ -146,6 +146,28 @@ describe("limits", () => {
     expect(openFile).not.toHaveBeenCalled();
   });
 
+  it.each([
+    ["traceCount", createTrackElement(2)],
+    ["waypointCount", createWaypointElement("Hut".repeat(100))],
+  ] as const)("refuses a file past %s before most of it is staged", async (limit, element) => {
+    jest.replaceProperty(IMPORT_LIMITS, limit, 300);
+    const countChanges = async () =>
+      (await app.runtime.database.query<{ count: number }>("SELECT total_changes() AS count"))[0]?.count;
+
+    const { failures } = await importFiles(app, { "a.gpx": createGpx(element.repeat(301)) });
+
+    expect(failures).toMatchObject([{ code: limit }]);
+    expect(await countChanges()).toBeLessThan(300);
+  });
+
+  it("does not count a track of one point as a trace", async () => {
+    jest.replaceProperty(IMPORT_LIMITS, "traceCount", 1);
+
+    const { traces } = await importFiles(app, { "a.gpx": createGpx(createTrackElement(2) + createTrackElement(1)) });
+
+    expect(traces).toHaveLength(1);
+  });
+
   describe.each([
     ["pointsPerTrace", (count: number) => createTrackElement(count)],
     ["traceCount", (count: number) => createTrackElement(2).repeat(count)],
