@@ -31,7 +31,10 @@ const OFFLINE_MAPS: Scenario = { screen: { name: "OfflineMaps" }, isClockStopped
 const OPEN_DOWNLOAD_DIALOG = ["map-layers", "download-area"];
 const DOWNLOAD_DIALOG: Scenario = { tab: "Map", prepare: acquireFix, interactions: OPEN_DOWNLOAD_DIALOG };
 
-async function selectWorldTileSource(app: SimulatedApp, behaviour: Partial<FakeTileSource> = {}): Promise<FakeTileSource> {
+async function selectWorldTileSource(
+  app: SimulatedApp,
+  behaviour: Partial<FakeTileSource> = {},
+): Promise<FakeTileSource> {
   const { body } = await serveHelsinkiTiles({ url: `${SAMPLE_TILE_ORIGIN}/12/2331/1185` });
   const source = createFakeTileSource(body);
   // The minimum zoom keeps a map behind the dialog from drawing this one tile everywhere.
@@ -54,12 +57,15 @@ async function installRasterRegion(app: SimulatedApp): Promise<void> {
 async function startStalledDownload(app: SimulatedApp): Promise<void> {
   await selectWorldTileSource(app, { remainingTileCount: 200 });
   await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio");
+  await app.adapters.clock.yieldToEventLoop();
 }
 
 const STALLED_DOWNLOAD: Scenario = { ...OFFLINE_MAPS, prepare: startStalledDownload };
 
 /** Starts a download from the map. The fault handler answers after 300 tiles. */
-function createAreaDownloadScenario(createFaultHandler: (source: FakeTileSource) => FakeTileSource["onFault"]): Scenario {
+function createAreaDownloadScenario(
+  createFaultHandler: (source: FakeTileSource) => FakeTileSource["onFault"],
+): Scenario {
   return {
     tab: "Map",
     interactions: [...OPEN_DOWNLOAD_DIALOG, { testId: "name-input", text: "Nuuksio" }, "start-download"],
@@ -118,7 +124,11 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
     async prepare(app) {
       await startStalledDownload(app);
       app.runtime.store.set(regionDownloadsAtom, (downloads) =>
-        downloads.map((download) => ({ ...download, status: "indexing", completedTileCount: countTiles(download.region) })),
+        downloads.map((download) => ({
+          ...download,
+          status: "indexing",
+          completedTileCount: countTiles(download.region),
+        })),
       );
     },
   },
