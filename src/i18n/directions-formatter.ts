@@ -2,11 +2,11 @@ import type { Fix } from "@/domain/location/fix";
 import type { Directions } from "@/domain/navigation/directions";
 import type { Guidance } from "@/domain/navigation/guidance";
 import { findTurn } from "@/domain/navigation/guidance-plan";
+import { getReliableCourseDeg } from "@/domain/navigation/motion";
 import {
   classifyCorrectiveTurn,
   getArrowDeg,
   getCardinalDirection,
-  getReliableCourseDeg,
   getTarget,
   type Target,
 } from "@/domain/navigation/target";

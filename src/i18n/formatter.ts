@@ -84,17 +84,16 @@ export function createFormatter({ speedUnit, courseUnit, altitudeUnit, locale, u
       formatLength(distanceM, distanceUnits.long, fractionDigits),
 
     /** The distance to a turn or a place, rounded as on a signpost: "80 m", "240 m", "1.2 km", "130 km". */
-    formatRoundedDistance: (distanceM: number | null): Measurement => {
-      if (distanceM === null) return formatLength(null, distanceUnits.short, 0);
-      const shortValue = distanceM / METRES_PER_UNIT[distanceUnits.short];
+    formatRoundedDistance: (distanceM: number | null): Measurement & { lengthUnit: LengthUnit } => {
+      const { short, long } = distanceUnits;
+      if (distanceM === null) return { ...formatLength(null, short, 0), lengthUnit: short };
+      const shortValue = distanceM / METRES_PER_UNIT[short];
       const step = shortValue < 100 ? 5 : 10;
       const roundedValue = Math.round(shortValue / step) * step;
-      if (roundedValue < 1000) return createMeasurement(formatNumber(roundedValue), unitLabels[distanceUnits.short]);
-      return formatLength(
-        distanceM,
-        distanceUnits.long,
-        distanceM < 99.95 * METRES_PER_UNIT[distanceUnits.long] ? 1 : 0,
-      );
+      if (roundedValue < 1000) {
+        return { ...createMeasurement(formatNumber(roundedValue), unitLabels[short]), lengthUnit: short };
+      }
+      return { ...formatLength(distanceM, long, distanceM < 99.95 * METRES_PER_UNIT[long] ? 1 : 0), lengthUnit: long };
     },
 
     /** Also for ascent, descent and the accuracy of a fix. */

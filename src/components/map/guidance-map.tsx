@@ -4,7 +4,7 @@ import { settingsAtom } from "@/atoms/settings-atoms";
 import { getLineBounds } from "@/domain/geo/bounds";
 import { NO_INSETS } from "@/domain/map/camera";
 import { getGuidanceTarget, getInitialCourseDeg } from "@/domain/map/guidance-camera";
-import { getReliableCourseDeg } from "@/domain/navigation/target";
+import { getReliableCourseDeg } from "@/domain/navigation/motion";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { FollowingMap } from "./following-map";
 import { MAP_CAPTIONS_INSET, MAP_CONTROLS_INSET, MAP_PIN_INSET } from "./map-layout";

@@ -1,7 +1,7 @@
 import { forward } from "mgrs";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { Settings } from "@/domain/settings/settings";
-import { getGridZone, isInsideTm35fin, isInsideUtm, projectToGrid, TM35FIN_ZONE } from "./projections";
+import { getGridZone, isInsideTm35fin, isInsideUtm, projectToUtm, TM35FIN_ZONE } from "./projections";
 
 type CoordinateFormat = Settings["coordinateFormat"];
 
@@ -45,7 +45,7 @@ function formatAngles({ lat, lon }: Coordinates, format: keyof typeof ANGLE_FORM
 
 function formatUtm(coordinates: Coordinates): [string, string] {
   const zone = getGridZone(coordinates);
-  const { eastingM, northingM } = projectToGrid(coordinates, zone);
+  const { eastingM, northingM } = projectToUtm(coordinates, zone);
   // Band S, at 32° to 40° N, is easily taken for the southern hemisphere.
   const hemisphereNote = zone.band === "S" ? " (north)" : "";
   return [
@@ -63,7 +63,7 @@ function formatMgrs({ lat, lon }: Coordinates): [string, string] {
 }
 
 function formatTm35fin(coordinates: Coordinates): [string, string] {
-  const { eastingM, northingM } = projectToGrid(coordinates, TM35FIN_ZONE);
+  const { eastingM, northingM } = projectToUtm(coordinates, TM35FIN_ZONE);
   return [`N ${Math.round(northingM)}`, `E ${Math.round(eastingM)}`];
 }
 

@@ -1,7 +1,7 @@
 import { toPoint } from "mgrs";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { ParsedCoordinates } from "./parsed-coordinates";
-import { type GridPoint, isInsideTm35fin, isInsideUtm, TM35FIN_ZONE, unprojectFromGrid } from "./projections";
+import { type UtmPoint, isInsideTm35fin, isInsideUtm, TM35FIN_ZONE, unprojectFromUtm } from "./projections";
 
 const BANDS = "CDEFGHJKLMNPQRSTUVWX";
 const BAND_HEIGHT_DEG = 8;
@@ -25,7 +25,7 @@ function parseMetres(wholePart = "", fraction = ""): number {
 }
 
 /** The easting comes first, unless a letter or the size of the first number shows that it is the northing. */
-function parseGridPoint(text: string): GridPoint | null {
+function parseUtmPoint(text: string): UtmPoint | null {
   const match = GRID_POINT_PATTERN.exec(text);
   if (!match) return null;
   const [, prefix, firstWholePart, firstFraction, suffix, secondWholePart, secondFraction] = match;
@@ -38,14 +38,14 @@ function parseGridPoint(text: string): GridPoint | null {
 /** "35V 385700 6672126". The letter is a latitude band, but people also write N or S for the hemisphere. */
 export function parseUtm(text: string): ParsedCoordinates | null {
   const [, zoneText, letter, gridText = ""] = /^(\d{1,2}) ?(NORTH|SOUTH|[C-HJ-NP-X])[ ,;]*(.+)$/.exec(text) ?? [];
-  const gridPoint = parseGridPoint(gridText.replace(/ NORTH$/, ""));
-  if (!letter || !gridPoint) return null;
+  const utmPoint = parseUtmPoint(gridText.replace(/ NORTH$/, ""));
+  if (!letter || !utmPoint) return null;
   const zoneNumber = Number(zoneText);
-  if (zoneNumber < 1 || zoneNumber > MAX_ZONE_NUMBER || gridPoint.eastingM >= MAX_EASTING_M)
+  if (zoneNumber < 1 || zoneNumber > MAX_ZONE_NUMBER || utmPoint.eastingM >= MAX_EASTING_M)
     return { error: "outOfRange" };
 
-  const northern = unprojectFromGrid(gridPoint, { zoneNumber, isSouthern: false });
-  const southern = unprojectFromGrid(gridPoint, { zoneNumber, isSouthern: true });
+  const northern = unprojectFromUtm(utmPoint, { zoneNumber, isSouthern: false });
+  const southern = unprojectFromUtm(utmPoint, { zoneNumber, isSouthern: true });
   if (letter === "S" && isInsideBand(northern, "S")) {
     return gridText.endsWith(" NORTH") ? { coordinates: northern } : { error: "ambiguousHemisphere" };
   }
@@ -84,8 +84,8 @@ function isInsideZone(lon: number, zoneNumber: number): boolean {
 
 /** "N 6672126 E 385700". It is the only supported grid without a zone, and the label says how the text was read. */
 export function parseTm35fin(text: string): ParsedCoordinates | null {
-  const gridPoint = parseGridPoint(text);
-  if (!gridPoint) return null;
-  const coordinates = unprojectFromGrid(gridPoint, TM35FIN_ZONE);
+  const utmPoint = parseUtmPoint(text);
+  if (!utmPoint) return null;
+  const coordinates = unprojectFromUtm(utmPoint, TM35FIN_ZONE);
   return isInsideTm35fin(coordinates) ? { coordinates, label: `ETRS-TM35FIN ${text}` } : { error: "missingZone" };
 }

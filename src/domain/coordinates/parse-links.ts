@@ -11,10 +11,15 @@ function parseUrlPair(text: string): ParsedCoordinates | null {
   return lat && lon ? parseAngles(`${lat}°; ${lon}°`) : null;
 }
 
-/** RFC 5870, and Android's `geo:0,0?q=lat,lon(label)`. Other text may precede the URL, as in a shared position. */
+/** The URL's path and `q` parameter. Other text may precede the URL, as in a shared position. */
+export function splitGeoUrl(text: string): { path: string; query: string } | null {
+  const [url, path = "", queryString] = /\bgeo:([^;?]*)[^?]*\??(.*)$/i.exec(text) ?? [];
+  return url ? { path, query: new URLSearchParams(queryString).get("q") ?? "" } : null;
+}
+
+/** RFC 5870, and Android's `geo:0,0?q=lat,lon(label)`. */
 export function parseGeoUrl(text: string): ParsedCoordinates | null {
-  const [, path = "", queryString] = /geo:([^;?]*)[^?]*\??(.*)$/i.exec(text) ?? [];
-  const query = new URLSearchParams(queryString).get("q") ?? "";
+  const { path = "", query = "" } = splitGeoUrl(text) ?? {};
   const [, queryPair = "", queryLabel] = /^(.*?)\s*(?:\((.*)\))?$/.exec(query) ?? [];
 
   const queryResult = parseUrlPair(queryPair);

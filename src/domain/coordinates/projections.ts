@@ -2,7 +2,7 @@ import { forward } from "mgrs";
 import proj4 from "proj4";
 import type { Coordinates } from "@/domain/geo/coordinates";
 
-export interface GridPoint {
+export interface UtmPoint {
   eastingM: number;
   northingM: number;
 }
@@ -35,12 +35,12 @@ function createConverter({ zoneNumber, isSouthern }: UtmZone) {
   return proj4(`+proj=utm +zone=${zoneNumber} +datum=WGS84${isSouthern ? " +south" : ""}`);
 }
 
-export function projectToGrid({ lat, lon }: Coordinates, zone: UtmZone): GridPoint {
+export function projectToUtm({ lat, lon }: Coordinates, zone: UtmZone): UtmPoint {
   const { x, y } = createConverter(zone).forward({ x: lon, y: lat });
   return { eastingM: x, northingM: y };
 }
 
-export function unprojectFromGrid({ eastingM, northingM }: GridPoint, zone: UtmZone): Coordinates {
+export function unprojectFromUtm({ eastingM, northingM }: UtmPoint, zone: UtmZone): Coordinates {
   const { x, y } = createConverter(zone).inverse({ x: eastingM, y: northingM });
   return { lat: y, lon: x };
 }

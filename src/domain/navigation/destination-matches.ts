@@ -1,10 +1,10 @@
+import { splitGeoUrl } from "@/domain/coordinates/parse-links";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import type { Place } from "@/domain/places/place";
+import { MAX_RESULT_COUNT } from "@/domain/places/place-ranking";
 import { normalizeSearchText } from "@/domain/text/search-text";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { Destination } from "./destination";
-
-export const MAX_MATCH_COUNT = 10;
 
 /** Two sources can put one address at opposite ends of a building. */
 const DUPLICATE_DISTANCE_M = 100;
@@ -33,12 +33,11 @@ export function mergeMatches(
   secondMatches: readonly Destination[],
 ): Destination[] {
   const newMatches = secondMatches.filter((match) => !firstMatches.some((other) => isSameMatch(match, other)));
-  const firstCount = Math.max(MAX_MATCH_COUNT / 2, MAX_MATCH_COUNT - newMatches.length);
-  return [...firstMatches.slice(0, firstCount), ...newMatches].slice(0, MAX_MATCH_COUNT);
+  const firstCount = Math.max(MAX_RESULT_COUNT / 2, MAX_RESULT_COUNT - newMatches.length);
+  return [...firstMatches.slice(0, firstCount), ...newMatches].slice(0, MAX_RESULT_COUNT);
 }
 
 /** What to search for when `text` holds no coordinates: a `geo:` URL's `q` parameter, or else `text` itself. */
 export function getSearchQuery(text: string): string {
-  const [, queryString] = /^\s*geo:[^?]*\??(.*)$/i.exec(text) ?? [];
-  return (queryString === undefined ? text : (new URLSearchParams(queryString).get("q") ?? "")).trim();
+  return (splitGeoUrl(text)?.query ?? text).trim();
 }

@@ -37,6 +37,11 @@ export function getMovingSpeedMps({ speedMps }: Fix): number {
   return speedMps !== null && speedMps >= MIN_COURSE_SPEED_MPS ? speedMps : 0;
 }
 
+/** Null while standing still. */
+export function getReliableCourseDeg(fix: Fix | null): number | null {
+  return fix && getMovingSpeedMps(fix) > 0 ? fix.courseDeg : null;
+}
+
 function predictPosition(origin: Coordinates, courseDeg: number | null, travelM: number): Coordinates {
   if (courseDeg === null) return origin;
   const courseRad = courseDeg * RADIANS_PER_DEGREE;
@@ -62,7 +67,7 @@ export function measureMotion(lastFix: Fix | null, fix: Fix): Motion {
   const lastSpeedMps = getMovingSpeedMps(lastFix);
   const speedMps = getMovingSpeedMps(fix);
   const reportedTravelM = ((lastSpeedMps + speedMps) / 2) * Math.min(intervalSec, MAX_EXPECTED_TRAVEL_SEC);
-  const courseDeg = speedMps > 0 ? fix.courseDeg : null;
+  const courseDeg = getReliableCourseDeg(fix);
   const smoothedFix = smoothFix(predictPosition(lastFix, courseDeg, reportedTravelM), fix, reportedTravelM);
   const expectedTravelM = Math.max(reportedTravelM, getSegmentLengthM(lastFix, smoothedFix));
   const maxTravelM = Math.max(expectedTravelM, Math.max(lastSpeedMps, speedMps) * intervalSec);

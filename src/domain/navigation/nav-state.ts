@@ -60,8 +60,8 @@ function findStepIndex(plan: GuidancePlan, previousIndex: number, progressM: num
     const isNear =
       alongLineM <= MAX_STEP_ADVANCE_ALONG_LINE_M && getSegmentLengthM(position, stepEnd) <= STEP_ADVANCE_DISTANCE_M;
     // Seen from the far pavement, two close turns can be passed by one fix. The second is still shown.
-    const isUnseen = stepIndex === previousIndex + 1 && alongLineM > -MAX_STEP_ADVANCE_ALONG_LINE_M;
-    if (isUnseen || (alongLineM > 0 && !isNear)) break;
+    const isStepNotYetShown = stepIndex === previousIndex + 1 && alongLineM > -MAX_STEP_ADVANCE_ALONG_LINE_M;
+    if (isStepNotYetShown || (alongLineM > 0 && !isNear)) break;
   }
   return stepIndex;
 }

@@ -4,10 +4,10 @@ import { findTurn, getStepStart, type GuidancePlan } from "./guidance-plan";
 import type { NavState } from "./nav-state";
 import { getTarget, type Target } from "./target";
 
-/** A turn is announced as it becomes the next one, again at `NEAR` on a long leg, and finally at `NOW`. */
+/** A turn is announced as it becomes the next one, again at `ADVANCE_PROMPT_LEAD` on a long leg, and finally at `FINAL_PROMPT_LEAD`. */
 const URGENCY = { far: 0, near: 1, now: 2 };
-const NEAR = { minDistanceM: 120, leadTimeSec: 30 };
-const NOW = { minDistanceM: 30, leadTimeSec: 7 };
+const ADVANCE_PROMPT_LEAD = { minDistanceM: 120, leadTimeSec: 30 };
+const FINAL_PROMPT_LEAD = { minDistanceM: 30, leadTimeSec: 7 };
 
 /** Off route, the alert repeats at twice this distance and at every doubling after that. */
 const OFF_ROUTE_REPEAT_BASE_M = 50;
@@ -20,7 +20,7 @@ export type Prompt = { subject: string; urgency: number } & (
   | { kind: "arrived" }
 );
 
-function getLeadDistanceM({ minDistanceM, leadTimeSec }: typeof NOW, fix: Fix): number {
+function getLeadDistanceM({ minDistanceM, leadTimeSec }: typeof FINAL_PROMPT_LEAD, fix: Fix): number {
   return Math.max(minDistanceM, leadTimeSec * (fix.speedMps ?? 0));
 }
 
@@ -31,7 +31,7 @@ function findTurnPrompt(plan: GuidancePlan, navState: NavState, fix: Fix, turn: 
   if (distToStepM === 0) return null;
 
   const subject = `turn-${stepIndex}`;
-  const nowDistanceM = getLeadDistanceM(NOW, fix);
+  const nowDistanceM = getLeadDistanceM(FINAL_PROMPT_LEAD, fix);
   const isShortLeg = (step: Step) => step.distanceM <= 2 * nowDistanceM;
   if (distToStepM <= nowDistanceM && turn.maneuver !== "arrive") {
     const nextTurn = findTurn(plan, stepIndex + 1);
@@ -41,7 +41,7 @@ function findTurnPrompt(plan: GuidancePlan, navState: NavState, fix: Fix, turn: 
   // It was announced with the previous turn, and its final prompt would interrupt another announcement.
   if (stepIndex > 0 && isShortLeg(turn)) return null;
 
-  const nearDistanceM = getLeadDistanceM(NEAR, fix);
+  const nearDistanceM = getLeadDistanceM(ADVANCE_PROMPT_LEAD, fix);
   const isNear = distToStepM <= nearDistanceM && turn.distanceM > 2 * nearDistanceM;
   return { kind: "turnAhead", subject, urgency: isNear ? URGENCY.near : URGENCY.far, turn, distanceM: distToStepM };
 }

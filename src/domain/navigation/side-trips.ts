@@ -31,7 +31,7 @@ const TURN_BACK = { minLengthM: 20, maxSpread: 1 / 12 };
 const MAX_DRIFT_M = 2 * OFF_ROUTE_DISTANCE_M;
 
 /** Tortuosity is length ÷ greatest distance from the first point. It is about 2 for a switchback. */
-const WANDERING = { minTortuosity: 3, maxRadiusM: 50 };
+const DWELL_LIMITS = { minTortuosity: 3, maxRadiusM: 50 };
 
 const VERTICES_PER_SLICE = 200;
 
@@ -53,9 +53,9 @@ function isTurnBack({ progressM, offsetM }: Projection): boolean {
 }
 
 /** True when the line stays in one spot up to `pass`, as it does when the user walks about during a rest. */
-function isWandering(vertices: readonly LineVertex[], pass: Projection): boolean {
+function isDwell(vertices: readonly LineVertex[], pass: Projection): boolean {
   const start = getVertex(vertices, 0);
-  const radiusM = Math.min(pass.progressM / WANDERING.minTortuosity, WANDERING.maxRadiusM);
+  const radiusM = Math.min(pass.progressM / DWELL_LIMITS.minTortuosity, DWELL_LIMITS.maxRadiusM);
   const firstOutside = vertices.find((vertex) => getSegmentLengthM(start, vertex) > radiusM);
   return pass.offsetM <= radiusM && (!firstOutside || firstOutside.progressM > pass.progressM);
 }
@@ -86,7 +86,7 @@ async function findStartM(line: RecordedLine, yieldToEventLoop: () => Promise<vo
   const retracedPass =
     retracedPasses.findLast(({ offsetM }) => offsetM <= SAME_PATH_DISTANCE_M) ??
     least(retracedPasses, ({ offsetM }) => offsetM);
-  const restPass = passes.findLast((pass) => isWandering(line.vertices, pass));
+  const restPass = passes.findLast((pass) => isDwell(line.vertices, pass));
   return Math.max(retracedPass?.progressM ?? 0, restPass?.progressM ?? 0);
 }
 

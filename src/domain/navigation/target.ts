@@ -1,9 +1,7 @@
 import { normalizeBearingDeg, normalizeSignedAngleDeg } from "@/domain/geo/angles";
 import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
 import { getLineLengthM, interpolateVertex } from "@/domain/geo/line";
-import type { Fix } from "@/domain/location/fix";
 import { getStepEnd, type GuidancePlan, isOffPathStep } from "./guidance-plan";
-import { getMovingSpeedMps } from "./motion";
 import type { NavState } from "./nav-state";
 
 /** Far enough that a few metres of position error do not swing the arrow. */
@@ -36,11 +34,6 @@ export function getTarget(plan: GuidancePlan, navState: NavState, position: Coor
   // From beside the line, a nearer point would show the way to the line more than the way along it.
   const pointAhead = interpolateVertex(plan.vertices, progressM + LOOK_AHEAD_M + getDistanceM(position, pointOnLine));
   return { ...createTarget(direction.isWrongWay ? "wrongWay" : "followLine", pointAhead), distanceM: distToStepM };
-}
-
-/** Null while standing still. */
-export function getReliableCourseDeg(fix: Fix | null): number | null {
-  return fix && getMovingSpeedMps(fix) > 0 ? fix.courseDeg : null;
 }
 
 /** `bearingDeg` relative to `headingDeg`; right is positive. */

@@ -3,7 +3,7 @@ import type { Language } from "@/domain/settings/language";
 import { type IndexedPlace, listPlaceNames, type Place, type PlaceKind } from "./place";
 import { matchesTerms } from "./search-terms";
 
-const MAX_RESULT_COUNT = 10;
+export const MAX_RESULT_COUNT = 10;
 
 /** Results are ordered by distance, multiplied by the factors of the match and of the place. */
 export const MATCH_FACTORS = { wholeName: 1, namePrefix: 20, wordPrefixes: 50 };

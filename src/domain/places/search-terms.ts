@@ -1,5 +1,8 @@
 import { normalizeSearchText } from "@/domain/text/search-text";
 
+/** A single letter matches too much of a country to be worth ranking. */
+export const MIN_QUERY_LENGTH = 2;
+
 const ASCII_WORDS_PATTERN = /^[a-z\d]+(?: [a-z\d]+)*$/;
 
 /** The words of `text`, in lower case and without diacritics or punctuation. A possessive "s" stays in its word. */

@@ -8,12 +8,13 @@ import type { ParsedCoordinates } from "@/domain/coordinates/parsed-coordinates"
 import type { Destination } from "@/domain/navigation/destination";
 import {
   getSearchQuery,
-  MAX_MATCH_COUNT,
   mergeMatches,
   toAddressDestination,
   toPlaceDestination,
   toWaypointDestination,
 } from "@/domain/navigation/destination-matches";
+import { MAX_RESULT_COUNT } from "@/domain/places/place-ranking";
+import { MIN_QUERY_LENGTH } from "@/domain/places/search-terms";
 import { type Geocoder, GeocodingError, type GeocodingFailure } from "@/ports/geocoder";
 import type { PlaceService } from "@/services/places/place-service";
 import type { ServiceContext } from "@/services/service-context";
@@ -21,7 +22,6 @@ import type { WaypointService } from "@/services/waypoints/waypoint-service";
 import { logError } from "@/utils/log-error";
 
 const GEOCODING_TIMEOUT_MS = 10_000;
-const MIN_LOCAL_QUERY_LENGTH = 2;
 
 export interface SearchDependencies {
   geocoder: Geocoder;
@@ -48,10 +48,10 @@ export function createDestinationSearcher(
   }
 
   async function findLocalMatches(query: string): Promise<Destination[]> {
-    if (query.length < MIN_LOCAL_QUERY_LENGTH) return [];
+    if (query.length < MIN_QUERY_LENGTH) return [];
     const origin = store.get(lastKnownFixAtom);
     const [foundWaypoints, foundPlaces] = await Promise.all([
-      waypoints.searchWaypoints({ searchText: query, origin, limit: MAX_MATCH_COUNT }).catch(logError),
+      waypoints.searchWaypoints({ searchText: query, origin, limit: MAX_RESULT_COUNT }).catch(logError),
       places.searchPlaces(query, origin).catch(logError),
     ]);
     return mergeMatches((foundWaypoints ?? []).map(toWaypointDestination), (foundPlaces ?? []).map(toPlaceDestination));

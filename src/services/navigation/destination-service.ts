@@ -9,6 +9,7 @@ import {
   selectedDestinationAtom,
 } from "@/atoms/destination-atoms";
 import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
+import { splitGeoUrl } from "@/domain/coordinates/parse-links";
 import { addRecentDestination, type Destination } from "@/domain/navigation/destination";
 import type { Contact, ContactPicker, PostalAddress } from "@/ports/contact-picker";
 import { reportSaveFailure } from "@/services/report-save-failure";
@@ -84,7 +85,7 @@ export async function createDestinationService(
 
   store.set(recentDestinationsAtom, (await loadRecentDestinations(keyValueStore).catch(logError)) ?? []);
   device.subscribeToOpenedUrls((url) => {
-    if (!/^geo:/i.test(url)) return;
+    if (!splitGeoUrl(url)) return;
     selectDestination(null);
     store.set(hasOpenedGeoUrlAtom, true);
     if (store.get(isNavigationSupportedAtom)) submitSearch(url).catch(logError);

@@ -2,9 +2,9 @@ import { languageAtom } from "@/atoms/device-atoms";
 import { formatterAtom, settingsAtom } from "@/atoms/settings-atoms";
 import type { Fix } from "@/domain/location/fix";
 import type { Guidance } from "@/domain/navigation/guidance";
+import { getReliableCourseDeg } from "@/domain/navigation/motion";
 import { findPrompt, isNewPrompt, type Prompt } from "@/domain/navigation/prompt";
-import { getArrowDeg, getCardinalDirection, getReliableCourseDeg, type Target } from "@/domain/navigation/target";
-import { DISTANCE_UNITS } from "@/domain/units/units";
+import { getArrowDeg, getCardinalDirection, type Target } from "@/domain/navigation/target";
 import { i18n } from "@/i18n";
 import { formatCorrectiveTurn } from "@/i18n/directions-formatter";
 import type { Announcer, VibrationSignal } from "@/ports/announcer";
@@ -33,9 +33,8 @@ export function createPrompter({ store, clock }: ServiceContext, announcer: Anno
 
   /** Units are written out, because speech engines misread abbreviations and do not inflect them in Finnish. */
   function formatSpokenDistance(distanceM: number): string {
-    const { value, unit } = store.get(formatterAtom).formatRoundedDistance(distanceM);
-    const { short, long } = DISTANCE_UNITS[store.get(settingsAtom).speedUnit];
-    return i18n.t(`navigation.speech.units.${unit === i18n.t(`common.units.${short}`) ? short : long}`, { value });
+    const { value, lengthUnit } = store.get(formatterAtom).formatRoundedDistance(distanceM);
+    return i18n.t(`navigation.speech.units.${lengthUnit}`, { value });
   }
 
   function formatTarget({ reason, bearingDeg, distanceM }: Target, { navState }: Guidance, fix: Fix): string {

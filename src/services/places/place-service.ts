@@ -3,14 +3,12 @@ import { installedRegionsAtom } from "@/atoms/region-atoms";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import type { Place } from "@/domain/places/place";
 import { type PlaceMatch, selectBestPlaces } from "@/domain/places/place-ranking";
-import { splitSearchTerms } from "@/domain/places/search-terms";
+import { MIN_QUERY_LENGTH, splitSearchTerms } from "@/domain/places/search-terms";
 import type { RegionService } from "@/services/regions/region-service";
 import type { ServiceContext } from "@/services/service-context";
 import { findPlaceMatches } from "@/storage/place-index-repository";
 import { logError } from "@/utils/log-error";
 
-/** A single letter matches too much of a country to be worth ranking. */
-const MIN_QUERY_LENGTH = 2;
 const MAX_TERM_COUNT = 10;
 const SETTLEMENT_RADIUS_M = 20_000;
 

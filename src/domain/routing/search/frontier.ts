@@ -21,7 +21,7 @@ interface FrontierOptions {
   onMeeting: (forwardLabel: Label, backwardLabel: Label) => void;
 }
 
-export function isWrongWay({ way }: Edge, direction: number): boolean {
+export function isAgainstOneway({ way }: Edge, direction: number): boolean {
   return way.onewayDirection === -direction;
 }
 
@@ -63,7 +63,7 @@ export function createFrontier({ origin, goal, travelDirection, maxGrade, labelS
 
   function labelOrigin(): void {
     for (const direction of [1, -1]) {
-      if (isWrongWay(origin.edge, direction * travelDirection)) continue;
+      if (isAgainstOneway(origin.edge, direction * travelDirection)) continue;
       const traversal = traverseFromPosition(origin, direction);
       updateLabelIfCheaper(
         getNodeAhead(traversal),
@@ -91,7 +91,7 @@ export function createFrontier({ origin, goal, travelDirection, maxGrade, labelS
       if (edge === incomingEdge) continue;
       const { way } = edge;
       const direction = edge.start === node ? 1 : -1;
-      if (way.grade > maxGrade || isWrongWay(edge, direction * travelDirection)) continue;
+      if (way.grade > maxGrade || isAgainstOneway(edge, direction * travelDirection)) continue;
 
       // Most edges continue the same way, which has no transition cost.
       const entryCost = node.barrierCost + (way === incomingEdge.way ? 0 : getTransitionCost(incomingEdge.way, way));

@@ -1,7 +1,7 @@
 import type { EdgePosition } from "../graph/edge-index";
 import type { GraphNode, GraphSource } from "../graph/graph";
 import { findContinuation, getNeighbourAddress } from "../graph/join-tiles";
-import { createFrontier, isWrongWay } from "./frontier";
+import { createFrontier, isAgainstOneway } from "./frontier";
 import { createLabelStore, type Label } from "./label-store";
 import { reverseTraversal, type Traversal, traverseBetweenPositions } from "./path";
 
@@ -15,7 +15,7 @@ type SearchResult =
 function findDirectTraversal(start: EdgePosition, end: EdgePosition): Traversal | null {
   if (start.edge !== end.edge) return null;
   const traversal = traverseBetweenPositions(start, end);
-  return isWrongWay(start.edge, traversal.direction) ? null : traversal;
+  return isAgainstOneway(start.edge, traversal.direction) ? null : traversal;
 }
 
 /**

@@ -1,10 +1,10 @@
-import type { Motion } from "./motion-detector";
+import type { MotionState } from "./motion-detector";
 
 /** Shorter steps are jitter. */
 export const MIN_STEP_M = 3;
 
 /** The less evidence of motion there is, the farther a position must move before drift is ruled out. */
-const STEP_LIMITS: Record<Motion, { minimumM: number; accuracyFactor: number }> = {
+const STEP_LIMITS: Record<MotionState, { minimumM: number; accuracyFactor: number }> = {
   moving: { minimumM: MIN_STEP_M, accuracyFactor: 0.5 },
   slow: { minimumM: MIN_STEP_M, accuracyFactor: 1 },
   unknown: { minimumM: 10, accuracyFactor: 2 },
@@ -12,7 +12,7 @@ const STEP_LIMITS: Record<Motion, { minimumM: number; accuracyFactor: number }> 
   stationary: { minimumM: 15, accuracyFactor: 4 },
 };
 
-export function getMinimumStepM(motion: Motion, hAccM: number | null): number {
+export function getMinimumStepM(motion: MotionState, hAccM: number | null): number {
   const { minimumM, accuracyFactor } = STEP_LIMITS[motion];
   return Math.max(minimumM, accuracyFactor * (hAccM ?? 0));
 }

@@ -10,16 +10,16 @@ const TIME_CONSTANT_SEC = 10;
 const ZERO_VELOCITY: Velocity = { eastMps: 0, northMps: 0 };
 
 /** `unknown`: there is no speed to judge by. */
-export type Motion = "moving" | "slow" | "stationary" | "unknown";
+export type MotionState = "moving" | "slow" | "stationary" | "unknown";
 
 export interface MotionDetector {
-  motion: Motion;
+  motion: MotionState;
   meanVelocity: Velocity;
 }
 
 export const INITIAL_MOTION_DETECTOR: MotionDetector = { motion: "unknown", meanVelocity: ZERO_VELOCITY };
 
-export function isInMotion(motion: Motion): boolean {
+export function isInMotion(motion: MotionState): boolean {
   return motion === "moving" || motion === "slow";
 }
 
@@ -37,7 +37,7 @@ function hasMovingSpeed({ speedMps }: Sample): boolean {
   return speedMps !== null && speedMps > MOVING_SPEED_MPS;
 }
 
-function classifyMotion(wasInMotion: boolean, meanVelocity: Velocity, previous: Sample, sample: Sample): Motion {
+function classifyMotion(wasInMotion: boolean, meanVelocity: Velocity, previous: Sample, sample: Sample): MotionState {
   // One fast sample during a rest is a spike.
   if (hasMovingSpeed(sample) && (wasInMotion || hasMovingSpeed(previous))) return "moving";
   const thresholdMps = wasInMotion ? SLOW_MEAN_SPEED_MPS.inMotion : SLOW_MEAN_SPEED_MPS.fromRest;
