@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { measurementAtoms } from "@/atoms/measurement-atoms";
 import { hasWriteFailedAtom, tripStatusAtom } from "@/atoms/trip-atoms";
@@ -24,13 +24,7 @@ function TripTotals() {
   const distance = useLiveValue(measurementAtoms.distance);
   const duration = useLiveValue(measurementAtoms.duration);
   return (
-    <Text
-      color="onPrimary"
-      isTabular
-      numberOfLines={2}
-      maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}
-      style={styles.totals}
-    >
+    <Text color="onPrimary" isTabular maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}>
       {distance.text} · {duration.text}
     </Text>
   );
@@ -61,10 +55,12 @@ export function TripStatusBar() {
       ]}
     >
       <Icon name={ICONS[status]} size={18} color="onPrimary" />
-      <Text variant="control" color="onPrimary" maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}>
-        {t(`dashboard.status.${status}`)}
-      </Text>
-      <TripTotals />
+      <View style={styles.text}>
+        <Text variant="control" color="onPrimary" maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}>
+          {t(`dashboard.status.${status}`)}
+        </Text>
+        <TripTotals />
+      </View>
       <Icon name="chevron-right" color="onPrimary" />
     </Touchable>
   );
@@ -72,5 +68,12 @@ export function TripStatusBar() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
-  totals: { flex: 1 },
+  text: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.gap,
+    paddingVertical: SPACING.tight,
+  },
 });
