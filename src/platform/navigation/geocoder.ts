@@ -1,5 +1,5 @@
 import { geocodeAsync, type LocationGeocodedLocation, reverseGeocodeAsync } from "expo-location";
-import { MAX_MATCH_COUNT } from "@/domain/navigation/destination-matches";
+import { MAX_RESULT_COUNT } from "@/domain/places/place-ranking";
 import { type AddressMatch, type Geocoder, GeocodingError, type GeocodingFailure } from "@/ports/geocoder";
 
 /** Android's codes. Any other error on either platform means that the lookup service was not reached. */
@@ -29,7 +29,7 @@ export function createGeocoder(): Geocoder {
         throw toGeocodingError(error);
       });
       // iOS reports a placemark that has no location with null coordinates.
-      const validLocations = locations.filter(({ latitude }) => Number.isFinite(latitude)).slice(0, MAX_MATCH_COUNT);
+      const validLocations = locations.filter(({ latitude }) => Number.isFinite(latitude)).slice(0, MAX_RESULT_COUNT);
       return Promise.all(validLocations.map((location) => labelLocation(location, text)));
     },
   };

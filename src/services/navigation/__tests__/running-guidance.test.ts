@@ -54,11 +54,14 @@ describe("running guidance", () => {
     expect(app.runtime.store.get(travelledDistanceAtom)).toBeCloseTo(100, -1);
   });
 
-  it.each([3, 40])("adds no distance for a position that jumps 300 m for %d s", async (durationSec) => {
+  it.each([
+    [300, 3],
+    [3000, 40],
+  ])("adds no distance for a position that jumps %d m for %d s", async (driftM, durationSec) => {
     app.adapters.network.setOnline(false);
     await app.advanceTime(WALK_100_M_MS);
 
-    app.walker.driftM = 300;
+    app.walker.driftM = driftM;
     await app.advanceTime(durationSec * 1000);
     app.walker.driftM = 0;
     await app.advanceTime(WALK_100_M_MS - durationSec * 1000);

@@ -3,6 +3,7 @@ import type { Destination } from "@/domain/navigation/destination";
 import { createNearbyDestination } from "@dev/navigation/start-guidance";
 import { FAKE_ROUTER_URL, type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { createFix } from "@dev/trip/synthetic-fixes";
 
 let app: SimulatedApp;
 let server: FakeValhallaServer;
@@ -46,6 +47,30 @@ describe("without a fix", () => {
     await app.advanceTime(durationMs);
 
     expect(getRequest()).toMatchObject(expectedRequest);
+  });
+
+  it("does not route from a fix that was delivered 20 minutes late", async () => {
+    app.runtime.location.requestUpdates("foreground");
+    await app.advanceTime(1000);
+    const delayedFix = createFix({ ...app.walker.position, ts: app.adapters.clock.getTimeMs() + 1000 });
+    app.walker.hasSignal = false;
+    await app.advanceTime(20 * 60_000);
+    await requestRoute();
+
+    await app.adapters.locationProvider.emitFix(delayedFix);
+    await app.advanceTime(1000);
+
+    expect(server.routeRequests).toEqual([]);
+  });
+
+  it("stops location updates when it is cancelled", async () => {
+    app.walker.hasSignal = false;
+    await requestRoute();
+
+    app.runtime.navigation.cancelStart();
+    await app.advanceTime(1000);
+
+    expect(app.adapters.locationProvider.isWatching).toBe(false);
   });
 
   it("sends no request when it was cancelled before the fix", async () => {
