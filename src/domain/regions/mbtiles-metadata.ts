@@ -20,7 +20,10 @@ export interface TilesetSummary extends TilePyramid {
 /** Other schemas share names such as `water` and `landcover`, but none of these. */
 const OPENMAPTILES_LAYER_NAMES = ["transportation", "place", "poi", "water_name", "mountain_peak"];
 
-const layerListSchema = z.object({ vector_layers: z.array(z.object({ id: z.string() })) });
+/** Reads the names from `vector_layers`, which MBTiles and TileJSON have in common. */
+export const layerNamesSchema = z.array(z.object({ id: z.string() }).transform((layer) => layer.id));
+
+const jsonRowSchema = z.object({ vector_layers: layerNamesSchema });
 
 export function assertSupportedLayers(layerNames: string[]): void {
   if (!layerNames.some((layerName) => OPENMAPTILES_LAYER_NAMES.includes(layerName))) {
@@ -30,8 +33,7 @@ export function assertSupportedLayers(layerNames: string[]): void {
 
 /** Empty when the optional `json` row is missing or invalid. */
 export function listDeclaredLayerNames(metadata: MbtilesMetadata): string[] {
-  const layers = layerListSchema.safeParse(parseJson(metadata.json ?? "")).data?.vector_layers ?? [];
-  return layers.map((layer) => layer.id);
+  return jsonRowSchema.safeParse(parseJson(metadata.json ?? "")).data?.vector_layers ?? [];
 }
 
 /** Declared bounds are more exact than whole tiles, but many tools omit them or declare the whole world. */

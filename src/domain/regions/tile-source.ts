@@ -2,7 +2,7 @@ import { z } from "zod";
 import { WORLD_BOUNDS } from "@/domain/geo/bounds";
 import { parseAttribution } from "./attribution";
 import { declaredBoundsSchema } from "./declared-bounds";
-import { assertSupportedLayers } from "./mbtiles-metadata";
+import { assertSupportedLayers, layerNamesSchema } from "./mbtiles-metadata";
 import type { Region, TileAddress } from "./region";
 import { MAX_TILE_ZOOM } from "./region-limits";
 import { isRoutableTileset, ROUTING_PROFILE } from "./routing-profile";
@@ -17,9 +17,6 @@ export interface TileSource extends Pick<
   scheme: "xyz" | "tms";
 }
 
-/** Servers use either status for a tile that has no content. */
-export const EMPTY_TILE_STATUSES = [204, 404];
-
 const zoomSchema = z
   .int()
   .min(0)
@@ -30,7 +27,7 @@ const tileJsonSchema = z.object({
   tiles: z.tuple([z.string().includes("{z}").includes("{x}").includes("{y}")], z.string()),
   scheme: z.enum(["xyz", "tms"]).catch("xyz"),
   format: z.string().catch(""),
-  vector_layers: z.array(z.object({ id: z.string() })).catch([]),
+  vector_layers: layerNamesSchema.catch([]),
   minzoom: zoomSchema.catch(0),
   maxzoom: zoomSchema.catch(MAX_TILE_ZOOM),
   bounds: declaredBoundsSchema.catch(WORLD_BOUNDS),
@@ -50,7 +47,7 @@ export function parseTileJson(text: string, tileSourceUrl: string): TileSource {
   const { tiles, scheme, bounds, minzoom: minZoom, maxzoom: maxZoom } = tileJson;
   if (minZoom > maxZoom) throw new RangeError(`minzoom must be at most maxzoom ${maxZoom}, received ${minZoom}`);
 
-  const layerNames = tileJson.vector_layers.map((layer) => layer.id);
+  const layerNames = tileJson.vector_layers;
   if (layerNames.length > 0) assertSupportedLayers(layerNames);
 
   const isVector = layerNames.length > 0 || /^(pbf|mvt)$/.test(tileJson.format) || /\.(pbf|mvt)(\?|$)/.test(tiles[0]);

@@ -4,12 +4,11 @@ import { tileSourceCheckAtom } from "@/atoms/map-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { containsPoint } from "@/domain/geo/bounds";
 import { createOnlineSource, type MapFocus } from "@/domain/map/detail-sources";
-import { EMPTY_TILE_STATUSES, getTileUrl, type TileSource } from "@/domain/regions/tile-source";
+import { getTileUrl, type TileSource } from "@/domain/regions/tile-source";
 import type { Unsubscribe } from "@/ports/subscription";
 import type { RegionService } from "@/services/regions/region-service";
 import type { ServiceContext } from "@/services/service-context";
 
-const TILE_TIMEOUT_MS = 10_000;
 const MIN_CHECK_INTERVAL_MS = 30_000;
 
 const tileSourceUrlAtom = atom((get) => get(settingsAtom).tileSourceUrl);
@@ -33,21 +32,12 @@ function getCenterTileUrl(source: TileSource, { center, zoom }: MapFocus): strin
 }
 
 /** MapLibre React Native has no event for a failed tile, so the app requests the tile in the middle of the map too. */
-export function createTileSourceMonitor({ store, network, scheduler, clock }: ServiceContext, regions: RegionService) {
+export function createTileSourceMonitor({ store, clock }: ServiceContext, regions: RegionService) {
   let state = createInitialState();
   store.sub(tileSourceUrlAtom, () => {
     state = createInitialState();
     store.set(tileSourceCheckAtom, null);
   });
-
-  function isTileServed(url: string): Promise<boolean> {
-    return scheduler
-      .runWithTimeout(TILE_TIMEOUT_MS, (signal) => network.sendRequest({ url, signal }))
-      .then(
-        ({ status }) => status === 200 || EMPTY_TILE_STATUSES.includes(status),
-        () => false,
-      );
-  }
 
   function isCheckDue(focus: MapFocus): boolean {
     if (clock.getMonotonicMs() < state.nextCheckMs) return false;
@@ -61,7 +51,7 @@ export function createTileSourceMonitor({ store, network, scheduler, clock }: Se
 
     const source = state.source ?? (await regions.loadTileSource(store.get(tileSourceUrlAtom)).catch(() => null));
     const checkedTileUrl = source && getCenterTileUrl(source, focus);
-    const isAvailable = checkedTileUrl ? await isTileServed(checkedTileUrl) : source !== null;
+    const isAvailable = checkedTileUrl ? await regions.isTileServed(checkedTileUrl) : source !== null;
     const hasUrlChanged = state !== pendingState;
     if (hasUrlChanged) return;
 

@@ -40,6 +40,8 @@ export interface RegionService {
 
   /** Rejects when `tileSourceUrl` does not answer with usable TileJSON. */
   loadTileSource: (tileSourceUrl: string) => Promise<TileSource>;
+  /** True also for an empty tile. */
+  isTileServed: (tileUrl: string) => Promise<boolean>;
   testTileSource: (tileSourceUrl: string) => Promise<ServerTestResult>;
   estimateDownload: (visibleBounds: Bounds, signal: AbortSignal) => Promise<DownloadEstimate>;
   /** Resolves to the region's id once the download has begun. `regionDownloadsAtom` has its progress or failure. */
@@ -81,6 +83,12 @@ export async function createRegionService(
     getPlaceIndex: directory.getPlaceIndex,
     measureStorage: catalog.measureStorage,
     getFilePath: (region) => regionFiles.getPath(region.fileName),
+
+    isTileServed: (tileUrl) =>
+      tileClient.fetchBody(tileUrl, INTERACTIVE_POLICY, new AbortController().signal).then(
+        () => true,
+        () => false,
+      ),
 
     async getThumbnail(region) {
       const thumbnail = thumbnails.get(region.id) ?? (await createThumbnail(region, directory, clock));

@@ -2,7 +2,7 @@ import { strFromU8 } from "fflate";
 import pLimit from "p-limit";
 import type { TileAddress } from "@/domain/regions/region";
 import { getRegionFailure, RegionError, type RegionFailure } from "@/domain/regions/region-error";
-import { EMPTY_TILE_STATUSES, getTileUrl, parseTileJson, type TileSource } from "@/domain/regions/tile-source";
+import { getTileUrl, parseTileJson, type TileSource } from "@/domain/regions/tile-source";
 import { verifyTile } from "@/domain/regions/verify-tile";
 import type { HttpResponse } from "@/ports/network";
 import { createYielder } from "@/services/scheduler/yielder";
@@ -21,6 +21,8 @@ export const INTERACTIVE_POLICY: RequestPolicy = { timeoutMs: 10_000, retryDelay
 export const DOWNLOAD_POLICY: RequestPolicy = { timeoutMs: 30_000, retryDelaysMs: [2000, 8000] };
 
 const MAX_CONCURRENT_REQUESTS = 4;
+/** Servers use either status for a tile that has no content. */
+const EMPTY_TILE_STATUSES = [204, 404];
 const TRANSIENT_FAILURES: RegionFailure[] = ["unreachable", "serverError"];
 
 function getStatusFailure(status: number): RegionFailure {
@@ -107,5 +109,5 @@ export function createTileClient({ network, scheduler, clock }: ServiceContext) 
     }
   }
 
-  return { fetchTileSource, fetchTiles };
+  return { fetchBody, fetchTileSource, fetchTiles };
 }
