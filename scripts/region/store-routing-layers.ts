@@ -3,11 +3,13 @@ import { constants, deflateRawSync, gunzipSync, gzipSync } from "node:zlib";
 import { PbfReader } from "pbf";
 import { ROUTING_PROFILE } from "@/domain/regions/routing-profile";
 import { findRoutingLayer } from "@/domain/routing/graph/read-routing-layer";
-import { GZIP_HEADER_BYTES, GZIP_TRAILER_BYTES } from "@/utils/gzip";
+import { GZIP_HEADER_BYTES } from "@/utils/gzip";
 import { openSqlJsDatabase } from "@dev/simulation/sql-js-database";
 
 /** sql.js holds the whole file in memory. A larger region keeps its compression, and routes somewhat slower. */
 const MAX_FILE_BYTES = 500_000_000;
+/** The CRC-32 and the length of the uncompressed data. */
+const GZIP_TRAILER_BYTES = 8;
 
 /** An ordinary gzip stream of the same tile, whose first layer is in stored (uncompressed) deflate blocks. */
 export function storeFirstLayer(tileBytes: Uint8Array): Uint8Array {

@@ -1,5 +1,6 @@
 import { atom } from "jotai";
 import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
+import { roundNumber } from "@/utils/round";
 import { lastKnownFixAtom, liveFixAtom } from "./location-atoms";
 import { settingsAtom } from "./settings-atoms";
 
@@ -12,7 +13,7 @@ export const livePositionTextAtom = atom((get) => {
 function createCoarseAtom(axis: "lat" | "lon") {
   return atom((get) => {
     const fix = get(lastKnownFixAtom);
-    return fix && Math.round(fix[axis] * 100) / 100;
+    return fix && roundNumber(fix[axis], 2);
   });
 }
 

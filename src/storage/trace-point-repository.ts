@@ -1,7 +1,7 @@
-import type { TracePoint } from "@/domain/traces/trace";
+import type { Endpoints, TracePoint } from "@/domain/traces/trace";
 import type { SqlReader, SqlValue, SqlWriter } from "@/ports/sql-database";
 import { PAGE_SIZE } from "./row-pages";
-import { findKeptSeqRange } from "./trace-trim-repository";
+import { findKeptSeqRange, UNBOUNDED_RANGE } from "./trace-trim-repository";
 
 const POINT_COLUMNS = [
   "seq",
@@ -71,4 +71,22 @@ export async function readTracePoints(
 ): Promise<void> {
   const readPage = await openPointCursor(reader, traceId, afterSeq, untilSeq);
   for (let page = await readPage(); page.length > 0; page = await readPage()) await handlePage(page);
+}
+
+/** The first and last points within `range`, from two index lookups. Null when it has no points. */
+export async function findEndpoints(
+  reader: SqlReader,
+  traceId: string,
+  range = UNBOUNDED_RANGE,
+): Promise<Endpoints | null> {
+  const keptRange = await findKeptSeqRange(reader, traceId);
+  const sql = `SELECT ${POINT_COLUMNS.join()} FROM tracePoints WHERE traceId = ? AND seq BETWEEN ? AND ? ORDER BY seq`;
+  const parameters = [
+    traceId,
+    Math.max(range.firstSeq, keptRange.firstSeq),
+    Math.min(range.lastSeq, keptRange.lastSeq),
+  ];
+  const [firstPoint] = await reader.query<TracePoint>(`${sql} ASC LIMIT 1`, parameters);
+  const [lastPoint] = await reader.query<TracePoint>(`${sql} DESC LIMIT 1`, parameters);
+  return firstPoint && lastPoint ? { firstPoint, lastPoint } : null;
 }

@@ -41,7 +41,7 @@ export async function saveTrace(transaction: SqlWriter, trace: Trace): Promise<v
   ]);
 }
 
-/** For a row that exists. Unlike `saveTrace`, it does not rewrite the index or normalise the name. */
+/** For a row that exists. Unlike `saveTrace`, it does not normalise the name. */
 export async function updateTraceTotals(transaction: SqlWriter, trace: Trace): Promise<void> {
   await transaction.run(UPDATE_TRACE_TOTALS, [...TRACE_TOTAL_COLUMNS.map((column) => trace[column]), trace.id]);
 }

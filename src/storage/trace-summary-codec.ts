@@ -5,14 +5,12 @@ import type { ProfileSample } from "@/domain/traces/profile";
 import type { Split } from "@/domain/traces/splits";
 import type { TraceSummary } from "@/domain/traces/summary";
 import { createThumbnailPath } from "@/domain/traces/thumbnail";
+import { roundNumber } from "@/utils/round";
 import { parseStoredJson } from "./stored-json";
 
 /** About 0.1 m. */
 const COORDINATE_DIGITS = 6;
-
-function roundNumber(value: number, fractionDigits = 2): number {
-  return Math.round(value * 10 ** fractionDigits) / 10 ** fractionDigits;
-}
+const MEASUREMENT_DIGITS = 2;
 
 // Rows are stored as rounded tuples and lines as encoded polylines, which are smaller and quicker to parse.
 
@@ -50,9 +48,9 @@ const sampleCodec = z.codec(sampleRowSchema, z.custom<ProfileSample>(), {
     seq,
     roundNumber(lat, COORDINATE_DIGITS),
     roundNumber(lon, COORDINATE_DIGITS),
-    roundNumber(distanceM),
-    altM === null ? null : roundNumber(altM),
-    speedMps === null ? null : roundNumber(speedMps),
+    roundNumber(distanceM, MEASUREMENT_DIGITS),
+    altM === null ? null : roundNumber(altM, MEASUREMENT_DIGITS),
+    speedMps === null ? null : roundNumber(speedMps, MEASUREMENT_DIGITS),
   ],
 });
 
@@ -61,10 +59,10 @@ const splitRowSchema = z.tuple([z.number(), z.number(), z.number(), z.number()])
 const splitCodec = z.codec(splitRowSchema, z.custom<Split>(), {
   decode: ([distanceM, movingMs, ascentM, descentM]) => ({ distanceM, movingMs, ascentM, descentM }),
   encode: ({ distanceM, movingMs, ascentM, descentM }): z.infer<typeof splitRowSchema> => [
-    roundNumber(distanceM),
+    roundNumber(distanceM, MEASUREMENT_DIGITS),
     movingMs,
-    roundNumber(ascentM),
-    roundNumber(descentM),
+    roundNumber(ascentM, MEASUREMENT_DIGITS),
+    roundNumber(descentM, MEASUREMENT_DIGITS),
   ],
 });
 

@@ -3,8 +3,6 @@ import { hasBytesAt } from "./bytes";
 export const GZIP_SIGNATURE = [0x1f, 0x8b];
 /** Without the optional fields. */
 export const GZIP_HEADER_BYTES = 10;
-/** The CRC-32 and the length of the uncompressed data. */
-export const GZIP_TRAILER_BYTES = 8;
 
 export function isGzip(bytes: Uint8Array): boolean {
   return hasBytesAt(bytes, 0, GZIP_SIGNATURE);

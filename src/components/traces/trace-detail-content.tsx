@@ -11,8 +11,8 @@ import { TraceMap } from "@/components/map/trace-map";
 import { TraceDirectionSheet } from "@/components/navigate/trace-direction-sheet";
 import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
 import { listProfileQuantities, type ProfileSample } from "@/domain/traces/profile";
-import { SPLIT_UNITS } from "@/domain/traces/splits";
 import type { TraceDetail } from "@/domain/traces/summary";
+import { DISTANCE_UNITS } from "@/domain/units/units";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useShowTraceOnMap } from "@/hooks/use-show-trace-on-map";
@@ -103,7 +103,7 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
         {!areStatisticsBeside && <TraceStatisticsPanel trace={trace} columnCount={isNarrow ? 2 : 3} />}
         {!isSecondaryPinned && <SecondaryButtons traceId={trace.id} />}
         {!isPrimaryPinned && followButton}
-        <SplitsPanel key={trace.id} trace={trace} splits={splits[SPLIT_UNITS[speedUnit]]} />
+        <SplitsPanel key={trace.id} trace={trace} splits={splits[DISTANCE_UNITS[speedUnit].long]} />
       </ScrollView>
       {hasFooter && (
         <View style={[styles.footer, isWide && styles.wideFooter]}>

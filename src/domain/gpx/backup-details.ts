@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { Trace } from "@/domain/traces/trace";
 import { parseJson } from "@/utils/parse-json";
+import { roundNumber } from "@/utils/round";
 import type { PointDetails, TraceDetails } from "./gpx-content";
 
 // A recorded trace's totals come from every fix, not only from the logged points, so a backup has to carry them.
@@ -50,7 +51,7 @@ function isPointValues(values: unknown): values is PointValues {
 }
 
 function roundToThousandths(value: number | null): number | null {
-  return value === null ? null : Math.round(value * 1000) / 1000;
+  return value === null ? null : roundNumber(value, 3);
 }
 
 export function formatTraceDetails({ id, name, status, ...totals }: Trace): string {

@@ -1,15 +1,16 @@
 import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
+import { roundNumber } from "@/utils/round";
 import { formatPointDetails, formatTraceDetails } from "./backup-details";
 import { type GpxWaypoint, isPlausibleAltitude, isPlausibleTime } from "./gpx-content";
 
 /** A backup adds the extensions that restore a trace's dates and totals. */
 export type GpxFormat = "standard" | "backup";
 
-/** Steps per degree and per metre: 0.1 mm and 1 mm, as GPSBabel writes. */
-const COORDINATE_SCALE = 1e9;
-const ALTITUDE_SCALE = 1e3;
+/** 0.1 mm and 1 mm, as GPSBabel writes. */
+const COORDINATE_DIGITS = 9;
+const ALTITUDE_DIGITS = 3;
 
 const XML_ESCAPES: Record<string, string> = { "&": "&amp;", "<": "&lt;", ">": "&gt;", "\r": "&#13;" };
 /** XML 1.0 cannot represent these, not even as character references. */
@@ -32,9 +33,9 @@ function formatTextElement(name: string, text: string): string {
 }
 
 function formatDegrees(valueDeg: number): string {
-  const roundedDeg = Math.round(valueDeg * COORDINATE_SCALE) / COORDINATE_SCALE;
+  const roundedDeg = roundNumber(valueDeg, COORDINATE_DIGITS);
   // Below 1e-6, `String` writes an exponent, which xsd:decimal forbids.
-  return Math.abs(roundedDeg) < 1e-6 ? roundedDeg.toFixed(9).replace(/\.?0+$/, "") : String(roundedDeg);
+  return Math.abs(roundedDeg) < 1e-6 ? roundedDeg.toFixed(COORDINATE_DIGITS).replace(/\.?0+$/, "") : String(roundedDeg);
 }
 
 function formatPosition({ lat, lon }: Coordinates): string {
@@ -44,7 +45,7 @@ function formatPosition({ lat, lon }: Coordinates): string {
 }
 
 function formatAltitudeAndTime(altM: number | null, timeMs: number | null): string {
-  const altitude = isPlausibleAltitude(altM) ? `<ele>${Math.round(altM * ALTITUDE_SCALE) / ALTITUDE_SCALE}</ele>` : "";
+  const altitude = isPlausibleAltitude(altM) ? `<ele>${roundNumber(altM, ALTITUDE_DIGITS)}</ele>` : "";
   return isPlausibleTime(timeMs) ? `${altitude}<time>${new Date(timeMs).toISOString()}</time>` : altitude;
 }
 

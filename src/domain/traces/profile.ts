@@ -5,7 +5,6 @@ import { clampAltitudeM, type Endpoints, type Trace, type TracePoint } from "./t
 
 /** Applies to distance and to `seq` separately, so that neither a bus ride nor a night in camp takes all the samples. */
 const INTERVAL_COUNT = 200;
-export const MAX_PROFILE_SAMPLE_COUNT = 2 * INTERVAL_COUNT + 2;
 
 /** Distance is counted in steps of several metres, which makes a speed over a few seconds jagged. */
 const SPEED_WINDOW_RADIUS_MS = 20_000;

@@ -1,15 +1,10 @@
 import { pairs } from "d3-array";
-import type { Settings } from "@/domain/settings/settings";
 import { type RunningTotals, subtractTotals } from "./trace";
 
 const MAX_SPLIT_COUNT = 100;
 
 /** A shorter remainder joins the split before it, because its pace would be noise. */
 const MIN_LAST_SPLIT_M = 10;
-
-export const SPLIT_UNITS = { kmh: "km", mps: "km", mph: "mi", knots: "nmi" } as const;
-
-export type SplitUnit = (typeof SPLIT_UNITS)[Settings["speedUnit"]];
 
 /** The totals of one stretch of a trace. */
 export type Split = RunningTotals;

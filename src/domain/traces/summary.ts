@@ -1,14 +1,14 @@
-import { METRES_PER_UNIT } from "@/domain/units/units";
+import { type LongDistanceUnit, METRES_PER_UNIT } from "@/domain/units/units";
 import { createOverviewBuilder, type OverviewVertex } from "./overview";
 import { createProfileBuilder, type ProfileSample } from "./profile";
-import { createSplitBuilder, type Split, type SplitUnit } from "./splits";
+import { createSplitBuilder, type Split } from "./splits";
 import type { Endpoints, RunningTotals, Trace, TracePoint } from "./trace";
 
 /** All that the screens draw of a trace. Its size is bounded however many points the trace has. */
 export interface TraceSummary {
   segments: OverviewVertex[][];
   profile: ProfileSample[];
-  splits: Record<SplitUnit, Split[]>;
+  splits: Record<LongDistanceUnit, Split[]>;
 }
 
 export interface TraceDetail extends TraceSummary {

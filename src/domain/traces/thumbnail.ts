@@ -1,4 +1,4 @@
-import { getLineBounds } from "@/domain/geo/bounds";
+import { getBoundsCenter, getLineBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { type PlanePoint, projectToPlane } from "@/domain/geo/local-plane";
 import { simplifySegments } from "@/domain/geo/simplify-segments";
@@ -14,8 +14,8 @@ export function createThumbnailPath(segments: Coordinates[][]): string {
   const bounds = getLineBounds(segments.flat());
   if (!bounds) return "";
 
-  const [west, south, east, north] = bounds;
-  const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  const [, , east, north] = bounds;
+  const center = getBoundsCenter(bounds);
   const corner = projectToPlane(center, { lat: north, lon: east });
   const metresPerUnit = Math.max(2 * Math.abs(corner.x), 2 * corner.y, MIN_EXTENT_M) / THUMBNAIL_SIZE;
 

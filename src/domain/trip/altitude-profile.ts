@@ -1,3 +1,4 @@
+import { roundNumber } from "@/utils/round";
 import type { Trip } from "./trip";
 
 const MAX_SAMPLE_COUNT = 120;
@@ -12,5 +13,5 @@ export function extendAltitudeProfile(profile: AltitudeProfile, distanceM: numbe
 
   const samples = profile.length < MAX_SAMPLE_COUNT ? profile : profile.filter((_, index) => index % 2 === 0);
   // Rounding keeps the stored trip within one database page.
-  return [...samples, [Math.round(distanceM), Math.round(altM * 10) / 10]];
+  return [...samples, [Math.round(distanceM), roundNumber(altM, 1)]];
 }

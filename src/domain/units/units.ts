@@ -14,8 +14,10 @@ export const MPS_PER_UNIT: Record<Settings["speedUnit"], number> = {
   mps: 1,
 };
 
+export type LongDistanceUnit = "km" | "mi" | "nmi";
+
 /** Distance follows the speed unit. `short` is for distances such as that to the next turn. */
-export const DISTANCE_UNITS: Record<Settings["speedUnit"], { long: LengthUnit; short: LengthUnit }> = {
+export const DISTANCE_UNITS: Record<Settings["speedUnit"], { long: LongDistanceUnit; short: LengthUnit }> = {
   kmh: { long: "km", short: "m" },
   mph: { long: "mi", short: "ft" },
   knots: { long: "nmi", short: "m" },

@@ -3,8 +3,7 @@ import { createPointFormatter } from "@/domain/gpx/gpx-writer";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
 import type { SqlReader } from "@/ports/sql-database";
 import { readTraceStarts, type TraceStart } from "@/storage/import-repository";
-import { openPointCursor, readTracePoints } from "@/storage/trace-point-repository";
-import { findEndpoints } from "@/storage/trace-trim-repository";
+import { findEndpoints, openPointCursor, readTracePoints } from "@/storage/trace-point-repository";
 import type { Transfer } from "./transfer";
 
 /** When more traces share a first point, as routes from one trailhead do, their checksums narrow the candidates. */

@@ -1,6 +1,7 @@
 import { transferAtom, type TransferProgress } from "@/atoms/transfer-atoms";
 import type { ServiceContext } from "@/services/service-context";
 import { assertNotAborted } from "@/utils/abort";
+import { getWholePercent } from "@/utils/round";
 
 /** One running import or export. */
 export interface Transfer {
@@ -14,8 +15,7 @@ export function createTransfer({ store, clock }: ServiceContext, signal: AbortSi
 
   return {
     showProgress(phase, fileName, exactFraction) {
-      // Whole percentages bound the number of renders.
-      const fraction = exactFraction === null ? null : Math.min(Math.floor(exactFraction * 100) / 100, 1);
+      const fraction = exactFraction === null ? null : getWholePercent(exactFraction) / 100;
       const isShown =
         shownProgress?.phase === phase && shownProgress.fileName === fileName && shownProgress.fraction === fraction;
       if (isShown) return;

@@ -16,7 +16,7 @@ import { type ByteSink, forEachSlice, readRange, streamRange } from "./file-read
 import type { Transfer } from "./transfer";
 
 /** Deflate expands at most 1,032-fold, so this also bounds the time and memory that one slice can take. */
-const INFLATE_SLICE_SIZE = 1024;
+const INFLATE_SLICE_BYTES = 1024;
 const ENTRIES_PER_SLICE = 200;
 
 /** Reads only the zip's directory, so a zip that exceeds a limit is refused before anything is decompressed. */
@@ -58,14 +58,14 @@ function createInflatingSink(sink: ByteSink): ByteSink {
     for (const bytes of inflatedChunks.splice(0)) await sink(bytes);
   }
 
-  return (bytes) => forEachSlice(bytes, INFLATE_SLICE_SIZE, inflateSlice);
+  return (bytes) => forEachSlice(bytes, INFLATE_SLICE_BYTES, inflateSlice);
 }
 
 /** Passes the entry's content to `sink` in slices, and rejects if its size or checksum is not the declared one. */
 export async function streamZipEntry(
   file: ImportFile,
   entry: ZipEntry,
-  sliceSize: number,
+  sliceByteCount: number,
   sink: ByteSink,
 ): Promise<void> {
   let crc = 0;
@@ -79,7 +79,7 @@ export async function streamZipEntry(
   }
 
   const dataOffset = getDataOffset(entry, await readRange(file, entry.headerOffset, LOCAL_HEADER_SIZE));
-  const contentSink: ByteSink = (bytes) => forEachSlice(bytes, sliceSize, handleSlice);
+  const contentSink: ByteSink = (bytes) => forEachSlice(bytes, sliceByteCount, handleSlice);
   const dataSink = entry.isDeflated ? createInflatingSink(contentSink) : contentSink;
   await streamRange(file, dataOffset, entry.compressedByteCount, dataSink);
 

@@ -13,7 +13,7 @@ import {
 import { type ByteSink, forEachSlice } from "./file-reader";
 import type { Transfer } from "./transfer";
 
-const DEFLATE_SLICE_SIZE = 8 * 1024;
+const DEFLATE_SLICE_BYTES = 8 * 1024;
 /**
  * The fastest level, with a 128 KB hash table in place of the default 2 MB for each entry. Without a dictionary, even an
  * empty one, fflate buffers an entry's first 96 KB and compresses them in one call.
@@ -59,7 +59,7 @@ export function createZipWriter(sink: ByteSink, transfer: Transfer, timeMs: numb
       }
 
       await writeBytes(encodeLocalHeader(entry, dosTime));
-      await writeContent((bytes) => forEachSlice(bytes, DEFLATE_SLICE_SIZE, deflateSlice));
+      await writeContent((bytes) => forEachSlice(bytes, DEFLATE_SLICE_BYTES, deflateSlice));
       await deflateSlice(new Uint8Array(), true);
       await writeBytes(encodeDataDescriptor(entry));
       entries.push(entry);

@@ -18,6 +18,7 @@ import type { ServiceContext } from "@/services/service-context";
 import { prepareImportedSchema, readMetadata, replaceMetadata } from "@/storage/mbtiles-repository";
 import { assertNotAborted } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
+import { getWholePercent } from "@/utils/round";
 import type { RegionCatalog } from "./region-catalog";
 import type { RegionDirectory } from "./region-directory";
 import { scanTiles } from "./scan-tiles";
@@ -36,9 +37,8 @@ export function createRegionImporter(
 ) {
   let job: Job | null = null;
 
-  /** Whole percentages only, so that a large file does not cause thousands of renders. */
   function reportProgress(status: "copying" | "checking", fileName: string, exactFraction: number): void {
-    const fraction = Math.floor(exactFraction * 100) / 100;
+    const fraction = getWholePercent(exactFraction) / 100;
     store.set(regionImportAtom, (previous) =>
       previous?.status === status && previous.fraction === fraction ? previous : { status, fileName, fraction },
     );

@@ -4,7 +4,7 @@ import { readTracePoints } from "@/storage/trace-point-repository";
 import { assertNotAborted } from "@/utils/abort";
 
 /** Points handled between two yields, so that touches and fixes are served while a long trace is read. */
-export const SLICE_SIZE = 250;
+export const POINTS_PER_SLICE = 250;
 
 export function scanPoints(
   { database, clock }: ServiceContext,
@@ -14,8 +14,8 @@ export function scanPoints(
   signal?: AbortSignal,
 ): Promise<void> {
   async function handlePage(points: TracePoint[]): Promise<void> {
-    for (let offset = 0; offset < points.length; offset += SLICE_SIZE) {
-      handleSlice(points.slice(offset, offset + SLICE_SIZE));
+    for (let offset = 0; offset < points.length; offset += POINTS_PER_SLICE) {
+      handleSlice(points.slice(offset, offset + POINTS_PER_SLICE));
       await clock.yieldToEventLoop();
       assertNotAborted(signal);
     }

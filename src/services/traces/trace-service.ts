@@ -5,10 +5,10 @@ import type { Endpoints, SeqRange, Trace, TraceListItem, TraceListTotals } from 
 import type { Unsubscribe } from "@/ports/subscription";
 import type { ServiceContext } from "@/services/service-context";
 import type { TripService } from "@/services/trip/trip-service";
+import { findEndpoints } from "@/storage/trace-point-repository";
 import { purgeNextBatch } from "@/storage/trace-purge";
 import { findCompleteTrace, readTraceTotals, searchTraces, updateCompleteTrace } from "@/storage/trace-repository";
 import { findTraceSummary, listTraceIdsWithoutSummary } from "@/storage/trace-summary-repository";
-import { findEndpoints } from "@/storage/trace-trim-repository";
 import { createEventEmitter } from "@/utils/event-emitter";
 import { logError } from "@/utils/log-error";
 import { ensureSummary } from "./trace-summaries";

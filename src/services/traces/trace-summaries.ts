@@ -1,9 +1,9 @@
 import { createSummaryBuilder, type TraceSummary } from "@/domain/traces/summary";
 import { getSeqRange } from "@/domain/traces/trace";
 import type { ServiceContext } from "@/services/service-context";
+import { findEndpoints } from "@/storage/trace-point-repository";
 import { findCompleteTrace } from "@/storage/trace-repository";
 import { findTraceSummary, saveTraceSummary } from "@/storage/trace-summary-repository";
-import { findEndpoints } from "@/storage/trace-trim-repository";
 import { logError } from "@/utils/log-error";
 import { scanPoints } from "./scan-points";
 

@@ -2,9 +2,11 @@ import { createSummaryBuilder } from "@/domain/traces/summary";
 import { getSeqRange, type SeqRange, type TracePoint } from "@/domain/traces/trace";
 import { createTrimStatisticsBuilder, getTrimmedTotals } from "@/domain/traces/trim";
 import type { ServiceContext } from "@/services/service-context";
+import { findEndpoints } from "@/storage/trace-point-repository";
 import { findCompleteTrace, updateCompleteTrace } from "@/storage/trace-repository";
 import { saveTraceSummary } from "@/storage/trace-summary-repository";
-import { findEndpoints, savePendingTrim } from "@/storage/trace-trim-repository";
+import { savePendingTrim } from "@/storage/trace-trim-repository";
+import { getWholePercent } from "@/utils/round";
 import { scanPoints } from "./scan-points";
 
 export interface TrimOptions {
@@ -41,7 +43,7 @@ export async function commitTrim(
     summary.addPoints(points);
     points.forEach(statistics.addPoint);
     readPointCount += points.length;
-    onProgress?.(Math.floor((100 * readPointCount) / (lastSeq - firstSeq + 1)));
+    onProgress?.(getWholePercent(readPointCount / (lastSeq - firstSeq + 1)));
   }
 
   await scanPoints(context, traceId, keptRange, handleSlice, signal);

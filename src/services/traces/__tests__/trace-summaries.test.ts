@@ -3,7 +3,7 @@ import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { generateWalk, insertTrace, measureWalk, storeGeneratedTrace } from "@dev/traces/generate-trace";
 import { HELSINKI_LOOP } from "@dev/traces/helsinki-paths";
 import { recordQueries } from "@test/record-queries";
-import { SLICE_SIZE } from "../scan-points";
+import { POINTS_PER_SLICE } from "../scan-points";
 import { RECOVERY_DELAY_MS } from "../trace-service";
 
 let app: SimulatedApp;
@@ -74,7 +74,7 @@ it("yields to the event loop after each slice of points", async () => {
 
   const { pointCount } = await storeGeneratedTrace(app, { id: "walk", intervalSec: 1 });
 
-  expect(yieldToEventLoop.mock.calls.length).toBeGreaterThanOrEqual(pointCount / SLICE_SIZE);
+  expect(yieldToEventLoop.mock.calls.length).toBeGreaterThanOrEqual(pointCount / POINTS_PER_SLICE);
 });
 
 it("stores each vertex of the overview with the position of the point that has its seq", async () => {
