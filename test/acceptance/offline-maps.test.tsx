@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
+import { launchWithTileSource } from "@test/region-fixtures";
 import { act, screen } from "@testing-library/react-native";
 import { type Bounds, getBoundsCenter } from "@/domain/geo/bounds";
 import { createMbtiles } from "@dev/regions/create-mbtiles";
 import {
   createFakeTileSource,
-  FAKE_TILE_SOURCE_URL,
   type FakeTileSource,
   replyAsChangedSource,
   replyWithStatus,
@@ -13,7 +13,7 @@ import { installRegion } from "@dev/regions/install-region";
 import { HELSINKI_REGION_PATH } from "@dev/regions/install-region-file";
 import { createPickedFile } from "@dev/regions/picked-file";
 import { PNG_TILE_DATA, VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
-import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { openTab, pressButton, pressTestId, renderApp, user } from "@test/render-app";
 
 const NUUKSIO_BOUNDS: Bounds = [24.45, 60.26, 24.65, 60.34];
@@ -23,7 +23,7 @@ let source: FakeTileSource;
 
 beforeEach(async () => {
   source = createFakeTileSource(VECTOR_TILE_DATA);
-  app = await launchApp({ settings: { tileSourceUrl: FAKE_TILE_SOURCE_URL }, configure: source.connect });
+  app = await launchWithTileSource(source);
 });
 
 async function openOfflineMaps(): Promise<void> {
@@ -190,7 +190,7 @@ describe("Download this area", () => {
     });
 
     it("cannot be resumed from Offline maps", async () => {
-      await pressButton("Close");
+      await pressTestId("hide-download");
       await openOfflineMaps();
 
       expect(screen.getByTestId("download-card")).not.toHaveTextContent(/Resume/);

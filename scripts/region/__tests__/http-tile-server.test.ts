@@ -1,12 +1,13 @@
 import { readFileSync } from "node:fs";
 import type { RequestListener, Server } from "node:http";
-import { installedRegionsAtom } from "@/atoms/region-atoms";
 import type { Bounds } from "@/domain/geo/bounds";
 import { sendHttpRequest } from "@/platform/system/http-request";
+import type { HttpRequest, HttpResponse } from "@/ports/network";
 import { startAreaDownload } from "@dev/regions/fake-tile-source";
 import { HELSINKI_REGION_PATH } from "@dev/regions/install-region-file";
 import { createTileServer } from "@dev/regions/tile-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { getRegions } from "@test/region-fixtures";
 import { createRequestListener, startHttpServer } from "../http-tile-server";
 
 const VISIBLE_BOUNDS: Bounds = [24.9, 60.15, 25, 60.2];
@@ -15,27 +16,36 @@ let app: SimulatedApp;
 let server: Server;
 /** Answers the next request for a zoom 14 tile. */
 let nextFault: RequestListener | null;
+/** The paths of the unanswered requests, except the one that gets the fault. */
+const pendingPaths = new Set<string>();
+
+function sendTrackedRequest(request: HttpRequest): Promise<HttpResponse> {
+  const { pathname } = new URL(request.url);
+  pendingPaths.add(pathname);
+  return sendHttpRequest(request).finally(() => pendingPaths.delete(pathname));
+}
 
 beforeEach(async () => {
   const serveRequest = createRequestListener(await createTileServer(readFileSync(HELSINKI_REGION_PATH)));
   nextFault = null;
   const httpServer = await startHttpServer((request, response) => {
     const fault = request.url?.startsWith("/14/") ? nextFault : null;
-    if (fault) nextFault = null;
+    if (fault) {
+      nextFault = null;
+      pendingPaths.delete(request.url ?? "");
+    }
     (fault ?? serveRequest)(request, response);
   });
   server = httpServer.server;
   app = await launchApp({
     settings: { tileSourceUrl: httpServer.tileSourceUrl },
-    configure: ({ adapters }) => void (adapters.network.fallbackHandler = sendHttpRequest),
+    configure: ({ adapters }) => void (adapters.network.fallbackHandler = sendTrackedRequest),
   });
 });
 
 afterEach(() => {
   server.close().closeAllConnections();
 });
-
-const getRegions = () => app.runtime.store.get(installedRegionsAtom);
 
 it("listens on loopback by default", () => {
   expect(server.address()).toMatchObject({ address: "127.0.0.1" });
@@ -50,7 +60,7 @@ it("lets the app suggest the area's most prominent place as its name", async () 
 it("passes the routing profile and the credit on to a downloaded region", async () => {
   await app.runtime.regions.resumeDownload(await startAreaDownload(app, VISIBLE_BOUNDS, "Centre"));
 
-  expect(getRegions()).toMatchObject([{ isRoutable: true, attribution: expect.stringContaining("OpenStreetMap") }]);
+  expect(getRegions(app)).toMatchObject([{ isRoutable: true, attribution: expect.stringContaining("OpenStreetMap") }]);
 });
 
 it.each<[string, RequestListener]>([
@@ -62,8 +72,10 @@ it.each<[string, RequestListener]>([
   const regionId = await startAreaDownload(app, VISIBLE_BOUNDS, "Centre");
   await new Promise((resolve) => (nextFault = (request, response) => resolve(answerWithFault(request, response))));
 
-  // Simulated time runs at 200 times real time, so that the timeout passes while sockets still get to answer.
-  const playback = setInterval(() => void app.advanceTime(1000), 5);
+  // Simulated time stands still during a healthy request, which therefore cannot time out on a slow machine.
+  const playback = setInterval(() => {
+    if (pendingPaths.size === 0) void app.advanceTime(1000);
+  }, 5);
   await app.runtime.regions.resumeDownload(regionId).finally(() => clearInterval(playback));
 
   expect(await app.runtime.places.searchPlaces("Ateneum", null)).toContainEqual(

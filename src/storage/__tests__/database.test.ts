@@ -33,6 +33,7 @@ describe("migrations", () => {
     );
 
     expect(await connection.query("SELECT name FROM pragma_table_info('items')")).toEqual([{ name: "name" }]);
+    expect(await connection.query("PRAGMA user_version")).toEqual([{ user_version: 1 }]);
   });
 
   it("refuses a database from a newer version", async () => {

@@ -1,7 +1,6 @@
 import { act } from "@testing-library/react-native";
 import { MAX_MAP_WAYPOINT_COUNT } from "@/storage/waypoint-map-repository";
-import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
-import { importFiles } from "@dev/gpx/transfer-files";
+import { importWaypointGrid } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { advanceTime, openTab, renderApp } from "@test/render-app";
 
@@ -19,7 +18,7 @@ async function moveMap(lat: number, lon: number): Promise<void> {
 
 beforeEach(async () => {
   app = await launchApp();
-  await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(MAX_MAP_WAYPOINT_COUNT + 1)) });
+  await importWaypointGrid(app, MAX_MAP_WAYPOINT_COUNT + 1);
   app.runtime.gpx.dismissResult();
   await renderApp(app);
   await openTab("Map");

@@ -2,8 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { markedDestinationAtom } from "@/atoms/navigation-atoms";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import { MAX_LISTED_WAYPOINT_COUNT } from "@/domain/waypoints/waypoint";
-import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
-import { importFiles } from "@dev/gpx/transfer-files";
+import { importWaypointGrid } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { HELSINKI_START } from "@dev/simulation/walker";
 import { listWaypoints } from "@test/list-waypoints";
@@ -23,7 +22,7 @@ async function openWaypoints(distancesM: number[] = []) {
 }
 
 async function importHuts(app: SimulatedApp, waypointCount: number) {
-  await act(() => importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(waypointCount)) }));
+  await act(() => importWaypointGrid(app, waypointCount));
   await act(app.runtime.gpx.dismissResult);
 }
 

@@ -1,7 +1,5 @@
 import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
-
-const HELSINKI = { lat: 60.1699, lon: 24.9384 };
-const TORRES_DEL_PAINE = { lat: -50.9423, lon: -73.4068 };
+import { HELSINKI, TORRES_DEL_PAINE } from "./sample-coordinates";
 
 it.each([
   ["decimalDegrees", "60.16990° N, 24.93840° E"],

@@ -3,9 +3,7 @@ import { parseCoordinates } from "@/domain/coordinates/parse-coordinates";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import { settingsSchema } from "@/domain/settings/settings";
 import { fc } from "@test/seeded-properties";
-
-const HELSINKI = { lat: 60.1699, lon: 24.9384 };
-const TORRES_DEL_PAINE = { lat: -50.9423, lon: -73.4068 };
+import { HELSINKI, TORRES_DEL_PAINE } from "./sample-coordinates";
 
 function measureErrorM(text: string, expected: Coordinates): number {
   const result = parseCoordinates(text);

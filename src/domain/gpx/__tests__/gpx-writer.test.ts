@@ -1,6 +1,7 @@
 import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
 import { truncateName } from "@/domain/text/name";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
+import { createTracePoint } from "@test/create-trace-point";
 import { fc } from "@test/seeded-properties";
 import {
   createPointFormatter,
@@ -14,13 +15,8 @@ import { readGpx } from "./read-gpx";
 
 const WAYPOINT = { name: "Hut", note: "", symbol: "Lodge", lat: 68, lon: 24, altM: 480, createdAt: Date.UTC(2026, 0) };
 
-function createPoint(fields: Partial<TracePoint>): TracePoint {
-  const details = { speedMps: 1, hAccM: 5, vAccM: 5, distanceM: 0, movingMs: 0, ascentM: 0, descentM: 0 };
-  return { seq: 0, segment: 0, lat: 68, lon: 24, altM: null, ts: null, ...details, ...fields };
-}
-
 function writeGpx(pointFields: Partial<TracePoint>[], name = "Trek"): string {
-  const points = pointFields.map(createPoint);
+  const points = pointFields.map(createTracePoint);
   return formatTrackStart({ name } as Trace, "standard") + createPointFormatter("standard")(points) + TRACK_END;
 }
 
@@ -54,9 +50,9 @@ it("writes the expected document for a trace of two segments", () => {
 
 it("starts a segment that begins on a new page", () => {
   const formatPoints = createPointFormatter("standard");
-  formatPoints([createPoint({ segment: 3 })]);
+  formatPoints([createTracePoint({ segment: 3 })]);
 
-  expect(formatPoints([createPoint({ segment: 4 })])).toMatch(/^<\/trkseg>\n<trkseg>\n<trkpt/);
+  expect(formatPoints([createTracePoint({ segment: 4 })])).toMatch(/^<\/trkseg>\n<trkseg>\n<trkpt/);
 });
 
 it.each([

@@ -1,24 +1,18 @@
 import { range } from "d3-array";
 import { unprojectFromPlane } from "@/domain/geo/local-plane";
+import { createTracePoint } from "@test/create-trace-point";
 import { fc } from "@test/seeded-properties";
 import { createOverviewBuilder, MAX_OVERVIEW_VERTEX_COUNT } from "../overview";
-import type { TracePoint } from "../trace";
 
 const ORIGIN = { lat: 68.4, lon: 23.6 };
-const UNUSED_FIELDS = { altM: null, ts: null, speedMps: null, hAccM: null, vAccM: null };
-const ZERO_TOTALS = { distanceM: 0, movingMs: 0, ascentM: 0, descentM: 0 };
 
 type Position = [xM: number, yM: number, segment?: number];
 
 /** The `seq` of each vertex that is kept, by segment. */
 function getKeptSeqs(positions: Position[], pageSize = 250): number[][] {
-  const points = positions.map(([x, y, segment = 0], seq): TracePoint => ({
-    seq,
-    segment,
-    ...unprojectFromPlane(ORIGIN, { x, y }),
-    ...UNUSED_FIELDS,
-    ...ZERO_TOTALS,
-  }));
+  const points = positions.map(([x, y, segment = 0], seq) =>
+    createTracePoint({ seq, segment, ...unprojectFromPlane(ORIGIN, { x, y }) }),
+  );
   const builder = createOverviewBuilder();
   for (const offset of range(0, points.length, pageSize)) builder.addPoints(points.slice(offset, offset + pageSize));
   return builder.getSegments().map((segment) => segment.map(({ seq }) => seq));

@@ -2,12 +2,12 @@ import { strFromU8, unzipSync } from "fflate";
 import { tripAtom } from "@/atoms/trip-atoms";
 import { IMPORT_LIMITS } from "@/domain/gpx/import-error";
 import { PAGE_SIZE } from "@/storage/row-pages";
-import { createGpx, createPointElement, createWaypointGridElements } from "@dev/gpx/sample-gpx";
-import { exportBackup, importFiles } from "@dev/gpx/transfer-files";
+import { createPointElement } from "@dev/gpx/sample-gpx";
+import { exportBackup, importFiles, importWaypointGrid } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "@dev/traces/generate-trace";
 import { listWaypoints } from "@test/list-waypoints";
-import { countRows, getOnlyTrace, listPoints, listTraces, runMidway } from "./stored-content";
+import { countRowsAfterPurge, getOnlyTrace, listPoints, listTraces, runBeforeSecondChunk } from "./stored-content";
 
 let app: SimulatedApp;
 beforeEach(async () => {
@@ -37,7 +37,7 @@ function omitId<Row extends { id: string }>({ id, ...fields }: Row) {
 
 describe("restoring on a new phone", () => {
   it("accepts more waypoints than one GPX file may have", async () => {
-    await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(4)) });
+    await importWaypointGrid(app, 4);
     jest.replaceProperty(IMPORT_LIMITS, "waypointCount", 3);
 
     expect(await listWaypoints(await restoreOnNewPhone())).toHaveLength(4);
@@ -82,9 +82,9 @@ describe("restoring on a new phone", () => {
   });
 
   it.each([PAGE_SIZE, PAGE_SIZE + 1])("restores all of %i waypoints", async (waypointCount) => {
-    await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(waypointCount)) });
+    await importWaypointGrid(app, waypointCount);
 
-    expect(await countRows(await restoreOnNewPhone())).toMatchObject({ waypoints: waypointCount });
+    expect(await countRowsAfterPurge(await restoreOnNewPhone())).toMatchObject({ waypoints: waypointCount });
   });
 
   it("restores both of two traces that have the same points", async () => {
@@ -150,7 +150,7 @@ describe("a backup file that another program has edited", () => {
     const lines = await exportBackupLines();
     lines.splice(lines.indexOf("</trkseg>"), 0, createPointElement(0));
 
-    const rowCounts = await countRows(await restoreOnNewPhone(lines.join("\n")));
+    const rowCounts = await countRowsAfterPurge(await restoreOnNewPhone(lines.join("\n")));
 
     expect(rowCounts).toMatchObject({ traces: 1, tracePoints: (await getOnlyTrace(app)).pointCount + 1 });
   });
@@ -173,7 +173,7 @@ describe("during a trip", () => {
   });
 
   it("keeps recording during the export", async () => {
-    runMidway(app, () => app.walkStraight(200));
+    runBeforeSecondChunk(app, () => app.walkStraight(200));
 
     await exportBackup(app);
 

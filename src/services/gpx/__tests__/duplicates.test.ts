@@ -4,7 +4,7 @@ import { createGpx, createPointElement, createTrackElement, createWaypointElemen
 import { exportTrace, importFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "@dev/traces/generate-trace";
-import { countRows, getOnlyTrace } from "./stored-content";
+import { countRowsAfterPurge, getOnlyTrace } from "./stored-content";
 
 const HIKE = createGpx(createWaypointElement("Hut") + createTrackElement(600));
 const LATE_POINT = createPointElement(550);
@@ -24,14 +24,14 @@ async function countAddedTraces(content: string | Uint8Array): Promise<number> {
 }
 
 it("adds nothing from a file that is imported again", async () => {
-  const rowCounts = await countRows(app);
+  const rowCounts = await countRowsAfterPurge(app);
 
   expect(await importFiles(app, { "copy.gpx": HIKE })).toMatchObject({
     traces: [],
     waypointCount: 0,
     duplicateCount: 2,
   });
-  expect(await countRows(app)).toEqual(rowCounts);
+  expect(await countRowsAfterPurge(app)).toEqual(rowCounts);
 });
 
 it("recognises a trace that was stored after a whole page of others", async () => {

@@ -4,7 +4,7 @@ import { transferAtom } from "@/atoms/transfer-atoms";
 import { createGpx, createTrackElement } from "@dev/gpx/sample-gpx";
 import { exportTrace, importFiles, selectFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
-import { getOnlyTrace, runMidway } from "./stored-content";
+import { getOnlyTrace, runBeforeSecondChunk } from "./stored-content";
 
 async function launchWithTrace(element: string, locale = "en-US") {
   const app = await launchApp({ locale });
@@ -102,7 +102,7 @@ describe.each(["exportTrace", "exportAll"] as const)("%s of a long trace", (comm
   });
 
   it("shares nothing after cancelling", async () => {
-    runMidway(app, app.runtime.gpx.cancelTransfer);
+    runBeforeSecondChunk(app, app.runtime.gpx.cancelTransfer);
 
     await app.runtime.gpx[command](traceId);
 

@@ -5,7 +5,7 @@ import { IMPORT_LIMITS } from "@/domain/gpx/import-error";
 import { createGpx, createTrackElement, createWaypointElement } from "@dev/gpx/sample-gpx";
 import { importFiles, selectFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
-import { countRows, listTraces, NO_ROWS, runMidway } from "./stored-content";
+import { countRowsAfterPurge, listTraces, NO_ROWS, runBeforeSecondChunk } from "./stored-content";
 
 /** Long enough for a waypoint, a whole trace and part of another to be staged before the second read. */
 const LONG_FILE = createGpx(createWaypointElement("Hut") + createTrackElement(10) + createTrackElement(3000));
@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 function importLongFile(midwayAction: () => unknown): Promise<void> {
   selectFiles(app, { "long.gpx": LONG_FILE });
-  runMidway(app, midwayAction);
+  runBeforeSecondChunk(app, midwayAction);
   return app.runtime.gpx.importPickedFiles();
 }
 
@@ -30,7 +30,7 @@ describe("during an import", () => {
   it("lists none of its traces", async () => {
     await stallImport();
 
-    expect(await countRows(app)).toMatchObject({ traces: 2 });
+    expect(await countRowsAfterPurge(app)).toMatchObject({ traces: 2 });
     expect(await listTraces(app)).toEqual([]);
   });
 
@@ -71,20 +71,20 @@ describe("all or nothing", () => {
     const { failures } = await importFiles(app, { "bad.gpx": content });
 
     expect(failures).toMatchObject([{ fileName: "bad.gpx", code }]);
-    expect(await countRows(app)).toEqual(NO_ROWS);
+    expect(await countRowsAfterPurge(app)).toEqual(NO_ROWS);
   });
 
   it("stores nothing after cancelling", async () => {
     await importLongFile(app.runtime.gpx.cancelTransfer);
 
     expect(app.runtime.store.get(noticeAtom)?.message).toBe("Import cancelled. Nothing was added.");
-    expect(await countRows(app)).toEqual(NO_ROWS);
+    expect(await countRowsAfterPurge(app)).toEqual(NO_ROWS);
   });
 
   it("discards the files that a cancelled import had not opened", async () => {
     const discardUnopenedFile = jest.spyOn(app.adapters.traceFiles, "discardUnopenedFile");
     selectFiles(app, { "long.gpx": LONG_FILE, "next.gpx": LONG_FILE });
-    runMidway(app, app.runtime.gpx.cancelTransfer);
+    runBeforeSecondChunk(app, app.runtime.gpx.cancelTransfer);
 
     await app.runtime.gpx.importPickedFiles();
 
@@ -95,13 +95,13 @@ describe("all or nothing", () => {
     await importLongFile(() => Promise.reject(new Error("EIO")));
 
     expect(app.runtime.store.get(transferAtom)).toMatchObject({ failures: [{ code: "unreadable" }] });
-    expect(await countRows(app)).toEqual(NO_ROWS);
+    expect(await countRowsAfterPurge(app)).toEqual(NO_ROWS);
   });
 
   it("stores nothing after process death", async () => {
     await stallImport();
 
-    expect(await countRows(await app.relaunchApp())).toEqual(NO_ROWS);
+    expect(await countRowsAfterPurge(await app.relaunchApp())).toEqual(NO_ROWS);
   });
 
   it("reports a full disk", async () => {
@@ -119,13 +119,13 @@ describe("all or nothing", () => {
 
     await importFiles(app, { "short.gpx": createGpx(createTrackElement(5)) });
 
-    expect(await countRows(app)).toEqual({ ...NO_ROWS, traces: 1, tracePoints: 5 });
+    expect(await countRowsAfterPurge(app)).toEqual({ ...NO_ROWS, traces: 1, tracePoints: 5 });
   });
 
   it("imports the other picked files when one fails", async () => {
     await importFiles(app, { "bad.gpx": LONG_FILE.slice(0, -10), "good.gpx": createGpx(createTrackElement(5)) });
 
-    expect(await countRows(app)).toEqual({ ...NO_ROWS, traces: 1, tracePoints: 5 });
+    expect(await countRowsAfterPurge(app)).toEqual({ ...NO_ROWS, traces: 1, tracePoints: 5 });
   });
 
   it("closes a file that fails", async () => {

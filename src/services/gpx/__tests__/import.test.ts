@@ -46,7 +46,7 @@ describe("content", () => {
     expect((await listPoints(app)).map(({ ts }) => ts)).toEqual(expectedTimes);
   });
 
-  it("makes a trace of each track and route that has 2 points", async () => {
+  it("makes a trace of each track and route that has at least 2 points", async () => {
     const { traces } = await importFiles(app, {
       "all.gpx": createGpx(ROUTE + createTrackElement(1) + createTrackElement(3)),
     });
@@ -55,9 +55,15 @@ describe("content", () => {
   });
 
   it("stores the waypoints", async () => {
-    await importFiles(app, { "huts.gpx": createGpx(createWaypointElement("Hut") + createWaypointElement("", 1)) });
+    await importFiles(app, { "huts.gpx": createGpx(createWaypointElement("Hut") + createWaypointElement("Sauna", 1)) });
 
-    expect((await listWaypoints(app)).map(({ name }) => name)).toEqual(["Hut", "Waypoint"]);
+    expect((await listWaypoints(app)).map(({ name }) => name)).toEqual(["Hut", "Sauna"]);
+  });
+
+  it("names an unnamed waypoint", async () => {
+    await importFiles(app, { "huts.gpx": createGpx(createWaypointElement("")) });
+
+    expect(await listWaypoints(app)).toMatchObject([{ name: "Waypoint" }]);
   });
 
   it("names an unnamed trace after its file", async () => {

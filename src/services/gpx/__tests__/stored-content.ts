@@ -5,7 +5,7 @@ import { readAllPoints } from "@test/read-all-points";
 export const NO_ROWS = { traces: 0, tracePoints: 0, waypoints: 0, stagedWaypoints: 0 };
 
 /** Counts hidden rows too, once the purge that runs in the background has ended. */
-export async function countRows({ runtime }: SimulatedApp): Promise<typeof NO_ROWS | undefined> {
+export async function countRowsAfterPurge({ runtime }: SimulatedApp): Promise<typeof NO_ROWS | undefined> {
   await runtime.traces.purgeRemovedPoints();
   const columns = Object.keys(NO_ROWS).map((table) => `(SELECT count(*) FROM ${table}) AS ${table}`);
   const [counts] = await runtime.database.query<typeof NO_ROWS>(`SELECT ${columns.join()}`);
@@ -27,7 +27,7 @@ export async function listPoints(app: SimulatedApp): Promise<TracePoint[]> {
 }
 
 /** Runs `action` once, before the first read or write past the start of a file. */
-export function runMidway({ adapters: { traceFiles } }: SimulatedApp, action: () => unknown): void {
+export function runBeforeSecondChunk({ adapters: { traceFiles } }: SimulatedApp, action: () => unknown): void {
   traceFiles.beforeAccess = async (offset) => {
     if (offset === 0) return;
     traceFiles.beforeAccess = () => undefined;

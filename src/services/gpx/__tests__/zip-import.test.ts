@@ -6,7 +6,7 @@ import { createGpx, createTrackElement, createWaypointGridElements } from "@dev/
 import { importFiles } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { fc } from "@test/seeded-properties";
-import { countRows, NO_ROWS } from "./stored-content";
+import { countRowsAfterPurge, NO_ROWS } from "./stored-content";
 
 const FIRST_DAY = strToU8(createGpx(createTrackElement(20, "Day 1")));
 const SECOND_DAY = strToU8(createGpx(createTrackElement(1200, "Day 2")));
@@ -67,7 +67,7 @@ describe("a zip with one truncated entry", () => {
   it("stores none of the other entries", async () => {
     await importFiles(app, { "trek.zip": zip });
 
-    expect(await countRows(app)).toEqual(NO_ROWS);
+    expect(await countRowsAfterPurge(app)).toEqual(NO_ROWS);
   });
 });
 

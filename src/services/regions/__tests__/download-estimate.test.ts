@@ -1,6 +1,4 @@
-import type { Bounds } from "@/domain/geo/bounds";
 import { RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
-import { getRangeBounds } from "@/domain/regions/tile-pyramid";
 import {
   createFakeTileSource,
   FAKE_TILE_SOURCE_URL,
@@ -8,7 +6,8 @@ import {
   replyWithStatus,
 } from "@dev/regions/fake-tile-source";
 import { VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
-import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import { createArea, launchWithTileSource } from "@test/region-fixtures";
 
 let app: SimulatedApp;
 let source: FakeTileSource;
@@ -16,12 +15,8 @@ let source: FakeTileSource;
 beforeEach(async () => {
   source = createFakeTileSource(VECTOR_TILE_DATA);
   source.tileJson = { ...source.tileJson, minzoom: 14 };
-  app = await launchApp({ settings: { tileSourceUrl: FAKE_TILE_SOURCE_URL }, configure: source.connect });
+  app = await launchWithTileSource(source);
 });
-
-function createArea(columnCount: number, rowCount: number): Bounds {
-  return getRangeBounds({ zoom: 14, minX: 9000, minY: 4000, maxX: 8999 + columnCount, maxY: 3999 + rowCount });
-}
 
 function estimateArea(bounds = createArea(10, 10)) {
   return app.runtime.regions.estimateDownload(bounds, new AbortController().signal);
@@ -75,6 +70,17 @@ describe("estimateDownload", () => {
     Object.assign(source, { remainingTileCount: 0, onFault: replyWithStatus(204) });
 
     expect(await estimateArea()).toEqual({ status: "failed", failure: "outsideCoverage" });
+  });
+
+  it("is still pending 9,999 ms after the server stalled", async () => {
+    source.remainingTileCount = 0;
+    const onSettled = jest.fn();
+    void estimateArea().finally(onSettled);
+    await app.adapters.clock.yieldToEventLoop();
+
+    await app.advanceTime(9999);
+
+    expect(onSettled).not.toHaveBeenCalled();
   });
 
   it("times out after 10 s when the server stalls", async () => {

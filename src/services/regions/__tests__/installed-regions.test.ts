@@ -1,23 +1,16 @@
 import { sum } from "d3-array";
-import { installedRegionsAtom } from "@/atoms/region-atoms";
 import type { Region } from "@/domain/regions/region";
-import { createMbtiles } from "@dev/regions/create-mbtiles";
-import { installRegion } from "@dev/regions/install-region";
 import { installRegionFile } from "@dev/regions/install-region-file";
-import { PNG_TILE_DATA } from "@dev/regions/sample-tiles";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
-
-const TILE = { zoom: 2, x: 2, y: 1, data: PNG_TILE_DATA };
+import { getRegions, installRasterRegion, RASTER_TILE } from "@test/region-fixtures";
 
 let app: SimulatedApp;
 let region: Region;
 
 beforeEach(async () => {
   app = await launchApp();
-  region = await installRegion(app, "Topo.mbtiles", await createMbtiles([TILE]));
+  region = await installRasterRegion(app);
 });
-
-const getRegions = ({ runtime }: SimulatedApp) => runtime.store.get(installedRegionsAtom);
 
 it("lists a region again after a relaunch", async () => {
   expect(getRegions(await app.relaunchApp())).toEqual([region]);
@@ -54,7 +47,7 @@ it("deletes a region's files with it", async () => {
 });
 
 it("keeps the other regions when one is deleted", async () => {
-  const otherRegion = await installRegion(app, "Topo.mbtiles", await createMbtiles([TILE]));
+  const otherRegion = await installRasterRegion(app);
 
   await app.runtime.regions.deleteRegion(region.id);
 
@@ -64,7 +57,7 @@ it("keeps the other regions when one is deleted", async () => {
 it("reads no tile from a deleted region", async () => {
   await app.runtime.regions.deleteRegion(region.id);
 
-  expect(await app.runtime.regions.readStoredTile(region, TILE)).toBeNull();
+  expect(await app.runtime.regions.readStoredTile(region, RASTER_TILE)).toBeNull();
 });
 
 it("frees a region's storage even when the disk is too full to update the database", async () => {

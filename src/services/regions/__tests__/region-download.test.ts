@@ -1,11 +1,10 @@
 import { strToU8 } from "fflate";
-import { installedRegionsAtom, regionDownloadsAtom } from "@/atoms/region-atoms";
+import { regionDownloadsAtom } from "@/atoms/region-atoms";
 import type { RegionFailure } from "@/domain/regions/region-error";
 import { RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
-import { getRangeBounds, listTiles } from "@/domain/regions/tile-pyramid";
+import { listTiles } from "@/domain/regions/tile-pyramid";
 import {
   createFakeTileSource,
-  FAKE_TILE_SOURCE_URL,
   type FakeTileSource,
   replyWithStatus,
   stallRequest,
@@ -13,25 +12,25 @@ import {
 } from "@dev/regions/fake-tile-source";
 import { PNG_TILE_DATA, VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
 import type { RequestHandler } from "@dev/simulation/fake-network";
-import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
+import { createArea, getRegions, launchWithTileSource } from "@test/region-fixtures";
 
 /** 100 tiles at the source's only zoom. */
-const AREA = getRangeBounds({ zoom: 14, minX: 9000, minY: 4000, maxX: 9009, maxY: 4009 });
+const AREA = createArea(10, 10);
 /** Longer than three timeouts and the delays between them. */
 const ALL_ATTEMPTS_MS = 110_000;
 
 let app: SimulatedApp;
 let source: FakeTileSource;
 
-async function launchWithSource(tileData: Uint8Array, format: string): Promise<void> {
+async function launchWithTiles(tileData: Uint8Array, format: string): Promise<void> {
   source = createFakeTileSource(tileData);
   source.tileJson = { ...source.tileJson, minzoom: 14, format };
-  app = await launchApp({ settings: { tileSourceUrl: FAKE_TILE_SOURCE_URL }, configure: source.connect });
+  app = await launchWithTileSource(source);
 }
 
-beforeEach(() => launchWithSource(VECTOR_TILE_DATA, "pbf"));
+beforeEach(() => launchWithTiles(VECTOR_TILE_DATA, "pbf"));
 
-const getRegions = () => app.runtime.store.get(installedRegionsAtom);
 const getDownloads = () => app.runtime.store.get(regionDownloadsAtom);
 
 /** The server answers 70 tiles, of which two batches of 32 are saved, and then `onFault` takes over. */
@@ -42,12 +41,12 @@ async function startFaultyDownload(onFault: RequestHandler = stallRequest): Prom
   return regionId;
 }
 
-function repairServer(): void {
+function clearServerFault(): void {
   Object.assign(source, { remainingTileCount: Infinity, servedTileUrls: [] });
 }
 
 async function expectCompleteRegion(tileData = VECTOR_TILE_DATA): Promise<void> {
-  const tiles = getRegions().flatMap((region) =>
+  const tiles = getRegions(app).flatMap((region) =>
     listTiles(region).map((address) => app.runtime.regions.readStoredTile(region, address)),
   );
   expect(await Promise.all(tiles)).toEqual(Array(100).fill(tileData));
@@ -56,7 +55,7 @@ async function expectCompleteRegion(tileData = VECTOR_TILE_DATA): Promise<void> 
 
 function expectPausedDownload(failure: RegionFailure | null): void {
   expect(getDownloads()).toMatchObject([{ status: "paused", failure, completedTileCount: 64 }]);
-  expect(getRegions()).toEqual([]);
+  expect(getRegions(app)).toEqual([]);
 }
 
 it("installs every tile of the area", async () => {
@@ -66,7 +65,7 @@ it("installs every tile of the area", async () => {
 });
 
 it("installs raster tiles", async () => {
-  await launchWithSource(PNG_TILE_DATA, "png");
+  await launchWithTiles(PNG_TILE_DATA, "png");
 
   await app.runtime.regions.resumeDownload(await startAreaDownload(app, AREA, "Sarek"));
 
@@ -76,7 +75,7 @@ it("installs raster tiles", async () => {
 it.each([204, 404])("treats status %d as an empty tile", async (status) => {
   await app.runtime.regions.resumeDownload(await startFaultyDownload(replyWithStatus(status)));
 
-  expect(getRegions()).toMatchObject([{ name: "Sarek" }]);
+  expect(getRegions(app)).toMatchObject([{ name: "Sarek" }]);
 });
 
 it("does not treat status 404 as an empty tile when the TileJSON is missing too", async () => {
@@ -105,7 +104,7 @@ it.each<[string, RegionFailure, RequestHandler]>([
 
 it("completes by itself after a brief server failure", async () => {
   await startFaultyDownload(replyWithStatus(503));
-  repairServer();
+  clearServerFault();
 
   await app.advanceTime(30_000);
 
@@ -185,7 +184,7 @@ describe("after the tile source in Settings has changed", () => {
   it("resumes from the original source while that still answers", async () => {
     const regionId = await startFaultyDownload(replyWithStatus(403));
     await selectNewTileSource();
-    repairServer();
+    clearServerFault();
 
     await app.runtime.regions.resumeDownload(regionId);
 
@@ -199,7 +198,7 @@ describe("after process death", () => {
   beforeEach(async () => {
     regionId = await startFaultyDownload();
     app = await app.relaunchApp();
-    repairServer();
+    clearServerFault();
   });
 
   it("returns paused", () => {

@@ -20,7 +20,7 @@ beforeEach(async () => {
   app = await launchApp();
 });
 
-const editHelsinki = (sql: string) => () => editMbtiles(HELSINKI_BYTES, sql);
+const createEditedFileFactory = (sql: string) => () => editMbtiles(HELSINKI_BYTES, sql);
 const getImportState = () => app.runtime.store.get(regionImportAtom);
 
 function importBytes(bytes: Uint8Array, overrides: Partial<PickedRegionFile> = {}): Promise<void> {
@@ -36,19 +36,19 @@ function expectRolledBackImport(failure: RegionFailure): void {
 it.each<[string, RegionFailure, () => Promise<Uint8Array>]>([
   ["an empty file", "notMbtiles", async () => new Uint8Array()],
   ["a GPX file", "notMbtiles", async () => strToU8('<?xml version="1.0"?><gpx version="1.1"></gpx>')],
-  ["a database without tiles", "notMbtiles", editHelsinki("DROP TABLE tiles")],
-  ["a database without metadata", "notMbtiles", editHelsinki("DROP TABLE metadata")],
-  ["another app's tile database", "notMbtiles", editHelsinki("ALTER TABLE tiles RENAME tile_data TO image")],
+  ["a database without tiles", "notMbtiles", createEditedFileFactory("DROP TABLE tiles")],
+  ["a database without metadata", "notMbtiles", createEditedFileFactory("DROP TABLE metadata")],
+  ["another app's tile database", "notMbtiles", createEditedFileFactory("ALTER TABLE tiles RENAME tile_data TO image")],
   [
     "an endless tiles view",
     "notMbtiles",
-    editHelsinki(`DROP TABLE tiles; CREATE VIEW tiles (zoom_level, tile_column, tile_row, tile_data)
+    createEditedFileFactory(`DROP TABLE tiles; CREATE VIEW tiles (zoom_level, tile_column, tile_row, tile_data)
       AS ${ENDLESS_ROWS} SELECT n, n, n, n FROM numbers`),
   ],
   [
     "an endless metadata view",
     "notMbtiles",
-    editHelsinki(
+    createEditedFileFactory(
       `DROP TABLE metadata; CREATE VIEW metadata (name, value) AS ${ENDLESS_ROWS} SELECT n, NULL FROM numbers`,
     ),
   ],
@@ -63,24 +63,24 @@ it.each<[string, RegionFailure, () => Promise<Uint8Array>]>([
   [
     "a corrupt compressed tile",
     "damaged",
-    editHelsinki("UPDATE tiles SET tile_data = substr(tile_data, 1, 99) WHERE zoom_level = 12"),
+    createEditedFileFactory("UPDATE tiles SET tile_data = substr(tile_data, 1, 99) WHERE zoom_level = 12"),
   ],
   [
     "an image among vector tiles",
     "damaged",
-    editHelsinki("UPDATE tiles SET tile_data = x'89504e47' WHERE zoom_level = 12"),
+    createEditedFileFactory("UPDATE tiles SET tile_data = x'89504e47' WHERE zoom_level = 12"),
   ],
   [
     "an oversized tile",
     "tileTooLarge",
-    editHelsinki(`UPDATE tiles SET tile_data = zeroblob(${MAX_TILE_BYTES + 1}) WHERE zoom_level = 12`),
+    createEditedFileFactory(`UPDATE tiles SET tile_data = zeroblob(${MAX_TILE_BYTES + 1}) WHERE zoom_level = 12`),
   ],
-  ["a map with no tiles", "noTiles", editHelsinki("DELETE FROM tiles")],
-  ["TIFF tiles", "unsupportedFormat", editHelsinki("UPDATE tiles SET tile_data = x'49492a00'")],
+  ["a map with no tiles", "noTiles", createEditedFileFactory("DELETE FROM tiles")],
+  ["TIFF tiles", "unsupportedFormat", createEditedFileFactory("UPDATE tiles SET tile_data = x'49492a00'")],
   [
     "metadata that declares another schema",
     "unsupportedSchema",
-    editHelsinki(`UPDATE metadata SET value = '{"vector_layers":[{"id":"streets"}]}' WHERE name = 'json'`),
+    createEditedFileFactory(`UPDATE metadata SET value = '{"vector_layers":[{"id":"streets"}]}' WHERE name = 'json'`),
   ],
   [
     "tiles of another schema",
@@ -131,7 +131,7 @@ it("closes the picked file after a failure", async () => {
 
 describe.each(["copying", "checking"])("while %s", (status) => {
   /** Runs `action` once, when the import has made some progress in `status`. */
-  function runMidway(action: () => void): void {
+  function runOnImportProgress(action: () => void): void {
     const unsubscribe = app.runtime.store.sub(regionImportAtom, () => {
       if (getImportState()?.status !== status || app.adapters.regionFiles.listFiles().length === 0) return;
       unsubscribe();
@@ -140,7 +140,7 @@ describe.each(["copying", "checking"])("while %s", (status) => {
   }
 
   it("a disk that fills up is reported", async () => {
-    runMidway(() => (app.adapters.regionFiles.isDiskFull = true));
+    runOnImportProgress(() => (app.adapters.regionFiles.isDiskFull = true));
 
     await importBytes(HELSINKI_BYTES);
 
@@ -148,7 +148,7 @@ describe.each(["copying", "checking"])("while %s", (status) => {
   });
 
   it("cancelling leaves no file and no message", async () => {
-    runMidway(() => void app.runtime.regions.cancelImport());
+    runOnImportProgress(() => void app.runtime.regions.cancelImport());
 
     await importBytes(HELSINKI_BYTES);
 
@@ -157,7 +157,7 @@ describe.each(["copying", "checking"])("while %s", (status) => {
   });
 
   it("process death leaves no file after the next launch", async () => {
-    const relaunchedApp = new Promise<SimulatedApp>((resolve) => runMidway(() => resolve(app.relaunchApp())));
+    const relaunchedApp = new Promise<SimulatedApp>((resolve) => runOnImportProgress(() => resolve(app.relaunchApp())));
 
     await importBytes(HELSINKI_BYTES);
 

@@ -3,25 +3,19 @@ import { gzipSync } from "node:zlib";
 import { range } from "d3-array";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { installedRegionsAtom, regionImportAtom } from "@/atoms/region-atoms";
-import { createMbtiles, editMbtiles } from "@dev/regions/create-mbtiles";
+import { createMbtiles } from "@dev/regions/create-mbtiles";
 import { importPickedFile, installRegion } from "@dev/regions/install-region";
 import { HELSINKI_REGION_PATH, installRegionFile } from "@dev/regions/install-region-file";
 import { createPickedFile } from "@dev/regions/picked-file";
 import { PNG_TILE_DATA, VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
-
-const ADDRESS = { zoom: 2, x: 2, y: 1 };
-const RASTER_TILES = [{ ...ADDRESS, data: PNG_TILE_DATA }];
+import { installRasterRegion, RASTER_TILE } from "@test/region-fixtures";
 
 let app: SimulatedApp;
 
 beforeEach(async () => {
   app = await launchApp();
 });
-
-async function installRasterRegion(metadata: Record<string, string> = {}, sql = "") {
-  return installRegion(app, "Topo.mbtiles", await editMbtiles(await createMbtiles(RASTER_TILES, metadata), sql));
-}
 
 describe("an imported file", () => {
   it("is routable when it was built with Taival's profile", async () => {
@@ -35,7 +29,12 @@ describe("an imported file", () => {
   });
 
   it("gets its format and zoom range from its tiles, whatever its metadata says", async () => {
-    const region = await installRasterRegion({ format: "pbf", minzoom: "low", maxzoom: "19", taival_profile: "1" });
+    const region = await installRasterRegion(app, {
+      format: "pbf",
+      minzoom: "low",
+      maxzoom: "19",
+      taival_profile: "1",
+    });
 
     expect(region).toMatchObject({ format: "raster", minZoom: 2, maxZoom: 2, isRoutable: false });
   });
@@ -43,20 +42,20 @@ describe("an imported file", () => {
   it.each(["", "a,b,c,d", "-180,-85,180,85", "-70,-40,-60,-30"])(
     "gets the bounds of its tiles in place of %j",
     async (bounds) => {
-      expect((await installRasterRegion({ bounds })).bounds).toEqual([0, 0, 90, expect.closeTo(66.51)]);
+      expect((await installRasterRegion(app, { bounds })).bounds).toEqual([0, 0, 90, expect.closeTo(66.51)]);
     },
   );
 
   it("is named after the file when another tool wrote it", async () => {
-    expect((await installRasterRegion({ name: "OpenMapTiles" })).name).toBe("Topo");
+    expect((await installRasterRegion(app, { name: "OpenMapTiles" })).name).toBe("Topo");
   });
 
   it("is named from its metadata when the picker hides the file's name", async () => {
-    expect((await installRegion(app, "", await createMbtiles(RASTER_TILES, { name: "Sarek" }))).name).toBe("Sarek");
+    expect((await installRegion(app, "", await createMbtiles([RASTER_TILE], { name: "Sarek" }))).name).toBe("Sarek");
   });
 
   it("is confirmed with a notice", async () => {
-    await importPickedFile(app, createPickedFile("Topo.mbtiles", await createMbtiles(RASTER_TILES)));
+    await importPickedFile(app, createPickedFile("Topo.mbtiles", await createMbtiles([RASTER_TILE])));
 
     expect(app.runtime.store.get(noticeAtom)?.message).toBe("Topo is ready to use offline.");
   });
@@ -76,9 +75,9 @@ describe("an imported file", () => {
        ANALYZE`,
     ],
   ])("is readable when its tiles table %s", async (_description, sql) => {
-    const region = await installRasterRegion({}, sql);
+    const region = await installRasterRegion(app, {}, sql);
 
-    expect(await app.runtime.regions.readStoredTile(region, ADDRESS)).toEqual(PNG_TILE_DATA);
+    expect(await app.runtime.regions.readStoredTile(region, RASTER_TILE)).toEqual(PNG_TILE_DATA);
   });
 
   it.each([
@@ -96,7 +95,7 @@ describe("an imported file", () => {
       attribution: '<img src="https://tracker.test/pixel">© Survey',
     };
 
-    const region = await installRasterRegion(metadata, sql);
+    const region = await installRasterRegion(app, metadata, sql);
 
     const storedFile = await app.adapters.regionFiles.openDatabase(region.fileName);
     expect(JSON.stringify([region, await storedFile.query("SELECT * FROM metadata")])).not.toContain("tracker.test");
@@ -121,8 +120,8 @@ describe("importing", () => {
     expect(Math.max(...appendBytes.mock.calls.map(([, chunk]) => chunk.length))).toBe(4_000_000);
   });
 
-  it("needs no room for a second copy when the picker has already made one", async () => {
-    const bytes = await createMbtiles(RASTER_TILES);
+  it("needs no free storage for a second copy when the picker has already made one", async () => {
+    const bytes = await createMbtiles([RASTER_TILE]);
     const moveToStore = (fileName: string) => app.adapters.regionFiles.appendBytes(fileName, bytes);
     app.adapters.regionFiles.capacityBytes = 1e9;
 
@@ -159,13 +158,15 @@ describe("importing", () => {
 describe("readStoredTile", () => {
   it("returns a vector tile still compressed", async () => {
     const data = Uint8Array.from(gzipSync(VECTOR_TILE_DATA));
-    const bytes = await createMbtiles([{ ...ADDRESS, data }]);
+    const bytes = await createMbtiles([{ ...RASTER_TILE, data }]);
     const region = await installRegion(app, "Alps.mbtiles", bytes);
 
-    expect(await app.runtime.regions.readStoredTile(region, ADDRESS)).toEqual(data);
+    expect(await app.runtime.regions.readStoredTile(region, RASTER_TILE)).toEqual(data);
   });
 
   it("returns null for a tile that the region lacks", async () => {
-    expect(await app.runtime.regions.readStoredTile(await installRasterRegion(), { ...ADDRESS, y: 2 })).toBeNull();
+    expect(
+      await app.runtime.regions.readStoredTile(await installRasterRegion(app), { ...RASTER_TILE, y: 2 }),
+    ).toBeNull();
   });
 });

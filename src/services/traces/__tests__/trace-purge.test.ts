@@ -22,7 +22,7 @@ beforeEach(async () => {
   app = await launchApp({ snapshot });
 });
 
-async function countRows(table: string): Promise<number> {
+async function countTableRows(table: string): Promise<number> {
   const [row] = await app.adapters.sqlDatabase.query<{ rowCount: number }>(`SELECT count(*) AS rowCount FROM ${table}`);
   return row?.rowCount ?? 0;
 }
@@ -31,7 +31,7 @@ async function countRows(table: string): Promise<number> {
 async function relaunchDuringPurge(): Promise<void> {
   await app.adapters.clock.yieldToEventLoop();
   app = await app.relaunchApp();
-  expect(await countRows("tracePoints")).toBeGreaterThan(PURGE_BATCH_SIZE);
+  expect(await countTableRows("tracePoints")).toBeGreaterThan(PURGE_BATCH_SIZE);
 }
 
 describe("deleting a long trace", () => {
@@ -39,7 +39,7 @@ describe("deleting a long trace", () => {
     await app.runtime.traces.deleteTrace("long");
     await app.advanceTime(10_000);
 
-    expect(await Promise.all(["traces", "tracePoints", "traceSummaries"].map(countRows))).toEqual([0, 0, 0]);
+    expect(await Promise.all(["traces", "tracePoints", "traceSummaries"].map(countTableRows))).toEqual([0, 0, 0]);
   });
 
   it("removes at most one batch of points per transaction", async () => {
@@ -47,7 +47,7 @@ describe("deleting a long trace", () => {
     const { runTransaction } = database;
     const pointCounts: number[] = [];
     database.runTransaction = async (work) => {
-      pointCounts.push(await countRows("tracePoints"));
+      pointCounts.push(await countTableRows("tracePoints"));
       return runTransaction(work);
     };
 
@@ -66,7 +66,7 @@ describe("deleting a long trace", () => {
     await app.runtime.traces.deleteTrace("long");
     await app.walkStraight(1.4);
 
-    expect(await countRows("tracePoints")).toBeGreaterThan(PURGE_BATCH_SIZE);
+    expect(await countTableRows("tracePoints")).toBeGreaterThan(PURGE_BATCH_SIZE);
     expect(app.runtime.store.get(tripAtom).pointCount).toBeGreaterThan(pointCount);
   });
 
@@ -84,7 +84,7 @@ describe("deleting a long trace", () => {
 
     await app.advanceTime(RECOVERY_DELAY_MS + 10_000);
 
-    expect(await countRows("tracePoints")).toBe(0);
+    expect(await countTableRows("tracePoints")).toBe(0);
   });
 });
 
@@ -103,6 +103,6 @@ describe("trimming a long trace", () => {
   it("finishes the purge after process death", async () => {
     await app.advanceTime(RECOVERY_DELAY_MS + 10_000);
 
-    expect(await Promise.all(["tracePoints", "pendingTrims"].map(countRows))).toEqual([100, 0]);
+    expect(await Promise.all(["tracePoints", "pendingTrims"].map(countTableRows))).toEqual([100, 0]);
   });
 });

@@ -3,8 +3,7 @@ import type { Coordinates } from "@/domain/geo/coordinates";
 import type { WaypointSearch } from "@/domain/waypoints/waypoint";
 import { PAGE_SIZE } from "@/storage/row-pages";
 import { MAX_MAP_WAYPOINT_COUNT } from "@/storage/waypoint-map-repository";
-import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
-import { importFiles } from "@dev/gpx/transfer-files";
+import { importWaypointGrid } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 
 const PALLAS = { lat: 68.05, lon: 24.06 };
@@ -17,10 +16,6 @@ beforeEach(async () => {
 function storeWaypoint(name: string, position: Coordinates = PALLAS, id = name): Promise<void> {
   const details = { symbol: "", note: "", altM: null, createdAt: null };
   return app.runtime.waypoints.updateWaypoint({ id, name, ...position, ...details });
-}
-
-async function importGrid(waypointCount: number): Promise<void> {
-  await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(waypointCount)) });
 }
 
 async function searchNames(search: Partial<WaypointSearch> = {}): Promise<string[]> {
@@ -58,7 +53,7 @@ it("reports one change for an import", async () => {
   const listener = jest.fn();
   app.runtime.waypoints.subscribeToChanges(listener);
 
-  await importGrid(300);
+  await importWaypointGrid(app, 300);
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
@@ -90,7 +85,7 @@ describe("the search", () => {
 
   describe("among waypoints that were stored without a search name", () => {
     beforeEach(async () => {
-      await importGrid(PAGE_SIZE);
+      await importWaypointGrid(app, PAGE_SIZE);
       await storeWaypoint("Ylläs");
       await app.adapters.sqlDatabase.run("UPDATE waypoints SET searchName = NULL");
     });
@@ -117,13 +112,13 @@ describe("the waypoints of a map", () => {
   }
 
   it("include those outside its area while all can be drawn", async () => {
-    await importGrid(MAX_MAP_WAYPOINT_COUNT);
+    await importWaypointGrid(app, MAX_MAP_WAYPOINT_COUNT);
 
     expect(await listMapNames(FIRST_HUTS_AREA)).toHaveLength(MAX_MAP_WAYPOINT_COUNT);
   });
 
   describe("when there are too many to draw", () => {
-    beforeEach(() => importGrid(MAX_MAP_WAYPOINT_COUNT + 1));
+    beforeEach(() => importWaypointGrid(app, MAX_MAP_WAYPOINT_COUNT + 1));
 
     it("are those in its area", async () => {
       expect(await listMapNames(FIRST_HUTS_AREA)).toEqual(["Hut 1", "Hut 2"]);
