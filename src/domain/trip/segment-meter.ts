@@ -68,7 +68,8 @@ export function measureSample(meter: SegmentMeter | null, sample: Sample, isExac
   }
 
   const position = smoothPosition(meter.position, previous, sample);
-  const minimumStepM = isExact ? 0 : getMinimumStepM(motionDetector.motion, sample.hAccM);
+  const sinceLastStepMs = sample.timeMs - meter.odometer.anchorTimeMs;
+  const minimumStepM = isExact ? 0 : getMinimumStepM(motionDetector.motion, sample.hAccM, sinceLastStepMs);
   const odometer = advanceOdometer(meter.odometer, { previous, sample, position, minimumStepM, isSpeedReliable });
   const step = odometer.lastStep === meter.odometer.lastStep ? null : odometer.lastStep;
 

@@ -70,6 +70,18 @@ it.each([0, null])("adds nothing within 4 m of one point when speedMps is %s", (
   expect(measureFixes(fixes).distanceM).toBe(0);
 });
 
+it.each([
+  [120, 12],
+  [121, 0],
+])("without a reported speed, counts a 12 m displacement after %d s as %d m", (elapsedSec, expectedM) => {
+  const fixes = generateFixes([{ durationSec: elapsedSec, speedMps: 12 / elapsedSec }], {
+    speedMps: null,
+    courseDeg: null,
+  });
+
+  expect(measureFixes(fixes.filter((_, second) => second % elapsedSec === 0)).distanceM).toBeCloseTo(expectedM);
+});
+
 it("adds nothing while a receiver that has just started converges", () => {
   const fixes = generateFixes([{ durationSec: 60, speedMps: 0 }]).map((fix, second) =>
     second < 5 ? { ...fix, ...offsetCoordinates(fix, 35, 0), hAccM: 40 } : fix,

@@ -1,4 +1,8 @@
+import { median, range } from "d3-array";
 import { FOREST_WALKS, measureForestErrors } from "@dev/trip/forest-walks";
+import { measureFixes } from "@dev/trip/measure-fixes";
+import { createReceiverNoise } from "@dev/trip/receiver-noise";
+import { generateFixes } from "@dev/trip/synthetic-fixes";
 
 const SEED_COUNT = 20;
 
@@ -18,4 +22,15 @@ describe("the 95th percentile of error under forest reception", () => {
   it("is within 25 m in a 30-minute rest", () => {
     expect(measureForestErrors(FOREST_WALKS.rest, SEED_COUNT).distanceM).toBeLessThan(25);
   });
+});
+
+it("adds nothing in most 30-minute forest rests without a reported speed", () => {
+  const exactFixes = generateFixes([FOREST_WALKS.rest]);
+
+  const distancesM = range(1, SEED_COUNT + 1).map((seed) => {
+    const fixes = exactFixes.map(createReceiverNoise("forest", seed));
+    return measureFixes(fixes.map((fix) => ({ ...fix, speedMps: null, courseDeg: null }))).distanceM;
+  });
+
+  expect(median(distancesM)).toBe(0);
 });
