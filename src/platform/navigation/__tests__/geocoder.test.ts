@@ -2,6 +2,7 @@ import { geocodeAsync, type LocationGeocodedAddress, reverseGeocodeAsync } from 
 import { createGeocoder } from "../geocoder";
 
 jest.mock("expo-location", () => ({ geocodeAsync: jest.fn(), reverseGeocodeAsync: jest.fn() }));
+jest.useFakeTimers();
 
 const LOCATION = { latitude: 60.17, longitude: 24.94 };
 
@@ -30,6 +31,15 @@ it("uses the typed text when the reverse lookup fails", async () => {
   jest.mocked(reverseGeocodeAsync).mockRejectedValue(new Error("rate limit"));
 
   expect(await searchAddress()).toMatchObject([{ label: "kaivokatu 1" }]);
+});
+
+it("uses the typed text when the reverse lookup has not settled after 3 s", async () => {
+  jest.mocked(reverseGeocodeAsync).mockReturnValue(new Promise(() => undefined));
+
+  const matches = searchAddress();
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(await matches).toMatchObject([{ label: "kaivokatu 1" }]);
 });
 
 it("returns at most 10 matches", async () => {
