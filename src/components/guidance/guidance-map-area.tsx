@@ -9,7 +9,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useSetting } from "@/hooks/use-setting";
 
-/** Three buttons, with their gaps and padding. A lower map has no room for an overview or its button. */
+/** Three buttons, with their gaps and padding. A shorter map has no room for an overview or its button. */
 const OVERVIEW_MIN_HEIGHT = 3 * (TOUCH_TARGET_SIZE + SPACING.gap) + SPACING.screen;
 
 interface Props {
@@ -27,7 +27,7 @@ export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
   const insets = useSafeAreaInsets();
   const { height: topInset, onLayout } = useLayoutSize();
   const controlsLayout = useLayoutSize();
-  const isMapLow = controlsLayout.height > 0 && controlsLayout.height < OVERVIEW_MIN_HEIGHT;
+  const isMapShort = controlsLayout.height > 0 && controlsLayout.height < OVERVIEW_MIN_HEIGHT;
   const [isOverview, setIsOverview] = useState(false);
   const [isVoiceEnabled, setIsVoiceEnabled] = useSetting("voiceEnabled");
   return (
@@ -35,7 +35,7 @@ export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
       <View style={StyleSheet.absoluteFill}>
         <GuidanceMap
           camera={isOverview || hasArrived ? "overview" : "courseUp"}
-          insets={{ top: topInset, bottom: bottomInset }}
+          insets={{ top: topInset, right: insets.right, bottom: bottomInset }}
         />
       </View>
       <View
@@ -57,7 +57,7 @@ export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
             testID="minimise-guidance"
           />
         </View>
-        {!hasArrived && (isOverview || !isMapLow) && (
+        {!hasArrived && (isOverview || !isMapShort) && (
           <IconButton
             icon={isOverview ? "navigation" : "map-marker-path"}
             label={t(isOverview ? "navigation.guidance.recentre" : "navigation.guidance.overview")}
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   top: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, pointerEvents: "box-none" },
   controls: {
     flex: 1,
-    // A column at the right edge, which continues leftwards when the map is too low for it.
+    // A column at the right edge, which continues leftwards when the map is too short for it.
     flexWrap: "wrap-reverse",
     alignContent: "flex-start",
     alignItems: "flex-start",

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { droppedPinAtom, followStateAtom, shownTraceAtom } from "@/atoms/map-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
+import { TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { getLineBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { MapViewport } from "@/domain/map/camera";
@@ -17,6 +18,8 @@ import { MAP_CARD_MAX_WIDTH, MAP_CONTROLS_INSET } from "./map-layout";
 
 /** Room for one card. It is constant, so that the map does not move when a card appears. */
 const CARD_INSET = 112;
+/** Room for a notice above the card. */
+const STORED_TRACE_CARD_INSET = CARD_INSET + TOUCH_TARGET_SIZE;
 const LARGE_TEXT_INSET_SCALE = 1.75;
 
 interface Props {
@@ -55,11 +58,12 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
   // A position stays in the middle of the screen. A trace also has to stay clear of the buttons.
   const rightPadding = target?.kind === "bounds" ? right + MAP_CONTROLS_INSET : right;
   const insetScale = hasLargeText ? LARGE_TEXT_INSET_SCALE : 1;
+  const cardInset = followState.mode === "storedTrace" ? STORED_TRACE_CARD_INSET : CARD_INSET;
   // A phone in landscape has more room beside the cards than between them.
   const cardPadding =
     hasTwoColumns && isShort
       ? { top, left: left + MAP_CARD_MAX_WIDTH, bottom: 0 }
-      : { top: top + MAP_CONTROLS_INSET * insetScale, left, bottom: CARD_INSET * insetScale };
+      : { top: top + MAP_CONTROLS_INSET * insetScale, left, bottom: cardInset * insetScale };
   return (
     <MapCanvas
       target={target}

@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useMemo, useState } from "react";
-import { settingsAtom } from "@/atoms/settings-atoms";
+import { guidancePlanAtom } from "@/atoms/navigation-atoms";
 import { getLineBounds } from "@/domain/geo/bounds";
 import { NO_INSETS } from "@/domain/map/camera";
 import { getGuidanceTarget, getInitialCourseDeg } from "@/domain/map/guidance-camera";
@@ -11,13 +11,13 @@ import { MAP_CAPTIONS_INSET, MAP_CONTROLS_INSET, MAP_PIN_INSET } from "./map-lay
 
 interface Props {
   camera: "courseUp" | "overview";
-  insets: { top: number; bottom: number };
+  insets: { top: number; right: number; bottom: number };
 }
 
 /** A map that fills its parent, with the route, destination and position. `insets` are covered by other views. */
 export function GuidanceMap({ camera, insets }: Props) {
   const { overlays, fix, routeLine } = useLiveOverlays();
-  const { travelMode } = useAtomValue(settingsAtom);
+  const travelMode = useAtomValue(guidancePlanAtom)?.travelMode ?? "walk";
 
   // The map keeps its direction while the user stands still.
   const [lastCourseDeg, setLastCourseDeg] = useState<number | null>(null);
@@ -35,7 +35,7 @@ export function GuidanceMap({ camera, insets }: Props) {
   const overviewPadding = {
     ...mapInsets,
     top: insets.top + MAP_PIN_INSET,
-    right: MAP_CONTROLS_INSET,
+    right: insets.right + MAP_CONTROLS_INSET,
     bottom: insets.bottom + MAP_CAPTIONS_INSET,
   };
   return (

@@ -8,8 +8,8 @@ import { DownloadAreaDialog } from "@/components/regions/download-area-dialog";
 import { TracePickerSheet } from "@/components/traces/trace-picker-sheet";
 import { SPACING } from "@/constants/layout";
 import type { Bounds } from "@/domain/geo/bounds";
-import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
-import { getMetresPerPixel, getPixelsAboveBottomEdge, type MapViewport, POSITION_ZOOM } from "@/domain/map/camera";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { isInBottomLeftArea, type MapViewport, POSITION_ZOOM } from "@/domain/map/camera";
 import type { FollowMode } from "@/domain/map/follow";
 import { useRuntime } from "@/hooks/use-runtime";
 import { BrowsableMap } from "./browsable-map";
@@ -20,10 +20,6 @@ import { MapControls } from "./map-controls";
 import { StoredTraceCard } from "./stored-trace-card";
 
 type Modal = { name: "layers" | "tracePicker" } | { name: "download"; bounds: Bounds };
-
-function getPixelsFromLeftEdge({ bounds: [west], zoom }: MapViewport, point: Coordinates): number {
-  return getDistanceM({ lat: point.lat, lon: west }, point) / getMetresPerPixel(point.lat, zoom);
-}
 
 export function MapScreen() {
   const { t } = useTranslation();
@@ -60,9 +56,7 @@ export function MapScreen() {
     checkedPinRef.current = pin;
     if (!pin || !viewport || !isNewPin) return;
     const { x, width, height } = nativeEvent.layout;
-    const isAboveCard = getPixelsAboveBottomEdge(viewport, pin) > height + SPACING.wide;
-    const isBesideCard = getPixelsFromLeftEdge(viewport, pin) > insets.left + x + width + SPACING.wide;
-    if (isAboveCard || isBesideCard) return;
+    if (!isInBottomLeftArea(viewport, pin, insets.left + x + width + SPACING.wide, height + SPACING.wide)) return;
     dispatchFollowEvent({ type: "showTarget", target: { kind: "point", point: pin, zoom: viewport.zoom } });
   }
 

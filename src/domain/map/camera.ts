@@ -1,4 +1,4 @@
-import { normalizeSignedAngleDeg } from "@/domain/geo/angles";
+import { normalizeBearingDeg, normalizeSignedAngleDeg } from "@/domain/geo/angles";
 import type { Bounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { getMetresPerLonDegree } from "@/domain/geo/local-plane";
@@ -62,9 +62,17 @@ export function getMetresPerPixel(lat: number, zoom: number): number {
   return (360 * getMetresPerLonDegree(lat)) / (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom);
 }
 
-/** For a map with north up. */
-export function getPixelsAboveBottomEdge({ bounds: [, south], zoom }: MapViewport, point: Coordinates): number {
-  return (getNorthing(point.lat) - getNorthing(south)) * WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+/** Whether `point` is within `width` and `height` pixels of the bottom left corner of a map with north up. */
+export function isInBottomLeftArea(
+  { bounds: [west, south], zoom }: MapViewport,
+  point: Coordinates,
+  width: number,
+  height: number,
+): boolean {
+  const worldSize = WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+  const x = (normalizeBearingDeg(point.lon - west) / 360) * worldSize;
+  const y = (getNorthing(point.lat) - getNorthing(south)) * worldSize;
+  return x <= width && y <= height;
 }
 
 /** Computed here because the native `fitBounds` has no maximum zoom. */

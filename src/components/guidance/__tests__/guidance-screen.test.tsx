@@ -184,3 +184,13 @@ describe("with foreground-only permission", () => {
     expect(app.adapters.locationProvider.shownPrompts).toEqual(["background"]);
   });
 });
+
+it("zooms for the travel mode of the plan, not of the settings", async () => {
+  await startGuidance(app);
+  await app.runtime.settings.updateSettings({ travelMode: "drive" });
+
+  await openGuidance();
+  await advanceTime(app, 1000);
+
+  expect(app.adapters.mapRenderer.getProps().camera).toMatchObject({ zoom: 16.5 });
+});

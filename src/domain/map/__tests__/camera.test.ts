@@ -1,7 +1,7 @@
 import type { Bounds } from "@/domain/geo/bounds";
 import { projectToTileGrid } from "@/domain/regions/tile-pyramid";
 import { fc } from "@test/seeded-properties";
-import { type MapCamera, NO_INSETS, resolveCamera } from "../camera";
+import { isInBottomLeftArea, type MapCamera, type MapViewport, NO_INSETS, resolveCamera } from "../camera";
 import { getGuidanceTarget } from "../guidance-camera";
 
 const SIZE = { width: 390, height: 700 };
@@ -21,7 +21,10 @@ function getScreenOffset({ center, zoom }: MapCamera, lon: number, lat: number) 
 describe("fitting bounds", () => {
   it("keeps both corners inside the padded area", () => {
     const spanDegArbitrary = fc.double({ min: 0, max: 10, noNaN: true });
-    const cornerArbitrary = fc.record({ west: fc.integer({ min: -170, max: 160 }), south: fc.integer({ min: -80, max: 70 }) });
+    const cornerArbitrary = fc.record({
+      west: fc.integer({ min: -170, max: 160 }),
+      south: fc.integer({ min: -80, max: 70 }),
+    });
     fc.assert(
       fc.property(cornerArbitrary, spanDegArbitrary, spanDegArbitrary, ({ west, south }, widthDeg, heightDeg) => {
         const [east, north] = [west + widthDeg, south + heightDeg];
@@ -75,5 +78,18 @@ describe("guidance", () => {
       kind: "bounds",
       bounds: routeBounds,
     });
+  });
+});
+
+describe("the bottom left area of a viewport across the antimeridian", () => {
+  // At this zoom, a degree is 364 pixels.
+  const viewport: MapViewport = { center: { lat: 1, lon: 180 }, zoom: 8, bounds: [179.5, 0, -179.5, 2] };
+
+  it.each([
+    { point: { lat: 0.2, lon: -179.8 }, isInside: true },
+    { point: { lat: 0.2, lon: -179.6 }, isInside: false },
+    { point: { lat: 0.3, lon: 179.6 }, isInside: false },
+  ])("of 300 × 100 pixels contains $point: $isInside", ({ point, isInside }) => {
+    expect(isInBottomLeftArea(viewport, point, 300, 100)).toBe(isInside);
   });
 });
