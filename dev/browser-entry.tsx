@@ -22,8 +22,9 @@ function getScenario(name: string): Scenario {
   return namedScenario;
 }
 
-const options = readPreviewOptions();
-const scenario = getScenario(options.scenario);
+const urlOptions = readPreviewOptions();
+const scenario = getScenario(urlOptions.scenario);
+const options = { ...urlOptions, device: scenario.deviceName ?? urlOptions.device };
 const playback = { speed: scenario.isClockStopped ? 0 : 1 };
 const launch = launchPreview(options, scenario);
 const launchedApp = launch.then(({ app }) => app);
@@ -42,7 +43,13 @@ async function playScenario(): Promise<void> {
   if (!isRestored) {
     for (const interaction of scenario.interactions ?? []) await performInteraction(interaction);
   }
-  exposePreview({ app, playback, scenario, scenarioNames: [...SCENARIOS.keys()], saveSnapshot: () => saveSnapshot(options.scenario, app.takeSnapshot()) });
+  exposePreview({
+    app,
+    playback,
+    scenario,
+    scenarioNames: [...SCENARIOS.keys()],
+    saveSnapshot: () => saveSnapshot(options.scenario, app.takeSnapshot()),
+  });
 }
 
 function Preview() {

@@ -24,7 +24,7 @@ async function waitForElement(testId: string): Promise<HTMLElement> {
   throw new Error(`no enabled element has testId ${testId}`);
 }
 
-/** Repeats until the element stays put, because a virtualised list grows as it scrolls. */
+/** Repeats until the element's y position is stable, because a virtualised list grows as it scrolls. */
 async function scrollToElement(testId: string): Promise<HTMLElement> {
   let previousY: number | undefined;
   for (;;) {

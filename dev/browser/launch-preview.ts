@@ -13,7 +13,7 @@ function createLaunchOptions(options: PreviewOptions, scenario: Scenario): Launc
   const featureSettings = scenario.isFreshInstall ? [] : FEATURE_PREVIEWS.map((feature) => feature.settings);
   return {
     settings: Object.assign({}, ...featureSettings, scenario.settings) as Partial<Settings>,
-    deviceName: scenario.deviceName ?? options.device,
+    deviceName: options.device,
     locale: LOCALES[options.language],
     configure(simulator) {
       // A server address typed into Settings is really contacted.

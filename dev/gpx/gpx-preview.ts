@@ -14,7 +14,7 @@ function createHike(): string {
   return createGpx(waypoints + createTrackElement(9000, "Pallas to Nammalakuru"));
 }
 
-/** Starts a transfer, and resolves when it has stalled for good at `stallOffset` in its file. */
+/** Starts a transfer, and resolves when it is blocked indefinitely at `stallOffset` in its file. */
 function stallTransfer(app: SimulatedApp, stallOffset: number, startTransfer: () => Promise<void>): Promise<void> {
   return new Promise((resolve) => {
     app.adapters.traceFiles.beforeAccess = (offset) =>

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@/domain/units/durations";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace, type TraceOptions } from "./generate-trace";
@@ -5,7 +6,6 @@ import { getHelsinkiAltitudeM, OLD_CHURCH_TO_ESPLANADI, STATION_TO_HAKANIEMI } f
 import { createLongTrek } from "./long-trek";
 import { addSampleTraces, createVaryingSpeed, SAMPLE_TRACE_ID } from "./sample-traces";
 
-const DAY_MS = 86_400_000;
 const BUS_STOP_DISTANCE_M = 700;
 const getWalkingSpeedMps = createVaryingSpeed(4.8);
 const getBusSpeedMps = createVaryingSpeed(22);

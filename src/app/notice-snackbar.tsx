@@ -2,7 +2,10 @@ import { useAtom, useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { Portal, Snackbar } from "react-native-paper";
-import { type Notice, noticeAtom, statusBarsHeightAtom } from "@/atoms/notice-atoms";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { isAppActiveAtom } from "@/atoms/device-atoms";
+import { type Notice, noticeAtom } from "@/atoms/notice-atoms";
+import { isModalOpenAtom, tabAccessoryHeightAtom } from "@/atoms/overlay-atoms";
 import { LARGE_TOUCH_TARGET_SIZE, SINGLE_COLUMN_MAX_WIDTH, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useVoiceOverAnnouncement } from "@/hooks/use-voice-over-announcement";
@@ -12,7 +15,9 @@ const DURATION_MS = 5000;
 const BOTTOM_OFFSET = 2 * LARGE_TOUCH_TARGET_SIZE + SPACING.gap;
 
 function VisibleSnackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }) {
-  const statusBarsHeight = useAtomValue(statusBarsHeightAtom);
+  const insets = useSafeAreaInsets();
+  const isModalOpen = useAtomValue(isModalOpenAtom);
+  const bottom = BOTTOM_OFFSET + useAtomValue(tabAccessoryHeightAtom);
   useVoiceOverAnnouncement(notice.message);
   return (
     <Portal>
@@ -21,7 +26,8 @@ function VisibleSnackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () 
         duration={Infinity}
         action={notice.action && { ...notice.action, contentStyle: styles.action }}
         onDismiss={onDismiss}
-        wrapperStyle={[styles.wrapper, { bottom: BOTTOM_OFFSET + statusBarsHeight }]}
+        // At the bottom, it would cover the buttons of a sheet.
+        wrapperStyle={[styles.wrapper, isModalOpen ? { top: insets.top, bottom: "auto" } : { bottom }]}
         style={styles.snackbar}
         testID="notice"
       >
@@ -34,11 +40,14 @@ function VisibleSnackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () 
 export function NoticeSnackbar() {
   const { scheduler } = useRuntime();
   const [notice, setNotice] = useAtom(noticeAtom);
-  // Paper's own timeout would not restart for a repeated message.
-  useEffect(
-    () => (notice ? scheduler.scheduleTask(DURATION_MS, () => setNotice(null)) : undefined),
-    [notice, scheduler, setNotice],
-  );
+  const isAppActive = useAtomValue(isAppActiveAtom);
+
+  // Paper's own timeout neither restarts for a repeated message nor waits while the app is in the background.
+  useEffect(() => {
+    if (!notice || !isAppActive) return undefined;
+    return scheduler.scheduleTask(DURATION_MS, () => setNotice(null));
+  }, [notice, isAppActive, scheduler, setNotice]);
+
   return notice && <VisibleSnackbar key={notice.message} notice={notice} onDismiss={() => setNotice(null)} />;
 }
 

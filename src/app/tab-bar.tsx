@@ -1,18 +1,15 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { statusBarsHeightAtom } from "@/atoms/notice-atoms";
 import { Icon, type IconName } from "@/components/common/icon";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
-import { TripStatusBar } from "@/components/dashboard/trip-status-bar";
-import { GuidanceBar } from "@/components/guidance/guidance-bar";
 import { LARGE_TOUCH_TARGET_SIZE, SINGLE_COLUMN_MAX_WIDTH, SPACING } from "@/constants/layout";
 import { FONTS } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useGeoUrlRedirect } from "@/hooks/use-geo-url-redirect";
 import type { TabParamList } from "./route-types";
+import { TabAccessories } from "./tab-accessories";
 
 const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: "Dashboard", icon: "speedometer" },
@@ -25,15 +22,11 @@ const TABS: { name: keyof TabParamList; icon: IconName }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const setStatusBarsHeight = useSetAtom(statusBarsHeightAtom);
   const selectedName = state.routeNames[state.index];
   useGeoUrlRedirect();
   return (
     <View>
-      <View onLayout={({ nativeEvent }) => setStatusBarsHeight(nativeEvent.layout.height)}>
-        <GuidanceBar />
-        {selectedName !== "Dashboard" && <TripStatusBar />}
-      </View>
+      <TabAccessories hasTripStatus={selectedName !== "Dashboard"} />
       <View
         style={[
           styles.bar,

@@ -8,6 +8,3 @@ export interface Notice {
 
 /** The snackbar's content. A new notice replaces the current one. */
 export const noticeAtom = atom<Notice | null>(null);
-
-/** The height of the guidance and trip bars above the tabs, by which the snackbar rises. */
-export const statusBarsHeightAtom = atom(0);

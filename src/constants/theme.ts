@@ -4,10 +4,12 @@ import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palette";
 import { FONTS } from "./typography";
 
 /** Both themes extend `DefaultTheme`, because an import of `MD3DarkTheme` bundles every Paper component. */
-function createTheme(palette: Palette, inversePalette: Palette) {
+function createTheme(scheme: "light" | "dark", palette: Palette, inversePalette: Palette) {
   const { surface } = palette;
   return {
     ...DefaultTheme,
+    scheme,
+    dark: scheme === "dark",
     roundness: RADIUS,
     fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: "normal", letterSpacing: 0 } }),
     colors: {
@@ -38,5 +40,5 @@ function createTheme(palette: Palette, inversePalette: Palette) {
 
 export type AppTheme = ReturnType<typeof createTheme>;
 
-export const LIGHT_THEME = createTheme(LIGHT_PALETTE, DARK_PALETTE);
-export const DARK_THEME: AppTheme = { ...createTheme(DARK_PALETTE, LIGHT_PALETTE), dark: true };
+export const LIGHT_THEME = createTheme("light", LIGHT_PALETTE, DARK_PALETTE);
+export const DARK_THEME = createTheme("dark", DARK_PALETTE, LIGHT_PALETTE);

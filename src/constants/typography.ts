@@ -9,7 +9,8 @@ export const FONTS = {
 /** Text follows the system's text size up to this factor. */
 export const MAX_TEXT_SCALE = 2;
 
-export const NO_BREAK_SPACE = "\u00A0";
+/** The limit in a bar, which has room for two lines at most. */
+export const MAX_BAR_TEXT_SCALE = 1.3;
 
 export const TEXT_VARIANTS = {
   screenTitle: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },

@@ -1,4 +1,5 @@
 import { useSetAtom } from "jotai";
+import { Keyboard } from "react-native";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { useLocationBlockerNotice } from "./use-location-blocker-notice";
 import { useRuntime } from "./use-runtime";
@@ -9,6 +10,8 @@ export function useMarkPosition(): () => void {
   const blockerNotice = useLocationBlockerNotice();
   const showNotice = useSetAtom(noticeAtom);
   return () => {
+    // The keyboard would cover the notice.
+    Keyboard.dismiss();
     if (blockerNotice) showNotice(blockerNotice);
     else void waypoints.markCurrentPosition();
   };

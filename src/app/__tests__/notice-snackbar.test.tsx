@@ -32,3 +32,13 @@ it("restarts the timeout when a notice is repeated", async () => {
 
   expect(screen.getByText("Saved")).toBeOnTheScreen();
 });
+
+it("keeps a notice until the app returns from the background", async () => {
+  await act(async () => app.adapters.device.setAppActive(false));
+  await advanceTime(app, 60_000);
+
+  await act(async () => app.adapters.device.setAppActive(true));
+  await advanceTime(app, 1000);
+
+  expect(screen.getByText("Saved")).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import type { ButtonProps } from "./button";
 import { ButtonRow } from "./button-row";
+import { ErrorText } from "./error-text";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { ModalLayer } from "./modal-layer";
@@ -38,11 +39,7 @@ export function Dialog({ title, message, icon, actions, errorText, onDismiss, ch
         {children}
       </ScrollView>
       <View style={styles.actions}>
-        {Boolean(errorText) && (
-          <Text role="alert" variant="caption" color="error">
-            {errorText}
-          </Text>
-        )}
+        <ErrorText message={errorText} />
         <ButtonRow buttons={actions} />
       </View>
     </ModalLayer>

@@ -13,17 +13,15 @@ interface Props {
   color?: ColorName;
   /** Adds a surface and a shadow, for use above a map. */
   isFloating?: boolean;
-  isDisabled?: boolean;
   testID?: string;
 }
 
-export function IconButton({ icon, label, onPress, color, isFloating, isDisabled, testID }: Props) {
+export function IconButton({ icon, label, onPress, color, isFloating, testID }: Props) {
   const { colors } = useAppTheme();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      disabled={isDisabled}
       testID={testID}
       style={[styles.button, isFloating && { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW }]}
     >

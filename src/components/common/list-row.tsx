@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
-import type { ColorName } from "@/constants/palette";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
@@ -11,7 +10,6 @@ import { Touchable } from "./touchable";
 interface Props {
   title: string;
   subtitle?: string;
-  subtitleColor?: ColorName;
   icon?: IconName;
   /** Short text at the row's end, such as a distance. With large text it comes below the subtitle. */
   detail?: string;
@@ -21,16 +19,7 @@ interface Props {
   testID?: string;
 }
 
-export function ListRow({
-  title,
-  subtitle,
-  subtitleColor = "secondaryText",
-  icon,
-  detail,
-  trailing,
-  onPress,
-  testID,
-}: Props) {
+export function ListRow({ title, subtitle, icon, detail, trailing, onPress, testID }: Props) {
   const { hasLargeText } = useWindowLayout();
   const detailText = Boolean(detail) && (
     <Text variant="captionStrong" color="secondaryText" isTabular>
@@ -43,7 +32,7 @@ export function ListRow({
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color={subtitleColor}>
+          <Text variant="caption" color="secondaryText">
             {subtitle}
           </Text>
         )}

@@ -1,26 +1,28 @@
 import { NavigationContext } from "@react-navigation/native";
-import { atom, useAtomValue, useSetAtom } from "jotai";
-import { type ReactNode, use, useEffect } from "react";
+import { useAtom, useAtomValue } from "jotai";
+import { type ReactNode, use, useEffect, useEffectEvent, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { isModalOpenAtom, openModalIdsAtom } from "@/atoms/overlay-atoms";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useAndroidBack } from "@/hooks/use-android-back";
 import { useAppTheme } from "@/hooks/use-app-theme";
 
-const openModalCountAtom = atom(0);
+function getCoveredProps(isCovered: boolean) {
+  return {
+    collapsable: false,
+    accessibilityElementsHidden: isCovered,
+    importantForAccessibility: isCovered ? "no-hide-descendants" : "auto",
+  } as const;
+}
 
 /** Wraps the screens, so that screen readers cannot reach them while a modal covers them. */
 export function ModalBackground({ children }: { children: ReactNode }) {
-  const isCovered = useAtomValue(openModalCountAtom) > 0;
+  const isCovered = useAtomValue(isModalOpenAtom);
   return (
-    <View
-      collapsable={false}
-      accessibilityElementsHidden={isCovered}
-      importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
-      style={styles.fill}
-    >
+    <View {...getCoveredProps(isCovered)} style={styles.fill}>
       {children}
     </View>
   );
@@ -41,7 +43,9 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const setOpenModalCount = useSetAtom(openModalCountAtom);
+  const modalId = useId();
+  const [openModalIds, setOpenModalIds] = useAtom(openModalIdsAtom);
+  const isCovered = openModalIds.slice(0, -1).includes(modalId);
   // Paper's Portal renders outside the screen, so the screen's context has to be passed on.
   const navigation = use(NavigationContext);
   const isSheet = position === "bottom";
@@ -49,9 +53,13 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
   useEffect(() => {
     // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
     Keyboard.dismiss();
-    setOpenModalCount((count) => count + 1);
-    return () => setOpenModalCount((count) => count - 1);
-  }, [setOpenModalCount]);
+    setOpenModalIds((ids) => [...ids, modalId]);
+    return () => setOpenModalIds((ids) => ids.filter((id) => id !== modalId));
+  }, [modalId, setOpenModalIds]);
+
+  // An opened link or file can navigate away from the screen that owns the modal.
+  const handleBlur = useEffectEvent(() => onDismiss?.());
+  useEffect(() => navigation?.addListener("blur", () => handleBlur()), [navigation]);
 
   useAndroidBack(() => onDismiss?.());
 
@@ -76,6 +84,7 @@ export function ModalLayer({ position, onDismiss, children }: Props) {
             ]}
           >
             <View
+              {...getCoveredProps(isCovered)}
               style={[
                 styles.surface,
                 { backgroundColor: colors.surface, borderColor: colors.divider },

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "reac
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { FONTS, MAX_TEXT_SCALE } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { ErrorText } from "./error-text";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -19,7 +20,7 @@ interface Props extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
 
 export function TextField({ label, value, onChangeText, errorText, isSearch = false, ...inputProps }: Props) {
   const { t } = useTranslation();
-  const { colors, dark } = useAppTheme();
+  const { colors, scheme } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   // In a Portal, `value` arrives one commit after the keystroke. TextInput would meanwhile restore the previous text,
   // which moves the cursor and interrupts the keyboard's composition.
@@ -64,7 +65,7 @@ export function TextField({ label, value, onChangeText, errorText, isSearch = fa
           selectionHandleColor={colors.primary}
           // iOS also draws the cursor in this colour and lightens it behind selected text. Android does neither.
           selectionColor={Platform.OS === "ios" ? colors.primary : colors.primaryContainer}
-          keyboardAppearance={dark ? "dark" : "light"}
+          keyboardAppearance={scheme}
           returnKeyType={isSearch ? "search" : "done"}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={[styles.input, { color: colors.text }]}
@@ -74,11 +75,7 @@ export function TextField({ label, value, onChangeText, errorText, isSearch = fa
           <IconButton icon="close" color="secondaryText" label={t("common.clear")} onPress={() => changeText("")} />
         )}
       </View>
-      {Boolean(errorText) && (
-        <Text role="alert" variant="caption" color="error">
-          {errorText}
-        </Text>
-      )}
+      <ErrorText message={errorText} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { isTripActiveAtom } from "@/atoms/trip-atoms";
 import { useLocationUpdates } from "@/hooks/use-location-updates";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { ColumnLayout, LandscapePhoneLayout, PortraitTabletLayout } from "./dashboard-layouts";
+import { DashboardModal } from "./dashboard-modal";
 
 export function DashboardScreen() {
   const { width, isLandscape, isShort, hasTwoColumns } = useWindowLayout();
@@ -18,7 +19,17 @@ export function DashboardScreen() {
     // A trip that has lost location access can still be stopped and saved.
     hasControls: blocker === null || isTripActive,
   };
-  if (isShort && isLandscape) return <LandscapePhoneLayout {...layoutProps} />;
-  if (hasTwoColumns && !isLandscape) return <PortraitTabletLayout {...layoutProps} />;
-  return <ColumnLayout {...layoutProps} />;
+
+  function renderLayout() {
+    if (isShort && isLandscape) return <LandscapePhoneLayout {...layoutProps} />;
+    if (hasTwoColumns && !isLandscape) return <PortraitTabletLayout {...layoutProps} />;
+    return <ColumnLayout {...layoutProps} />;
+  }
+
+  return (
+    <>
+      {renderLayout()}
+      <DashboardModal />
+    </>
+  );
 }

@@ -1,13 +1,12 @@
-import { atom, useAtom, useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isTabletAtom } from "@/atoms/device-atoms";
 import { glassesStateAtom } from "@/atoms/glasses-atoms";
 import { accuracyTextAtom, gpsStateAtom, locationBlockerAtom } from "@/atoms/location-atoms";
+import { dashboardModalAtom } from "@/atoms/overlay-atoms";
 import { tripStatusAtom } from "@/atoms/trip-atoms";
 import { watchStateAtom } from "@/atoms/watch-atoms";
-import { Sheet } from "@/components/common/sheet";
-import { LoggingSettings } from "@/components/settings/logging-settings";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { StatusChip } from "./status-chip";
@@ -28,9 +27,6 @@ const TRIP_APPEARANCES = {
   autoPaused: { icon: "pause-circle", color: "accent" },
 } as const;
 
-/** Not component state, because turning the device mounts the chips again in another layout. */
-const isLoggingSheetOpenAtom = atom(false);
-
 function GpsChip() {
   const { t } = useTranslation();
   const gpsState = useLiveValue(gpsStateAtom);
@@ -43,23 +39,15 @@ function GpsChip() {
 function LoggingChip() {
   const { t } = useTranslation();
   const status = useLiveValue(tripStatusAtom);
-  const [isSheetOpen, setIsSheetOpen] = useAtom(isLoggingSheetOpenAtom);
-  const name = t("dashboard.chips.trip.name");
+  const openModal = useSetAtom(dashboardModalAtom);
   return (
-    <>
-      <StatusChip
-        name={name}
-        text={t(`dashboard.chips.trip.${status}`)}
-        {...TRIP_APPEARANCES[status]}
-        onPress={() => setIsSheetOpen(true)}
-        testID="logging-chip"
-      />
-      {isSheetOpen && (
-        <Sheet title={name} onClose={() => setIsSheetOpen(false)}>
-          <LoggingSettings />
-        </Sheet>
-      )}
-    </>
+    <StatusChip
+      name={t("dashboard.chips.trip.name")}
+      text={t(`dashboard.chips.trip.${status}`)}
+      {...TRIP_APPEARANCES[status]}
+      onPress={() => openModal("logging")}
+      testID="logging-chip"
+    />
   );
 }
 

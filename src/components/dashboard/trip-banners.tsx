@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import { locationAccessAtom } from "@/atoms/location-atoms";
 import { hasWriteFailedAtom, isTripActiveAtom, tripInterruptionAtom, tripStatusAtom } from "@/atoms/trip-atoms";
 import { Banner } from "@/components/common/banner";
-import { NO_BREAK_SPACE } from "@/constants/typography";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useRuntime } from "@/hooks/use-runtime";
+import { preventLineBreaks } from "@/i18n/prevent-line-breaks";
 
 export function TripBanners() {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function TripBanners() {
   const isTripActive = useLiveValue(isTripActiveAtom);
   const isPaused = useLiveValue(tripStatusAtom) === "paused";
   const isForegroundOnly = useLiveValue(locationAccessAtom).permission === "foreground";
-  const duration = formatRoundedDuration(interruption?.gapMs ?? 0).replaceAll(" ", NO_BREAK_SPACE);
+  const duration = preventLineBreaks(formatRoundedDuration(interruption?.gapMs ?? 0));
   const openSettingsAction = { label: t("common.openSettings"), onPress: () => void device.openAppSettings() };
   return (
     <>

@@ -1,23 +1,19 @@
-import { atom, useAtom } from "jotai";
+import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { locationAccessAtom } from "@/atoms/location-atoms";
-import { hasActiveTraceAtom, hasTripTotalsAtom, isTripActiveAtom, tripStatusAtom } from "@/atoms/trip-atoms";
+import { dashboardModalAtom } from "@/atoms/overlay-atoms";
+import { hasTripTotalsAtom, isTripActiveAtom, tripStatusAtom } from "@/atoms/trip-atoms";
 import { Button, type ButtonProps } from "@/components/common/button";
-import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { SPACING } from "@/constants/layout";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWindowLayout } from "@/hooks/use-window-layout";
-import { BackgroundPermissionDialog } from "./background-permission-dialog";
 
 /** In a narrower row, the icons would leave the main button narrower than the other two, in Finnish. */
 const MIN_WIDTH_WITH_ICONS = 310;
 /** Without icons, the three labels fit one row of the narrowest phone up to this scale. */
 const MAX_LABEL_SCALE = 1.5;
-
-/** Not component state, because turning the device mounts the controls again in another layout. */
-const openDialogAtom = atom<"reset" | "backgroundPermission" | null>(null);
 
 function ControlButton({ rowWidth, icon, ...buttonProps }: ButtonProps & { rowWidth: number }) {
   const hasIcon = rowWidth >= MIN_WIDTH_WITH_ICONS * useWindowLayout().fontScale;
@@ -30,11 +26,9 @@ export function TripControls({ width }: { width: number }) {
   const status = useLiveValue(tripStatusAtom);
   const isTripActive = useLiveValue(isTripActiveAtom);
   const hasTotals = useLiveValue(hasTripTotalsAtom);
-  const hasActiveTrace = useLiveValue(hasActiveTraceAtom);
   const access = useLiveValue(locationAccessAtom);
-  const [openDialog, setOpenDialog] = useAtom(openDialogAtom);
+  const openModal = useSetAtom(dashboardModalAtom);
   const pauseAction = status === "paused" || status === "autoPaused" ? "resume" : "pause";
-  const closeDialog = () => setOpenDialog(null);
   const resetTrip = () => void trip.runCommand("reset");
   const startTrip = () => void trip.runCommand("start");
   const canUpgradePermission = access.permission === "foreground" && access.canRequestBackground;
@@ -47,7 +41,7 @@ export function TripControls({ width }: { width: number }) {
           variant="secondary"
           icon="restore"
           label={t("dashboard.controls.reset")}
-          onPress={isTripActive ? () => setOpenDialog("reset") : resetTrip}
+          onPress={isTripActive ? () => openModal("reset") : resetTrip}
           style={styles.sideButton}
           testID="trip-reset"
         />
@@ -78,26 +72,9 @@ export function TripControls({ width }: { width: number }) {
           rowWidth={width}
           icon="play"
           label={t(status === "ready" ? "dashboard.controls.startTrace" : "dashboard.controls.startTrip")}
-          onPress={canUpgradePermission ? () => setOpenDialog("backgroundPermission") : startTrip}
+          onPress={canUpgradePermission ? () => openModal("backgroundPermission") : startTrip}
           style={styles.mainButton}
           testID="trip-start"
-        />
-      )}
-      {openDialog === "reset" && (
-        <ConfirmDialog
-          title={t("dashboard.resetDialog.title")}
-          message={t(hasActiveTrace ? "dashboard.resetDialog.traceMessage" : "dashboard.resetDialog.tripMessage")}
-          confirmLabel={t("dashboard.controls.reset")}
-          onConfirm={resetTrip}
-          onClose={closeDialog}
-        />
-      )}
-      {openDialog === "backgroundPermission" && (
-        <BackgroundPermissionDialog
-          title={t("dashboard.backgroundDialog.title")}
-          message={t("dashboard.backgroundDialog.message")}
-          onAnswered={startTrip}
-          onClose={closeDialog}
         />
       )}
     </View>

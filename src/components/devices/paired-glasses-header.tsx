@@ -8,6 +8,7 @@ import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/palette";
 import type { PairedGlasses } from "@/domain/glasses/glasses";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
 import { DeviceHeader } from "./device-header";
@@ -16,7 +17,7 @@ const LOW_BATTERY_PERCENT = 15;
 
 function useConnectionStatus(lastConnectedAt: number | null): { status: string; statusColor?: ColorName } {
   const { t } = useTranslation();
-  const { clock } = useRuntime();
+  const timeMs = useCurrentTime(60_000);
   const { formatDate, formatDay, formatTime } = useFormatter();
   const { state } = useAtomValue(glassesConnectionAtom);
   const percent = useAtomValue(glassesBatteryPercentAtom);
@@ -29,7 +30,7 @@ function useConnectionStatus(lastConnectedAt: number | null): { status: string; 
     return { status: t("glasses.status.lowBattery", { percent }), statusColor: "accent" };
   }
   if (lastConnectedAt === null) return { status: t("glasses.status.disconnected") };
-  const isToday = formatDate(lastConnectedAt) === formatDate(clock.getTimeMs());
+  const isToday = formatDate(lastConnectedAt) === formatDate(timeMs);
   const time = isToday ? formatTime(lastConnectedAt) : formatDay(lastConnectedAt);
   return { status: t("glasses.status.lastConnected", { time }) };
 }

@@ -1,42 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { directionsAtom, guidanceAtom } from "@/atoms/navigation-atoms";
-import { Icon } from "@/components/common/icon";
+import { AccessoryBar } from "@/components/common/accessory-bar";
 import { Text } from "@/components/common/text";
-import { Touchable } from "@/components/common/touchable";
 import { SPACING } from "@/constants/layout";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/typography";
 import type { Directions } from "@/domain/navigation/directions";
-import { useAppTheme } from "@/hooks/use-app-theme";
 import { useArrowHeading } from "@/hooks/use-arrow-heading";
 import { useDirectionsText } from "@/hooks/use-directions-text";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { DirectionsSymbol } from "./directions-symbol";
 import { needsAlert } from "./directions-tone";
 
-const MAX_BAR_TEXT_SCALE = 1.3;
-
 function BarContent({ directions }: { directions: Directions }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const heading = useArrowHeading(directions);
   const { headline, instruction, hasDistance } = useDirectionsText(directions, heading);
   const guidance = useLiveValue(guidanceAtom);
   const isAlert = guidance !== null && needsAlert(directions, guidance);
-  const barStyle = {
-    backgroundColor: isAlert ? colors.errorContainer : colors.primaryContainer,
-    paddingLeft: SPACING.panel + insets.left,
-    paddingRight: SPACING.panel + insets.right,
-  };
   return (
-    <Touchable
+    <AccessoryBar
       accessibilityHint={t("navigation.guidance.resume")}
       onPress={() => navigation.navigate("Guidance")}
       testID="guidance-bar"
-      style={[styles.bar, barStyle]}
+      color={isAlert ? "errorContainer" : "primaryContainer"}
     >
       <DirectionsSymbol directions={directions} heading={heading} size={22} color={isAlert ? "error" : "primary"} />
       <View style={[styles.text, hasDistance && styles.textRow]}>
@@ -52,8 +41,7 @@ function BarContent({ directions }: { directions: Directions }) {
           {instruction}
         </Text>
       </View>
-      <Icon name="chevron-right" />
-    </Touchable>
+    </AccessoryBar>
   );
 }
 
@@ -64,7 +52,6 @@ export function GuidanceBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   text: { flex: 1, paddingVertical: SPACING.tight },
   textRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   instruction: { flexShrink: 1 },

@@ -15,8 +15,8 @@ import { HeadsUpDirections } from "./heads-up-directions";
 import { LockBar } from "./lock-bar";
 
 const METRIC_NAMES = ["speed", "distance", "course", "altitude"] as const;
-/** Of the height in portrait, and of the width in landscape, where the directions stand beside the values. */
-const DIRECTIONS_FRACTION = { height: 0.28, width: 0.38 };
+const DIRECTIONS_HEIGHT_FRACTION = 0.28;
+const DIRECTIONS_WIDTH_FRACTION = 0.38;
 /** Gives values of up to four characters the same size. */
 const MAX_VALUE_HEIGHT_PER_WIDTH = 0.38;
 const LARGE_CELL_MIN_SIZE = 160;
@@ -51,6 +51,22 @@ function MetricCells({ width, height, columnCount }: { width: number; height: nu
   );
 }
 
+/** The directions stand beside the values in landscape, and above them in portrait. */
+function splitContent({ width, height }: { width: number; height: number }, isLandscape: boolean) {
+  if (isLandscape) {
+    const directionsWidth = width * DIRECTIONS_WIDTH_FRACTION;
+    return {
+      directionsSize: { width: directionsWidth, height },
+      remainingSize: { width: width - directionsWidth - SPACING.gap, height },
+    };
+  }
+  const directionsHeight = height * DIRECTIONS_HEIGHT_FRACTION;
+  return {
+    directionsSize: { width, height: directionsHeight },
+    remainingSize: { width, height: height - directionsHeight - SPACING.gap },
+  };
+}
+
 export function HeadsUpScreen() {
   const frame = useWindowLayout();
   const insets = useSafeAreaInsets();
@@ -63,11 +79,8 @@ export function HeadsUpScreen() {
     height: frame.height - insets.top - insets.bottom - TOUCH_TARGET_SIZE - SPACING.gap,
   };
   const isLandscape = contentSize.width > contentSize.height;
-  const splitAxis = isLandscape ? "width" : "height";
-  const directionsLength = contentSize[splitAxis] * DIRECTIONS_FRACTION[splitAxis];
-  const metricsLength = contentSize[splitAxis] - (hasDirections ? directionsLength + SPACING.gap : 0);
-  const directionsSize = { ...contentSize, [splitAxis]: directionsLength };
-  const metricsSize = { ...contentSize, [splitAxis]: metricsLength };
+  const { directionsSize, remainingSize } = splitContent(contentSize, isLandscape);
+  const metricsSize = hasDirections ? remainingSize : contentSize;
   return (
     <Screen isFullWidth isScrollable={false} header={<LockBar />} testID="heads-up">
       <View style={[styles.content, isLandscape && styles.row]}>

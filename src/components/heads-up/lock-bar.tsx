@@ -10,11 +10,10 @@ import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { SpeedCaption } from "@/components/dashboard/speed-caption";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/typography";
 import { useLiveValue } from "@/hooks/use-live-value";
 
 const UNLOCK_PRESS_DURATION_MS = 800;
-/** Two lines fit the bar up to this scale. */
-const BAR_MAX_TEXT_SCALE = 1.3;
 
 const routeWarningAtom = atom((get) => {
   if (get(directionsAtom)?.kind !== "offRoute") return null;
@@ -24,13 +23,13 @@ const routeWarningAtom = atom((get) => {
 function BarCaption() {
   const { t } = useTranslation();
   const routeWarning = useLiveValue(routeWarningAtom);
-  if (!routeWarning) return <SpeedCaption maxTextScale={BAR_MAX_TEXT_SCALE} />;
+  if (!routeWarning) return <SpeedCaption maxTextScale={MAX_BAR_TEXT_SCALE} />;
   return (
     <Text
       role="alert"
       variant="control"
       color={routeWarning === "offRoute" ? "error" : "warning"}
-      maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
     >
       {t(`navigation.guidance.${routeWarning}`)}
     </Text>
@@ -57,7 +56,7 @@ export function LockBar() {
           testID="heads-up-unlock"
           style={styles.unlock}
         >
-          <Text variant="control" color="primary" maxFontSizeMultiplier={BAR_MAX_TEXT_SCALE}>
+          <Text variant="control" color="primary" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
             {t("trek.headsUp.unlock")}
           </Text>
           <Icon name="lock" size={24} color="primary" />

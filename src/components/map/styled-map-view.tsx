@@ -12,7 +12,7 @@ type Props = Omit<MapViewProps, "mapStyle"> & Pick<MapStyleOptions, "assets" | "
 /** The renderer's view, in the user's theme, language and altitude unit. */
 export function StyledMapView({ assets, detailSources, ...viewProps }: Props) {
   const { MapView } = useRuntime().map;
-  const theme = useAppTheme().dark ? "dark" : "light";
+  const theme = useAppTheme().scheme;
   const language = useAtomValue(languageAtom);
   const { altitudeUnit } = useAtomValue(settingsAtom);
   // A new identity reloads the map.

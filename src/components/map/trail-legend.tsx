@@ -14,7 +14,7 @@ const SAMPLE_WIDTH = 2.5;
 
 export function TrailLegend() {
   const { t } = useTranslation();
-  const colors = MAP_COLORS[useAppTheme().dark ? "dark" : "light"];
+  const colors = MAP_COLORS[useAppTheme().scheme];
   return (
     <View style={styles.legend}>
       <SectionLabel>{t("map.legend.title")}</SectionLabel>

@@ -8,6 +8,7 @@ import { Panel } from "@/components/common/panel";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
 import { SPACING } from "@/constants/layout";
 import type { Destination } from "@/domain/navigation/destination";
+import { settingsSchema } from "@/domain/settings/settings";
 import { useAndroidBack } from "@/hooks/use-android-back";
 import { useGuidanceStart } from "@/hooks/use-guidance-start";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -20,8 +21,6 @@ import { LocationBanner } from "./location-banner";
 import { NavigateLayout } from "./navigate-layout";
 import { StartButtons } from "./start-buttons";
 import { StartFailureBanner } from "./start-failure-banner";
-
-const TRAVEL_MODES = ["walk", "drive"] as const;
 
 function DestinationPanel({ destination }: { destination: Destination }) {
   const { t } = useTranslation();
@@ -53,8 +52,11 @@ function DestinationPanel({ destination }: { destination: Destination }) {
         }
       />
       <SegmentedPicker
-        label={t("navigation.destination.travelMode")}
-        options={TRAVEL_MODES.map((value) => ({ value, label: t(`navigation.destination.${value}`) }))}
+        label={t("settings.travelMode.title")}
+        options={settingsSchema.shape.travelMode.options.map((value) => ({
+          value,
+          label: t(`settings.travelMode.${value}`),
+        }))}
         value={travelMode}
         onChange={changeTravelMode}
         style={styles.travelMode}
@@ -67,8 +69,8 @@ function DestinationPanel({ destination }: { destination: Destination }) {
 export function SelectedDestination({ destination }: { destination: Destination }) {
   const { destinations, navigation } = useRuntime();
   const { openWhenStarted } = useGuidanceStart();
-  const { width, height, hasTwoColumns } = useWindowLayout();
-  const isMapBeside = hasTwoColumns && width > height;
+  const { isLandscape, hasTwoColumns } = useWindowLayout();
+  const isMapBeside = hasTwoColumns && isLandscape;
   const request = useAtomValue(routeRequestAtom);
 
   async function startGuidance(start: (destination: Destination) => Promise<boolean>): Promise<void> {

@@ -1,27 +1,24 @@
-import { atom, useAtom } from "jotai";
+import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { dashboardModalAtom } from "@/atoms/overlay-atoms";
 import { coarseLatAtom, coarseLonAtom, livePositionTextAtom } from "@/atoms/position-atoms";
 import { Icon } from "@/components/common/icon";
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
-import { NO_BREAK_SPACE } from "@/constants/typography";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useWindowLayout } from "@/hooks/use-window-layout";
+import { preventLineBreaks } from "@/i18n/prevent-line-breaks";
 import { DaylightSummary } from "./daylight-summary";
-import { PositionSheet } from "./position-sheet";
 
 /** At normal text size. With less room, the daylight summary moves below the position. */
 const MIN_POSITION_WIDTH = 140;
 
-/** Not component state, because turning the device mounts the row again in another layout. */
-const isSheetOpenAtom = atom(false);
-
 /** Leaves the space between latitude and longitude as the only line break. */
 function preventBreaksInAngles(text: string): string {
-  return text.replace(/([°′″]) /g, `$1${NO_BREAK_SPACE}`);
+  return text.replace(/[°′″] /g, preventLineBreaks);
 }
 
 function PositionText({ children }: { children: string }) {
@@ -41,7 +38,7 @@ export function PositionRow() {
   const positionText = useLiveValue(livePositionTextAtom);
   const lat = useLiveValue(coarseLatAtom);
   const lon = useLiveValue(coarseLonAtom);
-  const [isSheetOpen, setIsSheetOpen] = useAtom(isSheetOpenAtom);
+  const openModal = useSetAtom(dashboardModalAtom);
 
   if (lat === null || lon === null) {
     return (
@@ -52,11 +49,10 @@ export function PositionRow() {
   }
   return (
     <Panel isPadded={false}>
-      <Touchable onPress={() => setIsSheetOpen(true)} testID="position-row" style={styles.row}>
+      <Touchable onPress={() => openModal("position")} testID="position-row" style={styles.row}>
         <PositionText>{positionText ?? t("trek.position.lastKnown")}</PositionText>
         <DaylightSummary lat={lat} lon={lon} />
       </Touchable>
-      {isSheetOpen && <PositionSheet onClose={() => setIsSheetOpen(false)} />}
     </Panel>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/common/banner";
 import { ProgressStatus } from "@/components/common/progress-status";
-import { NO_BREAK_SPACE } from "@/constants/typography";
 import type { RegionDownload } from "@/domain/regions/region-transfer";
 import { countTiles } from "@/domain/regions/tile-pyramid";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
+import { preventLineBreaks } from "@/i18n/prevent-line-breaks";
 
 /** A download that has all its tiles is still incomplete until it has been indexed. */
 const MAX_INCOMPLETE_FRACTION = 0.99;
@@ -23,7 +23,7 @@ export function DownloadProgressView({ download }: { download: RegionDownload })
         detail={t("regions.download.progress", {
           completedTileCount: formatNumber(completedTileCount),
           tileCount: formatNumber(tileCount),
-          size: formatBytes(download.sizeBytes).text.replace(" ", NO_BREAK_SPACE),
+          size: preventLineBreaks(formatBytes(download.sizeBytes).text),
         })}
       />
       {failure && (

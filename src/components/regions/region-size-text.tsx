@@ -1,8 +1,8 @@
 import type { ComponentProps } from "react";
 import { Text } from "@/components/common/text";
-import { NO_BREAK_SPACE } from "@/constants/typography";
 import type { Region } from "@/domain/regions/region";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
+import { preventLineBreaks } from "@/i18n/prevent-line-breaks";
 
 interface Props extends Pick<ComponentProps<typeof Text>, "variant" | "color"> {
   region: Region;
@@ -12,5 +12,5 @@ interface Props extends Pick<ComponentProps<typeof Text>, "variant" | "color"> {
 export function RegionSizeText({ region, ...textProps }: Props) {
   const { formatBytes, formatExtent } = useRegionFormatter();
   const measurements = [formatBytes(region.sizeBytes), formatExtent(region.bounds)];
-  return <Text {...textProps}>{measurements.map(({ text }) => text.replaceAll(" ", NO_BREAK_SPACE)).join(" · ")}</Text>;
+  return <Text {...textProps}>{measurements.map(({ text }) => preventLineBreaks(text)).join(" · ")}</Text>;
 }

@@ -15,7 +15,7 @@ const IMAGE_OVERLAP = 2;
 
 export function RegionThumbnailView({ region, size }: { region: Region; size: number }) {
   const { regions } = useRuntime();
-  const colors = MAP_COLORS[useAppTheme().dark ? "dark" : "light"];
+  const colors = MAP_COLORS[useAppTheme().scheme];
   const [{ paths, images }, setThumbnail] = useState<RegionThumbnail>({ paths: {}, images: [] });
 
   useEffect(() => {

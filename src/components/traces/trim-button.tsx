@@ -8,11 +8,11 @@ import { Button } from "@/components/common/button";
 import { ConfirmDialog } from "@/components/common/confirm-dialog";
 import { Dialog } from "@/components/common/dialog";
 import { ProgressStatus } from "@/components/common/progress-status";
-import { NO_BREAK_SPACE } from "@/constants/typography";
 import { type Endpoints, getSeqRange, type Trace } from "@/domain/traces/trace";
 import { getTrimmedTotals } from "@/domain/traces/trim";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
+import { preventLineBreaks } from "@/i18n/prevent-line-breaks";
 import { logError } from "@/utils/log-error";
 
 interface Props {
@@ -36,7 +36,7 @@ export function TrimButton({ trace, keptEndpoints, isDisabled }: Props) {
   function formatPart(distanceM: number, durationMs: number): string {
     const distanceText = formatDistance(distanceM).text;
     const text = trace.durationMs === null ? distanceText : `${distanceText} (${formatRoundedDuration(durationMs)})`;
-    return text.replaceAll(" ", NO_BREAK_SPACE);
+    return preventLineBreaks(text);
   }
 
   async function trimTrace() {

@@ -33,6 +33,20 @@ it("gives the screen back to screen readers when it closes", async () => {
   expect(screen.getByText("Screen content")).toBeOnTheScreen();
 });
 
+it("hides a modal from screen readers while another covers it", async () => {
+  await renderComponent(
+    <>
+      <ScreenWithModal />
+      <ModalLayer position="center">
+        <Text>Topmost content</Text>
+      </ModalLayer>
+    </>,
+  );
+
+  expect(screen.queryByText("Modal content")).toBeNull();
+  expect(screen.getByText("Topmost content")).toBeOnTheScreen();
+});
+
 it("closes a keyboard that would cover it", async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
 

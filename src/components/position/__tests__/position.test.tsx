@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { launchApp, type LaunchOptions } from "@dev/simulation/simulated-app";
 import { advanceTime, pressTestId, renderApp } from "@test/render-app";
 
@@ -60,6 +60,17 @@ it("shares the coordinates with their accuracy, date and a geo link", async () =
   expect(app.adapters.textSharing.sharedTexts).toEqual([
     expect.stringMatching(/60\.16748° N.*±4 m, 1[23] September 2026.*\ngeo:60\.16748,24\.94775$/),
   ]);
+});
+
+it("closes its sheet when a geo link opens another screen", async () => {
+  const app = await renderWithFix();
+  await pressTestId("position-row");
+  await screen.findByTestId("position-sheet");
+
+  await act(async () => app.adapters.device.openUrl("geo:60.17,24.94"));
+  await screen.findByTestId("selected-destination");
+
+  expect(screen.queryByTestId("position-sheet")).not.toBeOnTheScreen();
 });
 
 it("keeps the last known position, with its age, when the fix is lost", async () => {
