@@ -4,7 +4,7 @@ import type { Language } from "@/domain/settings/language";
 import type { Settings } from "@/domain/settings/settings";
 
 export interface Router {
-  /** Rejects with `RoutingError`, also when a server takes over 10 s. Aborting `signal` cancels and rejects. */
+  /** Rejects with `RoutingError`, also when a server takes over 10 s, or with `AbortError` once `signal` aborts. */
   route: (
     from: Coordinates,
     to: Coordinates,

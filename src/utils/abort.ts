@@ -1,8 +1,6 @@
-export class AbortError extends Error {}
-
-/** React Native's AbortSignal may lack `throwIfAborted`. */
-export function assertNotAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new AbortError("signal was aborted");
+/** True for what `signal.throwIfAborted()` throws. */
+export function isAbortError(error: unknown): boolean {
+  return typeof error === "object" && error !== null && "name" in error && error.name === "AbortError";
 }
 
 /** `listener` is not called when `signal` has already aborted. The returned function unsubscribes. */

@@ -33,8 +33,6 @@ const MAX_DRIFT_M = 2 * OFF_ROUTE_DISTANCE_M;
 /** Tortuosity is length ÷ greatest distance from the first point. It is about 2 for a switchback. */
 const DWELL_LIMITS = { minTortuosity: 3, maxRadiusM: 50 };
 
-const VERTICES_PER_SLICE = 200;
-
 /** A recorded line in reverse, so that its first vertex is the user's position. */
 interface RecordedLine {
   vertices: readonly LineVertex[];
@@ -66,10 +64,10 @@ function isDwell(vertices: readonly LineVertex[], pass: Projection): boolean {
  */
 async function findRetracedFromM(
   { vertices, findPasses }: RecordedLine,
-  yieldToEventLoop: () => Promise<void>,
+  yieldIfDue: () => Promise<void>,
 ): Promise<number> {
-  for (const [index, vertex] of vertices.entries()) {
-    if (index % VERTICES_PER_SLICE === 0) await yieldToEventLoop();
+  for (const vertex of vertices) {
+    await yieldIfDue();
     const passes = findPasses(vertex, MIN_SIDE_TRIP_M, MAX_DRIFT_M);
     if (passes.length === 0) break;
     const returnPass = passes.find((pass) => isSideTrip(vertex, pass));
@@ -79,9 +77,9 @@ async function findRetracedFromM(
 }
 
 /** The progress at which the way back begins. It is 0 unless the user has been at the same spot before. */
-async function findStartM(line: RecordedLine, yieldToEventLoop: () => Promise<void>): Promise<number> {
+async function findStartM(line: RecordedLine, yieldIfDue: () => Promise<void>): Promise<number> {
   const passes = line.findPasses(getVertex(line.vertices, 0), TURN_BACK.minLengthM, OFF_ROUTE_DISTANCE_M);
-  const retracedFromM = await findRetracedFromM(line, yieldToEventLoop);
+  const retracedFromM = await findRetracedFromM(line, yieldIfDue);
   const retracedPasses = passes.filter((pass) => pass.progressM >= retracedFromM || isTurnBack(pass));
   const retracedPass =
     retracedPasses.findLast(({ offsetM }) => offsetM <= SAME_PATH_DISTANCE_M) ??
@@ -91,10 +89,7 @@ async function findStartM(line: RecordedLine, yieldToEventLoop: () => Promise<vo
 }
 
 /** Leaves out each part of a trace that returns to where it began, so that the way back does not repeat a summit. */
-export async function removeSideTrips(
-  plan: GuidancePlan,
-  yieldToEventLoop: () => Promise<void>,
-): Promise<GuidancePlan> {
+export async function removeSideTrips(plan: GuidancePlan, yieldIfDue: () => Promise<void>): Promise<GuidancePlan> {
   const { vertices, lineIndex, destination, travelMode } = plan;
   const gapEndIndices = new Set(plan.steps.filter((leg) => leg.isOffPath).map((leg) => leg.endIndex));
   const isInGap = (progressM: number) => gapEndIndices.has(findNextVertexIndex(vertices, progressM));
@@ -106,7 +101,7 @@ export async function removeSideTrips(
         .filter(({ progressM }) => progressM - vertex.progressM >= minLengthM && !isInGap(progressM)),
   };
 
-  const startM = await findStartM(line, yieldToEventLoop);
+  const startM = await findStartM(line, yieldIfDue);
   const start = interpolateVertex(vertices, startM);
   const keptVertices = createVertices([start]);
   const keptGapEndIndices: number[] = [];
@@ -114,7 +109,7 @@ export async function removeSideTrips(
   // The last vertex is kept even when `start` is at the end, because a plan needs two vertices.
   let index = Math.min(findNextVertexIndex(vertices, startM), vertices.length - 1);
   while (index < vertices.length) {
-    if (index % VERTICES_PER_SLICE === 0) await yieldToEventLoop();
+    await yieldIfDue();
     const vertex = getVertex(vertices, index);
     if (gapEndIndices.has(index)) keptGapEndIndices.push(keptVertices.length);
     appendVertex(keptVertices, vertex, vertex.ascentM - removedAscentM);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_GRADE } from "@/domain/routing/walking/describe-way";
 import { serverUrlSchema } from "./server-url";
 
 export const AUTO_PAUSE_RANGE_KMH = { min: 0.5, max: 3 };
@@ -11,7 +12,7 @@ export const settingsSchema = z.object({
   coordinateFormat: z.enum(["decimalDegrees", "degreesMinutes", "degreesMinutesSeconds", "utm", "mgrs", "tm35fin"]),
   travelMode: z.enum(["walk", "drive"]),
   /** The hardest permitted grade on the SAC hiking scale, T1 to T6. */
-  maxHikingDifficulty: z.int().min(1).max(6),
+  maxHikingDifficulty: z.int().min(1).max(MAX_GRADE),
   voiceEnabled: z.boolean(),
   autoPauseKmh: z.number().min(AUTO_PAUSE_RANGE_KMH.min).max(AUTO_PAUSE_RANGE_KMH.max).nullable(),
   loggingEnabled: z.boolean(),
@@ -48,4 +49,3 @@ export function pickValidSettings(storedValue: Record<string, unknown>): Partial
     .map(([key]) => key);
   return Object.fromEntries(validKeys.map((key) => [key, storedValue[key]]));
 }
-

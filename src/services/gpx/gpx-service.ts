@@ -7,7 +7,7 @@ import { i18n } from "@/i18n";
 import type { ExportFile } from "@/ports/trace-file-store";
 import { type Job, startJob } from "@/services/scheduler/job";
 import type { ServiceContext } from "@/services/service-context";
-import { AbortError } from "@/utils/abort";
+import { isAbortError } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 import { createExporter } from "./export-traces";
 import { type GpxDependencies, importFiles, rollBackImport } from "./import-files";
@@ -108,7 +108,7 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
       if (file) await file.share();
       else store.set(noticeAtom, { message: i18n.t("gpx.nothingToExport") });
     } catch (error) {
-      if (error instanceof AbortError) return;
+      if (isAbortError(error)) return;
       const limitMessage = error instanceof BackupLimitError ? describeLimit(error) : undefined;
       if (!limitMessage) logError(error);
       store.set(transferAtom, { type: "exportFailure", step, traceId, limitMessage });

@@ -8,7 +8,7 @@ import type { ServiceContext } from "@/services/service-context";
 import type { TraceService } from "@/services/traces/trace-service";
 import type { WaypointService } from "@/services/waypoints/waypoint-service";
 import { discardUncommittedImport, hasUncommittedImport } from "@/storage/import-repository";
-import { AbortError } from "@/utils/abort";
+import { isAbortError } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 import { assertCountsWithinLimits, mayExceedLimit } from "./count-content";
 import { type ByteSink, createUnreadableError } from "./file-reader";
@@ -120,7 +120,7 @@ export async function importFiles(
     try {
       await importFile(url);
     } catch (error) {
-      if (error instanceof AbortError) {
+      if (isAbortError(error)) {
         for (const unopenedUrl of urls.slice(index + 1)) traceFiles.discardUnopenedFile(unopenedUrl);
         break;
       }

@@ -1,6 +1,5 @@
 import { transferAtom, type TransferProgress } from "@/atoms/transfer-atoms";
 import type { ServiceContext } from "@/services/service-context";
-import { assertNotAborted } from "@/utils/abort";
 import { getWholePercent } from "@/utils/round";
 
 /** One running import or export. */
@@ -24,7 +23,7 @@ export function createTransfer({ store, clock }: ServiceContext, signal: AbortSi
     },
     async yieldOrAbort() {
       await clock.yieldToEventLoop();
-      assertNotAborted(signal);
+      signal.throwIfAborted();
     },
   };
 }

@@ -1,9 +1,9 @@
 import type { GuidancePlan } from "@/domain/navigation/guidance-plan";
 import { createTracePlanBuilder, type TraceDirection } from "@/domain/navigation/trace-plan";
+import { createYielder } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
 import { readTracePoints } from "@/storage/trace-point-repository";
 import { findTrace } from "@/storage/trace-repository";
-import { assertNotAborted } from "@/utils/abort";
 
 export class TraceTooShortError extends Error {}
 
@@ -24,10 +24,10 @@ export async function loadTracePlan(
   if (!trace) throw new Error(`no trace has traceId ${traceId}`);
 
   const builder = createTracePlanBuilder(direction);
+  const yieldIfDue = createYielder(clock, signal);
   await readTracePoints(database, traceId, async (points) => {
-    assertNotAborted(signal);
     builder.addPoints(points);
-    await clock.yieldToEventLoop();
+    await yieldIfDue();
   });
 
   const plan = builder.buildPlan(label ?? trace.name);

@@ -13,6 +13,7 @@ import type { TraceDirection } from "@/domain/navigation/trace-plan";
 import { RoutingError } from "@/domain/routing/route";
 import { i18n } from "@/i18n";
 import { TimeoutError } from "@/services/scheduler/scheduler";
+import { createYielder } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
 import { subscribeToAbort } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
@@ -110,7 +111,7 @@ export async function createNavigationService(
   async function loadReturnPlan(traceId: string, signal: AbortSignal): Promise<GuidancePlan> {
     const label = i18n.t("navigation.trace.start");
     const plan = await loadTracePlan(context, { traceId, direction: "reverse", label }, signal);
-    return removeSideTrips(plan, clock.yieldToEventLoop);
+    return removeSideTrips(plan, createYielder(clock, signal));
   }
 
   function reportTraceFailure(error: unknown): void {

@@ -44,8 +44,9 @@ export function createRerouter(
       const route = await router.route(fix, destination, travelMode, store.get(languageAtom), signal);
       if (!signal.aborted) onRerouted(createRoutePlan(route, destination, travelMode));
     } catch (error) {
+      if (signal.aborted) return;
       if (!(error instanceof RoutingError)) logError(error);
-      if (!signal.aborted) store.set(rerouteStateAtom, "failed");
+      store.set(rerouteStateAtom, "failed");
     }
   }
 

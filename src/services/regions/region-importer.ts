@@ -16,7 +16,6 @@ import type { PickedRegionFile, RegionFileStore } from "@/ports/region-file-stor
 import { type Job, startJob } from "@/services/scheduler/job";
 import type { ServiceContext } from "@/services/service-context";
 import { prepareImportedSchema, readMetadata, replaceMetadata } from "@/storage/mbtiles-repository";
-import { assertNotAborted } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 import { getWholePercent } from "@/utils/round";
 import type { RegionCatalog } from "./region-catalog";
@@ -64,7 +63,7 @@ export function createRegionImporter(
 
     let copiedBytes = 0;
     while (chunk.length > 0) {
-      assertNotAborted(signal);
+      signal.throwIfAborted();
       await regionFiles.appendBytes(storedFileName, chunk);
       copiedBytes += chunk.length;
       reportProgress("copying", name, copiedBytes / sizeBytes);

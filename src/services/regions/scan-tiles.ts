@@ -11,7 +11,6 @@ import { createYielder } from "@/services/scheduler/yielder";
 import type { Database } from "@/storage/database";
 import { listZoomLevels, readTilePage } from "@/storage/mbtiles-repository";
 import { createPlaceIndex, insertPlaces } from "@/storage/place-index-repository";
-import { assertNotAborted } from "@/utils/abort";
 import { clamp } from "@/utils/clamp";
 import type { RegionDirectory } from "./region-directory";
 
@@ -79,7 +78,7 @@ export async function scanTiles(
   let page = await readTilePage(tiles, PAGE_SIZES[format]);
   while (page.length > 0) {
     for (const { data, ...address } of page) {
-      assertNotAborted(signal);
+      signal.throwIfAborted();
       const tile = await verifyTile(data, format, yieldIfDue);
       for (const layerName of Object.keys(tile?.layers ?? {})) layerNames.add(layerName);
       if (tile && address.zoom === indexedZoom) {
@@ -94,7 +93,7 @@ export async function scanTiles(
     page = await readTilePage(tiles, { ...PAGE_SIZES[format], after: page.at(-1) });
   }
 
-  assertNotAborted(signal);
+  signal.throwIfAborted();
   if (format === "vector") assertSupportedLayers([...layerNames]);
   await savePlaces();
   return summary;

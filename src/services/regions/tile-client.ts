@@ -8,7 +8,7 @@ import type { HttpResponse } from "@/ports/network";
 import { createYielder } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
 import type { StoredTile } from "@/storage/mbtiles-repository";
-import { assertNotAborted, subscribeToAbort } from "@/utils/abort";
+import { subscribeToAbort } from "@/utils/abort";
 
 /** `retryDelaysMs` has one entry for each further attempt. */
 interface RequestPolicy {
@@ -90,7 +90,7 @@ export function createTileClient({ network, scheduler, clock }: ServiceContext) 
     policy: RequestPolicy,
     signal: AbortSignal,
   ): Promise<(Address & StoredTile)[]> {
-    assertNotAborted(signal);
+    signal.throwIfAborted();
     const batch = new AbortController();
     const batchSignal = AbortSignal.any([signal, batch.signal]);
 

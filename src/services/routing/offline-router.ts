@@ -48,14 +48,6 @@ export function createOfflineRouter(
     return cached.tiles;
   }
 
-  function createAbortableYielder(signal?: AbortSignal): YieldOrAbort {
-    const yieldIfDue = createYielder(clock);
-    return async () => {
-      await yieldIfDue();
-      if (signal?.aborted) throw new RoutingError("noRoute", "signal aborted during the search");
-    };
-  }
-
   async function readTileVersions(address: TileAddress, yieldOrAbort: YieldOrAbort): Promise<Uint8Array[]> {
     const [west, south, east, north] = tileToBBOX([address.x, address.y, address.zoom]);
     const tileVersions: Uint8Array[] = [];
@@ -79,7 +71,7 @@ export function createOfflineRouter(
         throw new RoutingError("tooFar", `directDistanceM ${directDistanceM} exceeds ${MAX_DIRECT_DISTANCE_M}`);
       }
 
-      const yieldOrAbort = createAbortableYielder(signal);
+      const yieldOrAbort = createYielder(clock, signal);
       const source = createGraphSource({
         readTileVersions: (address) => readTileVersions(address, yieldOrAbort),
         cache: getTileCache(),

@@ -33,10 +33,14 @@ export function createRoutingService(
       try {
         return await offlineRouter.findWalkingRoute(from, to, lang, signal);
       } catch (error) {
+        signal?.throwIfAborted();
         const offlineError = convertToRoutingError(error);
         if (offlineError.failure === "tooDifficult") throw offlineError;
         // The route may have to leave the regions. If the server cannot help, the device's reason is the useful one.
-        return requestFromServer().catch(() => Promise.reject(offlineError));
+        return requestFromServer().catch(() => {
+          signal?.throwIfAborted();
+          throw offlineError;
+        });
       }
     },
   };

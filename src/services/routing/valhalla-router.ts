@@ -30,6 +30,7 @@ export function createValhallaRouter({
       const { status, body } = await scheduler.runWithTimeout(REQUEST_TIMEOUT_MS, sendRequest, parentSignal);
       return { status, body: parseJson(strFromU8(body)) };
     } catch (error) {
+      parentSignal?.throwIfAborted();
       throw new RoutingError("noConnection", `request to the router failed: ${String(error)}`);
     }
   }

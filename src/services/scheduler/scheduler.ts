@@ -1,5 +1,5 @@
 import type { Clock } from "@/ports/clock";
-import { assertNotAborted, subscribeToAbort } from "@/utils/abort";
+import { subscribeToAbort } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 
 export class TimeoutError extends Error {}
@@ -69,7 +69,7 @@ export function createScheduler(clock: Clock): Scheduler {
     work: (signal: AbortSignal) => Promise<Result>,
     parentSignal?: AbortSignal,
   ): Promise<Result> {
-    assertNotAborted(parentSignal);
+    parentSignal?.throwIfAborted();
     const controller = new AbortController();
     const unsubscribe = subscribeToAbort(parentSignal, () => controller.abort());
 

@@ -1,7 +1,6 @@
 import type { SeqRange, TracePoint } from "@/domain/traces/trace";
 import type { ServiceContext } from "@/services/service-context";
 import { readTracePoints } from "@/storage/trace-point-repository";
-import { assertNotAborted } from "@/utils/abort";
 
 /** Points handled between two yields, so that touches and fixes are served while a long trace is read. */
 export const POINTS_PER_SLICE = 250;
@@ -17,7 +16,7 @@ export function scanPoints(
     for (let offset = 0; offset < points.length; offset += POINTS_PER_SLICE) {
       handleSlice(points.slice(offset, offset + POINTS_PER_SLICE));
       await clock.yieldToEventLoop();
-      assertNotAborted(signal);
+      signal?.throwIfAborted();
     }
   }
   return readTracePoints(database, traceId, handlePage, firstSeq - 1, lastSeq);
