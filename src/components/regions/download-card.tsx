@@ -48,7 +48,9 @@ export function DownloadCard({ download }: { download: RegionDownload }) {
       </Text>
       <DownloadProgressView download={download} />
       <ButtonRow buttons={buttons} />
-      {isConfirmingDiscard && <DiscardDownloadDialog download={download} onClose={() => setIsConfirmingDiscard(false)} />}
+      {isConfirmingDiscard && (
+        <DiscardDownloadDialog download={download} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
     </Panel>
   );
 }

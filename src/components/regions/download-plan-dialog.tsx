@@ -32,7 +32,6 @@ export function DownloadPlanDialog({ plan, onStarted, onClose }: Props) {
   const name =
     typedName ?? plan.suggestedName ?? t("regions.download.defaultName", { date: formatDate(clock.getTimeMs()) });
   const nameError = findNameError(name);
-  const saveErrorText = status === "failed" ? t("common.saveFailed") : null;
 
   function startDownload() {
     if (nameError || status === "starting") return;
@@ -47,6 +46,7 @@ export function DownloadPlanDialog({ plan, onStarted, onClose }: Props) {
     <Dialog
       title={t("regions.download.title")}
       onDismiss={typedName === null ? onClose : undefined}
+      errorText={status === "failed" ? t("common.saveFailed") : null}
       testID="download-plan"
       actions={[
         { label: t("common.cancel"), variant: "secondary", onPress: onClose, testID: "dialog-cancel" },
@@ -82,7 +82,7 @@ export function DownloadPlanDialog({ plan, onStarted, onClose }: Props) {
         value={name}
         onChangeText={setTypedName}
         onSubmitEditing={startDownload}
-        errorText={nameError ? t(`common.${nameError}`, { maxLength: MAX_NAME_LENGTH }) : saveErrorText}
+        errorText={nameError ? t(`common.${nameError}`, { maxLength: MAX_NAME_LENGTH }) : null}
         testID="name-input"
       />
     </Dialog>

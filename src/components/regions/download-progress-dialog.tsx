@@ -21,7 +21,7 @@ export function DownloadProgressDialog({ regionId, onClose }: { regionId: string
   const failure = download?.failure;
 
   useEffect(() => {
-    // The dialog shows the failure itself, so its snackbar would only repeat it behind the backdrop.
+    // The dialog shows the failure itself, so its snackbar would only repeat it.
     if (failure) setNotice(null);
   }, [failure, setNotice]);
 
@@ -30,7 +30,9 @@ export function DownloadProgressDialog({ regionId, onClose }: { regionId: string
   }, [download, onClose]);
   if (!download) return null;
   if (isConfirmingDiscard) {
-    return <DiscardDownloadDialog download={download} onClose={() => setIsConfirmingDiscard(false)} />;
+    return (
+      <DiscardDownloadDialog download={download} onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+    );
   }
 
   const isRunning = download.status !== "paused";

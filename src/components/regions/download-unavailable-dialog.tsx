@@ -2,12 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { ButtonProps } from "@/components/common/button";
 import { Dialog } from "@/components/common/dialog";
-import type { RegionFailure } from "@/domain/regions/region-error";
+import { isFixableInSettings, type RegionFailure } from "@/domain/regions/region-error";
 import { MAX_DOWNLOAD_TILE_COUNT } from "@/domain/regions/region-limits";
 import type { DownloadEstimate } from "@/domain/regions/region-transfer";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
-
-const SETTINGS_FAILURES: RegionFailure[] = ["noTileSource", "refused", "unexpectedReply"];
 
 interface Props {
   estimate: Exclude<DownloadEstimate, { status: "ready" }>;
@@ -39,7 +37,7 @@ export function DownloadUnavailableDialog({ estimate, onRetry, onClose }: Props)
 
   function getFailureActions(failure: RegionFailure): ButtonProps[] {
     if (failure === "outsideCoverage") return [backToMapAction];
-    const mainAction = SETTINGS_FAILURES.includes(failure)
+    const mainAction = isFixableInSettings(failure)
       ? { label: t("common.settings"), onPress: () => openScreen("Settings") }
       : { label: t("common.retry"), onPress: onRetry };
     return [closeAction, { ...mainAction, testID: "dialog-confirm" }];

@@ -26,6 +26,11 @@ export class RegionError extends Error {
   }
 }
 
+/** The failure's message asks the user to correct the tile source in Settings. */
+export function isFixableInSettings(failure: RegionFailure): boolean {
+  return failure === "noTileSource" || failure === "refused" || failure === "unexpectedReply";
+}
+
 /** SQLite and the file system report their error codes only as message text. */
 export function getRegionFailure(error: unknown): RegionFailure {
   if (error instanceof RegionError) return error.failure;

@@ -6,7 +6,7 @@ import { settingsAtom } from "@/atoms/settings-atoms";
 import { canSupplyRegion } from "@/domain/regions/download-area";
 import { createMetadata } from "@/domain/regions/mbtiles-metadata";
 import type { RegionDescription } from "@/domain/regions/region";
-import { getRegionFailure, RegionError, type RegionFailure } from "@/domain/regions/region-error";
+import { getRegionFailure, isFixableInSettings, RegionError } from "@/domain/regions/region-error";
 import type { DownloadPlan, DownloadProgress } from "@/domain/regions/region-transfer";
 import { listTiles } from "@/domain/regions/tile-pyramid";
 import type { TileSource } from "@/domain/regions/tile-source";
@@ -23,8 +23,6 @@ import { DOWNLOAD_POLICY, type TileClient } from "./tile-client";
 
 /** Progress is committed after each batch, so an interruption repeats at most this many requests. */
 const TILES_PER_BATCH = 32;
-/** The failures whose message asks the user to correct the tile source in Settings. */
-const SETTINGS_FAILURES: RegionFailure[] = ["refused", "unexpectedReply"];
 
 interface Dependencies {
   tileClient: TileClient;
@@ -72,7 +70,7 @@ export function createRegionDownloader(
   async function retryWithConfiguredSource(regionId: string, error: unknown, signal: AbortSignal): Promise<void> {
     const download = findDownload(regionId);
     const { tileSourceUrl } = store.get(settingsAtom);
-    if (!download || !SETTINGS_FAILURES.includes(getRegionFailure(error))) throw error;
+    if (!download || !isFixableInSettings(getRegionFailure(error))) throw error;
     if (tileSourceUrl === "" || tileSourceUrl === download.tileSourceUrl) throw error;
     const source = await tileClient.fetchTileSource(tileSourceUrl, DOWNLOAD_POLICY, signal);
     if (!canSupplyRegion(source, download.region)) throw error;
