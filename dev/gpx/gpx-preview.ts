@@ -4,8 +4,8 @@ import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { createBrowserTraceFiles } from "./browser-trace-files";
 import { GpxPanelSection } from "./gpx-panel-section";
-import { createGpx, createTrackElement, createWaypointElement, createWaypointGridElements } from "./sample-gpx";
-import { importFiles, selectFiles } from "./transfer-files";
+import { createGpx, createTrackElement, createWaypointElement } from "./sample-gpx";
+import { importFiles, importWaypointGrid, selectFiles } from "./transfer-files";
 
 const FILE_NAME = "Pallas-Hetta day 1.gpx";
 
@@ -40,9 +40,7 @@ export const gpxPreview: FeaturePreview = {
       await stallTransfer(app, 400_000, app.runtime.gpx.importPickedFiles);
     }),
     "gpx-imported": createScenario((app) => importFiles(app, { [FILE_NAME]: createHike() })),
-    "gpx-waypoints-imported": createScenario((app) =>
-      importFiles(app, { "Huts.gpx": createGpx(createWaypointGridElements(1200)) }),
-    ),
+    "gpx-waypoints-imported": createScenario((app) => importWaypointGrid(app, 1200)),
     "gpx-already-imported": createScenario(async (app) => {
       await importFiles(app, { [FILE_NAME]: createHike() });
       await importFiles(app, { [FILE_NAME]: createHike() });

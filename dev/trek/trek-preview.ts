@@ -2,8 +2,7 @@ import type { Waypoint } from "@/domain/waypoints/waypoint";
 import { WAYPOINT_SYMBOLS } from "@/domain/waypoints/waypoint-symbols";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
-import { createGpx, createWaypointGridElements } from "@dev/gpx/sample-gpx";
-import { importFiles } from "@dev/gpx/transfer-files";
+import { importWaypointGrid } from "@dev/gpx/transfer-files";
 import { GUIDANCE_SCENARIOS } from "@dev/navigation/guidance-scenarios";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 
@@ -35,7 +34,7 @@ const MANY_WAYPOINTS: Scenario = {
   ...WAYPOINT_LIST,
   async prepare(app) {
     await recordShortWalk(app);
-    await importFiles(app, { "huts.gpx": createGpx(createWaypointGridElements(2000)) });
+    await importWaypointGrid(app, 2000);
     app.runtime.gpx.dismissResult();
   },
 };

@@ -1,3 +1,4 @@
+import { sum } from "d3-array";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ImportFailure, ImportResult } from "@/atoms/transfer-atoms";
@@ -28,7 +29,7 @@ export function ImportSummary({ result }: { result: ImportResult }) {
   const { traces, waypointCount, duplicateCount, failures } = result;
   const [firstTrace] = traces;
   const hasAdditions = traces.length + waypointCount > 0;
-  const distanceM = traces.reduce((sum, trace) => sum + trace.distanceM, 0);
+  const distanceM = sum(traces, (trace) => trace.distanceM);
   const getCountOptions = (count: number) => ({ count, formattedCount: formatNumber(count) });
 
   if (!hasAdditions && failures.length === 0) return null;

@@ -92,7 +92,7 @@ export function TransferDialog() {
     };
   }
 
-  // Every state renders `Dialog` itself, so that it stays mounted instead of fading in again.
+  // Every state renders `Dialog` itself, so that it stays mounted and keeps its position among the open modals.
   if (!transfer) return null;
   if (transfer.type === "progress") return <Dialog {...getProgressProps(transfer)} testID="transfer-dialog" />;
   const props = transfer.type === "importResult" ? getImportResultProps(transfer) : getExportFailureProps(transfer);
