@@ -21,9 +21,14 @@ interface Timestamp {
   monotonicMs: number;
 }
 
+interface Measurement extends Timestamp {
+  /** The device's time minus its monotonic time. It changes when the clock is set. */
+  clockOriginMs: number;
+}
+
 export interface FixTimeline {
   /** The newest accepted fix, and when it was measured. */
-  lastAccepted: Timestamp | null;
+  lastAccepted: Measurement | null;
   /** The previous fix, and when it arrived. */
   lastArrival: Timestamp | null;
   steadyCount: number;
@@ -82,14 +87,17 @@ export function resolveFixTime(
   const ageMs = now.timeMs - timeMs;
   const monotonicMs = now.monotonicMs - Math.max(ageMs, 0);
   const isCorrupt = ageMs <= -STALE_FIX_MS || ageMs > MAX_FIX_AGE_MS;
-  if (isCorrupt || (lastAccepted && !isNewer(lastAccepted, { receiverTs, monotonicMs }))) {
+  const measurement = { receiverTs, monotonicMs, clockOriginMs: now.timeMs - now.monotonicMs };
+  if (isCorrupt || (lastAccepted && !isNewer(lastAccepted, measurement, timeline.steadyCount))) {
     return { timeline, measuredAt: null };
   }
-  return { timeline: { ...timeline, lastAccepted: { receiverTs, monotonicMs } }, measuredAt: { timeMs, monotonicMs } };
+  return { timeline: { ...timeline, lastAccepted: measurement }, measuredAt: { timeMs, monotonicMs } };
 }
 
-/** A short step back in `receiverTs` is a late delivery. A long one can be a clock correction. */
-function isNewer(previous: Timestamp, next: Timestamp): boolean {
+/** A step back in `receiverTs` is a late delivery, unless it is long and the device's clock or further fixes confirm it. */
+function isNewer(previous: Measurement, next: Measurement, steadyCount: number): boolean {
   const stepBackMs = previous.receiverTs - next.receiverTs;
-  return next.monotonicMs > previous.monotonicMs && (stepBackMs < 0 || stepBackMs > STALE_FIX_MS / 2);
+  const isDeviceSetBack = previous.clockOriginMs - next.clockOriginMs > STALE_FIX_MS / 2;
+  const isCorrection = stepBackMs > STALE_FIX_MS / 2 && (isDeviceSetBack || steadyCount >= STEADY_FIX_COUNT);
+  return next.monotonicMs > previous.monotonicMs && (stepBackMs < 0 || isCorrection);
 }

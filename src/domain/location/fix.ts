@@ -11,4 +11,6 @@ export interface Fix extends Coordinates {
   ts: number;
   /** The receiver's own time, when `ts` has been moved to the device's clock. */
   receiverTs?: number;
+  /** Set when the receiver reported no speed. `speedMps` is then 0 whenever noise hides the travel. */
+  isSpeedDerived?: boolean;
 }

@@ -75,6 +75,18 @@ describe("time", () => {
     });
   });
 
+  it("drops a late fix whose time matches a device clock that is 8 s behind", () => {
+    const fixes = acceptFixes([...WALK, ...WALK.slice(3, 4)], (index) => START_TIME_MS + index * 1000 - 8000);
+
+    expect(fixes).toHaveLength(WALK.length);
+  });
+
+  it("accepts fixes from the third on after the receiver's clock alone is set back", () => {
+    const fixes = WALK.map((fix, index) => (index < 5 ? { ...fix, ts: fix.ts + 60_000 } : fix));
+
+    expect(acceptFixes(fixes).slice(-3)).toEqual(WALK.slice(-3));
+  });
+
   it("accepts fixes from the third on when the device's clock is years off", () => {
     expect(acceptFixes(WALK, (index) => Date.UTC(2010, 0) + index * 1000)).toHaveLength(WALK.length - 2);
   });
