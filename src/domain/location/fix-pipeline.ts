@@ -75,7 +75,7 @@ export function processFix(
   const recentSamples = updateSampleWindow(relocatedFrom ? [] : pipeline.recentSamples, sample);
   const fix: Fix = { ...values, ...deriveVelocity(recentSamples, sample), ts: measuredAt.timeMs };
   if (timeline.clockOffsetMs !== 0) fix.receiverTs = fix.ts - timeline.clockOffsetMs;
-  if (sample.speedMps === null) fix.isSpeedDerived = true;
+  if (sample.speedMps === null && fix.speedMps !== null) fix.isSpeedDerived = true;
   return {
     pipeline: { timeline, jumpFilter, recentSamples, jumpedFixes: [] },
     result: { type: "accepted", accepted: { fix, sample, relocatedFrom } },

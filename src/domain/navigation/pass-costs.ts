@@ -13,6 +13,12 @@ const COURSE_WEIGHT = 0.15;
 /** A skip costs as much per metre as moving backwards, and less beyond this length, so that shortcuts are found. */
 const SKIP_SCALE_M = 80;
 
+/**
+ * Without a reported velocity, smoothed positions cut a hairpin short. At the full cost of that skip, travel back along
+ * the previous leg would explain them better.
+ */
+const CORNER_CUT = { accuracyFactor: 2, discount: 0.5 };
+
 /** Travelling this far beside a pass costs 1 per metre. */
 const OFFSET_SCALE_M = 40;
 
@@ -27,9 +33,12 @@ export function getSkipCost(skippedM: number): number {
 }
 
 /** For a change of progress by `advanceM`. The part of it that `motion` cannot explain is a skip. */
-export function getTransitionCost(advanceM: number, { expectedTravelM, maxTravelM }: Motion): number {
+export function getTransitionCost(advanceM: number, { fix, expectedTravelM, maxTravelM }: Motion): number {
   const travelledM = clamp(advanceM, -expectedTravelM, maxTravelM);
-  return getSkipCost(advanceM - travelledM) - DIRECTION_WEIGHT * Math.min(travelledM, expectedTravelM);
+  const skippedM = advanceM - travelledM;
+  const cornerCutM = fix.isSpeedDerived ? clamp(skippedM, 0, CORNER_CUT.accuracyFactor * fix.hAccM) : 0;
+  const skipCost = getSkipCost(skippedM) - CORNER_CUT.discount * getSkipCost(cornerCutM);
+  return skipCost - DIRECTION_WEIGHT * Math.min(travelledM, expectedTravelM);
 }
 
 export function discountOffsetM(offsetM: number, hAccM: number): number {

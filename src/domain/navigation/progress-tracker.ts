@@ -1,6 +1,7 @@
 import { least } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
+import { OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
 import type { Projection } from "./line-index";
 import { measureMotion, type Motion } from "./motion";
 import { discountOffsetM, getCourseCost, getOffsetCost, getSkipCost, getTransitionCost } from "./pass-costs";
@@ -57,6 +58,23 @@ function extendHypotheses(hypotheses: Hypothesis[], projections: Projection[], m
   });
 }
 
+/**
+ * The smoothed position selects `pass`. It can lag, so progress is that of `fix` itself, unless `fix` is out of range of
+ * `pass` and all of its `projections` are on other passes.
+ */
+function findProgressOnPassM(
+  pass: Pick<Projection, "progressM" | "offsetM">,
+  projections: Projection[],
+  fix: Fix,
+): number {
+  const outOfRangePass = { ...pass, offsetM: Math.max(pass.offsetM, OFF_ROUTE_DISTANCE_M) };
+  const match = least(
+    [...projections, outOfRangePass],
+    ({ progressM, offsetM }) => getSkipCost(progressM - pass.progressM) + discountOffsetM(offsetM, fix.hAccM),
+  );
+  return (match ?? pass).progressM;
+}
+
 /** Decides which pass `fix` is on. Null when `findProjections` finds none for it. */
 export function trackProgress(
   tracker: ProgressTracker,
@@ -73,15 +91,8 @@ export function trackProgress(
     smoothedProjections.length > 0 ? smoothedProjections : projections,
     motion,
   );
-  // The smoothed position selects the pass. It can lag, so progress is that of `fix` itself on the same pass.
   const pass = least(candidates, ({ cost, offsetM }) => cost + discountOffsetM(offsetM, fix.hAccM));
-  const match =
-    pass &&
-    least(
-      projections,
-      ({ progressM, offsetM }) => getSkipCost(progressM - pass.progressM) + discountOffsetM(offsetM, fix.hAccM),
-    );
-  if (!match) return null;
+  if (!pass) return null;
 
   // The cheapest earlier hypothesis is kept, so that a brief match with another part of the line can be undone.
   const hypotheses = [...candidates, ...tracker.hypotheses.slice(0, 1)]
@@ -90,5 +101,9 @@ export function trackProgress(
   const laterPasses = candidates
     .filter(({ progressM }) => progressM > pass.progressM)
     .map(({ progressM, cost }) => ({ progressM, cost: cost - pass.cost }));
-  return { tracker: { hypotheses, lastSmoothedFix: motion.fix }, progressM: match.progressM, laterPasses };
+  return {
+    tracker: { hypotheses, lastSmoothedFix: motion.fix },
+    progressM: findProgressOnPassM(pass, projections, fix),
+    laterPasses,
+  };
 }

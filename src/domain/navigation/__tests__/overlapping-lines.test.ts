@@ -1,4 +1,4 @@
-import { max } from "d3-array";
+import { max, range } from "d3-array";
 import { createVertices } from "@/domain/geo/line";
 import type { Fix } from "@/domain/location/fix";
 import { applyFixPipeline, parsePath, simulateGuidance } from "@dev/navigation/simulate-guidance";
@@ -94,6 +94,25 @@ describe("six 80 m switchback legs 15 m apart", () => {
     const noisyFixes = applyFixPipeline(addCorrelatedNoise(fixes, 10, seed));
 
     expect(getMaxProgressErrorM(plan, noisyFixes)).toBeLessThan(LEG_AND_BEND_M);
+  });
+
+  it("skips a leg in at most 1 of 50 walks with 10 m of correlated noise and no reported velocity", () => {
+    const maxErrorsM = range(1, 51).map((seed) => {
+      const noisyFixes = addCorrelatedNoise(fixes, 10, seed).map((fix) => ({
+        ...fix,
+        speedMps: null,
+        courseDeg: null,
+      }));
+      return getMaxProgressErrorM(plan, applyFixPipeline(noisyFixes));
+    });
+
+    expect(maxErrorsM.filter((errorM) => errorM >= LEG_AND_BEND_M).length).toBeLessThanOrEqual(1);
+  });
+
+  it("skips no leg for one fix that is in range of later legs only", () => {
+    const outlier = createFixAt([30, 50], { hAccM: 15, ts: 23_000 });
+
+    expect(applyFixes(plan, [...generateWalkFixes("0,0 30,0"), outlier]).progressM).toBeCloseTo(30, -1);
   });
 
   it("skips no leg when every fix is nearer the next one", () => {
