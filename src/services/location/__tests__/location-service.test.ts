@@ -37,7 +37,7 @@ describe("live values", () => {
   it("exclude a cached fix, which is still the last known one", async () => {
     const { runtime, adapters } = await launchApp();
     runtime.location.requestUpdates("foreground");
-    const cachedFix = createFix({ ts: adapters.clock.getTimeMs() - 600_000 });
+    const cachedFix = createFix({ speedMps: 0, ts: adapters.clock.getTimeMs() - 600_000 });
 
     await adapters.locationProvider.emitFix(cachedFix);
 
