@@ -67,7 +67,6 @@ const phoneRules = {
       "error",
       { object: "Date", property: "now", message: "Use the Clock port." },
       { object: "AbortSignal", property: "timeout", message: "Use scheduler.runWithTimeout." },
-      { property: "throwIfAborted", message: "React Native's AbortSignal may lack it. Read signal.aborted." },
       { property: "formatToParts", message: "Hermes lacks it on iOS." },
       { property: "toSorted", message: "Hermes may lack it. Sort a copy." },
       ...["RelativeTimeFormat", "ListFormat", "Segmenter", "Locale", "DisplayNames", "DurationFormat"].map(
