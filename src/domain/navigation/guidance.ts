@@ -41,10 +41,12 @@ export function getGuidanceProgress({ navState, travelledM }: Guidance): Guidanc
 }
 
 export function reduceGuidance(guidance: Guidance, fix: Fix): Guidance {
+  // A receiver at rest reports speeds that overlap with those of a slow walk.
+  const isResting = guidance.meter?.motionDetector.motion === "stationary";
   return {
     ...guidance,
     navState: reduceNavState(guidance.plan, guidance.navState, fix),
-    speedRatio: smoothSpeedRatio(guidance, fix.speedMps),
+    speedRatio: isResting ? guidance.speedRatio : smoothSpeedRatio(guidance, fix.speedMps),
   };
 }
 

@@ -49,6 +49,8 @@ function findTurnPrompt(plan: GuidancePlan, navState: NavState, fix: Fix, turn: 
 /** What there is to say at this moment, whether or not it has been said. */
 export function findPrompt(plan: GuidancePlan, navState: NavState, fix: Fix): Prompt | null {
   if (navState.state === "arrived") return { kind: "arrived", subject: "arrived", urgency: 0 };
+  // Before the off-route alarm, progress is still that of an earlier fix.
+  if (navState.state === "active" && navState.offRouteFixCount > 0) return null;
 
   const target = getTarget(plan, navState, fix);
   const turn = findTurn(plan, navState.stepIndex);

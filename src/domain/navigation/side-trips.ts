@@ -33,21 +33,27 @@ const MAX_DRIFT_M = 2 * OFF_ROUTE_DISTANCE_M;
 /** Tortuosity is length ÷ greatest distance from the first point. It is about 2 for a switchback. */
 const DWELL_LIMITS = { minTortuosity: 3, maxRadiusM: 50 };
 
+interface Pass extends Projection {
+  /** False in a gap, whose straight line was not travelled. */
+  isRecorded: boolean;
+}
+
 /** A recorded line in reverse, so that its first vertex is the user's position. */
 interface RecordedLine {
   vertices: readonly LineVertex[];
-  /** The passes within `radiusM` of `vertex` and at least `minLengthM` after it, in order. A gap is no pass. */
-  findPasses: (vertex: LineVertex, minLengthM: number, radiusM: number) => Projection[];
+  /** The passes within `radiusM` of `vertex` and at least `minLengthM` after it, in order. */
+  findPasses: (vertex: LineVertex, minLengthM: number, radiusM: number) => Pass[];
 }
 
-function isSideTrip(start: LineVertex, { progressM, offsetM }: Projection): boolean {
+function isSideTrip(start: LineVertex, { progressM, offsetM, isRecorded }: Pass): boolean {
+  if (!isRecorded) return false;
   const lengthM = progressM - start.progressM;
   if (lengthM >= LONG_SIDE_TRIP.minLengthM) return offsetM <= LONG_SIDE_TRIP.samePathDistanceM;
   return lengthM >= MIN_SIDE_TRIP_M && offsetM <= SAME_PATH_DISTANCE_M;
 }
 
-function isTurnBack({ progressM, offsetM }: Projection): boolean {
-  return offsetM <= Math.min(TURN_BACK.maxSpread * progressM, LONG_SIDE_TRIP.samePathDistanceM);
+function isTurnBack({ progressM, offsetM, isRecorded }: Pass): boolean {
+  return isRecorded && offsetM <= Math.min(TURN_BACK.maxSpread * progressM, LONG_SIDE_TRIP.samePathDistanceM);
 }
 
 /** True when the line stays in one spot up to `pass`, as it does when the user walks about during a rest. */
@@ -98,7 +104,8 @@ export async function removeSideTrips(plan: GuidancePlan, yieldIfDue: () => Prom
     findPasses: (vertex, minLengthM, radiusM) =>
       lineIndex
         .findProjections(vertex, radiusM)
-        .filter(({ progressM }) => progressM - vertex.progressM >= minLengthM && !isInGap(progressM)),
+        .filter(({ progressM }) => progressM - vertex.progressM >= minLengthM)
+        .map((pass) => ({ ...pass, isRecorded: !isInGap(pass.progressM) })),
   };
 
   const startM = await findStartM(line, yieldIfDue);

@@ -6,6 +6,7 @@ import {
   MAX_PLANAR_DISTANCE_M,
 } from "@/domain/geo/line";
 import { simplifySegments } from "@/domain/geo/simplify-segments";
+import { LOG_INTERVAL_RANGE_SEC } from "@/domain/settings/settings";
 import type { TracePoint } from "@/domain/traces/trace";
 import { createPlan, type GuidancePlan, type Leg } from "./guidance-plan";
 
@@ -15,8 +16,11 @@ const SIMPLIFICATION_TOLERANCE_M = 3;
 /** A vertex is kept after this much climbing, so that remaining ascent is right on straight stretches too. */
 const ASCENT_RESOLUTION_M = 10;
 
-/** Nothing is known of the way between two segments that are farther apart than this. */
+/** Nothing is known of the way across a break in the recording that is longer than this. */
 const MIN_GAP_M = 100;
+
+/** Twice the longest logging interval. */
+const MIN_SIGNAL_LOSS_MS = 2 * LOG_INTERVAL_RANGE_SEC.max * 1000;
 
 /** Walking about within this distance of the end, as in a car park, is left out of the line. */
 const END_AREA_RADIUS_M = 30;
@@ -28,6 +32,12 @@ interface TracePlanBuilder {
   addPoints: (points: readonly TracePoint[]) => void;
   /** Null when the trace does not leave its first point. */
   buildPlan: (label: string) => GuidancePlan | null;
+}
+
+/** A new segment or a loss of signal. Points from other programs have no `hAccM`, and can be minutes apart by design. */
+function isRecordingBreak(from: TracePoint, to: TracePoint): boolean {
+  if (from.segment !== to.segment) return true;
+  return to.hAccM !== null && from.ts !== null && to.ts !== null && to.ts - from.ts > MIN_SIGNAL_LOSS_MS;
 }
 
 function reverseVertices(vertices: readonly LineVertex[]): LineVertex[] {
@@ -77,11 +87,12 @@ export function createTracePlanBuilder(direction: TraceDirection): TracePlanBuil
   }
 
   function addPoint(point: TracePoint): void {
-    if (previousPoint && previousPoint.segment !== point.segment) {
+    if (previousPoint && isRecordingBreak(previousPoint, point)) {
       flushRun();
       if (getSegmentLengthM(previousPoint, point) > MIN_GAP_M) gapEndIndices.push(vertices.length);
     } else if (previousPoint?.distanceM === point.distanceM) {
       // The trace counted no distance for this point, so it is scatter during a rest.
+      previousPoint = point;
       return;
     }
     previousPoint = point;

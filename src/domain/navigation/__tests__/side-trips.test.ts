@@ -58,3 +58,12 @@ it("keeps a later gap as an off-path leg", async () => {
 
   expect(plan.steps.map(({ isOffPath }) => isOffPath)).toEqual([false, true, false]);
 });
+
+it("continues across a gap that the user is already walking back along", async () => {
+  const plan = await buildReturnPlan(
+    createTraceSegment("20,-200 0,0 0,500 0,0"),
+    createTraceSegment("0,-500 0,-1000", 1),
+  );
+
+  expect(getLineLengthM(plan.vertices)).toBeCloseTo(800, -1);
+});

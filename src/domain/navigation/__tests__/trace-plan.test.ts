@@ -61,3 +61,18 @@ describe("a 1 km gap between segments", () => {
     );
   });
 });
+
+it.each([
+  { source: "recorded", hAccM: 5, intervalSec: 61, isOffPath: true },
+  { source: "recorded", hAccM: 5, intervalSec: 60, isOffPath: false },
+  { source: "imported", hAccM: null, intervalSec: 600, isOffPath: false },
+])(
+  "has isOffPath $isOffPath for $source points 500 m and $intervalSec s apart",
+  ({ hAccM, intervalSec, isOffPath }) => {
+    const points = createTraceSegment("0,0 0,500")
+      .filter((_point, index, { length }) => index === 0 || index === length - 1)
+      .map((point, index) => ({ ...point, hAccM, ts: index * intervalSec * 1000 }));
+
+    expect(buildTracePlan([points]).steps).toMatchObject([{ isOffPath }]);
+  },
+);

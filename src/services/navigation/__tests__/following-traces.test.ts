@@ -1,12 +1,14 @@
 import { guidanceAtom } from "@/atoms/navigation-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import type { TraceDirection } from "@/domain/navigation/trace-plan";
-import { getRemainingAscentM } from "@/domain/navigation/travel-time";
+import { estimateRemainingMs, getRemainingAscentM } from "@/domain/navigation/travel-time";
+import { HOUR_MS } from "@/domain/units/durations";
 import { deleteTrace } from "@/storage/trace-repository";
 import { type Offset, parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { FAKE_ROUTER_URL } from "@dev/routing/fake-valhalla-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { createStraightPath, storeGeneratedTrace } from "@dev/traces/generate-trace";
+import { createReceiverNoise } from "@dev/trip/receiver-noise";
 import { getDirections } from "./navigation-fixtures";
 
 let app: SimulatedApp;
@@ -14,6 +16,11 @@ let app: SimulatedApp;
 function getAscentM(): number | null {
   const guidance = app.runtime.store.get(guidanceAtom);
   return guidance && getRemainingAscentM(guidance.plan, guidance.navState);
+}
+
+function getRemainingMs(): number {
+  const guidance = app.runtime.store.get(guidanceAtom);
+  return guidance ? estimateRemainingMs(guidance) : NaN;
 }
 
 beforeEach(async () => {
@@ -88,6 +95,28 @@ describe("a 5 km trace that climbs 300 m in 3 km and then descends 200 m", () =>
     expect(getAscentM()).toBeCloseTo(150, -1);
   });
 
+  it("keeps its remaining time within 5 % during an hour's rest in a forest", async () => {
+    app.receiver.transformFix = createReceiverNoise("forest", 1);
+    await followFrom([0, 2000], "forward");
+    const remainingMs = getRemainingMs();
+
+    await app.advanceTime(HOUR_MS);
+
+    expect(getRemainingMs() / remainingMs).toBeCloseTo(1, 1);
+  });
+
+  it("speaks only the way back to it after process death off route", async () => {
+    await followFrom([0, 2000], "forward");
+    await app.walkStraight(90, 90);
+
+    app = await app.relaunchApp();
+    await app.advanceTime(5000);
+
+    expect(app.adapters.announcer.spokenTexts).toEqual([
+      "Off route. Head west to reach the route. It is 90 metres away.",
+    ]);
+  });
+
   it("does not start when it is cancelled while loading", async () => {
     const hasStarted = app.runtime.navigation.followTrace("ridge", "forward");
 
@@ -144,6 +173,20 @@ describe("back to start", () => {
       bearingDeg: expect.closeTo(180, -1),
       distanceM: expect.closeTo(200, -1.5),
     });
+  });
+
+  it("raises no alarm on a corner that was walked without signal", async () => {
+    await app.walkStraight(100);
+    app.walker.hasSignal = false;
+    await app.walkStraight(150);
+    await app.walkStraight(150, 90);
+    app.walker.hasSignal = true;
+    await app.walkStraight(100, 90);
+    await app.runtime.navigation.retraceToStart();
+
+    await app.walkStraight(250, 270);
+
+    expect(getDirections(app)).toMatchObject({ kind: "straightLine", bearingDeg: expect.closeTo(180, -1) });
   });
 
   it("shows a notice when nothing has been walked yet", async () => {
