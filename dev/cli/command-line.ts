@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
+import { z } from "zod";
 
 /** npm runs scripts in the project's root, and records the caller's directory in INIT_CWD. */
 export function resolveArgumentPath(argumentPath: string): string {
@@ -13,13 +14,15 @@ export function resolveExistingPath(optionName: string, argumentPath: string): s
 }
 
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof z.ZodError) return z.prettifyError(error);
   return error instanceof Error ? error.message : String(error);
 }
 
-/** Reports a failure without a stack trace. */
-export function runCommand(command: () => Promise<void>): void {
+/** Reports a failure without a stack trace, followed by `usage`. */
+export function runCommand(command: () => Promise<void>, usage?: string): void {
   command().catch((error: unknown) => {
     console.error(getErrorMessage(error));
+    if (usage) console.error(usage);
     process.exitCode = 1;
   });
 }

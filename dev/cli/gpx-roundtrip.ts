@@ -1,7 +1,7 @@
 import { mkdir } from "node:fs/promises";
 import { parseArgs } from "node:util";
 import { runRoundTrip } from "@dev/gpx/round-trip";
-import { getErrorMessage, resolveArgumentPath } from "./command-line";
+import { getErrorMessage, resolveArgumentPath, runCommand } from "./command-line";
 
 const USAGE = "Usage: npm run -s gpx:roundtrip -- --output-directory DIR FILE.gpx...";
 
@@ -25,7 +25,4 @@ async function printRoundTrips(): Promise<void> {
   }
 }
 
-printRoundTrips().catch((error: unknown) => {
-  console.error(`${getErrorMessage(error)}\n${USAGE}`);
-  process.exitCode = 2;
-});
+runCommand(printRoundTrips, USAGE);

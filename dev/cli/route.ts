@@ -6,7 +6,7 @@ import type { OfflineRouter } from "@/services/routing/offline-router";
 import { openRegionFile } from "@dev/routing/open-region-file";
 import { createStandaloneRouter } from "@dev/routing/standalone-router";
 import { createFakeClock } from "@dev/simulation/fake-clock";
-import { resolveArgumentPath } from "./command-line";
+import { resolveArgumentPath, runCommand } from "./command-line";
 
 const USAGE = "Usage: npm run -s route -- --region AREA.mbtiles --pairs FILE.json";
 
@@ -39,7 +39,4 @@ async function printRoutes(): Promise<void> {
   for (const pair of pairs) console.log(JSON.stringify({ index: pair.index, ...(await routePair(router, pair)) }));
 }
 
-printRoutes().catch((error: Error) => {
-  console.error(`${error instanceof z.ZodError ? z.prettifyError(error) : error.message}\n${USAGE}`);
-  process.exitCode = 1;
-});
+runCommand(printRoutes, USAGE);

@@ -17,9 +17,8 @@ const DIRECTIONS_KINDS = {
   offRoute: "offRoute",
   straightLine: "straightLine",
   offPath: "straightLine",
-  wrongWay: "wrongWay",
   followLine: "alongLine",
-} as const satisfies Record<Target["reason"], Directions["kind"]>;
+} as const satisfies Record<Exclude<Target["reason"], "wrongWay">, Directions["kind"]>;
 
 /** Left and right need a known heading. Without one, the way back is given as a compass direction. */
 export function formatCorrectiveTurn(arrowDeg: number | null, bearingDeg: number, lng: Language): string {
@@ -41,6 +40,7 @@ export function formatDirections({ plan, navState }: Guidance, fix: Fix | null, 
   }
 
   const arrowDeg = getArrowDeg(bearingDeg, getReliableCourseDeg(fix));
+  if (reason === "wrongWay") return { kind: reason, bearingDeg, arrowDeg, distanceM };
   const arrow = { kind: DIRECTIONS_KINDS[reason], bearingDeg, arrowDeg, distanceM };
   if (reason === "offRoute") return { ...arrow, instruction: formatCorrectiveTurn(arrowDeg, bearingDeg, lng) };
   if (reason === "offPath" && turn && turn.maneuver !== "arrive") {

@@ -1,5 +1,13 @@
 import type { Maneuver } from "@/domain/routing/route";
 
+interface BearingArrow {
+  /** From true north. */
+  bearingDeg: number;
+  /** Relative to the course, and null when the course is unknown. */
+  arrowDeg: number | null;
+  distanceM: number;
+}
+
 /** What a heads-up display shows while navigating. `arrowDeg` is relative to straight ahead; right is positive. */
 export type Directions =
   | {
@@ -11,14 +19,8 @@ export type Directions =
       name: string | null;
       exitNumber: number | null;
     }
-  /** `bearingDeg` is from true north. `arrowDeg` is relative to the course, and null when the course is unknown. */
-  | {
-      /** `alongLine` points along a line that has no turns. */
-      kind: "straightLine" | "alongLine" | "wrongWay" | "offRoute";
-      bearingDeg: number;
-      arrowDeg: number | null;
-      distanceM: number;
-      instruction: string;
-    }
+  /** `alongLine` points along a line that has no turns. */
+  | (BearingArrow & { kind: "straightLine" | "alongLine" | "offRoute"; instruction: string })
+  | (BearingArrow & { kind: "wrongWay" })
   | { kind: "noFix" }
   | { kind: "arrived" };
