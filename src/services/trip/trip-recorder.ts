@@ -32,7 +32,7 @@ export async function createTripRecorder(
   const snapshot = await loadTripSnapshot(database);
   let state = INITIAL_TRIP_STATE;
   let committedTrace = snapshot?.trace ? await findTrace(database, snapshot.trace.id) : null;
-  let lastCommitMs = clock.getMonotonicMs();
+  let committedUntilMs = clock.getMonotonicMs();
 
   const writer = createTripWriter(context, {
     getSnapshot: () => createTripSnapshot(state, store.get(tripInterruptionAtom), clock.getTimeMs()),
@@ -62,7 +62,8 @@ export async function createTripRecorder(
   }
 
   function commitChanges(): Promise<void> {
-    lastCommitMs = clock.getMonotonicMs();
+    // After a late fix, the duration has advanced only to that fix's time.
+    committedUntilMs = state.phase.name === "running" ? state.phase.segment.endMs : clock.getMonotonicMs();
     return writer.commitChanges();
   }
 
@@ -79,7 +80,7 @@ export async function createTripRecorder(
     const { name } = state.phase;
     if (name !== previousPhase.name || (name === "running" && event.type === "fix")) return isApplied;
     const isRecording = name === "running" || name === "autoPaused";
-    return isRecording && clock.getMonotonicMs() - lastCommitMs >= MAX_COMMIT_INTERVAL_MS;
+    return isRecording && clock.getMonotonicMs() - committedUntilMs >= MAX_COMMIT_INTERVAL_MS;
   }
 
   async function dispatchEvent(event: TripEvent): Promise<{ isApplied: boolean }> {

@@ -51,6 +51,19 @@ it.each([
   expect(getTrip(await app.relaunchApp(downtimeMs)).state).toBe(expectedState);
 });
 
+it("commits the duration at the first tick after a fix that arrived late", async () => {
+  const app = await startWalk();
+  const { clock, locationProvider } = app.adapters;
+  const lateFix = createFix({ ...app.walker.position, ts: clock.getTimeMs() + 1000 });
+  clock.advanceTime(60_000);
+
+  await locationProvider.emitFix(lateFix);
+  clock.emitTick();
+  await clock.yieldToEventLoop();
+
+  expect(getTrip(await app.relaunchApp()).movingMs).toBe(72_000 + 60_000);
+});
+
 it("continues the same trace in a new segment, without the gap", async () => {
   const app = await (await startWalk()).relaunchApp(20 * MINUTE_MS);
 
