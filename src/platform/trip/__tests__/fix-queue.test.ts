@@ -1,4 +1,5 @@
 import { Platform } from "react-native";
+import type { Fix } from "@/domain/location/fix";
 import { systemModule } from "@/platform/system/system-module";
 import { createFix } from "@dev/trip/synthetic-fixes";
 import { createFixQueue } from "../fix-queue";
@@ -16,7 +17,7 @@ function createQueueWithFixes() {
   const queue = createFixQueue();
   const onTaskFinished = jest.fn();
   const taskRuns = FIXES.map((fix) => queue.deliverFix(fix).then(onTaskFinished));
-  return { queue, taskRuns, onTaskFinished, handleFix: jest.fn().mockResolvedValue(undefined) };
+  return { queue, taskRuns, onTaskFinished, handleFix: jest.fn<Promise<void>, [Fix]>().mockResolvedValue(undefined) };
 }
 
 beforeEach(() => {
