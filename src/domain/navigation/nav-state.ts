@@ -4,6 +4,7 @@ import { getLineLengthM, getSegmentLengthM, interpolateVertex } from "@/domain/g
 import type { Fix } from "@/domain/location/fix";
 import { isAtDestination, isShortcutToDestination, isStopAtDestination } from "./arrival";
 import { getStepEnd, getStepStart, type GuidancePlan, isOffPathStep, OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
+import { advanceLookAheadM } from "./look-ahead";
 import { findOppositePasses } from "./opposite-passes";
 import {
   createJoiningTracker,
@@ -41,6 +42,8 @@ export interface NavState {
   remainingM: number;
   /** Distance along the line. Off route, it is that of the point to return to. */
   progressM: number;
+  /** The distance along the line of the point that the arrow leads to. */
+  lookAheadM: number;
   /** False until a fix has been on the line. */
   hasJoined: boolean;
   /** True while progress is on a return leg because the user turned back early. */
@@ -79,9 +82,11 @@ function measureProgress(plan: GuidancePlan, previousStepIndex: number, progress
 }
 
 export function createNavState(plan: GuidancePlan, progressM = 0): NavState {
+  const position = interpolateVertex(plan.vertices, progressM);
   return {
     state: "active",
-    ...measureProgress(plan, 0, progressM, interpolateVertex(plan.vertices, progressM)),
+    ...measureProgress(plan, 0, progressM, position),
+    lookAheadM: advanceLookAheadM(plan.vertices, 0, progressM, position),
     hasJoined: progressM > 0,
     hasTurnedBack: false,
     offRouteFixCount: 0,
@@ -164,6 +169,7 @@ export function reduceNavState(plan: GuidancePlan, navState: NavState, fix: Fix)
   return {
     state: hasArrived ? "arrived" : "active",
     ...progress,
+    lookAheadM: advanceLookAheadM(plan.vertices, navState.lookAheadM, progressM, fix),
     hasJoined: true,
     hasTurnedBack: navState.hasTurnedBack,
     offRouteFixCount: 0,

@@ -4,9 +4,6 @@ import { getLineLengthM, interpolateVertex } from "@/domain/geo/line";
 import { getStepEnd, type GuidancePlan, isOffPathStep } from "./guidance-plan";
 import type { NavState } from "./nav-state";
 
-/** Far enough that a few metres of position error do not swing the arrow. */
-const LOOK_AHEAD_M = 30;
-
 const LINE_END_TOLERANCE_M = 1;
 
 const CARDINAL_DIRECTIONS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"] as const;
@@ -25,14 +22,12 @@ export function getTarget(plan: GuidancePlan, navState: NavState, position: Coor
     return { reason, bearingDeg: getBearingDeg(position, point), distanceM: getDistanceM(position, point) };
   }
 
-  const pointOnLine = interpolateVertex(plan.vertices, progressM);
-  if (navState.state === "offRoute") return createTarget("offRoute", pointOnLine);
+  if (navState.state === "offRoute") return createTarget("offRoute", interpolateVertex(plan.vertices, progressM));
   const hasReachedLineEnd = getLineLengthM(plan.vertices) - direction.turningPointM < LINE_END_TOLERANCE_M;
   if (plan.kind === "straightLine" || hasReachedLineEnd) return createTarget("straightLine", plan.destination);
   if (isOffPathStep(plan, stepIndex)) return createTarget("offPath", getStepEnd(plan, stepIndex));
 
-  // From beside the line, a nearer point would show the way to the line more than the way along it.
-  const pointAhead = interpolateVertex(plan.vertices, progressM + LOOK_AHEAD_M + getDistanceM(position, pointOnLine));
+  const pointAhead = interpolateVertex(plan.vertices, navState.lookAheadM);
   return { ...createTarget(direction.isWrongWay ? "wrongWay" : "followLine", pointAhead), distanceM: distToStepM };
 }
 
