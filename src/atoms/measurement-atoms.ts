@@ -20,7 +20,10 @@ function createMeasurementAtom(formatName: FormatName, readValue: (get: Getter) 
   return atom((get) => ({ value: get(valueAtom), unit: get(unitAtom), text: get(textAtom) }));
 }
 
-function createFixAtom(formatName: FormatName, field: keyof Fix): Atom<Measurement> {
+function createFixAtom(
+  formatName: FormatName,
+  field: keyof Pick<Fix, "speedMps" | "courseDeg" | "altM">,
+): Atom<Measurement> {
   return createMeasurementAtom(formatName, (get) => get(liveFixAtom)?.[field] ?? null);
 }
 
