@@ -66,14 +66,18 @@ export function createRegionDownloader(
     }
   }
 
-  /** Rejects with `error` unless Settings names another source of the same map, as after a corrected key. */
+  /** Continues from the source in Settings if it has the same map, as after a corrected key. Otherwise rejects. */
   async function retryWithConfiguredSource(regionId: string, error: unknown, signal: AbortSignal): Promise<void> {
     const download = findDownload(regionId);
     const { tileSourceUrl } = store.get(settingsAtom);
     if (!download || !isFixableInSettings(getRegionFailure(error))) throw error;
     if (tileSourceUrl === "" || tileSourceUrl === download.tileSourceUrl) throw error;
     const source = await tileClient.fetchTileSource(tileSourceUrl, DOWNLOAD_POLICY, signal);
-    if (!canSupplyRegion(source, download.region)) throw error;
+    const { region } = download;
+    // One provider's raster styles, such as topographic and satellite, differ only in their path.
+    const hasSameStyle =
+      region.format === "vector" || tileSourceUrl.split("?")[0] === download.tileSourceUrl.split("?")[0];
+    if (!canSupplyRegion(source, region) || source.attribution !== region.attribution || !hasSameStyle) throw error;
     await downloadTiles({ ...download, tileSourceUrl }, signal);
   }
 

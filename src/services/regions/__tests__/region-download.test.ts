@@ -172,9 +172,22 @@ describe("after the tile source in Settings has changed", () => {
     await expectCompleteRegion();
   });
 
-  it("does not mix in the tiles of a new source that has a different map", async () => {
+  it.each([{ format: "png" }, { attribution: "© Another provider" }])(
+    "does not mix in the tiles of a new source with %j",
+    async (tileJsonFields) => {
+      const regionId = await startFaultyDownload(replyWithStatus(403));
+      await selectNewTileSource(tileJsonFields);
+
+      await app.runtime.regions.resumeDownload(regionId);
+
+      expectPausedDownload("refused");
+    },
+  );
+
+  it("does not mix in raster tiles from another address", async () => {
+    await launchWithTiles(PNG_TILE_DATA, "png");
     const regionId = await startFaultyDownload(replyWithStatus(403));
-    await selectNewTileSource({ format: "png" });
+    await selectNewTileSource();
 
     await app.runtime.regions.resumeDownload(regionId);
 
