@@ -94,10 +94,10 @@ export function resolveFixTime(
   return { timeline: { ...timeline, lastAccepted: measurement }, measuredAt: { timeMs, monotonicMs } };
 }
 
-/** A step back in `receiverTs` is a late delivery, unless it is long and the device's clock or further fixes confirm it. */
+/** A step back in `receiverTs` is a late delivery, unless the device's clock or further fixes confirm it. */
 function isNewer(previous: Measurement, next: Measurement, steadyCount: number): boolean {
   const stepBackMs = previous.receiverTs - next.receiverTs;
   const isDeviceSetBack = previous.clockOriginMs - next.clockOriginMs > STALE_FIX_MS / 2;
-  const isCorrection = stepBackMs > STALE_FIX_MS / 2 && (isDeviceSetBack || steadyCount >= STEADY_FIX_COUNT);
+  const isCorrection = (stepBackMs > STALE_FIX_MS / 2 && isDeviceSetBack) || steadyCount >= STEADY_FIX_COUNT;
   return next.monotonicMs > previous.monotonicMs && (stepBackMs < 0 || isCorrection);
 }

@@ -87,6 +87,12 @@ describe("time", () => {
     expect(acceptFixes(fixes).slice(-3)).toEqual(WALK.slice(-3));
   });
 
+  it("drops only two fixes after one that is stamped 8 s ahead", () => {
+    const fixes = WALK.map((fix, index) => (index === 1 ? { ...fix, ts: fix.ts + 8000 } : fix));
+
+    expect(acceptFixes(fixes).slice(2)).toEqual(WALK.slice(4));
+  });
+
   it("accepts fixes from the third on when the device's clock is years off", () => {
     expect(acceptFixes(WALK, (index) => Date.UTC(2010, 0) + index * 1000)).toHaveLength(WALK.length - 2);
   });

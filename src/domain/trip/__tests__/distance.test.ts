@@ -149,3 +149,9 @@ it("keeps measuring after a lasting jump that nobody could have travelled", () =
 
   expect(getRelativeError(measureFixes(fixes).distanceM, 1000)).toBeLessThan(0.01);
 });
+
+it("without a reported speed, does not take a slow walk with an hAccM of 50 for a rest", () => {
+  const fixes = generateFixes([createLeg(150, 2)], { speedMps: null, courseDeg: null, hAccM: 50 });
+
+  expect(measureFixes(fixes).distanceM).toBeGreaterThanOrEqual(100);
+});

@@ -2,8 +2,9 @@ import type { MotionState } from "./motion-detector";
 
 /** Shorter steps are jitter. */
 export const MIN_STEP_M = 3;
-/** Even a slow walk round a hairpin completes a step sooner, so without a reported speed a longer time shows a rest. */
-const MAX_STEP_DURATION_MS = 120_000;
+/** Without a reported speed, a step shows a rest when it takes longer than a hairpin and is slower than any walk. */
+const MAX_HAIRPIN_DURATION_MS = 120_000;
+const MIN_WALKING_SPEED_MPS = 0.33;
 
 /** The less evidence of motion there is, the farther a position must move before drift is ruled out. */
 const STEP_LIMITS: Record<MotionState, { minimumM: number; accuracyFactor: number }> = {
@@ -14,8 +15,13 @@ const STEP_LIMITS: Record<MotionState, { minimumM: number; accuracyFactor: numbe
   stationary: { minimumM: 15, accuracyFactor: 4 },
 };
 
-export function getMinimumStepM(motion: MotionState, hAccM: number | null, sinceLastStepMs: number): number {
-  const isAtRest = motion === "unknown" && sinceLastStepMs > MAX_STEP_DURATION_MS;
-  const { minimumM, accuracyFactor } = STEP_LIMITS[isAtRest ? "stationary" : motion];
+function getStepLimitM(motion: MotionState, hAccM: number | null): number {
+  const { minimumM, accuracyFactor } = STEP_LIMITS[motion];
   return Math.max(minimumM, accuracyFactor * (hAccM ?? 0));
+}
+
+export function getMinimumStepM(motion: MotionState, hAccM: number | null, sinceLastStepMs: number): number {
+  const stepM = getStepLimitM(motion, hAccM);
+  const maxDurationMs = Math.max(MAX_HAIRPIN_DURATION_MS, (stepM / MIN_WALKING_SPEED_MPS) * 1000);
+  return motion === "unknown" && sinceLastStepMs > maxDurationMs ? getStepLimitM("stationary", hAccM) : stepM;
 }
