@@ -75,8 +75,8 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
       const previous = store.get(transferAtom);
       const result = await importFiles(context, dependencies, urls, transfer);
       const shownResult = previous?.type === "importResult" ? mergeResults(previous, result) : result;
-      if (isEmptyResult(shownResult)) store.set(noticeAtom, { message: i18n.t("gpx.importCancelled") });
-      else store.set(transferAtom, shownResult);
+      if (isEmptyResult(result)) store.set(noticeAtom, { message: i18n.t("gpx.importCancelled") });
+      if (!isEmptyResult(shownResult)) store.set(transferAtom, shownResult);
       return result.traces;
     });
     // The result is already on screen while the summaries are built.

@@ -114,6 +114,10 @@ export async function importFiles(
     result.duplicateCount += content.duplicateCount;
   }
 
+  async function discardFiles(unopenedUrls: string[]): Promise<void> {
+    for (const url of unopenedUrls) traceFiles.discardUnopenedFile(url);
+  }
+
   for (const [index, url] of urls.entries()) {
     fileName = getUrlFileName(url);
     transfer.showProgress("importing", fileName, null);
@@ -121,7 +125,7 @@ export async function importFiles(
       await importFile(url);
     } catch (error) {
       if (isAbortError(error)) {
-        for (const unopenedUrl of urls.slice(index + 1)) traceFiles.discardUnopenedFile(unopenedUrl);
+        await discardFiles(urls.slice(index + 1)).catch(logError);
         break;
       }
       result.failures.push(describeFailure(context, fileName, error));
