@@ -20,7 +20,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 /** What a screen reader does for a custom action, or to adjust a slider. */
-export async function fireAccessibilityAction(element: Parameters<typeof fireEvent>[0], actionName: string): Promise<void> {
+export async function fireAccessibilityAction(
+  element: Parameters<typeof fireEvent>[0],
+  actionName: string,
+): Promise<void> {
   await fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
 }
 

@@ -5,7 +5,7 @@ import { Portal, Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isAppActiveAtom } from "@/atoms/device-atoms";
 import { type Notice, noticeAtom } from "@/atoms/notice-atoms";
-import { isModalOpenAtom, tabAccessoryHeightAtom } from "@/atoms/overlay-atoms";
+import { openModalIdsAtom, tabAccessoryHeightAtom } from "@/atoms/overlay-atoms";
 import { LARGE_TOUCH_TARGET_SIZE, SINGLE_COLUMN_MAX_WIDTH, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useVoiceOverAnnouncement } from "@/hooks/use-voice-over-announcement";
@@ -16,18 +16,19 @@ const BOTTOM_OFFSET = 2 * LARGE_TOUCH_TARGET_SIZE + SPACING.gap;
 
 function VisibleSnackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }) {
   const insets = useSafeAreaInsets();
-  const isModalOpen = useAtomValue(isModalOpenAtom);
+  const modalCount = useAtomValue(openModalIdsAtom).length;
   const bottom = BOTTOM_OFFSET + useAtomValue(tabAccessoryHeightAtom);
   useVoiceOverAnnouncement(notice.message);
   return (
-    <Portal>
+    // Portals stack in the order in which they mount.
+    <Portal key={modalCount}>
       <Snackbar
         visible
         duration={Infinity}
         action={notice.action && { ...notice.action, contentStyle: styles.action }}
         onDismiss={onDismiss}
         // At the bottom, it would cover the buttons of a sheet.
-        wrapperStyle={[styles.wrapper, isModalOpen ? { top: insets.top, bottom: "auto" } : { bottom }]}
+        wrapperStyle={[styles.wrapper, modalCount > 0 ? { top: insets.top, bottom: "auto" } : { bottom }]}
         style={styles.snackbar}
         testID="notice"
       >

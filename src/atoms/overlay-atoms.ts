@@ -2,7 +2,6 @@ import { atom } from "jotai";
 
 /** The open dialogs and sheets, from the lowest to the topmost. */
 export const openModalIdsAtom = atom<string[]>([]);
-export const isModalOpenAtom = atom((get) => get(openModalIdsAtom).length > 0);
 
 export const dashboardModalAtom = atom<"reset" | "backgroundPermission" | "logging" | "position" | null>(null);
 

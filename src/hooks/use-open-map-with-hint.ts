@@ -8,6 +8,6 @@ export function useOpenMapWithHint(hint: string): () => void {
   const showNotice = useSetAtom(noticeAtom);
   return () => {
     openTab("Map");
-    showNotice({ message: hint });
+    showNotice({ message: hint, isMapHint: true });
   };
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { isModalOpenAtom, openModalIdsAtom } from "@/atoms/overlay-atoms";
+import { openModalIdsAtom } from "@/atoms/overlay-atoms";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useAndroidBack } from "@/hooks/use-android-back";
 import { useAppTheme } from "@/hooks/use-app-theme";
@@ -20,7 +20,7 @@ function getCoveredProps(isCovered: boolean) {
 
 /** Wraps the screens, so that screen readers cannot reach them while a modal covers them. */
 export function ModalBackground({ children }: { children: ReactNode }) {
-  const isCovered = useAtomValue(isModalOpenAtom);
+  const isCovered = useAtomValue(openModalIdsAtom).length > 0;
   return (
     <View {...getCoveredProps(isCovered)} style={styles.fill}>
       {children}

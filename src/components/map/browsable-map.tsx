@@ -51,7 +51,7 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
   function dropPin(point: Coordinates): void {
     setPin(point);
     // The hint that asked for the pin would cover its card.
-    setNotice(null);
+    setNotice((notice) => (notice?.isMapHint ? null : notice));
   }
 
   const target = getFollowTarget(followState, { position: fix, activeTraceBounds, storedTraceBounds, defaultZoom });
