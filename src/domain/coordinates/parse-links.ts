@@ -11,15 +11,15 @@ function parseUrlPair(text: string): ParsedCoordinates | null {
   return lat && lon ? parseAngles(`${lat}°; ${lon}°`) : null;
 }
 
-/** The URL's path and `q` parameter. Other text may precede the URL, as in a shared position. */
+/** The URL's path and `q` parameter. Null unless `text` begins with a `geo:` URL. */
 export function splitGeoUrl(text: string): { path: string; query: string } | null {
-  const [url, path = "", queryString] = /\bgeo:([^;?]*)[^?]*\??(.*)$/i.exec(text) ?? [];
+  const [url, path = "", queryString] = /^\s*geo:([^;?]*)[^?]*\??(.*)$/i.exec(text) ?? [];
   return url ? { path, query: new URLSearchParams(queryString).get("q") ?? "" } : null;
 }
 
-/** RFC 5870, and Android's `geo:0,0?q=lat,lon(label)`. */
+/** RFC 5870, and Android's `geo:0,0?q=lat,lon(label)`. Other text may precede the URL, as in a shared position. */
 export function parseGeoUrl(text: string): ParsedCoordinates | null {
-  const { path = "", query = "" } = splitGeoUrl(text) ?? {};
+  const { path = "", query = "" } = splitGeoUrl(text.slice(Math.max(0, text.search(/geo:/i)))) ?? {};
   const [, queryPair = "", queryLabel] = /^(.*?)\s*(?:\((.*)\))?$/.exec(query) ?? [];
 
   const queryResult = parseUrlPair(queryPair);

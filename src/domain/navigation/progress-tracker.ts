@@ -1,5 +1,6 @@
 import { least } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { getSegmentLengthM } from "@/domain/geo/line";
 import type { Fix } from "@/domain/location/fix";
 import { OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
 import type { Projection } from "./line-index";
@@ -59,17 +60,19 @@ function extendHypotheses(hypotheses: Hypothesis[], projections: Projection[], m
 }
 
 /**
- * The smoothed position selects `pass`. It can lag, so progress is that of `fix` itself, unless `fix` is out of range of
- * `pass` and all of its `projections` are on other passes.
+ * The smoothed position selects `pass`. It can lag, so progress is that of `fix` itself. When `fix` may be out of range
+ * of `pass`, its `projections` may all be on other passes, so `pass` competes with them.
  */
 function findProgressOnPassM(
   pass: Pick<Projection, "progressM" | "offsetM">,
   projections: Projection[],
   fix: Fix,
+  smoothedPosition: Coordinates,
 ): number {
-  const outOfRangePass = { ...pass, offsetM: Math.max(pass.offsetM, OFF_ROUTE_DISTANCE_M) };
+  const maxOffsetM = pass.offsetM + getSegmentLengthM(smoothedPosition, fix);
+  const isInRange = maxOffsetM <= Math.max(OFF_ROUTE_DISTANCE_M, fix.hAccM);
   const match = least(
-    [...projections, outOfRangePass],
+    isInRange ? projections : [...projections, { ...pass, offsetM: maxOffsetM }],
     ({ progressM, offsetM }) => getSkipCost(progressM - pass.progressM) + discountOffsetM(offsetM, fix.hAccM),
   );
   return (match ?? pass).progressM;
@@ -103,7 +106,7 @@ export function trackProgress(
     .map(({ progressM, cost }) => ({ progressM, cost: cost - pass.cost }));
   return {
     tracker: { hypotheses, lastSmoothedFix: motion.fix },
-    progressM: findProgressOnPassM(pass, projections, fix),
+    progressM: findProgressOnPassM(pass, projections, fix, motion.fix),
     laterPasses,
   };
 }

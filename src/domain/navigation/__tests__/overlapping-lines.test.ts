@@ -173,3 +173,9 @@ it("keeps progressM within 5 m of a car that turns back around a roundabout", ()
 it("raises no alarm when a long out-and-back line is joined on its return leg", () => {
   expect(hasAlarm(simulateGuidance(createTestPlan("0,0 0,8000 0,0"), generateWalkFixes("0,500 0,0")))).toBe(false);
 });
+
+it("takes progressM from an inaccurate fix on the line, and not from its smoothed position", () => {
+  const fixes = [createFixAt([0, 100]), createFixAt([0, 130], { hAccM: 50, ts: 1000 })];
+
+  expect(applyFixes(createTestPlan("0,0 0,500"), fixes).progressM).toBeCloseTo(130, 0);
+});

@@ -1,11 +1,16 @@
+import type { Fix } from "@/domain/location/fix";
 import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
-import { createGuidance, type Guidance, reduceGuidance } from "../guidance";
+import { createGuidance, type Guidance, measureTravel, reduceGuidance } from "../guidance";
 import { createPlan, createRoutePlan } from "../guidance-plan";
 import { estimateRemainingMs } from "../travel-time";
 import { createFixAt, createTestPlan, generateWalkFixes } from "./guidance-fixtures";
 
 const routePlan = createTestPlan("0,0 0,4500");
+
+function applyFix(guidance: Guidance, fix: Fix): Guidance {
+  return reduceGuidance(measureTravel(guidance, { fix, sample: { ...fix, timeMs: fix.ts }, relocatedFrom: null }), fix);
+}
 
 function getRemainingMinutes(guidance: Guidance): number {
   return estimateRemainingMs(guidance) / 60_000;
@@ -22,10 +27,10 @@ it("adds an hour for 600 m of ascent to 4.5 km/h on a trace", () => {
   expect(getRemainingMinutes(createGuidance(plan))).toBeCloseTo(120, 1);
 });
 
-it("adapts to a slow walker", () => {
-  const guidance = generateWalkFixes("0,0 0,1500", { speedMps: 0.8 }).reduce(reduceGuidance, createGuidance(routePlan));
+it.each([0.8, 0.4])("adapts to a walker at %d m/s", (speedMps) => {
+  const guidance = generateWalkFixes("0,0 0,1500", { speedMps }).reduce(applyFix, createGuidance(routePlan));
 
-  expect(getRemainingMinutes(guidance)).toBeCloseTo(3000 / 0.8 / 60, -1);
+  expect(getRemainingMinutes(guidance)).toBeCloseTo(3000 / speedMps / 60, -1);
 });
 
 describe("on a route of two 1.2 km steps", () => {
@@ -40,7 +45,7 @@ describe("on a route of two 1.2 km steps", () => {
   it("keeps the time of a slow step while a quick one is walked as planned", () => {
     const fixes = generateWalkFixes("0,0 0,1120", { speedMps: 1200 / (15 * 60) });
 
-    expect(getRemainingMinutes(fixes.reduce(reduceGuidance, createTimedGuidance([15, 30])))).toBeCloseTo(1 + 30, 0);
+    expect(getRemainingMinutes(fixes.reduce(applyFix, createTimedGuidance([15, 30])))).toBeCloseTo(1 + 30, 0);
   });
 
   it("uses the route's duration when its steps have none", () => {
@@ -52,5 +57,5 @@ it("is not changed by a rest", () => {
   const restFixes = Array.from({ length: 600 }, (_, index) => createFixAt([0, 0], { speedMps: 0.1, ts: index * 1000 }));
   const guidance = createGuidance(routePlan);
 
-  expect(getRemainingMinutes(restFixes.reduce(reduceGuidance, guidance))).toBeCloseTo(getRemainingMinutes(guidance), 3);
+  expect(getRemainingMinutes(restFixes.reduce(applyFix, guidance))).toBeCloseTo(getRemainingMinutes(guidance), 3);
 });
