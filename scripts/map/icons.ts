@@ -69,6 +69,7 @@ export function drawIcons(colors: MapColors): Record<string, Icon> {
       size: 48,
       svg: `<path d="M24 2 32 14Q24 10 16 14Z" fill="${colors.position}" stroke="${colors.positionRing}" stroke-width="1.5" stroke-linejoin="round"/>`,
     },
+    "route-direction": { size: 14, svg: `<path d="M1 3.4 13 7 1 10.6 3.5 7Z" fill="${overlayCasing}"/>` },
     "trace-start": drawBadge("play", 20, colors.storedTrace, overlayCasing),
     "trace-end": drawBadge("flag-checkered", 20, colors.storedTrace, overlayCasing),
     "dropped-pin": drawPin(

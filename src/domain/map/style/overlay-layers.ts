@@ -91,6 +91,18 @@ export function createLineOverlayLayers(colors: MapColors): OverlayLayer[] {
     ...createCasedLines(["dimmedTrace"], colors.inactive, 2.5, colors),
     ...createCasedLines(["storedTrace"], colors.storedTrace, 5, colors),
     ...createCasedLines(["route"], colors.route, 9, colors),
+    {
+      id: "route-direction",
+      source: "route",
+      type: "symbol",
+      layout: {
+        "symbol-placement": "line",
+        "symbol-spacing": 60,
+        "icon-image": "route-direction",
+        "icon-allow-overlap": true,
+        "icon-ignore-placement": true,
+      },
+    },
     ...createCasedLines(["activeTraceHistory", "activeTraceTail"], colors.activeTrace, 5, colors),
   ];
 }
