@@ -133,7 +133,7 @@ const FOREGROUND_ONLY = createScenario([walkTowardsTurn], {
 
 export const GUIDANCE_SCENARIOS = {
   "guidance-turn": createScenario([walkTowardsTurn]),
-  "guidance-steps": createScenario([editShownStep({ isOffPath: true }), walkTowardsTurn], {
+  "guidance-steps": createScenario([walkTowardsTurn], {
     interactions: [{ optionalTestId: "open-steps" }],
   }),
   "guidance-overview": createScenario([walkTowardsTurn], { interactions: ["toggle-overview", "toggle-voice"] }),

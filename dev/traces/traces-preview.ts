@@ -136,7 +136,7 @@ export const tracesPreview: FeaturePreview = {
       interactions: [{ dragTestId: "trim-timeline", startFraction: 0.98, endFraction: 0.7 }],
     },
     "traces-trim-line-only": createTraceScenario("TrimTrace", LINE_ONLY_TRACE),
-    "traces-trim-failed": { tab: "Traces", screen: { ...SAMPLE_DETAIL, name: "TrimTrace" }, prepare: failQueries },
+    "traces-trim-load-failed": { tab: "Traces", screen: { ...SAMPLE_DETAIL, name: "TrimTrace" }, prepare: failQueries },
     "traces-trim-confirm": { ...TRIM, interactions: ["trim-end-earlier", "trim-trace"] },
     "traces-trimming": {
       tab: "Traces",

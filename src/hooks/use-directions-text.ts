@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { languageAtom } from "@/atoms/device-atoms";
+import { locationBlockerAtom } from "@/atoms/location-atoms";
 import { guidancePlanAtom } from "@/atoms/navigation-atoms";
 import type { Directions } from "@/domain/navigation/directions";
 import { formatCorrectiveTurn } from "@/i18n/directions-formatter";
@@ -13,13 +14,14 @@ export function useDirectionsText(directions: Directions, heading: ArrowHeading 
   const { formatRoundedDistance } = useFormatter();
   const language = useAtomValue(languageAtom);
   const plan = useAtomValue(guidancePlanAtom);
+  const blocker = useAtomValue(locationBlockerAtom);
 
   switch (directions.kind) {
     case "arrived":
       return { headline: t("navigation.arrived"), instruction: plan?.destination.label ?? "", hasDistance: false };
     case "noFix":
       return {
-        headline: t("navigation.guidance.noFix"),
+        headline: t(blocker ? "navigation.guidance.noLocation" : "navigation.guidance.noFix"),
         instruction: t("navigation.guidance.noFixDetail"),
         hasDistance: false,
       };

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
+import { DISABLED_OPACITY, LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
@@ -15,11 +15,13 @@ interface Props {
   detail?: string;
   /** A control of its own beside the row. Without it or `detail`, a pressable row ends in a chevron. */
   trailing?: ReactNode;
+  /** Dims a row whose action is unavailable. */
+  isDimmed?: boolean;
   onPress?: () => void;
   testID?: string;
 }
 
-export function ListRow({ title, subtitle, icon, detail, trailing, onPress, testID }: Props) {
+export function ListRow({ title, subtitle, icon, detail, trailing, isDimmed, onPress, testID }: Props) {
   const { hasLargeText } = useWindowLayout();
   const detailText = Boolean(detail) && (
     <Text variant="captionStrong" color="secondaryText" isTabular>
@@ -28,9 +30,15 @@ export function ListRow({ title, subtitle, icon, detail, trailing, onPress, test
   );
   const content = (
     <>
-      {icon && <IconTile icon={icon} size={40} />}
+      {icon && (
+        <View style={isDimmed && styles.dimmed}>
+          <IconTile icon={icon} size={40} />
+        </View>
+      )}
       <View style={styles.text}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" color={isDimmed ? "secondaryText" : "text"}>
+          {title}
+        </Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="secondaryText">
             {subtitle}
@@ -68,5 +76,6 @@ const styles = StyleSheet.create({
     minHeight: LARGE_TOUCH_TARGET_SIZE,
     paddingVertical: 10,
   },
+  dimmed: { opacity: DISABLED_OPACITY },
   text: { flex: 1 },
 });

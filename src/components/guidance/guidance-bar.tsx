@@ -20,26 +20,30 @@ function BarContent({ directions }: { directions: Directions }) {
   const { headline, instruction, hasDistance } = useDirectionsText(directions, heading);
   const guidance = useLiveValue(guidanceAtom);
   const isAlert = guidance !== null && needsAlert(directions, guidance);
+  const hasFix = directions.kind !== "noFix";
+  const normalColor = hasFix ? "primaryContainer" : "warningContainer";
   return (
     <AccessoryBar
       accessibilityHint={t("navigation.guidance.resume")}
       onPress={() => navigation.navigate("Guidance")}
       testID="guidance-bar"
-      color={isAlert ? "errorContainer" : "primaryContainer"}
+      color={isAlert ? "errorContainer" : normalColor}
     >
       <DirectionsSymbol directions={directions} heading={heading} size={22} color={isAlert ? "error" : "primary"} />
       <View style={[styles.text, hasDistance && styles.textRow]}>
-        <Text variant="control" isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
+        <Text variant="control" isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.headline}>
           {headline}
         </Text>
-        <Text
-          variant={hasDistance ? "body" : "caption"}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
-          style={styles.instruction}
-        >
-          {instruction}
-        </Text>
+        {hasFix && (
+          <Text
+            variant={hasDistance ? "body" : "caption"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            style={styles.instruction}
+          >
+            {instruction}
+          </Text>
+        )}
       </View>
     </AccessoryBar>
   );
@@ -54,5 +58,6 @@ export function GuidanceBar() {
 const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: SPACING.tight },
   textRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  headline: { flexShrink: 0 },
   instruction: { flexShrink: 1 },
 });

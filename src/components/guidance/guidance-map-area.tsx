@@ -10,7 +10,7 @@ import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useSetting } from "@/hooks/use-setting";
 
 /** Three buttons, with their gaps and padding. A shorter map has no room for an overview or its button. */
-const OVERVIEW_MIN_HEIGHT = 3 * (TOUCH_TARGET_SIZE + SPACING.gap) + SPACING.screen;
+const OVERVIEW_MIN_HEIGHT = 3 * TOUCH_TARGET_SIZE + 2 * (SPACING.gap + SPACING.screen);
 
 interface Props {
   /** Floats above the top of the map. */
@@ -92,7 +92,6 @@ const styles = StyleSheet.create({
     alignItems: "flex-start",
     gap: SPACING.gap,
     padding: SPACING.screen,
-    paddingTop: SPACING.gap,
     pointerEvents: "box-none",
   },
   topControl: { marginBottom: "auto" },

@@ -12,11 +12,13 @@ import { useArrowHeading } from "@/hooks/use-arrow-heading";
 import { useDirectionsText } from "@/hooks/use-directions-text";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useWindowLayout } from "@/hooks/use-window-layout";
+import { preventLineBreaks } from "@/i18n/prevent-line-breaks";
 import { DirectionsSymbol } from "./directions-symbol";
 import { getTone } from "./directions-tone";
 import { InstructionFooter } from "./instruction-footer";
 
 const COMPACT_MAX_HEIGHT = 640;
+const HOUSE_NUMBER_PATTERN = / \d+\w?$/;
 
 const OFF_ROUTE_KEYS = { none: "offRoute", routing: "rerouting", failed: "rerouteFailed" } as const;
 
@@ -63,7 +65,7 @@ function CardContent({ directions, guidance, onOpenSteps }: Props & { directions
             testID="guidance-instruction"
             style={!hasDistance && styles.message}
           >
-            {instruction}
+            {instruction.replace(HOUSE_NUMBER_PATTERN, preventLineBreaks)}
           </Text>
         </View>
       </View>

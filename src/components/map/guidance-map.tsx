@@ -17,7 +17,7 @@ interface Props {
 /** A map that fills its parent, with the route, destination and position. `insets` are covered by other views. */
 export function GuidanceMap({ camera, insets }: Props) {
   const { overlays, fix, routeLine } = useLiveOverlays();
-  const travelMode = useAtomValue(guidancePlanAtom)?.travelMode ?? "walk";
+  const plan = useAtomValue(guidancePlanAtom);
 
   // The map keeps its direction while the user stands still.
   const [lastCourseDeg, setLastCourseDeg] = useState<number | null>(null);
@@ -27,9 +27,10 @@ export function GuidanceMap({ camera, insets }: Props) {
   const routeBounds = useMemo(() => routeLine && getLineBounds(routeLine), [routeLine]);
   const target = getGuidanceTarget(camera, {
     position: fix,
-    courseDeg: courseDeg ?? getInitialCourseDeg(routeLine),
+    // Without a course or a compass, a bearing arrow has north up, and the map must agree.
+    courseDeg: courseDeg ?? (plan?.kind === "route" ? getInitialCourseDeg(routeLine) : 0),
     routeBounds,
-    travelMode,
+    travelMode: plan?.travelMode ?? "walk",
   });
   const mapInsets = { ...NO_INSETS, ...insets };
   const overviewPadding = {

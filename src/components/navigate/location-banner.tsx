@@ -13,7 +13,7 @@ export function LocationBanner() {
   if (blocker) {
     return (
       <Banner
-        tone="error"
+        tone={blocker === "undetermined" ? "warning" : "error"}
         icon="map-marker-off-outline"
         message={t(`navigation.location.${blocker}`)}
         action={{

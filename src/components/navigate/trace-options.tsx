@@ -18,7 +18,8 @@ function BackToStartRow() {
   const hasActiveTrace = useLiveValue(hasActiveTraceAtom);
   const rowProps = { icon: "undo-variant", title: t("navigation.trace.backToStart"), testID: "back-to-start" } as const;
 
-  if (!hasActiveTrace) return <ListRow {...rowProps} subtitle={t("navigation.trace.backToStartUnavailable")} />;
+  if (!hasActiveTrace)
+    return <ListRow {...rowProps} isDimmed subtitle={t("navigation.trace.backToStartUnavailable")} />;
   if (isStarting) {
     const cancelButton = <Button label={t("common.cancel")} variant="text" onPress={navigation.cancelStart} />;
     return <ListRow {...rowProps} subtitle={t("navigation.trace.loading")} trailing={cancelButton} />;

@@ -16,6 +16,9 @@ import { useWindowLayout } from "@/hooks/use-window-layout";
 
 const COLLAPSED_ROW_COUNT = 10;
 
+/** In a narrower window, or with large text, the figures need the width of the bars too. */
+const MIN_WIDTH_WITH_BARS = 360;
+
 /** Four columns of figures fit the narrowest phone up to this text scale. */
 const MAX_TABLE_TEXT_SCALE = 1.4;
 
@@ -28,8 +31,8 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
   const { colors } = useAppTheme();
   const { formatAltitude, formatDistance, formatPace } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
-  // With large text, the figures need the width of the bars too.
-  const hasBars = !useWindowLayout().hasLargeText;
+  const { width, hasLargeText } = useWindowLayout();
+  const hasBars = width >= MIN_WIDTH_WITH_BARS && !hasLargeText;
   const distanceStyle = hasBars ? styles.distance : styles.fill;
   const cellStyle = [styles.cell, hasBars ? styles.narrowCell : styles.fill];
 
@@ -126,5 +129,5 @@ const styles = StyleSheet.create({
   distance: { width: 52 },
   bar: { minWidth: SPACING.gap, height: SPACING.gap, borderRadius: SPACING.tight },
   cell: { textAlign: "right" },
-  narrowCell: { width: "20%", minWidth: 62, maxWidth: 80 },
+  narrowCell: { width: "20%", minWidth: 68, maxWidth: 80 },
 });

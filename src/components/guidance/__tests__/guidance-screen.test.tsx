@@ -194,3 +194,12 @@ it("zooms for the travel mode of the plan, not of the settings", async () => {
 
   expect(app.adapters.mapRenderer.getProps().camera).toMatchObject({ zoom: 16.5 });
 });
+
+it("keeps north up on the map of a straight line until there is a course", async () => {
+  await startStraightLineEast(500);
+
+  await openGuidance();
+  await advanceTime(app, 1000);
+
+  expect(app.adapters.mapRenderer.getProps().camera).toMatchObject({ bearingDeg: 0 });
+});
