@@ -55,7 +55,7 @@ export const mapPreview: FeaturePreview = {
     "map-dropped-pin-no-fix": { tab: "Map", configure: ({ walker }) => (walker.hasSignal = false), prepare: dropPin },
     "map-dropped-pin-wifi-tablet": { ...DROPPED_PIN, deviceName: "wifi-tablet" },
     "map-panned": { ...WALK, interactions: [PAN_MAP], isClockStopped: true },
-    "map-waypoint-marked": { ...STANDING, interactions: ["map-mark-position"] },
+    "map-waypoint-marked": { ...STANDING, interactions: ["map-mark-position"], isClockStopped: true },
     "map-two-notices": { ...STANDING, isFreshInstall: true, interactions: ["map-follow-activeTrace"] },
     "map-layers-empty": { ...STANDING, isFreshInstall: true, interactions: ["map-layers"] },
     "map-layers": { ...STANDING, interactions: ["map-layers"] },

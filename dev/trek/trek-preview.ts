@@ -90,6 +90,7 @@ export const trekPreview: FeaturePreview = {
         app.runtime.textSharing.copyText = async () => undefined;
       },
       interactions: ["position-row", "position-copy"],
+      isClockStopped: true,
     },
     "position-grid": {
       settings: { coordinateFormat: "tm35fin" },
@@ -102,6 +103,7 @@ export const trekPreview: FeaturePreview = {
         app.runtime.textSharing.shareText = () => Promise.reject(new Error("the share sheet is unavailable"));
       },
       interactions: ["position-row", "position-share"],
+      isClockStopped: true,
     },
     "position-last-known": {
       settings: { coordinateFormat: "degreesMinutesSeconds" },
@@ -120,6 +122,7 @@ export const trekPreview: FeaturePreview = {
       screen: WAYPOINT_LIST.screen,
       configure: ({ adapters }) => adapters.locationProvider.setAccess({ areServicesEnabled: false }),
       interactions: ["waypoints-mark"],
+      isClockStopped: true,
     },
     "waypoints-many": { ...MANY_WAYPOINTS, interactions: [HUT_SEARCH] },
     "waypoints-truncated": { ...MANY_WAYPOINTS, interactions: [{ scrollToTestId: "waypoints-truncated" }] },

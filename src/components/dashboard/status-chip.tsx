@@ -46,6 +46,6 @@ export function StatusChip({ name, text, icon, color, onPress, testID }: Props) 
 const styles = StyleSheet.create({
   // The gap below the chip is part of its touch target.
   target: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, paddingTop: 2, paddingBottom: SPACING.gap },
-  chip: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 2 },
-  inlineChip: { flexDirection: "row", gap: SPACING.tight, paddingHorizontal: SPACING.tight },
+  chip: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 2, paddingTop: SPACING.tight },
+  inlineChip: { flexDirection: "row", gap: SPACING.tight, paddingTop: 2, paddingHorizontal: SPACING.tight },
 });

@@ -32,7 +32,7 @@ export function HeadsUpDirections({ width, height, isStacked }: Props) {
   const { fill, content } = getTone(directions, guidance, dark);
   const arrowSize = isStacked ? Math.min(height * 0.38, width * 0.48) : Math.min(height * 0.62, width * 0.3);
   const fontSize = arrowSize * (hasDistance ? 0.52 : 0.22);
-  const instructionSize = Math.max(TEXT_VARIANTS[hasDistance ? "title" : "body"].fontSize, arrowSize * 0.165);
+  const instructionSize = Math.max(TEXT_VARIANTS.body.fontSize, arrowSize * 0.165);
   const textAlign = isStacked ? "center" : "left";
   return (
     <Panel color={fill} isPadded={false} style={[styles.panel, !isStacked && styles.row, { width, height }]}>

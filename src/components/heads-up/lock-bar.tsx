@@ -12,6 +12,7 @@ import { SpeedCaption } from "@/components/dashboard/speed-caption";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { MAX_BAR_TEXT_SCALE } from "@/constants/typography";
 import { useLiveValue } from "@/hooks/use-live-value";
+import { useLocationBlockerNotice } from "@/hooks/use-location-blocker-notice";
 
 const UNLOCK_PRESS_DURATION_MS = 800;
 
@@ -39,6 +40,7 @@ function BarCaption() {
 export function LockBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const locationAction = useLocationBlockerNotice()?.action;
   const [isLocked, setIsLocked] = useState(false);
   // Also blocks Android's back button and the back swipe on iOS.
   usePreventRemove(isLocked, () => undefined);
@@ -63,6 +65,7 @@ export function LockBar() {
         </Touchable>
       ) : (
         <>
+          {locationAction && <IconButton icon="cog-outline" color="accent" {...locationAction} />}
           <IconButton
             icon="lock-open-variant-outline"
             label={t("trek.headsUp.lock")}

@@ -26,6 +26,7 @@ export function WaypointsScreen() {
       footer={
         <Button
           isLarge
+          variant={list.hasFailed ? "secondary" : "primary"}
           label={t("trek.waypoints.mark")}
           icon="flag-plus-outline"
           onPress={markPosition}

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import { launchApp } from "@dev/simulation/simulated-app";
-import { advanceTime, pressTestId, renderApp, user } from "@test/render-app";
+import { advanceTime, pressButton, pressTestId, renderApp, user } from "@test/render-app";
 
 async function openHeadsUp() {
   const app = await launchApp();
@@ -25,6 +25,16 @@ it("says so when location is switched off", async () => {
   await advanceTime(app, 15_000);
 
   expect(screen.getByTestId("speed-warning")).toHaveTextContent("Location is off");
+});
+
+it("leads to the location settings when location is switched off", async () => {
+  const app = await openHeadsUp();
+  app.adapters.locationProvider.setAccess({ areServicesEnabled: false });
+  await advanceTime(app, 15_000);
+
+  await pressButton("Open settings");
+
+  expect(app.adapters.device.openedSettings).toEqual(["location"]);
 });
 
 it("shows the next turn while navigating", async () => {
