@@ -14,6 +14,11 @@ import { createLineIndex, type LineIndex } from "./line-index";
 /** A user within this distance of the line is on it. */
 export const OFF_ROUTE_DISTANCE_M = 40;
 
+/** A fix that is within `hAccM` of the line may still be on it. */
+export function getOffRouteDistanceM(hAccM: number): number {
+  return Math.max(OFF_ROUTE_DISTANCE_M, hAccM);
+}
+
 /** A step without a maneuver. Traces and straight lines have no known junctions, so they have no turns. */
 export type Leg = Pick<Step, "endIndex" | "isOffPath">;
 

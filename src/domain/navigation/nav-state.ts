@@ -3,7 +3,14 @@ import type { Coordinates } from "@/domain/geo/coordinates";
 import { getLineLengthM, getSegmentLengthM, interpolateVertex } from "@/domain/geo/line";
 import type { Fix } from "@/domain/location/fix";
 import { isAtDestination, isShortcutToDestination, isStopAtDestination } from "./arrival";
-import { getStepEnd, getStepStart, type GuidancePlan, isOffPathStep, OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
+import {
+  getOffRouteDistanceM,
+  getStepEnd,
+  getStepStart,
+  type GuidancePlan,
+  isOffPathStep,
+  OFF_ROUTE_DISTANCE_M,
+} from "./guidance-plan";
 import { advanceLookAheadM } from "./look-ahead";
 import { findOppositePasses } from "./opposite-passes";
 import {
@@ -97,7 +104,7 @@ export function createNavState(plan: GuidancePlan, progressM = 0): NavState {
 
 /** A fix whose `hAccM` exceeds its distance from the line may still be on the line. */
 function matchLine(plan: GuidancePlan, navState: NavState, fix: Fix): ProgressMatch | null {
-  const radiusM = navState.state === "offRoute" ? REJOIN_DISTANCE_M : Math.max(OFF_ROUTE_DISTANCE_M, fix.hAccM);
+  const radiusM = navState.state === "offRoute" ? REJOIN_DISTANCE_M : getOffRouteDistanceM(fix.hAccM);
   const findProjections = (position: Coordinates) => plan.lineIndex.findProjections(position, radiusM);
   const isJoiningMidway = !navState.hasJoined && getSegmentLengthM(fix, getStepStart(plan, 0)) > START_AREA_RADIUS_M;
   const tracker = isJoiningMidway

@@ -2,7 +2,7 @@ import { least } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { getSegmentLengthM } from "@/domain/geo/line";
 import type { Fix } from "@/domain/location/fix";
-import { OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
+import { getOffRouteDistanceM } from "./guidance-plan";
 import type { Projection } from "./line-index";
 import { measureMotion, type Motion } from "./motion";
 import { discountOffsetM, getCourseCost, getOffsetCost, getSkipCost, getTransitionCost } from "./pass-costs";
@@ -70,7 +70,7 @@ function findProgressOnPassM(
   smoothedPosition: Coordinates,
 ): number {
   const maxOffsetM = pass.offsetM + getSegmentLengthM(smoothedPosition, fix);
-  const isInRange = maxOffsetM <= Math.max(OFF_ROUTE_DISTANCE_M, fix.hAccM);
+  const isInRange = maxOffsetM <= getOffRouteDistanceM(fix.hAccM);
   const match = least(
     isInRange ? projections : [...projections, { ...pass, offsetM: maxOffsetM }],
     ({ progressM, offsetM }) => getSkipCost(progressM - pass.progressM) + discountOffsetM(offsetM, fix.hAccM),

@@ -4,7 +4,10 @@ import { findTurn, getStepStart, type GuidancePlan } from "./guidance-plan";
 import type { NavState } from "./nav-state";
 import { getTarget, type Target } from "./target";
 
-/** A turn is announced as it becomes the next one, again at `ADVANCE_PROMPT_LEAD` on a long leg, and finally at `FINAL_PROMPT_LEAD`. */
+/**
+ * A turn is announced as it becomes the next one, again at `ADVANCE_PROMPT_LEAD` on a long leg, and finally at
+ * `FINAL_PROMPT_LEAD`.
+ */
 const URGENCY = { far: 0, near: 1, now: 2 };
 const ADVANCE_PROMPT_LEAD = { minDistanceM: 120, leadTimeSec: 30 };
 const FINAL_PROMPT_LEAD = { minDistanceM: 30, leadTimeSec: 7 };

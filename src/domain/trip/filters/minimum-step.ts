@@ -1,10 +1,9 @@
-import type { MotionState } from "./motion-detector";
+import { type MotionState, SLOW_MEAN_SPEED_MPS } from "./motion-detector";
 
 /** Shorter steps are jitter. */
 export const MIN_STEP_M = 3;
 /** Without a reported speed, a step shows a rest when it takes longer than a hairpin and is slower than any walk. */
 const MAX_HAIRPIN_DURATION_MS = 120_000;
-const MIN_WALKING_SPEED_MPS = 0.33;
 
 /** The less evidence of motion there is, the farther a position must move before drift is ruled out. */
 const STEP_LIMITS: Record<MotionState, { minimumM: number; accuracyFactor: number }> = {
@@ -22,6 +21,6 @@ function getStepLimitM(motion: MotionState, hAccM: number | null): number {
 
 export function getMinimumStepM(motion: MotionState, hAccM: number | null, sinceLastStepMs: number): number {
   const stepM = getStepLimitM(motion, hAccM);
-  const maxDurationMs = Math.max(MAX_HAIRPIN_DURATION_MS, (stepM / MIN_WALKING_SPEED_MPS) * 1000);
+  const maxDurationMs = Math.max(MAX_HAIRPIN_DURATION_MS, (stepM / SLOW_MEAN_SPEED_MPS.fromRest) * 1000);
   return motion === "unknown" && sinceLastStepMs > maxDurationMs ? getStepLimitM("stationary", hAccM) : stepM;
 }

@@ -5,7 +5,7 @@ import { getReportedVelocity, type Velocity } from "./velocity";
 /** A receiver at rest rarely reports more than this. */
 const MOVING_SPEED_MPS = 0.7;
 /** Noise points in all directions and cancels in the mean velocity. A slow walk does not. */
-const SLOW_MEAN_SPEED_MPS = { fromRest: 0.33, inMotion: 0.2 };
+export const SLOW_MEAN_SPEED_MPS = { fromRest: 0.33, inMotion: 0.2 };
 const TIME_CONSTANT_SEC = 10;
 const ZERO_VELOCITY: Velocity = { eastMps: 0, northMps: 0 };
 
