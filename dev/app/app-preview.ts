@@ -7,5 +7,14 @@ export const appPreview: FeaturePreview = {
     "app-newer-data": { isFreshInstall: true, startupError: new UnsupportedSchemaError() },
     // Without its `traceId` parameter, the screen throws while rendering.
     "app-screen-failed": { isFreshInstall: true, screen: { name: "TraceDetail" } },
+    "app-tab-failed": {
+      isFreshInstall: true,
+      tab: "Devices",
+      async prepare({ runtime }) {
+        runtime.watch.refreshState = () => {
+          throw new Error("injected fault in an effect of the Devices screen");
+        };
+      },
+    },
   },
 };

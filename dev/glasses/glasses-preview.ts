@@ -95,6 +95,7 @@ export const glassesPreview: FeaturePreview = {
     "dashboard-glasses-connecting": { ...createStalledPairingScenario(1000), tab: "Dashboard" },
 
     "glasses-connected": { ...createTripScenario(), isClockStopped: false },
+    "glasses-wifi-tablet": { ...createTripScenario(), deviceName: "wifi-tablet" },
     "glasses-low-battery": createScenario((_app, { emulator }) => emulator.setBatteryPercent(12)),
     "glasses-forget": { tab: "Devices", interactions: ["glasses-forget"] },
     "glasses-bluetooth-off": createScenario((_app, transport) => transport.setBluetoothState("off")),

@@ -15,6 +15,16 @@ export const CONTACT_PICK_RESULTS = {
       ],
     },
   },
+  unlabelledAddress: {
+    outcome: "picked",
+    contact: {
+      name: "Eero Mäkinen",
+      addresses: [
+        { label: "Home", text: "Bulevardi 8, 00120 Helsinki" },
+        { label: "", text: "Kaivokatu 2, 00100 Helsinki" },
+      ],
+    },
+  },
   noAddress: { outcome: "picked", contact: { name: "Sanni Korhonen", addresses: [] } },
   unreadable: { outcome: "unreadable" },
   cancelled: { outcome: "cancelled" },

@@ -68,6 +68,7 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
   "navigate-coordinates-invalid": createSearchScenario("95.5 N 24.9 E"),
   "navigate-contact": createContactScenario("oneAddress"),
   "navigate-contact-addresses": createContactScenario("severalAddresses"),
+  "navigate-contact-unlabelled": createContactScenario("unlabelledAddress"),
   "navigate-contact-no-address": createContactScenario("noAddress"),
   "navigate-contact-unreadable": createContactScenario("unreadable"),
   "navigate-contacts-denied": createContactScenario("denied"),

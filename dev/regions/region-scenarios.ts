@@ -85,6 +85,12 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
     prepare: async (app) => void (await selectWorldTileSource(app)),
   },
   "regions-list": { ...OFFLINE_MAPS, prepare: installUnroutableRegion },
+  "regions-thumbnail-pending": {
+    ...OFFLINE_MAPS,
+    async prepare({ runtime }) {
+      runtime.regions.getThumbnail = () => new Promise(() => undefined);
+    },
+  },
   "regions-raster": { ...OFFLINE_MAPS, prepare: installRasterRegion },
   "regions-details": { ...OFFLINE_MAPS, prepare: installUnroutableRegion, interactions: ["region-actions"] },
   "regions-details-routable": { ...OFFLINE_MAPS, interactions: ["region-actions"] },

@@ -99,6 +99,22 @@ export const tracesPreview: FeaturePreview = {
     "traces-failed": { tab: "Traces", prepare: failQueries },
     "traces-no-match": { tab: "Traces", interactions: [{ testId: "trace-search", text: "Halti" }] },
     "traces-actions": { tab: "Traces", interactions: [SAMPLE_ACTIONS] },
+    "traces-actions-two-points": {
+      ...createTraceScenario("TraceDetail", { name: "Across the park", intervalSec: 3600 }),
+      isFreshInstall: true,
+      screen: undefined,
+      interactions: ["trace-actions-scenario-trace"],
+    },
+    "traces-thumbnails-pending": {
+      tab: "Traces",
+      async prepare({ runtime: { traces } }) {
+        const { listTraces } = traces;
+        traces.listTraces = async (searchText, limit) => {
+          const list = await listTraces(searchText, limit);
+          return { ...list, items: list.items.map((item) => ({ ...item, thumbnailPath: null })) };
+        };
+      },
+    },
     "traces-rename": { tab: "Traces", interactions: [SAMPLE_ACTIONS, "trace-action-rename"] },
     "traces-rename-too-long": {
       tab: "Traces",
