@@ -26,7 +26,7 @@ test("the route overview stays on when the phone is rotated", async ({ page }) =
   await expect(page.getByTestId("toggle-overview")).toHaveAccessibleName("Follow my position");
 });
 
-test("a notice stands above the trip controls during guidance", async ({ page }) => {
+test("a notice does not overlap the trip controls during guidance", async ({ page }) => {
   await openScenario(page, "dashboard-stopped-navigating");
 
   const noticeBottom = await page.getByTestId("notice").evaluate((element) => element.getBoundingClientRect().bottom);

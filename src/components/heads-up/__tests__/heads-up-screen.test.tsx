@@ -18,7 +18,7 @@ it("shows the main values after a tap on the main panel", async () => {
   expect(screen.getByTestId("heads-up")).toHaveTextContent(/Speed5\.0km\/hDistance0\.08kmCourse\d+°Altitude12m/);
 });
 
-it("says so when location is switched off", async () => {
+it("shows a warning when location is switched off", async () => {
   const app = await openHeadsUp();
 
   app.adapters.locationProvider.setAccess({ areServicesEnabled: false });

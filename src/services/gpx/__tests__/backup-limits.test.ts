@@ -66,7 +66,7 @@ it("discards a zip whose last byte exceeds fileSizeGB", async () => {
   expect(app.adapters.traceFiles).toMatchObject({ sharedFiles: [], openFileCount: 0 });
 });
 
-it("has room among a zip's entries for every trace and waypoints.gpx", () => {
+it("keeps every trace and waypoints.gpx within zipEntryCount", () => {
   expect(BACKUP_LIMITS.traceCount + 1).toBeLessThanOrEqual(IMPORT_LIMITS.zipEntryCount);
 });
 

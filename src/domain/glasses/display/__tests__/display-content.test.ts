@@ -100,7 +100,7 @@ describe("the directions display", () => {
     expect(getText({ directions: OFF_ROUTE })).toContain("60 m OFF ROUTE");
   });
 
-  it("says so when the wearer goes the wrong way", () => {
+  it("shows a warning for wrongWay directions", () => {
     expect(getText({ directions: { ...OFF_ROUTE, kind: "wrongWay" } })).toContain("WRONG WAY");
   });
 
