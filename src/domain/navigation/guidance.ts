@@ -22,6 +22,9 @@ export interface GuidanceProgress {
   travelledM: number;
 }
 
+/** What earlier fixes showed about the user's travel, and a position alone does not. */
+export type TravelState = Pick<NavState, "hasTurnedBack" | "direction"> & Pick<Guidance, "speedRatio">;
+
 export function createGuidance(plan: GuidancePlan, progress?: GuidanceProgress): Guidance {
   return {
     plan,
@@ -38,6 +41,17 @@ export function replacePlan(guidance: Guidance, plan: GuidancePlan): Guidance {
 
 export function getGuidanceProgress({ navState, travelledM }: Guidance): GuidanceProgress {
   return { progressM: navState.hasJoined ? navState.progressM : 0, travelledM };
+}
+
+export function getTravelState({ navState: { hasTurnedBack, direction }, speedRatio }: Guidance): TravelState {
+  return { hasTurnedBack, direction, speedRatio };
+}
+
+export function restoreTravelState(
+  guidance: Guidance,
+  { hasTurnedBack, direction, speedRatio }: TravelState,
+): Guidance {
+  return { ...guidance, navState: { ...guidance.navState, hasTurnedBack, direction }, speedRatio };
 }
 
 export function reduceGuidance(guidance: Guidance, fix: Fix): Guidance {

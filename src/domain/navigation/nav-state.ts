@@ -134,7 +134,8 @@ function reduceOffRouteFix(plan: GuidancePlan, navState: NavState, fix: Fix): Na
   const nearestProjections = projections.filter(({ offsetM }) => offsetM <= nearestOffsetM + REJOIN_TIE_DISTANCE_M);
   const { progressM } = trackProgress(navState.tracker, fix, () => nearestProjections) ?? navState;
   const remainingM = nearestOffsetM + getLineLengthM(plan.vertices) - progressM;
-  return { ...navState, state: "offRoute", offRouteFixCount, progressM, remainingM };
+  const direction = createTravelDirection(progressM);
+  return { ...navState, state: "offRoute", offRouteFixCount, progressM, remainingM, direction };
 }
 
 function updateDirection(plan: GuidancePlan, navState: NavState, progressM: number, fix: Fix): TravelDirection {

@@ -1,4 +1,10 @@
-import { createGuidance, getGuidanceProgress, type Guidance } from "@/domain/navigation/guidance";
+import {
+  createGuidance,
+  getGuidanceProgress,
+  getTravelState,
+  type Guidance,
+  restoreTravelState,
+} from "@/domain/navigation/guidance";
 import type { GuidancePlan } from "@/domain/navigation/guidance-plan";
 import { DAY_MS } from "@/domain/units/durations";
 import type { ServiceContext } from "@/services/service-context";
@@ -9,6 +15,7 @@ import {
   saveGuidancePlan,
   saveGuidanceProgress,
 } from "@/storage/guidance-repository";
+import { deleteTravelState, loadTravelState, saveTravelState } from "@/storage/travel-state-repository";
 import { logError } from "@/utils/log-error";
 
 const SAVE_INTERVAL_MS = 10_000;
@@ -17,30 +24,44 @@ const SAVE_INTERVAL_MS = 10_000;
 const MAX_RESTORE_AGE_MS = DAY_MS;
 
 interface GuidanceStorage {
-  /** Saves a new plan at once, and progress at intervals. */
+  /** Saves a new plan or a turn back at once, and progress at intervals. */
   saveGuidance: (guidance: Guidance) => void;
   loadGuidance: () => Promise<Guidance | null>;
   clearGuidance: () => void;
 }
 
 /** A storage failure is only logged: guidance continues from memory, and the next save tries again. */
-export function createGuidanceStorage({ database, clock }: ServiceContext): GuidanceStorage {
+export function createGuidanceStorage({ database, keyValueStore, clock }: ServiceContext): GuidanceStorage {
   let storedPlan: GuidancePlan | null = null;
-  let lastSave: { plan: GuidancePlan; monotonicMs: number } | null = null;
+  let lastSave: { guidance: Guidance; monotonicMs: number } | null = null;
+
+  function isSaveDue({ plan, navState }: Guidance): boolean {
+    return (
+      plan !== lastSave?.guidance.plan ||
+      navState.hasTurnedBack !== lastSave.guidance.navState.hasTurnedBack ||
+      clock.getMonotonicMs() - lastSave.monotonicMs >= SAVE_INTERVAL_MS
+    );
+  }
 
   async function writeGuidance(guidance: Guidance): Promise<void> {
+    const savedAt = clock.getTimeMs();
     await database.runTransaction(async (transaction) => {
       if (guidance.plan !== storedPlan) await saveGuidancePlan(transaction, guidance.plan);
-      await saveGuidanceProgress(transaction, { ...getGuidanceProgress(guidance), savedAt: clock.getTimeMs() });
+      await saveGuidanceProgress(transaction, { ...getGuidanceProgress(guidance), savedAt });
     });
     storedPlan = guidance.plan;
+    await saveTravelState(keyValueStore, getTravelState(guidance), savedAt);
+  }
+
+  async function deleteStoredGuidance(): Promise<void> {
+    await database.runTransaction(deleteGuidance);
+    await deleteTravelState(keyValueStore);
   }
 
   return {
     saveGuidance(guidance) {
-      const monotonicMs = clock.getMonotonicMs();
-      if (lastSave?.plan === guidance.plan && monotonicMs - lastSave.monotonicMs < SAVE_INTERVAL_MS) return;
-      lastSave = { plan: guidance.plan, monotonicMs };
+      if (!isSaveDue(guidance)) return;
+      lastSave = { guidance, monotonicMs: clock.getMonotonicMs() };
       writeGuidance(guidance).catch(logError);
     },
     async loadGuidance() {
@@ -48,11 +69,14 @@ export function createGuidanceStorage({ database, clock }: ServiceContext): Guid
         const progress = await loadGuidanceProgress(database);
         if (!progress) return null;
         if (clock.getTimeMs() - progress.savedAt > MAX_RESTORE_AGE_MS) {
-          await database.runTransaction(deleteGuidance);
+          await deleteStoredGuidance();
           return null;
         }
         storedPlan = await loadGuidancePlan(database);
-        return storedPlan && createGuidance(storedPlan, progress);
+        if (!storedPlan) return null;
+        const guidance = createGuidance(storedPlan, progress);
+        const travelState = await loadTravelState(keyValueStore, progress.savedAt).catch(logError);
+        return travelState ? restoreTravelState(guidance, travelState) : guidance;
       } catch (error) {
         logError(error);
         return null;
@@ -61,7 +85,7 @@ export function createGuidanceStorage({ database, clock }: ServiceContext): Guid
     clearGuidance() {
       storedPlan = null;
       lastSave = null;
-      database.runTransaction(deleteGuidance).catch(logError);
+      deleteStoredGuidance().catch(logError);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { guidanceAtom } from "@/atoms/navigation-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import type { TraceDirection } from "@/domain/navigation/trace-plan";
-import { estimateRemainingMs, getRemainingAscentM } from "@/domain/navigation/travel-time";
+import { getRemainingAscentM } from "@/domain/navigation/travel-time";
 import { HOUR_MS } from "@/domain/units/durations";
 import { deleteTrace } from "@/storage/trace-repository";
 import { type Offset, parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
@@ -9,18 +9,13 @@ import { FAKE_ROUTER_URL } from "@dev/routing/fake-valhalla-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { createStraightPath, storeGeneratedTrace } from "@dev/traces/generate-trace";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
-import { getDirections } from "./navigation-fixtures";
+import { getDirections, getRemainingMs } from "./navigation-fixtures";
 
 let app: SimulatedApp;
 
 function getAscentM(): number | null {
   const guidance = app.runtime.store.get(guidanceAtom);
   return guidance && getRemainingAscentM(guidance.plan, guidance.navState);
-}
-
-function getRemainingMs(): number {
-  const guidance = app.runtime.store.get(guidanceAtom);
-  return guidance ? estimateRemainingMs(guidance) : NaN;
 }
 
 beforeEach(async () => {
@@ -98,11 +93,11 @@ describe("a 5 km trace that climbs 300 m in 3 km and then descends 200 m", () =>
   it("keeps its remaining time within 5 % during an hour's rest in a forest", async () => {
     app.receiver.transformFix = createReceiverNoise("forest", 1);
     await followFrom([0, 2000], "forward");
-    const remainingMs = getRemainingMs();
+    const remainingMs = getRemainingMs(app);
 
     await app.advanceTime(HOUR_MS);
 
-    expect(getRemainingMs() / remainingMs).toBeCloseTo(1, 1);
+    expect(getRemainingMs(app) / remainingMs).toBeCloseTo(1, 1);
   });
 
   it("speaks only the way back to it after process death off route", async () => {
