@@ -1,5 +1,6 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
+const appConfig = require("../metro.config");
 
 // Expo's development server calls this function, which Node 20 lacks.
 Promise.withResolvers ??= () => {
@@ -12,7 +13,8 @@ Promise.withResolvers ??= () => {
 function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   config.watchFolders = [__dirname, path.join(__dirname, "../src")];
-  config.resolver.assetExts.push("mbtiles");
+  config.resolver.assetExts = appConfig.resolver.assetExts;
+  config.resolver.blockList = appConfig.resolver.blockList;
   return config;
 }
 

@@ -12,7 +12,7 @@ jest.mock(
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 
 // An icon is a private-use character, which would become part of its button's accessible name.
-jest.mock("@expo/vector-icons/MaterialCommunityIcons", () => ({ __esModule: true, default: () => null }));
+jest.mock("@expo/vector-icons/createIconSet", () => ({ __esModule: true, default: () => () => null }));
 
 // Closed swipe actions ignore presses, so tests see them open. The browser tests perform the gesture.
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => ({

@@ -1,12 +1,9 @@
-import codePoints from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
 import { WAYPOINT_ICONS } from "@/components/waypoints/waypoint-icons";
+import { ICON_CODE_POINTS } from "@/constants/icon-code-points";
 import type { MapColors } from "@/domain/map/style/map-colors";
 import { LANDMARK_POI_TYPES, OVERNIGHT_POI_TYPES, SERVICE_POI_TYPES } from "@/domain/map/style/poi-types";
 
-export const ICON_FONT_PATH =
-  require.resolve("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf");
-
-type GlyphName = keyof typeof codePoints;
+type GlyphName = keyof typeof ICON_CODE_POINTS;
 
 /** A square image. `size` is in density-independent pixels. */
 interface Icon {
@@ -16,7 +13,7 @@ interface Icon {
 
 function drawGlyph(name: GlyphName, centerX: number, centerY: number, size: number, color: string) {
   const baselineY = centerY + size * 0.375;
-  return `<text x="${centerX - size / 2}" y="${baselineY}" font-size="${size}" fill="${color}">&#${codePoints[name]};</text>`;
+  return `<text x="${centerX - size / 2}" y="${baselineY}" font-size="${size}" fill="${color}">&#${ICON_CODE_POINTS[name]};</text>`;
 }
 
 function drawBadge(name: GlyphName, size: number, color: string, contrastColor: string): Icon {

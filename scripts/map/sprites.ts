@@ -1,6 +1,9 @@
+import path from "node:path";
 import { Resvg } from "@resvg/resvg-js";
 import { MAP_COLORS, type MapColors } from "@/domain/map/style/map-colors";
-import { drawIcons, ICON_FONT_PATH } from "./icons";
+import { drawIcons } from "./icons";
+
+const ICON_FONT_PATH = path.join(__dirname, "../../src/assets/fonts/icons.ttf");
 
 /** MapLibre requests one of these, by the screen's density. */
 const PIXEL_RATIOS_BY_SUFFIX = { "": 1, "@2x": 2 };

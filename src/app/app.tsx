@@ -2,7 +2,6 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { InitialState } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import { Provider as StoreProvider } from "jotai";
@@ -10,6 +9,7 @@ import { useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { ICON_FONT_SOURCE } from "@/components/common/icon";
 import { RuntimeContext } from "@/hooks/use-runtime";
 import { i18n } from "@/i18n";
 import type { Runtime } from "@/services/runtime";
@@ -22,7 +22,7 @@ const FONT_SOURCES = {
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
-  ...MaterialCommunityIcons.font,
+  ...ICON_FONT_SOURCE,
 };
 
 interface Props {

@@ -25,6 +25,10 @@ describe.each(["ios", "android"])("the %s release bundle", (platform) => {
     expect(sources.filter((source) => /react-native-paper\/(src|lib\/\w+)\/index\./.test(source))).toEqual([]);
   });
 
+  it("contains only the used icons", () => {
+    expect(sources.filter((source) => /vector-icons\/.*(Fonts|glyphmaps)\//.test(source))).toEqual([]);
+  });
+
   it("contains none of the preview's libraries", () => {
     expect(
       sources.filter((source) => /node_modules\/(sql\.js|maplibre-gl|react-native-web|react-dom)\//.test(source)),
