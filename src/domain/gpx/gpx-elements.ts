@@ -44,3 +44,12 @@ export const GPX_ELEMENT = defineParent("container", {
     trkpt: POINT,
   }),
 });
+
+export function removePrefix(name: string): string {
+  return name.slice(name.indexOf(":") + 1);
+}
+
+export function findChildRule({ children }: ElementRule, name: string): ElementRule {
+  // Few files prefix the GPX elements, so the name is first looked up as it is.
+  return children.get(name) ?? children.get(removePrefix(name)) ?? SKIPPED_ELEMENT;
+}

@@ -1,6 +1,6 @@
 import { parsePointDetails, parseTraceDetails } from "./backup-details";
 import type { GpxWaypoint, ParsedPoint, ParsedTrack } from "./gpx-content";
-import { type ElementRule, GPX_ELEMENT, SKIPPED_ELEMENT } from "./gpx-elements";
+import { type ElementRule, findChildRule, GPX_ELEMENT, removePrefix, SKIPPED_ELEMENT } from "./gpx-elements";
 import { assertWithinLimit, ImportError } from "./import-error";
 import { parseAltitude, parseLatitude, parseLongitude, parseTime } from "./parse-values";
 import { createXmlStream, type TextSink, type XmlAttributes } from "./xml-stream";
@@ -11,10 +11,6 @@ interface GpxHandlers {
   /** Follows the points of each track or route. */
   onTrackEnd: (track: ParsedTrack) => void;
   onWaypoint: (waypoint: GpxWaypoint) => void;
-}
-
-function removePrefix(name: string): string {
-  return name.slice(name.indexOf(":") + 1);
 }
 
 /** Reads GPX 1.0 and 1.1 text in chunks of any size. It keeps no point. `write` and `end` throw `ImportError`. */
@@ -36,20 +32,14 @@ export function createGpxReader({ onPoint, onTrackEnd, onWaypoint }: GpxHandlers
     return GPX_ELEMENT;
   }
 
-  function findRule(name: string): ElementRule {
-    const parentRule = openRules[depth - 1];
-    if (!parentRule) return openRoot(removePrefix(name));
-    // Few files prefix the GPX elements, so the name is first looked up as it is.
-    return parentRule.children.get(name) ?? parentRule.children.get(removePrefix(name)) ?? SKIPPED_ELEMENT;
-  }
-
   function startPoint({ lat = "", lon = "" }: XmlAttributes): void {
     point = { segment, lat: parseLatitude(lat), lon: parseLongitude(lon), altM: null, ts: null, details: null };
     hasDecimalCommas ||= lat.includes(",");
   }
 
   function openElement(name: string, getAttributes: () => XmlAttributes): boolean {
-    const rule = findRule(name);
+    const parentRule = openRules[depth - 1];
+    const rule = parentRule ? findChildRule(parentRule, name) : openRoot(removePrefix(name));
     openRules[depth] = rule;
     depth += 1;
     if (rule.kind === "point") {

@@ -1,42 +1,53 @@
-import { createGpxReader } from "@/domain/gpx/gpx-reader";
-import { assertWithinLimit } from "@/domain/gpx/import-error";
+import { type ContentCounts, createGpxCounter } from "@/domain/gpx/gpx-counter";
+import { assertWithinLimit, IMPORT_LIMITS } from "@/domain/gpx/import-error";
 import { createTextDecoder } from "@/domain/gpx/text-decoder";
-import { MIN_TRACE_POINT_COUNT } from "@/domain/traces/trace";
-import type { GpxDocument, WaypointLimit } from "./gpx-documents";
+import type { FileContent } from "./gpx-documents";
 
-/** Below this share of a limit, what has been read says too little about the rest of the file. */
-const MIN_LIMIT_FRACTION = 0.05;
-/** Less than 1, because the elements of a file differ in size. */
-const MAX_PROJECTED_LIMIT_FRACTION = 0.8;
+/** Well under 1, because a file's content is uneven. Whatever its order, at most this share of a limit is staged in vain. */
+const MAX_PROJECTED_LIMIT_FRACTION = 0.5;
 
-/** The first `readFraction` of the file's bytes has used `limitFraction` of a limit on traces or waypoints. */
-export function mayExceedLimit(limitFraction: number, readFraction: number): boolean {
-  return limitFraction >= MIN_LIMIT_FRACTION && limitFraction / readFraction > MAX_PROJECTED_LIMIT_FRACTION;
+/** What the first `byteCount` bytes of a file's documents hold. */
+interface ReadProgress extends ContentCounts {
+  byteCount: number;
 }
 
-/** Rejects when `documents` have too many traces or waypoints. It stores nothing, so it is quicker than an import. */
-export async function assertCountsWithinLimits(documents: GpxDocument[], waypointLimit: WaypointLimit): Promise<void> {
-  let traceCount = 0;
-  let waypointCount = 0;
-  let trackPointCount = 0;
-
-  for (const { streamBytes } of documents) {
+/** Each step adds one slice to `counted`, and rejects if that exceeds a limit. */
+async function* countSlices({ documents, waypointLimit }: FileContent, counted: ReadProgress): AsyncGenerator<void> {
+  for (const document of documents) {
     const decodeText = createTextDecoder();
-    const reader = createGpxReader({
-      onPoint() {
-        trackPointCount += 1;
-      },
-      onTrackEnd() {
-        if (trackPointCount >= MIN_TRACE_POINT_COUNT) traceCount += 1;
-        trackPointCount = 0;
-        assertWithinLimit("traceCount", traceCount);
-      },
-      onWaypoint() {
-        waypointCount += 1;
-        assertWithinLimit(waypointLimit, waypointCount);
-      },
-    });
-    await streamBytes(async (bytes) => reader.write(decodeText(bytes)));
-    reader.end();
+    const countText = createGpxCounter(counted);
+    for await (const slice of document.streamUnverifiedSlices()) {
+      countText(decodeText(slice));
+      counted.byteCount += slice.length;
+      assertWithinLimit("traceCount", counted.traceCount);
+      assertWithinLimit("pointsPerTrace", counted.maxPointCount);
+      assertWithinLimit(waypointLimit, counted.waypointCount);
+      yield;
+    }
   }
+}
+
+/**
+ * Returns a function to call after each imported slice. For as long as the file is on course to approach a limit, it
+ * counts ahead of the import, which is far quicker than importing. It rejects when a count exceeds its limit.
+ */
+export function createLookahead(content: FileContent, onCountedSlice: () => Promise<void>) {
+  const counted: ReadProgress = { traceCount: 0, waypointCount: 0, maxPointCount: 0, byteCount: 0 };
+  const countingSteps = countSlices(content, counted);
+
+  function mayExceedLimit({ traceCount, waypointCount, maxPointCount, byteCount }: ReadProgress): boolean {
+    const limitFraction = Math.max(
+      traceCount / IMPORT_LIMITS.traceCount,
+      maxPointCount / IMPORT_LIMITS.pointsPerTrace,
+      waypointCount / IMPORT_LIMITS[content.waypointLimit],
+    );
+    return limitFraction * (content.byteCount / byteCount) > MAX_PROJECTED_LIMIT_FRACTION;
+  }
+
+  return async (imported: ReadProgress): Promise<void> => {
+    while (mayExceedLimit(counted.byteCount > imported.byteCount ? counted : imported)) {
+      if ((await countingSteps.next()).done) return;
+      await onCountedSlice();
+    }
+  };
 }

@@ -1,6 +1,7 @@
 import uuid from "react-native-uuid";
 import type { GpxWaypoint, ParsedTrack } from "@/domain/gpx/gpx-content";
-import { assertWithinLimit, IMPORT_LIMITS, ImportError } from "@/domain/gpx/import-error";
+import type { ContentCounts } from "@/domain/gpx/gpx-counter";
+import { assertWithinLimit, ImportError } from "@/domain/gpx/import-error";
 import { truncateName } from "@/domain/text/name";
 import type { Trace } from "@/domain/traces/trace";
 import { i18n } from "@/i18n";
@@ -24,8 +25,8 @@ export interface ImportBatch {
   startTrace: () => StagedTrace;
   addTrace: (stagedTrace: StagedTrace, track: ParsedTrack) => Promise<void>;
   addWaypoints: (waypoints: GpxWaypoint[]) => Promise<void>;
-  /** How much of the limit on traces or on waypoints has been used, whichever is more. */
-  getLimitFraction: () => number;
+  /** Duplicates are included. */
+  getCounts: () => ContentCounts;
   commit: () => Promise<ImportedContent>;
 }
 
@@ -42,9 +43,19 @@ export function createImportBatch(
   const newTraces: Trace[] = [];
   let duplicateTraceCount = 0;
   let stagedWaypointCount = 0;
+  let latestTrace: StagedTrace | undefined;
+  let maxEarlierPointCount = 0;
+
+  function getMaxPointCount(): number {
+    return Math.max(maxEarlierPointCount, latestTrace?.getPointCount() ?? 0);
+  }
 
   return {
-    startTrace: () => createStagedTrace(context, transfer),
+    startTrace() {
+      maxEarlierPointCount = getMaxPointCount();
+      latestTrace = createStagedTrace(context, transfer);
+      return latestTrace;
+    },
 
     async addTrace(stagedTrace, { name, details }) {
       const trace = await stagedTrace.finishTrace(name, details);
@@ -74,10 +85,11 @@ export function createImportBatch(
       await database.runTransaction((transaction) => stageWaypoints(transaction, waypoints));
     },
 
-    getLimitFraction() {
-      const traceCount = newTraces.length + duplicateTraceCount;
-      return Math.max(traceCount / IMPORT_LIMITS.traceCount, stagedWaypointCount / IMPORT_LIMITS[waypointLimit]);
-    },
+    getCounts: () => ({
+      traceCount: newTraces.length + duplicateTraceCount,
+      waypointCount: stagedWaypointCount,
+      maxPointCount: getMaxPointCount(),
+    }),
 
     async commit() {
       if (newTraces.length + duplicateTraceCount + stagedWaypointCount === 0) {

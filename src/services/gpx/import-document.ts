@@ -5,7 +5,7 @@ import { createTextDecoder } from "@/domain/gpx/text-decoder";
 import { createTimeFilter } from "@/domain/gpx/time-filter";
 import { truncateName } from "@/domain/text/name";
 import { i18n } from "@/i18n";
-import type { GpxDocument } from "./gpx-documents";
+import type { ByteStream } from "./file-reader";
 import type { ImportBatch } from "./import-batch";
 import type { StagedTrace } from "./staged-trace";
 
@@ -14,7 +14,7 @@ function getDefaultTraceName(path: string): string {
 }
 
 /** Adds the content of one GPX document to `batch`. */
-export async function importDocument(batch: ImportBatch, { path, streamBytes }: GpxDocument): Promise<void> {
+export async function importDocument(batch: ImportBatch, path: string, slices: ByteStream): Promise<void> {
   const defaultName = getDefaultTraceName(path);
   const endedTracks: { stagedTrace: StagedTrace; track: ParsedTrack }[] = [];
   const waypoints: GpxWaypoint[] = [];
@@ -39,10 +39,10 @@ export async function importDocument(batch: ImportBatch, { path, streamBytes }: 
     await batch.addWaypoints(waypoints.splice(0));
   }
 
-  await streamBytes(async (bytes) => {
-    reader.write(decodeText(bytes));
+  for await (const slice of slices) {
+    reader.write(decodeText(slice));
     await storeParsedContent();
-  });
+  }
   reader.end();
   await storeParsedContent();
 }

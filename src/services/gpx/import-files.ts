@@ -10,8 +10,8 @@ import type { WaypointService } from "@/services/waypoints/waypoint-service";
 import { discardUncommittedImport, hasUncommittedImport } from "@/storage/import-repository";
 import { isAbortError } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
-import { assertCountsWithinLimits, mayExceedLimit } from "./count-content";
-import { type ByteSink, createUnreadableError } from "./file-reader";
+import { createLookahead } from "./count-content";
+import { type ByteStream, createUnreadableError } from "./file-reader";
 import { type GpxDocument, listDocuments } from "./gpx-documents";
 import { createImportBatch, type ImportBatch } from "./import-batch";
 import { importDocument } from "./import-document";
@@ -59,47 +59,33 @@ export async function importFiles(
     }
   }
 
-  /** Reading the result sets `fileName`, and calls `onSlice` and yields after each slice. */
-  function monitorDocument({ path, streamBytes }: GpxDocument, onSlice?: ByteSink): GpxDocument {
-    return {
-      path,
-      streamBytes(sink) {
-        fileName = getBaseName(path);
-        return streamBytes(async (slice) => {
-          await sink(slice);
-          await onSlice?.(slice);
-          await transfer.yieldOrAbort();
-        });
-      },
-    };
-  }
-
   async function stageFile(file: ImportFile): Promise<ImportBatch> {
     fileName = file.name;
-    const { documents, byteCount, waypointLimit } = await listDocuments(file, transfer);
-    const batch = createImportBatch(context, traces, transfer, waypointLimit);
-    let readByteCount = 0;
-    let isCounted = false;
-
-    async function countContent(): Promise<void> {
-      const currentFileName = fileName;
+    const content = await listDocuments(file, transfer);
+    const batch = createImportBatch(context, traces, transfer, content.waypointLimit);
+    const countAhead = createLookahead(content, () => {
       transfer.showProgress("importing", file.name, null);
-      await assertCountsWithinLimits(
-        documents.map((document) => monitorDocument(document)),
-        waypointLimit,
-      );
-      fileName = currentFileName;
-      isCounted = true;
+      return transfer.yieldOrAbort();
+    });
+    let readByteCount = 0;
+
+    /** The code after `yield` runs once the slice has been staged. */
+    async function* monitorDocument(document: GpxDocument): ByteStream {
+      const documentName = getBaseName(document.path);
+      fileName = documentName;
+      for await (const slice of document.streamSlices()) {
+        yield slice;
+        readByteCount += slice.length;
+        // The count may fail in any later entry.
+        fileName = file.name;
+        await countAhead({ ...batch.getCounts(), byteCount: readByteCount });
+        fileName = documentName;
+        transfer.showProgress("importing", fileName, readByteCount / content.byteCount);
+        await transfer.yieldOrAbort();
+      }
     }
 
-    async function reportSlice(slice: Uint8Array): Promise<void> {
-      readByteCount += slice.length;
-      const readFraction = readByteCount / byteCount;
-      if (!isCounted && mayExceedLimit(batch.getLimitFraction(), readFraction)) await countContent();
-      transfer.showProgress("importing", fileName, readFraction);
-    }
-
-    for (const document of documents) await importDocument(batch, monitorDocument(document, reportSlice));
+    for (const document of content.documents) await importDocument(batch, document.path, monitorDocument(document));
     fileName = file.name;
     return batch;
   }

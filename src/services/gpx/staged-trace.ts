@@ -38,6 +38,7 @@ const PLACEHOLDER_DETAILS: PointDetails = {
 /** One track or route on its way into the database, where its status "importing" hides it. */
 export interface StagedTrace {
   addPoint: (point: ParsedPoint) => void;
+  getPointCount: () => number;
   storeFullPages: () => Promise<void>;
   /** Null, with nothing stored, when there are too few points for a trace. */
   finishTrace: (name: string, details: TraceDetails | null) => Promise<Trace | null>;
@@ -108,5 +109,5 @@ export function createStagedTrace(context: ServiceContext, transfer: Transfer): 
     return isFromBackup && !isIntactBackup ? measureStoredPoints(name) : trace;
   }
 
-  return { addPoint, storeFullPages, finishTrace };
+  return { addPoint, getPointCount: () => pointCount, storeFullPages, finishTrace };
 }

@@ -1,5 +1,5 @@
 import { buf as updateCrc } from "crc-32";
-import { Inflate } from "fflate";
+import { Inflate } from "pako";
 import { isGpxPath } from "@/domain/gpx/file-names";
 import { assertWithinLimit, BYTES_PER_GB, ImportError } from "@/domain/gpx/import-error";
 import {
@@ -12,7 +12,7 @@ import {
   type ZipEntry,
 } from "@/domain/gpx/zip-directory";
 import type { ImportFile } from "@/ports/trace-file-store";
-import { type ByteSink, forEachSlice, readRange, streamRange } from "./file-reader";
+import { type ByteStream, readRange, splitBytes, streamRange } from "./file-reader";
 import type { Transfer } from "./transfer";
 
 /** Deflate expands at most 1,032-fold, so this also bounds the time and memory that one slice can take. */
@@ -45,44 +45,40 @@ export async function listGpxEntries(
   return { entries, unzippedByteCount };
 }
 
-function createInflatingSink(sink: ByteSink): ByteSink {
+/** pako inflates almost twice as fast as fflate on Hermes. */
+async function* inflateStream(deflatedStream: ByteStream): ByteStream {
   const inflatedChunks: Uint8Array[] = [];
-  const inflater = new Inflate((bytes) => inflatedChunks.push(bytes));
+  const inflater = new Inflate({ raw: true });
+  inflater.onData = (chunk) => inflatedChunks.push(chunk);
 
-  async function inflateSlice(slice: Uint8Array): Promise<void> {
-    try {
-      inflater.push(slice);
-    } catch (error) {
-      throw createDamagedZipError(`inflating failed: ${String(error)}`);
+  for await (const bytes of deflatedStream) {
+    for (const slice of splitBytes(bytes, INFLATE_SLICE_BYTES)) {
+      if (!inflater.push(slice)) throw createDamagedZipError(`inflating failed: ${inflater.msg}`);
+      for (const chunk of inflatedChunks.splice(0)) yield chunk;
     }
-    for (const bytes of inflatedChunks.splice(0)) await sink(bytes);
   }
-
-  return (bytes) => forEachSlice(bytes, INFLATE_SLICE_BYTES, inflateSlice);
 }
 
-/** Passes the entry's content to `sink` in slices, and rejects if its size or checksum is not the declared one. */
-export async function streamZipEntry(
-  file: ImportFile,
-  entry: ZipEntry,
-  sliceByteCount: number,
-  sink: ByteSink,
-): Promise<void> {
-  let crc = 0;
-  let byteCount = 0;
-
-  async function handleSlice(slice: Uint8Array): Promise<void> {
-    crc = updateCrc(slice, crc) >>> 0;
-    byteCount += slice.length;
-    if (byteCount > entry.byteCount) throw createDamagedZipError(`${entry.path} exceeds ${entry.byteCount} bytes`);
-    await sink(slice);
-  }
-
+/** The entry's content. Rejects once that exceeds the declared size, but does not verify its checksum. */
+export async function* streamZipEntry(file: ImportFile, entry: ZipEntry): ByteStream {
   const dataOffset = getDataOffset(entry, await readRange(file, entry.headerOffset, LOCAL_HEADER_SIZE));
-  const contentSink: ByteSink = (bytes) => forEachSlice(bytes, sliceByteCount, handleSlice);
-  const dataSink = entry.isDeflated ? createInflatingSink(contentSink) : contentSink;
-  await streamRange(file, dataOffset, entry.compressedByteCount, dataSink);
+  const dataStream = streamRange(file, dataOffset, entry.compressedByteCount);
+  let byteCount = 0;
+  for await (const bytes of entry.isDeflated ? inflateStream(dataStream) : dataStream) {
+    byteCount += bytes.length;
+    if (byteCount > entry.byteCount) throw createDamagedZipError(`${entry.path} exceeds ${entry.byteCount} bytes`);
+    yield bytes;
+  }
+}
 
-  if (crc !== entry.crc)
+/** Passes `contentStream` through, and rejects at its end if its checksum is not the one that `entry` declares. */
+export async function* verifyChecksum(entry: ZipEntry, contentStream: ByteStream): ByteStream {
+  let crc = 0;
+  for await (const bytes of contentStream) {
+    crc = updateCrc(bytes, crc) >>> 0;
+    yield bytes;
+  }
+  if (crc !== entry.crc) {
     throw createDamagedZipError(`the CRC-32 of ${entry.path} must be ${entry.crc}, received ${crc}`);
+  }
 }

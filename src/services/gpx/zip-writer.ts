@@ -10,7 +10,7 @@ import {
   getDosTime,
   type WrittenZipEntry,
 } from "@/domain/gpx/zip-records";
-import { type ByteSink, forEachSlice } from "./file-reader";
+import { type ByteSink, splitBytes } from "./file-reader";
 import type { Transfer } from "./transfer";
 
 const DEFLATE_SLICE_BYTES = 8 * 1024;
@@ -59,7 +59,9 @@ export function createZipWriter(sink: ByteSink, transfer: Transfer, timeMs: numb
       }
 
       await writeBytes(encodeLocalHeader(entry, dosTime));
-      await writeContent((bytes) => forEachSlice(bytes, DEFLATE_SLICE_BYTES, deflateSlice));
+      await writeContent(async (bytes) => {
+        for (const slice of splitBytes(bytes, DEFLATE_SLICE_BYTES)) await deflateSlice(slice);
+      });
       await deflateSlice(new Uint8Array(), true);
       await writeBytes(encodeDataDescriptor(entry));
       entries.push(entry);
