@@ -8,7 +8,7 @@ const WEEK_ROLLOVER_MS = 1024 * 7 * DAY_MS;
 /** No platform holds a batch of fixes back for longer. */
 const MAX_FIX_AGE_MS = DAY_MS;
 /** This many consecutive fixes, arriving in real time with the same error, show that the two clocks differ. */
-const STEADY_FIX_COUNT = 3;
+export const STEADY_FIX_COUNT = 3;
 
 /** One instant on both of the device's clocks. */
 export interface ClockReading {

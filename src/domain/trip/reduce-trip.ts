@@ -7,6 +7,7 @@ import {
   isBelowAutoPauseSpeed,
   moveToDeparture,
 } from "./auto-pause";
+import { isAlreadyRecorded } from "./redelivery";
 import { ZERO_TOTALS } from "./totals";
 import { closeSegment, openSegment, recordFix } from "./trip-segment";
 import {
@@ -26,9 +27,6 @@ export type TripEvent =
   | { type: "fix"; accepted: AcceptedFix };
 
 export type TripSettings = Pick<Settings, "autoPauseKmh" | "loggingEnabled" | "logIntervalSec">;
-
-/** A fix that is farther behind the last recorded one means that the clock was set back. */
-const MAX_REDELIVERY_LAG_MS = 10_000;
 
 function createUpdate(state: TripState): TripUpdate {
   return { state, points: [] };
@@ -113,15 +111,6 @@ function reduceAutoPausedFix(
   return recentFixes
     .map((fix, index) => (index === 0 ? moveToDeparture(fix, departureTimeMs) : fix))
     .reduce((update, fix) => appendFix(update, fix, settings), createUpdate(resumedState));
-}
-
-/** After process death, the background task can deliver the last fixes that the previous process recorded. */
-function isAlreadyRecorded({ lastFix, phase }: TripState, { fix }: AcceptedFix): boolean {
-  if (!lastFix) return false;
-  const isSegmentStart = phase.name === "running" && phase.segment.lastFix === null;
-  // Only the previous process knew the offset between the two clocks, so the receiver's own times are compared.
-  const lagMs = (lastFix.receiverTs ?? lastFix.ts) - (fix.receiverTs ?? fix.ts);
-  return lagMs >= 0 && lagMs <= (isSegmentStart ? MAX_REDELIVERY_LAG_MS : 0);
 }
 
 function reduceFix(state: TripState, accepted: AcceptedFix, settings: TripSettings): TripUpdate {

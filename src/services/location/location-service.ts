@@ -1,7 +1,9 @@
 import { isAppActiveAtom } from "@/atoms/device-atoms";
 import { locationAccessAtom } from "@/atoms/location-atoms";
+import { createBacklogSplitter } from "@/domain/location/backlog-splitter";
 import type { Fix } from "@/domain/location/fix";
 import { type AcceptedFix, INITIAL_FIX_PIPELINE, processFix } from "@/domain/location/fix-pipeline";
+import { type ClockReading, INITIAL_FIX_TIMELINE } from "@/domain/location/fix-timeline";
 import { isSameAccess } from "@/domain/location/location-access";
 import type { LocationProvider } from "@/ports/location-provider";
 import type { Unsubscribe } from "@/ports/subscription";
@@ -78,19 +80,29 @@ export async function createLocationService(
     }
   }
 
-  function filterFix(rawFix: Fix) {
-    const processed = processFix(pipeline, rawFix, readClock(clock));
+  function filterFix(rawFix: Fix, now: ClockReading) {
+    const processed = processFix(pipeline, rawFix, now);
     pipeline = processed.pipeline;
     return processed.result;
   }
 
   async function takeBacklog(): Promise<AcceptedFix[]> {
-    const backlog: AcceptedFix[] = [];
     const yieldIfDue = createYielder(clock);
+    const splitter = createBacklogSplitter();
     for (const rawFix of await locationProvider.takeWaitingFixes()) {
-      const result = filterFix(rawFix);
-      if (result.type === "accepted") backlog.push(result.accepted);
+      splitter.addFix(rawFix);
       await yieldIfDue();
+    }
+
+    const backlog: AcceptedFix[] = [];
+    for (const run of splitter.finishRuns(readClock(clock))) {
+      // The order of the runs is certain, so that even a short step back is not a late delivery.
+      pipeline = { ...pipeline, timeline: INITIAL_FIX_TIMELINE };
+      for (const fix of run.fixes) {
+        const result = filterFix(fix, run.now);
+        if (result.type === "accepted") backlog.push(result.accepted);
+        await yieldIfDue();
+      }
     }
     const newest = backlog.at(-1);
     if (newest) notifySubscribers(newest);
@@ -98,7 +110,7 @@ export async function createLocationService(
   }
 
   async function handleFix(rawFix: Fix, recordFix: RecordFix): Promise<void> {
-    const result = filterFix(rawFix);
+    const result = filterFix(rawFix, readClock(clock));
     let pendingWrite: Promise<unknown> | undefined;
     if (result.type === "weak") publisher.publishWeakFix(result.hAccM);
     if (result.type === "provisional") result.fixes.forEach((fix) => notifySubscribers(fix, true));

@@ -1,5 +1,6 @@
 import { settingsAtom } from "@/atoms/settings-atoms";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
+import { wasClockSetBack } from "@/domain/trip/redelivery";
 import { reduceTrip } from "@/domain/trip/reduce-trip";
 import { openSegment } from "@/domain/trip/trip-segment";
 import {
@@ -16,6 +17,16 @@ import type { ServiceContext } from "@/services/service-context";
 /** More fixes than arrive during one launch. They show that the system went on recording, however long the gap was. */
 const MIN_CONTINUING_FIX_COUNT = 30;
 
+/** Removes the fixes that the previous process has handled. After a step back, it moves the snapshot before them. */
+function alignBacklog(snapshot: TripSnapshot, backlog: readonly AcceptedFix[]) {
+  const firstNewIndex = backlog.findIndex(({ fix }) => fix.ts > snapshot.savedAt);
+  const oldFixes = firstNewIndex < 0 ? backlog : backlog.slice(0, firstNewIndex);
+  const [first] = oldFixes;
+  return first && wasClockSetBack(snapshot.lastFix, oldFixes)
+    ? { start: { ...snapshot, savedAt: first.fix.ts, lastFix: null }, newFixes: backlog }
+    : { start: snapshot, newFixes: backlog.slice(oldFixes.length) };
+}
+
 /** Restores the trip as of the first fix of `backlog`, and records the fixes as a running process would have. */
 export async function recoverTrip(
   { store, clock }: ServiceContext,
@@ -23,13 +34,13 @@ export async function recoverTrip(
   backlog: readonly AcceptedFix[],
 ): Promise<RestoredTrip> {
   const now = readClock(clock);
-  const newFixes = backlog.filter(({ fix }) => fix.ts > snapshot.savedAt);
+  const { start, newFixes } = alignBacklog(snapshot, backlog);
   const [first, last] = [newFixes[0], newFixes.at(-1)];
   if (snapshot.status !== "recording" || !first || !last) return restoreTrip(snapshot, now);
-  const isContinued = canContinueAfter(first.fix.ts - snapshot.savedAt) || newFixes.length >= MIN_CONTINUING_FIX_COUNT;
+  const isContinued = canContinueAfter(first.fix.ts - start.savedAt) || newFixes.length >= MIN_CONTINUING_FIX_COUNT;
   if (!isContinued) return restoreTrip(snapshot, now);
 
-  const restored = restoreTrip(snapshot, { timeMs: first.fix.ts, monotonicMs: first.sample.timeMs });
+  const restored = restoreTrip(start, { timeMs: first.fix.ts, monotonicMs: first.sample.timeMs });
   const points = [...restored.points];
   const yieldIfDue = createYielder(clock);
   let state = openSegment(restored.state, first.sample.timeMs);

@@ -3,7 +3,7 @@ import { getIntervalSec, getSmoothingGain, type Sample } from "../sample";
 import { getReportedVelocity, type Velocity } from "./velocity";
 
 /** A receiver at rest rarely reports more than this. */
-const MOVING_SPEED_MPS = 0.7;
+export const MOVING_SPEED_MPS = 0.7;
 /** Noise points in all directions and cancels in the mean velocity. A slow walk does not. */
 export const SLOW_MEAN_SPEED_MPS = { fromRest: 0.33, inMotion: 0.2 };
 const TIME_CONSTANT_SEC = 10;
@@ -33,7 +33,7 @@ function estimateVelocity(previous: Sample, sample: Sample): Velocity {
   return { eastMps: (speedMps * x) / lengthM, northMps: (speedMps * y) / lengthM };
 }
 
-function hasMovingSpeed({ speedMps }: Sample): boolean {
+export function hasMovingSpeed({ speedMps }: Pick<Sample, "speedMps">): boolean {
   return speedMps !== null && speedMps > MOVING_SPEED_MPS;
 }
 

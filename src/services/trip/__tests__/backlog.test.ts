@@ -3,26 +3,23 @@ import { lastKnownFixAtom } from "@/atoms/location-atoms";
 import { tripInterruptionAtom } from "@/atoms/trip-atoms";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import { HOUR_MS } from "@/domain/units/durations";
-import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { generateFixes, ORIGIN, START_TIME_MS } from "@dev/trip/synthetic-fixes";
-import { getTrip, readPoints, readTraces, startWalk } from "./trip-fixtures";
+import { getTrip, readPoints, readTraces, relaunchWithFixes, startWalk } from "./trip-fixtures";
 
 /** The process dies. After `gapMs` the system collects `fixCount` fixes at 1 Hz. The app is opened `ageMs` later. */
 function relaunchWithBacklog(
   app: SimulatedApp,
   { gapMs = 60_000, fixCount = 601, ageMs = 0, speedMps = 1 },
 ): Promise<SimulatedApp> {
-  const snapshot = app.takeSnapshot();
-  const firstFixTs = snapshot.timeMs + gapMs;
+  const firstFixTs = app.adapters.clock.getTimeMs() + gapMs;
   const fixes = generateFixes([{ durationSec: fixCount - 1, speedMps }]);
-  return launchApp({
-    snapshot: { ...snapshot, timeMs: firstFixTs + (fixCount - 1) * 1000 + ageMs },
-    configure({ adapters: { locationProvider }, walker }) {
-      walker.position = offsetCoordinates(ORIGIN, speedMps * (fixCount - 1 + ageMs / 1000), 0);
-      locationProvider.notification = { title: "From the previous process", body: "" };
-      for (const fix of fixes) void locationProvider.emitFix({ ...fix, ts: fix.ts - START_TIME_MS + firstFixTs });
-    },
-  });
+  app.walker.position = offsetCoordinates(ORIGIN, speedMps * (fixCount - 1 + ageMs / 1000), 0);
+  return relaunchWithFixes(
+    app,
+    fixes.map((fix) => ({ ...fix, ts: fix.ts - START_TIME_MS + firstFixTs })),
+    firstFixTs + (fixCount - 1) * 1000 + ageMs,
+  );
 }
 
 describe.each([60_000, HOUR_MS])("a backlog that begins %d ms after process death", (gapMs) => {

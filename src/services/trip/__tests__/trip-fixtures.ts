@@ -1,4 +1,5 @@
 import { tripAtom } from "@/atoms/trip-atoms";
+import type { Fix } from "@/domain/location/fix";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
 import type { Trip } from "@/domain/trip/trip";
 import { launchApp, type LaunchOptions, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -9,6 +10,17 @@ export async function startWalk(options?: LaunchOptions): Promise<SimulatedApp> 
   await app.runtime.trip.runCommand("start");
   await app.walkStraight(100);
   return app;
+}
+
+/** The process dies, and `fixes` are waiting for the next one, which launches at `timeMs`. */
+export function relaunchWithFixes(app: SimulatedApp, fixes: readonly Fix[], timeMs: number): Promise<SimulatedApp> {
+  return launchApp({
+    snapshot: { ...app.takeSnapshot(), timeMs },
+    configure({ adapters: { locationProvider } }) {
+      locationProvider.notification = { title: "From the previous process", body: "" };
+      for (const fix of fixes) void locationProvider.emitFix(fix);
+    },
+  });
 }
 
 export function getTrip(app: SimulatedApp): Trip {

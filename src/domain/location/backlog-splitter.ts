@@ -1,0 +1,68 @@
+import { isOutOfSequence } from "@/domain/trip/time-sequence";
+import { estimateClockStepMs } from "./clock-step";
+import type { Fix } from "./fix";
+import { type ClockReading, STALE_FIX_MS, STEADY_FIX_COUNT } from "./fix-timeline";
+import { isWeakFix, sanitizeFix } from "./fix-validation";
+
+/** Consecutive fixes between which the clock was not set. Their times increase. */
+interface FixRun {
+  fixes: Fix[];
+  /** What the clocks would read now, had the device's time not been set since these fixes. */
+  now: ClockReading;
+}
+
+interface BacklogSplitter {
+  addFix: (rawFix: Fix) => void;
+  finishRuns: (now: ClockReading) => FixRun[];
+}
+
+/**
+ * Splits the fixes that waited for a launch wherever the clock was set. No process read the monotonic clock when they
+ * arrived, so their order and motion stand in for it. Unusable fixes, duplicates and corrupt times are left out.
+ */
+export function createBacklogSplitter(): BacklogSplitter {
+  const runs: { fixes: Fix[]; earlierStepsMs: number }[] = [];
+  const keptFixesByTs = new Map<number, Fix>();
+  /** Only the fixes that follow tell a clock step from a corrupt time. */
+  const pendingFixes: Fix[] = [];
+  let lastKeptFix: Fix | null = null;
+  let totalStepMs = 0;
+
+  function isUsable({ ts, lat, lon }: Fix, laterTimesMs: number[]): boolean {
+    const sameTimeFix = keptFixesByTs.get(ts);
+    if (sameTimeFix?.lat === lat && sameTimeFix.lon === lon) return false;
+    const previousMs = lastKeptFix?.ts ?? -Infinity;
+    return !laterTimesMs.some((laterMs) => isOutOfSequence(previousMs, ts, laterMs, STALE_FIX_MS));
+  }
+
+  function flushFix(finalTimesMs: number[] = []): void {
+    const fix = pendingFixes.shift();
+    if (!fix || !isUsable(fix, pendingFixes.map(({ ts }) => ts).concat(finalTimesMs))) return;
+
+    const stepMs = lastKeptFix ? estimateClockStepMs(lastKeptFix, fix) : 0;
+    totalStepMs += stepMs;
+    const run = runs.at(-1);
+    if (run && stepMs === 0) run.fixes.push(fix);
+    else runs.push({ fixes: [fix], earlierStepsMs: totalStepMs });
+    keptFixesByTs.set(fix.ts, fix);
+    lastKeptFix = fix;
+  }
+
+  return {
+    addFix(rawFix) {
+      const fix = sanitizeFix(rawFix);
+      if (!fix || isWeakFix(fix) || fix.ts === pendingFixes.at(-1)?.ts) return;
+      pendingFixes.push(fix);
+      if (pendingFixes.length === STEADY_FIX_COUNT) flushFix();
+    },
+    finishRuns({ timeMs, monotonicMs }) {
+      while (pendingFixes.length > 0) flushFix([timeMs]);
+      // A last fix that lies in the future shows a step back after it.
+      if (lastKeptFix) totalStepMs += Math.min(timeMs - lastKeptFix.ts, 0);
+      return runs.map(({ fixes, earlierStepsMs }) => ({
+        fixes,
+        now: { timeMs: timeMs - (totalStepMs - earlierStepsMs), monotonicMs },
+      }));
+    },
+  };
+}
