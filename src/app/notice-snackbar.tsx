@@ -1,23 +1,41 @@
+import { least } from "d3-array";
 import { useAtom, useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { Portal, Snackbar } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { isAppActiveAtom } from "@/atoms/device-atoms";
 import { type Notice, noticeAtom } from "@/atoms/notice-atoms";
-import { openModalIdsAtom, tabAccessoryHeightAtom } from "@/atoms/overlay-atoms";
-import { LARGE_TOUCH_TARGET_SIZE, SINGLE_COLUMN_MAX_WIDTH, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { openModalIdsAtom, snackbarAnchorEdgesAtom } from "@/atoms/overlay-atoms";
+import { SINGLE_COLUMN_MAX_WIDTH, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useVoiceOverAnnouncement } from "@/hooks/use-voice-over-announcement";
 
 const DURATION_MS = 5000;
-/** Clear of the tabs and of the main button above them. */
-const BOTTOM_OFFSET = 2 * LARGE_TOUCH_TARGET_SIZE + SPACING.gap;
+
+/** Above the highest anchor, or at the bottom of a screen that has none. */
+function useWrapperStyle(hasModal: boolean): ViewStyle {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const anchorEdge = least(useAtomValue(snackbarAnchorEdgesAtom), ({ y }) => y);
+  const bottomEdge = { x: 0, y: frame.height - insets.bottom, width: frame.width };
+  // At the bottom, it would cover the buttons of a sheet.
+  const { x, y, width } = hasModal ? { ...bottomEdge, y: insets.top } : (anchorEdge ?? bottomEdge);
+  const left = Math.max(x, insets.left + SPACING.screen);
+  const right = Math.min(x + width, frame.width - insets.right - SPACING.screen);
+  return {
+    // A snackbar that is taller than `minHeight` overlaps the anchor instead of leaving the screen.
+    top: insets.top,
+    minHeight: y - insets.top,
+    left,
+    width: right - left,
+    paddingHorizontal: Math.max(0, right - left - SINGLE_COLUMN_MAX_WIDTH) / 2,
+  };
+}
 
 function VisibleSnackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }) {
-  const insets = useSafeAreaInsets();
   const modalCount = useAtomValue(openModalIdsAtom).length;
-  const bottom = BOTTOM_OFFSET + useAtomValue(tabAccessoryHeightAtom);
+  const wrapperStyle = useWrapperStyle(modalCount > 0);
   useVoiceOverAnnouncement(notice.message);
   return (
     // Portals stack in the order in which they mount.
@@ -27,8 +45,7 @@ function VisibleSnackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () 
         duration={Infinity}
         action={notice.action && { ...notice.action, contentStyle: styles.action }}
         onDismiss={onDismiss}
-        // At the bottom, it would cover the buttons of a sheet.
-        wrapperStyle={[styles.wrapper, modalCount > 0 ? { top: insets.top, bottom: "auto" } : { bottom }]}
+        wrapperStyle={[styles.wrapper, wrapperStyle]}
         style={styles.snackbar}
         testID="notice"
       >
@@ -53,7 +70,7 @@ export function NoticeSnackbar() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { alignSelf: "center", maxWidth: SINGLE_COLUMN_MAX_WIDTH },
+  wrapper: { bottom: "auto", justifyContent: "flex-end", paddingBottom: 0 },
   action: { minHeight: TOUCH_TARGET_SIZE },
-  snackbar: { marginHorizontal: SPACING.screen },
+  snackbar: { marginHorizontal: 0, marginVertical: SPACING.gap },
 });

@@ -2,14 +2,16 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/common/icon";
+import { SnackbarAnchor } from "@/components/common/snackbar-anchor";
 import { Text } from "@/components/common/text";
 import { Touchable } from "@/components/common/touchable";
+import { TripStatusBar } from "@/components/dashboard/trip-status-bar";
+import { GuidanceBar } from "@/components/guidance/guidance-bar";
 import { LARGE_TOUCH_TARGET_SIZE, SINGLE_COLUMN_MAX_WIDTH, SPACING } from "@/constants/layout";
 import { FONTS } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useGeoUrlRedirect } from "@/hooks/use-geo-url-redirect";
 import type { TabParamList } from "./route-types";
-import { TabAccessories } from "./tab-accessories";
 
 const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: "Dashboard", icon: "speedometer" },
@@ -25,8 +27,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedName = state.routeNames[state.index];
   useGeoUrlRedirect();
   return (
-    <View>
-      <TabAccessories hasTripStatus={selectedName !== "Dashboard"} />
+    <SnackbarAnchor>
+      <GuidanceBar />
+      {selectedName !== "Dashboard" && <TripStatusBar />}
       <View
         style={[
           styles.bar,
@@ -66,7 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           })}
         </View>
       </View>
-    </View>
+    </SnackbarAnchor>
   );
 }
 

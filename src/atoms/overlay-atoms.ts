@@ -5,5 +5,12 @@ export const openModalIdsAtom = atom<string[]>([]);
 
 export const dashboardModalAtom = atom<"reset" | "backgroundPermission" | "logging" | "position" | null>(null);
 
-/** The height of the guidance and trip bars above the tabs, or 0 while another screen covers them. */
-export const tabAccessoryHeightAtom = atom(0);
+/** The top edge of a view, in the coordinates of the app's frame. */
+export interface SnackbarAnchorEdge {
+  x: number;
+  y: number;
+  width: number;
+}
+
+/** One for each `SnackbarAnchor` of the focused screen, while there is a notice. */
+export const snackbarAnchorEdgesAtom = atom<SnackbarAnchorEdge[]>([]);

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "@/constants/layout";
+import { SnackbarAnchor } from "./snackbar-anchor";
 
 interface Props {
   children: ReactNode;
@@ -27,15 +28,10 @@ export function ScrollingColumn({ children, footer, bottomInset = 0 }: Props) {
 }
 
 export function ColumnFooter({ children }: { children: ReactNode }) {
-  return <View style={styles.footer}>{children}</View>;
+  return <SnackbarAnchor style={styles.footer}>{children}</SnackbarAnchor>;
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tight },
-  footer: {
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.tight,
-    paddingBottom: SPACING.gap,
-  },
+  footer: { gap: SPACING.gap, marginHorizontal: SPACING.screen, marginTop: SPACING.tight, marginBottom: SPACING.gap },
 });

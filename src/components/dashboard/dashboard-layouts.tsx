@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { locationBlockerAtom } from "@/atoms/location-atoms";
 import { Screen } from "@/components/common/screen";
 import { ScrollingColumn } from "@/components/common/scrolling-column";
+import { SnackbarAnchor } from "@/components/common/snackbar-anchor";
 import { LiveMap } from "@/components/map/live-map";
 import { MapPanel } from "@/components/map/map-panel";
 import { SideMapScreen } from "@/components/map/side-map-screen";
@@ -81,7 +82,11 @@ export function LandscapePhoneLayout({ safeAreaWidth, hasControls }: LayoutProps
         </View>
         <View style={styles.mapColumn}>
           <LiveMapPanel minHeight={0} />
-          {hasControls && <TripControls width={panelWidth} />}
+          {hasControls && (
+            <SnackbarAnchor>
+              <TripControls width={panelWidth} />
+            </SnackbarAnchor>
+          )}
         </View>
       </View>
     </Screen>

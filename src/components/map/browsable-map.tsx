@@ -72,6 +72,7 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
       cameraPadding={{ ...cardPadding, right: rightPadding }}
       hasDetailNotice={!pin}
       hasWaypoints
+      hasSnackbarAnchor
       onGestureStart={() => dispatchFollowEvent({ type: "gesture" })}
       onViewportChange={onViewportChange}
       onPress={map.isPressSupported ? dropPin : undefined}

@@ -15,29 +15,17 @@ interface Props extends Pick<MapViewProps, "overlays" | "onPress"> {
 }
 
 /** A gesture suspends following until the button is pressed or the kind of `target` changes. */
-export function FollowingMap({
-  target,
-  overlays,
-  insets = NO_INSETS,
-  cameraPadding,
-  hasDetailNotice,
-  onPress,
-  onViewportChange,
-}: Props) {
+export function FollowingMap({ target, insets = NO_INSETS, ...canvasProps }: Props) {
   const [suspendedKind, setSuspendedKind] = useState<CameraTarget["kind"]>();
   if (suspendedKind && suspendedKind !== target?.kind) setSuspendedKind(undefined);
 
   return (
     <View style={styles.fill}>
       <MapCanvas
+        {...canvasProps}
         target={suspendedKind ? null : target}
-        overlays={overlays}
         insets={insets}
-        cameraPadding={cameraPadding}
-        hasDetailNotice={hasDetailNotice}
         hasWaypoints
-        onPress={onPress}
-        onViewportChange={onViewportChange}
         onGestureStart={() => setSuspendedKind(target?.kind)}
       />
       {suspendedKind && (

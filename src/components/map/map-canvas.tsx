@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { mapAssetsAtom } from "@/atoms/map-atoms";
 import { Button } from "@/components/common/button";
 import { LoadingMessage } from "@/components/common/loading-message";
+import { SnackbarAnchor } from "@/components/common/snackbar-anchor";
 import { StatusMessage } from "@/components/common/status-message";
 import { SPACING } from "@/constants/layout";
 import { extendBounds } from "@/domain/geo/bounds";
@@ -39,6 +40,8 @@ interface Props extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointP
   cameraPadding?: MapInsets;
   hasDetailNotice?: boolean;
   hasWaypoints?: boolean;
+  /** Keeps the snackbar above the scale bar, the credit and `children`. */
+  hasSnackbarAnchor?: boolean;
   /** Without it, the map ignores touches. */
   onGestureStart?: () => void;
   onViewportChange?: (viewport: MapViewport) => void;
@@ -54,6 +57,7 @@ export function MapCanvas({
   cameraPadding,
   hasDetailNotice = false,
   hasWaypoints = false,
+  hasSnackbarAnchor = false,
   onViewportChange,
   children,
   ...viewProps
@@ -107,14 +111,17 @@ export function MapCanvas({
               onViewportChange={handleViewportChange}
             />
           </View>
-          <View style={[styles.footer, { left: insets.left, right: insets.right, bottom: insets.bottom }]}>
+          <SnackbarAnchor
+            isEnabled={hasSnackbarAnchor}
+            style={[styles.footer, { left: insets.left, right: insets.right, bottom: insets.bottom }]}
+          >
             <View style={[styles.captions, styles.inert]}>
               <ScaleBar lat={center.lat} zoom={zoom} />
               <MapCaption testID="map-credit">{getCredit(sources, visibleBounds, zoom)}</MapCaption>
             </View>
             {hasDetailNotice && missingCause && <MissingDetailNotice cause={missingCause} />}
             {children}
-          </View>
+          </SnackbarAnchor>
         </>
       )}
     </View>
@@ -127,9 +134,9 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: "none" },
   footer: {
     position: "absolute",
-    maxWidth: MAP_CARD_MAX_WIDTH + 2 * SPACING.screen,
+    maxWidth: MAP_CARD_MAX_WIDTH,
     gap: SPACING.gap,
-    paddingHorizontal: SPACING.screen,
+    marginHorizontal: SPACING.screen,
     paddingBottom: SPACING.gap,
     pointerEvents: "box-none",
   },

@@ -6,6 +6,7 @@ import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { Button } from "@/components/common/button";
 import { ButtonRow } from "@/components/common/button-row";
+import { SnackbarAnchor } from "@/components/common/snackbar-anchor";
 import { MapPanel } from "@/components/map/map-panel";
 import { TraceMap } from "@/components/map/trace-map";
 import { TraceDirectionSheet } from "@/components/navigate/trace-direction-sheet";
@@ -106,14 +107,14 @@ export function TraceDetailContent({ detail: { trace, segments, profile, splits 
         <SplitsPanel key={trace.id} trace={trace} splits={splits[DISTANCE_UNITS[speedUnit].long]} />
       </ScrollView>
       {hasFooter && (
-        <View style={[styles.footer, isWide && styles.wideFooter]}>
+        <SnackbarAnchor style={[styles.footer, isWide && styles.wideFooter]}>
           {isSecondaryPinned && (
             <View style={isWide && styles.fill}>
               <SecondaryButtons traceId={trace.id} buttonStyle={isWide && styles.largeButton} />
             </View>
           )}
           {followButton && <View style={isWide && styles.sideColumn}>{followButton}</View>}
-        </View>
+        </SnackbarAnchor>
       )}
       {isDirectionSheetOpen && (
         <TraceDirectionSheet traceId={trace.id} onClose={() => setIsDirectionSheetOpen(false)} />
@@ -126,7 +127,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen },
   mapRow: { flexGrow: 1, flexDirection: "row", gap: SPACING.gap },
   sideColumn: { width: "38%", minWidth: 270 },
-  footer: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
+  footer: { gap: SPACING.gap, marginHorizontal: SPACING.screen, marginVertical: SPACING.gap },
   wideFooter: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
   largeButton: { minHeight: LARGE_TOUCH_TARGET_SIZE },
   fill: { flex: 1 },
