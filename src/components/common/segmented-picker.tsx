@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { FLOATING_SHADOW, RADIUS, SPACING } from "@/constants/layout";
+import { FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useLayoutSize } from "@/hooks/use-layout-size";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -28,11 +29,14 @@ export function SegmentedPicker<Value extends string | number>({
   testID,
 }: Props<Value>) {
   const { colors } = useAppTheme();
+  const { width, onLayout } = useLayoutSize();
+  const needsTwoRows = width > 0 && width < options.length * TOUCH_TARGET_SIZE;
+  const twoRowOptionStyle = { minWidth: Math.floor((width - 1) / Math.ceil(options.length / 2)) };
   const trackStyle = isFloating
     ? { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW }
     : { backgroundColor: colors.background };
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, trackStyle, style]}>
+    <View role="radiogroup" aria-label={label} onLayout={onLayout} style={[styles.track, trackStyle, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -42,7 +46,7 @@ export function SegmentedPicker<Value extends string | number>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             testID={`${testID}-${option.value}`}
-            style={[styles.option, options.length === 2 && styles.halfOption]}
+            style={[styles.option, options.length === 2 && styles.halfOption, needsTwoRows && twoRowOptionStyle]}
           >
             <View style={[styles.fill, isSelected && { backgroundColor: colors.primary }]}>
               <Text variant="control" color={isSelected ? "onPrimary" : "text"}>
@@ -58,7 +62,7 @@ export function SegmentedPicker<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS },
-  option: { flexGrow: 1, minWidth: 44, padding: INSET },
+  option: { flexGrow: 1, padding: INSET },
   // Just under half, so that a rounding error cannot wrap the second option.
   halfOption: { minWidth: "49.8%" },
   fill: {
