@@ -21,6 +21,7 @@ interface Props {
 export function RegionSheet({ region, onShow, onRename, onDelete, onClose }: Props) {
   const { t } = useTranslation();
   const { name, format, minZoom, maxZoom, attribution } = region;
+  const zoomRange = minZoom === maxZoom ? `${minZoom}` : `${minZoom}–${maxZoom}`;
   return (
     <Sheet title={name} onClose={onClose} testID="region-sheet">
       <View style={styles.summary}>
@@ -28,7 +29,7 @@ export function RegionSheet({ region, onShow, onRename, onDelete, onClose }: Pro
         <View style={styles.details}>
           <RegionSizeText region={region} variant="subtitle" />
           <Text variant="caption" color="secondaryText">
-            {t(`regions.region.${format}`, { minZoom, maxZoom })}
+            {t(`regions.region.${format}`, { zoomRange })}
           </Text>
           <RegionCapability region={region} />
         </View>
