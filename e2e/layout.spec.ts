@@ -1,7 +1,12 @@
-import { expect, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
+import { SPACING } from "@/constants/layout";
 import { openScenario } from "./preview-page";
 
 const LANDSCAPE_PHONE = { width: 844, height: 390 };
+
+function getEdgeY(page: Page, testId: string, edge: "top" | "bottom"): Promise<number> {
+  return page.getByTestId(testId).evaluate((element, name) => element.getBoundingClientRect()[name], edge);
+}
 
 for (const { scenario, testId } of [
   { scenario: "position", testId: "position-coordinates" },
@@ -26,11 +31,25 @@ test("the route overview stays on when the phone is rotated", async ({ page }) =
   await expect(page.getByTestId("toggle-overview")).toHaveAccessibleName("Follow my position");
 });
 
-test("a notice does not overlap the trip controls during guidance", async ({ page }) => {
-  await openScenario(page, "dashboard-stopped-navigating");
+for (const { scenario, testId } of [
+  { scenario: "dashboard-stopped-navigating", testId: "trip-start" },
+  { scenario: "notice-region-installed", testId: "choose-download-area" },
+  { scenario: "notice-trimmed", testId: "export-gpx" },
+]) {
+  test(`the notice of ${scenario} is directly above ${testId}`, async ({ page }) => {
+    await openScenario(page, scenario, { panel: "off" });
 
-  const noticeBottom = await page.getByTestId("notice").evaluate((element) => element.getBoundingClientRect().bottom);
-  const buttonTop = await page.getByTestId("trip-start").evaluate((element) => element.getBoundingClientRect().top);
+    const buttonTop = await getEdgeY(page, testId, "top");
 
-  expect(noticeBottom).toBeLessThanOrEqual(buttonTop);
+    await expect.poll(() => getEdgeY(page, "notice", "bottom")).toBe(buttonTop - SPACING.gap);
+  });
+}
+
+test("a notice moves to the bottom when a screen without bottom controls opens", async ({ page }) => {
+  await openScenario(page, "dashboard-stopped", { panel: "off" });
+
+  await page.getByTestId("open-settings").click();
+
+  const windowHeight = await page.evaluate(() => innerHeight);
+  await expect.poll(() => getEdgeY(page, "notice", "bottom")).toBe(windowHeight - SPACING.gap);
 });

@@ -6,6 +6,7 @@ import { z } from "zod";
 import { auditScreen } from "../e2e/audit-screen";
 import { findChromiumPath } from "../e2e/chromium";
 import { openScenario, selectColorScheme } from "../e2e/preview-page";
+import { listUnshownKeys, readVisibleTexts } from "../e2e/text-coverage";
 
 const DEVICES = {
   small: { width: 320, height: 568, insets: { top: 20 }, device: "phone" },
@@ -28,6 +29,7 @@ const { values, positionals: scenarioPatterns } = parseArgs({
     themes: { type: "string", default: "light,dark" },
     workers: { type: "string", default: "3" },
     "pixel-ratio": { type: "string", default: "1" },
+    "list-unshown": { type: "boolean", default: false },
     "output-directory": { type: "string", default: "output/screenshots" },
   },
 });
@@ -75,7 +77,8 @@ interface Capture {
   language: "en" | "fi";
 }
 
-async function captureScenario(browser: Browser, { scenario, size, language }: Capture): Promise<void> {
+/** Returns the texts that the screenshots show. */
+async function captureScenario(browser: Browser, { scenario, size, language }: Capture): Promise<string[]> {
   const { width, height, insets, device } = DEVICES[size];
   const page = await browser.newPage({
     baseURL: values.url,
@@ -105,9 +108,11 @@ async function captureScenario(browser: Browser, { scenario, size, language }: C
       console.log(filePath);
       for (const problem of await auditScreen(page)) console.error(`${path.basename(filePath)}: ${problem}`);
     }
+    return await readVisibleTexts(page);
   } catch (error) {
     console.error(`${scenario}.${size}.${language}: ${String(error).slice(0, 600)}`);
     process.exitCode = 1;
+    return [];
   } finally {
     await page.close();
   }
@@ -119,7 +124,10 @@ async function captureScreenshots(): Promise<void> {
     const captures = (await listScenarios(browser)).flatMap((scenario) =>
       sizes.flatMap((size) => languages.map((language) => ({ scenario, size, language }))),
     );
-    await pLimit(Number(values.workers)).map(captures, (capture) => captureScenario(browser, capture));
+    const texts = await pLimit(Number(values.workers)).map(captures, (capture) => captureScenario(browser, capture));
+    if (values["list-unshown"]) {
+      for (const key of listUnshownKeys([...new Set(texts.flat())])) console.error(`no screenshot shows ${key}`);
+    }
   } finally {
     await browser.close();
   }

@@ -1,8 +1,10 @@
 import { UnsupportedSchemaError } from "@/storage/app-database";
 import type { FeaturePreview } from "@dev/browser/feature-preview";
+import { NOTICE_SCENARIOS } from "./notice-scenarios";
 
 export const appPreview: FeaturePreview = {
   scenarios: {
+    ...NOTICE_SCENARIOS,
     "app-startup-failed": { isFreshInstall: true, startupError: new Error("database or disk is full") },
     "app-newer-data": { isFreshInstall: true, startupError: new UnsupportedSchemaError() },
     // Without its `traceId` parameter, the screen throws while rendering.

@@ -1,6 +1,14 @@
+import { glassesBatteryPercentAtom } from "@/atoms/glasses-atoms";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
+import { DAY_MS } from "@/domain/units/durations";
+import { createScenarios } from "@dev/browser/create-scenarios";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { GUIDANCE_SCENARIOS } from "@dev/navigation/guidance-scenarios";
+import {
+  createManeuverScenario,
+  createStepScenario,
+  MANEUVER_BEARINGS_DEG,
+} from "@dev/navigation/instruction-scenarios";
 import { startGuidance } from "@dev/navigation/start-guidance";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { GlassesPanelSection } from "./glasses-panel-section";
@@ -67,8 +75,8 @@ function createGuidanceScenario(durationMs: number, driftM = 0): Scenario {
 }
 
 /** The state of one of the guidance scenarios, on the glasses. */
-function createDirectionsScenario(name: keyof typeof GUIDANCE_SCENARIOS): Scenario {
-  return { ...GUIDANCE_SCENARIOS[name], tab: "Devices", screen: undefined };
+function createDirectionsScenario(guidanceScenario: Scenario): Scenario {
+  return { ...guidanceScenario, tab: "Devices", screen: undefined };
 }
 
 export const glassesPreview: FeaturePreview = {
@@ -97,6 +105,12 @@ export const glassesPreview: FeaturePreview = {
     "glasses-connected": { ...createTripScenario(), isClockStopped: false },
     "glasses-wifi-tablet": { ...createTripScenario(), deviceName: "wifi-tablet" },
     "glasses-low-battery": createScenario((_app, { emulator }) => emulator.setBatteryPercent(12)),
+    "glasses-unknown-battery": createScenario(({ runtime }) => runtime.store.set(glassesBatteryPercentAtom, null)),
+    "glasses-last-connected-date": createScenario(async (app, transport) => {
+      transport.setBluetoothState("off");
+      await app.advanceTime(1000);
+      app.adapters.clock.shiftWallClock(3 * DAY_MS);
+    }),
     "glasses-forget": { tab: "Devices", interactions: ["glasses-forget"] },
     "glasses-bluetooth-off": createScenario((_app, transport) => transport.setBluetoothState("off")),
     "glasses-paired-permission-denied": createScenario((_app, transport) => transport.setBluetoothState("denied")),
@@ -112,10 +126,14 @@ export const glassesPreview: FeaturePreview = {
     "glasses-directions": createGuidanceScenario(86_000),
     "glasses-off-route": createGuidanceScenario(15_000, 60),
     "glasses-last-step": createGuidanceScenario(360_000),
-    "glasses-trace": createDirectionsScenario("guidance-trace"),
-    "glasses-wrong-way": createDirectionsScenario("guidance-wrong-way"),
-    "glasses-compass-point": createDirectionsScenario("guidance-straight-line"),
-    "glasses-directions-no-fix": createDirectionsScenario("guidance-no-fix"),
+    "glasses-trace": createDirectionsScenario(GUIDANCE_SCENARIOS["guidance-trace"]),
+    "glasses-wrong-way": createDirectionsScenario(GUIDANCE_SCENARIOS["guidance-wrong-way"]),
+    "glasses-compass-point": createDirectionsScenario(GUIDANCE_SCENARIOS["guidance-straight-line"]),
+    "glasses-directions-no-fix": createDirectionsScenario(GUIDANCE_SCENARIOS["guidance-no-fix"]),
+    ...createScenarios("glasses-instruction", MANEUVER_BEARINGS_DEG, (maneuver, bearingDeg) =>
+      createDirectionsScenario(createManeuverScenario(maneuver, bearingDeg)),
+    ),
+    "glasses-roundabout-exit": createDirectionsScenario(createStepScenario({ maneuver: "roundabout", exitNumber: 3 })),
     "glasses-arrived": createGuidanceScenario(425_000),
   },
 };

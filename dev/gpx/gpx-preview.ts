@@ -1,10 +1,10 @@
 import { transferAtom } from "@/atoms/transfer-atoms";
-import { i18n } from "@/i18n";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { createBrowserTraceFiles } from "./browser-trace-files";
 import { GpxPanelSection } from "./gpx-panel-section";
 import { createGpx, createTrackElement, createWaypointElement } from "./sample-gpx";
+import { TRANSFER_FAILURE_SCENARIOS } from "./transfer-failure-scenarios";
 import { importFiles, importWaypointGrid, selectFiles } from "./transfer-files";
 
 const FILE_NAME = "Pallas-Hetta day 1.gpx";
@@ -61,10 +61,7 @@ export const gpxPreview: FeaturePreview = {
       await importFiles(app, { [FILE_NAME]: createHike() });
       await stallTransfer(app, 120_000, app.runtime.gpx.exportAll);
     }),
-    "gpx-backup-too-large": createScenario(async ({ runtime }) => {
-      const limitMessage = i18n.t("gpx.backupLimits.traceCount", { value: (20_000).toLocaleString(i18n.language) });
-      runtime.store.set(transferAtom, { type: "exportFailure", step: "write", traceId: null, limitMessage });
-    }),
+    ...TRANSFER_FAILURE_SCENARIOS,
     "gpx-share-failed": createScenario((app) => {
       app.adapters.traceFiles.onShare = () => Promise.reject(new Error("the share sheet is unavailable"));
       return app.runtime.gpx.exportAll();

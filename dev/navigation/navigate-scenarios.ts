@@ -1,11 +1,32 @@
 import { routeRequestAtom } from "@/atoms/navigation-atoms";
+import type { LocationAccess } from "@/domain/location/location-access";
 import type { Destination } from "@/domain/navigation/destination";
+import { PLACE_KINDS, type PlaceKind } from "@/domain/places/place";
+import { createScenarios } from "@dev/browser/create-scenarios";
 import type { Scenario } from "@dev/browser/feature-preview";
 import { type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
 import { CONTACT_PICK_RESULTS } from "./fake-contact-picker";
 import { LIBRARY, NATIONAL_PARK } from "./sample-destinations";
+
+const INVALID_COORDINATES = {
+  ambiguous: "60.1699-24.9384",
+  ambiguousHemisphere: "18S 611930 4355383",
+  missingZone: "6674919 3385735",
+  outOfRange: "95.5 N 24.9 E",
+  unreadableLink: "https://maps.app.goo.gl/abc123",
+};
+
+const PLACE_NAMES: Record<PlaceKind, string> = {
+  settlement: "Hetta",
+  peak: "Taivaskero",
+  hut: "Nammalakuru",
+  water: "Pallasjärvi",
+  street: "Pallaksentie",
+  address: "Pallaksentie 555",
+  poi: "Pallaksen luontokeskus",
+};
 
 function createSearchScenario(text: string, configure?: Scenario["configure"]): Scenario {
   return { tab: "Navigate", configure, interactions: [{ testId: "destination-search", text }, "submit-search"] };
@@ -35,6 +56,21 @@ function createServerScenario(behaviour: FakeValhallaServer["behaviour"]): Scena
   });
 }
 
+function createAccessScenario(access: Partial<LocationAccess>): Scenario {
+  return createSelectionScenario(LIBRARY, { configure: ({ adapters }) => adapters.locationProvider.setAccess(access) });
+}
+
+/** Helsinki has no mountain paths, so the router's answer is set directly. */
+function createDifficultyScenario(requiredGrade: number | null): Scenario {
+  return {
+    tab: "Navigate",
+    async prepare({ runtime }) {
+      runtime.destinations.selectDestination(NATIONAL_PARK);
+      runtime.store.set(routeRequestAtom, { state: "failed", failure: "tooDifficult", requiredGrade });
+    },
+  };
+}
+
 export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
   "navigate-empty": { tab: "Navigate", isFreshInstall: true },
   "navigate-recents": {
@@ -45,6 +81,21 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
     },
   },
   "navigate-recents-no-fix": { tab: "Navigate", configure: ({ walker }) => (walker.hasSignal = false) },
+  "navigate-place-kinds": {
+    tab: "Navigate",
+    isFreshInstall: true,
+    async prepare({ runtime }) {
+      for (const [index, placeKind] of PLACE_KINDS.entries()) {
+        const position = { lat: 68 + index / 50, lon: 24 };
+        runtime.destinations.completeSelection({
+          ...position,
+          label: PLACE_NAMES[placeKind],
+          source: "place",
+          placeKind,
+        });
+      }
+    },
+  },
   "navigate-map-hint": { tab: "Navigate", interactions: ["source-map"] },
   "navigate-clear-recents": { tab: "Navigate", interactions: ["clear-recents"] },
   "navigate-typing": { tab: "Navigate", interactions: [{ testId: "destination-search", text: "kai" }] },
@@ -65,7 +116,7 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
   "navigate-no-match": createSearchScenario("Atlantis 404"),
   "navigate-search-offline": createSearchScenario("Kaivokatu", ({ adapters }) => adapters.network.setOnline(false)),
   "navigate-coordinates": { tab: "Navigate", interactions: [{ testId: "destination-search", text: "60,1737 24,938" }] },
-  "navigate-coordinates-invalid": createSearchScenario("95.5 N 24.9 E"),
+  ...createScenarios("navigate-coordinates", INVALID_COORDINATES, (_error, text) => createSearchScenario(text)),
   "navigate-contact": createContactScenario("oneAddress"),
   "navigate-contact-addresses": createContactScenario("severalAddresses"),
   "navigate-contact-unlabelled": createContactScenario("unlabelledAddress"),
@@ -89,12 +140,10 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
     interactions: ["back-to-start"],
   },
   "navigate-destination": createSelectionScenario(LIBRARY),
-  "navigate-location-undetermined": createSelectionScenario(LIBRARY, {
-    configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "undetermined" }),
-  }),
-  "navigate-location-denied": createSelectionScenario(LIBRARY, {
-    configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "denied" }),
-  }),
+  "navigate-location-undetermined": createAccessScenario({ permission: "undetermined" }),
+  "navigate-location-denied": createAccessScenario({ permission: "denied" }),
+  "navigate-location-off": createAccessScenario({ areServicesEnabled: false }),
+  "navigate-location-approximate": createAccessScenario({ isPrecise: false }),
   "navigate-locating": createSelectionScenario(LIBRARY, {
     interactions: ["go"],
     configure({ adapters, walker }) {
@@ -118,13 +167,7 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
       await Promise.all([app.runtime.navigation.startRoute(LIBRARY), app.advanceTime(10_000)]);
     },
   },
-  "navigate-too-difficult": {
-    tab: "Navigate",
-    // Helsinki has no mountain paths, so the router's answer is set directly.
-    async prepare({ runtime }) {
-      runtime.destinations.selectDestination(NATIONAL_PARK);
-      runtime.store.set(routeRequestAtom, { state: "failed", failure: "tooDifficult", requiredGrade: 4 });
-    },
-  },
+  "navigate-too-difficult": createDifficultyScenario(4),
+  "navigate-too-difficult-ungraded": createDifficultyScenario(null),
   "navigate-unsupported": { tab: "Navigate", deviceName: "wifi-tablet" },
 };

@@ -18,6 +18,9 @@ export const NATIONAL_PARK: Destination = {
   source: "address",
 };
 
+/** Days away on foot. */
+export const DISTANT_HUT: Destination = { label: "Evo", lat: 61.2, lon: 25.1, source: "place", placeKind: "hut" };
+
 /** Oldest first. */
 export const SAMPLE_RECENTS: Destination[] = [
   NATIONAL_PARK,

@@ -1,4 +1,3 @@
-import { noticeAtom } from "@/atoms/notice-atoms";
 import { regionDownloadsAtom, regionImportAtom } from "@/atoms/region-atoms";
 import type { Bounds } from "@/domain/geo/bounds";
 import { RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
@@ -25,9 +24,9 @@ import { PNG_TILE_DATA } from "./sample-tiles";
 
 const NUUKSIO_BOUNDS: Bounds = [24.4, 60.24, 24.7, 60.36];
 const FINLAND_BOUNDS: Bounds = [20, 59.7, 31.6, 70.1];
-const PICKED_FILE_NAME = "Pallas-Yllästunturi.mbtiles";
+export const PICKED_FILE_NAME = "Pallas-Yllästunturi.mbtiles";
 
-const OFFLINE_MAPS: Scenario = { screen: { name: "OfflineMaps" }, isClockStopped: true };
+export const OFFLINE_MAPS: Scenario = { screen: { name: "OfflineMaps" }, isClockStopped: true };
 const OPEN_DOWNLOAD_DIALOG = ["map-layers", "download-area"];
 const DOWNLOAD_DIALOG: Scenario = { tab: "Map", prepare: acquireFix, interactions: OPEN_DOWNLOAD_DIALOG };
 
@@ -54,7 +53,7 @@ async function installRasterRegion(app: SimulatedApp): Promise<void> {
   await installRegion(app, "Nuuksio topographic.mbtiles", await createMbtiles([tile]));
 }
 
-async function startStalledDownload(app: SimulatedApp): Promise<void> {
+export async function startStalledDownload(app: SimulatedApp): Promise<void> {
   await selectWorldTileSource(app, { remainingTileCount: 200 });
   await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio");
   await app.adapters.clock.yieldToEventLoop();
@@ -116,12 +115,10 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
     prepare: async ({ runtime }) =>
       runtime.store.set(regionImportAtom, { status: "checking", fileName: PICKED_FILE_NAME, fraction: 0.6 }),
   },
-  "regions-import-failed": {
+  "regions-import-unnamed-file": {
     ...OFFLINE_MAPS,
-    async prepare(app) {
-      const truncatedBytes = (await loadHelsinkiBytes()).subarray(0, 50_000);
-      await importPickedFile(app, createPickedFile(PICKED_FILE_NAME, truncatedBytes));
-    },
+    prepare: async ({ runtime }) =>
+      runtime.store.set(regionImportAtom, { status: "copying", fileName: "", fraction: 0 }),
   },
   "regions-downloading": STALLED_DOWNLOAD,
   "regions-download-paused": { ...STALLED_DOWNLOAD, interactions: ["pause-download"] },
@@ -138,25 +135,7 @@ export const REGION_SCENARIOS: Record<string, Scenario> = {
       );
     },
   },
-  "regions-download-source-changed": {
-    ...OFFLINE_MAPS,
-    async prepare(app) {
-      const source = await selectWorldTileSource(app, { remainingTileCount: 150 });
-      source.onFault = replyAsChangedSource(source);
-      await app.runtime.regions.resumeDownload(await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio"));
-      app.runtime.store.set(noticeAtom, null);
-    },
-  },
   "regions-discard": { ...STALLED_DOWNLOAD, interactions: ["discard-download"] },
-  "regions-download-interrupted": {
-    ...OFFLINE_MAPS,
-    async prepare(app) {
-      await selectWorldTileSource(app, { remainingTileCount: 150, onFault: replyWithStatus(503) });
-      await startAreaDownload(app, NUUKSIO_BOUNDS, "Nuuksio");
-      await app.advanceTime(15_000);
-      app.runtime.store.set(noticeAtom, null);
-    },
-  },
   "regions-area-estimate": DOWNLOAD_DIALOG,
   "regions-area-name-required": {
     ...DOWNLOAD_DIALOG,

@@ -1,3 +1,5 @@
+import { en } from "@/i18n/locales/en";
+import { createScenarios } from "@dev/browser/create-scenarios";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 
@@ -16,6 +18,11 @@ export const settingsPreview: FeaturePreview = {
   scenarios: {
     settings: { ...SETTINGS, settings: { autoPauseKmh: 1 } },
     "settings-navigation": { ...SETTINGS, interactions: [{ scrollToTestId: "router-url" }] },
+    ...createScenarios("settings-difficulty", en.settings.difficulty.grades, (grade) => ({
+      ...SETTINGS,
+      settings: { maxHikingDifficulty: Number(grade) },
+      interactions: [{ scrollToTestId: "voice-switch" }],
+    })),
     "settings-app": { ...SETTINGS, interactions: [{ scrollToTestId: "open-about" }] },
     "settings-wifi-tablet": {
       ...SETTINGS,

@@ -37,6 +37,12 @@ export function createWalker(): Walker {
   };
 }
 
+/** Moves `walker` to where its drift has displaced the fixes, and ends the drift. */
+export function applyDrift(walker: Walker): void {
+  walker.position = offsetCoordinates(walker.position, walker.driftM, walker.courseDeg + 90);
+  walker.driftM = 0;
+}
+
 /** Moves `walker` along its path and returns the distance covered. */
 function moveWalker(walker: Walker, maxDistanceM: number): number {
   let remainingM = maxDistanceM;

@@ -144,6 +144,7 @@ export const tracesPreview: FeaturePreview = {
       },
     },
     "traces-splits": { ...LONG_DETAIL, interactions: SHOW_SPLITS },
+    "traces-splits-all": { ...LONG_DETAIL, interactions: ["toggle-splits", { scrollToTestId: "toggle-splits" }] },
     "traces-splits-no-times": { ...UNTIMED_DETAIL, interactions: SHOW_SPLITS },
     "traces-splits-no-altitude": { ...NO_ALTITUDE_DETAIL, interactions: SHOW_SPLITS },
     "traces-trim": TRIM,

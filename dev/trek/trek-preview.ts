@@ -144,6 +144,23 @@ export const trekPreview: FeaturePreview = {
     },
     "waypoints-delete": { ...WAYPOINT_LIST, interactions: ["waypoint-row", "waypoint-delete"] },
     "heads-up": HEADS_UP,
+    "heads-up-paused": {
+      ...HEADS_UP,
+      settings: { speedUnit: "knots" },
+      async prepare(app) {
+        await recordShortWalk(app);
+        await app.runtime.trip.runCommand("pause");
+      },
+    },
+    "heads-up-auto-paused": {
+      ...HEADS_UP,
+      settings: { speedUnit: "mps", autoPauseKmh: 1 },
+      async prepare(app) {
+        await recordShortWalk(app);
+        app.walker.path = [];
+        await app.advanceTime(30_000);
+      },
+    },
     "heads-up-navigating": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-turn"]),
     "heads-up-straight-line": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-straight-line"]),
     "heads-up-access-lost": createHeadsUpScenario(GUIDANCE_SCENARIOS["guidance-access-lost"]),
