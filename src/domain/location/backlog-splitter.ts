@@ -1,5 +1,6 @@
+import { pairs } from "d3-array";
 import { isOutOfSequence } from "@/domain/trip/time-sequence";
-import { estimateClockStepMs } from "./clock-step";
+import { estimateClockStepMs, isRegularInterval } from "./clock-step";
 import type { Fix } from "./fix";
 import { type ClockReading, STALE_FIX_MS, STEADY_FIX_COUNT } from "./fix-timeline";
 import { isWeakFix, sanitizeFix } from "./fix-validation";
@@ -16,6 +17,13 @@ interface BacklogSplitter {
   finishRuns: (now: ClockReading) => FixRun[];
 }
 
+/** A clock step moves `laterTimesMs` too, which a corrupt time or a late fix does not. */
+function isTimeConfirmed(previousMs: number, timeMs: number, laterTimesMs: number[]): boolean {
+  if (isRegularInterval(previousMs, timeMs)) return true;
+  if (pairs([timeMs, ...laterTimesMs], isRegularInterval).every(Boolean)) return true;
+  return laterTimesMs.every((laterMs) => timeMs < laterMs && !isOutOfSequence(previousMs, timeMs, laterMs));
+}
+
 /**
  * Splits the fixes that waited for a launch wherever the clock was set. No process read the monotonic clock when they
  * arrived, so their order and motion stand in for it. Unusable fixes, duplicates and corrupt times are left out.
@@ -23,7 +31,7 @@ interface BacklogSplitter {
 export function createBacklogSplitter(): BacklogSplitter {
   const runs: { fixes: Fix[]; earlierStepsMs: number }[] = [];
   const keptFixesByTs = new Map<number, Fix>();
-  /** Only the fixes that follow tell a clock step from a corrupt time. */
+  /** A fix waits here for the ones that confirm its time. */
   const pendingFixes: Fix[] = [];
   let lastKeptFix: Fix | null = null;
   let totalStepMs = 0;
@@ -31,8 +39,7 @@ export function createBacklogSplitter(): BacklogSplitter {
   function isUsable({ ts, lat, lon }: Fix, laterTimesMs: number[]): boolean {
     const sameTimeFix = keptFixesByTs.get(ts);
     if (sameTimeFix?.lat === lat && sameTimeFix.lon === lon) return false;
-    const previousMs = lastKeptFix?.ts ?? -Infinity;
-    return !laterTimesMs.some((laterMs) => isOutOfSequence(previousMs, ts, laterMs, STALE_FIX_MS));
+    return isTimeConfirmed(lastKeptFix?.ts ?? -Infinity, ts, laterTimesMs);
   }
 
   function flushFix(finalTimesMs: number[] = []): void {
@@ -56,7 +63,8 @@ export function createBacklogSplitter(): BacklogSplitter {
       if (pendingFixes.length === STEADY_FIX_COUNT) flushFix();
     },
     finishRuns({ timeMs, monotonicMs }) {
-      while (pendingFixes.length > 0) flushFix([timeMs]);
+      // The launch confirms the last fixes. As for a live fix, the receiver may be slightly ahead of the device.
+      while (pendingFixes.length > 0) flushFix([timeMs + STALE_FIX_MS]);
       // A last fix that lies in the future shows a step back after it.
       if (lastKeptFix) totalStepMs += Math.min(timeMs - lastKeptFix.ts, 0);
       return runs.map(({ fixes, earlierStepsMs }) => ({

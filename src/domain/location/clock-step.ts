@@ -14,6 +14,11 @@ const MAX_TRAVEL_MS = HOUR_MS;
 /** A user who leaves a building where they entered it has turned by more. */
 const MAX_TURN_DEG = 90;
 
+/** True when `timeMs` is that of the very next fix after `previousMs`. */
+export function isRegularInterval(previousMs: number, timeMs: number): boolean {
+  return Math.abs(timeMs - previousMs - FIX_INTERVAL_MS) < FIX_INTERVAL_MS / 2;
+}
+
 function estimateTravelMs(previous: Fix, fix: Fix): number {
   const speedMps = Math.max(previous.speedMps ?? 0, fix.speedMps ?? 0, MOVING_SPEED_MPS);
   return clamp(Math.round((1000 * getDistanceM(previous, fix)) / speedMps), FIX_INTERVAL_MS, MAX_TRAVEL_MS);

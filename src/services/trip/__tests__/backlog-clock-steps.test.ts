@@ -30,7 +30,7 @@ describe.each([-2000, -65_000, -HOUR_MS, -2 * DAY_MS])("a clock step of %d ms", 
     ["before the first waiting fix", 0],
     ["after the third", 3],
     ["halfway", 60],
-    ["before the last", 120],
+    ["before the last three", 118],
     ["after the last", 121],
   ])("%s loses no fix", async (_, firstIndex) => {
     const fixes = stepClock(WALK, firstIndex, stepMs);
@@ -117,6 +117,12 @@ it.each([
   ["the newest fix overtakes the queue", [...WALK.slice(0, 60), ...WALK.slice(-1), ...WALK.slice(60)]],
 ])("stores each waiting fix once when %s", async (_, fixes) => {
   expect(await readRecoveredTimes(await relaunchAfterWalk(fixes))).toEqual(WALK.map((fix) => fix.ts));
+});
+
+it("does not take a late fix for a step back", async () => {
+  const fixes = [...WALK.slice(0, 60), ...WALK.slice(61, 65), ...WALK.slice(60, 61), ...WALK.slice(65)];
+
+  expect(getTrip(await relaunchAfterWalk(fixes))).toMatchObject(EXPECTED_TOTALS);
 });
 
 it("does not take a cached fix from before process death for a step back", async () => {
