@@ -1,3 +1,4 @@
+import { settingsAtom } from "@/atoms/settings-atoms";
 import { hasWriteFailedAtom, tripAtom } from "@/atoms/trip-atoms";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
 import type { Trip, TripAction } from "@/domain/trip/trip";
@@ -15,6 +16,8 @@ export interface StoredTrace extends Trace {
 /** The app after one step, once its writes have settled. */
 export interface Observation {
   hasWriteFailed: boolean;
+  /** At the start or the end of the step. */
+  wasAutoPauseEnabled: boolean;
   trip: Trip;
   /** The trip at the start of the step, and each value that the same process published during it. */
   publishedTrips: Trip[];
@@ -101,6 +104,7 @@ export async function createFaultRunner(receiver: FaultyReceiver) {
 
   async function runStep(events: FaultEvent[]): Promise<Observation> {
     const { store } = runtime;
+    const initialSettings = store.get(settingsAtom);
     const publishedTrips = [store.get(tripAtom)];
     const unsubscribe = store.sub(tripAtom, () => publishedTrips.push(store.get(tripAtom)));
     // Trips that start in different steps then differ in `startedAt`.
@@ -111,6 +115,7 @@ export async function createFaultRunner(receiver: FaultyReceiver) {
     while (!appProcess.isAlive()) await relaunchApp();
     return {
       publishedTrips,
+      wasAutoPauseEnabled: [initialSettings, store.get(settingsAtom)].some(({ autoPauseKmh }) => autoPauseKmh !== null),
       hasWriteFailed: runtime.store.get(hasWriteFailedAtom),
       trip: runtime.store.get(tripAtom),
       traces: await readStoredTraces(appProcess.adapters.sqlDatabase),

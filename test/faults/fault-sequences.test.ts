@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { fc } from "@test/seeded-properties";
 import { type FaultEvent, faultSequence } from "./fault-events";
 import { createFaultRunner } from "./fault-runner";
@@ -96,3 +97,30 @@ it.each([
     expect(after.trip.pointCount).toBe(before.trip.pointCount);
   },
 );
+
+describe("a rest that passes without a usable fix or a tick", () => {
+  /** The first fix after the rest both pauses and resumes the trip. */
+  async function runUnseenRest() {
+    const { runStep, endRun, measuredFixes } = await startRun();
+    await runStep([...FIRST_STEP, { type: "settings", changes: { autoPauseKmh: 3 } }]);
+    await runStep([{ type: "move", movement: { ...STEADY_WALK, fixCount: 3, speedMps: 0 } }]);
+    const before = await runStep(range(60).map(() => ({ type: "badFix", badValues: { hAccM: 500 } })));
+    const after = await runStep([{ type: "move", movement: { ...STEADY_WALK, fixCount: 1, speedMps: 25 } }]);
+    await endRun();
+    return { before, after, measuredFixes };
+  }
+
+  it("may begin the next segment at the resting position", async () => {
+    expect(findViolatedInvariants(await runUnseenRest())).toEqual([]);
+  });
+
+  it("may not repeat the resting fix with its own time", async () => {
+    const transition = await runUnseenRest();
+    const points = transition.after.traces.flatMap((trace) => trace.points);
+    const restingTs = points.findLast((point) => point.segment === 0)?.ts;
+
+    Object.assign(points.find((point) => point.segment === 1) ?? {}, { ts: restingTs });
+
+    expect(findViolatedInvariants(transition)).toEqual(["no fix is stored twice or out of order"]);
+  });
+});

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { pairs } from "d3-array";
 import type { Fix } from "@/domain/location/fix";
-import { MIN_TRACE_POINT_COUNT } from "@/domain/traces/trace";
+import { MIN_TRACE_POINT_COUNT, type TracePoint } from "@/domain/traces/trace";
 import { MAX_COMMIT_INTERVAL_MS } from "@/services/trip/trip-recorder";
 import type { Observation, StoredTrace } from "./fault-runner";
 
@@ -27,6 +27,11 @@ function findTrace({ traces }: Observation, traceId: string | null): StoredTrace
   return traces.find((trace) => trace.id === traceId);
 }
 
+/** When no tick runs during a rest, the fix after it both begins and ends the pause. Only the points then show it. */
+function hasPauseBetween(earlier: TracePoint, later: TracePoint): boolean {
+  return (later.ts ?? NaN) - (earlier.ts ?? NaN) > later.movingMs - earlier.movingMs;
+}
+
 /** Auto-resume may begin a segment at the fix that ended the previous one, which keeps the first metres. */
 function followsFixOrder({ before, after, measuredFixes }: Transition): boolean {
   const fixIndexByLat = new Map(measuredFixes.map((fix, fixIndex) => [fix.lat, fixIndex]));
@@ -38,7 +43,8 @@ function followsFixOrder({ before, after, measuredFixes }: Transition): boolean 
       .filter(([, later]) => later.seq >= (findTrace(before, id)?.pointCount ?? 0))
       .every(([earlier, later]) => {
         const indexStep = (fixIndexByLat.get(later.lat) ?? NaN) - (fixIndexByLat.get(earlier.lat) ?? NaN);
-        return indexStep > 0 || (canRepeatFix && indexStep === 0 && later.segment > earlier.segment);
+        const isAutoResume = canRepeatFix || (after.wasAutoPauseEnabled && hasPauseBetween(earlier, later));
+        return indexStep > 0 || (isAutoResume && indexStep === 0 && later.segment > earlier.segment);
       }),
   );
 }
