@@ -7,7 +7,7 @@ import { type ClockReading, INITIAL_FIX_TIMELINE } from "@/domain/location/fix-t
 import { isSameAccess } from "@/domain/location/location-access";
 import type { LocationProvider } from "@/ports/location-provider";
 import type { Unsubscribe } from "@/ports/subscription";
-import { createYielder } from "@/services/scheduler/yielder";
+import { forEachInSlices } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
 import { createEventEmitter } from "@/utils/event-emitter";
 import { logError } from "@/utils/log-error";
@@ -87,22 +87,17 @@ export async function createLocationService(
   }
 
   async function takeBacklog(): Promise<AcceptedFix[]> {
-    const yieldIfDue = createYielder(clock);
     const splitter = createBacklogSplitter();
-    for (const rawFix of await locationProvider.takeWaitingFixes()) {
-      splitter.addFix(rawFix);
-      await yieldIfDue();
-    }
+    await forEachInSlices(clock, await locationProvider.takeWaitingFixes(), splitter.addFix);
 
     const backlog: AcceptedFix[] = [];
     for (const run of splitter.finishRuns(readClock(clock))) {
-      // The order of the runs is certain, so that even a short step back is not a late delivery.
+      // The order of the runs is certain, so even a short step back is not a late delivery.
       pipeline = { ...pipeline, timeline: INITIAL_FIX_TIMELINE };
-      for (const fix of run.fixes) {
+      await forEachInSlices(clock, run.fixes, (fix) => {
         const result = filterFix(fix, run.now);
         if (result.type === "accepted") backlog.push(result.accepted);
-        await yieldIfDue();
-      }
+      });
     }
     const newest = backlog.at(-1);
     if (newest) notifySubscribers(newest);

@@ -11,7 +11,7 @@ import {
   type TripSnapshot,
 } from "@/domain/trip/trip-snapshot";
 import { readClock } from "@/services/location/read-clock";
-import { createYielder } from "@/services/scheduler/yielder";
+import { forEachInSlices } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
 
 /** More fixes than arrive during one launch. They show that the system went on recording, however long the gap was. */
@@ -42,14 +42,13 @@ export async function recoverTrip(
 
   const restored = restoreTrip(start, { timeMs: first.fix.ts, monotonicMs: first.sample.timeMs });
   const points = [...restored.points];
-  const yieldIfDue = createYielder(clock);
+  const settings = store.get(settingsAtom);
   let state = openSegment(restored.state, first.sample.timeMs);
-  for (const accepted of newFixes) {
-    const update = reduceTrip(state, { type: "fix", accepted }, store.get(settingsAtom));
+  await forEachInSlices(clock, newFixes, (accepted) => {
+    const update = reduceTrip(state, { type: "fix", accepted }, settings);
     state = update.state;
     points.push(...update.points);
-    await yieldIfDue();
-  }
+  });
   if (canContinueAfter(now.timeMs - last.fix.ts)) return { ...restored, state, points };
 
   const paused = restoreTrip(createTripSnapshot(state, restored.interruption, last.fix.ts), now);

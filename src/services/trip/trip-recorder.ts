@@ -3,7 +3,7 @@ import { hasWriteFailedAtom, tripAtom, tripInterruptionAtom } from "@/atoms/trip
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import type { Trace } from "@/domain/traces/trace";
 import { reduceTrip, type TripEvent } from "@/domain/trip/reduce-trip";
-import { createTripSnapshot } from "@/domain/trip/trip-snapshot";
+import { createTripSnapshot, restoreTrip } from "@/domain/trip/trip-snapshot";
 import { INITIAL_TRIP_STATE, selectTrace, selectTrip, type TripPhase, type TripUpdate } from "@/domain/trip/trip-state";
 import type { ServiceContext } from "@/services/service-context";
 import { findTrace } from "@/storage/trace-repository";
@@ -16,6 +16,8 @@ import { createTripWriter } from "./trip-writer";
 export const MAX_COMMIT_INTERVAL_MS = 5000;
 
 interface TripRecorder {
+  /** Continues the stored trip with `backlog`. Until it resolves, no other function may be called. */
+  recoverStoredTrip: (backlog: readonly AcceptedFix[]) => Promise<void>;
   getPhase: () => TripPhase;
   /** Applies `event` before it returns, so events take effect in call order. Resolves after the write; never rejects. */
   dispatchEvent: (event: TripEvent) => Promise<{ isApplied: boolean }>;
@@ -25,7 +27,6 @@ interface TripRecorder {
 /** Owns the trip's state: restores it, reduces events into it, and keeps the atoms and the database in step with it. */
 export async function createTripRecorder(
   context: ServiceContext,
-  backlog: readonly AcceptedFix[],
   onTraceFinished: (trace: Trace) => void,
 ): Promise<TripRecorder> {
   const { store, database, clock } = context;
@@ -94,11 +95,8 @@ export async function createTripRecorder(
     return { isApplied };
   }
 
-  await database
-    .runTransaction((transaction) => completeOrphanedTraces(transaction, snapshot?.trace?.id ?? null))
-    .catch(logError);
-
-  if (snapshot) {
+  async function recoverStoredTrip(backlog: readonly AcceptedFix[]): Promise<void> {
+    if (!snapshot) return;
     const restored = await recoverTrip(context, snapshot, backlog);
     state = restored.state;
     stageTrace(restored);
@@ -107,5 +105,15 @@ export async function createTripRecorder(
     if (snapshot.status === "recording") await commitChanges();
   }
 
-  return { getPhase: () => state.phase, dispatchEvent, commitChanges };
+  await database
+    .runTransaction((transaction) => completeOrphanedTraces(transaction, snapshot?.trace?.id ?? null))
+    .catch(logError);
+
+  if (snapshot) {
+    // Screens that open during a long recovery show the trip as of its last commit.
+    state = restoreTrip(snapshot, { timeMs: snapshot.savedAt, monotonicMs: 0 }).state;
+    publishTrip();
+  }
+
+  return { recoverStoredTrip, getPhase: () => state.phase, dispatchEvent, commitChanges };
 }

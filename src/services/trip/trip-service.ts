@@ -3,7 +3,7 @@ import { isAppActiveAtom } from "@/atoms/device-atoms";
 import { locationAccessAtom } from "@/atoms/location-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
-import { tripAtom, tripInterruptionAtom } from "@/atoms/trip-atoms";
+import { isTripRunningAtom, tripAtom, tripInterruptionAtom } from "@/atoms/trip-atoms";
 import type { Trace } from "@/domain/traces/trace";
 import type { TripEvent } from "@/domain/trip/reduce-trip";
 import type { TripAction } from "@/domain/trip/trip";
@@ -14,12 +14,15 @@ import type { LocationService } from "@/services/location/location-service";
 import { readClock } from "@/services/location/read-clock";
 import type { ServiceContext } from "@/services/service-context";
 import { createEventEmitter } from "@/utils/event-emitter";
+import { logError } from "@/utils/log-error";
 import { getDefaultTraceName } from "./default-trace-name";
 import { createTripRecorder } from "./trip-recorder";
 import { isTraceDiscarded } from "./trip-writer";
 
 /** A system dialog puts the app in the background for a moment, which deserves no warning. */
 const MIN_REPORTED_SUSPENSION_MS = 5000;
+/** Hours of waiting fixes take seconds to record. After this long, the screens open and the recovery continues. */
+const MAX_LAUNCH_DELAY_MS = 500;
 
 /** `needsApp`: recording cannot begin until the user opens the app, for example from the background. */
 export type TripCommandResult = "applied" | "ignored" | "needsApp";
@@ -27,6 +30,7 @@ export type TripCommandResult = "applied" | "ignored" | "needsApp";
 export interface TripService {
   /**
    * Buttons, watch commands and fixes take effect in call order, because `action` is applied synchronously.
+   * During a long recovery, it applies after the waiting fixes.
    * Never rejects: a failed write is reported through `hasWriteFailedAtom` and retried.
    */
   runCommand: (action: TripAction) => Promise<TripCommandResult>;
@@ -54,10 +58,11 @@ export async function createTripService(
   context: ServiceContext,
   { location }: { location: LocationService },
 ): Promise<TripService> {
-  const { store, clock } = context;
+  const { store, clock, scheduler } = context;
   const savedTraces = createEventEmitter<string>();
-  const recorder = await createTripRecorder(context, await location.takeBacklog(), reportFinishedTrace);
+  const recorder = await createTripRecorder(context, reportFinishedTrace);
   const locationRequest = location.createRequest("background");
+  let isRecovered = false;
 
   function reportFinishedTrace(trace: Trace): void {
     if (isTraceDiscarded(trace)) {
@@ -89,20 +94,36 @@ export async function createTripService(
     dispatchNow(canRecord ? "unsuspend" : "suspend");
   }
 
-  store.sub(tripAtom, updateLocationRequest);
-  store.sub(isAppActiveAtom, updateSuspension);
-  store.sub(locationAccessAtom, updateSuspension);
-  store.sub(settingsAtom, () => dispatchNow("settingsChanged"));
-  clock.subscribeToTicks(() => dispatchNow("tick"));
-  updateLocationRequest();
-  updateSuspension();
-  // The process may have died between storing a setting and storing the trip.
-  dispatchNow("settingsChanged");
-  location.startDelivery((accepted) => recorder.dispatchEvent({ type: "fix", accepted }));
+  async function startRecording(): Promise<void> {
+    await recorder.recoverStoredTrip(await location.takeBacklog());
+    // The user may have finished a trip that returns paused, so it must not keep the receiver on.
+    if (recorder.getPhase().name === "paused") locationRequest.release();
+    store.sub(tripAtom, updateLocationRequest);
+    store.sub(isAppActiveAtom, updateSuspension);
+    store.sub(locationAccessAtom, updateSuspension);
+    store.sub(settingsAtom, () => dispatchNow("settingsChanged"));
+    clock.subscribeToTicks(() => dispatchNow("tick"));
+    updateLocationRequest();
+    updateSuspension();
+    // The process may have died between storing a setting and storing the trip.
+    dispatchNow("settingsChanged");
+    location.startDelivery((accepted) => recorder.dispatchEvent({ type: "fix", accepted }));
+    isRecovered = true;
+  }
+
+  const recovery = startRecording();
+  await Promise.race([recovery, new Promise<void>((resolve) => scheduler.scheduleTask(MAX_LAUNCH_DELAY_MS, resolve))]);
+  if (!isRecovered) {
+    recovery.catch(logError);
+    // Without the trip's request, a screen's own would end the background updates.
+    updateLocationRequest();
+    if (store.get(isTripRunningAtom)) store.set(noticeAtom, { message: i18n.t("trip.recovering") });
+  }
 
   return {
     subscribeToSavedTraces: savedTraces.subscribe,
     async runCommand(action) {
+      if (!isRecovered) await recovery;
       const trip = store.get(tripAtom);
       const beginsRecording =
         (action === "start" && trip.state === "idle") || (action === "resume" && trip.state === "paused");
