@@ -17,6 +17,8 @@ export const WAYPOINT_COLUMNS = [
 export const WRITTEN_WAYPOINT_COLUMNS = [...WAYPOINT_COLUMNS, "searchName"];
 export const WAYPOINT_PLACEHOLDERS = `(${WRITTEN_WAYPOINT_COLUMNS.map(() => "?").join()})`;
 
+const SELECT_PAGED_WAYPOINTS = `SELECT rowid, ${WAYPOINT_COLUMNS.join()} FROM waypoints`;
+
 // INSERT OR REPLACE would give the row a new rowid, which is the order of waypoints.
 const UPSERT_WAYPOINT = `
   INSERT INTO waypoints (${WRITTEN_WAYPOINT_COLUMNS.join()}) VALUES ${WAYPOINT_PLACEHOLDERS}
@@ -44,7 +46,17 @@ export async function countWaypoints(reader: SqlReader): Promise<number> {
 
 /** Passes every waypoint to `handlePage`, in the order in which they were added, one bounded page at a time. */
 export function readWaypoints(reader: SqlReader, handlePage: (waypoints: Waypoint[]) => Promise<void>): Promise<void> {
-  return readRowPages(reader, `SELECT rowid, ${WAYPOINT_COLUMNS.join()} FROM waypoints`, handlePage);
+  return readRowPages(reader, SELECT_PAGED_WAYPOINTS, handlePage);
+}
+
+/** As `readWaypoints`, but only those whose `note` and `symbol` together have at least `minByteCount` bytes. */
+export function readLongWaypoints(
+  reader: SqlReader,
+  minByteCount: number,
+  handlePage: (waypoints: Waypoint[]) => Promise<void>,
+): Promise<void> {
+  const sql = `${SELECT_PAGED_WAYPOINTS} WHERE octet_length(note) + octet_length(symbol) >= ${minByteCount}`;
+  return readRowPages(reader, sql, handlePage);
 }
 
 /** `nameFormat` with its `%d` replaced by the lowest number from 1 that gives a name which no waypoint has. */

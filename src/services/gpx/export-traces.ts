@@ -1,4 +1,4 @@
-import { assertWithinBackupLimit } from "@/domain/gpx/backup-limits";
+import { assertWithinBackupLimit, BACKUP_LIMITS } from "@/domain/gpx/backup-limits";
 import { createUniqueNamer, getBackupFileName, getFileStem } from "@/domain/gpx/file-names";
 import {
   createPointFormatter,
@@ -16,7 +16,7 @@ import type { ServiceContext } from "@/services/service-context";
 import { listBackupTraces } from "@/storage/backup-repository";
 import { openPointCursor } from "@/storage/trace-point-repository";
 import { findTrace } from "@/storage/trace-repository";
-import { countWaypoints, readWaypoints } from "@/storage/waypoint-repository";
+import { countWaypoints, readLongWaypoints, readWaypoints } from "@/storage/waypoint-repository";
 import type { ByteSink } from "./file-reader";
 import type { Transfer } from "./transfer";
 import { createZipWriter } from "./zip-writer";
@@ -25,18 +25,15 @@ import { createZipWriter } from "./zip-writer";
 const MIN_PROGRESS_POINT_COUNT = 3000;
 /** Points that are formatted between two yields. */
 const POINTS_PER_SLICE = 125;
+/** A byte takes at most 5 characters when escaped, so a waypoint with less text is within `waypointLength`. */
+const MIN_LONG_WAYPOINT_BYTES = BACKUP_LIMITS.waypointLength / 6;
 
 function isExportable(trace: Trace | null): trace is Trace {
   return trace?.status === "complete" || trace?.status === "recording";
 }
 
 function formatWaypoints(waypoints: Waypoint[]): string {
-  const elements = waypoints.map((waypoint) => {
-    const element = formatWaypoint(waypoint);
-    assertWithinBackupLimit("waypointLength", element.length, waypoint.name);
-    return element;
-  });
-  return elements.join("");
+  return waypoints.map(formatWaypoint).join("");
 }
 
 /** Both functions resolve with a complete file that is ready to share, or with null when there is nothing to export. */
@@ -88,6 +85,15 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
     await sink(encoder.encode(GPX_END));
   }
 
+  function assertWaypointLengths(): Promise<void> {
+    return readLongWaypoints(database, MIN_LONG_WAYPOINT_BYTES, async (waypoints) => {
+      for (const waypoint of waypoints) {
+        await transfer.yieldOrAbort();
+        assertWithinBackupLimit("waypointLength", formatWaypoint(waypoint).length, waypoint.name);
+      }
+    });
+  }
+
   async function exportTrace(traceId: string): Promise<ExportFile | null> {
     const trace = await findTrace(database, traceId);
     if (!isExportable(trace)) return null;
@@ -104,6 +110,7 @@ export function createExporter({ database, clock }: ServiceContext, traceFiles: 
     assertWithinBackupLimit("pointCount", listedTraces.pointCount);
     assertWithinBackupLimit("pointsPerTrace", listedTraces.maxPointCount);
     assertWithinBackupLimit("waypointCount", waypointCount);
+    await assertWaypointLengths();
     progress.fileName = getBackupFileName(clock.getTimeMs());
     progress.pointCount = listedTraces.pointCount + waypointCount;
 

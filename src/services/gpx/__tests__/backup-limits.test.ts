@@ -90,4 +90,20 @@ describe("a waypoint with a long note", () => {
 
     expect(await getLimitMessage()).toContain("The note of the waypoint “Diary” is too long");
   });
+
+  it("is refused before a file is created", async () => {
+    await importLongWaypoint(BACKUP_LIMITS.waypointLength + 1);
+    const createExportFile = jest.spyOn(app.adapters.traceFiles, "createExportFile");
+
+    await app.runtime.gpx.exportAll();
+
+    expect(createExportFile).not.toHaveBeenCalled();
+  });
+
+  it("is refused when only escaping makes it too long", async () => {
+    const note = "&".repeat(BACKUP_LIMITS.waypointLength / "&amp;".length);
+    await importFiles(app, { "diary.gpx": createGpx(`<wpt lat="68" lon="24"><desc><![CDATA[${note}]]></desc></wpt>`) });
+
+    expect(await getLimitMessage()).toContain("is too long");
+  });
 });
