@@ -66,7 +66,14 @@ export function createFakeTraceFileStore(): FakeTraceFileStore {
           chunks.push(bytes.slice());
         },
         async share() {
-          const sharedFile = { name, type, bytes: concatenateBytes(chunks) };
+          const sharedFile = {
+            name,
+            type,
+            // A phone never joins the chunks, so a benchmark must not count that as part of the export.
+            get bytes() {
+              return concatenateBytes(chunks);
+            },
+          };
           store.openFileCount -= 1;
           await store.onShare(sharedFile);
           store.sharedFiles.push(sharedFile);

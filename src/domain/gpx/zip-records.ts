@@ -8,6 +8,7 @@ import {
   DIRECTORY_HEADER_SIGNATURE,
   END_RECORD_SIGNATURE,
   LOCAL_HEADER_SIGNATURE,
+  STORED_METHOD,
   UTF8_PATH_FLAG,
 } from "./zip-format";
 
@@ -21,7 +22,7 @@ const REGULAR_FILE_MODE = 0o100644;
 const DOS_EPOCH_YEAR = 1980;
 const MAX_DOS_YEAR_OFFSET = 127;
 
-export type WrittenZipEntry = Omit<ZipEntry, "isSupported" | "isDeflated">;
+export type WrittenZipEntry = Omit<ZipEntry, "isSupported">;
 
 /** Little-endian unsigned integers, in the order in which they are written. */
 type Fields = Record<string, [size: 2 | 4, value: number]>;
@@ -54,8 +55,8 @@ function getContentFields({ crc, compressedByteCount, byteCount }: WrittenZipEnt
 function getHeaderFields(entry: WrittenZipEntry, dosTime: number, pathLength: number): Fields {
   return {
     requiredVersion: [2, ZIP_VERSION],
-    flags: [2, DATA_DESCRIPTOR_FLAG | UTF8_PATH_FLAG],
-    method: [2, DEFLATE_METHOD],
+    flags: [2, UTF8_PATH_FLAG | (entry.isDeflated ? DATA_DESCRIPTOR_FLAG : 0)],
+    method: [2, entry.isDeflated ? DEFLATE_METHOD : STORED_METHOD],
     modifiedAt: [4, dosTime],
     ...getContentFields(entry),
     pathLength: [2, pathLength],
@@ -63,14 +64,14 @@ function getHeaderFields(entry: WrittenZipEntry, dosTime: number, pathLength: nu
   };
 }
 
-/** Precedes the entry's data, so its checksum and sizes are still 0. */
+/** Precedes the entry's data, so a deflated entry's checksum and sizes are still 0. */
 export function encodeLocalHeader(entry: WrittenZipEntry, dosTime: number): Uint8Array {
   const path = new TextEncoder().encode(entry.path);
   const fields: Fields = { signature: [4, LOCAL_HEADER_SIGNATURE], ...getHeaderFields(entry, dosTime, path.length) };
   return concatenateBytes([encodeFields(fields), path]);
 }
 
-/** Follows the entry's data. */
+/** Follows a deflated entry's data. */
 export function encodeDataDescriptor(entry: WrittenZipEntry): Uint8Array {
   return encodeFields({ signature: [4, DATA_DESCRIPTOR_SIGNATURE], ...getContentFields(entry) });
 }
