@@ -21,6 +21,8 @@ export interface ProcessDeath {
   downtimeMs: number;
   /** When finite, the next process dies too, usually during its launch. */
   nextAfterStatementCount: number;
+  /** These happen in order after the downtime, and their fixes wait for the launch. */
+  backlogEvents: readonly FaultEvent[];
 }
 
 export type FaultEvent =
@@ -84,12 +86,6 @@ const clockOffsetMs = fc
 
 const storageFaults = fc.oneof(fc.record({ isDiskFull: fc.boolean() }), fc.record({ writesUntilFailure: fc.nat(8) }));
 
-const death = fc.record<ProcessDeath>({
-  afterStatementCount: fc.option(fc.nat(20)),
-  downtimeMs: fc.constantFrom(0, 4000, 3_600_000),
-  nextAfterStatementCount: fc.oneof(fc.constant(Infinity), fc.nat(25)),
-});
-
 function createEventArbitrary<Type extends FaultEvent["type"]>(
   type: Type,
   weight: number,
@@ -98,17 +94,30 @@ function createEventArbitrary<Type extends FaultEvent["type"]>(
   return { weight, arbitrary: fields.map((values) => ({ type, ...values })) };
 }
 
-const faultEvent: fc.Arbitrary<FaultEvent> = fc.oneof(
-  createEventArbitrary("move", 10, fc.record({ movement })),
+const move = createEventArbitrary("move", 10, fc.record({ movement }));
+
+const receiverFaults = [
   createEventArbitrary("lateFix", 2, fc.record({ newerFixCount: fc.nat(20) })),
   createEventArbitrary("badFix", 2, fc.record({ badValues })),
+  createEventArbitrary("clockChange", 1, fc.record({ offsetMs: clockOffsetMs, affectsFixes: fc.boolean() })),
+];
+
+const death = fc.record<ProcessDeath>({
+  afterStatementCount: fc.option(fc.nat(20)),
+  downtimeMs: fc.constantFrom(0, 4000, 3_600_000),
+  nextAfterStatementCount: fc.oneof(fc.constant(Infinity), fc.nat(25)),
+  backlogEvents: fc.oneof(fc.constant([]), fc.tuple(move.arbitrary, fc.oneof(...receiverFaults), move.arbitrary)),
+});
+
+const faultEvent: fc.Arbitrary<FaultEvent> = fc.oneof(
+  move,
+  ...receiverFaults,
   createEventArbitrary("button", 4, fc.record({ action })),
   createEventArbitrary("watchCommand", 2, fc.record({ action })),
   createEventArbitrary("repeatedWatchCommand", 1, fc.record({})),
   createEventArbitrary("settings", 3, fc.record({ changes: settingChanges })),
   createEventArbitrary("appState", 1, fc.record({ isAppActive: fc.boolean() })),
   createEventArbitrary("permission", 1, fc.record({ permission: fc.constantFrom("background", "foreground") })),
-  createEventArbitrary("clockChange", 1, fc.record({ offsetMs: clockOffsetMs, affectsFixes: fc.boolean() })),
   createEventArbitrary("storage", 2, fc.record({ faults: storageFaults })),
   createEventArbitrary("death", 2, fc.record({ death })),
 );

@@ -9,6 +9,12 @@ import type { FaultEvent, ProcessDeath } from "./fault-events";
 import { NO_STORAGE_FAULTS } from "./faulty-connection";
 import type { FaultyReceiver } from "./faulty-receiver";
 
+export const IMMEDIATE_RELAUNCH: Omit<ProcessDeath, "afterStatementCount"> = {
+  downtimeMs: 0,
+  nextAfterStatementCount: Infinity,
+  backlogEvents: [],
+};
+
 export interface StoredTrace extends Trace {
   points: TracePoint[];
 }
@@ -16,6 +22,7 @@ export interface StoredTrace extends Trace {
 /** The app after one step, once its writes have settled. */
 export interface Observation {
   hasWriteFailed: boolean;
+  hadBacklog: boolean;
   /** At the start or the end of the step. */
   wasAutoPauseEnabled: boolean;
   trip: Trip;
@@ -37,7 +44,7 @@ export async function createFaultRunner(receiver: FaultyReceiver) {
   const faults = { ...NO_STORAGE_FAULTS };
   let appProcess = await createAppProcess(faults);
   let runtime = await appProcess.launchRuntime();
-  let relaunchPlan = { downtimeMs: 0, nextAfterStatementCount: Infinity };
+  let relaunchPlan = IMMEDIATE_RELAUNCH;
   const watchCommands: string[] = [];
 
   function sendFromWatch(json: string): Promise<string | null> {
@@ -97,8 +104,9 @@ export async function createFaultRunner(receiver: FaultyReceiver) {
 
   async function relaunchApp(): Promise<void> {
     appProcess = await createNextProcess(appProcess, faults, relaunchPlan.downtimeMs);
+    for (const event of relaunchPlan.backlogEvents) await applyEvent(event);
     faults.statementsUntilDeath = relaunchPlan.nextAfterStatementCount;
-    relaunchPlan = { downtimeMs: 0, nextAfterStatementCount: Infinity };
+    relaunchPlan = IMMEDIATE_RELAUNCH;
     await settleWork(appProcess.launchRuntime().then((launchedRuntime) => (runtime = launchedRuntime)));
   }
 
@@ -112,9 +120,11 @@ export async function createFaultRunner(receiver: FaultyReceiver) {
     await settleWork(Promise.all(events.map(applyEvent)));
     unsubscribe();
 
+    const hadBacklog = !appProcess.isAlive() && relaunchPlan.backlogEvents.length > 0;
     while (!appProcess.isAlive()) await relaunchApp();
     return {
       publishedTrips,
+      hadBacklog,
       wasAutoPauseEnabled: [initialSettings, store.get(settingsAtom)].some(({ autoPauseKmh }) => autoPauseKmh !== null),
       hasWriteFailed: runtime.store.get(hasWriteFailedAtom),
       trip: runtime.store.get(tripAtom),

@@ -1,7 +1,7 @@
 import { range } from "d3-array";
 import { fc } from "@test/seeded-properties";
 import { type FaultEvent, faultSequence } from "./fault-events";
-import { createFaultRunner } from "./fault-runner";
+import { createFaultRunner, IMMEDIATE_RELAUNCH } from "./fault-runner";
 import { NO_STORAGE_FAULTS } from "./faulty-connection";
 import { createFaultyReceiver, STEADY_WALK } from "./faulty-receiver";
 import { findViolatedInvariants } from "./invariants";
@@ -82,9 +82,7 @@ it.each([
     const { runStep, endRun } = await startRun();
     await runStep(FIRST_STEP);
     await runStep([{ type: "clockChange", offsetMs, affectsFixes: false }]);
-    await runStep([
-      { type: "death", death: { afterStatementCount, downtimeMs: 0, nextAfterStatementCount: Infinity } },
-    ]);
+    await runStep([{ type: "death", death: { afterStatementCount, ...IMMEDIATE_RELAUNCH } }]);
     const movement = { ...STEADY_WALK, fixCount: 3, isSpeedReported: false };
     const before = await runStep([
       { type: "move", movement },

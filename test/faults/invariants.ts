@@ -35,7 +35,9 @@ function hasPauseBetween(earlier: TracePoint, later: TracePoint): boolean {
 /** Auto-resume may begin a segment at the fix that ended the previous one, which keeps the first metres. */
 function followsFixOrder({ before, after, measuredFixes }: Transition): boolean {
   const fixIndexByLat = new Map(measuredFixes.map((fix, fixIndex) => [fix.lat, fixIndex]));
-  const wasAutoPaused = after.publishedTrips.some((trip) => trip.isAutoPaused);
+  // The states that a trip passes through in a backlog are not published.
+  const wasAutoPaused =
+    after.publishedTrips.some((trip) => trip.isAutoPaused) || (after.hadBacklog && after.wasAutoPauseEnabled);
   // Points that waited for a retry may come from an earlier step's auto-resume.
   const canRepeatFix = wasAutoPaused || before.hasWriteFailed;
   return after.traces.every(({ id, points }) =>

@@ -73,7 +73,7 @@ describe("a recovery that outlasts the launch", () => {
   });
 
   it("ends background updates when the trip returns paused", async () => {
-    const { launch, clock, locationProvider, finishRecovery } = await startSlowLaunch(HOUR_MS);
+    const { launch, locationProvider, finishRecovery } = await startSlowLaunch(HOUR_MS);
     await launch;
 
     await finishRecovery();
