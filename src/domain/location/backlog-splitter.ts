@@ -2,7 +2,7 @@ import { pairs } from "d3-array";
 import { isOutOfSequence } from "@/domain/trip/time-sequence";
 import { estimateClockStepMs, isRegularInterval } from "./clock-step";
 import type { Fix } from "./fix";
-import { type ClockReading, STALE_FIX_MS, STEADY_FIX_COUNT } from "./fix-timeline";
+import { type ClockReading, MAX_FIX_AGE_MS, STALE_FIX_MS, STEADY_FIX_COUNT } from "./fix-timeline";
 import { isWeakFix, sanitizeFix } from "./fix-validation";
 
 /** Consecutive fixes between which the clock was not set. Their times increase. */
@@ -21,7 +21,10 @@ interface BacklogSplitter {
 function isTimeConfirmed(previousMs: number, timeMs: number, laterTimesMs: number[]): boolean {
   if (isRegularInterval(previousMs, timeMs)) return true;
   if (pairs([timeMs, ...laterTimesMs], isRegularInterval).every(Boolean)) return true;
-  return laterTimesMs.every((laterMs) => timeMs < laterMs && !isOutOfSequence(previousMs, timeMs, laterMs));
+  if (laterTimesMs.some((laterMs) => isOutOfSequence(previousMs, timeMs, laterMs))) return false;
+  // Beside a step back no time is out of sequence, but it must still belong to one side of the step.
+  const followsPrevious = timeMs > previousMs && timeMs - previousMs <= MAX_FIX_AGE_MS;
+  return followsPrevious || laterTimesMs.every((laterMs) => timeMs < laterMs);
 }
 
 /**

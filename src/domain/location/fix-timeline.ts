@@ -6,7 +6,7 @@ export const STALE_FIX_MS = 10_000;
 /** GPS broadcasts a 10-bit week number, so old firmware reports dates that are a multiple of 1,024 weeks early. */
 const WEEK_ROLLOVER_MS = 1024 * 7 * DAY_MS;
 /** No platform holds a batch of fixes back for longer. */
-const MAX_FIX_AGE_MS = DAY_MS;
+export const MAX_FIX_AGE_MS = DAY_MS;
 /** This many consecutive fixes, arriving in real time with the same error, show that the two clocks differ. */
 export const STEADY_FIX_COUNT = 3;
 

@@ -71,6 +71,18 @@ it("changes no total when the clock steps forward and back again", async () => {
   expect(getTrip(await relaunchAfterWalk(fixes))).toMatchObject(EXPECTED_TOTALS);
 });
 
+it("loses no fix to a step back among fixes that are 5 s apart", async () => {
+  const fixes = stepClock(WALK, 60, -HOUR_MS).filter((_, index) => index % 5 === 0);
+
+  expect(await readRecoveredTimes(await relaunchAfterWalk(fixes, -HOUR_MS))).toEqual(fixes.map((fix) => fix.ts));
+});
+
+it("drops a time in the far future beside a step back", async () => {
+  const fixes = stepClock(WALK, 60, -HOUR_MS).map((fix, index) => (index === 59 ? { ...fix, ts: 8e15 } : fix));
+
+  expect(await readRecoveredTimes(await relaunchAfterWalk(fixes, -HOUR_MS))).toHaveLength(WALK.length - 1);
+});
+
 it("counts a tunnel that contains a step back at the reported speed", async () => {
   const fixes = stepClock(WALK, 60, -HOUR_MS);
   fixes.splice(40, 40);
