@@ -92,7 +92,7 @@ interface TilePageOptions {
   /** The last tile of the previous page. */
   after?: TileAddress;
   tileCount: number;
-  /** Reads only the start of each tile. */
+  /** Reads only the start of each tile or, when negative, only its end. */
   byteCount?: number;
 }
 
@@ -101,15 +101,25 @@ export async function readTilePage(
   reader: SqlReader,
   { after, tileCount, byteCount = MAX_TILE_BYTES }: TilePageOptions,
 ): Promise<StoredTile[]> {
+  const byteRange = byteCount < 0 ? [byteCount, -byteCount] : [1, byteCount];
   const rows = await reader.query<{ zoom: number; x: number; tmsRow: number; sizeBytes: number; data: Uint8Array }>(
     `SELECT zoom_level AS zoom, tile_column AS x, tile_row AS tmsRow, length(tile_data) AS sizeBytes,
-       CASE WHEN length(tile_data) <= ${MAX_TILE_BYTES} THEN substr(CAST(tile_data AS BLOB), 1, ?) END AS data
+       CASE WHEN length(tile_data) <= ${MAX_TILE_BYTES} THEN substr(CAST(tile_data AS BLOB), ?, ?) END AS data
      FROM tiles WHERE (${TILE_KEY}) > (?, ?, ?) AND ${IS_ON_GRID} AND length(tile_data) > 0
      ORDER BY ${TILE_KEY} LIMIT ?`,
-    [byteCount, ...(after ? getTileKey(after) : [-1, 0, 0]), tileCount],
+    [...byteRange, ...(after ? getTileKey(after) : [-1, 0, 0]), tileCount],
   );
   for (const row of rows) assertTileSize(row.sizeBytes);
   return rows.map(({ zoom, x, tmsRow, data }) => ({ zoom, x, y: flipTileRow(tmsRow, zoom), data }));
+}
+
+/** Every non-empty tile in key order, one page at a time. */
+export async function* streamTilePages(reader: SqlReader, options: TilePageOptions): AsyncIterable<StoredTile[]> {
+  let page = await readTilePage(reader, options);
+  while (page.length > 0) {
+    yield page;
+    page = await readTilePage(reader, { ...options, after: page.at(-1) });
+  }
 }
 
 /** The extent of the tiles at each zoom, in ascending order. */

@@ -3,15 +3,17 @@ import { extractPlaces } from "@/domain/places/extract-places";
 import type { IndexedPlace } from "@/domain/places/place";
 import { assertSupportedLayers, type TilesetSummary } from "@/domain/regions/mbtiles-metadata";
 import { RegionError } from "@/domain/regions/region-error";
+import { MAX_TILE_BYTES } from "@/domain/regions/region-limits";
 import { detectTileEncoding, getRegionFormat, TILE_SIGNATURE_BYTES } from "@/domain/regions/tile-data";
 import { getRangeBounds } from "@/domain/regions/tile-pyramid";
 import { verifyTile } from "@/domain/regions/verify-tile";
 import type { Clock } from "@/ports/clock";
 import { createYielder } from "@/services/scheduler/yielder";
 import type { Database } from "@/storage/database";
-import { listZoomLevels, readTilePage } from "@/storage/mbtiles-repository";
+import { listZoomLevels, readTileData, readTilePage, streamTilePages } from "@/storage/mbtiles-repository";
 import { createPlaceIndex, insertPlaces } from "@/storage/place-index-repository";
 import { clamp } from "@/utils/clamp";
+import { isGzip } from "@/utils/gzip";
 import type { RegionDirectory } from "./region-directory";
 
 /** OpenMapTiles has every name at this zoom. */
@@ -21,6 +23,8 @@ const INDEX_BYTES_PER_PLACE = 120;
 
 /** A damaged image only leaves a gap in the map, so its signature is all that needs checking. */
 const PAGE_SIZES = { vector: { tileCount: 16 }, raster: { tileCount: 256, byteCount: TILE_SIGNATURE_BYTES } };
+/** A gzip stream ends with its decompressed size, in 4 bytes. */
+const SIZE_FIELD_PAGE = { tileCount: 256, byteCount: -4 };
 
 interface ScanOptions {
   clock: Clock;
@@ -29,7 +33,7 @@ interface ScanOptions {
   onProgress?: (fraction: number) => void;
 }
 
-async function summarizeTiles(tiles: Database): Promise<TilesetSummary & { tileCount: number }> {
+async function summarizeTiles(tiles: Database): Promise<TilesetSummary & { tileCount: number; isCompressed: boolean }> {
   const [firstTile] = await readTilePage(tiles, { tileCount: 1, byteCount: TILE_SIGNATURE_BYTES });
   const zoomLevels = await listZoomLevels(tiles);
   const lastLevel = zoomLevels.at(-1);
@@ -45,7 +49,12 @@ async function summarizeTiles(tiles: Database): Promise<TilesetSummary & { tileC
     minZoom: firstTile.zoom,
     maxZoom: lastLevel.zoom,
     tileCount: sum(zoomLevels, (level) => level.tileCount),
+    isCompressed: isGzip(firstTile.data),
   };
+}
+
+function decodeLittleEndian(bytes: Uint8Array): number {
+  return bytes.reduceRight((value, byte) => value * 256 + byte, 0);
 }
 
 function rejectAsDamaged(error: unknown): never {
@@ -75,8 +84,19 @@ export async function scanTiles(
     unsavedPlaces = [];
   }
 
-  let page = await readTilePage(tiles, PAGE_SIZES[format]);
-  while (page.length > 0) {
+  /** Takes seconds where decompressing every tile takes minutes. Reading a page checks its tiles' stored sizes. */
+  async function assertTileSizes(): Promise<void> {
+    for await (const page of streamTilePages(tiles, SIZE_FIELD_PAGE)) {
+      signal.throwIfAborted();
+      const suspectTile = summary.isCompressed && page.find(({ data }) => decodeLittleEndian(data) > MAX_TILE_BYTES);
+      const data = suspectTile && (await readTileData(tiles, suspectTile));
+      // A truncated tile can end in any bytes, so only decompressing it tells which failure to report.
+      if (data) await verifyTile(data, format, yieldIfDue);
+    }
+  }
+
+  if (format === "vector") await assertTileSizes();
+  for await (const page of streamTilePages(tiles, PAGE_SIZES[format])) {
     for (const { data, ...address } of page) {
       signal.throwIfAborted();
       const tile = await verifyTile(data, format, yieldIfDue);
@@ -90,7 +110,6 @@ export async function scanTiles(
     scannedTileCount += page.length;
     onProgress?.(scannedTileCount / summary.tileCount);
     await clock.yieldToEventLoop();
-    page = await readTilePage(tiles, { ...PAGE_SIZES[format], after: page.at(-1) });
   }
 
   signal.throwIfAborted();

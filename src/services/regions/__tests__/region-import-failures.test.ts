@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { strToU8 } from "fflate";
+import { gzipSync, strToU8 } from "fflate";
 import { installedRegionsAtom, regionImportAtom } from "@/atoms/region-atoms";
 import type { RegionFailure } from "@/domain/regions/region-error";
 import { MAX_REGION_FILE_BYTES, MAX_TILE_BYTES, RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
@@ -91,6 +91,19 @@ it.each<[string, RegionFailure, () => Promise<Uint8Array>]>([
   await importBytes(await createBytes());
 
   expectRolledBackImport(expectedFailure);
+});
+
+it.each([
+  ["as stored", `zeroblob(${MAX_TILE_BYTES + 1})`],
+  ["when decompressed", `x'${Buffer.from(gzipSync(new Uint8Array(MAX_TILE_BYTES + 1))).toString("hex")}'`],
+])("finds a tile that is oversized %s before it verifies the tiles that precede it", async (_description, dataSql) => {
+  const sql = `
+    UPDATE tiles SET tile_data = x'00' WHERE zoom_level = 12;
+    UPDATE tiles SET tile_data = ${dataSql} WHERE zoom_level = 13`;
+
+  await importBytes(await editMbtiles(HELSINKI_BYTES, sql));
+
+  expectRolledBackImport("tileTooLarge");
 });
 
 it("rejects a file one byte above the size limit", async () => {
