@@ -32,8 +32,8 @@ function findSiblings(xml: string, name: string, contentIndex: number): { elemen
   while (hasSibling) {
     const endTagIndex = findText(xml, endText, searchIndex);
     const nextStartIndex = findText(xml, startText, searchIndex);
-    if (nextStartIndex < endTagIndex || ambiguousIndex < endTagIndex || xml[endTagIndex + endText.length] !== ">")
-      break;
+    const isAmbiguous = nextStartIndex < endTagIndex || ambiguousIndex < endTagIndex;
+    if (isAmbiguous || xml[endTagIndex + endText.length] !== ">") break;
     elementCount += 1;
     endIndex = endTagIndex + endText.length + 1;
     searchIndex = nextStartIndex + startText.length;

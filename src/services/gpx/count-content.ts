@@ -3,7 +3,7 @@ import { assertWithinLimit, IMPORT_LIMITS } from "@/domain/gpx/import-error";
 import { createTextDecoder } from "@/domain/gpx/text-decoder";
 import type { FileContent } from "./gpx-documents";
 
-/** Well under 1, because a file's content is uneven. Whatever its order, at most this share of a limit is staged in vain. */
+/** Well under 1, because content can be uneven. It also bounds the share of a limit that is staged before a refusal. */
 const MAX_PROJECTED_LIMIT_FRACTION = 0.5;
 
 /** What the first `byteCount` bytes of a file's documents hold. */
@@ -28,8 +28,8 @@ async function* countSlices({ documents, waypointLimit }: FileContent, counted: 
 }
 
 /**
- * Returns a function to call after each imported slice. For as long as the file is on course to approach a limit, it
- * counts ahead of the import, which is far quicker than importing. It rejects when a count exceeds its limit.
+ * Returns a function to call after each imported slice. While a count, projected to the whole file, is near its limit,
+ * it counts ahead of the import, which is far quicker than importing. It rejects when a count exceeds its limit.
  */
 export function createLookahead(content: FileContent, onCountedSlice: () => Promise<void>) {
   const counted: ReadProgress = { traceCount: 0, waypointCount: 0, maxPointCount: 0, byteCount: 0 };
