@@ -2,6 +2,7 @@ import type { ParseKeys } from "i18next";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { i18n } from "@/i18n";
 import type { Scenario } from "@dev/browser/feature-preview";
+import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
 import { acquireFix } from "@dev/map/acquire-fix";
 import { GUIDANCE_SCENARIOS } from "@dev/navigation/guidance-scenarios";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
@@ -22,6 +23,7 @@ function addNotice(scenario: Scenario, messageKey: ParseKeys): Scenario {
 }
 
 export const NOTICE_SCENARIOS: Record<string, Scenario> = {
+  "notice-recovering": addNotice({ prepare: (app) => recordHelsinkiWalk(app, 8) }, "trip.recovering"),
   "notice-save-failed": addNotice({ screen: { name: "Settings" } }, "common.saveFailed"),
   "notice-delete-failed": addNotice({ tab: "Traces" }, "traces.delete.failed"),
   "notice-trimmed": addNotice(TRACE_DETAIL, "traces.trim.done"),

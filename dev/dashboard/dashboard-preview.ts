@@ -100,6 +100,8 @@ export const dashboardPreview: FeaturePreview = {
     },
     "dashboard-recovered-running": createRecoveryScenario(3),
     "dashboard-recovered-paused": createRecoveryScenario(20),
+    "dashboard-recovered-running-unknown-gap": createRecoveryScenario(-3),
+    "dashboard-recovered-paused-unknown-gap": createRecoveryScenario(-20),
     "dashboard-all-banners": {
       ...createAccessScenario({ permission: "foreground" }),
       async prepare(app) {

@@ -17,6 +17,8 @@ export function TripBanners() {
   const isPaused = useLiveValue(tripStatusAtom) === "paused";
   const isForegroundOnly = useLiveValue(locationAccessAtom).permission === "foreground";
   const duration = preventLineBreaks(formatRoundedDuration(interruption?.gapMs ?? 0));
+  // `gapMs` is 0 when the clock was set back during the gap.
+  const recoveryKey = interruption?.gapMs === 0 ? "recoveredUnknownGap" : "recovered";
   const openSettingsAction = { label: t("common.openSettings"), onPress: () => void device.openAppSettings() };
   return (
     <>
@@ -32,9 +34,7 @@ export function TripBanners() {
         <Banner
           tone="warning"
           icon="backup-restore"
-          message={t(isPaused ? "dashboard.banners.recoveredPaused" : "dashboard.banners.recoveredRunning", {
-            duration,
-          })}
+          message={t(`dashboard.banners.${recoveryKey}.${isPaused ? "paused" : "running"}`, { duration })}
           action={{ label: t("dashboard.banners.batterySettings"), onPress: () => void device.openBatterySettings() }}
           onDismiss={trip.dismissInterruption}
           testID="recovery-banner"

@@ -116,6 +116,12 @@ describe("status", () => {
     expect(screen.getByTestId("recovery-banner")).toHaveTextContent(/closed for 20 min/);
   });
 
+  it("states no duration for a gap during which the clock was set back", async () => {
+    await renderApp(await (await launchRunningTrip()).relaunchApp(-20 * 60_000));
+
+    expect(screen.getByTestId("recovery-banner")).toHaveTextContent(/after Taival was closed\. Resume/);
+  });
+
   it("links a recovered trip to the battery settings", async () => {
     const app = await (await launchRunningTrip()).relaunchApp(20 * 60_000);
     await renderApp(app);
