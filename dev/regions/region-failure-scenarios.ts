@@ -23,8 +23,10 @@ function createDownloadScenario(failure: RegionFailure): Scenario {
   };
 }
 
-/** Each failure is shown by the task that it can end. */
-const SCENARIO_FACTORIES: Record<RegionFailure, (failure: RegionFailure) => Scenario> = {
+/** Only an estimate ends in these. The "regions-area" scenarios show them. */
+type EstimateFailure = "noTileSource" | "outsideCoverage";
+
+const SCENARIO_FACTORIES: Record<Exclude<RegionFailure, EstimateFailure>, (failure: RegionFailure) => Scenario> = {
   notMbtiles: createImportScenario,
   truncated: createImportScenario,
   damaged: createImportScenario,
@@ -35,13 +37,11 @@ const SCENARIO_FACTORIES: Record<RegionFailure, (failure: RegionFailure) => Scen
   unsupportedSchema: createImportScenario,
   fileAccess: createImportScenario,
   storageFull: createDownloadScenario,
-  noTileSource: createDownloadScenario,
   unreachable: createDownloadScenario,
   refused: createDownloadScenario,
   serverError: createDownloadScenario,
   unexpectedReply: createDownloadScenario,
   sourceChanged: createDownloadScenario,
-  outsideCoverage: createDownloadScenario,
 };
 
 export const REGION_FAILURE_SCENARIOS = {
