@@ -8,6 +8,9 @@ import { clamp } from "@/utils/clamp";
 /** Below this speed, a receiver's course is noise. */
 const MIN_COURSE_SPEED_MPS = 0.5;
 
+/** A receiver at rest mostly reports less than this, and during a slow walk more. */
+export const MIN_MOVING_SPEED_MPS = 0.3;
+
 /** A position is averaged over about five fixes. One that is this far from its prediction is taken as it is. */
 const MIN_SMOOTHING_GAIN = 0.2;
 const MAX_SMOOTHED_DISTANCE_M = 80;
@@ -30,6 +33,8 @@ export interface Motion {
   /** At least the distance between the positions. It is more when the way bends during a gap. */
   expectedTravelM: number;
   maxTravelM: number;
+  /** The interval between the fixes, or 0 when the later one's speed shows travel. */
+  stationarySec: number;
 }
 
 /** Zero while standing still. */
@@ -61,7 +66,8 @@ function smoothFix(prediction: Coordinates, fix: Fix, travelM: number): Fix {
 
 /** `lastFix` is the `fix` of the previous result. */
 export function measureMotion(lastFix: Fix | null, fix: Fix): Motion {
-  if (!lastFix) return { fix, courseDeg: null, reportedTravelM: 0, expectedTravelM: 0, maxTravelM: 0 };
+  if (!lastFix)
+    return { fix, courseDeg: null, reportedTravelM: 0, expectedTravelM: 0, maxTravelM: 0, stationarySec: 0 };
 
   const intervalSec = clamp((fix.ts - lastFix.ts) / 1000, 0, MAX_POSSIBLE_TRAVEL_SEC);
   const lastSpeedMps = getMovingSpeedMps(lastFix);
@@ -71,5 +77,6 @@ export function measureMotion(lastFix: Fix | null, fix: Fix): Motion {
   const smoothedFix = smoothFix(predictPosition(lastFix, courseDeg, reportedTravelM), fix, reportedTravelM);
   const expectedTravelM = Math.max(reportedTravelM, getSegmentLengthM(lastFix, smoothedFix));
   const maxTravelM = Math.max(expectedTravelM, Math.max(lastSpeedMps, speedMps) * intervalSec);
-  return { fix: smoothedFix, courseDeg, reportedTravelM, expectedTravelM, maxTravelM };
+  const stationarySec = (fix.speedMps ?? 0) < MIN_MOVING_SPEED_MPS ? intervalSec : 0;
+  return { fix: smoothedFix, courseDeg, reportedTravelM, expectedTravelM, maxTravelM, stationarySec };
 }

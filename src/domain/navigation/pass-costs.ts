@@ -10,6 +10,9 @@ const DIRECTION_WEIGHT = 0.5;
 /** The same for the reported course. It comes from Doppler shift, so it stays right while the position drifts. */
 const COURSE_WEIGHT = 0.15;
 
+/** A rest lowers a cost as fast as travel at this speed does, which is faster than smoothed positions drift. */
+const REST_EQUIVALENT_SPEED_MPS = 0.7;
+
 /** A skip costs as much per metre as moving backwards, and less beyond this length, so that shortcuts are found. */
 const SKIP_SCALE_M = 80;
 
@@ -39,6 +42,10 @@ export function getTransitionCost(advanceM: number, { fix, expectedTravelM, maxT
   const cornerCutM = fix.isSpeedDerived ? clamp(skippedM, 0, CORNER_CUT.accuracyFactor * fix.hAccM) : 0;
   const skipCost = getSkipCost(skippedM) - CORNER_CUT.discount * getSkipCost(cornerCutM);
   return skipCost - DIRECTION_WEIGHT * Math.min(travelledM, expectedTravelM);
+}
+
+export function getRestCost({ stationarySec }: Motion): number {
+  return -DIRECTION_WEIGHT * REST_EQUIVALENT_SPEED_MPS * stationarySec;
 }
 
 export function discountOffsetM(offsetM: number, hAccM: number): number {

@@ -5,17 +5,32 @@ import type { Fix } from "@/domain/location/fix";
 import { getOffRouteDistanceM } from "./guidance-plan";
 import type { Projection } from "./line-index";
 import { measureMotion, type Motion } from "./motion";
-import { discountOffsetM, getCourseCost, getOffsetCost, getSkipCost, getTransitionCost } from "./pass-costs";
+import {
+  discountOffsetM,
+  getCourseCost,
+  getOffsetCost,
+  getRestCost,
+  getSkipCost,
+  getTransitionCost,
+} from "./pass-costs";
 
 const MAX_HYPOTHESIS_COUNT = 8;
 
 /** Joining at the line's end costs this much more than joining at its start. A few tens of metres outweigh it. */
 const LATE_JOIN_COST = 40;
 
+/** A slow walk can report a speed of 0, and take almost this long to give a cheaper hypothesis around a hairpin. */
+const MIN_REST_MS = 75_000;
+
+/** During a rest, progress mostly drifts by less than this many times `hAccM`. */
+const REST_DRIFT_ACCURACY_FACTOR = 2;
+
 /** One explanation of the fixes so far. */
 interface Hypothesis {
   progressM: number;
   cost: number;
+  /** Of the fix that was matched at `progressM`. Infinite for an initial hypothesis. */
+  ts: number;
 }
 
 /**
@@ -36,7 +51,7 @@ export interface ProgressMatch {
 }
 
 export function createProgressTracker(progressM: number): ProgressTracker {
-  return { hypotheses: [{ progressM, cost: 0 }], lastSmoothedFix: null };
+  return { hypotheses: [{ progressM, cost: 0, ts: Infinity }], lastSmoothedFix: null };
 }
 
 /** For a user who may be on any of `projections`. The earliest is assumed until travel shows otherwise. */
@@ -44,6 +59,7 @@ export function createJoiningTracker(projections: Projection[], lineLengthM: num
   const hypotheses = projections.map(({ progressM }) => ({
     progressM,
     cost: (LATE_JOIN_COST * progressM) / lineLengthM,
+    ts: Infinity,
   }));
   return { hypotheses, lastSmoothedFix: null };
 }
@@ -55,8 +71,27 @@ function extendHypotheses(hypotheses: Hypothesis[], projections: Projection[], m
       (hypothesis) => hypothesis.cost + getTransitionCost(progressM - hypothesis.progressM, motion),
     );
     const cost = Math.min(...pathCosts) + getOffsetCost(projection, motion) + getCourseCost(projection, motion);
-    return { progressM, offsetM, cost };
+    return { progressM, offsetM, cost, ts: motion.fix.ts };
   });
+}
+
+/**
+ * The cheapest earlier hypothesis is kept, so that a brief match with another part of the line can be undone. When none
+ * is cheaper for long, the user is resting, and all from before the rest are kept at a falling cost. Drift back and
+ * forth would otherwise add up to travel along one switchback leg after another.
+ */
+function keepHypotheses(hypotheses: Hypothesis[], candidates: Hypothesis[], motion: Motion): Hypothesis[] {
+  const [cheapest] = hypotheses;
+  if (!cheapest) return [];
+  const restStartTs = cheapest.ts + MIN_REST_MS;
+  const maxDriftM = REST_DRIFT_ACCURACY_FACTOR * motion.fix.hAccM;
+  const isResting =
+    motion.fix.ts > restStartTs &&
+    candidates.some(({ progressM }) => Math.abs(progressM - cheapest.progressM) < maxDriftM);
+  if (!isResting) return [cheapest];
+  return hypotheses
+    .filter(({ ts }) => ts <= restStartTs)
+    .map((hypothesis) => ({ ...hypothesis, cost: hypothesis.cost + getRestCost(motion) }));
 }
 
 /**
@@ -97,13 +132,12 @@ export function trackProgress(
   const pass = least(candidates, ({ cost, offsetM }) => cost + discountOffsetM(offsetM, fix.hAccM));
   if (!pass) return null;
 
-  // The cheapest earlier hypothesis is kept, so that a brief match with another part of the line can be undone.
-  const hypotheses = [...candidates, ...tracker.hypotheses.slice(0, 1)]
+  const hypotheses = [...candidates, ...keepHypotheses(tracker.hypotheses, candidates, motion)]
     .sort((a, b) => a.cost - b.cost)
     .slice(0, MAX_HYPOTHESIS_COUNT);
   const laterPasses = candidates
     .filter(({ progressM }) => progressM > pass.progressM)
-    .map(({ progressM, cost }) => ({ progressM, cost: cost - pass.cost }));
+    .map(({ progressM, cost, ts }) => ({ progressM, cost: cost - pass.cost, ts }));
   return {
     tracker: { hypotheses, lastSmoothedFix: motion.fix },
     progressM: findProgressOnPassM(pass, projections, fix, motion.fix),

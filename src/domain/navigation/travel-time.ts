@@ -2,15 +2,13 @@ import { sum } from "d3-array";
 import { getLastVertex, getLineLengthM, interpolateVertex } from "@/domain/geo/line";
 import { KMH_PER_MPS } from "@/domain/units/units";
 import { findTurn, getStepEnd, getStepStart, type GuidancePlan } from "./guidance-plan";
+import { MIN_MOVING_SPEED_MPS } from "./motion";
 import type { NavState } from "./nav-state";
 
 const DEFAULT_SPEED_MPS = { walk: 4.5 / KMH_PER_MPS, drive: 50 / KMH_PER_MPS };
 
 /** Naismith's rule: an hour for every 600 m of ascent. */
 const MS_PER_ASCENT_M = 6000;
-
-/** Slower fixes are rests, which say nothing about how fast the rest of the way will go. */
-const MIN_MOVING_SPEED_MPS = 0.3;
 
 /** About ten minutes of fixes. */
 const SPEED_SMOOTHING_FIX_COUNT = 600;
@@ -30,6 +28,7 @@ function getPlannedSpeedMps(plan: GuidancePlan, stepIndex: number): number {
   return hasDuration ? totalM / (plan.durationMs / 1000) : DEFAULT_SPEED_MPS[plan.travelMode];
 }
 
+/** Rests say nothing about how fast the remaining way will go. */
 export function smoothSpeedRatio({ plan, navState, speedRatio }: TimedProgress, fixSpeedMps: number | null): number {
   if (fixSpeedMps === null || fixSpeedMps < MIN_MOVING_SPEED_MPS) return speedRatio;
   const fixRatio = fixSpeedMps / getPlannedSpeedMps(plan, navState.stepIndex);

@@ -1,0 +1,28 @@
+import type { Fix } from "@/domain/location/fix";
+import { applyFixes, createFixAt, createTestPlan, generateWalkFixes } from "./guidance-fixtures";
+
+const plan = createTestPlan("0,0 80,0 80,15 0,15 0,30 80,30 80,45 0,45 0,60 80,60");
+
+function generateZeroSpeedFixes(path: string, speedMps: number): Fix[] {
+  return generateWalkFixes(path, { speedMps }).map((fix) => ({ ...fix, speedMps: 0 }));
+}
+
+/** The position settles 20 m before the first hairpin, and stays there for 90 s before `laterFixes`. */
+function getProgressAfterRestM(laterFixes: Fix[]): number {
+  const restFixes = Array.from({ length: 90 }, () => createFixAt([60, 0], { speedMps: 0 }));
+  const fixes = [...generateWalkFixes("0,0 63,0"), ...restFixes, ...laterFixes];
+  const timedFixes = fixes.map((fix, index) => ({ ...fix, hAccM: 15, ts: index * 1000 }));
+  return applyFixes(plan, timedFixes).progressM;
+}
+
+it("stays on its leg when the position drifts around a hairpin during a rest", () => {
+  expect(getProgressAfterRestM(generateZeroSpeedFixes("60,0 78,0 78,15 60,15 60,0", 0.2))).toBeCloseTo(60, 0);
+});
+
+it("follows a slow walk with a reported speed around a hairpin after a rest", () => {
+  expect(getProgressAfterRestM(generateWalkFixes("60,0 80,0 80,15 60,15", { speedMps: 0.4 }))).toBeCloseTo(115, 0);
+});
+
+it("follows a walk that reports a speed of 0 around a hairpin after a rest", () => {
+  expect(getProgressAfterRestM(generateZeroSpeedFixes("60,0 80,0 80,15 20,15", 0.8))).toBeCloseTo(155, 0);
+});
