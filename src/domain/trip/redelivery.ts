@@ -22,12 +22,17 @@ export function isAlreadyRecorded({ lastFix, phase }: TripState, { fix }: Accept
 
 /**
  * `oldFixes` are the first fixes of a backlog that are stamped before the last commit. Repeats lead up to `lastFix`, in
- * both time and position, and a cached fix comes alone. Any others were measured after the clock was set back.
+ * both time and position, or show the rest that followed it. A cached fix comes alone. Any others were measured after
+ * the clock was set back.
  */
 export function wasClockSetBack(lastFix: Fix | null, oldFixes: readonly AcceptedFix[]): boolean {
-  if (!lastFix || oldFixes.length < STEADY_FIX_COUNT) return false;
+  const [first, last] = [oldFixes[0]?.fix, oldFixes.at(-1)?.fix];
+  if (!lastFix || !first || !last || oldFixes.length < STEADY_FIX_COUNT) return false;
+  // The two clocks differed before process death, which explains the old times without a step.
+  if (lastFix.receiverTs !== undefined) return false;
+
   const nearest = oldFixes.findLast(({ fix }) => getLagMs(lastFix, fix) >= 0)?.fix;
-  if (!nearest) return true;
+  if (!nearest) return getDistanceM(first, last) > first.hAccM + last.hAccM;
   const lagMs = getLagMs(lastFix, nearest);
   const reachM = ((nearest.speedMps ?? 0) * lagMs) / 1000 + nearest.hAccM + lastFix.hAccM;
   return lagMs > MAX_REDELIVERY_LAG_MS || getDistanceM(nearest, lastFix) > reachM;

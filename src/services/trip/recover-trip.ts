@@ -49,7 +49,7 @@ export async function recoverTrip(
     state = update.state;
     points.push(...update.points);
   });
-  if (canContinueAfter(now.timeMs - last.fix.ts)) return { ...restored, state, points };
+  if (canContinueAfter(now.monotonicMs - last.sample.timeMs)) return { ...restored, state, points };
 
   const paused = restoreTrip(createTripSnapshot(state, restored.interruption, last.fix.ts), now);
   return { ...paused, points: [...points, ...paused.points] };

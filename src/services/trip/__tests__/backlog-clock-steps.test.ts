@@ -65,6 +65,10 @@ describe.each([-HOUR_MS, HOUR_MS, 2 * DAY_MS])("a clock step of %d ms during a w
   });
 });
 
+it("keeps the trip running after a step back that follows the last waiting fix", async () => {
+  expect(getTrip(await relaunchAfterWalk(WALK, -HOUR_MS)).state).toBe("running");
+});
+
 it("changes no total when the clock steps forward and back again", async () => {
   const fixes = stepClock(stepClock(WALK, 40, HOUR_MS), 80, -HOUR_MS);
 
@@ -154,4 +158,30 @@ it.each([0, 5])("does not take repeats that end %d s before the last recorded fi
   const app = await relaunchWithFixes(previousApp, recordedFixes.slice(0, 72 - lagSec), launchTimeMs);
 
   expect(await readRecoveredTimes(app)).toEqual([]);
+});
+
+it("does not take repeats from an auto-pause for a step back", async () => {
+  const handledFixes: Fix[] = [];
+  const previousApp = await startWalk({ settings: { autoPauseKmh: 1 } });
+  previousApp.runtime.location.subscribeToFixes(({ fix }) => handledFixes.push(fix));
+  await previousApp.advanceTime(60_000);
+  const launchTimeMs = previousApp.adapters.clock.getTimeMs() + GAP_MS;
+
+  const app = await relaunchWithFixes(previousApp, handledFixes.slice(30, 50), launchTimeMs);
+
+  expect(getTrip(app).movingMs).toBe(getTrip(previousApp).movingMs);
+});
+
+it("does not take a device clock that was already ahead of the receiver for a step back", async () => {
+  const previousApp = await launchApp({ snapshot: { timeMs: START_TIME_MS + HOUR_MS } });
+  const { clock, locationProvider } = previousApp.adapters;
+  await previousApp.runtime.trip.runCommand("start");
+  for (const fix of WALK.slice(0, 60)) {
+    await locationProvider.emitFix(fix);
+    clock.advanceTime(1000);
+  }
+
+  const app = await relaunchWithFixes(previousApp, WALK.slice(-3), clock.getTimeMs() + GAP_MS);
+
+  expect(getTrip(app).state).toBe("running");
 });
