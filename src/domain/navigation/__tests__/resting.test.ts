@@ -1,4 +1,5 @@
 import type { Fix } from "@/domain/location/fix";
+import type { Offset } from "@dev/navigation/simulate-guidance";
 import { applyFixes, createFixAt, createTestPlan, generateWalkFixes } from "./guidance-fixtures";
 
 const plan = createTestPlan("0,0 80,0 80,15 0,15 0,30 80,30 80,45 0,45 0,60 80,60");
@@ -7,12 +8,19 @@ function generateZeroSpeedFixes(path: string, speedMps: number): Fix[] {
   return generateWalkFixes(path, { speedMps }).map((fix) => ({ ...fix, speedMps: 0 }));
 }
 
+function createRestFixes(offset: Offset, durationSec: number): Fix[] {
+  return Array.from({ length: durationSec }, () => createFixAt(offset, { speedMps: 0 }));
+}
+
+function assignTimes(fixes: Fix[]): Fix[] {
+  return fixes.map((fix, index) => ({ ...fix, ts: index * 1000 }));
+}
+
 /** The position settles 20 m before the first hairpin, and stays there for 90 s before `laterFixes`. */
 function getProgressAfterRestM(laterFixes: Fix[]): number {
-  const restFixes = Array.from({ length: 90 }, () => createFixAt([60, 0], { speedMps: 0 }));
-  const fixes = [...generateWalkFixes("0,0 63,0"), ...restFixes, ...laterFixes];
-  const timedFixes = fixes.map((fix, index) => ({ ...fix, hAccM: 15, ts: index * 1000 }));
-  return applyFixes(plan, timedFixes).progressM;
+  const fixes = [...generateWalkFixes("0,0 63,0"), ...createRestFixes([60, 0], 90), ...laterFixes];
+  const inaccurateFixes = fixes.map((fix) => ({ ...fix, hAccM: 15 }));
+  return applyFixes(plan, assignTimes(inaccurateFixes)).progressM;
 }
 
 it("stays on its leg when the position drifts around a hairpin during a rest", () => {
@@ -25,4 +33,14 @@ it("follows a slow walk with a reported speed around a hairpin after a rest", ()
 
 it("follows a walk that reports a speed of 0 around a hairpin after a rest", () => {
   expect(getProgressAfterRestM(generateZeroSpeedFixes("60,0 80,0 80,15 20,15", 0.8))).toBeCloseTo(155, 0);
+});
+
+it("finds the return leg within 30 m of a rest at the point of joining", () => {
+  const fixes = [
+    ...generateWalkFixes("0,600 0,603"),
+    ...createRestFixes([0, 600], 300),
+    ...generateWalkFixes("0,600 0,570"),
+  ];
+
+  expect(applyFixes(createTestPlan("0,0 0,1000 0,0"), assignTimes(fixes)).remainingM).toBeCloseTo(570, 0);
 });
