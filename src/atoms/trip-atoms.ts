@@ -9,6 +9,9 @@ export const hasWriteFailedAtom = atom(false);
 
 export const tripInterruptionAtom = atom<TripInterruption | null>(null);
 
+/** Resolves once the fixes that waited for the launch have been recorded. Never rejects. */
+export const tripRecoveryAtom = atom(Promise.resolve());
+
 export const isTripActiveAtom = atom((get) => get(tripAtom).state !== "idle");
 export const isTripRunningAtom = atom((get) => get(tripAtom).state === "running");
 export const hasTripTotalsAtom = atom((get) => get(tripAtom).startedAt !== null);

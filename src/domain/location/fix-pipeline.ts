@@ -1,7 +1,13 @@
 import type { Sample } from "@/domain/trip/sample";
 import { deriveVelocity, updateSampleWindow } from "./derived-velocity";
 import type { Fix } from "./fix";
-import { type ClockReading, type FixTimeline, INITIAL_FIX_TIMELINE, resolveFixTime } from "./fix-timeline";
+import {
+  type ClockReading,
+  type FixTimeline,
+  INITIAL_FIX_TIMELINE,
+  MAX_FIX_AGE_MS,
+  resolveFixTime,
+} from "./fix-timeline";
 import { isWeakFix, sanitizeFix } from "./fix-validation";
 import { filterJump, type JumpFilter } from "./position-jump";
 
@@ -54,13 +60,14 @@ export function processFix(
   pipeline: FixPipeline,
   rawFix: Fix,
   now: ClockReading,
+  maxAgeMs = MAX_FIX_AGE_MS,
 ): { pipeline: FixPipeline; result: FixResult } {
   const validFix = sanitizeFix(rawFix);
   if (!validFix) return { pipeline, result: REJECTED };
   if (isWeakFix(validFix)) return { pipeline, result: { type: "weak", hAccM: validFix.hAccM } };
 
   const { ts, ...values } = validFix;
-  const { timeline, measuredAt } = resolveFixTime(pipeline.timeline, ts, now);
+  const { timeline, measuredAt } = resolveFixTime(pipeline.timeline, ts, now, maxAgeMs);
   if (!measuredAt) return { pipeline: { ...pipeline, timeline }, result: REJECTED };
 
   const sample = { ...values, timeMs: measuredAt.monotonicMs };

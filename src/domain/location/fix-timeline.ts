@@ -5,7 +5,7 @@ export const STALE_FIX_MS = 10_000;
 
 /** GPS broadcasts a 10-bit week number, so old firmware reports dates that are a multiple of 1,024 weeks early. */
 const WEEK_ROLLOVER_MS = 1024 * 7 * DAY_MS;
-/** No platform holds a batch of fixes back for longer. */
+/** No platform holds a batch of fixes back from a running process for longer. */
 export const MAX_FIX_AGE_MS = DAY_MS;
 /** This many consecutive fixes, arriving in real time with the same error, show that the two clocks differ. */
 export const STEADY_FIX_COUNT = 3;
@@ -43,10 +43,10 @@ export const INITIAL_FIX_TIMELINE: FixTimeline = {
   clockOffsetMs: 0,
 };
 
-function correctWeekRollover(ts: number, nowMs: number): number {
+function correctWeekRollover(ts: number, nowMs: number, maxAgeMs: number): number {
   const rolloverCount = Math.round((nowMs - ts) / WEEK_ROLLOVER_MS);
   const correctedTs = ts + rolloverCount * WEEK_ROLLOVER_MS;
-  return Math.abs(nowMs - correctedTs) <= MAX_FIX_AGE_MS ? correctedTs : ts;
+  return Math.abs(nowMs - correctedTs) <= maxAgeMs ? correctedTs : ts;
 }
 
 /** True when two fixes arrived about as far apart as they were measured, which the fixes of a batch do not. */
@@ -76,8 +76,9 @@ export function resolveFixTime(
   previous: FixTimeline,
   ts: number,
   now: ClockReading,
+  maxAgeMs: number,
 ): { timeline: FixTimeline; measuredAt: ClockReading | null } {
-  const receiverTs = correctWeekRollover(ts, now.timeMs);
+  const receiverTs = correctWeekRollover(ts, now.timeMs, maxAgeMs);
   const { lastAccepted, lastArrival } = previous;
   const isDuplicate = receiverTs === lastArrival?.receiverTs || receiverTs === lastAccepted?.receiverTs;
   if (isDuplicate) return { timeline: previous, measuredAt: null };
@@ -86,7 +87,7 @@ export function resolveFixTime(
   const timeMs = receiverTs + timeline.clockOffsetMs;
   const ageMs = now.timeMs - timeMs;
   const monotonicMs = now.monotonicMs - Math.max(ageMs, 0);
-  const isCorrupt = ageMs <= -STALE_FIX_MS || ageMs > MAX_FIX_AGE_MS;
+  const isCorrupt = ageMs <= -STALE_FIX_MS || ageMs > maxAgeMs;
   const measurement = { receiverTs, monotonicMs, clockOriginMs: now.timeMs - now.monotonicMs };
   if (isCorrupt || (lastAccepted && !isNewer(lastAccepted, measurement, timeline.steadyCount))) {
     return { timeline, measuredAt: null };

@@ -3,12 +3,14 @@ import { locationAccessAtom } from "@/atoms/location-atoms";
 import { createBacklogSplitter } from "@/domain/location/backlog-splitter";
 import type { Fix } from "@/domain/location/fix";
 import { type AcceptedFix, INITIAL_FIX_PIPELINE, processFix } from "@/domain/location/fix-pipeline";
-import { type ClockReading, INITIAL_FIX_TIMELINE } from "@/domain/location/fix-timeline";
+import { type ClockReading, INITIAL_FIX_TIMELINE, MAX_FIX_AGE_MS } from "@/domain/location/fix-timeline";
 import { isSameAccess } from "@/domain/location/location-access";
+import { DAY_MS } from "@/domain/units/durations";
 import type { LocationProvider } from "@/ports/location-provider";
 import type { Unsubscribe } from "@/ports/subscription";
 import { forEachInSlices } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
+import { clamp } from "@/utils/clamp";
 import { createEventEmitter } from "@/utils/event-emitter";
 import { logError } from "@/utils/log-error";
 import { createFixPublisher } from "./fix-publisher";
@@ -17,6 +19,8 @@ import { createUpdateRequests, type UpdateRequest, type UpdateScope } from "./up
 
 /** Android's quick settings switch location on and off without any event for the app. */
 const POLL_INTERVAL_MS = 2000;
+/** Without a limit, a commit made while the clock showed a past year would admit corrupt times. */
+const MAX_DOWNTIME_MS = 30 * DAY_MS;
 
 type RecordFix = (accepted: AcceptedFix) => Promise<unknown>;
 
@@ -35,10 +39,11 @@ export interface LocationService {
   /** Each accepted or provisional fix once, in order. A batch delivers old fixes, so compare `fix.ts` with the clock. */
   subscribeToFixes: (listener: (event: FixEvent) => void) => Unsubscribe;
   /**
-   * The fixes that have waited for this launch: the one that woke the app, or hours of them if iOS relaunched it without
-   * starting JS. Subscribers get only the newest. Call it once, before `startDelivery`.
+   * The fixes that have waited for this launch: the one that woke the app, or days of them if iOS relaunched it without
+   * starting JS. The time since `lastCommitAt` does not make them too old. Call it once, before `startDelivery`, which
+   * gives subscribers the newest.
    */
-  takeBacklog: () => Promise<AcceptedFix[]>;
+  takeBacklog: (lastCommitAt: number) => Promise<AcceptedFix[]>;
   /** Called once, when the trip has been restored. Until then, fixes wait in the provider. */
   startDelivery: (recordFix: RecordFix) => void;
   requestForegroundPermission: () => Promise<void>;
@@ -54,6 +59,7 @@ export async function createLocationService(
   const publisher = await createFixPublisher(context);
   let pipeline = INITIAL_FIX_PIPELINE;
   let hasFixSincePoll = false;
+  let newestBacklogFix: AcceptedFix | undefined;
 
   await refreshAccess();
   const requests = createUpdateRequests(context, locationProvider);
@@ -80,13 +86,13 @@ export async function createLocationService(
     }
   }
 
-  function filterFix(rawFix: Fix, now: ClockReading) {
-    const processed = processFix(pipeline, rawFix, now);
+  function filterFix(rawFix: Fix, now: ClockReading, maxAgeMs?: number) {
+    const processed = processFix(pipeline, rawFix, now, maxAgeMs);
     pipeline = processed.pipeline;
     return processed.result;
   }
 
-  async function takeBacklog(): Promise<AcceptedFix[]> {
+  async function takeBacklog(lastCommitAt: number): Promise<AcceptedFix[]> {
     const splitter = createBacklogSplitter();
     await forEachInSlices(clock, await locationProvider.takeWaitingFixes(), splitter.addFix);
 
@@ -94,13 +100,13 @@ export async function createLocationService(
     for (const run of splitter.finishRuns(readClock(clock))) {
       // The order of the runs is certain, so even a short step back is not a late delivery.
       pipeline = { ...pipeline, timeline: INITIAL_FIX_TIMELINE };
+      const maxAgeMs = MAX_FIX_AGE_MS + clamp(run.now.timeMs - lastCommitAt, 0, MAX_DOWNTIME_MS);
       await forEachInSlices(clock, run.fixes, (fix) => {
-        const result = filterFix(fix, run.now);
+        const result = filterFix(fix, run.now, maxAgeMs);
         if (result.type === "accepted") backlog.push(result.accepted);
       });
     }
-    const newest = backlog.at(-1);
-    if (newest) notifySubscribers(newest);
+    newestBacklogFix = backlog.at(-1);
     return backlog;
   }
 
@@ -134,6 +140,8 @@ export async function createLocationService(
     subscribeToFixes: fixes.subscribe,
     takeBacklog,
     startDelivery(recordFix) {
+      // This fix can end guidance and release its request, so it waits until the trip holds one.
+      if (newestBacklogFix) notifySubscribers(newestBacklogFix);
       locationProvider.setFixHandler((fix) => handleFix(fix, recordFix));
       requests.applyRequests();
     },

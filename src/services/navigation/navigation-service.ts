@@ -4,7 +4,7 @@ import { liveFixAtom } from "@/atoms/location-atoms";
 import { type RouteRequest, routeRequestAtom } from "@/atoms/navigation-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
-import { tripAtom } from "@/atoms/trip-atoms";
+import { tripAtom, tripRecoveryAtom } from "@/atoms/trip-atoms";
 import type { Fix } from "@/domain/location/fix";
 import type { Destination } from "@/domain/navigation/destination";
 import { createRoutePlan, createStraightLinePlan, type GuidancePlan } from "@/domain/navigation/guidance-plan";
@@ -109,6 +109,8 @@ export async function createNavigationService(
   }
 
   async function loadReturnPlan(traceId: string, signal: AbortSignal): Promise<GuidancePlan> {
+    // The active trace lacks its latest fixes until the recovery at launch has stored them.
+    await store.get(tripRecoveryAtom);
     const label = i18n.t("navigation.trace.start");
     const plan = await loadTracePlan(context, { traceId, direction: "reverse", label }, signal);
     return removeSideTrips(plan, createYielder(clock, signal));

@@ -1,7 +1,7 @@
-import { settingsAtom } from "@/atoms/settings-atoms";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
+import { MAX_FIX_AGE_MS } from "@/domain/location/fix-timeline";
 import { wasClockSetBack } from "@/domain/trip/redelivery";
-import { reduceTrip } from "@/domain/trip/reduce-trip";
+import { reduceTrip, type TripSettings } from "@/domain/trip/reduce-trip";
 import { openSegment } from "@/domain/trip/trip-segment";
 import {
   canContinueAfter,
@@ -10,9 +10,9 @@ import {
   restoreTrip,
   type TripSnapshot,
 } from "@/domain/trip/trip-snapshot";
+import type { Clock } from "@/ports/clock";
 import { readClock } from "@/services/location/read-clock";
 import { forEachInSlices } from "@/services/scheduler/yielder";
-import type { ServiceContext } from "@/services/service-context";
 
 /** More fixes than arrive during one launch. They show that the system went on recording, however long the gap was. */
 const MIN_CONTINUING_FIX_COUNT = 30;
@@ -29,20 +29,22 @@ function alignBacklog(snapshot: TripSnapshot, backlog: readonly AcceptedFix[]) {
 
 /** Restores the trip as of the first fix of `backlog`, and records the fixes as a running process would have. */
 export async function recoverTrip(
-  { store, clock }: ServiceContext,
+  clock: Clock,
   snapshot: TripSnapshot,
   backlog: readonly AcceptedFix[],
+  settings: TripSettings,
 ): Promise<RestoredTrip> {
   const now = readClock(clock);
   const { start, newFixes } = alignBacklog(snapshot, backlog);
   const [first, last] = [newFixes[0], newFixes.at(-1)];
   if (snapshot.status !== "recording" || !first || !last) return restoreTrip(snapshot, now);
-  const isContinued = canContinueAfter(first.fix.ts - start.savedAt) || newFixes.length >= MIN_CONTINUING_FIX_COUNT;
-  if (!isContinued) return restoreTrip(snapshot, now);
+  // Days later, a few fixes from just after the last commit are only what the previous process left unhandled.
+  const isRecent = now.monotonicMs - first.sample.timeMs <= MAX_FIX_AGE_MS;
+  const isContinued = isRecent && canContinueAfter(first.fix.ts - start.savedAt);
+  if (!isContinued && newFixes.length < MIN_CONTINUING_FIX_COUNT) return restoreTrip(snapshot, now);
 
   const restored = restoreTrip(start, { timeMs: first.fix.ts, monotonicMs: first.sample.timeMs });
   const points = [...restored.points];
-  const settings = store.get(settingsAtom);
   let state = openSegment(restored.state, first.sample.timeMs);
   await forEachInSlices(clock, newFixes, (accepted) => {
     const update = reduceTrip(state, { type: "fix", accepted }, settings);

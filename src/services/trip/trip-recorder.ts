@@ -16,6 +16,8 @@ import { createTripWriter } from "./trip-writer";
 export const MAX_COMMIT_INTERVAL_MS = 5000;
 
 interface TripRecorder {
+  /** Unix time of the previous process's last commit, or of the launch if there was none. */
+  lastCommitAt: number;
   /** Continues the stored trip with `backlog`. Until it resolves, no other function may be called. */
   recoverStoredTrip: (backlog: readonly AcceptedFix[]) => Promise<void>;
   getPhase: () => TripPhase;
@@ -31,6 +33,8 @@ export async function createTripRecorder(
 ): Promise<TripRecorder> {
   const { store, database, clock } = context;
   const snapshot = await loadTripSnapshot(database);
+  // A setting that changes during a long recovery does not apply to the waiting fixes.
+  const launchSettings = store.get(settingsAtom);
   let state = INITIAL_TRIP_STATE;
   let committedTrace = snapshot?.trace ? await findTrace(database, snapshot.trace.id) : null;
   let committedUntilMs = clock.getMonotonicMs();
@@ -97,7 +101,7 @@ export async function createTripRecorder(
 
   async function recoverStoredTrip(backlog: readonly AcceptedFix[]): Promise<void> {
     if (!snapshot) return;
-    const restored = await recoverTrip(context, snapshot, backlog);
+    const restored = await recoverTrip(clock, snapshot, backlog, launchSettings);
     state = restored.state;
     stageTrace(restored);
     store.set(tripInterruptionAtom, restored.interruption);
@@ -115,5 +119,6 @@ export async function createTripRecorder(
     publishTrip();
   }
 
-  return { recoverStoredTrip, getPhase: () => state.phase, dispatchEvent, commitChanges };
+  const lastCommitAt = snapshot?.savedAt ?? clock.getTimeMs();
+  return { lastCommitAt, recoverStoredTrip, getPhase: () => state.phase, dispatchEvent, commitChanges };
 }

@@ -3,7 +3,7 @@ import { isAppActiveAtom } from "@/atoms/device-atoms";
 import { locationAccessAtom } from "@/atoms/location-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
-import { isTripRunningAtom, tripAtom, tripInterruptionAtom } from "@/atoms/trip-atoms";
+import { isTripRunningAtom, tripAtom, tripInterruptionAtom, tripRecoveryAtom } from "@/atoms/trip-atoms";
 import type { Trace } from "@/domain/traces/trace";
 import type { TripEvent } from "@/domain/trip/reduce-trip";
 import type { TripAction } from "@/domain/trip/trip";
@@ -30,7 +30,7 @@ export type TripCommandResult = "applied" | "ignored" | "needsApp";
 export interface TripService {
   /**
    * Buttons, watch commands and fixes take effect in call order, because `action` is applied synchronously.
-   * During a long recovery, it applies after the waiting fixes.
+   * During the long recovery of a running trip, it applies after the waiting fixes.
    * Never rejects: a failed write is reported through `hasWriteFailedAtom` and retried.
    */
   runCommand: (action: TripAction) => Promise<TripCommandResult>;
@@ -95,7 +95,12 @@ export async function createTripService(
   }
 
   async function startRecording(): Promise<void> {
-    await recorder.recoverStoredTrip(await location.takeBacklog());
+    const backlog = location.takeBacklog(recorder.lastCommitAt).catch((error: unknown) => {
+      logError(error);
+      return [];
+    });
+    // Start and Resume must not wait for fixes that they do not use: updates cannot start once the phone is locked.
+    await recorder.recoverStoredTrip(store.get(isTripRunningAtom) ? await backlog : []);
     // The user may have finished a trip that returns paused, so it must not keep the receiver on.
     if (recorder.getPhase().name === "paused") locationRequest.release();
     store.sub(tripAtom, updateLocationRequest);
@@ -107,14 +112,16 @@ export async function createTripService(
     updateSuspension();
     // The process may have died between storing a setting and storing the trip.
     dispatchNow("settingsChanged");
-    location.startDelivery((accepted) => recorder.dispatchEvent({ type: "fix", accepted }));
     isRecovered = true;
+
+    await backlog;
+    location.startDelivery((accepted) => recorder.dispatchEvent({ type: "fix", accepted }));
   }
 
   const recovery = startRecording();
   await Promise.race([recovery, new Promise<void>((resolve) => scheduler.scheduleTask(MAX_LAUNCH_DELAY_MS, resolve))]);
+  store.set(tripRecoveryAtom, recovery.catch(logError));
   if (!isRecovered) {
-    recovery.catch(logError);
     // Without the trip's request, a screen's own would end the background updates.
     updateLocationRequest();
     if (store.get(isTripRunningAtom)) store.set(noticeAtom, { message: i18n.t("trip.recovering") });

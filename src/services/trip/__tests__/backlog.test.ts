@@ -2,22 +2,22 @@ import { range } from "d3-array";
 import { lastKnownFixAtom } from "@/atoms/location-atoms";
 import { tripInterruptionAtom } from "@/atoms/trip-atoms";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
-import { HOUR_MS } from "@/domain/units/durations";
-import type { SimulatedApp } from "@dev/simulation/simulated-app";
-import { generateFixes, ORIGIN, START_TIME_MS } from "@dev/trip/synthetic-fixes";
+import { DAY_MS, HOUR_MS } from "@/domain/units/durations";
+import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { createFix, generateFixes, ORIGIN, START_TIME_MS } from "@dev/trip/synthetic-fixes";
 import { getTrip, readPoints, readTraces, relaunchWithFixes, startWalk } from "./trip-fixtures";
 
 /** The process dies. After `gapMs` the system collects `fixCount` fixes at 1 Hz. The app is opened `ageMs` later. */
 function relaunchWithBacklog(
   app: SimulatedApp,
-  { gapMs = 60_000, fixCount = 601, ageMs = 0, speedMps = 1 },
+  { gapMs = 60_000, fixCount = 601, ageMs = 0, speedMps = 1, timeErrorMs = 0 },
 ): Promise<SimulatedApp> {
   const firstFixTs = app.adapters.clock.getTimeMs() + gapMs;
   const fixes = generateFixes([{ durationSec: fixCount - 1, speedMps }]);
   app.walker.position = offsetCoordinates(ORIGIN, speedMps * (fixCount - 1 + ageMs / 1000), 0);
   return relaunchWithFixes(
     app,
-    fixes.map((fix) => ({ ...fix, ts: fix.ts - START_TIME_MS + firstFixTs })),
+    fixes.map((fix) => ({ ...fix, ts: fix.ts - START_TIME_MS + firstFixTs + timeErrorMs })),
     firstFixTs + (fixCount - 1) * 1000 + ageMs,
   );
 }
@@ -98,4 +98,58 @@ it("adds nothing to a paused trip", async () => {
   await pausedApp.runtime.trip.runCommand("pause");
 
   expect(getTrip(await relaunchWithBacklog(pausedApp, { gapMs: HOUR_MS }))).toEqual(getTrip(pausedApp));
+});
+
+it.each([
+  [2 * DAY_MS, 700],
+  [31 * DAY_MS - 600_000, 700],
+  [31 * DAY_MS + 1, 100],
+])("when the app is opened %d ms after the backlog, the trip has %d m", async (ageMs, expectedDistanceM) => {
+  const app = await relaunchWithBacklog(await startWalk(), { ageMs });
+
+  expect(getTrip(app).distanceM).toBeCloseTo(expectedDistanceM);
+});
+
+it("does not count two days of a flat battery between a leftover fix and a new one", async () => {
+  const previousApp = await startWalk();
+  const deathTimeMs = previousApp.adapters.clock.getTimeMs();
+  const fixes = [1000, 2 * DAY_MS].map((delayMs) => createFix({ ts: deathTimeMs + delayMs }));
+
+  const app = await relaunchWithFixes(previousApp, fixes, deathTimeMs + 2 * DAY_MS);
+
+  expect(getTrip(app)).toMatchObject({ state: "paused", movingMs: 72_000 });
+});
+
+it("corrects a week rollover in a backlog that is two days old", async () => {
+  const previousApp = await startWalk();
+  const expectedTs = previousApp.adapters.clock.getTimeMs() + 660_000;
+
+  const app = await relaunchWithBacklog(previousApp, { ageMs: 2 * DAY_MS, timeErrorMs: -1024 * 7 * DAY_MS });
+
+  expect((await readPoints(app)).at(-1)?.ts).toBe(expectedTs);
+});
+
+it("drops a backlog that is stamped over 24 h before the last commit", async () => {
+  const app = await relaunchWithBacklog(await startWalk(), { ageMs: 2 * DAY_MS, timeErrorMs: -DAY_MS - HOUR_MS });
+
+  expect(getTrip(app).distanceM).toBeCloseTo(100);
+});
+
+it("keeps background updates running when a waiting fix ends guidance in the background", async () => {
+  const previousApp = await startWalk();
+  const destination = offsetCoordinates(previousApp.walker.position, 100, 0);
+  await previousApp.runtime.navigation.startStraightLine({ ...destination, label: "Hut", source: "map" });
+  await previousApp.adapters.clock.yieldToEventLoop();
+  const timeMs = previousApp.adapters.clock.getTimeMs() + 60_000;
+
+  const app = await launchApp({
+    snapshot: { ...previousApp.takeSnapshot(), timeMs },
+    configure({ adapters: { device, locationProvider } }) {
+      device.setAppActive(false);
+      locationProvider.notification = { title: "From the previous process", body: "" };
+      void locationProvider.emitFix(createFix({ ...destination, ts: timeMs }));
+    },
+  });
+
+  expect(app.adapters.locationProvider.notification).not.toBeNull();
 });

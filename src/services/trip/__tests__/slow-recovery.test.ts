@@ -1,3 +1,4 @@
+import { guidanceAtom } from "@/atoms/navigation-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { tripAtom } from "@/atoms/trip-atoms";
 import type { Fix } from "@/domain/location/fix";
@@ -12,11 +13,12 @@ const FIXES = generateFixes([{ durationSec: 61, speedMps: 1 }]);
 const [WAITING_FIXES, LIVE_FIXES] = [FIXES.slice(0, -1), FIXES.slice(-1)];
 
 /** Relaunches a trip of 100 m, and lets `elapsedMs` pass. The waiting fixes, of 60 m, arrive at `finishRecovery`. */
-async function startSlowLaunch(elapsedMs = 1000) {
-  const snapshot = (await startWalk({ snapshot: { timeMs: START_TIME_MS - 120_000 } })).takeSnapshot();
-  const { adapters } = await createSimulator({ ...snapshot, timeMs: START_TIME_MS + 60_000 });
+async function startSlowLaunch({ elapsedMs = 1000, isPaused = false } = {}) {
+  const previousApp = await startWalk({ snapshot: { timeMs: START_TIME_MS - 120_000 } });
+  if (isPaused) await previousApp.runtime.trip.runCommand("pause");
+  const { adapters } = await createSimulator({ ...previousApp.takeSnapshot(), timeMs: START_TIME_MS + 60_000 });
   const { clock, locationProvider } = adapters;
-  let resolveFixes: (fixes: Fix[]) => void;
+  let resolveFixes: (fixes: Promise<Fix[]>) => void;
   locationProvider.notification = { title: "From the previous process", body: "" };
   locationProvider.takeWaitingFixes = () => new Promise((resolve) => (resolveFixes = resolve));
 
@@ -25,19 +27,19 @@ async function startSlowLaunch(elapsedMs = 1000) {
   clock.advanceTime(elapsedMs);
   clock.emitTick();
 
-  function finishRecovery(): Promise<void> {
-    resolveFixes(WAITING_FIXES);
+  function finishRecovery(fixes = Promise.resolve(WAITING_FIXES)): Promise<void> {
+    resolveFixes(fixes);
     return clock.yieldToEventLoop();
   }
 
-  return { launch, clock, locationProvider, finishRecovery };
+  return { ...adapters, launch, finishRecovery };
 }
 
 it.each([
   [499, "pending"],
   [500, "complete"],
 ])("after %d ms of recovery, the launch is %s", async (elapsedMs, expected) => {
-  const { launch, clock } = await startSlowLaunch(elapsedMs);
+  const { launch, clock } = await startSlowLaunch({ elapsedMs });
 
   const status = await Promise.race([launch.then(() => "complete"), clock.yieldToEventLoop().then(() => "pending")]);
 
@@ -73,7 +75,7 @@ describe("a recovery that outlasts the launch", () => {
   });
 
   it("ends background updates when the trip returns paused", async () => {
-    const { launch, locationProvider, finishRecovery } = await startSlowLaunch(HOUR_MS);
+    const { launch, locationProvider, finishRecovery } = await startSlowLaunch({ elapsedMs: HOUR_MS });
     await launch;
 
     await finishRecovery();
@@ -91,6 +93,38 @@ describe("a recovery that outlasts the launch", () => {
     expect(store.get(tripAtom).distanceM).toBeCloseTo(100 + 61);
   });
 
+  it("logs the waiting fixes at the interval that was set when they were measured", async () => {
+    const { launch, finishRecovery } = await startSlowLaunch();
+    const { settings, store } = await launch;
+
+    await settings.updateSettings({ logIntervalSec: 30 });
+    await finishRecovery();
+
+    expect(store.get(tripAtom).pointCount).toBe(16 + 13);
+  });
+
+  it("leads Back to start along the waiting fixes too", async () => {
+    const { launch, clock, finishRecovery } = await startSlowLaunch();
+    const { navigation, store } = await launch;
+
+    const guidanceStart = navigation.retraceToStart();
+    await clock.yieldToEventLoop();
+    await Promise.all([finishRecovery(), guidanceStart]);
+
+    expect(store.get(guidanceAtom)?.plan.vertices[0]?.lat).toBe(WAITING_FIXES.at(-1)?.lat);
+  });
+
+  it("records live fixes when the waiting ones cannot be read", async () => {
+    jest.spyOn(console, "warn").mockImplementation();
+    const { launch, locationProvider, finishRecovery } = await startSlowLaunch();
+    const { store } = await launch;
+
+    await finishRecovery(Promise.reject(new Error("roundTripAsync failed")));
+    await Promise.all(LIVE_FIXES.map(locationProvider.emitFix));
+
+    expect(store.get(tripAtom).lastFix?.ts).toBe(LIVE_FIXES.at(-1)?.ts);
+  });
+
   it("applies Stop after the waiting fixes", async () => {
     const { launch, finishRecovery } = await startSlowLaunch();
     const { trip, database } = await launch;
@@ -101,4 +135,16 @@ describe("a recovery that outlasts the launch", () => {
       { status: "complete", distanceM: expect.closeTo(100 + 60) },
     ]);
   });
+});
+
+it("keeps a Resume that precedes locking the phone while a paused trip's waiting fixes are read", async () => {
+  const { launch, clock, device, finishRecovery } = await startSlowLaunch({ isPaused: true });
+  const { trip } = await launch;
+
+  const result = trip.runCommand("resume");
+  await clock.yieldToEventLoop();
+  device.setAppActive(false);
+  await finishRecovery();
+
+  expect(await result).toBe("applied");
 });
