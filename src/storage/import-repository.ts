@@ -9,19 +9,23 @@ const TOLERANCE_DEG = 1e-9;
 
 const STAGED_COLUMNS = WRITTEN_WAYPOINT_COLUMNS.join();
 
-/** The tolerance reaches at most two cells. `round(column * 1e8)` must be written as it is in the indexes. */
-function createToleranceCondition(column: "lat" | "lon"): string {
-  const [min, max] = [`(imported.${column} - ${TOLERANCE_DEG})`, `(imported.${column} + ${TOLERANCE_DEG})`];
-  return `round(${column} * 1e8) IN (round(${min} * 1e8), round(${max} * 1e8)) AND ${column} BETWEEN ${min} AND ${max}`;
-}
+const HAS_SAME_POSITION = `
+  value <= imported.lat + ${TOLERANCE_DEG} AND lat = value
+  AND lon BETWEEN imported.lon - ${TOLERANCE_DEG} AND imported.lon + ${TOLERANCE_DEG}`;
 
-const HAS_SAME_POSITION = `${createToleranceCondition("lat")} AND ${createToleranceCondition("lon")}`;
-
-/** The stored waypoints that duplicate the row `imported`. */
+/**
+ * The stored waypoints that duplicate the row `imported`. SQLite cannot search an index past a range of `lat`, so
+ * `latitudes` steps through the distinct values in that range.
+ */
 const SELECT_DUPLICATES = `
-  SELECT 1 FROM waypoints INDEXED BY waypointsByCellAndName WHERE ${HAS_SAME_POSITION} AND name = imported.name
-  UNION ALL
-  SELECT 1 FROM waypoints INDEXED BY waypointsByCellAndTime WHERE ${HAS_SAME_POSITION} AND createdAt = imported.createdAt`;
+  WITH RECURSIVE latitudes (value) AS (
+    SELECT (SELECT min(lat) FROM waypoints WHERE lat >= imported.lat - ${TOLERANCE_DEG})
+    UNION ALL
+    SELECT (SELECT min(lat) FROM waypoints WHERE lat > value) FROM latitudes WHERE value <= imported.lat + ${TOLERANCE_DEG}
+  )
+  SELECT 1 FROM latitudes
+  WHERE EXISTS (SELECT 1 FROM waypoints WHERE ${HAS_SAME_POSITION} AND name = imported.name)
+    OR EXISTS (SELECT 1 FROM waypoints WHERE ${HAS_SAME_POSITION} AND createdAt = imported.createdAt)`;
 
 /** Skips a waypoint when a stored one at its position has its name or, in case that has been changed, its time. */
 export async function stageWaypoints(transaction: SqlWriter, waypoints: Waypoint[]): Promise<void> {
