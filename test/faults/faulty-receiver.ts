@@ -1,6 +1,7 @@
 import { range } from "d3-array";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
+import { STALE_FIX_MS } from "@/domain/location/fix-timeline";
 import type { Simulator } from "@dev/simulation/simulator";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
 import { createFix } from "@dev/trip/synthetic-fixes";
@@ -17,6 +18,11 @@ export const STEADY_WALK: Movement = {
 };
 
 export type FaultyReceiver = ReturnType<typeof createFaultyReceiver>;
+
+/** After a short step back, the time of a late fix can equal that of a new one, so no app could order it. */
+function precedesShortStepBack({ ts }: Fix, newerFixes: Fix[]): boolean {
+  return newerFixes.some((newerFix) => newerFix.ts < ts && ts - newerFix.ts < STALE_FIX_MS);
+}
 
 /** Travels north at 1 Hz, across processes. Noise makes each latitude unique, so a point's `lat` identifies its fix. */
 export function createFaultyReceiver() {
@@ -57,7 +63,8 @@ export function createFaultyReceiver() {
     deliverMovement,
     async deliverLateFix({ adapters }: Simulator, newerFixCount: number): Promise<void> {
       const fix = measuredFixes.at(-1 - newerFixCount);
-      if (fix) await adapters.locationProvider.emitFix(fix);
+      const newerFixes = measuredFixes.slice(measuredFixes.length - newerFixCount);
+      if (fix && !precedesShortStepBack(fix, newerFixes)) await adapters.locationProvider.emitFix(fix);
     },
     deliverBadFix(simulator: Simulator, badValues: Partial<Fix>): Promise<void> {
       return simulator.adapters.locationProvider.emitFix({ ...measureFix(simulator, STEADY_WALK), ...badValues });

@@ -29,6 +29,8 @@ interface Measurement extends Timestamp {
 export interface FixTimeline {
   /** The newest accepted fix, and when it was measured. */
   lastAccepted: Measurement | null;
+  /** The greatest accepted `receiverTs`. After a step back, it exceeds that of `lastAccepted`. */
+  maxAcceptedTs: number;
   /** The previous fix, and when it arrived. */
   lastArrival: Timestamp | null;
   steadyCount: number;
@@ -38,6 +40,7 @@ export interface FixTimeline {
 
 export const INITIAL_FIX_TIMELINE: FixTimeline = {
   lastAccepted: null,
+  maxAcceptedTs: -Infinity,
   lastArrival: null,
   steadyCount: 0,
   clockOffsetMs: 0,
@@ -65,7 +68,7 @@ function observeArrival(timeline: FixTimeline, receiverTs: number, now: ClockRea
   let { clockOffsetMs } = timeline;
   if (Math.abs(offsetMs) < STALE_FIX_MS / 2) clockOffsetMs = 0;
   else if (steadyCount >= STEADY_FIX_COUNT) clockOffsetMs = offsetMs;
-  return { lastAccepted: timeline.lastAccepted, lastArrival, steadyCount, clockOffsetMs };
+  return { ...timeline, lastArrival, steadyCount, clockOffsetMs };
 }
 
 /**
@@ -88,11 +91,14 @@ export function resolveFixTime(
   const ageMs = now.timeMs - timeMs;
   const monotonicMs = now.monotonicMs - Math.max(ageMs, 0);
   const isCorrupt = ageMs <= -STALE_FIX_MS || ageMs > maxAgeMs;
+  // A late fix from before a short step back seems to lie just ahead.
+  const precedesStepBack = ageMs < 0 && receiverTs <= timeline.maxAcceptedTs && timeline.steadyCount < STEADY_FIX_COUNT;
   const measurement = { receiverTs, monotonicMs, clockOriginMs: now.timeMs - now.monotonicMs };
-  if (isCorrupt || (lastAccepted && !isNewer(lastAccepted, measurement, timeline.steadyCount))) {
+  if (isCorrupt || precedesStepBack || (lastAccepted && !isNewer(lastAccepted, measurement, timeline.steadyCount))) {
     return { timeline, measuredAt: null };
   }
-  return { timeline: { ...timeline, lastAccepted: measurement }, measuredAt: { timeMs, monotonicMs } };
+  const maxAcceptedTs = Math.max(timeline.maxAcceptedTs, receiverTs);
+  return { timeline: { ...timeline, lastAccepted: measurement, maxAcceptedTs }, measuredAt: { timeMs, monotonicMs } };
 }
 
 /** A step back in `receiverTs` is a late delivery, unless the device's clock or further fixes confirm it. */

@@ -81,6 +81,14 @@ describe("time", () => {
     expect(fixes).toHaveLength(WALK.length);
   });
 
+  it("drops a fix that is delivered again just after both clocks are set back by 8 s", () => {
+    const getTimeMs = (index: number) => START_TIME_MS + index * 1000 - (index > 0 ? 8000 : 0);
+
+    const fixes = acceptFixes(createFixesAt([0, -7000, 0, -5000]), getTimeMs);
+
+    expect(fixes.map((fix) => fix.ts - START_TIME_MS)).toEqual([0, -7000, -5000]);
+  });
+
   it("accepts fixes from the third on after the receiver's clock alone is set back", () => {
     const fixes = WALK.map((fix, index) => (index < 5 ? { ...fix, ts: fix.ts + 60_000 } : fix));
 
