@@ -1,13 +1,25 @@
 import type { Page } from "@playwright/test";
 import { en } from "@/i18n/locales/en";
 
-/** Texts that are spoken or shown by the system, and words that only fill a placeholder of another text. */
 const EXCLUDED_KEY_PREFIXES = [
+  // Spoken, or shown by the system.
   "navigation.speech.",
+  "trek.position.shareText",
+  "trip.notification.",
+  // Hints and values for screen readers.
+  "dashboard.openDashboard",
+  "dashboard.openHeadsUp",
+  "glasses.brightnessValue",
+  "map.storedTrace.open",
+  "navigation.guidance.resume",
+  // Default names, and words that fill a placeholder of another text.
+  "glasses.unnamed",
+  "gpx.unnamed",
   "navigation.towards.",
+  "navigation.trace.start",
+  "regions.download.defaultName",
   "routing.exitOrdinal.",
   "trip.defaultName",
-  "trip.notification.",
 ];
 
 const PLURAL_SUFFIX = /_(zero|one|other)$/;
@@ -37,7 +49,7 @@ export function readVisibleTexts(page: Page): Promise<string[]> {
         element.ariaLabel,
         element.getAttribute("placeholder"),
       ])
-      .map((text) => text?.replace(/\s/g, " ") ?? ""),
+      .map((text) => text ?? ""),
   );
 }
 

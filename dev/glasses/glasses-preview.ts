@@ -99,6 +99,10 @@ export const glassesPreview: FeaturePreview = {
     "glasses-connecting": createPairingScenario((transport) => (transport.connectDelayMs = 3000)),
     "glasses-pairing-failed": createPairingScenario(({ emulator }) => (emulator.firmwareVersion = "v4.6.0b")),
     "glasses-wrong-device": createPairingScenario(({ emulator }) => (emulator.serviceUuids = [])),
+    "glasses-pairing-bluetooth-off": createScenario(async (app, transport) => {
+      await createStalledPairingScenario(1000).prepare?.(app);
+      transport.setBluetoothState("off");
+    }),
     "glasses-pairing-timeout": createStalledPairingScenario(15_000),
     "dashboard-glasses-connecting": { ...createStalledPairingScenario(1000), tab: "Dashboard" },
 

@@ -20,7 +20,7 @@ export const CONTACT_PICK_RESULTS = {
     contact: {
       name: "Eero Mäkinen",
       addresses: [
-        { label: "Home", text: "Bulevardi 8, 00120 Helsinki" },
+        { label: "Other", text: "Bulevardi 8, 00120 Helsinki" },
         { label: "", text: "Kaivokatu 2, 00100 Helsinki" },
       ],
     },

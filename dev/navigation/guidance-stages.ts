@@ -126,9 +126,13 @@ export async function turnBack(app: SimulatedApp): Promise<void> {
   await app.advanceTime(85_000);
 }
 
+export async function standStill(app: SimulatedApp): Promise<void> {
+  app.walker.path = [];
+  await app.advanceTime(3000);
+}
+
 export async function standWithCompass(app: SimulatedApp): Promise<void> {
   await Promise.all([app.runtime.navigation.startStraightLine(LIBRARY), app.advanceTime(30_000)]);
-  app.walker.path = [];
   app.walker.courseDeg = 275;
-  await app.advanceTime(3000);
+  await standStill(app);
 }

@@ -3,9 +3,11 @@ import { createScenarios } from "@dev/browser/create-scenarios";
 import type { Scenario } from "@dev/browser/feature-preview";
 import {
   createGuidanceScenario,
+  editRoutes,
   editShownStep,
   joinTrace,
   leaveRoute,
+  standStill,
   startTrace,
   turnFromRoute,
   walkTowardsTurn,
@@ -41,6 +43,7 @@ const STEP_VARIANTS: Record<string, Partial<Step>> = {
   roundaboutOrdinal: { maneuver: "roundabout", exitNumber: 3, name: "Kaisaniemenkatu" },
   roundaboutNumbered: { maneuver: "roundabout", exitNumber: 7, name: null },
   offPath: { isOffPath: true, name: null },
+  offPathToDestination: { isOffPath: true, maneuver: "arrive" },
   offPathNamed: { isOffPath: true, name: "Kaisaniemenkatu" },
 };
 
@@ -60,4 +63,16 @@ export const INSTRUCTION_SCENARIOS = {
   ...createScenarios("instruction-corrective", CORRECTIVE_TURNS_DEG, (_name, arrowDeg) =>
     createGuidanceScenario([startTrace, joinTrace, leaveRoute, turnFromRoute(arrowDeg)], { isClockStopped: true }),
   ),
+  "instruction-corrective-cardinal": createGuidanceScenario([startTrace, joinTrace, leaveRoute, standStill], {
+    configure: ({ adapters }) => (adapters.compass.setHeading = () => undefined),
+  }),
+  "instruction-same-way": createGuidanceScenario([
+    editRoutes((route) => ({ ...route, steps: route.steps.map((step) => ({ ...step, name: "Rantareitti" })) })),
+    editShownStep({ maneuver: "right" }),
+    walkTowardsTurn,
+  ]),
+  "instruction-off-path-steps": {
+    ...createStepScenario({ isOffPath: true }),
+    interactions: [{ optionalTestId: "open-steps" }],
+  },
 };

@@ -23,6 +23,7 @@ export const settingsPreview: FeaturePreview = {
       settings: { maxHikingDifficulty: Number(grade) },
       interactions: [{ scrollToTestId: "voice-switch" }],
     })),
+    "settings-no-servers": { ...SETTINGS, isFreshInstall: true, interactions: [{ scrollToTestId: "tile-source-url" }] },
     "settings-app": { ...SETTINGS, interactions: [{ scrollToTestId: "open-about" }] },
     "settings-wifi-tablet": {
       ...SETTINGS,
