@@ -22,6 +22,9 @@ const MAX_SMOOTHED_TRAVEL_M = 7;
 const MAX_EXPECTED_TRAVEL_SEC = 60;
 const MAX_POSSIBLE_TRAVEL_SEC = 300;
 
+/** A longer interval is a gap, after which the first fix can report no speed even during a walk. */
+const MAX_STATIONARY_INTERVAL_SEC = 10;
+
 /** What two consecutive fixes say about the travel between them. */
 export interface Motion {
   /** The later fix with a smoothed position. Jitter would otherwise count as travel. */
@@ -33,7 +36,7 @@ export interface Motion {
   /** At least the distance between the positions. It is more when the way bends during a gap. */
   expectedTravelM: number;
   maxTravelM: number;
-  /** The interval between the fixes, or 0 when the later one's speed shows travel. */
+  /** The interval between the fixes, or 0 when it is a gap or the later one's speed shows travel. */
   stationarySec: number;
 }
 
@@ -77,6 +80,7 @@ export function measureMotion(lastFix: Fix | null, fix: Fix): Motion {
   const smoothedFix = smoothFix(predictPosition(lastFix, courseDeg, reportedTravelM), fix, reportedTravelM);
   const expectedTravelM = Math.max(reportedTravelM, getSegmentLengthM(lastFix, smoothedFix));
   const maxTravelM = Math.max(expectedTravelM, Math.max(lastSpeedMps, speedMps) * intervalSec);
-  const stationarySec = (fix.speedMps ?? 0) < MIN_MOVING_SPEED_MPS ? intervalSec : 0;
+  const isStationary = (fix.speedMps ?? 0) < MIN_MOVING_SPEED_MPS && intervalSec <= MAX_STATIONARY_INTERVAL_SEC;
+  const stationarySec = isStationary ? intervalSec : 0;
   return { fix: smoothedFix, courseDeg, reportedTravelM, expectedTravelM, maxTravelM, stationarySec };
 }

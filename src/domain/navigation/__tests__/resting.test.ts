@@ -1,5 +1,6 @@
 import type { Fix } from "@/domain/location/fix";
 import type { Offset } from "@dev/navigation/simulate-guidance";
+import { measureMotion } from "../motion";
 import { applyFixes, createFixAt, createTestPlan, generateWalkFixes } from "./guidance-fixtures";
 
 const plan = createTestPlan("0,0 80,0 80,15 0,15 0,30 80,30 80,45 0,45 0,60 80,60");
@@ -43,4 +44,24 @@ it("finds the return leg within 30 m of a rest at the point of joining", () => {
   ];
 
   expect(applyFixes(createTestPlan("0,0 0,1000 0,0"), assignTimes(fixes)).remainingM).toBeCloseTo(570, 0);
+});
+
+it.each([0, null])("stays on the next leg when the first fix after a gap reports a speed of %p", (speedMps) => {
+  const fixesBeforeGap = generateWalkFixes("0,0 25,0", { speedMps: 1 });
+  const fixesAfterGap = generateWalkFixes("25,15 15,15", { speedMps: 1 }).map((fix, index) => ({
+    ...fix,
+    ts: fix.ts + 150_000,
+    speedMps: index === 0 ? speedMps : fix.speedMps,
+  }));
+
+  expect(applyFixes(plan, [...fixesBeforeGap, ...fixesAfterGap]).progressM).toBeCloseTo(160, 0);
+});
+
+it.each([
+  [10, 10],
+  [11, 0],
+])("counts an interval of %d s as %d s of staying still", (intervalSec, expectedSec) => {
+  const fix = createFixAt([0, 0], { speedMps: 0 });
+
+  expect(measureMotion(fix, { ...fix, ts: intervalSec * 1000 }).stationarySec).toBe(expectedSec);
 });
