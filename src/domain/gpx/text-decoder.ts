@@ -5,11 +5,13 @@ import { ImportError } from "./import-error";
 
 /** The Encoding Standard's name for the encodings that it withdrew, such as ISO-2022-KR. */
 const WITHDRAWN_ENCODING = "replacement";
-/** Three times the longest usual XML declaration. The default of 1,024 is for HTML, and slows a zip of short entries. */
-const MAX_DECLARATION_BYTES = 192;
+const TAG_END_BYTE = ">".charCodeAt(0);
 
 function detectEncoding(firstBytes: Uint8Array): string {
-  const encoding = getEncoding(firstBytes, { defaultEncoding: "utf-8", maxBytes: MAX_DECLARATION_BYTES });
+  // Past the XML declaration, the sniffer would search for an HTML meta tag, which slows a zip of short entries.
+  const tagEndIndex = firstBytes.indexOf(TAG_END_BYTE);
+  const firstTagBytes = tagEndIndex === -1 ? firstBytes : firstBytes.subarray(0, tagEndIndex);
+  const encoding = getEncoding(firstTagBytes, { defaultEncoding: "utf-8" });
   if (encoding === WITHDRAWN_ENCODING) throw new ImportError("malformed", "the declared encoding has no decoder");
   return encoding;
 }

@@ -108,6 +108,10 @@ describe("content", () => {
     ["UTF-16LE", Buffer.from(`\ufeff${HIKE}`, "utf16le")],
     ["UTF-16BE", Buffer.from(`\ufeff${HIKE}`, "utf16le").swap16()],
     ["Latin-1", Buffer.from(HIKE.replace("UTF-8", "ISO-8859-1"), "latin1")],
+    [
+      "Latin-1 with a long declaration",
+      Buffer.from(HIKE.replace('encoding="UTF-8"', `${" ".repeat(900)}encoding="ISO-8859-1"`), "latin1"),
+    ],
   ])("decodes %s", async (_encoding, bytes) => {
     await importFiles(app, { "hike.gpx": bytes });
 
