@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { directionsAtom, guidancePlanAtom } from "@/atoms/navigation-atoms";
 import { Panel } from "@/components/common/panel";
 import { Sheet } from "@/components/common/sheet";
+import { SnackbarAnchor } from "@/components/common/snackbar-anchor";
 import { LocationBanner } from "@/components/navigate/location-banner";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useKeepScreenAwake } from "@/hooks/use-keep-screen-awake";
@@ -51,10 +52,12 @@ export function GuidanceScreen() {
       </GuidanceMapArea>
       {!isSideBySide && (
         <Panel isFloating isPadded={false} style={[styles.bottomPanel, { paddingBottom: insets.bottom }]}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
-            <GuidanceSummary />
-            {!isBannerOnMap && <LocationBanner />}
-          </ScrollView>
+          <SnackbarAnchor style={styles.anchor}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
+              <GuidanceSummary />
+              {!isBannerOnMap && <LocationBanner />}
+            </ScrollView>
+          </SnackbarAnchor>
         </Panel>
       )}
       {areStepsOpen && steps && (
@@ -70,5 +73,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: "row" },
   bottomPanel: { maxHeight: "45%", marginTop: -RADIUS, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  anchor: { flexShrink: 1 },
   summary: { gap: SPACING.gap, padding: SPACING.panel },
 });

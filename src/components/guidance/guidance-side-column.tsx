@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { directionsAtom } from "@/atoms/navigation-atoms";
 import { Panel } from "@/components/common/panel";
+import { SnackbarAnchor } from "@/components/common/snackbar-anchor";
 import { SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
 import type { Step } from "@/domain/routing/route";
 import { useLiveValue } from "@/hooks/use-live-value";
@@ -43,9 +44,11 @@ export function GuidanceSideColumn({ steps, onOpenSteps }: Props) {
           <Panel isPadded={false} style={styles.middlePanel}>
             {steps ? <StepList steps={steps} /> : <LargeArrow />}
           </Panel>
-          <Panel>
-            <GuidanceSummary />
-          </Panel>
+          <SnackbarAnchor>
+            <Panel>
+              <GuidanceSummary />
+            </Panel>
+          </SnackbarAnchor>
         </View>
       ) : (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
