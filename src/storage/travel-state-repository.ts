@@ -21,7 +21,7 @@ export async function saveTravelState(
   await keyValueStore.setItem(TRAVEL_STATE_KEY, JSON.stringify({ ...state, savedAt }));
 }
 
-/** Null unless it was saved at `savedAt`, because no transaction covers both stores. Versions up to 1.2.0 stored none. */
+/** Null unless it was saved at `savedAt`, because no transaction covers both stores. */
 export async function loadTravelState(keyValueStore: KeyValueStore, savedAt: number): Promise<TravelState | null> {
   const state = parseStoredJson(await keyValueStore.getItem(TRAVEL_STATE_KEY), savedTravelStateSchema);
   return state?.savedAt === savedAt ? state : null;
