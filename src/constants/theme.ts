@@ -4,7 +4,7 @@ import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palette";
 import { FONTS } from "./typography";
 
 /** Both themes extend `DefaultTheme`, because an import of `MD3DarkTheme` bundles every Paper component. */
-function createTheme(scheme: "light" | "dark", palette: Palette, inversePalette: Palette) {
+function createTheme(scheme: "light" | "dark", palette: Palette) {
   const { surface } = palette;
   return {
     ...DefaultTheme,
@@ -22,9 +22,10 @@ function createTheme(scheme: "light" | "dark", palette: Palette, inversePalette:
       onSurfaceVariant: palette.secondaryText,
       outline: palette.secondaryText,
       outlineVariant: palette.divider,
-      inverseSurface: inversePalette.surface,
-      inverseOnSurface: inversePalette.text,
-      inversePrimary: inversePalette.primary,
+      // The snackbar is dark in both themes, because a white one would dazzle at night.
+      inverseSurface: scheme === "dark" ? DARK_PALETTE.divider : DARK_PALETTE.surface,
+      inverseOnSurface: DARK_PALETTE.text,
+      inversePrimary: DARK_PALETTE.primary,
       backdrop: "rgba(0, 0, 0, 0.6)",
       elevation: {
         level0: "transparent",
@@ -40,5 +41,5 @@ function createTheme(scheme: "light" | "dark", palette: Palette, inversePalette:
 
 export type AppTheme = ReturnType<typeof createTheme>;
 
-export const LIGHT_THEME = createTheme("light", LIGHT_PALETTE, DARK_PALETTE);
-export const DARK_THEME = createTheme("dark", DARK_PALETTE, LIGHT_PALETTE);
+export const LIGHT_THEME = createTheme("light", LIGHT_PALETTE);
+export const DARK_THEME = createTheme("dark", DARK_PALETTE);
