@@ -8,6 +8,7 @@ import { isAppActiveAtom } from "@/atoms/device-atoms";
 import { type Notice, noticeAtom } from "@/atoms/notice-atoms";
 import { openModalIdsAtom, snackbarAnchorEdgesAtom } from "@/atoms/overlay-atoms";
 import { SINGLE_COLUMN_MAX_WIDTH, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { useAppTheme } from "@/hooks/use-app-theme";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useVoiceOverAnnouncement } from "@/hooks/use-voice-over-announcement";
 
@@ -34,6 +35,7 @@ function useWrapperStyle(hasModal: boolean): ViewStyle {
 }
 
 function VisibleSnackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }) {
+  const { colors } = useAppTheme();
   const modalCount = useAtomValue(openModalIdsAtom).length;
   const wrapperStyle = useWrapperStyle(modalCount > 0);
   useVoiceOverAnnouncement(notice.message);
@@ -46,7 +48,7 @@ function VisibleSnackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () 
         action={notice.action && { ...notice.action, contentStyle: styles.action }}
         onDismiss={onDismiss}
         wrapperStyle={[styles.wrapper, wrapperStyle]}
-        style={styles.snackbar}
+        style={[styles.snackbar, { borderColor: colors.secondaryText }]}
         testID="notice"
       >
         {notice.message}
@@ -72,5 +74,5 @@ export function NoticeSnackbar() {
 const styles = StyleSheet.create({
   wrapper: { bottom: "auto", justifyContent: "flex-end", paddingBottom: 0 },
   action: { minHeight: TOUCH_TARGET_SIZE },
-  snackbar: { marginHorizontal: 0, marginVertical: SPACING.gap },
+  snackbar: { marginHorizontal: 0, marginVertical: SPACING.gap, borderWidth: 1 },
 });

@@ -23,7 +23,7 @@ function createTheme(scheme: "light" | "dark", palette: Palette) {
       outline: palette.secondaryText,
       outlineVariant: palette.divider,
       // The snackbar is dark in both themes, because a white one would dazzle at night.
-      inverseSurface: scheme === "dark" ? DARK_PALETTE.divider : DARK_PALETTE.surface,
+      inverseSurface: DARK_PALETTE.surface,
       inverseOnSurface: DARK_PALETTE.text,
       inversePrimary: DARK_PALETTE.primary,
       backdrop: "rgba(0, 0, 0, 0.6)",
