@@ -9,3 +9,7 @@ function listPlaceholders(resource: unknown): unknown {
 it("has the same keys and placeholders in Finnish as in English", () => {
   expect(listPlaceholders(fi)).toEqual(listPlaceholders(en));
 });
+
+it("has only ASCII labels for the glasses, whose fonts lack other characters", () => {
+  expect(JSON.stringify([en.glasses.display, fi.glasses.display])).toMatch(/^[ -~]+$/);
+});
