@@ -2,13 +2,14 @@ import pLimit from "p-limit";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { formatterAtom } from "@/atoms/settings-atoms";
 import { type ExportFailure, type ImportResult, transferAtom } from "@/atoms/transfer-atoms";
-import { BACKUP_LIMITS, BackupLimitError } from "@/domain/gpx/backup-limits";
+import { BackupLimitError } from "@/domain/gpx/backup-limits";
 import { i18n } from "@/i18n";
 import type { ExportFile } from "@/ports/trace-file-store";
 import { type Job, startJob } from "@/services/scheduler/job";
 import type { ServiceContext } from "@/services/service-context";
 import { isAbortError } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
+import { describeBackupLimit } from "./describe-failures";
 import { createExporter } from "./export-traces";
 import { type GpxDependencies, importFiles, rollBackImport } from "./import-files";
 import { createTransfer, type Transfer } from "./transfer";
@@ -95,11 +96,6 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
     });
   }
 
-  function describeLimit({ limit, itemName }: BackupLimitError): string {
-    const value = store.get(formatterAtom).formatNumber(BACKUP_LIMITS[limit]);
-    return i18n.t(`gpx.backupLimits.${limit}`, { value, name: itemName });
-  }
-
   async function exportAndShare(traceId: string | null): Promise<void> {
     let step: ExportFailure["step"] = "write";
     try {
@@ -109,7 +105,8 @@ export function createGpxService(context: ServiceContext, dependencies: GpxDepen
       else store.set(noticeAtom, { message: i18n.t("gpx.nothingToExport") });
     } catch (error) {
       if (isAbortError(error)) return;
-      const limitMessage = error instanceof BackupLimitError ? describeLimit(error) : undefined;
+      const limitMessage =
+        error instanceof BackupLimitError ? describeBackupLimit(store.get(formatterAtom), error) : undefined;
       if (!limitMessage) logError(error);
       store.set(transferAtom, { type: "exportFailure", step, traceId, limitMessage });
     }

@@ -2,7 +2,6 @@ import { formatterAtom } from "@/atoms/settings-atoms";
 import type { ImportFailure, ImportResult } from "@/atoms/transfer-atoms";
 import { getBaseName, getUrlFileName } from "@/domain/gpx/file-names";
 import { assertWithinLimit, BYTES_PER_GB, ImportError } from "@/domain/gpx/import-error";
-import { i18n } from "@/i18n";
 import type { ImportFile, TraceFileStore } from "@/ports/trace-file-store";
 import type { ServiceContext } from "@/services/service-context";
 import type { TraceService } from "@/services/traces/trace-service";
@@ -11,6 +10,7 @@ import { discardUncommittedImport, hasUncommittedImport } from "@/storage/import
 import { isAbortError } from "@/utils/abort";
 import { logError } from "@/utils/log-error";
 import { createLookahead } from "./count-content";
+import { describeImportFailure } from "./describe-failures";
 import { type ByteStream, createUnreadableError } from "./file-reader";
 import { type GpxDocument, listDocuments } from "./gpx-documents";
 import { createImportBatch, type ImportBatch } from "./import-batch";
@@ -33,9 +33,8 @@ export async function rollBackImport({ database }: ServiceContext, traces: Trace
 function describeFailure({ store }: ServiceContext, fileName: string, error: unknown): ImportFailure {
   // Every fault of the file itself is an ImportError, which leaves only the database.
   if (!(error instanceof ImportError)) logError(error);
-  const { code, value } = error instanceof ImportError ? error : ({ code: "storage", value: "" } as const);
-  const valueText = typeof value === "number" ? store.get(formatterAtom).formatNumber(value) : value;
-  return { fileName, code, message: i18n.t(`gpx.importErrors.${code}`, { value: valueText }) };
+  const cause = error instanceof ImportError ? error : ({ code: "storage", value: "" } as const);
+  return describeImportFailure(store.get(formatterAtom), fileName, cause);
 }
 
 /** Imports each file completely or not at all. A file that fails does not stop the others; cancelling does. */
