@@ -1,9 +1,8 @@
+import type { IconName } from "@/components/common/icon";
 import { WAYPOINT_ICONS } from "@/components/waypoints/waypoint-icons";
 import { ICON_CODE_POINTS } from "@/constants/icon-code-points";
 import type { MapColors } from "@/domain/map/style/map-colors";
 import { LANDMARK_POI_TYPES, OVERNIGHT_POI_TYPES, SERVICE_POI_TYPES } from "@/domain/map/style/poi-types";
-
-type GlyphName = keyof typeof ICON_CODE_POINTS;
 
 /** A square image. `size` is in density-independent pixels. */
 interface Icon {
@@ -11,12 +10,12 @@ interface Icon {
   svg: string;
 }
 
-function drawGlyph(name: GlyphName, centerX: number, centerY: number, size: number, color: string) {
+function drawGlyph(name: IconName, centerX: number, centerY: number, size: number, color: string) {
   const baselineY = centerY + size * 0.375;
   return `<text x="${centerX - size / 2}" y="${baselineY}" font-size="${size}" fill="${color}">&#${ICON_CODE_POINTS[name]};</text>`;
 }
 
-function drawBadge(name: GlyphName, size: number, color: string, contrastColor: string): Icon {
+function drawBadge(name: IconName, size: number, color: string, contrastColor: string): Icon {
   const center = size / 2;
   const disc = `<circle cx="${center}" cy="${center}" r="${center - 1}" fill="${color}" stroke="${contrastColor}" stroke-width="${size / 16}"/>`;
   return { size, svg: disc + drawGlyph(name, center, center, size * 0.6, contrastColor) };
@@ -37,7 +36,7 @@ function drawStrokes(path: string, color: string, width: number): string {
 
 export function drawIcons(colors: MapColors): Record<string, Icon> {
   const { halo, overlayCasing } = colors;
-  const drawPoiIcons = (poiTypes: { icon: GlyphName; color: keyof MapColors }[], size: number) =>
+  const drawPoiIcons = (poiTypes: { icon: IconName; color: keyof MapColors }[], size: number) =>
     Object.fromEntries(poiTypes.map(({ icon, color }) => [icon, drawBadge(icon, size, colors[color], halo)]));
   const waypointIcons = Object.entries(WAYPOINT_ICONS).map(
     ([kind, icon]) => [`waypoint-${kind}`, drawBadge(icon, 26, colors.waypoint, overlayCasing)] as const,
