@@ -40,15 +40,21 @@ describe("process death on an out-and-back trace", () => {
     expect(getDirections(app)).toMatchObject({ distanceM: expect.closeTo(170, -1) });
   });
 
-  it("returns to the outbound leg, without an alarm, when the user turns again", async () => {
-    await app.walkStraight(350);
-    await app.walkStraight(100, 180);
-    await relaunchAndWaitForFix();
+  describe("when the user turns a second time afterwards", () => {
+    beforeEach(async () => {
+      await app.walkStraight(350);
+      await app.walkStraight(100, 180);
+      await relaunchAndWaitForFix();
+      await app.walkStraight(60);
+    });
 
-    await app.walkStraight(60);
+    it("returns to the outbound leg", () => {
+      expect(getDirections(app)).toMatchObject({ distanceM: expect.closeTo(1690, -1.5) });
+    });
 
-    expect(getDirections(app)).toMatchObject({ distanceM: expect.closeTo(1690, -1.5) });
-    expect(app.adapters.announcer.vibrations).toEqual([]);
+    it("raises no alarm", () => {
+      expect(app.adapters.announcer.vibrations).toEqual([]);
+    });
   });
 
   it("repeats the wrong-way alarm", async () => {

@@ -26,19 +26,22 @@ async function readRecoveredTimes(app: SimulatedApp): Promise<(number | null)[]>
 }
 
 describe.each([-2000, -65_000, -HOUR_MS, -2 * DAY_MS])("a clock step of %d ms", (stepMs) => {
-  it.each([
+  describe.each([
     ["before the first waiting fix", 0],
     ["after the third", 3],
     ["halfway", 60],
     ["before the last three", 118],
     ["after the last", 121],
-  ])("%s loses no fix", async (_, firstIndex) => {
+  ])("%s", (_, firstIndex) => {
     const fixes = stepClock(WALK, firstIndex, stepMs);
 
-    const app = await relaunchAfterWalk(fixes, stepMs);
+    it("loses no fix", async () => {
+      expect(await readRecoveredTimes(await relaunchAfterWalk(fixes, stepMs))).toEqual(fixes.map((fix) => fix.ts));
+    });
 
-    expect(await readRecoveredTimes(app)).toEqual(fixes.map((fix) => fix.ts));
-    expect(getTrip(app)).toMatchObject(EXPECTED_TOTALS);
+    it("changes no total", async () => {
+      expect(getTrip(await relaunchAfterWalk(fixes, stepMs))).toMatchObject(EXPECTED_TOTALS);
+    });
   });
 });
 
@@ -130,7 +133,7 @@ describe.each([0, START_TIME_MS + HOUR_MS, 8e15, NaN])("the corrupt time %d", (t
 it.each([
   ["each fix is duplicated", WALK.flatMap((fix) => [fix, fix])],
   ["a batch is duplicated", [...WALK.slice(0, 60), ...WALK.slice(30)]],
-  ["the newest fix overtakes the queue", [...WALK.slice(0, 60), ...WALK.slice(-1), ...WALK.slice(60)]],
+  ["the newest fix also arrives before older ones", [...WALK.slice(0, 60), ...WALK.slice(-1), ...WALK.slice(60)]],
 ])("stores each waiting fix once when %s", async (_, fixes) => {
   expect(await readRecoveredTimes(await relaunchAfterWalk(fixes))).toEqual(WALK.map((fix) => fix.ts));
 });
