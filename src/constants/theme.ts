@@ -22,7 +22,7 @@ function createTheme(scheme: "light" | "dark", palette: Palette) {
       onSurfaceVariant: palette.secondaryText,
       outline: palette.secondaryText,
       outlineVariant: palette.divider,
-      // The snackbar is dark in both themes, because a white one would dazzle at night.
+      // The snackbar is dark in both themes, to keep the luminance low at night.
       inverseSurface: DARK_PALETTE.surface,
       inverseOnSurface: DARK_PALETTE.text,
       inversePrimary: DARK_PALETTE.primary,

@@ -98,7 +98,7 @@ it.each([
 
 describe("a rest that passes without a usable fix or a tick", () => {
   /** The first fix after the rest both pauses and resumes the trip. */
-  async function runUnseenRest() {
+  async function runRestWithoutTicks() {
     const { runStep, endRun, measuredFixes } = await startRun();
     await runStep([...FIRST_STEP, { type: "settings", changes: { autoPauseKmh: 3 } }]);
     await runStep([{ type: "move", movement: { ...STEADY_WALK, fixCount: 3, speedMps: 0 } }]);
@@ -109,11 +109,11 @@ describe("a rest that passes without a usable fix or a tick", () => {
   }
 
   it("may begin the next segment at the resting position", async () => {
-    expect(findViolatedInvariants(await runUnseenRest())).toEqual([]);
+    expect(findViolatedInvariants(await runRestWithoutTicks())).toEqual([]);
   });
 
   it("may not repeat the resting fix with its own time", async () => {
-    const transition = await runUnseenRest();
+    const transition = await runRestWithoutTicks();
     const points = transition.after.traces.flatMap((trace) => trace.points);
     const restingTs = points.findLast((point) => point.segment === 0)?.ts;
 

@@ -88,8 +88,8 @@ export async function scanTiles(
   async function assertTileSizes(): Promise<void> {
     for await (const page of streamTilePages(tiles, SIZE_FIELD_PAGE)) {
       signal.throwIfAborted();
-      const suspectTile = summary.isCompressed && page.find(({ data }) => decodeLittleEndian(data) > MAX_TILE_BYTES);
-      const data = suspectTile && (await readTileData(tiles, suspectTile));
+      const candidateTile = summary.isCompressed && page.find(({ data }) => decodeLittleEndian(data) > MAX_TILE_BYTES);
+      const data = candidateTile && (await readTileData(tiles, candidateTile));
       // A truncated tile can end in any bytes, so only decompressing it tells which failure to report.
       if (data) await verifyTile(data, format, yieldIfDue);
     }

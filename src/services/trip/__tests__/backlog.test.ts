@@ -110,7 +110,7 @@ it.each([
   expect(getTrip(app).distanceM).toBeCloseTo(expectedDistanceM);
 });
 
-it("does not count two days of a flat battery between a leftover fix and a new one", async () => {
+it("does not count two days of downtime between an unhandled fix and a new one", async () => {
   const previousApp = await startWalk();
   const deathTimeMs = previousApp.adapters.clock.getTimeMs();
   const fixes = [1000, 2 * DAY_MS].map((delayMs) => createFix({ ts: deathTimeMs + delayMs }));
