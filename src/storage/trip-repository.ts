@@ -46,6 +46,7 @@ const snapshotSchema = z.object({
     .nullable()
     .catch(null),
   lastFix: fixSchema.nullable().catch(null),
+  recordedFixKeys: z.array(z.string()).catch([]),
   altitudeProfile: z.array(z.tuple([z.number(), z.number()])).catch([]),
   interruption: z
     .object({ cause: z.enum(["processDeath", "foregroundOnly"]), gapMs: z.number() })

@@ -2,6 +2,7 @@ import { pairs } from "d3-array";
 import { isOutOfSequence } from "@/domain/trip/time-sequence";
 import { estimateClockStepMs, isRegularInterval } from "./clock-step";
 import type { Fix } from "./fix";
+import { getFixKey } from "./fix-key";
 import { type ClockReading, MAX_FIX_AGE_MS, STALE_FIX_MS, STEADY_FIX_COUNT } from "./fix-timeline";
 import { isWeakFix, sanitizeFix } from "./fix-validation";
 
@@ -33,16 +34,14 @@ function isTimeConfirmed(previousMs: number, timeMs: number, laterTimesMs: numbe
  */
 export function createBacklogSplitter(): BacklogSplitter {
   const runs: { fixes: Fix[]; earlierStepsMs: number }[] = [];
-  const keptFixesByTs = new Map<number, Fix>();
+  const keptFixKeys = new Set<string>();
   /** A fix waits here for the ones that confirm its time. */
   const pendingFixes: Fix[] = [];
   let lastKeptFix: Fix | null = null;
   let totalStepMs = 0;
 
-  function isUsable({ ts, lat, lon }: Fix, laterTimesMs: number[]): boolean {
-    const sameTimeFix = keptFixesByTs.get(ts);
-    if (sameTimeFix?.lat === lat && sameTimeFix.lon === lon) return false;
-    return isTimeConfirmed(lastKeptFix?.ts ?? -Infinity, ts, laterTimesMs);
+  function isUsable(fix: Fix, laterTimesMs: number[]): boolean {
+    return !keptFixKeys.has(getFixKey(fix)) && isTimeConfirmed(lastKeptFix?.ts ?? -Infinity, fix.ts, laterTimesMs);
   }
 
   function flushFix(finalTimesMs: number[] = []): void {
@@ -54,7 +53,7 @@ export function createBacklogSplitter(): BacklogSplitter {
     const run = runs.at(-1);
     if (run && stepMs === 0) run.fixes.push(fix);
     else runs.push({ fixes: [fix], earlierStepsMs: totalStepMs });
-    keptFixesByTs.set(fix.ts, fix);
+    keptFixKeys.add(getFixKey(fix));
     lastKeptFix = fix;
   }
 

@@ -1,6 +1,7 @@
 import type { Sample } from "@/domain/trip/sample";
 import { deriveVelocity, updateSampleWindow } from "./derived-velocity";
 import type { Fix } from "./fix";
+import { addRecentFixKey, getFixKey } from "./fix-key";
 import {
   type ClockReading,
   type FixTimeline,
@@ -23,6 +24,7 @@ export interface AcceptedFix {
 }
 
 export interface FixPipeline {
+  deliveredFixKeys: string[];
   timeline: FixTimeline;
   jumpFilter: JumpFilter | null;
   recentSamples: Sample[];
@@ -31,6 +33,7 @@ export interface FixPipeline {
 }
 
 export const INITIAL_FIX_PIPELINE: FixPipeline = {
+  deliveredFixKeys: [],
   timeline: INITIAL_FIX_TIMELINE,
   jumpFilter: null,
   recentSamples: [],
@@ -55,16 +58,20 @@ function getJumpResult(jumpedFixes: AcceptedFix[]): FixResult {
   };
 }
 
-/** Decides whether a fix from the platform is used at all: by its values, accuracy, time and position, in that order. */
+/** Decides whether a fix from the platform is used: by its values, accuracy, key, time and position, in that order. */
 export function processFix(
-  pipeline: FixPipeline,
+  previous: FixPipeline,
   rawFix: Fix,
   now: ClockReading,
   maxAgeMs = MAX_FIX_AGE_MS,
 ): { pipeline: FixPipeline; result: FixResult } {
   const validFix = sanitizeFix(rawFix);
-  if (!validFix) return { pipeline, result: REJECTED };
-  if (isWeakFix(validFix)) return { pipeline, result: { type: "weak", hAccM: validFix.hAccM } };
+  if (!validFix) return { pipeline: previous, result: REJECTED };
+  if (isWeakFix(validFix)) return { pipeline: previous, result: { type: "weak", hAccM: validFix.hAccM } };
+
+  const fixKey = getFixKey(validFix);
+  if (previous.deliveredFixKeys.includes(fixKey)) return { pipeline: previous, result: REJECTED };
+  const pipeline = { ...previous, deliveredFixKeys: addRecentFixKey(previous.deliveredFixKeys, fixKey) };
 
   const { ts, ...values } = validFix;
   const { timeline, measuredAt } = resolveFixTime(pipeline.timeline, ts, now, maxAgeMs);
@@ -84,7 +91,7 @@ export function processFix(
   if (timeline.clockOffsetMs !== 0) fix.receiverTs = fix.ts - timeline.clockOffsetMs;
   if (sample.speedMps === null && fix.speedMps !== null) fix.isSpeedDerived = true;
   return {
-    pipeline: { timeline, jumpFilter, recentSamples, jumpedFixes: [] },
+    pipeline: { ...pipeline, timeline, jumpFilter, recentSamples, jumpedFixes: [] },
     result: { type: "accepted", accepted: { fix, sample, relocatedFrom } },
   };
 }

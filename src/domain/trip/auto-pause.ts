@@ -3,7 +3,7 @@ import type { Fix } from "@/domain/location/fix";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { KMH_PER_MPS } from "@/domain/units/units";
 import { MIN_STEP_M } from "./filters/minimum-step";
-import type { Segment } from "./trip-state";
+import type { AutoPausedPhase, Segment } from "./trip-state";
 
 const AUTO_PAUSE_DELAY_MS = 10_000;
 /** A speed that stays above the threshold this long resumes the trip, however inaccurate the positions are. */
@@ -49,9 +49,15 @@ export function isAutoPauseOverdue(
   return (departureTimeMs ?? accepted.sample.timeMs) > getAutoPauseTimeMs(slowSinceMs);
 }
 
+/** True when the pause excludes neither time nor distance, so that a new segment would only repeat the last point. */
+export function isEmptyPause({ sinceMs, lastPointMs, recentFixes }: AutoPausedPhase, departureTimeMs: number): boolean {
+  return departureTimeMs <= sinceMs && recentFixes[0]?.sample.timeMs === lastPointMs;
+}
+
 /** The user was at `origin` until the departure. With its own time, an exported segment would include the whole rest. */
 export function moveToDeparture(origin: AcceptedFix, departureTimeMs: number): AcceptedFix {
   const { fix, sample } = origin;
   const ts = fix.ts + departureTimeMs - sample.timeMs;
-  return { ...origin, fix: { ...fix, ts }, sample: { ...sample, timeMs: departureTimeMs } };
+  const receiverTs = fix.receiverTs ?? fix.ts;
+  return { ...origin, fix: { ...fix, ts, receiverTs }, sample: { ...sample, timeMs: departureTimeMs } };
 }

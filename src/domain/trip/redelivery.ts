@@ -1,5 +1,6 @@
 import { getDistanceM } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
+import { getFixKey } from "@/domain/location/fix-key";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { STEADY_FIX_COUNT } from "@/domain/location/fix-timeline";
 import type { TripState } from "./trip-state";
@@ -13,7 +14,8 @@ function getLagMs(lastFix: Fix, fix: Fix): number {
 }
 
 /** After process death, the background task can deliver the last fixes that the previous process recorded. */
-export function isAlreadyRecorded({ lastFix, phase }: TripState, { fix }: AcceptedFix): boolean {
+export function isAlreadyRecorded({ lastFix, recordedFixKeys, phase }: TripState, { fix }: AcceptedFix): boolean {
+  if (recordedFixKeys.includes(getFixKey(fix))) return true;
   if (!lastFix) return false;
   const isSegmentStart = phase.name === "running" && phase.segment.lastFix === null;
   const lagMs = getLagMs(lastFix, fix);

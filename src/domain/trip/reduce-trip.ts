@@ -5,11 +5,12 @@ import {
   getAutoPauseTimeMs,
   isAutoPauseOverdue,
   isBelowAutoPauseSpeed,
+  isEmptyPause,
   moveToDeparture,
 } from "./auto-pause";
 import { isAlreadyRecorded } from "./redelivery";
 import { ZERO_TOTALS } from "./totals";
-import { closeSegment, openSegment, recordFix } from "./trip-segment";
+import { closeSegment, joinPreviousSegment, openSegment, recordFix } from "./trip-segment";
 import {
   type AutoPausedPhase,
   INITIAL_TRIP_STATE,
@@ -73,7 +74,9 @@ function reduceTick(previousState: TripState, timeMs: number): TripUpdate {
   const { phase } = state;
   if (phase.name !== "running" || timeMs < getAutoPauseTimeMs(phase.segment.slowSinceMs)) return createUpdate(state);
   const { lastFix, endMs } = phase.segment;
-  return enterPhase(state, { name: "autoPaused", sinceMs: endMs, recentFixes: lastFix ? [lastFix] : [] }, timeMs);
+  const recentFixes = lastFix ? [lastFix] : [];
+  const lastPointMs = state.isLogging && lastFix ? lastFix.sample.timeMs : null;
+  return enterPhase(state, { name: "autoPaused", sinceMs: endMs, lastPointMs, recentFixes }, timeMs);
 }
 
 function setSlowSince(state: TripState, slowSinceMs: number | null): TripState {
@@ -103,11 +106,10 @@ function reduceAutoPausedFix(
   // A steep climb can be slower than the threshold, so the change of altitude during an auto-pause counts.
   const carriedClimb = state.carriedClimb && { ...state.carriedClimb, isGapCounted: state.carriedClimb.isReliable };
   // Resuming from the departure keeps the first metres and their time.
-  const resumedState = openSegment(
-    { ...state, carriedClimb },
-    Math.max(departureTimeMs, phase.sinceMs),
-    departureTimeMs,
-  );
+  const openState = openSegment({ ...state, carriedClimb }, Math.max(departureTimeMs, phase.sinceMs), departureTimeMs);
+  const resumedState = isEmptyPause(phase, departureTimeMs)
+    ? joinPreviousSegment(openState, departureTimeMs)
+    : openState;
   return recentFixes
     .map((fix, index) => (index === 0 ? moveToDeparture(fix, departureTimeMs) : fix))
     .reduce((update, fix) => appendFix(update, fix, settings), createUpdate(resumedState));

@@ -1,4 +1,5 @@
 import { offsetCoordinates } from "@/domain/geo/coordinates";
+import { addRecentFixKey, getFixKey } from "@/domain/location/fix-key";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { extendAltitudeProfile } from "./altitude-profile";
 import type { Sample } from "./sample";
@@ -27,6 +28,17 @@ export function openSegment(state: TripState, startMs: number, earliestFixMs = s
     slowSinceMs: null,
   };
   return { ...state, phase: { name: "running", segment } };
+}
+
+/** Makes a segment that has just been opened continue the trace's previous one, which ended with a point at `lastPointMs`. */
+export function joinPreviousSegment(state: TripState, lastPointMs: number): TripState {
+  const { phase, trace } = state;
+  if (phase.name !== "running" || !state.isLogging || !trace) return state;
+  return {
+    ...state,
+    phase: { name: "running", segment: { ...phase.segment, lastPointMs } },
+    trace: { ...trace, segmentIndex: trace.segmentIndex - 1 },
+  };
 }
 
 /** Logs the open segment's newest fix, unless logging is off or that fix is logged already. */
@@ -99,6 +111,7 @@ export function recordFix(state: TripState, accepted: AcceptedFix, logIntervalSe
     ...state,
     phase: { name: "running", segment: { ...segment, endMs, meter, lastFix: accepted } },
     lastFix: accepted.fix,
+    recordedFixKeys: addRecentFixKey(state.recordedFixKeys, getFixKey(accepted.fix)),
     altitudeProfile: meter.altimeter
       ? extendAltitudeProfile(state.altitudeProfile, distanceM, meter.altimeter.altitude.smoothedM)
       : state.altitudeProfile,

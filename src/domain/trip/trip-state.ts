@@ -24,6 +24,8 @@ export interface Segment {
 export interface AutoPausedPhase {
   name: "autoPaused";
   sinceMs: number;
+  /** When the last point before the pause was measured. Null if that segment logged none. */
+  lastPointMs: number | null;
   /** The last fix below the threshold, and every fix since. */
   recentFixes: AcceptedFix[];
 }
@@ -57,6 +59,8 @@ export interface TripState {
   /** Null while idle. */
   trace: TraceDraft | null;
   lastFix: Fix | null;
+  /** The newest recorded fixes, which the next process must not record again. */
+  recordedFixKeys: string[];
   altitudeProfile: AltitudeProfile;
 }
 
@@ -76,6 +80,7 @@ export const INITIAL_TRIP_STATE: TripState = {
   isLogging: false,
   trace: null,
   lastFix: null,
+  recordedFixKeys: [],
   altitudeProfile: [],
 };
 

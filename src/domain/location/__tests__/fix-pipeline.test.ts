@@ -89,6 +89,19 @@ describe("time", () => {
     expect(fixes.map((fix) => fix.ts - START_TIME_MS)).toEqual([0, -7000, -5000]);
   });
 
+  describe("when a time recurs after both clocks are set back by 8 s", () => {
+    const getTimeMs = (index: number) => START_TIME_MS + index * 1000 - (index > 0 ? 8000 : 0);
+    const fixes = WALK.map((fix, index) => ({ ...fix, ts: getTimeMs(index) }));
+
+    it("accepts a new fix with that time", () => {
+      expect(acceptFixes(fixes, getTimeMs)).toEqual(fixes);
+    });
+
+    it("drops the old fix with that time", () => {
+      expect(acceptFixes([...fixes.slice(0, 8), ...fixes.slice(0, 1)], getTimeMs)).toEqual(fixes.slice(0, 8));
+    });
+  });
+
   it("accepts fixes from the third on after the receiver's clock alone is set back", () => {
     const fixes = WALK.map((fix, index) => (index < 5 ? { ...fix, ts: fix.ts + 60_000 } : fix));
 
@@ -103,6 +116,12 @@ describe("time", () => {
 
   it("accepts fixes from the third on when the device's clock is years off", () => {
     expect(acceptFixes(WALK, (index) => Date.UTC(2010, 0) + index * 1000)).toHaveLength(WALK.length - 2);
+  });
+
+  it("detects a wrong device clock when a second source repeats each fix after the next one", () => {
+    const fixes = createFixesAt([0, 1000, 0, 3000, 1000, 5000, 3000, 7000]);
+
+    expect(acceptFixes(fixes, (index) => Date.UTC(2010, 0) + index * 1000)).toHaveLength(3);
   });
 });
 

@@ -76,6 +76,19 @@ it("keeps one segment when the first fix after the due time shows an earlier dep
   expect(measureFixes(fixes, { autoPauseKmh: 1 }).points.at(-1)?.segment).toBe(0);
 });
 
+describe("a departure at the fix that begins the pause", () => {
+  const fixes = generateFixes([WALK, createRest(11), WALK]);
+  const { points } = measureFixes(fixes, { autoPauseKmh: 1, logIntervalSec: 1 });
+
+  it("logs each fix once", () => {
+    expect(points.map((point) => point.ts)).toEqual(fixes.map((fix) => fix.ts));
+  });
+
+  it("keeps one segment", () => {
+    expect(points.at(-1)?.segment).toBe(0);
+  });
+});
+
 it("does not change the ascent of a climb with many rests", () => {
   const fixes = generateFixes(range(20).flatMap(() => [createLeg(50, 2, { climbM: 15 }), createRest(30)]));
 

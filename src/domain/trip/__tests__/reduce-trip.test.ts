@@ -93,6 +93,15 @@ it("does not auto-pause when fixes stop during a walk", () => {
   expect(applyEvents(["start", "movingFix", "tick", "tick", "tick", "tick"]).trip?.state).toBe("running");
 });
 
+it("continues the segment when the departure precedes the auto-pause", () => {
+  const { points } = applyEvents(["start", "slowFix", "tick", "tick", "tick", "movingFix", "stop"]);
+
+  expect(points).toMatchObject([
+    { ts: 4000, segment: 0 },
+    { ts: 20_000, segment: 0 },
+  ]);
+});
+
 it("keeps the totals after Stop", () => {
   expect(applyEvents(["start", "movingFix", "movingFix", "stop", "movingFix"]).trip?.distanceM).toBeCloseTo(4);
 });
@@ -133,6 +142,16 @@ describe("in any order of events", () => {
         const steps = [...pairs(trips), ...pairs(points)];
 
         expect(steps.filter(([a, b]) => b.distanceM < a.distanceM || b.movingMs < a.movingMs)).toEqual([]);
+      }),
+    );
+  });
+
+  it("each point is later than the one before it", () => {
+    fc.assert(
+      fc.property(eventNamesArbitrary, (names) => {
+        const { points } = applyEvents(["start", ...names, "stop"]);
+
+        expect(pairs(points).filter(([a, b]) => (b.ts ?? 0) <= (a.ts ?? 0))).toEqual([]);
       }),
     );
   });

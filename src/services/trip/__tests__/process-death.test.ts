@@ -177,6 +177,19 @@ it("does not record the previous process's last fix again", async () => {
   expect(await readPoints(app)).toEqual(restoredPoints);
 });
 
+it("does not record a fix from before a step back again, although its time is the newest", async () => {
+  const previousApp = await startWalk({ settings: { logIntervalSec: 1 } });
+  const recordedFix = createFix({ ...getTrip(previousApp).lastFix });
+  previousApp.adapters.clock.shiftWallClock(-8000);
+  await previousApp.walkStraight(5);
+  const app = await previousApp.relaunchApp();
+  const restoredPoints = await readPoints(app);
+
+  await app.adapters.locationProvider.emitFix(recordedFix);
+
+  expect(await readPoints(app)).toEqual(restoredPoints);
+});
+
 it("completes the trace when the stored trip is unreadable", async () => {
   const app = await startWalk();
   await app.adapters.sqlDatabase.run("UPDATE trip SET snapshot = '{'");
