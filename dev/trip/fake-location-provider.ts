@@ -15,6 +15,7 @@ interface FakeLocationProvider extends LocationProvider {
   /** Changes the system's settings. As on a phone, the app is not told. */
   setAccess: (changes: Partial<LocationAccess>) => void;
   failWatcher: () => void;
+  isDelivering: () => boolean;
   /** Delivers `fix` if a phone would, and resolves once the app has handled it. */
   emitFix: (fix: Fix) => Promise<void>;
 }
@@ -84,9 +85,12 @@ export function createFakeLocationProvider(device: Pick<Device, "isAppActive">):
     async stopBackgroundUpdates() {
       provider.notification = null;
     },
-    async emitFix(fix) {
+    isDelivering() {
       const isRequested = provider.notification !== null || (provider.isWatching && device.isAppActive());
-      if (!isRequested || !hasPermission() || !access.areServicesEnabled) return;
+      return isRequested && hasPermission() && access.areServicesEnabled;
+    },
+    async emitFix(fix) {
+      if (!provider.isDelivering()) return;
       await handleFix(access.isPrecise ? fix : { ...fix, hAccM: APPROXIMATE_ACCURACY_M });
     },
   };

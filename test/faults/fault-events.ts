@@ -6,6 +6,8 @@ import { DAY_MS } from "@/domain/units/durations";
 import { fc } from "@test/seeded-properties";
 import type { StorageFaults } from "./faulty-connection";
 
+export const MAX_MOVEMENT_FIX_COUNT = 25;
+
 export interface Movement {
   fixCount: number;
   speedMps: number;
@@ -40,7 +42,7 @@ export type FaultEvent =
   | { type: "death"; death: ProcessDeath };
 
 const movement = fc.record<Movement>({
-  fixCount: fc.integer({ min: 1, max: 25 }),
+  fixCount: fc.integer({ min: 1, max: MAX_MOVEMENT_FIX_COUNT }),
   speedMps: fc.constantFrom(1.4, 0, 0.4, 25),
   climbMps: fc.constantFrom(0, 0.5, -0.5),
   hAccM: fc.constantFrom(4, 8, 45),
@@ -74,8 +76,10 @@ const action = fc.oneof(
   { weight: 3, arbitrary: fc.constantFrom<TripAction>("pause", "stop", "reset") },
 );
 
+const autoPauseChange = fc.record({ autoPauseKmh: fc.constantFrom(null, 0.5, 3) });
+
 const settingChanges = fc.oneof(
-  fc.record({ autoPauseKmh: fc.constantFrom(null, 0.5, 3) }),
+  autoPauseChange,
   fc.record({ logIntervalSec: fc.constantFrom(1, 5, 30) }),
   fc.record({ loggingEnabled: fc.boolean() }),
 );
@@ -122,8 +126,29 @@ const faultEvent: fc.Arbitrary<FaultEvent> = fc.oneof(
   createEventArbitrary("death", 2, fc.record({ death })),
 );
 
-/** A list of steps. The events of one step run concurrently, so they also arrive while a transaction is open. */
-export const faultSequence = fc.array(fc.array(faultEvent, { minLength: 1, maxLength: 3 }), {
-  maxLength: 50,
-  size: "max",
+const shortMovement = fc
+  .tuple(movement, fc.integer({ min: 1, max: 6 }))
+  .map(([values, fixCount]) => ({ ...values, fixCount }));
+
+const shortClockStep = fc.record({
+  offsetMs: fc.constantFrom(-9000, -8000, -3000, -1500, 3000),
+  affectsFixes: fc.boolean(),
 });
+
+/** A late fix, a short clock step and process death rarely fall within seconds of one another in `faultEvent`. */
+const timingEvent: fc.Arbitrary<FaultEvent> = fc.oneof(
+  createEventArbitrary("move", 6, fc.record({ movement: shortMovement })),
+  createEventArbitrary("lateFix", 5, fc.record({ newerFixCount: fc.nat(12) })),
+  createEventArbitrary("clockChange", 2, shortClockStep),
+  createEventArbitrary("settings", 1, fc.record({ changes: autoPauseChange })),
+  createEventArbitrary("button", 1, fc.constant({ action: "resume" })),
+  createEventArbitrary("death", 1, fc.record({ death })),
+);
+
+/** A list of steps. The events of one step run concurrently, so they also arrive while a transaction is open. */
+function createSequenceArbitrary(event: fc.Arbitrary<FaultEvent>): fc.Arbitrary<FaultEvent[][]> {
+  return fc.array(fc.array(event, { minLength: 1, maxLength: 3 }), { maxLength: 50, size: "max" });
+}
+
+export const faultSequence = createSequenceArbitrary(faultEvent);
+export const timingSequence = createSequenceArbitrary(timingEvent);

@@ -22,7 +22,6 @@ export interface StoredTrace extends Trace {
 /** The app after one step, once its writes have settled. */
 export interface Observation {
   hasWriteFailed: boolean;
-  hadBacklog: boolean;
   /** At the start or the end of the step. */
   wasAutoPauseEnabled: boolean;
   trip: Trip;
@@ -120,11 +119,9 @@ export async function createFaultRunner(receiver: FaultyReceiver) {
     await settleWork(Promise.all(events.map(applyEvent)));
     unsubscribe();
 
-    const hadBacklog = !appProcess.isAlive() && relaunchPlan.backlogEvents.length > 0;
     while (!appProcess.isAlive()) await relaunchApp();
     return {
       publishedTrips,
-      hadBacklog,
       wasAutoPauseEnabled: [initialSettings, store.get(settingsAtom)].some(({ autoPauseKmh }) => autoPauseKmh !== null),
       hasWriteFailed: runtime.store.get(hasWriteFailedAtom),
       trip: runtime.store.get(tripAtom),

@@ -6,7 +6,7 @@ import type { Simulator } from "@dev/simulation/simulator";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
 import { createFix } from "@dev/trip/synthetic-fixes";
 import type { AppProcess } from "./app-process";
-import type { Movement } from "./fault-events";
+import { MAX_MOVEMENT_FIX_COUNT, type Movement } from "./fault-events";
 
 export const STEADY_WALK: Movement = {
   fixCount: 30,
@@ -17,17 +17,21 @@ export const STEADY_WALK: Movement = {
   delivery: "single",
 };
 
-export type FaultyReceiver = ReturnType<typeof createFaultyReceiver>;
-
-/** After a short step back, the time of a late fix can equal that of a new one, so no app could order it. */
-function precedesShortStepBack({ ts }: Fix, newerFixes: Fix[]): boolean {
-  return newerFixes.some((newerFix) => newerFix.ts < ts && ts - newerFix.ts < STALE_FIX_MS);
+export interface FixHistory {
+  measuredFixes: Fix[];
+  /** Late fixes that a process had not seen before, and whose times looked current. Nothing shows their order. */
+  unorderableFixes: Set<Fix>;
 }
+
+export type FaultyReceiver = ReturnType<typeof createFaultyReceiver>;
 
 /** Travels north at 1 Hz, across processes. Noise makes each latitude unique, so a point's `lat` identifies its fix. */
 export function createFaultyReceiver() {
   const addNoise = createReceiverNoise("open", 1);
   const measuredFixes: Fix[] = [];
+  const unorderableFixes = new Set<Fix>();
+  const recipientByFix = new Map<Fix, Simulator>();
+  let fixesBeforeShortStepBack: Fix[] = [];
   let exactFix = createFix();
   let clockOffsetMs = 0;
 
@@ -42,29 +46,43 @@ export function createFaultyReceiver() {
     return fix;
   }
 
+  /** A clock that was set back can make the time of an old fix look current. */
+  function hasAmbiguousTime({ adapters: { clock } }: Simulator, fix: Fix): boolean {
+    // A waiting fix is handled at the launch, which follows one more movement.
+    const latestArrivalMs = clock.getTimeMs() + MAX_MOVEMENT_FIX_COUNT * 1000;
+    const matchesDeviceClock = clockOffsetMs >= STALE_FIX_MS && fix.ts < latestArrivalMs + STALE_FIX_MS;
+    return matchesDeviceClock || fixesBeforeShortStepBack.includes(fix);
+  }
+
+  function deliverFix(simulator: Simulator, fix: Fix): Promise<void> {
+    const { locationProvider } = simulator.adapters;
+    if (locationProvider.isDelivering()) recipientByFix.set(fix, simulator);
+    return locationProvider.emitFix(fix);
+  }
+
   async function deliverMovement(appProcess: AppProcess, movement: Movement): Promise<void> {
-    const { clock, locationProvider } = appProcess.adapters;
     const { fixCount, delivery } = movement;
     if (delivery === "batched") {
       const batch = range(fixCount).map(() => measureFix(appProcess, movement));
-      await Promise.all(batch.map(locationProvider.emitFix));
+      await Promise.all(batch.map((fix) => deliverFix(appProcess, fix)));
       return;
     }
     const copyCount = { lost: 0, single: 1, duplicated: 2 }[delivery];
     for (let fixIndex = 0; fixIndex < fixCount && appProcess.isAlive(); fixIndex += 1) {
       const fix = measureFix(appProcess, movement);
-      await Promise.all(range(copyCount).map(() => locationProvider.emitFix(fix)));
-      clock.emitTick();
+      await Promise.all(range(copyCount).map(() => deliverFix(appProcess, fix)));
+      appProcess.adapters.clock.emitTick();
     }
   }
 
   return {
-    measuredFixes,
+    history: { measuredFixes, unorderableFixes },
     deliverMovement,
-    async deliverLateFix({ adapters }: Simulator, newerFixCount: number): Promise<void> {
+    async deliverLateFix(simulator: Simulator, newerFixCount: number): Promise<void> {
       const fix = measuredFixes.at(-1 - newerFixCount);
-      const newerFixes = measuredFixes.slice(measuredFixes.length - newerFixCount);
-      if (fix && !precedesShortStepBack(fix, newerFixes)) await adapters.locationProvider.emitFix(fix);
+      if (!fix) return;
+      if (recipientByFix.get(fix) !== simulator && hasAmbiguousTime(simulator, fix)) unorderableFixes.add(fix);
+      await deliverFix(simulator, fix);
     },
     deliverBadFix(simulator: Simulator, badValues: Partial<Fix>): Promise<void> {
       return simulator.adapters.locationProvider.emitFix({ ...measureFix(simulator, STEADY_WALK), ...badValues });
@@ -73,6 +91,7 @@ export function createFaultyReceiver() {
     changeClock({ adapters }: Simulator, offsetMs: number, affectsFixes: boolean): void {
       adapters.clock.shiftWallClock(offsetMs);
       if (!affectsFixes) clockOffsetMs -= offsetMs;
+      if (offsetMs < 0 && offsetMs > -STALE_FIX_MS) fixesBeforeShortStepBack = [...measuredFixes];
     },
   };
 }

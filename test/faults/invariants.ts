@@ -1,14 +1,14 @@
 import { isDeepStrictEqual } from "node:util";
 import { pairs } from "d3-array";
-import type { Fix } from "@/domain/location/fix";
 import { MIN_TRACE_POINT_COUNT, type TracePoint } from "@/domain/traces/trace";
 import { MAX_COMMIT_INTERVAL_MS } from "@/services/trip/trip-recorder";
 import type { Observation, StoredTrace } from "./fault-runner";
+import type { FixHistory } from "./faulty-receiver";
 
 interface Transition {
   before: Observation;
   after: Observation;
-  measuredFixes: Fix[];
+  history: FixHistory;
 }
 
 const TICK_INTERVAL_MS = 1000;
@@ -27,28 +27,38 @@ function findTrace({ traces }: Observation, traceId: string | null): StoredTrace
   return traces.find((trace) => trace.id === traceId);
 }
 
-/** When no tick runs during a rest, the fix after it both begins and ends the pause. Only the points then show it. */
-function hasPauseBetween(earlier: TracePoint, later: TracePoint): boolean {
-  return (later.ts ?? NaN) - (earlier.ts ?? NaN) > later.movingMs - earlier.movingMs;
+/** Each point that the step stored after another, with the ones before it in its trace. */
+function getNewPoints({ before, after }: Transition) {
+  return after.traces.flatMap(({ id, points }) =>
+    pairs(points)
+      .filter(([, point]) => point.seq >= (findTrace(before, id)?.pointCount ?? 0))
+      .map(([previous, point]) => ({ point, previous, olderPoints: points.slice(0, previous.seq) })),
+  );
 }
 
-/** Auto-resume may begin a segment at the fix that ended the previous one, which keeps the first metres. */
-function followsFixOrder({ before, after, measuredFixes }: Transition): boolean {
-  const fixIndexByLat = new Map(measuredFixes.map((fix, fixIndex) => [fix.lat, fixIndex]));
-  // The states that a trip passes through in a backlog are not published.
-  const wasAutoPaused =
-    after.publishedTrips.some((trip) => trip.isAutoPaused) || (after.hadBacklog && after.wasAutoPauseEnabled);
+/** Auto-resume begins a segment at the resting position and the time of departure, which keeps the first metres. */
+function isDeparture({ before, after }: Transition, previous: TracePoint, point: TracePoint): boolean {
   // Points that waited for a retry may come from an earlier step's auto-resume.
-  const canRepeatFix = wasAutoPaused || before.hasWriteFailed;
-  return after.traces.every(({ id, points }) =>
-    pairs(points)
-      .filter(([, later]) => later.seq >= (findTrace(before, id)?.pointCount ?? 0))
-      .every(([earlier, later]) => {
-        const indexStep = (fixIndexByLat.get(later.lat) ?? NaN) - (fixIndexByLat.get(earlier.lat) ?? NaN);
-        const isAutoResume = canRepeatFix || (after.wasAutoPauseEnabled && hasPauseBetween(earlier, later));
-        return indexStep > 0 || (isAutoResume && indexStep === 0 && later.segment > earlier.segment);
-      }),
+  const canAutoResume = after.wasAutoPauseEnabled || before.hasWriteFailed;
+  const pausedMs = (point.ts ?? NaN) - (previous.ts ?? NaN) - (point.movingMs - previous.movingMs);
+  return canAutoResume && point.segment > previous.segment && pausedMs > 0;
+}
+
+function storesEachFixOnce(transition: Transition): boolean {
+  return getNewPoints(transition).every(({ point, previous, olderPoints }) =>
+    point.lat === previous.lat
+      ? isDeparture(transition, previous, point)
+      : olderPoints.every(({ lat }) => lat !== point.lat),
   );
+}
+
+function followsFixOrder(transition: Transition): boolean {
+  const { measuredFixes, unorderableFixes } = transition.history;
+  const findFixIndex = (point: TracePoint) => measuredFixes.findIndex(({ lat }) => lat === point.lat);
+  return getNewPoints(transition).every(({ point, previous }) => {
+    const fix = measuredFixes[findFixIndex(point)];
+    return fix !== undefined && (findFixIndex(point) >= findFixIndex(previous) || unorderableFixes.has(fix));
+  });
 }
 
 const INVARIANTS: Record<string, (transition: Transition) => boolean> = {
@@ -66,7 +76,9 @@ const INVARIANTS: Record<string, (transition: Transition) => boolean> = {
   "the trip's pointCount is the number of stored points": ({ after }) =>
     after.trip.pointCount === (findTrace(after, after.trip.activeTraceId)?.points.length ?? 0),
 
-  "no fix is stored twice or out of order": followsFixOrder,
+  "no fix is stored twice": storesEachFixOnce,
+
+  "no fix is stored out of order": followsFixOrder,
 
   "every number is finite": ({ after }) => isFiniteThroughout(after),
 
