@@ -9,15 +9,17 @@ import { type Notice, noticeAtom } from "@/atoms/notice-atoms";
 import { openModalIdsAtom, snackbarAnchorEdgesAtom } from "@/atoms/overlay-atoms";
 import { SINGLE_COLUMN_MAX_WIDTH, SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useKeyboardTop } from "@/hooks/use-keyboard-top";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useVoiceOverAnnouncement } from "@/hooks/use-voice-over-announcement";
 
 const DURATION_MS = 5000;
 
-/** Above the highest anchor, or at the bottom of a screen that has none. */
+/** Above the keyboard and the highest anchor, or at the bottom of a screen that has neither. */
 function useWrapperStyle(hasModal: boolean): ViewStyle {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const keyboardTop = useKeyboardTop() ?? frame.height;
   const anchorEdge = least(useAtomValue(snackbarAnchorEdgesAtom), ({ y }) => y);
   const bottomEdge = { x: 0, y: frame.height - insets.bottom, width: frame.width };
   // At the bottom, it would cover the buttons of a sheet.
@@ -27,7 +29,7 @@ function useWrapperStyle(hasModal: boolean): ViewStyle {
   return {
     // A snackbar that is taller than `minHeight` overlaps the anchor instead of leaving the screen.
     top: insets.top,
-    minHeight: y - insets.top,
+    minHeight: Math.min(y, keyboardTop) - insets.top,
     left,
     width: right - left,
     paddingHorizontal: Math.max(0, right - left - SINGLE_COLUMN_MAX_WIDTH) / 2,

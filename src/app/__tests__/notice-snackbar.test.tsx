@@ -1,3 +1,4 @@
+import { DeviceEventEmitter, StyleSheet } from "react-native";
 import { act, screen } from "@testing-library/react-native";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -41,4 +42,32 @@ it("keeps a notice until the app returns from the background", async () => {
   await advanceTime(app, 1000);
 
   expect(screen.getByText("Saved")).toBeOnTheScreen();
+});
+
+describe("with the keyboard open", () => {
+  const KEYBOARD_TOP = 300;
+  const getWrapper = () => screen.getByTestId("notice-outer-layer").parent;
+
+  function emitKeyboardEvent(name: "keyboardDidShow" | "keyboardDidHide"): Promise<void> {
+    return act(async () => DeviceEventEmitter.emit(name, { endCoordinates: { screenY: KEYBOARD_TOP } }));
+  }
+
+  beforeEach(() => emitKeyboardEvent("keyboardDidShow"));
+  afterEach(() => emitKeyboardEvent("keyboardDidHide"));
+
+  it("moves a visible notice above it", () => {
+    expect(getWrapper()).toHaveStyle({ minHeight: KEYBOARD_TOP });
+  });
+
+  it("shows a new notice above it", async () => {
+    await act(async () => app.runtime.store.set(noticeAtom, { message: "Deleted" }));
+
+    expect(getWrapper()).toHaveStyle({ minHeight: KEYBOARD_TOP });
+  });
+
+  it("lowers the notice when it closes", async () => {
+    await emitKeyboardEvent("keyboardDidHide");
+
+    expect(StyleSheet.flatten(getWrapper()?.props.style).minHeight).toBeGreaterThan(KEYBOARD_TOP);
+  });
 });
