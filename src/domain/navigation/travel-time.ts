@@ -10,6 +10,9 @@ const DEFAULT_SPEED_MPS = { walk: 4.5 / KMH_PER_MPS, drive: 50 / KMH_PER_MPS };
 /** Naismith's rule: an hour for every 600 m of ascent. */
 const MS_PER_ASCENT_M = 6000;
 
+/** Faster than a run. */
+const MIN_RIDE_SPEED_MPS = 25 / KMH_PER_MPS;
+
 /** About ten minutes of fixes. */
 const SPEED_SMOOTHING_FIX_COUNT = 600;
 
@@ -28,9 +31,10 @@ function getPlannedSpeedMps(plan: GuidancePlan, stepIndex: number): number {
   return hasDuration ? totalM / (plan.durationMs / 1000) : DEFAULT_SPEED_MPS[plan.travelMode];
 }
 
-/** Rests say nothing about how fast the remaining way will go. */
+/** Rests, rides and the way to the line say nothing about how fast the remaining way will go. */
 export function smoothSpeedRatio({ plan, navState, speedRatio }: TimedProgress, fixSpeedMps: number | null): number {
-  if (fixSpeedMps === null || fixSpeedMps < MIN_MOVING_SPEED_MPS) return speedRatio;
+  const isOnFoot = fixSpeedMps !== null && fixSpeedMps >= MIN_MOVING_SPEED_MPS && fixSpeedMps < MIN_RIDE_SPEED_MPS;
+  if (!isOnFoot || !navState.hasJoined || navState.state === "offRoute") return speedRatio;
   const fixRatio = fixSpeedMps / getPlannedSpeedMps(plan, navState.stepIndex);
   return speedRatio + (fixRatio - speedRatio) / SPEED_SMOOTHING_FIX_COUNT;
 }

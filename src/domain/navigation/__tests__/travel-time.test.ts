@@ -59,3 +59,12 @@ it("is not changed by a rest", () => {
 
   expect(getRemainingMinutes(restFixes.reduce(applyFix, guidance))).toBeCloseTo(getRemainingMinutes(guidance), 3);
 });
+
+it.each([
+  ["along the line", "0,0 0,3000", 15],
+  ["to the line in slow traffic", "0,-3000 0,-50", 5],
+])("is not shortened by a ride %s", (_, path, speedMps) => {
+  const guidance = generateWalkFixes(path, { speedMps }).reduce(applyFix, createGuidance(routePlan));
+
+  expect(getRemainingMinutes(guidance)).toBeCloseTo(guidance.navState.remainingM / 1.4 / 60, 1);
+});
