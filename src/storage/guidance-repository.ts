@@ -38,7 +38,11 @@ const planDetailsSchema: z.ZodType<PlanDetails> = z.discriminatedUnion("kind", [
     durationMs: z.number(),
     hardestGrade: z.number().nullable(),
   }),
-  sharedDetailsSchema.extend({ kind: z.enum(["trace", "straightLine"]), steps: z.array(legSchema).min(1) }),
+  sharedDetailsSchema.extend({
+    kind: z.enum(["trace", "straightLine"]),
+    steps: z.array(legSchema).min(1),
+    isLoop: z.boolean().optional(),
+  }),
 ]);
 
 /** Binary, because parsing the JSON of a long trace would stall the launch. */

@@ -4,7 +4,7 @@ import type { GuidancePlan } from "./guidance-plan";
 import { getMovingSpeedMps } from "./motion";
 import type { ProgressMatch } from "./progress-tracker";
 
-const ARRIVAL_DISTANCE_M = 20;
+export const ARRIVAL_DISTANCE_M = 20;
 
 /** The destination can be near in a straight line and still far along the line, as on a switchback. */
 const MAX_ARRIVAL_ALONG_LINE_M = 40;

@@ -24,7 +24,7 @@ export type Leg = Pick<Step, "endIndex" | "isOffPath">;
 
 export type PlanDetails = { destination: Destination; travelMode: Settings["travelMode"] } & (
   | ({ kind: "route" } & Pick<Route, "steps" | "startName" | "durationMs" | "hardestGrade">)
-  | { kind: "trace" | "straightLine"; steps: Leg[] }
+  | { kind: "trace" | "straightLine"; steps: Leg[]; isLoop?: boolean }
 );
 
 /** What is being followed. It never changes: a reroute makes a new plan. */

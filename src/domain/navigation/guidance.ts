@@ -2,7 +2,7 @@ import type { Fix } from "@/domain/location/fix";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { measureSample, type SegmentMeter } from "@/domain/trip/segment-meter";
 import type { GuidancePlan } from "./guidance-plan";
-import { createNavState, type NavState, reduceNavState } from "./nav-state";
+import { createNavState, isApproachingStart, type NavState, reduceNavState } from "./nav-state";
 import { smoothSpeedRatio } from "./travel-time";
 
 /** One journey, from Go to End navigation. It outlasts reroutes. */
@@ -39,8 +39,9 @@ export function replacePlan(guidance: Guidance, plan: GuidancePlan): Guidance {
   return { ...guidance, plan, navState: createNavState(plan) };
 }
 
-export function getGuidanceProgress({ navState, travelledM }: Guidance): GuidanceProgress {
-  return { progressM: navState.hasJoined ? navState.progressM : 0, travelledM };
+export function getGuidanceProgress({ plan, navState, travelledM }: Guidance): GuidanceProgress {
+  const hasSetOff = navState.hasJoined && !isApproachingStart(plan, navState);
+  return { progressM: hasSetOff ? navState.progressM : 0, travelledM };
 }
 
 export function getTravelState({ navState: { hasTurnedBack, direction }, speedRatio }: Guidance): TravelState {

@@ -12,6 +12,7 @@ import {
   OFF_ROUTE_DISTANCE_M,
 } from "./guidance-plan";
 import { advanceLookAheadM } from "./look-ahead";
+import { getDistanceToStartM, isBetweenLoopEnds, isOnFirstStretch, isOnLastStretch } from "./loop-ends";
 import { findOppositePasses } from "./opposite-passes";
 import {
   createJoiningTracker,
@@ -55,6 +56,8 @@ export interface NavState {
   hasJoined: boolean;
   /** True while progress is on a return leg because the user turned back early. */
   hasTurnedBack: boolean;
+  /** True while progress has been only on a loop's first and last stretches. The last then leads to its start. */
+  isBeforeLoop: boolean;
   offRouteFixCount: number;
   direction: TravelDirection;
   tracker: ProgressTracker;
@@ -96,6 +99,7 @@ export function createNavState(plan: GuidancePlan, progressM = 0): NavState {
     lookAheadM: advanceLookAheadM(plan.vertices, 0, progressM, position),
     hasJoined: progressM > 0,
     hasTurnedBack: false,
+    isBeforeLoop: plan.kind === "trace" && plan.isLoop === true && isOnFirstStretch(plan, progressM),
     offRouteFixCount: 0,
     direction: createTravelDirection(progressM),
     tracker: createProgressTracker(progressM),
@@ -106,7 +110,7 @@ export function createNavState(plan: GuidancePlan, progressM = 0): NavState {
 function matchLine(plan: GuidancePlan, navState: NavState, fix: Fix): ProgressMatch | null {
   const radiusM = navState.state === "offRoute" ? REJOIN_DISTANCE_M : getOffRouteDistanceM(fix.hAccM);
   const findProjections = (position: Coordinates) => plan.lineIndex.findProjections(position, radiusM);
-  const isJoiningMidway = !navState.hasJoined && getSegmentLengthM(fix, getStepStart(plan, 0)) > START_AREA_RADIUS_M;
+  const isJoiningMidway = !navState.hasJoined && getDistanceToStartM(plan, fix) > START_AREA_RADIUS_M;
   const tracker = isJoiningMidway
     ? createJoiningTracker(findProjections(fix), getLineLengthM(plan.vertices))
     : navState.tracker;
@@ -158,9 +162,7 @@ function reduceTurnBack(plan: GuidancePlan, navState: NavState, fix: Fix): NavSt
   return match && { ...createNavState(plan, match.progressM), hasTurnedBack: match.progressM > progressM };
 }
 
-/** Advances guidance along a route, a trace or a straight line by one fix. */
-export function reduceNavState(plan: GuidancePlan, navState: NavState, fix: Fix): NavState {
-  if (navState.state === "arrived") return navState;
+function followLine(plan: GuidancePlan, navState: NavState, fix: Fix): NavState {
   const match = matchLine(plan, navState, fix) ?? matchOffPathStep(plan, navState, fix);
   if (!match) return reduceOffRouteFix(plan, navState, fix);
 
@@ -180,8 +182,30 @@ export function reduceNavState(plan: GuidancePlan, navState: NavState, fix: Fix)
     lookAheadM: advanceLookAheadM(plan.vertices, navState.lookAheadM, progressM, fix),
     hasJoined: true,
     hasTurnedBack: navState.hasTurnedBack,
+    isBeforeLoop: navState.isBeforeLoop && (isOnFirstStretch(plan, progressM) || isOnLastStretch(plan, progressM)),
     offRouteFixCount: 0,
     direction: isAmbiguous ? navState.direction : direction,
     tracker: match.tracker,
   };
+}
+
+export function isApproachingStart(plan: GuidancePlan, { isBeforeLoop, progressM }: NavState): boolean {
+  return isBeforeLoop && isOnLastStretch(plan, progressM);
+}
+
+/** Keeps progress at the loop's start. Until its first stretch is in range, the arrow leads there. */
+function startLoop(plan: GuidancePlan, navState: NavState, fix: Fix): NavState {
+  const initialState = createNavState(plan);
+  const joinedState = followLine(plan, initialState, fix);
+  if (!isOnLastStretch(plan, joinedState.progressM)) return joinedState;
+  if (navState.hasJoined && isOnFirstStretch(plan, navState.progressM)) return navState;
+  return { ...initialState, state: "offRoute", remainingM: getDistanceToStartM(plan, fix) + initialState.remainingM };
+}
+
+/** Advances guidance along a route, a trace or a straight line by one fix. */
+export function reduceNavState(plan: GuidancePlan, navState: NavState, fix: Fix): NavState {
+  if (navState.state === "arrived") return navState;
+  const nextState = followLine(plan, navState, fix);
+  const isAtLoopStart = isApproachingStart(plan, nextState) && isBetweenLoopEnds(plan, fix, navState.hasJoined);
+  return isAtLoopStart ? startLoop(plan, navState, fix) : nextState;
 }

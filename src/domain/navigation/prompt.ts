@@ -1,7 +1,7 @@
 import type { Fix } from "@/domain/location/fix";
 import type { Step } from "@/domain/routing/route";
 import { findTurn, getStepStart, type GuidancePlan } from "./guidance-plan";
-import type { NavState } from "./nav-state";
+import { isApproachingStart, type NavState } from "./nav-state";
 import { getTarget, type Target } from "./target";
 
 /**
@@ -49,6 +49,12 @@ function findTurnPrompt(plan: GuidancePlan, navState: NavState, fix: Fix, turn: 
   return { kind: "turnAhead", subject, urgency: isNear ? URGENCY.near : URGENCY.far, turn, distanceM: distToStepM };
 }
 
+/** A turn back and the start of a loop change the remaining distance, so the line is announced again. */
+function getLineSubject(plan: GuidancePlan, navState: NavState): string {
+  if (isApproachingStart(plan, navState)) return "approach";
+  return navState.hasTurnedBack ? "returnLeg" : "followLine";
+}
+
 /** What there is to say at this moment, whether or not it has been said. */
 export function findPrompt(plan: GuidancePlan, navState: NavState, fix: Fix): Prompt | null {
   if (navState.state === "arrived") return { kind: "arrived", subject: "arrived", urgency: 0 };
@@ -60,8 +66,7 @@ export function findPrompt(plan: GuidancePlan, navState: NavState, fix: Fix): Pr
   if (turn && target.reason === "followLine") return findTurnPrompt(plan, navState, fix, turn);
 
   const doublingCount = Math.max(0, Math.floor(Math.log2(target.distanceM / OFF_ROUTE_REPEAT_BASE_M)));
-  // A turn back changes the remaining distance, so the line is announced again.
-  const subject = target.reason === "followLine" && navState.hasTurnedBack ? "returnLeg" : target.reason;
+  const subject = target.reason === "followLine" ? getLineSubject(plan, navState) : target.reason;
   return { kind: "target", subject, urgency: target.reason === "offRoute" ? doublingCount : 0, target };
 }
 

@@ -192,3 +192,40 @@ describe("back to start", () => {
     expect(app.runtime.store.get(noticeAtom)?.message).toBe("This trace is too short to follow.");
   });
 });
+
+describe("a 4 km loop that is joined 300 m before its start", () => {
+  beforeEach(async () => {
+    await storeGeneratedTrace(app, { id: "loop", path: parsePath("0,0 0,1000 1000,1000 1000,0 0,0") });
+    app.walker.position = toCoordinates([300, 0]);
+    await app.runtime.navigation.followTrace("loop", "forward");
+    await app.walkStraight(100, 270);
+  });
+
+  it("is announced again at the start", async () => {
+    await app.walkStraight(200, 270);
+
+    expect(app.adapters.announcer.spokenTexts).toEqual([
+      "Follow the trace for 300 metres.",
+      "Follow the trace for 4.0 kilometres.",
+    ]);
+  });
+
+  it("continues from the start after a relaunch on the way there", async () => {
+    app = await app.relaunchApp();
+
+    await app.walkStraight(200, 270);
+
+    expect(getDirections(app)).toMatchObject({ kind: "alongLine", distanceM: expect.closeTo(4000, -1) });
+  });
+});
+
+it("arrives when Back to start on an unfinished loop is left for a shortcut", async () => {
+  await app.runtime.trip.runCommand("start");
+  for (const courseDeg of [0, 90, 180]) await app.walkStraight(300, courseDeg);
+  await app.walkStraight(150, 270);
+  await app.runtime.navigation.retraceToStart();
+
+  await app.walkStraight(150, 270);
+
+  expect(getDirections(app)).toEqual({ kind: "arrived" });
+});

@@ -1,0 +1,72 @@
+import { applyFixPipeline, simulateGuidance } from "@dev/navigation/simulate-guidance";
+import { getTarget } from "../target";
+import {
+  addCorrelatedNoise,
+  applyFixes,
+  assertForSeeds,
+  buildTracePlan,
+  createFixAt,
+  createTraceSegment,
+  generateWalkFixes,
+  hasAlarm,
+} from "./guidance-fixtures";
+
+const CORNERS = "0,0 0,1000 1500,1000 1500,0";
+
+function createTracePlan(path: string) {
+  return buildTracePlan([createTraceSegment(path)]);
+}
+
+describe.each([0, 25, 60, 190])("a 5 km loop whose ends are %d m apart", (gapM) => {
+  const plan = createTracePlan(`${CORNERS} ${gapM},0`);
+
+  it.each([
+    ["its end", `${gapM + 1},0`],
+    ["its last stretch", "900,0"],
+    ["beside its last stretch", "300,-200 300,0"],
+  ])("continues from its start for a user who sets off from %s", (_, origin) => {
+    expect(applyFixes(plan, generateWalkFixes(`${origin} 0,0 0,100`)).progressM).toBeCloseTo(100, -1);
+  });
+
+  it("continues through its start without an alarm in a forest", () => {
+    assertForSeeds((seed) => {
+      const fixes = applyFixPipeline(addCorrelatedNoise(generateWalkFixes("300,0 0,0 0,100"), 5, seed));
+
+      const states = simulateGuidance(plan, fixes);
+
+      expect(hasAlarm(states.filter(({ hasJoined }) => hasJoined))).toBe(false);
+      expect(states.at(-1)?.state).toBe("active");
+    });
+  });
+
+  it("arrives after the walk around it", () => {
+    expect(applyFixes(plan, generateWalkFixes(`300,0 ${CORNERS} ${gapM},0`)).state).toBe("arrived");
+  });
+
+  it("arrives when it is joined over 1 km before its end", () => {
+    expect(applyFixes(plan, generateWalkFixes(`${gapM + 1010},0 ${gapM},0`)).state).toBe("arrived");
+  });
+});
+
+it("leads from a loop's end to its start", () => {
+  const plan = createTracePlan(`${CORNERS} 150,0`);
+  const fix = createFixAt([150, 0]);
+
+  expect(getTarget(plan, applyFixes(plan, [fix]), fix)).toMatchObject({
+    bearingDeg: expect.closeTo(270, 0),
+    distanceM: expect.closeTo(150, 0),
+  });
+});
+
+it("does not arrive when the user fetches something from a car at the loop's end", () => {
+  const fixes = generateWalkFixes("0,0 150,0 0,0 0,100");
+
+  expect(applyFixes(createTracePlan(`${CORNERS} 150,0`), fixes).progressM).toBeCloseTo(100, -1);
+});
+
+it.each([
+  ["a trace whose ends are 210 m apart", `${CORNERS} 210,0`, "300,0 210,0"],
+  ["a straight trace of 150 m", "0,0 150,0", "120,0 150,0"],
+])("arrives when %s is joined near its end", (_, tracePath, walkPath) => {
+  expect(applyFixes(createTracePlan(tracePath), generateWalkFixes(walkPath)).state).toBe("arrived");
+});

@@ -1,0 +1,39 @@
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { getLastVertex, getLineLengthM, getSegmentLengthM, getVertex, type LineVertex } from "@/domain/geo/line";
+import { ARRIVAL_DISTANCE_M } from "./arrival";
+import { type GuidancePlan, OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
+
+/** A recording of a loop often ends on the other side of the car park. */
+const MAX_END_GAP_M = 200;
+const FIRST_STRETCH_M = 200;
+const LAST_STRETCH_M = 1000;
+
+/** On a short loop, each of these lengths is a quarter of the line. */
+function limitToQuarterM(vertices: readonly LineVertex[], lengthM: number): number {
+  return Math.min(lengthM, getLineLengthM(vertices) / 4);
+}
+
+export function formsLoop(vertices: readonly LineVertex[]): boolean {
+  return getSegmentLengthM(getVertex(vertices, 0), getLastVertex(vertices)) <= limitToQuarterM(vertices, MAX_END_GAP_M);
+}
+
+export function getDistanceToStartM({ vertices }: GuidancePlan, position: Coordinates): number {
+  return getSegmentLengthM(position, getVertex(vertices, 0));
+}
+
+export function isOnFirstStretch({ vertices }: GuidancePlan, progressM: number): boolean {
+  return progressM < limitToQuarterM(vertices, FIRST_STRETCH_M);
+}
+
+export function isOnLastStretch({ vertices }: GuidancePlan, progressM: number): boolean {
+  return progressM > getLineLengthM(vertices) - limitToQuarterM(vertices, LAST_STRETCH_M);
+}
+
+/**
+ * True wherever the user could arrive at the loop's end, and on the way from there to its start. The area is wider for
+ * a user who is off the line, so that noise at its edge does not make them join and leave the line repeatedly.
+ */
+export function isBetweenLoopEnds(plan: GuidancePlan, position: Coordinates, hasJoined: boolean): boolean {
+  const marginM = ARRIVAL_DISTANCE_M + (hasJoined ? 0 : OFF_ROUTE_DISTANCE_M);
+  return getDistanceToStartM(plan, position) <= getDistanceToStartM(plan, plan.destination) + marginM;
+}
