@@ -4,7 +4,7 @@ import { createBacklogSplitter } from "@/domain/location/backlog-splitter";
 import type { Fix } from "@/domain/location/fix";
 import { type AcceptedFix, INITIAL_FIX_PIPELINE, processFix } from "@/domain/location/fix-pipeline";
 import { type ClockReading, INITIAL_FIX_TIMELINE, MAX_FIX_AGE_MS } from "@/domain/location/fix-timeline";
-import { isSameAccess } from "@/domain/location/location-access";
+import { findLocationBlocker, isSameAccess } from "@/domain/location/location-access";
 import { DAY_MS } from "@/domain/units/durations";
 import type { LocationProvider } from "@/ports/location-provider";
 import type { Unsubscribe } from "@/ports/subscription";
@@ -70,7 +70,9 @@ export async function createLocationService(
   }
 
   function pollProvider(): void {
-    if (!hasFixSincePoll && requests.hasRequests()) refreshAccess().catch(logError);
+    // Fixes can resume before a poll has seen that location is on again.
+    const mayHaveChanged = !hasFixSincePoll || findLocationBlocker(store.get(locationAccessAtom)) !== null;
+    if (mayHaveChanged && requests.hasRequests()) refreshAccess().catch(logError);
     requests.retryRequests();
     hasFixSincePoll = false;
     scheduler.scheduleTask(POLL_INTERVAL_MS, pollProvider);

@@ -177,6 +177,17 @@ describe("access", () => {
     expect(runtime.store.get(locationAccessAtom).isPrecise).toBe(false);
   });
 
+  it("is read again when background fixes resume", async () => {
+    const { app, provider, store } = await launchWithRequest("background");
+    provider.setAccess({ areServicesEnabled: false });
+    await app.advanceTime(20_000);
+
+    provider.setAccess({ areServicesEnabled: true });
+    await app.advanceTime(4000);
+
+    expect(store.get(locationAccessAtom).areServicesEnabled).toBe(true);
+  });
+
   it("is read again when fixes stop", async () => {
     const { app, provider, store } = await launchWithRequest("foreground");
 
