@@ -32,7 +32,9 @@ function isRealDisplacement(samples: readonly Sample[], displacementM: number, h
 
 /** The reported speed and course of `sample`, the last of `samples`. Distance ÷ time and bearing fill in for them. */
 export function deriveVelocity(samples: readonly Sample[], sample: Sample): SpeedAndCourse {
-  const { speedMps, courseDeg } = sample;
+  const { speedMps } = sample;
+  // At a standstill, the reported course is noise.
+  const courseDeg = speedMps === null || hasReliableSpeed(sample) ? sample.courseDeg : null;
   const [oldest = sample] = samples;
   if (oldest === sample || (hasReliableSpeed(sample) && courseDeg !== null)) return { speedMps, courseDeg };
 

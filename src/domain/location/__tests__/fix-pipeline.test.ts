@@ -46,6 +46,12 @@ describe("time", () => {
     ]);
   });
 
+  it("detects a wrong device clock when two sources report different altitudes for each time", () => {
+    const fixes = createFixesAt([0, 2000, 4000]).flatMap((fix) => [fix, { ...fix, altM: null }]);
+
+    expect(acceptFixes(fixes, (index) => Date.UTC(2010, 0) + index * 1000)).toHaveLength(1);
+  });
+
   it("corrects a GPS week rollover", () => {
     const nowMs = Date.parse("2023-11-30T12:00Z");
 
@@ -144,6 +150,12 @@ describe("speed and course", () => {
     const legs = [0, 180, 90, 270, 0].map((courseDeg) => ({ durationSec: 1, speedMps: 4, courseDeg }));
 
     expect(acceptFixes(generateFixes(legs, { speedMps: null, courseDeg: null })).at(-1)?.speedMps).toBe(0);
+  });
+
+  it("has no course at a standstill", () => {
+    const fixes = generateFixes([{ durationSec: 5, speedMps: 0.05 }], { courseDeg: 217 });
+
+    expect(acceptFixes(fixes).at(-1)?.courseDeg).toBeNull();
   });
 
   it("shows a reported halt at once", () => {
