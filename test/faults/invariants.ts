@@ -73,6 +73,12 @@ const INVARIANTS: Record<string, (transition: Transition) => boolean> = {
       ({ points, pointCount }) => points.length === pointCount && points.every(({ seq }, index) => seq === index),
     ),
 
+  "segment indexes count up from 0": ({ after }) =>
+    after.traces.every(
+      ({ points }) =>
+        (points[0]?.segment ?? 0) === 0 && pairs(points).every(([a, b]) => [0, 1].includes(b.segment - a.segment)),
+    ),
+
   "the trip's pointCount is the number of stored points": ({ after }) =>
     after.trip.pointCount === (findTrace(after, after.trip.activeTraceId)?.points.length ?? 0),
 

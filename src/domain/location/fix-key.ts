@@ -1,11 +1,16 @@
+import { str as getChecksum } from "crc-32";
 import type { Fix } from "./fix";
 
-/** At 1 Hz, this spans a delivery lag of 10 s and a step back of 10 s, and the stored trip still fits one database page. */
+/** At 1 Hz, this spans a delivery lag of 10 s and a step back of 10 s. */
 const MAX_RECENT_KEY_COUNT = 25;
 
-/** Equal for two deliveries of one fix. A time alone is not unique, because it recurs after the clock is set back. */
-export function getFixKey({ ts, receiverTs = ts, lat, lon }: Fix): string {
-  return `${receiverTs},${lat.toFixed(5)},${lon.toFixed(5)}`;
+/**
+ * Equal for two deliveries of one fix. A time alone is not unique, because it recurs after the clock is set back.
+ * The position is shortened to a checksum, because each commit of a trip stores the recent keys.
+ */
+export function getFixKey({ ts, receiverTs = ts, lat, lon, altM }: Fix): string {
+  const positionChecksum = getChecksum(`${lat},${lon},${altM}`);
+  return `${receiverTs},${positionChecksum}`;
 }
 
 export function addRecentFixKey(recentKeys: readonly string[], key: string): string[] {

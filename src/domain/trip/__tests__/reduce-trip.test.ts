@@ -102,6 +102,17 @@ it("continues the segment when the departure precedes the auto-pause", () => {
   ]);
 });
 
+it.each<[string, EventName[], EventName[]]>([
+  ["on", ["movingFix", "settingsChanged"], []],
+  ["off", [], ["settingsChanged", "movingFix"]],
+])("does not join two segments when logging is turned %s during such an auto-pause", (_, earlierNames, laterNames) => {
+  const pauseNames: EventName[] = ["slowFix", "tick", "tick", "tick", "settingsChanged", "movingFix"];
+
+  const { points } = applyEvents(["start", ...earlierNames, ...pauseNames, ...laterNames, "stop"]);
+
+  expect(points.at(-1)?.segment).toBe(1);
+});
+
 it("keeps the totals after Stop", () => {
   expect(applyEvents(["start", "movingFix", "movingFix", "stop", "movingFix"]).trip?.distanceM).toBeCloseTo(4);
 });

@@ -163,6 +163,26 @@ it.each([0, 5])("does not take repeats that end %d s before the last recorded fi
   expect(await readRecoveredTimes(app)).toEqual([]);
 });
 
+it.each([25, 26, 60])("records none of %d repeats that span a step back", async (repeatCount) => {
+  const recordedFixes: Fix[] = [];
+  const previousApp = await startWalk();
+  previousApp.runtime.location.subscribeToFixes(({ fix }) => recordedFixes.push(fix));
+  await previousApp.walkStraight(100);
+  previousApp.adapters.clock.shiftWallClock(-30_000);
+  await previousApp.walkStraight(14);
+  const launchTimeMs = previousApp.adapters.clock.getTimeMs() + GAP_MS;
+
+  const app = await relaunchWithFixes(previousApp, recordedFixes.slice(-repeatCount), launchTimeMs);
+
+  expect(await readRecoveredTimes(app)).toEqual([]);
+});
+
+it("loses no fix to a step back during a rest whose positions differ by a centimetre", async () => {
+  const fixes = stepClock(generateFixes([{ durationSec: 120, speedMps: 0.01 / 30 }]), 60, -30_000);
+
+  expect(await readRecoveredTimes(await relaunchAfterWalk(fixes, -30_000))).toEqual(fixes.map((fix) => fix.ts));
+});
+
 it("does not take repeats from an auto-pause for a step back", async () => {
   const handledFixes: Fix[] = [];
   const previousApp = await startWalk({ settings: { autoPauseKmh: 1 } });
