@@ -88,6 +88,11 @@ export async function readTileData(reader: SqlReader, address: TileAddress): Pro
   return row?.data?.length ? row.data : null;
 }
 
+/** Reads every row's key at once, which suits a download but not an imported file of any size. */
+export function listStoredAddresses(reader: SqlReader): Promise<TileAddress[]> {
+  return reader.query("SELECT zoom_level AS zoom, tile_column AS x, (1 << zoom_level) - 1 - tile_row AS y FROM tiles");
+}
+
 interface TilePageOptions {
   /** The last tile of the previous page. */
   after?: TileAddress;

@@ -5,7 +5,7 @@ export type RegionImport =
   | { status: "copying" | "checking"; fileName: string; fraction: number }
   | { status: "failed"; fileName: string; failure: RegionFailure };
 
-/** A download as it is stored. Its tiles are requested in a fixed order, so a count is enough to resume it. */
+/** A download as it is stored. `completedTileCount` is for display: the tile file tells what is left to request. */
 export interface DownloadProgress {
   region: RegionDescription;
   tileSourceUrl: string;

@@ -17,6 +17,8 @@ export interface TileSource extends Pick<
   scheme: "xyz" | "tms";
 }
 
+export type TileStatus = "served" | "empty" | "failed";
+
 const zoomSchema = z
   .int()
   .min(0)

@@ -5,7 +5,7 @@ import { regionDownloadsAtom } from "@/atoms/region-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { canSupplyRegion } from "@/domain/regions/download-area";
 import { createMetadata } from "@/domain/regions/mbtiles-metadata";
-import type { RegionDescription } from "@/domain/regions/region";
+import type { RegionDescription, TileAddress } from "@/domain/regions/region";
 import { getRegionFailure, isFixableInSettings, RegionError } from "@/domain/regions/region-error";
 import type { DownloadPlan, DownloadProgress } from "@/domain/regions/region-transfer";
 import { listTiles } from "@/domain/regions/tile-pyramid";
@@ -14,20 +14,26 @@ import { parseName } from "@/domain/text/name";
 import { i18n } from "@/i18n";
 import { type Job, startJob } from "@/services/scheduler/job";
 import type { ServiceContext } from "@/services/service-context";
-import { createTileTable, replaceMetadata, saveTiles } from "@/storage/mbtiles-repository";
+import { createTileTable, listStoredAddresses, replaceMetadata, saveTiles } from "@/storage/mbtiles-repository";
 import { logError } from "@/utils/log-error";
 import type { RegionCatalog } from "./region-catalog";
 import type { RegionDirectory } from "./region-directory";
 import { scanTiles } from "./scan-tiles";
 import { DOWNLOAD_POLICY, type TileClient } from "./tile-client";
 
-/** Progress is committed after each batch, so an interruption repeats at most this many requests. */
+/** Progress is committed after each batch, so an interruption loses at most this many tiles. */
 const TILES_PER_BATCH = 32;
+/** Some servers put a new token in every TileJSON. Once this many passes have saved no tile, the rest are empty. */
+const MAX_EMPTY_PASS_COUNT = 2;
 
 interface Dependencies {
   tileClient: TileClient;
   directory: RegionDirectory;
   catalog: RegionCatalog;
+}
+
+function formatAddress({ zoom, x, y }: TileAddress): string {
+  return `${zoom}/${x}/${y}`;
 }
 
 export function createRegionDownloader(
@@ -48,21 +54,37 @@ export function createRegionDownloader(
     return source;
   }
 
-  async function downloadTiles(download: DownloadProgress, signal: AbortSignal): Promise<void> {
-    const source = await fetchUnchangedSource(download, signal);
-    const addresses = listTiles(download.region);
+  /** Requests each tile that is not stored, including those that an earlier pass found empty. */
+  async function runDownloadPass(download: DownloadProgress, signal: AbortSignal) {
+    let source = await fetchUnchangedSource(download, signal);
+    const urlTemplates = new Set([source.urlTemplate]);
     const tileDatabase = await directory.getTileDatabase(download.region.id);
     await tileDatabase.runTransaction(createTileTable);
+    const storedKeys = new Set((await listStoredAddresses(tileDatabase)).map(formatAddress));
+    const addresses = listTiles(download.region).filter((address) => !storedKeys.has(formatAddress(address)));
+    let savedTileCount = 0;
 
-    for (let index = download.completedTileCount; index < addresses.length; index += TILES_PER_BATCH) {
+    for (let index = 0; index < addresses.length; index += TILES_PER_BATCH) {
       const batch = addresses.slice(index, index + TILES_PER_BATCH);
       const tiles = await tileClient.fetchTiles(source, batch, DOWNLOAD_POLICY, signal);
-      // A missing tile is an empty one only if the server still has the map. Otherwise the region would have holes.
-      if (tiles.length < batch.length) await fetchUnchangedSource(download, signal);
+      // A missing tile is an empty one only if the server still has the map, at the same URL.
+      if (tiles.length < batch.length) source = await fetchUnchangedSource(download, signal);
+      urlTemplates.add(source.urlTemplate);
 
       directory.assertStorageAvailable(sum(tiles, (tile) => tile.data.length));
       await tileDatabase.runTransaction((transaction) => saveTiles(transaction, tiles));
-      await catalog.saveProgress({ ...download, completedTileCount: index + batch.length });
+      await catalog.saveProgress({ ...download, completedTileCount: storedKeys.size + index + batch.length });
+      savedTileCount += tiles.length;
+    }
+    return { savedTileCount, hasTileUrlChanged: urlTemplates.size > 1 };
+  }
+
+  async function downloadTiles(download: DownloadProgress, signal: AbortSignal): Promise<void> {
+    let emptyPassCount = 0;
+    while (emptyPassCount < MAX_EMPTY_PASS_COUNT) {
+      const { savedTileCount, hasTileUrlChanged } = await runDownloadPass(download, signal);
+      if (!hasTileUrlChanged) return;
+      if (savedTileCount === 0) emptyPassCount += 1;
     }
   }
 

@@ -5,7 +5,7 @@ import type { Region, TileAddress } from "@/domain/regions/region";
 import { getRegionFailure } from "@/domain/regions/region-error";
 import type { RegionThumbnail } from "@/domain/regions/region-thumbnail";
 import type { DownloadEstimate, DownloadPlan } from "@/domain/regions/region-transfer";
-import type { TileSource } from "@/domain/regions/tile-source";
+import type { TileSource, TileStatus } from "@/domain/regions/tile-source";
 import type { ServerTestResult } from "@/domain/settings/server-url";
 import type { RegionFileStore } from "@/ports/region-file-store";
 import type { SqlReader } from "@/ports/sql-database";
@@ -40,8 +40,7 @@ export interface RegionService {
 
   /** Rejects when `tileSourceUrl` does not answer with usable TileJSON. */
   loadTileSource: (tileSourceUrl: string) => Promise<TileSource>;
-  /** True also for an empty tile. */
-  isTileServed: (tileUrl: string) => Promise<boolean>;
+  fetchTileStatus: (tileUrl: string) => Promise<TileStatus>;
   testTileSource: (tileSourceUrl: string) => Promise<ServerTestResult>;
   estimateDownload: (visibleBounds: Bounds, signal: AbortSignal) => Promise<DownloadEstimate>;
   /** Resolves to the region's id once the download has begun. `regionDownloadsAtom` has its progress or failure. */
@@ -84,10 +83,10 @@ export async function createRegionService(
     measureStorage: catalog.measureStorage,
     getFilePath: (region) => regionFiles.getPath(region.fileName),
 
-    isTileServed: (tileUrl) =>
+    fetchTileStatus: (tileUrl) =>
       tileClient.fetchBody(tileUrl, INTERACTIVE_POLICY, new AbortController().signal).then(
-        () => true,
-        () => false,
+        (body) => (body ? "served" : "empty"),
+        () => "failed",
       ),
 
     async getThumbnail(region) {

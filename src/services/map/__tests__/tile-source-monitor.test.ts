@@ -2,6 +2,7 @@ import { strToU8 } from "fflate";
 import { tileSourceCheckAtom } from "@/atoms/map-atoms";
 import type { MapFocus } from "@/domain/map/detail-sources";
 import { WORLD_TILE_SOURCE } from "@dev/map/map-fixtures";
+import { VECTOR_TILE_DATA } from "@dev/regions/sample-tiles";
 import { launchApp } from "@dev/simulation/simulated-app";
 
 const ORIGIN = "https://tiles.test";
@@ -96,4 +97,29 @@ it("discards a check of the previous address", async () => {
   await app.advanceTime(15_000);
 
   expect(getCheck()).toEqual({ source: null });
+});
+
+describe("after the TileJSON has named another tile URL", () => {
+  const NEW_TEMPLATE = `${ORIGIN}/v2/{z}/{x}/{y}.pbf`;
+
+  /** Resolves to the source that the map draws a minute after it has moved. */
+  async function changeTileUrl(oldUrlStatus: number, newUrlStatus: number) {
+    const { app, focus, getCheck } = await watchServer(200);
+    const tileJson = strToU8(JSON.stringify({ tiles: [NEW_TEMPLATE], maxzoom: 14 }));
+    app.adapters.network.servers.set(ORIGIN, async ({ url }) => {
+      if (url === TILE_JSON_URL) return { status: 200, body: tileJson };
+      return { status: url.includes("/v2/") ? newUrlStatus : oldUrlStatus, body: VECTOR_TILE_DATA };
+    });
+    focus.center = { lat: 61, lon: 25 };
+    await app.advanceTime(60_000);
+    return getCheck()?.source;
+  }
+
+  it.each([404, 403, 410])("adopts it when the old URL has status %i", async (status) => {
+    expect(await changeTileUrl(status, 200)).toMatchObject({ location: { tiles: [NEW_TEMPLATE] }, isAvailable: true });
+  });
+
+  it.each([200, 404])("keeps the old URL while both have status %i", async (status) => {
+    expect(await changeTileUrl(status, status)).toMatchObject({ location: { tiles: [WORLD_TILE_SOURCE.urlTemplate] } });
+  });
 });
