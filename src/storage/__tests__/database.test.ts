@@ -43,6 +43,47 @@ describe("migrations", () => {
   });
 });
 
+describe("a deletion", () => {
+  const INSERT_MEGABYTES = "INSERT INTO items VALUES (zeroblob(? * 1000000))";
+
+  async function openWithoutAutoVacuum(megabyteCount: number) {
+    const connection = await openSqlJsDatabase();
+    await connection.runScript(`${CREATE_ITEMS}; PRAGMA user_version = 1`);
+    await connection.run(INSERT_MEGABYTES, [megabyteCount]);
+    return connection;
+  }
+
+  it("leaves no readable text in the file", async () => {
+    const { connection, insertItem } = await openItemDatabase();
+    await insertItem("Cloudberry bog");
+
+    await connection.run("DELETE FROM items");
+
+    expect(Buffer.from(connection.exportBytes()).includes("berry bog")).toBe(false);
+  });
+
+  it("shrinks a new database", async () => {
+    const { connection } = await openItemDatabase();
+    await connection.run(INSERT_MEGABYTES, [1]);
+
+    await connection.run("DELETE FROM items");
+
+    expect(connection.exportBytes().length).toBeLessThan(100_000);
+  });
+
+  it.each([
+    [20, true],
+    [21, false],
+  ])("in a %d MB database of an earlier version, shrinks it: %s", async (megabyteCount, expected) => {
+    const connection = await openWithoutAutoVacuum(megabyteCount);
+    await openAppDatabase(connection, [CREATE_ITEMS]);
+
+    await connection.run("DELETE FROM items");
+
+    expect(connection.exportBytes().length < 100_000).toBe(expected);
+  });
+});
+
 describe("runTransaction", () => {
   it("hides uncommitted rows from a concurrent query", async () => {
     const { database } = await openItemDatabase();
