@@ -13,6 +13,12 @@ interface GpxHandlers {
   onWaypoint: (waypoint: GpxWaypoint) => void;
 }
 
+/** Many programs write the same text as both `cmt` and `desc`. */
+function joinNotes(first: string, second: string): string {
+  if (second.startsWith(first)) return second;
+  return first.startsWith(second) ? first : `${first}\n${second}`;
+}
+
 /** Reads GPX 1.0 and 1.1 text in chunks of any size. It keeps no point. `write` and `end` throw `ImportError`. */
 export function createGpxReader({ onPoint, onTrackEnd, onWaypoint }: GpxHandlers): TextSink {
   /** A stack of `depth` rules. It is indexed because `push` and `pop` are slow on Hermes. */
@@ -89,7 +95,7 @@ export function createGpxReader({ onPoint, onTrackEnd, onWaypoint }: GpxHandlers
         labels.name = text;
         break;
       case "note":
-        labels.note = text.trim() || labels.note;
+        labels.note = joinNotes(labels.note, text.trim());
         break;
       case "symbol":
         labels.symbol = text.trim();

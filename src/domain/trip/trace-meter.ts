@@ -9,7 +9,7 @@ import {
   measureSample,
   type SegmentMeter,
 } from "./segment-meter";
-import { isOutOfSequence } from "./time-sequence";
+import { isOutOfSequence, MAX_POINT_INTERVAL_MS } from "./time-sequence";
 import { addTotals, ZERO_TOTALS } from "./totals";
 
 /** The altitude filters work in time, so a step that has no duration is given that of a slow walk. */
@@ -45,7 +45,8 @@ export function createTraceMeter(emitPoint: (point: TracePoint) => void): TraceM
   /** Returns the time since the previous point, or 0 when it is unknown. */
   function advanceTime(ts: number | null, nextTs: number | null): number {
     if (ts === null || isOutOfSequence(lastTs, ts, nextTs)) return 0;
-    const intervalMs = Math.max(0, ts - (lastTs ?? ts));
+    const elapsedMs = ts - (lastTs ?? ts);
+    const intervalMs = elapsedMs > 0 && elapsedMs <= MAX_POINT_INTERVAL_MS ? elapsedMs : 0;
     hasTimes = true;
     lastTs = ts;
     segmentMs += intervalMs;

@@ -2,12 +2,16 @@ import uuid from "react-native-uuid";
 import type { GpxPoint, ParsedPoint, PointDetails, TraceDetails } from "@/domain/gpx/gpx-content";
 import { assertWithinLimit } from "@/domain/gpx/import-error";
 import { MIN_TRACE_POINT_COUNT, type Trace, type TracePoint } from "@/domain/traces/trace";
+import { MAX_POINT_INTERVAL_MS } from "@/domain/trip/time-sequence";
 import { createTraceMeter } from "@/domain/trip/trace-meter";
 import type { ServiceContext } from "@/services/service-context";
 import { PAGE_SIZE } from "@/storage/row-pages";
 import { insertTracePoints, readTracePoints } from "@/storage/trace-point-repository";
 import { saveTrace } from "@/storage/trace-repository";
 import type { Transfer } from "./transfer";
+
+/** A logger can stamp its first points with a default date, until the receiver has set its clock. */
+const MAX_MISDATED_POINT_COUNT = 100;
 
 /** The row that the points refer to until the trace's own values are known. */
 const PLACEHOLDER_TRACE: Omit<Trace, "id"> = {
@@ -65,8 +69,14 @@ export function createStagedTrace(context: ServiceContext, transfer: Transfer): 
     }
     pointCount += 1;
     if (details) detailedPointCount += 1;
+    if (ts !== null) updateDates(ts);
+  }
+
+  function updateDates(ts: number): void {
     firstTimeMs ??= ts;
-    lastTimeMs = ts ?? lastTimeMs;
+    const isDateJump = ts - Math.max(firstTimeMs, lastTimeMs ?? ts) > MAX_POINT_INTERVAL_MS;
+    if (isDateJump && pointCount <= MAX_MISDATED_POINT_COUNT && ts <= clock.getTimeMs()) firstTimeMs = ts;
+    lastTimeMs = ts;
   }
 
   async function storeFullPages(): Promise<void> {

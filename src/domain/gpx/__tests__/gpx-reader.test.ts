@@ -41,7 +41,7 @@ describe("structure", () => {
   });
 
   it("reads a waypoint", () => {
-    const content = "<ele>480</ele><name>Hut</name><cmt>Old</cmt><desc>Open all year</desc><sym>Lodge</sym>";
+    const content = "<ele>480</ele><name>Hut</name><cmt>Open all</cmt><desc>Open all year</desc><sym>Lodge</sym>";
 
     expect(readGpx(createGpx(`<wpt lat="68" lon="24">${content}</wpt>`)).waypoints).toEqual([
       { lat: 68, lon: 24, altM: 480, createdAt: null, name: "Hut", note: "Open all year", symbol: "Lodge" },
@@ -52,6 +52,14 @@ describe("structure", () => {
     const { waypoints } = readGpx(createGpx('<wpt lat="68" lon="24"><cmt>Spring</cmt><desc/></wpt>'));
 
     expect(waypoints[0]?.note).toBe("Spring");
+  });
+
+  it("keeps both a waypoint's comment and its description when they differ", () => {
+    const { waypoints } = readGpx(
+      createGpx('<wpt lat="68" lon="24"><cmt>Key under the step</cmt><desc>Hut</desc></wpt>'),
+    );
+
+    expect(waypoints[0]?.note).toBe("Key under the step\nHut");
   });
 
   it("ignores namespace prefixes", () => {

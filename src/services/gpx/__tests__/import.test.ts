@@ -27,6 +27,22 @@ function waitForResult({ runtime: { store } }: SimulatedApp): Promise<void> {
 }
 
 describe("content", () => {
+  it.each([
+    ["first", [0, 1], "2025-07-01T08:02:00Z", 5],
+    ["middle", [3, 4], "2025-07-01T08:00:00Z", 4],
+  ])(
+    "dates and times a track whose %s two points are 20 years early",
+    async (_, indexes, expectedStart, expectedMinutes) => {
+      const times = [0, 1, 2, 3, 4, 5, 6].map(
+        (index) => `${indexes.includes(index) ? 2005 : 2025}-07-01T08:0${index}:00Z`,
+      );
+
+      const { traces } = await importFiles(app, { "walk.gpx": createTimedTrack(times) });
+
+      expect(traces).toMatchObject([{ createdAt: Date.parse(expectedStart), durationMs: expectedMinutes * 60_000 }]);
+    },
+  );
+
   it("stores a track with its name, dates and totals", async () => {
     await importFiles(app, { "hike.gpx": HIKE });
 
