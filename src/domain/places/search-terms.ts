@@ -23,3 +23,22 @@ export function matchesTerms(name: string, terms: string[]): boolean {
 export function isAddressQuery(terms: string[]): boolean {
   return terms.length > 1 && terms.some((term) => /^\d/.test(term));
 }
+
+/** Without the staircase, flat or postcode that follows a house number, as in "Mannerheimintie 5 A 3". */
+export function removeFlatTerms(terms: string[]): string[] {
+  const [, streetAndNumber] = /^(\D+ \d+)[a-z]?(?: (?:[a-z]?\d+|[a-z]|as|apt))*$/.exec(terms.join(" ")) ?? [];
+  return streetAndNumber?.split(" ") ?? terms;
+}
+
+/** The ways to read `text` as a name in a settlement: on either side of a comma, or else with the settlement last. */
+export function splitAtSettlement(text: string): [name: string, settlement: string][] {
+  const [first = "", second] = text.split(",");
+  if (second !== undefined) {
+    return [
+      [first, second],
+      [second, first],
+    ];
+  }
+  const words = text.trim().split(/\s+/);
+  return words.length > 1 ? [[words.slice(0, -1).join(" "), words.at(-1) ?? ""]] : [];
+}

@@ -3,7 +3,7 @@ import { installedRegionsAtom } from "@/atoms/region-atoms";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import type { Place } from "@/domain/places/place";
 import { type PlaceMatch, selectBestPlaces } from "@/domain/places/place-ranking";
-import { MIN_QUERY_LENGTH, splitSearchTerms } from "@/domain/places/search-terms";
+import { MIN_QUERY_LENGTH, removeFlatTerms, splitAtSettlement, splitSearchTerms } from "@/domain/places/search-terms";
 import type { RegionService } from "@/services/regions/region-service";
 import type { ServiceContext } from "@/services/service-context";
 import { findPlaceMatches } from "@/storage/place-index-repository";
@@ -28,16 +28,25 @@ export function createPlaceService({ store }: ServiceContext, { regions }: { reg
     }
   }
 
-  async function searchByName(text: string, near: Coordinates | null): Promise<Place[]> {
-    const terms = splitSearchTerms(text).slice(0, MAX_TERM_COUNT);
+  async function searchByTerms(terms: string[], near: Coordinates | null): Promise<Place[]> {
     if (terms.join("").length < MIN_QUERY_LENGTH) return [];
     const matches = await Promise.all(store.get(installedRegionsAtom).map(({ id }) => searchRegion(id, terms, near)));
     return selectBestPlaces(matches.flat(), terms, store.get(languageAtom));
   }
 
+  async function searchByName(text: string, near: Coordinates | null): Promise<Place[]> {
+    const terms = splitSearchTerms(text).slice(0, MAX_TERM_COUNT);
+    const places = await searchByTerms(terms, near);
+    const buildingTerms = removeFlatTerms(terms);
+    return places.length > 0 || buildingTerms.join() === terms.join() ? places : searchByTerms(buildingTerms, near);
+  }
+
   /** For "Aleksanterinkatu 15, 00100 Helsinki". Tiles do not say which town an address is in, but distance does. */
-  async function searchInSettlement(text: string, near: Coordinates | null): Promise<Place[]> {
-    const [name = "", postcodeAndSettlement = ""] = text.split(",");
+  async function searchInSettlement(
+    name: string,
+    postcodeAndSettlement: string,
+    near: Coordinates | null,
+  ): Promise<Place[]> {
     const candidates = await searchByName(postcodeAndSettlement.replace(/\S*\d\S*/g, ""), near);
     const settlement = candidates.find((place) => place.kind === "settlement");
     if (!settlement) return [];
@@ -48,7 +57,9 @@ export function createPlaceService({ store }: ServiceContext, { regions }: { reg
   return {
     async searchPlaces(text, near) {
       const places = await searchByName(text, near);
-      return places.length > 0 ? places : searchInSettlement(text, near);
+      if (places.length > 0) return places;
+      const searches = splitAtSettlement(text).map(([name, settlement]) => searchInSettlement(name, settlement, near));
+      return (await Promise.all(searches)).find((results) => results.length > 0) ?? [];
     },
   };
 }

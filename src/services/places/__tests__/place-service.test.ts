@@ -40,16 +40,25 @@ describe("in the Helsinki region", () => {
     });
   });
 
-  it.each(["Mannerheimintie 1", "1 Mannerheimintie", "Mannerheimintie 1, 00100 Helsinki, Finland"])(
-    "finds an address from %j",
+  it.each([
+    "Mannerheimintie 1",
+    "1 Mannerheimintie",
+    "Mannerheimintie 1 Helsinki",
+    "Mannerheimintie 1 00100 Helsinki",
+    "Helsinki, Mannerheimintie 1",
+    "Mannerheimintie 1 F 93",
+    "Mannerheimintie 1 as. 93, Helsinki",
+    "Mannerheimintie 1, 00100 Helsinki, Finland",
+  ])("finds an address from %j", async (text) => {
+    expect((await searchPlaces(text))[0]).toMatchObject({ label: "Mannerheimintie 1", kind: "address" });
+  });
+
+  it.each(["Mannerheimintie 1, Mikkeli", "Mannerheimintie 1 A 3 Mikkeli"])(
+    "does not offer an address for %j",
     async (text) => {
-      expect((await searchPlaces(text))[0]).toMatchObject({ label: "Mannerheimintie 1", kind: "address" });
+      expect(await searchPlaces(text)).toEqual([]);
     },
   );
-
-  it("does not offer an address for one in another town", async () => {
-    expect(await searchPlaces("Mannerheimintie 1, Mikkeli")).toEqual([]);
-  });
 
   it("lists a street once, and not its houses", async () => {
     const kinds = (await searchPlaces("Mannerheimintie")).map((place) => place.kind);
