@@ -40,8 +40,17 @@ export function createDestinationSearcher(
   { store, scheduler, network }: ServiceContext,
   { geocoder, places, waypoints }: SearchDependencies,
 ): DestinationSearcher {
-  function toCoordinateMatches(parsed: ParsedCoordinates): Destination[] {
-    if ("error" in parsed) return [];
+  async function findWaypointMatches(searchText: string): Promise<Destination[]> {
+    const origin = store.get(lastKnownFixAtom);
+    const foundWaypoints = await waypoints
+      .searchWaypoints({ searchText, origin, limit: MAX_RESULT_COUNT })
+      .catch(logError);
+    return (foundWaypoints ?? []).map(toWaypointDestination);
+  }
+
+  /** A waypoint's name, such as a date, can look like malformed coordinates. */
+  async function findCoordinateMatches(parsed: ParsedCoordinates, searchText: string): Promise<Destination[]> {
+    if ("error" in parsed) return findWaypointMatches(searchText.trim());
     const { text } = formatCoordinates(parsed.coordinates, store.get(settingsAtom).coordinateFormat);
     const naming = parsed.label ? { label: parsed.label, detail: text } : { label: text };
     return [{ ...parsed.coordinates, ...naming, source: "coordinates" }];
@@ -49,12 +58,11 @@ export function createDestinationSearcher(
 
   async function findLocalMatches(query: string): Promise<Destination[]> {
     if (query.length < MIN_QUERY_LENGTH) return [];
-    const origin = store.get(lastKnownFixAtom);
-    const [foundWaypoints, foundPlaces] = await Promise.all([
-      waypoints.searchWaypoints({ searchText: query, origin, limit: MAX_RESULT_COUNT }).catch(logError),
-      places.searchPlaces(query, origin).catch(logError),
+    const [waypointMatches, foundPlaces] = await Promise.all([
+      findWaypointMatches(query),
+      places.searchPlaces(query, store.get(lastKnownFixAtom)).catch(logError),
     ]);
-    return mergeMatches((foundWaypoints ?? []).map(toWaypointDestination), (foundPlaces ?? []).map(toPlaceDestination));
+    return mergeMatches(waypointMatches, (foundPlaces ?? []).map(toPlaceDestination));
   }
 
   async function findAddresses(query: string): Promise<{ matches: Destination[]; failure: GeocodingFailure | null }> {
@@ -89,16 +97,18 @@ export function createDestinationSearcher(
       // The previous matches stay until the new ones are ready, so that the list does not flicker.
       const finishSearch = beginSearch({ ...EMPTY_SEARCH, text, matches: store.get(destinationSearchAtom).matches });
       const parsed = parseCoordinates(text);
-      finishSearch({ matches: parsed ? toCoordinateMatches(parsed) : await findLocalMatches(getSearchQuery(text)) });
+      finishSearch({
+        matches: await (parsed ? findCoordinateMatches(parsed, text) : findLocalMatches(getSearchQuery(text))),
+      });
     },
 
     async searchMatches(text) {
       const parsed = parseCoordinates(text);
       if (parsed) {
-        const matches = toCoordinateMatches(parsed);
-        const coordinateError = "error" in parsed ? parsed.error : null;
-        store.set(destinationSearchAtom, { text, state: "finished", matches, failure: null, coordinateError });
-        return matches;
+        const finishSearch = beginSearch({ ...store.get(destinationSearchAtom), text });
+        const matches = await findCoordinateMatches(parsed, text);
+        const coordinateError = "error" in parsed && matches.length === 0 ? parsed.error : null;
+        return finishSearch({ state: "finished", matches, failure: null, coordinateError }) ? matches : [];
       }
 
       const query = getSearchQuery(text);

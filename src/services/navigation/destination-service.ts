@@ -63,7 +63,9 @@ export async function createDestinationService(
 
   async function selectContactAddress({ name }: Contact, { text }: PostalAddress): Promise<void> {
     store.set(pendingContactAtom, null);
+    const previousSelection = store.get(selectedDestinationAtom);
     const matches = await searcher.searchMatches(text);
+    if (store.get(selectedDestinationAtom) !== previousSelection) return;
     const [match, otherMatch] = matches.filter(({ source }) => source === "address");
     // An ambiguous address stays in the list of matches, for the user to choose from.
     if (match && !otherMatch) {

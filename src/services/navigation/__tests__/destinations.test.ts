@@ -4,6 +4,8 @@ import {
   recentDestinationsAtom,
   selectedDestinationAtom,
 } from "@/atoms/destination-atoms";
+import { createGpx, createWaypointElement } from "@dev/gpx/sample-gpx";
+import { importFiles } from "@dev/gpx/transfer-files";
 import { CONTACT_PICK_RESULTS } from "@dev/navigation/fake-contact-picker";
 import { LIBRARY, NATIONAL_PARK } from "@dev/navigation/sample-destinations";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -234,4 +236,26 @@ it("does not look up a geo link's address on a tablet without cellular hardware"
   await app.advanceTime(1000);
 
   expect(app.adapters.geocoder.queries).toEqual([]);
+});
+
+it("keeps a destination that was chosen while a contact's address was looked up", async () => {
+  app.adapters.geocoder.behaviour = "stall";
+  const lookup = app.runtime.destinations.pickContact();
+  await app.advanceTime(3000);
+
+  app.runtime.destinations.selectDestination(NATIONAL_PARK);
+  app.adapters.geocoder.releaseReplies();
+  await lookup;
+
+  expect(getSelection()).toBe(NATIONAL_PARK);
+});
+
+describe.each(["2026-09-12", "12.9.", "123.5"])("a waypoint named %s", (name) => {
+  beforeEach(() => importFiles(app, { "camps.gpx": createGpx(createWaypointElement(name)) }));
+
+  it.each(["changeSearchText", "submitSearch"] as const)("is found by %s, with no coordinate error", async (method) => {
+    await app.runtime.destinations[method](name);
+
+    expect(getSearch()).toMatchObject({ matches: [{ label: name }], coordinateError: null });
+  });
 });
