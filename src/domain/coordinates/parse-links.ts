@@ -3,11 +3,11 @@ import { parseTm35fin } from "./parse-grids";
 import type { ParsedCoordinates } from "./parsed-coordinates";
 
 /** Google Maps' and Apple Maps' parameters, in order of precedence. */
-const POSITION_PARAMETERS = ["destination", "daddr", "coordinate", "query", "q", "ll"];
+const POSITION_PARAMETERS = ["destination", "daddr", "coordinate", "query", "q"];
 
 /** In a URL a comma always separates, and a third number is the altitude. */
 function parseUrlPair(text: string): ParsedCoordinates | null {
-  const [, lat, lon] = /^ ?(-?[\d.]+)(?:,|%2C) ?(-?[\d.]+)(?:,-?[\d.]+)?$/i.exec(text) ?? [];
+  const [, lat, lon] = /^(?:loc:)? ?(-?[\d.]+)(?:,|%2C)[ +]?(-?[\d.]+)(?:,-?[\d.]+)?$/i.exec(text) ?? [];
   return lat && lon ? parseAngles(`${lat}°; ${lon}°`) : null;
 }
 
@@ -29,17 +29,29 @@ export function parseGeoUrl(text: string): ParsedCoordinates | null {
   return pathResult && { ...pathResult, ...(query && { label: queryLabel ?? query }) };
 }
 
+/** `ll` is a marker only in Apple Maps, and not in its directions. Elsewhere it is the view's centre. */
+function parseAppleMarker(path: string, parameters: URLSearchParams): ParsedCoordinates | null {
+  const hasMarker = /^maps\.apple\b/i.test(path) && !parameters.has("daddr");
+  return hasMarker ? parseUrlPair(parameters.get("ll") ?? "") : null;
+}
+
+function parseGoogleMarker(path: string): ParsedCoordinates | null {
+  const [, markerLat = "", markerLon = ""] = /^.*!3d([-\d.]+)!4d([-\d.]+)/.exec(path) ?? [];
+  const [, searchText = ""] = /\/maps\/(?:search|place)\/([^/]+)/.exec(path) ?? [];
+  return parseUrlPair(`${markerLat},${markerLon}`) ?? parseUrlPair(searchText);
+}
+
 /** The marker in a web map's link. Google's `@lat,lon` and OpenStreetMap's `#map` give only the view's centre. */
 export function parseMapUrl(text: string): ParsedCoordinates | null {
-  const [url, path = "", queryString] = /https?:\/\/([^\s?#]*)\??([^\s#]*)/i.exec(text) ?? [];
+  const unpunctuatedText = text.replace(/[.,)]{1,2}(?=\s|$)/g, "");
+  const [url, path = "", queryString] = /https?:\/\/([^\s?#]*)\??([^\s#]*)/i.exec(unpunctuatedText) ?? [];
   if (!url) return null;
 
   const parameters = new URLSearchParams(queryString);
   const getParameter = (name: string) => parameters.get(name) ?? "";
-  const [, markerLat = "", markerLon = ""] = /^.*!3d([-\d.]+)!4d([-\d.]+)/.exec(path) ?? [];
-  const googleMarker = parseUrlPair(`${markerLat},${markerLon}`);
   const openStreetMapMarker = parseUrlPair(`${getParameter("mlat")},${getParameter("mlon")}`);
   const karttapaikkaMarker = parseTm35fin(`N ${getParameter("n")} E ${getParameter("e")}`);
   const parameterMarker = POSITION_PARAMETERS.map(getParameter).map(parseUrlPair).find(Boolean);
-  return googleMarker ?? openStreetMapMarker ?? karttapaikkaMarker ?? parameterMarker ?? { error: "unreadableLink" };
+  const marker = parseGoogleMarker(path) ?? openStreetMapMarker ?? karttapaikkaMarker ?? parameterMarker;
+  return marker ?? parseAppleMarker(path, parameters) ?? { error: "unreadableLink" };
 }
