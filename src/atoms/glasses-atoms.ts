@@ -38,7 +38,13 @@ export const glassesStateAtom = atom((get): "notPaired" | "disconnected" | "conn
   return state === "reconnecting" ? "disconnected" : state;
 });
 
-const displayLabelsAtom = atom((get) => i18n.t("glasses.display", { lng: get(languageAtom), returnObjects: true }));
+/** True when no fix can come until the user opens the app. */
+export const glassesNeedAppAtom = atom(false);
+
+const displayLabelsAtom = atom((get) => {
+  const labels = i18n.t("glasses.display", { lng: get(languageAtom), returnObjects: true });
+  return get(glassesNeedAppAtom) && !get(isAppActiveAtom) ? { ...labels, noFix: labels.needsApp } : labels;
+});
 
 /** Without background permission, iOS can suspend the app before its fix turns stale, leaving an arrow on display. */
 const displayedFixAtom = atom((get) =>

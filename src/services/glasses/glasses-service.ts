@@ -2,6 +2,7 @@ import { isAppActiveAtom } from "@/atoms/device-atoms";
 import {
   bluetoothStateAtom,
   glassesBrightnessAtom,
+  glassesConnectionAtom,
   pairedGlassesAtom,
   pairingFailureAtom,
 } from "@/atoms/glasses-atoms";
@@ -19,7 +20,7 @@ import { loadPairedGlasses, savePairedGlasses } from "@/storage/glasses-reposito
 import { logError } from "@/utils/log-error";
 import { openActiveLookLink } from "./activelook-link";
 import { createGlassesScanner } from "./glasses-scanner";
-import { type GlassesSession, startGlassesSession } from "./glasses-session";
+import { type GlassesSession, POWER_OFF_DELAY_MS, startGlassesSession } from "./glasses-session";
 
 interface GlassesService {
   /** Asks for permission if needed. While Bluetooth is unavailable, the scan waits for it. */
@@ -73,10 +74,18 @@ export async function createGlassesService(
     });
   }
 
+  /** Location updates cannot restart from the background, so they outlast a brief Bluetooth outage. */
+  function extendLocationUpdates(): void {
+    const disconnectedMs = clock.getTimeMs() - (store.get(pairedGlassesAtom)?.lastConnectedAt ?? 0);
+    const wasInUse = store.get(glassesConnectionAtom).state === "connected" || disconnectedMs < POWER_OFF_DELAY_MS;
+    if (session && wasInUse) scheduler.scheduleTask(POWER_OFF_DELAY_MS, location.requestUpdates("background"));
+  }
+
   /** Starts whatever waits for Bluetooth, or stops whatever needs it. */
   function applyBluetoothState(): void {
     const pairedGlasses = store.get(pairedGlassesAtom);
     if (store.get(bluetoothStateAtom) !== "on") {
+      extendLocationUpdates();
       endSession();
       scanner.resetScan();
     } else if (pairedGlasses) {

@@ -2,6 +2,7 @@ import {
   glassesBatteryPercentAtom,
   glassesBrightnessAtom,
   glassesConnectionAtom,
+  glassesNeedAppAtom,
   glassesScreenAtom,
 } from "@/atoms/glasses-atoms";
 import type { GlassesLink, OpenGlassesLink } from "@/ports/glasses-link";
@@ -15,7 +16,7 @@ const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** The glasses switch themselves off after this long without a connection. */
-const POWER_OFF_DELAY_MS = 180_000;
+export const POWER_OFF_DELAY_MS = 180_000;
 
 interface SessionOptions {
   deviceId: string;
@@ -50,6 +51,7 @@ export function startGlassesSession(
 
   function refreshDisplay(): void {
     timer.restart(REFRESH_INTERVAL_MS, refreshDisplay);
+    store.set(glassesNeedAppAtom, !location.canDeliverFixes());
     link?.showScreen(store.get(glassesScreenAtom));
   }
 

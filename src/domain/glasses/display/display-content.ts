@@ -73,7 +73,8 @@ function getTurnSymbol({ maneuver, arrowDeg }: Turn): DirectionSymbol {
 function getTurnMessageVariants({ maneuver, name, exitNumber }: Turn, labels: DisplayLabels): string[] {
   const action = maneuver === "roundabout" && exitNumber ? `${labels.exit} ${exitNumber}` : labels.maneuvers[maneuver];
   const asciiName = transliterateText(name ?? "");
-  if (!/\w/.test(asciiName)) return [action];
+  const isInOtherScript = !/[a-z]/i.test(asciiName) && /\p{L}/u.test(name ?? "");
+  if (isInOtherScript || !/\w/.test(asciiName)) return [action];
   const isShownByArrow = maneuver in MANEUVER_ANGLES_DEG;
   return [`${action}: ${asciiName}`, isShownByArrow ? asciiName : action];
 }

@@ -78,7 +78,7 @@ describe("while navigating", () => {
     app.adapters.device.setAppActive(false);
     await app.advanceTime(1000);
 
-    expect(getText()).toContain("-- m Waiting for GPS");
+    expect(getText()).toContain("-- m Open Taival");
   });
 });
 

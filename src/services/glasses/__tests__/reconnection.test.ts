@@ -101,6 +101,21 @@ it("keeps location updates running until the glasses have switched off", async (
   expect(app.adapters.locationProvider.isWatching).toBe(false);
 });
 
+it.each([
+  [170_000, false],
+  [190_000, true],
+])("after %d ms without Bluetooth on a locked phone, asking to open the app is %s", async (outageMs, expected) => {
+  const { app, transport, getText } = await launchWithGlasses();
+  app.adapters.device.setAppActive(false);
+  transport.setBluetoothState("off");
+  await app.advanceTime(outageMs);
+
+  transport.setBluetoothState("on");
+  await app.advanceTime(20_000);
+
+  expect(getText().includes("Open Taival")).toBe(expected);
+});
+
 it("makes no attempt while Bluetooth is off", async () => {
   const { app, transport, delaysSec } = await launchAndLoseLink();
 

@@ -86,8 +86,8 @@ describe("the directions display", () => {
     expect(getText({ directions: { ...RIGHT_TURN, name: "Pohjoisesplanadi" } })).toContain("m Pohjoisesplanadi 3.41");
   });
 
-  it("leaves out a name that has no ASCII form", () => {
-    expect(getText({ directions: { ...RIGHT_TURN, name: "Невский проспект" } })).toContain("m Right 3.41");
+  it.each(["Невский проспект", "25ης Μαρτίου"])("leaves out %s, which has no ASCII form", (name) => {
+    expect(getText({ directions: { ...RIGHT_TURN, name } })).toContain("m Right 3.41");
   });
 
   it("prefers the exit number of a roundabout to a long name", () => {
