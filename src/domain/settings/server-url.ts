@@ -10,6 +10,8 @@ export function parseServerUrl(text: string): string | null {
   if (/\s/.test(trimmedText)) return null;
 
   const url = trimmedText.includes("://") ? trimmedText : `https://${trimmedText}`;
+  // A mistyped or repeated scheme would be read as the host.
+  if (/^\w+:\/\/https?[:/]/i.test(url)) return null;
   return serverUrlSchema.safeParse(url.replace(/^https?/i, (scheme) => scheme.toLowerCase())).data ?? null;
 }
 

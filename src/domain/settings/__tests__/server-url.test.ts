@@ -6,6 +6,9 @@ it.each([
   ["", ""],
   ["file:///maps/tiles.json", null],
   ["my server", null],
+  ["http:/192.168.1.5:8002", null],
+  ["http//router.test", null],
+  ["https://https://router.test", null],
 ])("reads the server address %j as %j", (text, expectedUrl) => {
   expect(parseServerUrl(text)).toBe(expectedUrl);
 });
