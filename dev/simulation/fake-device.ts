@@ -33,6 +33,7 @@ export function createFakeDevice(): FakeDevice {
     openedSettings: [],
     getLocale: () => device.locale,
     uses24HourClock: () => null,
+    getTimeZone: () => null,
     getProfile: async () => device.profile,
     isAppActive: () => isAppActive,
     subscribeToAppState: appStateChanges.subscribe,

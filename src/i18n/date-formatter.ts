@@ -2,14 +2,8 @@
 export function createDateFormatter(locale: string, uses24HourClock: boolean | null) {
   /** Constructing an Intl.DateTimeFormat is slow on Hermes, and an instance keeps the time zone it was created in. */
   function createFormatFunction(options: Intl.DateTimeFormatOptions) {
-    let cache: { timeZoneOffsetMin: number; dateFormat: Intl.DateTimeFormat } | undefined;
-    return (timeMs: number): string => {
-      const timeZoneOffsetMin = new Date().getTimezoneOffset();
-      if (cache?.timeZoneOffsetMin !== timeZoneOffsetMin) {
-        cache = { timeZoneOffsetMin, dateFormat: new Intl.DateTimeFormat(locale, options) };
-      }
-      return cache.dateFormat.format(timeMs);
-    };
+    let dateFormat: Intl.DateTimeFormat | undefined;
+    return (timeMs: number): string => (dateFormat ??= new Intl.DateTimeFormat(locale, options)).format(timeMs);
   }
 
   const hourCycle = uses24HourClock ? "h23" : "h12";

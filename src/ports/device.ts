@@ -6,6 +6,8 @@ export interface Device {
   getLocale: () => string;
   /** Null when the device has no preference apart from its locale's. */
   uses24HourClock: () => boolean | null;
+  /** An IANA name, or null when the system gives none. */
+  getTimeZone: () => string | null;
   getProfile: () => Promise<DeviceProfile>;
   isAppActive: () => boolean;
   subscribeToAppState: (listener: (isAppActive: boolean) => void) => Unsubscribe;

@@ -24,6 +24,7 @@ export function createDevice(): Device {
   return {
     getLocale: () => getLocales()[0].languageTag,
     uses24HourClock: () => getCalendars()[0].uses24hourClock,
+    getTimeZone: () => getCalendars()[0].timeZone,
     getProfile: readDeviceProfile,
     isAppActive: () => isVisibleState(AppState.currentState),
     subscribeToAppState(listener) {

@@ -1,4 +1,10 @@
-import { deviceProfileAtom, isAppActiveAtom, localeAtom, uses24HourClockAtom } from "@/atoms/device-atoms";
+import {
+  deviceProfileAtom,
+  isAppActiveAtom,
+  localeAtom,
+  timeZoneAtom,
+  uses24HourClockAtom,
+} from "@/atoms/device-atoms";
 import { getLanguage, resolveLocale } from "@/domain/settings/language";
 import { i18n } from "@/i18n";
 import type { ServiceContext } from "@/services/service-context";
@@ -12,12 +18,13 @@ export async function observeDevice({ store, device }: ServiceContext): Promise<
     if (i18n.language !== language) void i18n.changeLanguage(language);
     store.set(localeAtom, locale);
     store.set(uses24HourClockAtom, device.uses24HourClock());
+    store.set(timeZoneAtom, device.getTimeZone());
   }
 
   readLocale();
   store.set(isAppActiveAtom, device.isAppActive());
   device.subscribeToAppState((isAppActive) => {
-    // Android changes the language without restarting the app.
+    // The time zone, and on Android the language, change without a restart of the app.
     if (isAppActive) readLocale();
     store.set(isAppActiveAtom, isAppActive);
   });

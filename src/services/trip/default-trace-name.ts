@@ -10,7 +10,9 @@ function getDayPeriod(hour: number) {
 
 /** "Saturday morning trek", in the device's time zone. Weekdays are translated because Finnish inflects them. */
 export function getDefaultTraceName(startedAt: number): string {
-  const date = new Date(startedAt);
-  const weekday = i18n.t(`trip.defaultNameWeekday.${WEEKDAYS[date.getDay()] ?? "sunday"}`);
-  return i18n.t(`trip.defaultName.${getDayPeriod(date.getHours())}`, { weekday });
+  // On Hermes, `Date` stays in the time zone of the launch.
+  const localText = new Date(startedAt).toLocaleString("en-GB", { weekday: "long", hour: "2-digit", hourCycle: "h23" });
+  const weekdayKey = WEEKDAYS.find((key) => localText.toLowerCase().includes(key)) ?? "sunday";
+  const hour = Number(/\d+/.exec(localText)?.[0]);
+  return i18n.t(`trip.defaultName.${getDayPeriod(hour)}`, { weekday: i18n.t(`trip.defaultNameWeekday.${weekdayKey}`) });
 }

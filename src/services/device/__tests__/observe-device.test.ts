@@ -1,4 +1,5 @@
 import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
+import { formatterAtom } from "@/atoms/settings-atoms";
 import { launchApp } from "@dev/simulation/simulated-app";
 
 it("launches with navigation when the device's profile cannot be read", async () => {
@@ -9,4 +10,21 @@ it("launches with navigation when the device's profile cannot be read", async ()
   });
 
   expect(runtime.store.get(isNavigationSupportedAtom)).toBe(true);
+});
+
+it("formats times in a new time zone when the app becomes active", async () => {
+  const { runtime, adapters } = await launchApp();
+  const formatNoon = () => runtime.store.get(formatterAtom).formatTime(Date.parse("2026-09-12T12:00Z"));
+  formatNoon();
+  const { DateTimeFormat } = Intl;
+  const timeZone = "Asia/Kathmandu";
+  adapters.device.setAppActive(false);
+
+  jest.spyOn(adapters.device, "getTimeZone").mockReturnValue(timeZone);
+  jest
+    .spyOn(Intl, "DateTimeFormat")
+    .mockImplementation((locale, options) => new DateTimeFormat(locale, { ...options, timeZone }));
+  adapters.device.setAppActive(true);
+
+  expect(formatNoon()).toBe("17:45");
 });
