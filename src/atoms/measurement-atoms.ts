@@ -1,6 +1,6 @@
 import { type Atom, atom, type Getter } from "jotai";
 import type { Fix } from "@/domain/location/fix";
-import { getAverageSpeedMps, type Trip } from "@/domain/trip/trip";
+import { getAverageSpeedMps, getMaxSpeedMps, type Trip } from "@/domain/trip/trip";
 import type { Formatter, Measurement } from "@/i18n/formatter";
 import { liveFixAtom } from "./location-atoms";
 import { formatterAtom } from "./settings-atoms";
@@ -43,7 +43,9 @@ export const measurementAtoms = {
   distance: createTotalAtom("formatDistance", (trip) => trip.distanceM),
   duration: createTotalAtom("formatDuration", (trip) => trip.movingMs),
   averageSpeed: createTotalAtom("formatSpeed", (trip) => getAverageSpeedMps(trip.distanceM, trip.movingMs)),
-  maxSpeed: createTotalAtom("formatSpeed", (trip) => trip.maxSpeedMps),
+  maxSpeed: createTotalAtom("formatSpeed", (trip) =>
+    getMaxSpeedMps(trip.maxSpeedMps, getAverageSpeedMps(trip.distanceM, trip.movingMs)),
+  ),
   ascent: createTotalAtom("formatAltitude", (trip) => trip.ascentM),
   descent: createTotalAtom("formatAltitude", (trip) => trip.descentM),
   highest: createTotalAtom("formatAltitude", (trip) => trip.altMaxM),

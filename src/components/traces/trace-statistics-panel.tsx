@@ -6,7 +6,7 @@ import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
 import type { Trace } from "@/domain/traces/trace";
-import { getAverageSpeedMps } from "@/domain/trip/trip";
+import { getAverageSpeedMps, getMaxSpeedMps } from "@/domain/trip/trip";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormatter } from "@/hooks/use-formatter";
 
@@ -57,7 +57,7 @@ export function TraceStatisticsPanel({ trace, columnCount, style }: Props) {
     ascent: formatAltitude(hasAltitude ? trace.ascentM : null),
     ...(hasTimes && {
       "average-speed": formatSpeed(averageSpeedMps),
-      "max-speed": formatSpeed(trace.maxSpeedMps),
+      "max-speed": formatSpeed(getMaxSpeedMps(trace.maxSpeedMps, averageSpeedMps)),
       "average-pace": formatPace(averageSpeedMps),
     }),
     ...(hasAltitude && {

@@ -40,3 +40,8 @@ export const IDLE_TRIP: Trip = {
 export function getAverageSpeedMps(distanceM: number, movingMs: number | null): number | null {
   return movingMs ? distanceM / (movingMs / 1000) : null;
 }
+
+/** Some receivers report too low a speed, so the average can exceed every reported one. */
+export function getMaxSpeedMps(measuredMaxMps: number, averageSpeedMps: number | null): number {
+  return Math.max(measuredMaxMps, averageSpeedMps ?? 0);
+}

@@ -1,3 +1,4 @@
+import { measurementAtoms } from "@/atoms/measurement-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { tripAtom } from "@/atoms/trip-atoms";
 import { offsetCoordinates } from "@/domain/geo/coordinates";
@@ -156,6 +157,17 @@ it("counts a walk without signal at the first fix after it", async () => {
   await app.advanceTime(1000);
 
   expect(getTrip(app)).toMatchObject({ movingMs: 361_000, distanceM: expect.closeTo(500) });
+});
+
+it("shows no maximum speed below the average when the receiver reports 10 % too little", async () => {
+  const app = await launchApp();
+  const { store, trip } = app.runtime;
+  app.receiver.transformFix = (fix) => ({ ...fix, speedMps: 0.9 * (fix.speedMps ?? 0) });
+  await trip.runCommand("start");
+
+  await app.walkStraight(300);
+
+  expect(store.get(measurementAtoms.maxSpeed)).toEqual(store.get(measurementAtoms.averageSpeed));
 });
 
 describe("duration", () => {
