@@ -123,6 +123,12 @@ export const glassesPreview: FeaturePreview = {
 
     "glasses-paused": createTripScenario((app) => app.runtime.trip.runCommand("pause")),
     "glasses-no-fix": createTripScenario((app) => (app.walker.hasSignal = false), 12_000),
+    "glasses-needs-app": createScenario(async (app, transport) => {
+      transport.setBluetoothState("off");
+      await app.advanceTime(200_000);
+      app.adapters.device.setAppActive(false);
+      transport.setBluetoothState("on");
+    }, 12_000),
     "glasses-foreground-only": {
       tab: "Devices",
       configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "foreground" }),
