@@ -3,6 +3,8 @@ import type { LocationAccess } from "@/domain/location/location-access";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
 import { SAMPLE_TILE_SOURCE_URL } from "@dev/regions/helsinki-region";
+import { getGridTileCenter, installTileGrid } from "@dev/regions/install-tile-grid";
+import { PNG_TILE_DATA } from "@dev/regions/sample-tiles";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
 import { acquireFix } from "./acquire-fix";
@@ -60,6 +62,27 @@ export const mapPreview: FeaturePreview = {
     "map-layers-empty": { ...STANDING, isFreshInstall: true, interactions: ["map-layers"] },
     "map-layers": { ...STANDING, interactions: ["map-layers"] },
     "map-base": { ...STANDING, isFreshInstall: true },
+    "map-region-corner": {
+      ...STANDING,
+      isFreshInstall: true,
+      configure: ({ walker }) => (walker.position = getGridTileCenter(0, 0)),
+      async prepare(app) {
+        await installTileGrid(app, [".#", "##"]);
+        await acquireFix(app);
+      },
+    },
+    "map-zoom-too-low": {
+      tab: "Map",
+      isFreshInstall: true,
+      configure: ({ walker }) => (walker.position = getGridTileCenter(0, 0)),
+      async prepare(app) {
+        await installTileGrid(app, ["####", "####"], PNG_TILE_DATA);
+        await app.runtime.trip.runCommand("start");
+        await app.walkStraight(1500, 135);
+        await app.walkStraight(1500, 80);
+      },
+      interactions: ["map-follow-activeTrace"],
+    },
     "map-tile-source": WALK_WITHOUT_REGION,
     "map-tile-source-failing": {
       ...WALK_WITHOUT_REGION,

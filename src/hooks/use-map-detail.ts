@@ -3,27 +3,35 @@ import { useEffect, useEffectEvent } from "react";
 import { tileSourceCheckAtom } from "@/atoms/map-atoms";
 import { installedRegionsAtom } from "@/atoms/region-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
+import type { Bounds } from "@/domain/geo/bounds";
 import {
   createRegionSource,
   type DetailSource,
-  isDetailMissing,
+  getMissingDetailCause,
   isTileSourceNeeded,
   type MapFocus,
+  type MissingDetailCause,
   selectDrawnRegions,
 } from "@/domain/map/detail-sources";
+import { useCoveringRegions } from "./use-covering-regions";
 import { useIsScreenVisible } from "./use-is-screen-visible";
 import { useRuntime } from "./use-runtime";
+import { useStablePoint } from "./use-stable-point";
 import { useStableValue } from "./use-stable-value";
 
-export type MissingDetailCause = "notCovered" | "tileSourceFailing";
-
-/** The regions and the tile source to draw at `focus`, and the reason when they have nothing to show there. */
-export function useMapDetail(focus: MapFocus): { sources: DetailSource[]; missingCause: MissingDetailCause | null } {
+/** The regions and the tile source to draw at `exactFocus`, and the reason when they have nothing to show there. */
+export function useMapDetail(
+  exactFocus: MapFocus,
+  fittedBounds: Bounds | null,
+): { sources: DetailSource[]; missingCause: MissingDetailCause | null } {
   const { map, regions } = useRuntime();
+  const center = useStablePoint(exactFocus.center);
+  const focus = { ...exactFocus, center };
+  const coveringRegions = useCoveringRegions(center, fittedBounds);
   const installedRegions = useAtomValue(installedRegionsAtom);
   const { tileSourceUrl } = useAtomValue(settingsAtom);
   const tileSourceCheck = useAtomValue(tileSourceCheckAtom);
-  const usesTileSource = tileSourceUrl !== "" && isTileSourceNeeded(installedRegions, focus);
+  const usesTileSource = tileSourceUrl !== "" && isTileSourceNeeded(coveringRegions, focus);
   const shouldWatch = useIsScreenVisible() && usesTileSource;
 
   const getFocus = useEffectEvent(() => focus);
@@ -36,6 +44,7 @@ export function useMapDetail(focus: MapFocus): { sources: DetailSource[]; missin
   const sources = useStableValue(tileSource ? [tileSource, ...regionSources] : regionSources);
 
   const isCheckPending = usesTileSource && !tileSourceCheck;
-  if (isCheckPending || !isDetailMissing(sources, focus)) return { sources, missingCause: null };
-  return { sources, missingCause: usesTileSource && !tileSource?.isAvailable ? "tileSourceFailing" : "notCovered" };
+  if (isCheckPending) return { sources, missingCause: null };
+  const tilesets = tileSource?.isAvailable ? [tileSource, ...coveringRegions] : coveringRegions;
+  return { sources, missingCause: getMissingDetailCause(tilesets, focus, usesTileSource && !tileSource?.isAvailable) };
 }

@@ -2,6 +2,7 @@ import type { MbtilesMetadata } from "@/domain/regions/mbtiles-metadata";
 import type { TileAddress } from "@/domain/regions/region";
 import { RegionError } from "@/domain/regions/region-error";
 import { MAX_TILE_BYTES, MAX_TILE_ZOOM } from "@/domain/regions/region-limits";
+import type { TileCoverage, TileSpan } from "@/domain/regions/tile-coverage";
 import { flipTileRow, type TileRange } from "@/domain/regions/tile-pyramid";
 import { assertTileSize } from "@/domain/regions/verify-tile";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
@@ -134,4 +135,20 @@ export function listZoomLevels(reader: SqlReader): Promise<(TileRange & { tileCo
        (1 << zoom_level) - 1 - max(tile_row) AS minY, (1 << zoom_level) - 1 - min(tile_row) AS maxY
      FROM tiles WHERE ${IS_ON_GRID} GROUP BY zoom_level ORDER BY zoom_level`,
   );
+}
+
+export async function readTileCoverage(reader: SqlReader, zoom: number): Promise<TileCoverage> {
+  async function readSpans(groupAxis: "x" | "y", spanAxis: "x" | "y"): Promise<Map<number, TileSpan>> {
+    const rows = await reader.query<TileSpan & { groupIndex: number }>(
+      `SELECT ${groupAxis} AS groupIndex, min(${spanAxis}) AS min, max(${spanAxis}) AS max
+       FROM (
+         SELECT tile_column AS x, (1 << zoom_level) - 1 - tile_row AS y FROM tiles WHERE zoom_level = ? AND ${IS_ON_GRID}
+       ) GROUP BY groupIndex`,
+      [zoom],
+    );
+    return new Map(rows.map(({ groupIndex, ...span }) => [groupIndex, span]));
+  }
+
+  const [spansByRow, spansByColumn] = await Promise.all([readSpans("y", "x"), readSpans("x", "y")]);
+  return { zoom, spansByRow, spansByColumn };
 }

@@ -75,7 +75,8 @@ export function MapCanvas({
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const { center, zoom } = camera ?? viewport ?? WORLD_CAMERA;
   const visibleBounds = viewport?.bounds ?? extendBounds(null, center);
-  const { sources, missingCause } = useMapDetail({ center, zoom, browsedBounds: camera ? null : visibleBounds });
+  const focus = { center, zoom, browsedBounds: camera ? null : visibleBounds };
+  const { sources, missingCause } = useMapDetail(focus, target?.kind === "bounds" ? target.bounds : null);
   const waypoints = useWaypointOverlay(hasWaypoints ? visibleBounds : null);
 
   function handleViewportChange(newViewport: MapViewport): void {

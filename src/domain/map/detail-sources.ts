@@ -3,11 +3,13 @@ import {
   type Bounds,
   containsPoint,
   doBoundsIntersect,
+  extendBounds,
   getBoundsAreaDeg2,
   getDistanceToBoundsDeg,
 } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { Region } from "@/domain/regions/region";
+import { doesCoverageIntersect, type TileCoverage } from "@/domain/regions/tile-coverage";
 import type { TileSource } from "@/domain/regions/tile-source";
 import { BASE_MAX_ZOOM } from "./map-assets";
 
@@ -32,6 +34,10 @@ export interface DetailSource extends Pick<Region, "id" | "format" | "bounds" | 
   /** False while the tile source fails. Tiles that the renderer has cached are still drawn. */
   isAvailable: boolean;
 }
+
+type Tileset = Pick<Region, "format" | "bounds" | "minZoom">;
+
+export type MissingDetailCause = "notCovered" | "tileSourceFailing" | "zoomTooLow";
 
 export interface MapFocus {
   center: Coordinates;
@@ -62,10 +68,26 @@ export function selectDrawnRegions(regions: Region[], center: Coordinates): Regi
   );
 }
 
-function doesRegionCover({ bounds, minZoom }: Region, { center, zoom, browsedBounds }: MapFocus): boolean {
-  if (!containsPoint(bounds, center)) return false;
+function isDrawnAtZoom({ format, minZoom }: Tileset, zoom: number): boolean {
+  return zoom >= minZoom - (format === "raster" ? MAX_UNDERZOOM : 0);
+}
+
+/** The middle of a fitted trace can lie beyond a border that the trace only bends around, so all its bounds count. */
+export function hasRegionData(
+  regionBounds: Bounds,
+  coverage: TileCoverage | undefined,
+  center: Coordinates,
+  fittedBounds: Bounds | null,
+): boolean {
+  if (!containsPoint(regionBounds, center)) return false;
+  return !coverage || doesCoverageIntersect(coverage, fittedBounds ?? extendBounds(null, center));
+}
+
+function doesRegionCover(region: Region, { center, zoom, browsedBounds }: MapFocus): boolean {
+  if (!containsPoint(region.bounds, center)) return false;
   if (!browsedBounds) return true;
-  return zoom >= minZoom && getBoundsAreaDeg2(bounds) >= MIN_REGION_VIEW_FRACTION * getBoundsAreaDeg2(browsedBounds);
+  const fillsView = getBoundsAreaDeg2(region.bounds) >= MIN_REGION_VIEW_FRACTION * getBoundsAreaDeg2(browsedBounds);
+  return fillsView && isDrawnAtZoom(region, zoom);
 }
 
 /** A tile request tells the server where the user is, so a map that follows anything inside a region makes none. */
@@ -73,14 +95,21 @@ export function isTileSourceNeeded(regions: Region[], focus: MapFocus): boolean 
   return focus.zoom >= DETAIL_MIN_ZOOM && !regions.some((region) => doesRegionCover(region, focus));
 }
 
-export function isDetailMissing(sources: DetailSource[], { center, zoom }: MapFocus): boolean {
-  const hasDetail = sources.some(({ bounds, isAvailable }) => isAvailable && containsPoint(bounds, center));
-  return zoom >= DETAIL_MIN_ZOOM && !hasDetail;
+/** Null when one of the available `tilesets` is drawn at `focus`, or the base is enough. */
+export function getMissingDetailCause(
+  tilesets: Tileset[],
+  { center, zoom }: MapFocus,
+  isTileSourceFailing: boolean,
+): MissingDetailCause | null {
+  const localTilesets = tilesets.filter(({ bounds }) => containsPoint(bounds, center));
+  if (zoom < DETAIL_MIN_ZOOM || localTilesets.some((tileset) => isDrawnAtZoom(tileset, zoom))) return null;
+  if (localTilesets.length > 0) return "zoomTooLow";
+  return isTileSourceFailing ? "tileSourceFailing" : "notCovered";
 }
 
 export function getCredit(sources: DetailSource[], visibleBounds: Bounds, zoom: number): string {
   const credits = sources
-    .filter(({ minZoom }) => zoom >= minZoom - MAX_UNDERZOOM)
+    .filter((source) => isDrawnAtZoom(source, zoom))
     .filter(({ bounds, isAvailable }) => isAvailable && doBoundsIntersect(bounds, visibleBounds))
     .map(({ attribution, format }) => attribution || (format === "vector" ? VECTOR_SCHEMA_CREDIT : BASE_CREDIT));
   if (credits.length === 0 || zoom < DETAIL_MIN_ZOOM) credits.push(BASE_CREDIT);

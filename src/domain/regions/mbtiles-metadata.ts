@@ -12,6 +12,9 @@ import type { TilePyramid } from "./tile-pyramid";
 
 export type MbtilesMetadata = Record<string, string>;
 
+/** Marks a downloaded region. Every tile of its bounds was requested, so each one that it lacks is empty. */
+export const DOWNLOAD_METADATA_KEY = "taival_download";
+
 /** What a file's tiles show it to be. `bounds` encloses the tiles at `maxZoom`. */
 export interface TilesetSummary extends TilePyramid {
   encoding: TileEncoding;

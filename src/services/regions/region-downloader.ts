@@ -4,7 +4,7 @@ import { noticeAtom } from "@/atoms/notice-atoms";
 import { regionDownloadsAtom } from "@/atoms/region-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import { canSupplyRegion } from "@/domain/regions/download-area";
-import { createMetadata } from "@/domain/regions/mbtiles-metadata";
+import { createMetadata, DOWNLOAD_METADATA_KEY } from "@/domain/regions/mbtiles-metadata";
 import type { RegionDescription, TileAddress } from "@/domain/regions/region";
 import { getRegionFailure, isFixableInSettings, RegionError } from "@/domain/regions/region-error";
 import type { DownloadPlan, DownloadProgress } from "@/domain/regions/region-transfer";
@@ -106,7 +106,8 @@ export function createRegionDownloader(
   async function installRegion(region: RegionDescription, signal: AbortSignal): Promise<void> {
     const { encoding } = await scanTiles(region.id, { clock, directory, signal });
     const tileDatabase = await directory.getTileDatabase(region.id);
-    await tileDatabase.runTransaction((transaction) => replaceMetadata(transaction, createMetadata(region, encoding)));
+    const metadata = { ...createMetadata(region, encoding), [DOWNLOAD_METADATA_KEY]: "1" };
+    await tileDatabase.runTransaction((transaction) => replaceMetadata(transaction, metadata));
     await catalog.addCompleteRegion(region);
     store.set(noticeAtom, { message: i18n.t("regions.installed", { name: region.name }) });
   }

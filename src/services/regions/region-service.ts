@@ -12,6 +12,7 @@ import type { SqlReader } from "@/ports/sql-database";
 import type { ServiceContext } from "@/services/service-context";
 import { readTileData } from "@/storage/mbtiles-repository";
 import { logError } from "@/utils/log-error";
+import { createCoverageLoader } from "./coverage-loader";
 import { createThumbnail } from "./create-thumbnail";
 import { estimateDownload } from "./estimate-download";
 import { createRegionCatalog } from "./region-catalog";
@@ -27,6 +28,8 @@ export interface RegionService {
   getFilePath: (region: Region) => string;
   getPlaceIndex: (regionId: string) => Promise<SqlReader>;
   getThumbnail: (region: Region) => Promise<RegionThumbnail>;
+  /** Fills `tileCoveragesAtom`, reading each region once. Maps call it, so a launch in the background reads nothing. */
+  loadCoverages: () => Promise<void>;
   /** Updates `availableStorageBytesAtom`, which other apps change too. */
   measureStorage: () => void;
   renameRegion: (regionId: string, name: string) => Promise<void>;
@@ -76,6 +79,7 @@ export async function createRegionService(
   return {
     ...importer,
     ...downloader,
+    ...createCoverageLoader(context, directory),
     readStoredTile,
     loadTileSource,
     renameRegion: catalog.renameRegion,

@@ -4,6 +4,7 @@ import {
   createOnlineSource,
   createRegionSource,
   getCredit,
+  getMissingDetailCause,
   isTileSourceNeeded,
   type MapFocus,
   MAX_DRAWN_REGION_COUNT,
@@ -39,6 +40,30 @@ describe("the tile source", () => {
 
   it("is needed once the user has zoomed out further", () => {
     expect(isTileSourceNeeded([REGION], { ...INSIDE, browsedBounds: [23.4, 59.5, 25.6, 61.5] })).toBe(true);
+  });
+});
+
+describe("the cause of missing detail", () => {
+  const RASTER_REGION = createRegion({ format: "raster", minZoom: 12 });
+
+  it.each([
+    ["raster", 10.4, "zoomTooLow"],
+    ["raster", 10.5, null],
+    ["vector", 11.9, "zoomTooLow"],
+    ["vector", 12, null],
+    ["vector", 5.9, null],
+  ] as const)("in a %s region that starts at zoom 12 is, at zoom %d, %s", (format, zoom, expectedCause) => {
+    const region = createRegion({ format, minZoom: 12 });
+
+    expect(getMissingDetailCause([region], { ...INSIDE, zoom }, false)).toBe(expectedCause);
+  });
+
+  it("is null while another region is drawn at that zoom", () => {
+    expect(getMissingDetailCause([RASTER_REGION, REGION], { ...INSIDE, zoom: 8 }, false)).toBeNull();
+  });
+
+  it("is the zoom rather than a failing tile source, because zooming in needs no connection", () => {
+    expect(getMissingDetailCause([RASTER_REGION], { ...INSIDE, zoom: 8 }, true)).toBe("zoomTooLow");
   });
 });
 
