@@ -29,11 +29,9 @@ export function isOnLastStretch({ vertices }: GuidancePlan, progressM: number): 
   return progressM > getLineLengthM(vertices) - limitToQuarterM(vertices, LAST_STRETCH_M);
 }
 
-/**
- * True wherever the user could arrive at the loop's end, and on the way from there to its start. The area is wider for
- * a user who is off the line, so that noise at its edge does not make them join and leave the line repeatedly.
- */
+/** For a user on the line, that is at either end. One who is off it may be anywhere on the way from the end to the start. */
 export function isBetweenLoopEnds(plan: GuidancePlan, position: Coordinates, hasJoined: boolean): boolean {
-  const marginM = ARRIVAL_DISTANCE_M + (hasJoined ? 0 : OFF_ROUTE_DISTANCE_M);
-  return getDistanceToStartM(plan, position) <= getDistanceToStartM(plan, plan.destination) + marginM;
+  const toStartM = getDistanceToStartM(plan, position);
+  if (hasJoined) return Math.min(toStartM, getSegmentLengthM(position, plan.destination)) <= ARRIVAL_DISTANCE_M;
+  return toStartM <= getDistanceToStartM(plan, plan.destination) + ARRIVAL_DISTANCE_M + OFF_ROUTE_DISTANCE_M;
 }

@@ -33,8 +33,9 @@ function getPlannedSpeedMps(plan: GuidancePlan, stepIndex: number): number {
 
 /** Rests, rides and the way to the line say nothing about how fast the remaining way will go. */
 export function smoothSpeedRatio({ plan, navState, speedRatio }: TimedProgress, fixSpeedMps: number | null): number {
-  const isOnFoot = fixSpeedMps !== null && fixSpeedMps >= MIN_MOVING_SPEED_MPS && fixSpeedMps < MIN_RIDE_SPEED_MPS;
-  if (!isOnFoot || !navState.hasJoined || navState.state === "offRoute") return speedRatio;
+  if (fixSpeedMps === null || fixSpeedMps < MIN_MOVING_SPEED_MPS) return speedRatio;
+  const isRide = plan.travelMode === "walk" && fixSpeedMps >= MIN_RIDE_SPEED_MPS;
+  if (isRide || !navState.hasJoined || navState.state === "offRoute") return speedRatio;
   const fixRatio = fixSpeedMps / getPlannedSpeedMps(plan, navState.stepIndex);
   return speedRatio + (fixRatio - speedRatio) / SPEED_SMOOTHING_FIX_COUNT;
 }

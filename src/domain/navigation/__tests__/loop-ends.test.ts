@@ -70,3 +70,18 @@ it.each([
 ])("arrives when %s is joined near its end", (_, tracePath, walkPath) => {
   expect(applyFixes(createTracePlan(tracePath), generateWalkFixes(walkPath)).state).toBe("arrived");
 });
+
+describe("a loop that overlaps its first 180 m", () => {
+  const plan = createTracePlan(`${CORNERS} 0,0 0,180`);
+
+  it("is followed all the way to its start", () => {
+    expect(hasAlarm(simulateGuidance(plan, generateWalkFixes("500,0 0,0 0,300")))).toBe(false);
+  });
+
+  it("raises the off-route alarm on the way to its start", () => {
+    expect(applyFixes(plan, generateWalkFixes("500,0 150,0 150,-60"))).toMatchObject({
+      state: "offRoute",
+      hasJoined: true,
+    });
+  });
+});

@@ -2,7 +2,7 @@ import type { Fix } from "@/domain/location/fix";
 import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
 import { createGuidance, type Guidance, measureTravel, reduceGuidance } from "../guidance";
-import { createPlan, createRoutePlan } from "../guidance-plan";
+import { createPlan, createRoutePlan, createStraightLinePlan } from "../guidance-plan";
 import { estimateRemainingMs } from "../travel-time";
 import { createFixAt, createTestPlan, generateWalkFixes } from "./guidance-fixtures";
 
@@ -67,4 +67,13 @@ it.each([
   const guidance = generateWalkFixes(path, { speedMps }).reduce(applyFix, createGuidance(routePlan));
 
   expect(getRemainingMinutes(guidance)).toBeCloseTo(guidance.navState.remainingM / 1.4 / 60, 1);
+});
+
+it("adapts to a driver on a straight line", () => {
+  const destination = { ...routePlan.destination, ...toCoordinates([0, 75_000]) };
+  const plan = createStraightLinePlan(toCoordinates([0, 0]), destination, "drive");
+
+  const guidance = generateWalkFixes("0,0 0,60000", { speedMps: 25 }).reduce(applyFix, createGuidance(plan));
+
+  expect(getRemainingMinutes(guidance)).toBeCloseTo(15_000 / 25 / 60, 0);
 });
