@@ -24,21 +24,20 @@ export function isAddressQuery(terms: string[]): boolean {
   return terms.length > 1 && terms.some((term) => /^\d/.test(term));
 }
 
-/** Without the staircase, flat or postcode that follows a house number, as in "Mannerheimintie 5 A 3". */
+/** Without the staircase and flat that follow a house number, as in "Mannerheimintie 5 A 3". */
 export function removeFlatTerms(terms: string[]): string[] {
-  const [, streetAndNumber] = /^(\D+ \d+)[a-z]?(?: (?:[a-z]?\d+|[a-z]|as|apt))*$/.exec(terms.join(" ")) ?? [];
+  const [, streetAndNumber] = /^(\D+ \d+)[a-z]?(?: (?:[a-z]?\d{1,3}|[a-z]|as|apt))*$/.exec(terms.join(" ")) ?? [];
   return streetAndNumber?.split(" ") ?? terms;
 }
 
-/** The ways to read `text` as a name in a settlement: on either side of a comma, or else with the settlement last. */
-export function splitAtSettlement(text: string): [name: string, settlement: string][] {
+/** The settlement and its postcode follow a comma or end the text. They can also precede an address. */
+export function splitAtSettlement(text: string): { name: string; settlement: string } {
   const [first = "", second] = text.split(",");
-  if (second !== undefined) {
-    return [
-      [first, second],
-      [second, first],
-    ];
+  if (second === undefined) {
+    const words = text.trim().split(/\s+/);
+    const settlementIndex = /^\d{4,}$/.test(words.at(-2) ?? "") && words.length > 3 ? -2 : -1;
+    return { name: words.slice(0, settlementIndex).join(" "), settlement: words.slice(settlementIndex).join(" ") };
   }
-  const words = text.trim().split(/\s+/);
-  return words.length > 1 ? [[words.slice(0, -1).join(" "), words.at(-1) ?? ""]] : [];
+  const isSettlementFirst = !/\d/.test(first) && /\D \d/.test(second.trim());
+  return isSettlementFirst ? { name: second, settlement: first } : { name: first, settlement: second };
 }

@@ -42,11 +42,9 @@ export function createPlaceService({ store }: ServiceContext, { regions }: { reg
   }
 
   /** For "Aleksanterinkatu 15, 00100 Helsinki". Tiles do not say which town an address is in, but distance does. */
-  async function searchInSettlement(
-    name: string,
-    postcodeAndSettlement: string,
-    near: Coordinates | null,
-  ): Promise<Place[]> {
+  async function searchInSettlement(text: string, near: Coordinates | null): Promise<Place[]> {
+    const { name, settlement: postcodeAndSettlement } = splitAtSettlement(text);
+    if (name === "") return [];
     const candidates = await searchByName(postcodeAndSettlement.replace(/\S*\d\S*/g, ""), near);
     const settlement = candidates.find((place) => place.kind === "settlement");
     if (!settlement) return [];
@@ -57,9 +55,7 @@ export function createPlaceService({ store }: ServiceContext, { regions }: { reg
   return {
     async searchPlaces(text, near) {
       const places = await searchByName(text, near);
-      if (places.length > 0) return places;
-      const searches = splitAtSettlement(text).map(([name, settlement]) => searchInSettlement(name, settlement, near));
-      return (await Promise.all(searches)).find((results) => results.length > 0) ?? [];
+      return places.length > 0 ? places : searchInSettlement(text, near);
     },
   };
 }

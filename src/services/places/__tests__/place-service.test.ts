@@ -53,12 +53,16 @@ describe("in the Helsinki region", () => {
     expect((await searchPlaces(text))[0]).toMatchObject({ label: "Mannerheimintie 1", kind: "address" });
   });
 
-  it.each(["Mannerheimintie 1, Mikkeli", "Mannerheimintie 1 A 3 Mikkeli"])(
+  it.each(["Mannerheimintie 1, Mikkeli", "Mannerheimintie 1 A 3 Mikkeli", "Mannerheimintie 1, 50100"])(
     "does not offer an address for %j",
     async (text) => {
       expect(await searchPlaces(text)).toEqual([]);
     },
   );
+
+  it("does not take a country after a town for a place in it", async () => {
+    expect(await searchLabels("Helsinki, Finland")).not.toContain("Finland Amber Shop");
+  });
 
   it("lists a street once, and not its houses", async () => {
     const kinds = (await searchPlaces("Mannerheimintie")).map((place) => place.kind);
