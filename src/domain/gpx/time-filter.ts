@@ -1,16 +1,15 @@
-import { isOutOfSequence, MAX_POINT_INTERVAL_MS, type OptionalTime } from "@/domain/trip/time-sequence";
+import { isOutOfSequence, type OptionalTime } from "@/domain/trip/time-sequence";
+import { DAY_MS } from "@/domain/units/durations";
 import type { GpxPoint } from "./gpx-content";
 
 /** Loggers that merge several location sources write times slightly out of order. */
 const ORDER_TOLERANCE_MS = 60_000;
+const MAX_EDGE_GAP_MS = 30 * DAY_MS;
 
 /** A track's first or last time has one neighbour, so it is judged against the nearest two. */
 function isEdgeOutlier(edgeMs: OptionalTime, nearestMs: OptionalTime, secondNearestMs: OptionalTime): boolean {
   if (!edgeMs || !nearestMs || !secondNearestMs) return false;
-  return (
-    Math.abs(edgeMs - nearestMs) > MAX_POINT_INTERVAL_MS &&
-    Math.abs(nearestMs - secondNearestMs) <= MAX_POINT_INTERVAL_MS
-  );
+  return Math.abs(edgeMs - nearestMs) > MAX_EDGE_GAP_MS && Math.abs(nearestMs - secondNearestMs) <= MAX_EDGE_GAP_MS;
 }
 
 interface TimeFilter<Point> {

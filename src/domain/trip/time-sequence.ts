@@ -1,7 +1,7 @@
 import { DAY_MS } from "@/domain/units/durations";
 
 /** A longer interval between two consecutive points means that one of their dates is wrong. */
-export const MAX_POINT_INTERVAL_MS = 30 * DAY_MS;
+export const MAX_POINT_INTERVAL_MS = 366 * DAY_MS;
 
 export type OptionalTime = number | null | undefined;
 

@@ -43,6 +43,14 @@ describe("content", () => {
     },
   );
 
+  it("keeps the dates of a track whose points are months apart", async () => {
+    const times = ["2025-05-01T00:00:00Z", "2025-07-01T00:00:00Z", "2025-09-01T00:00:00Z"];
+
+    const { traces } = await importFiles(app, { "summer.gpx": createTimedTrack(times) });
+
+    expect(traces).toMatchObject([{ createdAt: Date.UTC(2025, 4), durationMs: Date.UTC(2025, 8) - Date.UTC(2025, 4) }]);
+  });
+
   it("stores a track with its name, dates and totals", async () => {
     await importFiles(app, { "hike.gpx": HIKE });
 
