@@ -29,9 +29,9 @@ export function parseGeoUrl(text: string): ParsedCoordinates | null {
   return pathResult && { ...pathResult, ...(query && { label: queryLabel ?? query }) };
 }
 
-/** `ll` is a marker only in Apple Maps, and not in its directions. Elsewhere it is the view's centre. */
-function parseAppleMarker(path: string, parameters: URLSearchParams): ParsedCoordinates | null {
-  const hasMarker = /^maps\.apple\b/i.test(path) && !parameters.has("daddr");
+/** `ll` is a marker, except in Google Maps and beside a destination, where it is the view's centre. */
+function parseLlMarker(path: string, parameters: URLSearchParams): ParsedCoordinates | null {
+  const hasMarker = !/^[^/]*\bgoogle\./i.test(path) && !parameters.has("daddr");
   return hasMarker ? parseUrlPair(parameters.get("ll") ?? "") : null;
 }
 
@@ -53,5 +53,5 @@ export function parseMapUrl(text: string): ParsedCoordinates | null {
   const karttapaikkaMarker = parseTm35fin(`N ${getParameter("n")} E ${getParameter("e")}`);
   const parameterMarker = POSITION_PARAMETERS.map(getParameter).map(parseUrlPair).find(Boolean);
   const marker = parseGoogleMarker(path) ?? openStreetMapMarker ?? karttapaikkaMarker ?? parameterMarker;
-  return marker ?? parseAppleMarker(path, parameters) ?? { error: "unreadableLink" };
+  return marker ?? parseLlMarker(path, parameters) ?? { error: "unreadableLink" };
 }

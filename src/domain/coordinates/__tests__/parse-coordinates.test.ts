@@ -54,6 +54,7 @@ it.each([
   "https://www.google.com/maps/place/60.1699,24.9384",
   "https://maps.google.com/maps?q=loc:60.1699,24.9384",
   "Meet here (https://maps.google.com/?q=60.1699,24.9384).",
+  "https://waze.com/ul?ll=60.1699,24.9384&navigate=yes",
   "Dropped Pin https://maps.apple.com/?ll=60.169900,24.938400&q=Dropped%20Pin",
   "https://www.openstreetmap.org/?mlat=60.1699&mlon=24.9384#map=12/60.2/24.9",
   "https://asiointi.maanmittauslaitos.fi/karttapaikka/?share=customMarker&n=6672118.3812&e=385611.3204&zoom=10",
