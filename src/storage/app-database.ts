@@ -19,6 +19,8 @@ export async function openAppDatabase(connection: SqlDatabase, migrations = MIGR
   await connection.runScript(CONNECTION_PRAGMAS);
   // A full disk must not prevent the launch.
   await enableAutoVacuum(connection).catch(logError);
+  // The write-ahead log can hold copies of deleted rows.
+  await connection.runScript("PRAGMA wal_checkpoint(TRUNCATE)").catch(logError);
   const database = createDatabase(connection);
 
   const [row] = await database.query<{ user_version: number }>("PRAGMA user_version");
