@@ -41,7 +41,10 @@ export function getAverageSpeedMps(distanceM: number, movingMs: number | null): 
   return movingMs ? distanceM / (movingMs / 1000) : null;
 }
 
-/** Some receivers report too low a speed, so the average can exceed every reported one. */
+const MAX_SPEED_ERROR_FACTOR = 1.25;
+
+/** Some receivers report too low a speed, so the average can exceed it. A larger excess comes from missing times. */
 export function getMaxSpeedMps(measuredMaxMps: number, averageSpeedMps: number | null): number {
-  return Math.max(measuredMaxMps, averageSpeedMps ?? 0);
+  const isAveragePlausible = averageSpeedMps !== null && averageSpeedMps <= MAX_SPEED_ERROR_FACTOR * measuredMaxMps;
+  return isAveragePlausible ? Math.max(measuredMaxMps, averageSpeedMps) : measuredMaxMps;
 }
