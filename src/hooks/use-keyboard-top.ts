@@ -10,7 +10,9 @@ function subscribeToKeyboard(onChange: () => void): () => void {
 }
 
 function getKeyboardTop(): number | undefined {
-  return Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined;
+  const screenY = Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined;
+  // iOS reports 0 when Prefer Cross-Fade Transitions is on.
+  return screenY === 0 ? undefined : screenY;
 }
 
 /** The y of the keyboard's top edge while it is open, also if it opened before the component mounted. */
