@@ -1,4 +1,6 @@
-import { RoutingError } from "@/domain/routing/route";
+import type { Coordinates } from "@/domain/geo/coordinates";
+import { MAX_FEATURE_DISTANCE_M } from "@/domain/routing/map-data";
+import { type Route, RoutingError } from "@/domain/routing/route";
 import type { Router } from "@/ports/router";
 import type { RegionService } from "@/services/regions/region-service";
 import type { ServiceContext } from "@/services/service-context";
@@ -15,6 +17,10 @@ function convertToRoutingError(error: unknown): RoutingError {
   return new RoutingError("noRoute", `reading a region failed: ${String(error)}`);
 }
 
+function hasLongOffPathLeg({ steps }: Route): boolean {
+  return steps.some(({ isOffPath, distanceM }) => isOffPath && distanceM > MAX_FEATURE_DISTANCE_M);
+}
+
 /** Walks inside installed regions are routed on the device, and everything else by the server. */
 export function createRoutingService(
   context: Pick<ServiceContext, "store" | "clock" | "scheduler" | "network">,
@@ -23,6 +29,26 @@ export function createRoutingService(
   const offlineRouter = createOfflineRouter(context, regions);
   const serverRouter = createValhallaRouter(context);
 
+  /** A failure can mean that the route has to leave the regions, and a long off-path leg that their data has ended. */
+  async function isServerNeeded(
+    result: Route | RoutingError,
+    ends: Coordinates[],
+    signal?: AbortSignal,
+  ): Promise<boolean> {
+    if (result instanceof RoutingError) {
+      if (result.failure !== "tooDifficult") return true;
+    } else if (!hasLongOffPathLeg(result)) {
+      return false;
+    }
+    try {
+      return !(await offlineRouter.hasMapData(ends, signal));
+    } catch (error) {
+      signal?.throwIfAborted();
+      logError(error);
+      return false;
+    }
+  }
+
   return {
     testServer: serverRouter.testServer,
 
@@ -30,18 +56,20 @@ export function createRoutingService(
       const requestFromServer = () => serverRouter.route(from, to, mode, lang, signal);
       if (mode !== "walk" || ![from, to].every(offlineRouter.coversPoint)) return requestFromServer();
 
-      try {
-        return await offlineRouter.findWalkingRoute(from, to, lang, signal);
-      } catch (error) {
+      const deviceResult = await offlineRouter.findWalkingRoute(from, to, lang, signal).catch((error: unknown) => {
         signal?.throwIfAborted();
-        const offlineError = convertToRoutingError(error);
-        if (offlineError.failure === "tooDifficult") throw offlineError;
-        // The route may have to leave the regions. If the server cannot help, the device's reason is the useful one.
-        return requestFromServer().catch(() => {
+        return convertToRoutingError(error);
+      });
+      if (await isServerNeeded(deviceResult, [from, to], signal)) {
+        try {
+          return await requestFromServer();
+        } catch {
+          // If the server cannot help, the device's route or reason is the useful one.
           signal?.throwIfAborted();
-          throw offlineError;
-        });
+        }
       }
+      if (deviceResult instanceof RoutingError) throw deviceResult;
+      return deviceResult;
     },
   };
 }

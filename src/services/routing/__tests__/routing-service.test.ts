@@ -11,7 +11,7 @@ import { createFakeClock } from "@dev/simulation/fake-clock";
 import { createFakeNetwork } from "@dev/simulation/fake-network";
 import { launchApp } from "@dev/simulation/simulated-app";
 import { createRoutingService } from "../routing-service";
-import { createWay, expectLengthM, getBounds, getCoordinates, type Position } from "./test-map";
+import { createBarrier, createWay, expectLengthM, getBounds, getCoordinates, type Position } from "./test-map";
 
 const ON_PATH: Position = [400, 0];
 const ON_ALPINE_PATH: Position = [400, 400];
@@ -75,6 +75,56 @@ describe("the server", () => {
     const { requestRoute, network } = createService();
 
     await expect(requestRoute(ON_PATH, "walk", AbortSignal.abort())).rejects.toMatchObject({ name: "AbortError" });
+    expect(network.requests).toEqual([]);
+  });
+});
+
+describe("a walk that ends 1.5 km from the region's nearest way", () => {
+  const ON_BLANK_GROUND: Position = [1900, 0];
+  const path = createWay({}, [0, 0], ON_PATH);
+  const createServiceWith = (...features: GeoJSON.Feature[]) => createService(createRegionTiles(features));
+
+  it("is routed by the server when the region has no data there", async () => {
+    const { steps } = await createServiceWith(path).requestRoute(ON_BLANK_GROUND);
+
+    expect(steps.at(-1)?.isOffPath).toBe(false);
+  });
+
+  it("is routed by the server when that way is too difficult and the region has no data there", async () => {
+    const { requestRoute, server } = createService();
+
+    await requestRoute([400, 1900]);
+
+    expect(server.routeRequests).toHaveLength(1);
+  });
+
+  it.each(["refuse", "noRoute"] as const)(
+    "keeps the device's route when the server's behaviour is %s",
+    async (behaviour) => {
+      const { requestRoute, server } = createServiceWith(path);
+      server.behaviour = behaviour;
+
+      expect((await requestRoute(ON_BLANK_GROUND)).steps.at(-1)?.isOffPath).toBe(true);
+    },
+  );
+
+  it.each([
+    [190, 0],
+    [210, 1],
+  ])("with a peak %d m from its end makes %d requests", async (distanceM, expectedCount) => {
+    const { requestRoute, network } = createServiceWith(path, createBarrier({ natural: "peak" }, [1900, distanceM]));
+
+    await requestRoute(ON_BLANK_GROUND);
+
+    expect(network.requests).toHaveLength(expectedCount);
+  });
+
+  it("makes no request in a wilderness that ways surround", async () => {
+    const ringRoad = createWay({}, [0, 0], [0, 4000], [4500, 4000], [4500, -4000], [0, -4000], [0, 0]);
+    const { requestRoute, network } = createServiceWith(path, ringRoad);
+
+    await requestRoute(ON_BLANK_GROUND);
+
     expect(network.requests).toEqual([]);
   });
 });
