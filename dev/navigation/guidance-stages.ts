@@ -14,7 +14,8 @@ import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { applyDrift } from "@dev/simulation/walker";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
 import { LIBRARY, NATIONAL_PARK } from "./sample-destinations";
-import { followGuidance, startGuidance } from "./start-guidance";
+import { parsePath } from "./simulate-guidance";
+import { followGuidance, startGuidance, startGuidanceAlong } from "./start-guidance";
 
 const MAX_WALK_SEC = 3600;
 const MIN_SHOWN_PROGRESS_M = 150;
@@ -36,6 +37,16 @@ export async function walkTowardsTurn(app: SimulatedApp): Promise<void> {
     ({ progressM, distToStepM }) =>
       progressM > MIN_SHOWN_PROGRESS_M && Math.abs(distToStepM - SHOWN_TURN_DISTANCE_M) < 2,
   );
+}
+
+/** A stage that drives off along `path`. A walk would be routed in the sample region instead. */
+export function startAlong(path: string) {
+  return async (app: SimulatedApp) => {
+    const polyline = parsePath(path, app.walker.position);
+    app.walker.path = [];
+    await app.runtime.settings.updateSettings({ travelMode: "drive" });
+    await startGuidanceAlong(app, polyline, polyline.at(-1) ?? LIBRARY);
+  };
 }
 
 export async function leaveRoute(app: SimulatedApp): Promise<void> {

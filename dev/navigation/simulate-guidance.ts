@@ -15,10 +15,10 @@ export function toCoordinates([x, y]: Offset): Coordinates {
 }
 
 /** Parses offsets written as "0,0 0,200 150,200". */
-export function parsePath(text: string): Coordinates[] {
+export function parsePath(text: string, origin: Coordinates = HELSINKI_START): Coordinates[] {
   return text.split(" ").map((pair) => {
     const [x = 0, y = 0] = pair.split(",").map(Number);
-    return toCoordinates([x, y]);
+    return unprojectFromPlane(origin, { x, y });
   });
 }
 

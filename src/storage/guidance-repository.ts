@@ -19,6 +19,8 @@ const stepSchema = legSchema.extend({
   maneuver: z.custom<Maneuver>((value) => typeof value === "string"),
   name: z.string().nullable(),
   exitNumber: z.number().nullable(),
+  /** Versions up to 1.3.0 stored none. */
+  roundaboutLengthM: z.number().default(0),
   distanceM: z.number(),
   /** Version 1.0.0 stored none. */
   durationMs: z.number().default(0),
@@ -26,6 +28,8 @@ const stepSchema = legSchema.extend({
   endLat: z.number(),
   endLon: z.number(),
 });
+
+const turnSchema = stepSchema.omit({ durationMs: true, endIndex: true, endLat: true, endLon: true });
 
 const sharedDetailsSchema = z.object({ destination: destinationSchema, travelMode: settingsSchema.shape.travelMode });
 
@@ -35,6 +39,9 @@ const planDetailsSchema: z.ZodType<PlanDetails> = z.discriminatedUnion("kind", [
     steps: z.array(stepSchema).min(1),
     /** Versions up to 1.1.0 stored none. */
     startName: z.string().nullable().default(null),
+    /** Versions up to 1.3.0 stored neither this nor `endGapM`. */
+    startTurn: turnSchema.nullable().default(null),
+    endGapM: z.number().default(0),
     durationMs: z.number(),
     hardestGrade: z.number().nullable(),
   }),

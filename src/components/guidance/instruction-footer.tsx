@@ -4,6 +4,7 @@ import { Icon } from "@/components/common/icon";
 import { IconButton } from "@/components/common/icon-button";
 import { Text } from "@/components/common/text";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { findStartTurn } from "@/domain/navigation/departure";
 import type { Directions } from "@/domain/navigation/directions";
 import type { Guidance } from "@/domain/navigation/guidance";
 import { findTurn } from "@/domain/navigation/guidance-plan";
@@ -43,7 +44,8 @@ function InstructionDetail({ directions, heading, guidance: { plan, navState } }
     );
   }
 
-  const nextTurn = directions.kind === "turn" ? findTurn(plan, navState.stepIndex + 1) : null;
+  const startTurn = findStartTurn(plan, navState);
+  const nextTurn = directions.kind === "turn" ? findTurn(plan, startTurn ? 0 : navState.stepIndex + 1) : null;
   if (!nextTurn) {
     return (
       <View style={styles.detail}>
@@ -60,7 +62,7 @@ function InstructionDetail({ directions, heading, guidance: { plan, navState } }
     );
   }
 
-  const distance = formatRoundedDistance(nextTurn.distanceM).text;
+  const distance = formatRoundedDistance(nextTurn.distanceM - (startTurn?.distanceM ?? 0)).text;
   const label = t("navigation.guidance.thenLabel", { distance, instruction: nextTurn.instruction });
   return (
     <View accessible role="group" aria-label={label} testID="following-turn" style={styles.detail}>

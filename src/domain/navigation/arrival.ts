@@ -15,6 +15,9 @@ const TIE_COST_MARGIN = 6;
 /** A trace that stays within this distance of its end has reached it. The rest is walking about, as in a car park. */
 const TRACE_END_RADIUS_M = 60;
 
+/** A destination farther than this from the road is a walk away, and guidance continues on foot. */
+const MAX_ROADSIDE_GAP_M = 200;
+
 function isOnFinalApproach({ kind, vertices, destination }: GuidancePlan, progressM: number): boolean {
   if (getLineLengthM(vertices) - progressM <= MAX_ARRIVAL_ALONG_LINE_M) return true;
   if (kind !== "trace") return false;
@@ -24,6 +27,17 @@ function isOnFinalApproach({ kind, vertices, destination }: GuidancePlan, progre
 
 export function isAtDestination(plan: GuidancePlan, progressM: number, fix: Fix): boolean {
   return getSegmentLengthM(fix, plan.destination) <= ARRIVAL_DISTANCE_M && isOnFinalApproach(plan, progressM);
+}
+
+/** A car may never come within `ARRIVAL_DISTANCE_M` of an address, so a drive also arrives where its road ends. */
+export function isAtRoadEnd(plan: GuidancePlan, progressM: number, fix: Fix): boolean {
+  if (plan.kind !== "route" || plan.travelMode !== "drive" || plan.endGapM > MAX_ROADSIDE_GAP_M) return false;
+  const roadEndM = getLineLengthM(plan.vertices) - plan.endGapM;
+  const startsAtRoadEnd = roadEndM <= ARRIVAL_DISTANCE_M;
+  if (startsAtRoadEnd || roadEndM - progressM > MAX_ARRIVAL_ALONG_LINE_M) return false;
+  return (
+    progressM > roadEndM || getSegmentLengthM(fix, interpolateVertex(plan.vertices, roadEndM)) <= ARRIVAL_DISTANCE_M
+  );
 }
 
 /**

@@ -23,7 +23,7 @@ export function getOffRouteDistanceM(hAccM: number): number {
 export type Leg = Pick<Step, "endIndex" | "isOffPath">;
 
 export type PlanDetails = { destination: Destination; travelMode: Settings["travelMode"] } & (
-  | ({ kind: "route" } & Pick<Route, "steps" | "startName" | "durationMs" | "hardestGrade">)
+  | ({ kind: "route" } & Pick<Route, "steps" | "startName" | "startTurn" | "endGapM" | "durationMs" | "hardestGrade">)
   | { kind: "trace" | "straightLine"; steps: Leg[]; isLoop?: boolean }
 );
 
@@ -56,13 +56,14 @@ export function createPlan(details: PlanDetails, vertices: readonly LineVertex[]
 }
 
 export function createRoutePlan(
-  { steps, startName, durationMs, hardestGrade, polyline }: Route,
+  { steps, startName, startTurn, endGapM, durationMs, hardestGrade, polyline }: Route,
   destination: Destination,
   travelMode: Settings["travelMode"],
 ): GuidancePlan {
   // A route between identical points can consist of that one point.
   const vertices = createVertices(polyline.length > 1 ? polyline : [destination, destination]);
-  return createPlan({ kind: "route", destination, travelMode, steps, startName, durationMs, hardestGrade }, vertices);
+  const routeDetails = { steps, startName, startTurn, endGapM, durationMs, hardestGrade };
+  return createPlan({ kind: "route", destination, travelMode, ...routeDetails }, vertices);
 }
 
 export function createStraightLinePlan(
@@ -77,6 +78,12 @@ export function createStraightLinePlan(
 /** The step's maneuver, or null when `plan` has no turns or no such step. */
 export function findTurn(plan: GuidancePlan, stepIndex: number): Step | null {
   return plan.kind === "route" ? (plan.steps[stepIndex] ?? null) : null;
+}
+
+/** The turn from an off-path step onto the path, or null when the step has none. */
+export function findJoinTurn(plan: GuidancePlan, stepIndex: number): Step | null {
+  const turn = findTurn(plan, stepIndex);
+  return turn?.isOffPath && turn.maneuver !== "arrive" ? turn : null;
 }
 
 export function isOffPathStep(plan: GuidancePlan, stepIndex: number): boolean {

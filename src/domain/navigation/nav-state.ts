@@ -2,7 +2,8 @@ import { min } from "d3-array";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { getLineLengthM, getSegmentLengthM, interpolateVertex } from "@/domain/geo/line";
 import type { Fix } from "@/domain/location/fix";
-import { isAtDestination, isShortcutToDestination, isStopAtDestination } from "./arrival";
+import { isAtDestination, isAtRoadEnd, isShortcutToDestination, isStopAtDestination } from "./arrival";
+import { reduceDeparture } from "./departure";
 import {
   getOffRouteDistanceM,
   getStepEnd,
@@ -21,18 +22,12 @@ import {
   type ProgressTracker,
   trackProgress,
 } from "./progress-tracker";
+import { measureProgress } from "./step-progress";
 import { createTravelDirection, isProgressJump, type TravelDirection, updateTravelDirection } from "./travel-direction";
 
 const OFF_ROUTE_FIX_COUNT = 3;
 /** Less than `OFF_ROUTE_DISTANCE_M`, so that travel along that boundary raises one alarm and not many. */
 const REJOIN_DISTANCE_M = 30;
-const STEP_ADVANCE_DISTANCE_M = 15;
-
-/** A point can be near in a straight line and still far along the line, as on the next leg of a switchback. */
-const MAX_STEP_ADVANCE_ALONG_LINE_M = 30;
-
-/** Progress must fall this far short of a step's start before an earlier step returns. */
-const STEP_RETURN_DISTANCE_M = 50;
 
 /** Passes whose distances differ by less than this are equally good to return to. */
 const REJOIN_TIE_DISTANCE_M = 10;
@@ -59,36 +54,10 @@ export interface NavState {
   /** True while progress has been only on a loop's first and last stretches. The last then leads to its start. */
   isBeforeLoop: boolean;
   offRouteFixCount: number;
+  /** At a route's start, it rises with each course that opposes the route, and falls with each other course. */
+  opposingFixCount: number;
   direction: TravelDirection;
   tracker: ProgressTracker;
-}
-
-function findStepIndex(plan: GuidancePlan, previousIndex: number, progressM: number, position: Coordinates): number {
-  let stepIndex = previousIndex;
-  while (progressM < getStepStart(plan, stepIndex).progressM - STEP_RETURN_DISTANCE_M) stepIndex -= 1;
-
-  for (; stepIndex < plan.steps.length - 1; stepIndex += 1) {
-    const stepEnd = getStepEnd(plan, stepIndex);
-    const alongLineM = stepEnd.progressM - progressM;
-    const isNear =
-      alongLineM <= MAX_STEP_ADVANCE_ALONG_LINE_M && getSegmentLengthM(position, stepEnd) <= STEP_ADVANCE_DISTANCE_M;
-    // Seen from the far pavement, two close turns can be passed by one fix. The second is still shown.
-    const isStepNotYetShown = stepIndex === previousIndex + 1 && alongLineM > -MAX_STEP_ADVANCE_ALONG_LINE_M;
-    if (isStepNotYetShown || (alongLineM > 0 && !isNear)) break;
-  }
-  return stepIndex;
-}
-
-function measureProgress(plan: GuidancePlan, previousStepIndex: number, progressM: number, position: Coordinates) {
-  const stepIndex = findStepIndex(plan, previousStepIndex, progressM, position);
-  const stepEnd = getStepEnd(plan, stepIndex);
-  const distToStepM = isOffPathStep(plan, stepIndex)
-    ? getSegmentLengthM(position, stepEnd)
-    : Math.max(0, stepEnd.progressM - progressM);
-  const alongLineM = distToStepM + getLineLengthM(plan.vertices) - stepEnd.progressM;
-  // Beside the line's end, nothing is left along the line, but the destination is still some way off.
-  const remainingM = Math.max(alongLineM, getSegmentLengthM(position, plan.destination));
-  return { stepIndex, distToStepM, remainingM, progressM };
 }
 
 export function createNavState(plan: GuidancePlan, progressM = 0): NavState {
@@ -101,6 +70,7 @@ export function createNavState(plan: GuidancePlan, progressM = 0): NavState {
     hasTurnedBack: false,
     isBeforeLoop: plan.kind === "trace" && plan.isLoop === true && isOnFirstStretch(plan, progressM),
     offRouteFixCount: 0,
+    opposingFixCount: 0,
     direction: createTravelDirection(progressM),
     tracker: createProgressTracker(progressM),
   };
@@ -177,13 +147,14 @@ function followLine(plan: GuidancePlan, navState: NavState, fix: Fix): NavState 
   const progress = measureProgress(plan, navState.stepIndex, progressM, fix);
   const hasArrived = progress.stepIndex === plan.steps.length - 1 && isAtDestination(plan, progressM, fix);
   return {
-    state: hasArrived ? "arrived" : "active",
+    state: hasArrived || isAtRoadEnd(plan, progressM, fix) ? "arrived" : "active",
     ...progress,
     lookAheadM: advanceLookAheadM(plan.vertices, navState.lookAheadM, progressM, fix),
     hasJoined: true,
     hasTurnedBack: navState.hasTurnedBack,
     isBeforeLoop: navState.isBeforeLoop && (isOnFirstStretch(plan, progressM) || isOnLastStretch(plan, progressM)),
     offRouteFixCount: 0,
+    opposingFixCount: navState.opposingFixCount,
     direction: isAmbiguous ? navState.direction : direction,
     tracker: match.tracker,
   };
@@ -206,6 +177,7 @@ function startLoop(plan: GuidancePlan, navState: NavState, fix: Fix): NavState {
 export function reduceNavState(plan: GuidancePlan, navState: NavState, fix: Fix): NavState {
   if (navState.state === "arrived") return navState;
   const nextState = followLine(plan, navState, fix);
+  if (plan.kind === "route") return reduceDeparture(plan, nextState, fix);
   const isAtLoopStart = isApproachingStart(plan, nextState) && isBetweenLoopEnds(plan, fix, navState.hasJoined);
   return isAtLoopStart ? startLoop(plan, navState, fix) : nextState;
 }

@@ -1,7 +1,9 @@
 import type { Fix } from "@/domain/location/fix";
-import type { Step } from "@/domain/routing/route";
-import { findTurn, getStepStart, type GuidancePlan } from "./guidance-plan";
+import type { Step, Turn } from "@/domain/routing/route";
+import { findStartTurn } from "./departure";
+import { findJoinTurn, findTurn, getStepEnd, getStepStart, type GuidancePlan } from "./guidance-plan";
 import { isApproachingStart, type NavState } from "./nav-state";
+import { getManeuverEndM } from "./step-progress";
 import { getTarget, type Target } from "./target";
 
 /**
@@ -18,8 +20,8 @@ const OFF_ROUTE_REPEAT_BASE_M = 50;
 /** `subject` identifies what the prompt is about. Each subject is announced once for each rise in `urgency`. */
 export type Prompt = { subject: string; urgency: number } & (
   | { kind: "turnAhead"; turn: Step; distanceM: number }
-  | { kind: "turnNow"; turn: Step; closeNextTurn: Step | null }
-  | { kind: "target"; target: Target }
+  | { kind: "turnNow"; turn: Turn; closeNextTurn: Step | null }
+  | { kind: "target"; target: Target; joinTurn: Step | null }
   | { kind: "arrived" }
 );
 
@@ -28,21 +30,29 @@ function getLeadDistanceM({ minDistanceM, leadTimeSec }: typeof FINAL_PROMPT_LEA
 }
 
 function findTurnPrompt(plan: GuidancePlan, navState: NavState, fix: Fix, turn: Step): Prompt | null {
-  const { stepIndex, distToStepM, progressM } = navState;
+  const { stepIndex, distToStepM, progressM, opposingFixCount } = navState;
   // The step advances before its turn is made. The next instruction, spoken then, would be taken for that turn.
   if (progressM < getStepStart(plan, stepIndex).progressM) return null;
-  if (distToStepM === 0) return null;
+  if (progressM >= getManeuverEndM(plan, stepIndex)) return null;
+  // The turn may be behind the user, with left and right reversed.
+  if (opposingFixCount > 0) return null;
 
   const subject = `turn-${stepIndex}`;
   const nowDistanceM = getLeadDistanceM(FINAL_PROMPT_LEAD, fix);
-  const isShortLeg = (step: Step) => step.distanceM <= 2 * nowDistanceM;
+  const isShortLeg = (index: number) =>
+    getStepEnd(plan, index).progressM - getManeuverEndM(plan, index - 1) <= 2 * nowDistanceM;
+  const startTurn = findStartTurn(plan, navState);
+  if (startTurn) {
+    const closeNextTurn = isShortLeg(stepIndex) ? turn : null;
+    return { kind: "turnNow", subject: "startTurn", urgency: URGENCY.now, turn: startTurn, closeNextTurn };
+  }
   if (distToStepM <= nowDistanceM && turn.maneuver !== "arrive") {
     const nextTurn = findTurn(plan, stepIndex + 1);
-    const closeNextTurn = nextTurn && isShortLeg(nextTurn) ? nextTurn : null;
+    const closeNextTurn = nextTurn && isShortLeg(stepIndex + 1) ? nextTurn : null;
     return { kind: "turnNow", subject, urgency: URGENCY.now, turn, closeNextTurn };
   }
   // It was announced with the previous turn, and its final prompt would interrupt another announcement.
-  if (stepIndex > 0 && isShortLeg(turn)) return null;
+  if (stepIndex > 0 && isShortLeg(stepIndex)) return null;
 
   const nearDistanceM = getLeadDistanceM(ADVANCE_PROMPT_LEAD, fix);
   const isNear = distToStepM <= nearDistanceM && turn.distanceM > 2 * nearDistanceM;
@@ -65,9 +75,14 @@ export function findPrompt(plan: GuidancePlan, navState: NavState, fix: Fix): Pr
   const turn = findTurn(plan, navState.stepIndex);
   if (turn && target.reason === "followLine") return findTurnPrompt(plan, navState, fix, turn);
 
+  // The leg shares its turn's subject, so that a position that drifts between the two repeats neither.
+  const joinTurn = target.reason === "offPath" ? findJoinTurn(plan, navState.stepIndex) : null;
+  if (joinTurn)
+    return { kind: "target", subject: `turn-${navState.stepIndex}`, urgency: URGENCY.far, target, joinTurn };
+
   const doublingCount = Math.max(0, Math.floor(Math.log2(target.distanceM / OFF_ROUTE_REPEAT_BASE_M)));
   const subject = target.reason === "followLine" ? getLineSubject(plan, navState) : target.reason;
-  return { kind: "target", subject, urgency: target.reason === "offRoute" ? doublingCount : 0, target };
+  return { kind: "target", subject, urgency: target.reason === "offRoute" ? doublingCount : 0, target, joinTurn };
 }
 
 export function isNewPrompt(prompt: Prompt, lastPrompt: Prompt | null): boolean {

@@ -1,10 +1,13 @@
 import { normalizeBearingDeg, normalizeSignedAngleDeg } from "@/domain/geo/angles";
 import { type Coordinates, getBearingDeg, getDistanceM } from "@/domain/geo/coordinates";
 import { getLineLengthM, interpolateVertex } from "@/domain/geo/line";
-import { getStepEnd, type GuidancePlan, isOffPathStep } from "./guidance-plan";
+import { findJoinTurn, getStepEnd, type GuidancePlan, isOffPathStep } from "./guidance-plan";
 import type { NavState } from "./nav-state";
 
 const LINE_END_TOLERANCE_M = 1;
+
+/** This near the path, the turn onto it replaces the arrow. Even the shortest off-path first leg starts farther off. */
+const JOIN_TURN_DISTANCE_M = 25;
 
 const CARDINAL_DIRECTIONS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"] as const;
 
@@ -25,7 +28,8 @@ export function getTarget(plan: GuidancePlan, navState: NavState, position: Coor
   if (navState.state === "offRoute") return createTarget("offRoute", interpolateVertex(plan.vertices, progressM));
   const hasReachedLineEnd = getLineLengthM(plan.vertices) - direction.turningPointM < LINE_END_TOLERANCE_M;
   if (plan.kind === "straightLine" || hasReachedLineEnd) return createTarget("straightLine", plan.destination);
-  if (isOffPathStep(plan, stepIndex)) return createTarget("offPath", getStepEnd(plan, stepIndex));
+  const isJoiningPath = findJoinTurn(plan, stepIndex) !== null && distToStepM <= JOIN_TURN_DISTANCE_M;
+  if (isOffPathStep(plan, stepIndex) && !isJoiningPath) return createTarget("offPath", getStepEnd(plan, stepIndex));
 
   const pointAhead = interpolateVertex(plan.vertices, navState.lookAheadM);
   return { ...createTarget(direction.isWrongWay ? "wrongWay" : "followLine", pointAhead), distanceM: distToStepM };

@@ -1,4 +1,8 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
+import type { Fix } from "@/domain/location/fix";
+
+/** Where a route starts, and how the user is moving there if that is known. */
+export type RouteOrigin = Coordinates & Partial<Pick<Fix, "speedMps" | "courseDeg">>;
 
 export type Maneuver =
   | "continue"
@@ -27,6 +31,8 @@ export interface Step {
   /** The street or trail that follows the maneuver. */
   name: string | null;
   exitNumber: number | null;
+  /** From a roundabout's entry, where the step ends, to its exit. It is 0 for other maneuvers. */
+  roundaboutLengthM: number;
   distanceM: number;
   durationMs: number;
   /** The change of direction at the step's end, in [-180, 180). Right turns are positive. */
@@ -39,12 +45,19 @@ export interface Step {
   isOffPath: boolean;
 }
 
+/** What an instruction shows of a maneuver. */
+export type Turn = Omit<Step, "durationMs" | "endIndex" | "endLat" | "endLon">;
+
 /** `polyline` ends at the destination, and the last step's maneuver is `arrive`. */
 export interface Route {
   steps: Step[];
   /** The street or trail on which the first step begins. */
   startName: string | null;
+  /** A maneuver too near the start to end a step. Its `distanceM` is part of the first step's. */
+  startTurn: Turn | null;
   totalM: number;
+  /** The straight part of `polyline` from the last way to the destination. */
+  endGapM: number;
   durationMs: number;
   polyline: Coordinates[];
   /** The hardest SAC grade on the route, 1 to 6, or null when unknown. */

@@ -1,6 +1,7 @@
 import { languageAtom } from "@/atoms/device-atoms";
 import { formatterAtom, settingsAtom } from "@/atoms/settings-atoms";
 import type { Fix } from "@/domain/location/fix";
+import { hasDepartedBackwards } from "@/domain/navigation/departure";
 import type { Guidance } from "@/domain/navigation/guidance";
 import { getReliableCourseDeg } from "@/domain/navigation/motion";
 import { findPrompt, isNewPrompt, type Prompt } from "@/domain/navigation/prompt";
@@ -24,8 +25,10 @@ interface Prompter {
 function findVibration(prompt: Prompt, { navState }: Guidance): VibrationSignal | null {
   if (prompt.kind === "turnNow") return "turn";
   if (prompt.kind === "arrived") return "arrived";
-  const isOffCourse = prompt.kind === "target" && ["offRoute", "wrongWay"].includes(prompt.target.reason);
-  return isOffCourse && navState.hasJoined ? "offRoute" : null;
+  if (prompt.kind !== "target" || !navState.hasJoined) return null;
+  // A route that starts behind the user follows a press of Go or an off-route alarm, so it needs no alarm of its own.
+  const isWrongWayAlarm = prompt.target.reason === "wrongWay" && !hasDepartedBackwards(navState);
+  return isWrongWayAlarm || prompt.target.reason === "offRoute" ? "offRoute" : null;
 }
 
 export function createPrompter({ store, clock }: ServiceContext, announcer: Announcer): Prompter {
@@ -59,8 +62,11 @@ export function createPrompter({ store, clock }: ServiceContext, announcer: Anno
         const nextInstruction = prompt.closeNextTurn?.instruction;
         return nextInstruction ? i18n.t("navigation.speech.twoTurns", { instruction, nextInstruction }) : instruction;
       }
-      case "target":
-        return formatTarget(prompt.target, guidance, fix);
+      case "target": {
+        const text = formatTarget(prompt.target, guidance, fix);
+        const instruction = prompt.joinTurn?.instruction;
+        return instruction ? i18n.t("navigation.speech.thenJoin", { text, instruction }) : text;
+      }
       case "arrived":
         return i18n.t("navigation.arrived");
     }

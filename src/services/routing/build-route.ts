@@ -1,7 +1,7 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { RawRoute } from "@/domain/routing/raw-route";
 import type { Route, Step } from "@/domain/routing/route";
-import { assembleRoute, type StepWithoutText } from "@/domain/routing/steps/assemble-route";
+import { assembleRoute, type RouteWithoutText, type StepWithoutText } from "@/domain/routing/steps/assemble-route";
 import type { Language } from "@/domain/settings/language";
 import { i18n } from "@/i18n";
 import { formatInstruction } from "./format-instruction";
@@ -24,8 +24,18 @@ export function addInstructions(steps: StepWithoutText[], lang: Language, startN
   });
 }
 
+export function formatTurns(
+  { startTurn, steps, startName }: Pick<RouteWithoutText, "startTurn" | "steps" | "startName">,
+  lang: Language,
+): Pick<Route, "startTurn" | "steps"> {
+  return {
+    startTurn: startTurn && { ...startTurn, instruction: formatInstruction(TRANSLATORS[lang].t, startTurn, startName) },
+    steps: addInstructions(steps, lang, startTurn ? startTurn.name : startName),
+  };
+}
+
 /** The last stage of both routers, so that their steps are condensed and formatted alike. */
 export function buildRoute(rawRoute: RawRoute, { from, to, lang, fetchedAt }: RouteOptions): Route {
   const route = assembleRoute(rawRoute, from, to);
-  return { ...route, steps: addInstructions(route.steps, lang, route.startName), fetchedAt };
+  return { ...route, ...formatTurns(route, lang), fetchedAt };
 }

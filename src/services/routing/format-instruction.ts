@@ -25,11 +25,9 @@ function formatAction(t: TFunction, { maneuver, exitNumber, maneuverBearingDeg }
  */
 export function formatInstruction(t: TFunction, step: StepDescription, previousName: string | null): string {
   const { maneuver, name } = step;
-  if (step.isOffPath && maneuver !== "arrive") {
-    return name === null ? t("routing.joinRoute") : t("routing.named.joinRoute", { name });
-  }
-  if (name === null) return formatAction(t, step);
-  if (maneuver === "continue" || maneuver === "ferry") return t(`routing.named.${maneuver}`, { name });
   const action = formatAction(t, step);
-  return t(name === previousName ? "routing.named.sameWay" : "routing.named.turn", { action, name });
+  const isJoin = step.isOffPath && maneuver !== "arrive";
+  if (name === null) return isJoin ? t("routing.joinRoute", { action }) : action;
+  if (maneuver === "continue" || maneuver === "ferry") return t(`routing.named.${maneuver}`, { name });
+  return t(name === previousName && !isJoin ? "routing.named.sameWay" : "routing.named.turn", { action, name });
 }

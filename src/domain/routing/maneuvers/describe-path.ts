@@ -36,6 +36,8 @@ export async function describePath(path: Traversal[], yieldOrAbort: YieldOrAbort
       const index = polyline.length - 1;
       const maneuver = describeJunction(incoming, traversal);
       maneuvers.push({ maneuver, startIndex: index, endIndex: index, elapsedMs, name, exitNumber: null });
+    } else if (edge.way.kind === "ferry") {
+      maneuvers.push({ maneuver: "ferry", startIndex: 0, endIndex: 0, elapsedMs, name, exitNumber: null });
     } else {
       startName = name;
     }

@@ -8,10 +8,13 @@ import type { MeasuredLine } from "./measured-line";
 /** Guidance advances 15 m before a turn and arrives 20 m before the end, so it could not show a shorter leg. */
 export const MIN_LEG_M = 20;
 
+/** Within a fix's error of a junction, the user may be on any of its ways, so left and right are unknown. */
+const MIN_FIRST_TURN_OFFSET_M = 5;
+
 const MIN_DIRECTION_SAMPLE_M = 3;
 
 /** Maneuvers that a change of direction does not describe, most important first. */
-const LANDMARK_MANEUVERS: Maneuver[] = ["ferry", "roundabout", "exitLeft", "exitRight", "merge", "stairs"];
+export const LANDMARK_MANEUVERS: Maneuver[] = ["ferry", "roundabout", "exitLeft", "exitRight", "merge", "stairs"];
 const LEFT_TURNS: Maneuver[] = ["slightLeft", "left", "sharpLeft"];
 const RIGHT_TURNS: Maneuver[] = ["slightRight", "right", "sharpRight"];
 const FORK_MANEUVERS: Maneuver[] = ["keepLeft", "keepRight"];
@@ -34,6 +37,10 @@ function dropStraightManeuvers<Item extends RawManeuver>(maneuvers: Item[], star
     lastKnownName = name ?? lastKnownName;
     return maneuver !== "continue" || hasNewName;
   });
+}
+
+function isTurnAtStart({ maneuver, startIndex }: RawManeuver, line: MeasuredLine): boolean {
+  return line.getOffsetM(startIndex) < MIN_FIRST_TURN_OFFSET_M && !LANDMARK_MANEUVERS.includes(maneuver);
 }
 
 function groupNearbyManeuvers(maneuvers: RawManeuver[], line: MeasuredLine): ManeuverGroup[] {
@@ -91,16 +98,23 @@ function mergeGroup(group: ManeuverGroup, turnDeg: number): CondensedManeuver {
   };
 }
 
-/** The maneuvers worth an instruction, at least `MIN_LEG_M` from each other and from the ends of `line`. */
-export function condenseManeuvers({ maneuvers, startName }: RawRoute, line: MeasuredLine): CondensedManeuver[] {
-  const informativeManeuvers = dropStraightManeuvers(maneuvers, startName);
-  const innerManeuvers = informativeManeuvers.filter(({ startIndex }) => {
-    const offsetM = line.getOffsetM(startIndex);
-    return offsetM >= MIN_LEG_M && line.totalM - offsetM >= MIN_LEG_M;
-  });
+/** The street or trail on which the route begins, after any junction at its very start. */
+export function findStartName({ maneuvers, startName }: RawRoute, line: MeasuredLine): string | null {
+  const junction = maneuvers.findLast((maneuver) => isTurnAtStart(maneuver, line));
+  return junction ? junction.name : startName;
+}
+
+/** The maneuvers worth an instruction, at least `MIN_LEG_M` from each other and from the last leg's end at `endM`. */
+export function condenseManeuvers(rawRoute: RawRoute, line: MeasuredLine, endM: number): CondensedManeuver[] {
+  const informativeManeuvers = dropStraightManeuvers(rawRoute.maneuvers, rawRoute.startName);
+  const innerManeuvers = informativeManeuvers.filter(
+    (maneuver) => !isTurnAtStart(maneuver, line) && endM - line.getOffsetM(maneuver.startIndex) >= MIN_LEG_M,
+  );
   const mergedManeuvers = groupNearbyManeuvers(innerManeuvers, line).map((group) =>
     mergeGroup(group, measureTurnDeg(line, group, informativeManeuvers)),
   );
-  // Opposite turns in one group cancel out.
-  return dropStraightManeuvers(mergedManeuvers, startName);
+  // Opposite turns in one group cancel out, and going straight on from the start needs no instruction.
+  return dropStraightManeuvers(mergedManeuvers, findStartName(rawRoute, line)).filter(
+    ({ maneuver, startIndex }) => maneuver !== "continue" || line.getOffsetM(startIndex) >= MIN_LEG_M,
+  );
 }

@@ -57,6 +57,7 @@ const maneuverSchema = z.object({
   time: z.number().nonnegative(),
   street_names: z.array(z.string()).optional(),
   begin_street_names: z.array(z.string()).optional(),
+  ferry: z.boolean().optional(),
   roundabout_exit_count: z.int().nonnegative().optional(),
 });
 
@@ -79,7 +80,8 @@ function getStreetName(maneuver: ValhallaManeuver | undefined): string | null {
 function convertManeuvers(maneuvers: ValhallaManeuver[]): RawManeuver[] {
   const endTimesMs = cumsum(maneuvers, ({ time }) => time * 1000);
   return maneuvers.flatMap((current, index) => {
-    const maneuver = MANEUVERS_BY_TYPE[current.type];
+    const isDepartureByFerry = index === 0 && current.ferry === true;
+    const maneuver = isDepartureByFerry ? "ferry" : MANEUVERS_BY_TYPE[current.type];
     if (!maneuver) return [];
 
     const next = maneuvers[index + 1];

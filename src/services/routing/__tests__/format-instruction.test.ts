@@ -29,7 +29,8 @@ describe.each<[Partial<StepDescription>, string, string]>([
   ],
   [{ maneuver: "stairs", maneuverBearingDeg: 90 }, "Turn right and take the steps", "Käänny oikealle portaisiin"],
   [{ maneuver: "ferry", name: "Suomenlinna" }, "Take the ferry: Suomenlinna", "Jatka lautalla: Suomenlinna"],
-  [{ isOffPath: true, name: "Bulevardi" }, "Head to Bulevardi", "Siirry reitin alkuun: Bulevardi"],
+  [{ isOffPath: true, name: PREVIOUS_NAME }, "Turn left onto Kaivokatu", "Käänny vasemmalle: Kaivokatu"],
+  [{ isOffPath: true }, "Turn left to join the route", "Käänny vasemmalle reitille"],
   [{ maneuver: "arrive", isOffPath: true }, "Arrive at your destination", "Saavut määränpäähän"],
 ])("a step with %j", (fields, expectedEnglish, expectedFinnish) => {
   const step = { ...DEFAULT_STEP, ...fields };

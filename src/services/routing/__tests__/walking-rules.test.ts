@@ -93,6 +93,12 @@ describe("preferences", () => {
 
     expect(route.steps[0]?.instruction).toBe("Take the ferry");
   });
+
+  it("announces a ferry that leaves from the start", async () => {
+    const route = await findRoute([...approaches, createDirectWay({ route: "ferry" })], [0, 0], [350, 0]);
+
+    expect(route.startTurn?.instruction).toBe("Take the ferry");
+  });
 });
 
 describe("hiking difficulty", () => {
