@@ -58,6 +58,22 @@ describe("the request", () => {
   });
 
   it.each([
+    ["drive", 3, { heading: 0 }],
+    ["drive", 2.9, {}],
+    ["walk", 3, {}],
+  ] as const)("for a %s at %d m/s adds %j to the start", async (mode, speedMps, expectedOptions) => {
+    const { routing, network } = await launchClient();
+
+    await routing.route({ ...FROM, speedMps, courseDeg: 359.7 }, TO, mode, "en");
+
+    expect(network.requests[0]?.jsonBody).toHaveProperty("locations.0", {
+      ...FROM,
+      search_cutoff: expect.any(Number),
+      ...expectedOptions,
+    });
+  });
+
+  it.each([
     ["https://router.test/", "https://router.test/route"],
     ["https://router.test/route", "https://router.test/route"],
     ["https://router.test/valhalla?api_key=a/b", "https://router.test/valhalla/route?api_key=a/b"],
@@ -189,4 +205,11 @@ it.each([
   server.behaviour = behaviour;
 
   expect(await routing.testServer(FAKE_ROUTER_URL)).toBe(expectedResult);
+});
+
+it("announces a departure by ferry", async () => {
+  const { requestWalk, setReply } = await launchClient();
+  setReply(200, createTripReply([{ type: 1, begin_shape_index: 0, ferry: true }]));
+
+  expect((await requestWalk()).startTurn?.instruction).toBe("Take the ferry");
 });
