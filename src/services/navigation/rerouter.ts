@@ -1,8 +1,10 @@
 import { languageAtom } from "@/atoms/device-atoms";
 import { rerouteStateAtom } from "@/atoms/navigation-atoms";
+import { getDistanceM } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import type { Guidance } from "@/domain/navigation/guidance";
 import { createRoutePlan, type GuidancePlan } from "@/domain/navigation/guidance-plan";
+import { isDeclinedRoute, isRerouteNeeded } from "@/domain/navigation/reroute-rules";
 import { RoutingError } from "@/domain/routing/route";
 import type { Router } from "@/ports/router";
 import type { ServiceContext } from "@/services/service-context";
@@ -12,6 +14,9 @@ const MIN_REROUTE_INTERVAL_MS = 30_000;
 
 /** A walker gets time to hear the corrective turn and take it. A driver cannot turn on the spot. */
 const REROUTE_DELAY_MS = { walk: 10_000, drive: 0 };
+
+/** Near where the last request gave the same route again, another one would too. */
+const MIN_RETRY_DISTANCE_M = 50;
 
 interface Rerouter {
   /** Requests a new route when one is due, and abandons the request when the user has rejoined the old one. */
@@ -25,24 +30,33 @@ export function createRerouter(
   onRerouted: (plan: GuidancePlan) => void,
 ): Rerouter {
   let controller: AbortController | null = null;
-  let offRouteSinceMs: number | null = null;
+  let neededSinceMs: number | null = null;
+  let declinedRouteFix: Fix | null = null;
   // The previous process may have made a request just before it ended.
   let lastRequestMs = clock.getMonotonicMs();
 
   function cancelReroute(): void {
     controller?.abort();
     controller = null;
-    offRouteSinceMs = null;
+    neededSinceMs = null;
+    declinedRouteFix = null;
     store.set(rerouteStateAtom, "none");
   }
 
-  async function requestRoute({ destination, travelMode }: GuidancePlan, fix: Fix): Promise<void> {
+  async function requestRoute({ plan, navState }: Guidance, fix: Fix): Promise<void> {
+    const { destination, travelMode } = plan;
     controller = new AbortController();
     const { signal } = controller;
     store.set(rerouteStateAtom, "routing");
     try {
       const route = await router.route(fix, destination, travelMode, store.get(languageAtom), signal);
-      if (!signal.aborted) onRerouted(createRoutePlan(route, destination, travelMode));
+      if (signal.aborted) return;
+      if (isDeclinedRoute(route, navState)) {
+        declinedRouteFix = fix;
+        store.set(rerouteStateAtom, "none");
+      } else {
+        onRerouted(createRoutePlan(route, destination, travelMode));
+      }
     } catch (error) {
       if (signal.aborted) return;
       if (!(error instanceof RoutingError)) logError(error);
@@ -52,17 +66,18 @@ export function createRerouter(
 
   return {
     cancelReroute,
-    checkGuidance({ plan, navState }, fix) {
-      if (plan.kind !== "route" || navState.state !== "offRoute") return cancelReroute();
+    checkGuidance(guidance, fix) {
+      const { plan, navState } = guidance;
+      if (!isRerouteNeeded(plan, navState)) return cancelReroute();
+      if (declinedRouteFix && getDistanceM(declinedRouteFix, fix) < MIN_RETRY_DISTANCE_M) return;
 
       const nowMs = clock.getMonotonicMs();
-      offRouteSinceMs ??= nowMs;
+      neededSinceMs ??= nowMs;
       const isDue =
-        nowMs - offRouteSinceMs >= REROUTE_DELAY_MS[plan.travelMode] &&
-        nowMs - lastRequestMs >= MIN_REROUTE_INTERVAL_MS;
+        nowMs - neededSinceMs >= REROUTE_DELAY_MS[plan.travelMode] && nowMs - lastRequestMs >= MIN_REROUTE_INTERVAL_MS;
       if (!isDue || store.get(rerouteStateAtom) === "routing") return;
       lastRequestMs = nowMs;
-      void requestRoute(plan, fix);
+      void requestRoute(guidance, fix);
     },
   };
 }
