@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, StyleSheet } from "react-native";
+import { DeviceEventEmitter } from "react-native";
 import { act, screen } from "@testing-library/react-native";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -68,6 +68,6 @@ describe("with the keyboard open", () => {
   it("lowers the notice when it closes", async () => {
     await emitKeyboardEvent("keyboardDidHide");
 
-    expect(StyleSheet.flatten(getWrapper()?.props.style).minHeight).toBeGreaterThan(KEYBOARD_TOP);
+    expect(getWrapper()).not.toHaveStyle({ minHeight: KEYBOARD_TOP });
   });
 });

@@ -59,7 +59,7 @@ describe("a deletion", () => {
 
     await connection.run("DELETE FROM items");
 
-    expect(Buffer.from(connection.exportBytes()).includes("berry bog")).toBe(false);
+    expect(Buffer.from(connection.exportBytes()).toString()).not.toContain("berry bog");
   });
 
   it("shrinks a new database", async () => {
