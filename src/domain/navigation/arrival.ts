@@ -16,7 +16,7 @@ const TIE_COST_MARGIN = 6;
 const TRACE_END_RADIUS_M = 60;
 
 /** A destination farther than this from the road is a walk away, and guidance continues on foot. */
-const MAX_ROADSIDE_GAP_M = 200;
+const MAX_ROADSIDE_GAP_M = 50;
 
 function isOnFinalApproach({ kind, vertices, destination }: GuidancePlan, progressM: number): boolean {
   if (getLineLengthM(vertices) - progressM <= MAX_ARRIVAL_ALONG_LINE_M) return true;

@@ -42,7 +42,9 @@ function isOpposingCourse(plan: GuidancePlan, navState: NavState, courseDeg: num
   const isFollowingBend = range(0, lengthM, BEND_SAMPLE_M).some(
     (startM) => getAngleToLineDeg(startM, startM + BEND_SAMPLE_M) < MAX_FOLLOWING_ANGLE_DEG,
   );
-  return !isFollowingBend && getAngleToLineDeg(0, lengthM) > MIN_OPPOSING_ANGLE_DEG;
+  if (isFollowingBend) return false;
+  // Only a course along the route ends the alarm. One across it does not.
+  return navState.direction.isWrongWay || getAngleToLineDeg(0, lengthM) > MIN_OPPOSING_ANGLE_DEG;
 }
 
 /** It stays true when the user continues until they are off route. */

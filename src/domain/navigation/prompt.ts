@@ -46,13 +46,15 @@ function findTurnPrompt(plan: GuidancePlan, navState: NavState, fix: Fix, turn: 
     const closeNextTurn = isShortLeg(stepIndex) ? turn : null;
     return { kind: "turnNow", subject: "startTurn", urgency: URGENCY.now, turn: startTurn, closeNextTurn };
   }
-  if (distToStepM <= nowDistanceM && turn.maneuver !== "arrive") {
+  const hasTurnBegun = progressM > getStepEnd(plan, stepIndex).progressM;
+  if ((hasTurnBegun || distToStepM <= nowDistanceM) && turn.maneuver !== "arrive") {
     const nextTurn = findTurn(plan, stepIndex + 1);
     const closeNextTurn = nextTurn && isShortLeg(stepIndex + 1) ? nextTurn : null;
     return { kind: "turnNow", subject, urgency: URGENCY.now, turn, closeNextTurn };
   }
+  const hasPreviousTurn = stepIndex > 0 || (plan.kind === "route" && plan.startTurn !== null);
   // It was announced with the previous turn, and its final prompt would interrupt another announcement.
-  if (stepIndex > 0 && isShortLeg(stepIndex)) return null;
+  if (hasPreviousTurn && isShortLeg(stepIndex)) return null;
 
   const nearDistanceM = getLeadDistanceM(ADVANCE_PROMPT_LEAD, fix);
   const isNear = distToStepM <= nearDistanceM && turn.distanceM > 2 * nearDistanceM;

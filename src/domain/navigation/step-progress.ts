@@ -63,9 +63,8 @@ export function measureProgress(
 ) {
   const stepIndex = findStepIndex(plan, previousStepIndex, progressM, position);
   const stepEnd = getStepEnd(plan, stepIndex);
-  const toStepEndM = isOffPathStep(plan, stepIndex)
-    ? getSegmentLengthM(position, stepEnd)
-    : stepEnd.progressM - progressM;
+  const isOffPath = isOffPathStep(plan, stepIndex) && progressM <= stepEnd.progressM;
+  const toStepEndM = isOffPath ? getSegmentLengthM(position, stepEnd) : stepEnd.progressM - progressM;
   const distToStepM = getDistanceToTurnM(findTurn(plan, stepIndex), toStepEndM);
   const alongLineM = toStepEndM + getLineLengthM(plan.vertices) - stepEnd.progressM;
   // Beside the line's end, nothing is left along the line, but the destination is still some way off.

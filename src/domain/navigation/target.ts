@@ -28,7 +28,8 @@ export function getTarget(plan: GuidancePlan, navState: NavState, position: Coor
   if (navState.state === "offRoute") return createTarget("offRoute", interpolateVertex(plan.vertices, progressM));
   const hasReachedLineEnd = getLineLengthM(plan.vertices) - direction.turningPointM < LINE_END_TOLERANCE_M;
   if (plan.kind === "straightLine" || hasReachedLineEnd) return createTarget("straightLine", plan.destination);
-  const isJoiningPath = findJoinTurn(plan, stepIndex) !== null && distToStepM <= JOIN_TURN_DISTANCE_M;
+  const isNearPath = distToStepM <= JOIN_TURN_DISTANCE_M || progressM > getStepEnd(plan, stepIndex).progressM;
+  const isJoiningPath = findJoinTurn(plan, stepIndex) !== null && isNearPath;
   if (isOffPathStep(plan, stepIndex) && !isJoiningPath) return createTarget("offPath", getStepEnd(plan, stepIndex));
 
   const pointAhead = interpolateVertex(plan.vertices, navState.lookAheadM);

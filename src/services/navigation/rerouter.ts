@@ -51,8 +51,8 @@ export function createRerouter(
     try {
       const route = await router.route(fix, destination, travelMode, store.get(languageAtom), signal);
       if (signal.aborted) return;
-      if (isDeclinedRoute(route, navState)) {
-        declinedRouteFix = fix;
+      if (isDeclinedRoute(route, navState, fix)) {
+        if (navState.state === "active") declinedRouteFix = fix;
         store.set(rerouteStateAtom, "none");
       } else {
         onRerouted(createRoutePlan(route, destination, travelMode));

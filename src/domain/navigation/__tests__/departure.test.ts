@@ -42,3 +42,10 @@ it.each([
 
   expect(applyFixes(northboundPlan, fixes).direction.isWrongWay).toBe(expectedIsWrongWay);
 });
+
+it("keeps the wrong-way alarm around a bend on the way back to the start", () => {
+  const states = simulateGuidance(createTestPlan("0,0 0,15 300,15"), generateWalkFixes("0,0 0,15 90,15 0,15 0,0"));
+  const alarmIndex = states.findIndex(({ direction }) => direction.isWrongWay);
+
+  expect(states.slice(alarmIndex).filter(({ direction }) => !direction.isWrongWay)).toHaveLength(0);
+});

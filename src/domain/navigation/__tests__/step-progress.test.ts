@@ -3,17 +3,18 @@ import { buildRoute } from "@/services/routing/build-route";
 import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { createRoutePlan } from "../guidance-plan";
 import { findPrompt } from "../prompt";
+import { getTarget } from "../target";
 import { applyFixes, createFixAt, generateWalkFixes } from "./guidance-fixtures";
 
 /** 100 m north to the entry, and then 120 m around a square island to the exit. */
 const PATH_TO_EXIT = "0,0 0,100 20,100 20,140 -20,140 -20,120";
 
 /** The maneuver begins at index 1. The route ends `lastLegM` west of the exit. */
-function createManeuverPlan(maneuver: Maneuver, endIndex: number, lastLegM = 300) {
+function createManeuverPlan(maneuver: Maneuver, endIndex: number, lastLegM = 300, path = PATH_TO_EXIT) {
   const to = toCoordinates([-20 - lastLegM, 120]);
   const maneuvers = [{ maneuver, startIndex: 1, endIndex, elapsedMs: 0, name: null, exitNumber: null }];
   const rawRoute = {
-    polyline: [...parsePath(PATH_TO_EXIT), to],
+    polyline: [...parsePath(path), to],
     maneuvers,
     startName: null,
     durationMs: 0,
@@ -39,6 +40,19 @@ describe("a roundabout", () => {
     expect(findPrompt(plan, stateBeforeExit, createFixAt([-20, 125]))).toMatchObject({
       turn: { maneuver: "roundabout" },
     });
+  });
+
+  it("is not announced as lying ahead once it has been entered", () => {
+    const navState = applyFixes(plan, generateWalkFixes("0,0 0,100 20,100"));
+
+    expect(findPrompt(plan, navState, createFixAt([20, 100]))?.kind).toBe("turnNow");
+  });
+
+  it("does not lead back to its entry after an off-path first leg", () => {
+    const offPathPlan = createManeuverPlan("roundabout", 5, 300, PATH_TO_EXIT.replace("0,0", "0,98"));
+    const navState = applyFixes(offPathPlan, generateWalkFixes("0,0 0,100 20,100 20,135"));
+
+    expect(getTarget(offPathPlan, navState, createFixAt([20, 135])).reason).toBe("followLine");
   });
 
   it("gives way to the next step at its exit", () => {

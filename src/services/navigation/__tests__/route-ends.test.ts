@@ -69,13 +69,21 @@ describe("a turn 12 m from the start", () => {
   });
 });
 
+it("speaks a turn that closely follows a start turn with it, and once more", async () => {
+  const app = await launchGuidance("0,0 0,12 45,12 45,300", [45, 300]);
+
+  await app.advanceTime(40_000);
+
+  expect(app.adapters.announcer.spokenTexts.filter((text) => text.includes("Turn left"))).toHaveLength(2);
+});
+
 describe("a destination beside the end of a 300 m road", () => {
   it.each([
     { gapM: 19, drivenM: 281, hasArrived: true },
     { gapM: 25, drivenM: 281, hasArrived: true },
     { gapM: 25, drivenM: 279, hasArrived: false },
-    { gapM: 199, drivenM: 300, hasArrived: true },
-    { gapM: 201, drivenM: 300, hasArrived: false },
+    { gapM: 49, drivenM: 300, hasArrived: true },
+    { gapM: 51, drivenM: 300, hasArrived: false },
   ])("$gapM m away has hasArrived $hasArrived after a drive of $drivenM m", async ({ gapM, drivenM, hasArrived }) => {
     const app = await launchGuidance("0,0 0,300", [gapM, 300], "drive");
     app.walker.speedMps = drivenM / 30;

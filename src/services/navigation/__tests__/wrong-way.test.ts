@@ -1,5 +1,6 @@
-import { routeLineAtom } from "@/atoms/navigation-atoms";
-import { offsetCoordinates } from "@/domain/geo/coordinates";
+import { least, range } from "d3-array";
+import { guidanceAtom, routeLineAtom } from "@/atoms/navigation-atoms";
+import { type Coordinates, getDistanceM, offsetCoordinates } from "@/domain/geo/coordinates";
 import { createNearbyDestination, startGuidance } from "@dev/navigation/start-guidance";
 import type { FakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
@@ -55,6 +56,15 @@ describe("when a route starts behind a walker", () => {
     expect(app.adapters.announcer.spokenTexts).toEqual([TURN_AROUND_TEXT, "In 200 metres: Turn right onto Mikonkatu"]);
   });
 
+  it("finds a new route once they stop off route", async () => {
+    await app.advanceTime(70_000);
+
+    app.walker.path = [];
+    await app.advanceTime(60_000);
+
+    expect(app.runtime.store.get(guidanceAtom)?.navState.state).toBe("active");
+  });
+
   it("does not start the same route again while they walk on", async () => {
     await app.advanceTime(150_000);
 
@@ -71,6 +81,21 @@ describe("when a walker goes back along the route", () => {
     await app.walkStraight(80, SOUTH_DEG);
 
     expect(app.adapters.announcer.spokenTexts.at(-1)).toBe("In 500 metres: Turn left onto Mikonkatu");
+  });
+
+  it("changes to an equally long route that continues their way", async () => {
+    const routeLine = app.runtime.store.get(routeLineAtom);
+    server.createPolyline = (from, to) => {
+      const remainingM = app.runtime.store.get(guidanceAtom)?.navState.remainingM ?? 0;
+      const corners = range(41, 200).map((distanceM) => offsetCoordinates(from, distanceM, 135));
+      const getErrorM = (corner: Coordinates) =>
+        Math.abs(getDistanceM(from, corner) + getDistanceM(corner, to) - remainingM);
+      return [from, least(corners, getErrorM) ?? from, to];
+    };
+
+    await app.walkStraight(80, SOUTH_DEG);
+
+    expect(app.runtime.store.get(routeLineAtom)).not.toBe(routeLine);
   });
 
   it("keeps the route when the router finds the same one", async () => {
