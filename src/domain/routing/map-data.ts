@@ -12,11 +12,9 @@ export const MAX_FEATURE_DISTANCE_M = 200;
 /** About 45 km in Lapland. It limits the work in a region whose bounds are mostly sea. */
 const MAX_BLANK_TILE_COUNT = 50;
 
-const TILE_DIRECTIONS: GridPoint[] = [
+const TILE_AXES: GridPoint[] = [
   { x: 1, y: 0 },
-  { x: -1, y: 0 },
   { x: 0, y: 1 },
-  { x: 0, y: -1 },
 ];
 
 interface RegionTiles {
@@ -51,7 +49,7 @@ async function hasWaysInDirection(tiles: RegionTiles, origin: TileAddress, direc
 }
 
 /**
- * A region's bounds are a rectangle, but its data can end at a national border. Blank ground with ways on all four
+ * A region's bounds are a rectangle, but its data can end at a national border. Blank ground with ways on two opposite
  * sides is a wilderness, and any other blank ground is taken to be beyond that border.
  */
 export async function isWithinMapData(tiles: RegionTiles, coordinates: Coordinates): Promise<boolean> {
@@ -61,8 +59,9 @@ export async function isWithinMapData(tiles: RegionTiles, coordinates: Coordinat
     const tile = await verifyTile(tileBytes, "vector", tiles.yieldOrAbort);
     if (tile && (await hasFeatureNear(tile, point, tiles.yieldOrAbort))) return true;
   }
-  for (const direction of TILE_DIRECTIONS) {
-    if (!(await hasWaysInDirection(tiles, address, direction))) return false;
+  for (const { x, y } of TILE_AXES) {
+    const hasWaysAhead = await hasWaysInDirection(tiles, address, { x, y });
+    if (hasWaysAhead && (await hasWaysInDirection(tiles, address, { x: -x, y: -y }))) return true;
   }
-  return true;
+  return false;
 }

@@ -119,6 +119,15 @@ describe("a walk that ends 1.5 km from the region's nearest way", () => {
     expect(network.requests).toHaveLength(expectedCount);
   });
 
+  it("makes no request in a wilderness that is open to the region's edge on one side", async () => {
+    const road = createWay({}, [4500, 4000], [0, 4000], [0, 0], [0, -4000], [4500, -4000]);
+    const { requestRoute, network } = createServiceWith(path, road);
+
+    await requestRoute(ON_BLANK_GROUND);
+
+    expect(network.requests).toEqual([]);
+  });
+
   it("makes no request in a wilderness that ways surround", async () => {
     const ringRoad = createWay({}, [0, 0], [0, 4000], [4500, 4000], [4500, -4000], [0, -4000], [0, 0]);
     const { requestRoute, network } = createServiceWith(path, ringRoad);
