@@ -1,4 +1,4 @@
-import { str as getChecksum } from "crc-32";
+import { buf as getChecksum } from "crc-32";
 import type { Fix } from "./fix";
 
 /** At 1 Hz, this spans a delivery lag of 10 s and a step back of 10 s. */
@@ -9,8 +9,8 @@ const MAX_RECENT_KEY_COUNT = 25;
  * The position is shortened to a checksum, because each commit of a trip stores the recent keys.
  */
 export function getFixKey({ ts, receiverTs = ts, lat, lon, altM }: Fix): string {
-  const positionChecksum = getChecksum(`${lat},${lon},${altM}`);
-  return `${receiverTs},${positionChecksum}`;
+  const positionBytes = new Uint8Array(new Float64Array([lat, lon, altM ?? 0]).buffer);
+  return `${receiverTs},${getChecksum(positionBytes)}`;
 }
 
 export function addRecentFixKey(recentKeys: readonly string[], key: string): string[] {
