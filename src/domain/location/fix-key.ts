@@ -8,8 +8,8 @@ const MAX_RECENT_KEY_COUNT = 25;
  * Equal for two deliveries of one fix. A time alone is not unique, because it recurs after the clock is set back.
  * The position is shortened to a checksum, because each commit of a trip stores the recent keys.
  */
-export function getFixKey({ ts, receiverTs = ts, lat, lon, altM }: Fix): string {
-  const positionBytes = new Uint8Array(new Float64Array([lat, lon, altM ?? 0]).buffer);
+export function getFixKey({ ts, receiverTs = ts, lat, lon }: Fix): string {
+  const positionBytes = new Uint8Array(new Float64Array([lat, lon]).buffer);
   return `${receiverTs},${getChecksum(positionBytes)}`;
 }
 

@@ -103,8 +103,10 @@ describe("time", () => {
       expect(acceptFixes(fixes, getTimeMs)).toEqual(fixes);
     });
 
-    it("drops the old fix with that time", () => {
-      expect(acceptFixes([...fixes.slice(0, 8), ...fixes.slice(0, 1)], getTimeMs)).toEqual(fixes.slice(0, 8));
+    it.each([{}, { altM: null }])("drops the old fix with that time, changed by %j", (changes) => {
+      expect(acceptFixes([...fixes.slice(0, 8), createFix({ ...fixes[0], ...changes })], getTimeMs)).toEqual(
+        fixes.slice(0, 8),
+      );
     });
   });
 
