@@ -40,20 +40,19 @@ export function createBacklogSplitter(): BacklogSplitter {
   let lastKeptFix: Fix | null = null;
   let totalStepMs = 0;
 
-  function isUsable(fix: Fix, laterTimesMs: number[]): boolean {
-    return !keptFixKeys.has(getFixKey(fix)) && isTimeConfirmed(lastKeptFix?.ts ?? -Infinity, fix.ts, laterTimesMs);
-  }
-
   function flushFix(finalTimesMs: number[] = []): void {
     const fix = pendingFixes.shift();
-    if (!fix || !isUsable(fix, pendingFixes.map(({ ts }) => ts).concat(finalTimesMs))) return;
+    if (!fix) return;
+    const fixKey = getFixKey(fix);
+    const laterTimesMs = pendingFixes.map(({ ts }) => ts).concat(finalTimesMs);
+    if (keptFixKeys.has(fixKey) || !isTimeConfirmed(lastKeptFix?.ts ?? -Infinity, fix.ts, laterTimesMs)) return;
 
     const stepMs = lastKeptFix ? estimateClockStepMs(lastKeptFix, fix) : 0;
     totalStepMs += stepMs;
     const run = runs.at(-1);
     if (run && stepMs === 0) run.fixes.push(fix);
     else runs.push({ fixes: [fix], earlierStepsMs: totalStepMs });
-    keptFixKeys.add(getFixKey(fix));
+    keptFixKeys.add(fixKey);
     lastKeptFix = fix;
   }
 
