@@ -40,7 +40,7 @@ export async function walkTowardsTurn(app: SimulatedApp): Promise<void> {
 }
 
 /** A stage that drives off along `path`. A walk would be routed in the sample region instead. */
-export function startAlong(path: string) {
+export function createRouteStartStage(path: string) {
   return async (app: SimulatedApp) => {
     const polyline = parsePath(path, app.walker.position);
     app.walker.path = [];

@@ -40,8 +40,8 @@ export function replacePlan(guidance: Guidance, plan: GuidancePlan): Guidance {
 }
 
 export function getGuidanceProgress({ plan, navState, travelledM }: Guidance): GuidanceProgress {
-  const hasSetOff = navState.hasJoined && !isApproachingStart(plan, navState);
-  return { progressM: hasSetOff ? navState.progressM : 0, travelledM };
+  const hasDeparted = navState.hasJoined && !isApproachingStart(plan, navState);
+  return { progressM: hasDeparted ? navState.progressM : 0, travelledM };
 }
 
 export function getTravelState({ navState: { hasTurnedBack, direction }, speedRatio }: Guidance): TravelState {

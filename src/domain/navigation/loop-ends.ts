@@ -5,15 +5,15 @@ import { type GuidancePlan, OFF_ROUTE_DISTANCE_M } from "./guidance-plan";
 
 /** A recording of a loop often ends on the other side of the car park. */
 const MAX_END_GAP_M = 200;
-const FIRST_STRETCH_M = 200;
-const LAST_STRETCH_M = 1000;
+const FIRST_SECTION_M = 200;
+const LAST_SECTION_M = 1000;
 
 /** On a short loop, each of these lengths is a quarter of the line. */
 function limitToQuarterM(vertices: readonly LineVertex[], lengthM: number): number {
   return Math.min(lengthM, getLineLengthM(vertices) / 4);
 }
 
-export function formsLoop(vertices: readonly LineVertex[]): boolean {
+export function isLoopLine(vertices: readonly LineVertex[]): boolean {
   return getSegmentLengthM(getVertex(vertices, 0), getLastVertex(vertices)) <= limitToQuarterM(vertices, MAX_END_GAP_M);
 }
 
@@ -21,12 +21,12 @@ export function getDistanceToStartM({ vertices }: GuidancePlan, position: Coordi
   return getSegmentLengthM(position, getVertex(vertices, 0));
 }
 
-export function isOnFirstStretch({ vertices }: GuidancePlan, progressM: number): boolean {
-  return progressM < limitToQuarterM(vertices, FIRST_STRETCH_M);
+export function isOnFirstSection({ vertices }: GuidancePlan, progressM: number): boolean {
+  return progressM < limitToQuarterM(vertices, FIRST_SECTION_M);
 }
 
-export function isOnLastStretch({ vertices }: GuidancePlan, progressM: number): boolean {
-  return progressM > getLineLengthM(vertices) - limitToQuarterM(vertices, LAST_STRETCH_M);
+export function isOnLastSection({ vertices }: GuidancePlan, progressM: number): boolean {
+  return progressM > getLineLengthM(vertices) - limitToQuarterM(vertices, LAST_SECTION_M);
 }
 
 /** For a user on the line, that is at either end. One who is off it may be anywhere on the way from the end to the start. */

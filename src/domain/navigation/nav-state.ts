@@ -13,7 +13,7 @@ import {
   OFF_ROUTE_DISTANCE_M,
 } from "./guidance-plan";
 import { advanceLookAheadM } from "./look-ahead";
-import { getDistanceToStartM, isBetweenLoopEnds, isOnFirstStretch, isOnLastStretch } from "./loop-ends";
+import { getDistanceToStartM, isBetweenLoopEnds, isOnFirstSection, isOnLastSection } from "./loop-ends";
 import { findOppositePasses } from "./opposite-passes";
 import {
   createJoiningTracker,
@@ -51,7 +51,7 @@ export interface NavState {
   hasJoined: boolean;
   /** True while progress is on a return leg because the user turned back early. */
   hasTurnedBack: boolean;
-  /** True while progress has been only on a loop's first and last stretches. The last then leads to its start. */
+  /** True while progress has been only on a loop's first and last sections. The last then leads to its start. */
   isBeforeLoop: boolean;
   offRouteFixCount: number;
   /** At a route's start, it rises with each course that opposes the route, and falls with each other course. */
@@ -68,7 +68,7 @@ export function createNavState(plan: GuidancePlan, progressM = 0): NavState {
     lookAheadM: advanceLookAheadM(plan.vertices, 0, progressM, position),
     hasJoined: progressM > 0,
     hasTurnedBack: false,
-    isBeforeLoop: plan.kind === "trace" && plan.isLoop === true && isOnFirstStretch(plan, progressM),
+    isBeforeLoop: plan.kind === "trace" && plan.isLoop === true && isOnFirstSection(plan, progressM),
     offRouteFixCount: 0,
     opposingFixCount: 0,
     direction: createTravelDirection(progressM),
@@ -152,7 +152,7 @@ function followLine(plan: GuidancePlan, navState: NavState, fix: Fix): NavState 
     lookAheadM: advanceLookAheadM(plan.vertices, navState.lookAheadM, progressM, fix),
     hasJoined: true,
     hasTurnedBack: navState.hasTurnedBack,
-    isBeforeLoop: navState.isBeforeLoop && (isOnFirstStretch(plan, progressM) || isOnLastStretch(plan, progressM)),
+    isBeforeLoop: navState.isBeforeLoop && (isOnFirstSection(plan, progressM) || isOnLastSection(plan, progressM)),
     offRouteFixCount: 0,
     opposingFixCount: navState.opposingFixCount,
     direction: isAmbiguous ? navState.direction : direction,
@@ -161,15 +161,15 @@ function followLine(plan: GuidancePlan, navState: NavState, fix: Fix): NavState 
 }
 
 export function isApproachingStart(plan: GuidancePlan, { isBeforeLoop, progressM }: NavState): boolean {
-  return isBeforeLoop && isOnLastStretch(plan, progressM);
+  return isBeforeLoop && isOnLastSection(plan, progressM);
 }
 
-/** Keeps progress at the loop's start. Until its first stretch is in range, the arrow leads there. */
+/** Keeps progress at the loop's start. Until its first section is in range, the arrow leads there. */
 function startLoop(plan: GuidancePlan, navState: NavState, fix: Fix): NavState {
   const initialState = createNavState(plan);
   const joinedState = followLine(plan, initialState, fix);
-  if (!isOnLastStretch(plan, joinedState.progressM)) return joinedState;
-  if (navState.hasJoined && isOnFirstStretch(plan, navState.progressM)) return navState;
+  if (!isOnLastSection(plan, joinedState.progressM)) return joinedState;
+  if (navState.hasJoined && isOnFirstSection(plan, navState.progressM)) return navState;
   return { ...initialState, state: "offRoute", remainingM: getDistanceToStartM(plan, fix) + initialState.remainingM };
 }
 

@@ -16,7 +16,7 @@ export function isRerouteNeeded(plan: GuidancePlan, navState: NavState): boolean
   return state === "offRoute" || (direction.isWrongWay && opposingFixCount <= 0 && !isOffPathStep(plan, stepIndex));
 }
 
-function startsAhead({ polyline }: Route, fix: Fix): boolean {
+function doesRouteStartAhead({ polyline }: Route, fix: Fix): boolean {
   const courseDeg = getReliableCourseDeg(fix);
   const pointAhead = polyline.find((point) => getSegmentLengthM(fix, point) > OFF_ROUTE_DISTANCE_M);
   if (courseDeg === null || !pointAhead) return false;
@@ -30,5 +30,7 @@ export function isDeclinedRoute(
   fix: Fix,
 ): boolean {
   const isAgainstRoute = direction.isWrongWay || (opposingFixCount > 0 && getMovingSpeedMps(fix) > 0);
-  return isAgainstRoute && Math.abs(route.totalM - remainingM) < OFF_ROUTE_DISTANCE_M && !startsAhead(route, fix);
+  return (
+    isAgainstRoute && Math.abs(route.totalM - remainingM) < OFF_ROUTE_DISTANCE_M && !doesRouteStartAhead(route, fix)
+  );
 }

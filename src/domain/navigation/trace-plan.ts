@@ -9,7 +9,7 @@ import { simplifySegments } from "@/domain/geo/simplify-segments";
 import { LOG_INTERVAL_RANGE_SEC } from "@/domain/settings/settings";
 import type { TracePoint } from "@/domain/traces/trace";
 import { createPlan, type GuidancePlan, type Leg } from "./guidance-plan";
-import { formsLoop } from "./loop-ends";
+import { isLoopLine } from "./loop-ends";
 
 /** Below a receiver's error, so no real bend is lost. */
 const SIMPLIFICATION_TOLERANCE_M = 3;
@@ -115,7 +115,7 @@ export function createTracePlanBuilder(direction: TraceDirection): TracePlanBuil
       const planGaps = isReversed ? gapEndIndices.map((index) => vertices.length - index).reverse() : gapEndIndices;
       const { lat, lon } = getLastVertex(planVertices);
       const steps = createLegs(planGaps, planVertices.length - 1);
-      const isLoop = formsLoop(planVertices);
+      const isLoop = isLoopLine(planVertices);
       return createPlan(
         { kind: "trace", destination: { label, lat, lon, source: "trace" }, travelMode: "walk", steps, isLoop },
         planVertices,

@@ -25,7 +25,7 @@ export function isAddressQuery(terms: string[]): boolean {
 }
 
 /** Without the staircase and flat that follow a house number, as in "Mannerheimintie 5 A 3". */
-export function removeFlatTerms(terms: string[]): string[] {
+export function removeApartmentTerms(terms: string[]): string[] {
   const [, streetAndNumber] = /^(\D+ \d+)[a-z]?(?: (?:[a-z]?\d{1,3}|[a-z]|as|apt))*$/.exec(terms.join(" ")) ?? [];
   return streetAndNumber?.split(" ") ?? terms;
 }

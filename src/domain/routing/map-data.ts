@@ -10,7 +10,7 @@ import { readRoutingLayer } from "./graph/read-routing-layer";
 export const MAX_FEATURE_DISTANCE_M = 200;
 
 /** About 45 km in Lapland. It limits the work in a region whose bounds are mostly sea. */
-const MAX_BLANK_TILE_COUNT = 50;
+const MAX_EMPTY_TILE_COUNT = 50;
 
 const TILE_AXES: GridPoint[] = [
   { x: 1, y: 0 },
@@ -39,7 +39,7 @@ async function hasFeatureNear(tile: VectorTile, point: GridPoint, yieldOrAbort: 
 }
 
 async function hasWaysInDirection(tiles: RegionTiles, origin: TileAddress, direction: GridPoint): Promise<boolean> {
-  for (let offset = 1; offset <= MAX_BLANK_TILE_COUNT; offset += 1) {
+  for (let offset = 1; offset <= MAX_EMPTY_TILE_COUNT; offset += 1) {
     const address = { zoom: origin.zoom, x: origin.x + offset * direction.x, y: origin.y + offset * direction.y };
     for (const tileBytes of await tiles.readTileVersions(address)) {
       if (await readRoutingLayer(tileBytes, tiles.yieldOrAbort)) return true;

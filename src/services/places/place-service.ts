@@ -3,7 +3,12 @@ import { installedRegionsAtom } from "@/atoms/region-atoms";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import type { Place } from "@/domain/places/place";
 import { type PlaceMatch, selectBestPlaces } from "@/domain/places/place-ranking";
-import { MIN_QUERY_LENGTH, removeFlatTerms, splitAtSettlement, splitSearchTerms } from "@/domain/places/search-terms";
+import {
+  MIN_QUERY_LENGTH,
+  removeApartmentTerms,
+  splitAtSettlement,
+  splitSearchTerms,
+} from "@/domain/places/search-terms";
 import type { RegionService } from "@/services/regions/region-service";
 import type { ServiceContext } from "@/services/service-context";
 import { findPlaceMatches } from "@/storage/place-index-repository";
@@ -37,7 +42,7 @@ export function createPlaceService({ store }: ServiceContext, { regions }: { reg
   async function searchByName(text: string, near: Coordinates | null): Promise<Place[]> {
     const terms = splitSearchTerms(text).slice(0, MAX_TERM_COUNT);
     const places = await searchByTerms(terms, near);
-    const buildingTerms = removeFlatTerms(terms);
+    const buildingTerms = removeApartmentTerms(terms);
     return places.length > 0 || buildingTerms.join() === terms.join() ? places : searchByTerms(buildingTerms, near);
   }
 

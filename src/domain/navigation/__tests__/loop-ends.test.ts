@@ -22,20 +22,26 @@ describe.each([0, 25, 60, 190])("a 5 km loop whose ends are %d m apart", (gapM) 
 
   it.each([
     ["its end", `${gapM + 1},0`],
-    ["its last stretch", "900,0"],
-    ["beside its last stretch", "300,-200 300,0"],
+    ["its last section", "900,0"],
+    ["beside its last section", "300,-200 300,0"],
   ])("continues from its start for a user who sets off from %s", (_, origin) => {
     expect(applyFixes(plan, generateWalkFixes(`${origin} 0,0 0,100`)).progressM).toBeCloseTo(100, -1);
   });
 
-  it("continues through its start without an alarm in a forest", () => {
-    assertForSeeds((seed) => {
+  describe("with forest noise on the way through its start", () => {
+    function simulateApproach(seed: number) {
       const fixes = applyFixPipeline(addCorrelatedNoise(generateWalkFixes("300,0 0,0 0,100"), 5, seed));
+      return simulateGuidance(plan, fixes);
+    }
 
-      const states = simulateGuidance(plan, fixes);
+    it("raises no alarm", () => {
+      assertForSeeds((seed) =>
+        expect(hasAlarm(simulateApproach(seed).filter(({ hasJoined }) => hasJoined))).toBe(false),
+      );
+    });
 
-      expect(hasAlarm(states.filter(({ hasJoined }) => hasJoined))).toBe(false);
-      expect(states.at(-1)?.state).toBe("active");
+    it("stays active", () => {
+      assertForSeeds((seed) => expect(simulateApproach(seed).at(-1)?.state).toBe("active"));
     });
   });
 
