@@ -1,6 +1,7 @@
 import path from "node:path";
 import { parseArgs } from "node:util";
-import { type Browser, chromium, type Page } from "@playwright/test";
+import { type Browser, chromium, type ConsoleMessage, type Page } from "@playwright/test";
+import { cross, range } from "d3-array";
 import pLimit from "p-limit";
 import { z } from "zod";
 import { auditScreen } from "../e2e/audit-screen";
@@ -19,6 +20,9 @@ const DEVICES = {
 
 const ANIMATION_DURATION_MS = 600;
 const MAP_TIMEOUT_MS = 120_000;
+
+/** The scenarios of a batch share a page, which keeps the compiled bundle. A new page would double the time. */
+const BATCH_SIZE = 20;
 
 const { values, positionals: scenarioPatterns } = parseArgs({
   allowPositionals: true,
@@ -71,29 +75,22 @@ async function waitUntilDrawn(page: Page): Promise<void> {
   } while (await loadingMap.isVisible());
 }
 
-interface Capture {
-  scenario: string;
+interface Variant {
   size: keyof typeof DEVICES;
   language: "en" | "fi";
 }
 
 /** Returns the texts that the screenshots show. */
-async function captureScenario(browser: Browser, { scenario, size, language }: Capture): Promise<string[]> {
-  const { width, height, insets, device } = DEVICES[size];
-  const page = await browser.newPage({
-    baseURL: values.url,
-    viewport: { width, height },
-    deviceScaleFactor: Number(values["pixel-ratio"]),
-    timezoneId: "Europe/Helsinki",
-  });
-  page.on("console", (message) => {
+async function captureScenario(page: Page, scenario: string, { size, language }: Variant): Promise<string[]> {
+  function printConsoleError(message: ConsoleMessage): void {
     if (message.type() === "error") console.error(`${scenario}: ${message.text().slice(0, 300)}`);
-  });
+  }
+
+  page.on("console", printConsoleError);
   try {
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await page.emulateMedia({ colorScheme: themes[0] });
     await openScenario(page, scenario, {
-      device,
+      device: DEVICES[size].device,
       language,
       panel: "off",
       textScale: size === "large-text" ? "2" : "1",
@@ -114,17 +111,35 @@ async function captureScenario(browser: Browser, { scenario, size, language }: C
     process.exitCode = 1;
     return [];
   } finally {
-    await page.close();
+    page.off("console", printConsoleError);
   }
+}
+
+async function captureBatch(browser: Browser, scenarios: string[], variant: Variant): Promise<string[]> {
+  const { width, height, insets } = DEVICES[variant.size];
+  const page = await browser.newPage({
+    baseURL: values.url,
+    viewport: { width, height },
+    deviceScaleFactor: Number(values["pixel-ratio"]),
+    timezoneId: "Europe/Helsinki",
+  });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  const texts: string[] = [];
+  for (const scenario of scenarios) texts.push(...(await captureScenario(page, scenario, variant)));
+  await page.close();
+  return texts;
 }
 
 async function captureScreenshots(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
   try {
-    const captures = (await listScenarios(browser)).flatMap((scenario) =>
-      sizes.flatMap((size) => languages.map((language) => ({ scenario, size, language }))),
+    const scenarios = await listScenarios(browser);
+    const variants = sizes.flatMap((size) => languages.map((language) => ({ size, language })));
+    const batches = range(0, scenarios.length, BATCH_SIZE).map((start) => scenarios.slice(start, start + BATCH_SIZE));
+    const texts = await pLimit(Number(values.workers)).map(cross(batches, variants), ([batch, variant]) =>
+      captureBatch(browser, batch, variant),
     );
-    const texts = await pLimit(Number(values.workers)).map(captures, (capture) => captureScenario(browser, capture));
     if (values["list-unshown"]) {
       for (const key of listUnshownKeys([...new Set(texts.flat())])) console.error(`no screenshot shows ${key}`);
     }
