@@ -2,6 +2,7 @@ import { droppedPinAtom, followStateAtom, mapAssetsAtom } from "@/atoms/map-atom
 import type { LocationAccess } from "@/domain/location/location-access";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
+import { createNearbyDestination, startGuidance } from "@dev/navigation/start-guidance";
 import { SAMPLE_TILE_SOURCE_URL } from "@dev/regions/helsinki-region";
 import { getGridTileCenter, installTileGrid } from "@dev/regions/install-tile-grid";
 import { PNG_TILE_DATA } from "@dev/regions/sample-tiles";
@@ -40,6 +41,22 @@ const WALK_WITHOUT_REGION: Scenario = {
   settings: { tileSourceUrl: SAMPLE_TILE_SOURCE_URL },
 };
 
+async function installCornerRegion(app: SimulatedApp): Promise<void> {
+  await installTileGrid(app, [".#", "##"]);
+  await acquireFix(app);
+}
+
+const REGION_CORNER: Scenario = {
+  tab: "Map",
+  isFreshInstall: true,
+  configure: ({ walker }) => (walker.position = getGridTileCenter(0, 0)),
+  prepare: installCornerRegion,
+};
+const REGION_CORNER_WITH_TILE_SOURCE: Scenario = {
+  ...REGION_CORNER,
+  settings: { tileSourceUrl: SAMPLE_TILE_SOURCE_URL },
+};
+
 function createAccessScenario(access: Partial<LocationAccess>): Scenario {
   return { tab: "Map", configure: ({ adapters }) => adapters.locationProvider.setAccess(access) };
 }
@@ -62,13 +79,22 @@ export const mapPreview: FeaturePreview = {
     "map-layers-empty": { ...STANDING, isFreshInstall: true, interactions: ["map-layers"] },
     "map-layers": { ...STANDING, interactions: ["map-layers"] },
     "map-base": { ...STANDING, isFreshInstall: true },
-    "map-region-corner": {
-      ...STANDING,
-      isFreshInstall: true,
-      configure: ({ walker }) => (walker.position = getGridTileCenter(0, 0)),
+    "map-region-corner": REGION_CORNER,
+    "map-region-corner-online": REGION_CORNER_WITH_TILE_SOURCE,
+    "map-region-corner-guidance": {
+      ...REGION_CORNER_WITH_TILE_SOURCE,
+      screen: { name: "Guidance" },
       async prepare(app) {
-        await installTileGrid(app, [".#", "##"]);
-        await acquireFix(app);
+        await installCornerRegion(app);
+        await startGuidance(app);
+      },
+    },
+    "map-region-corner-destination": {
+      ...REGION_CORNER_WITH_TILE_SOURCE,
+      tab: "Navigate",
+      async prepare(app) {
+        await installCornerRegion(app);
+        app.runtime.destinations.selectDestination(createNearbyDestination(app));
       },
     },
     "map-zoom-too-low": {

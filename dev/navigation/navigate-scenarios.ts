@@ -169,5 +169,12 @@ export const NAVIGATE_SCENARIOS: Record<string, Scenario> = {
   },
   "navigate-too-difficult": createDifficultyScenario(4),
   "navigate-too-difficult-ungraded": createDifficultyScenario(null),
+  "navigate-server-use": {
+    tab: "Navigate",
+    async prepare({ runtime }) {
+      runtime.destinations.selectDestination(NATIONAL_PARK);
+      runtime.store.set(routeRequestAtom, { state: "confirmingServerUse", onAnswer: runtime.navigation.cancelStart });
+    },
+  },
   "navigate-unsupported": { tab: "Navigate", deviceName: "wifi-tablet" },
 };

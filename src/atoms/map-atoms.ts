@@ -22,3 +22,6 @@ export const droppedPinAtom = atom<Coordinates | null>(null);
 
 /** The outcome of the latest check of the configured tile source. `source` is null until its TileJSON has loaded. */
 export const tileSourceCheckAtom = atom<{ source: DetailSource | null } | null>(null);
+
+/** The user's choice to use the tile source in the blank parts of regions. It lasts until the process ends. */
+export const isTileSourceAllowedInRegionsAtom = atom(false);

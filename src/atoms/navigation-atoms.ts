@@ -42,7 +42,9 @@ export type StartFailure = RoutingFailure | "noFix";
 
 /** The latest press of Go. It is separate from `guidanceAtom`, because running guidance continues meanwhile. */
 export type RouteRequest =
-  { state: "none" | "locating" | "routing" } | { state: "failed"; failure: StartFailure; requiredGrade: number | null };
+  | { state: "none" | "locating" | "routing" }
+  | { state: "confirmingServerUse"; onAnswer: (isAllowed: boolean) => void }
+  | { state: "failed"; failure: StartFailure; requiredGrade: number | null };
 
 export const routeRequestAtom = atom<RouteRequest>({ state: "none" });
 

@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useEffect, useEffectEvent } from "react";
-import { tileSourceCheckAtom } from "@/atoms/map-atoms";
+import { isTileSourceAllowedInRegionsAtom, tileSourceCheckAtom } from "@/atoms/map-atoms";
 import { installedRegionsAtom } from "@/atoms/region-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import type { Bounds } from "@/domain/geo/bounds";
@@ -31,7 +31,10 @@ export function useMapDetail(
   const installedRegions = useAtomValue(installedRegionsAtom);
   const { tileSourceUrl } = useAtomValue(settingsAtom);
   const tileSourceCheck = useAtomValue(tileSourceCheckAtom);
-  const usesTileSource = tileSourceUrl !== "" && isTileSourceNeeded(coveringRegions, focus);
+  const isAllowedInRegions = useAtomValue(isTileSourceAllowedInRegionsAtom);
+  const needsTileSource = tileSourceUrl !== "" && isTileSourceNeeded(coveringRegions, focus);
+  // A blank part of a region can be either foreign ground or a wilderness, so only the user can choose a request.
+  const usesTileSource = needsTileSource && (isAllowedInRegions || isTileSourceNeeded(installedRegions, focus));
   const shouldWatch = useIsScreenVisible() && usesTileSource;
 
   const getFocus = useEffectEvent(() => focus);
@@ -43,6 +46,7 @@ export function useMapDetail(
   );
   const sources = useStableValue(tileSource ? [tileSource, ...regionSources] : regionSources);
 
+  if (needsTileSource && !usesTileSource) return { sources, missingCause: "tileSourceNotAllowed" };
   const isCheckPending = usesTileSource && !tileSourceCheck;
   if (isCheckPending) return { sources, missingCause: null };
   const tilesets = tileSource?.isAvailable ? [tileSource, ...coveringRegions] : coveringRegions;

@@ -3,6 +3,12 @@ import type { Route, RouteOrigin } from "@/domain/routing/route";
 import type { Language } from "@/domain/settings/language";
 import type { Settings } from "@/domain/settings/settings";
 
+interface RouteOptions {
+  signal?: AbortSignal;
+  /** Decides whether a walk that the installed regions cannot complete is sent to the server. By default it is not. */
+  confirmServerUse?: () => Promise<boolean>;
+}
+
 export interface Router {
   /** Rejects with `RoutingError`, also when a server takes over 10 s, or with `AbortError` once `signal` aborts. */
   route: (
@@ -10,6 +16,6 @@ export interface Router {
     to: Coordinates,
     mode: Settings["travelMode"],
     lang: Language,
-    signal?: AbortSignal,
+    options?: RouteOptions,
   ) => Promise<Route>;
 }

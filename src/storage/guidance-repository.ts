@@ -44,6 +44,7 @@ const planDetailsSchema: z.ZodType<PlanDetails> = z.discriminatedUnion("kind", [
     endGapM: z.number().default(0),
     durationMs: z.number(),
     hardestGrade: z.number().nullable(),
+    isFromServer: z.boolean().optional(),
   }),
   sharedDetailsSchema.extend({
     kind: z.enum(["trace", "straightLine"]),

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { BLANK_CORNER, installRegionWithBlankCorner } from "@test/region-fixtures";
+import { act, screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { View } from "react-native";
 import type { MapRenderer } from "@/ports/map-renderer";
@@ -8,6 +9,11 @@ import { installRegionFile } from "@dev/regions/install-region-file";
 import { FAKE_ROUTER_URL } from "@dev/routing/fake-valhalla-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { advanceTime, openTab, pressTestId, renderApp, user } from "@test/render-app";
+
+const ROUTING_TIMEOUT_MS = 60_000;
+
+/** Far enough to cause a reroute. */
+const DETOUR = { distanceM: 150, courseDeg: 225 };
 
 /** The native map fetches the URLs in its style by itself, without the network port. */
 function createRecordingMapView(urls: string[]): MapRenderer["MapView"] {
@@ -22,19 +28,26 @@ async function advanceTimeOnMap(app: SimulatedApp): Promise<void> {
   await advanceTime(app, 60_000);
 }
 
-async function walkToPlace(app: SimulatedApp, placeName: string): Promise<void> {
+async function requestRoute(searchText: string): Promise<void> {
   await openTab("Navigate");
-  await user.paste(await screen.findByTestId("destination-search"), placeName);
+  await user.paste(await screen.findByTestId("destination-search"), searchText);
   await pressTestId("match-0");
   await pressTestId("go");
-  await screen.findByTestId("guidance-screen", {}, { timeout: 60_000 });
+}
 
+async function walkToDestination(app: SimulatedApp): Promise<void> {
+  await screen.findByTestId("guidance-screen", {}, { timeout: ROUTING_TIMEOUT_MS });
+  await act(() => app.walkStraight(DETOUR.distanceM, DETOUR.courseDeg));
   followGuidance(app);
   while (app.walker.path.length > 0) await advanceTime(app, 30_000);
   await pressTestId("finish-navigation");
 }
 
-it("makes no network request during a whole trip inside an installed region, though both servers are set", async () => {
+/** Runs a trip with a map, guidance, a reroute and the saved trace, while both servers are set. */
+async function listTripRequests(
+  installRegion: (app: SimulatedApp) => Promise<unknown>,
+  startGuidance: () => Promise<void>,
+): Promise<unknown[]> {
   const mapUrls: string[] = [];
   const app = await launchApp({
     settings: { routerUrl: FAKE_ROUTER_URL, tileSourceUrl: FAKE_TILE_SOURCE_URL },
@@ -43,13 +56,14 @@ it("makes no network request during a whole trip inside an installed region, tho
     }),
   });
   const { network, geocoder } = app.adapters;
-  await installRegionFile(app);
+  await installRegion(app);
   await renderApp(app);
 
   await pressTestId("trip-start");
   await openTab("Map");
   await advanceTimeOnMap(app);
-  await walkToPlace(app, "Ateneum");
+  await startGuidance();
+  await walkToDestination(app);
   await openTab("Map");
   await advanceTimeOnMap(app);
   await openTab("Dashboard");
@@ -58,5 +72,18 @@ it("makes no network request during a whole trip inside an installed region, tho
   await user.press(await screen.findByTestId(/^trace-row/));
   await advanceTimeOnMap(app);
 
-  expect([...network.requests, ...geocoder.queries, ...mapUrls]).toEqual([]);
+  return [...network.requests, ...geocoder.queries, ...mapUrls];
+}
+
+it("makes no network request during a whole trip inside an installed region", async () => {
+  expect(await listTripRequests(installRegionFile, () => requestRoute("Ateneum"))).toEqual([]);
+});
+
+it("makes no network request during a whole trip into a blank corner of a region", async () => {
+  const requests = await listTripRequests(installRegionWithBlankCorner, async () => {
+    await requestRoute(`${BLANK_CORNER.lat}, ${BLANK_CORNER.lon}`);
+    await user.press(await screen.findByTestId("decline-server-use", {}, { timeout: ROUTING_TIMEOUT_MS }));
+  });
+
+  expect(requests).toEqual([]);
 });

@@ -38,6 +38,7 @@ interface Props extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointP
   insets?: MapInsets;
   /** `target` stays inside these. The default is `insets`. */
   cameraPadding?: MapInsets;
+  /** By default, only the notice that offers the tile source is shown. */
   hasDetailNotice?: boolean;
   hasWaypoints?: boolean;
   /** Keeps the snackbar above the scale bar, the credit and `children`. */
@@ -55,7 +56,7 @@ export function MapCanvas({
   overlays,
   insets = NO_INSETS,
   cameraPadding,
-  hasDetailNotice = false,
+  hasDetailNotice,
   hasWaypoints = false,
   hasSnackbarAnchor = false,
   onViewportChange,
@@ -84,6 +85,7 @@ export function MapCanvas({
     onViewportChange?.(newViewport);
   }
 
+  const isNoticeShown = hasDetailNotice ?? missingCause === "tileSourceNotAllowed";
   const isInteractive = viewProps.onGestureStart !== undefined;
   return (
     <View onLayout={layout.onLayout} style={styles.canvas}>
@@ -120,7 +122,7 @@ export function MapCanvas({
               <ScaleBar lat={center.lat} zoom={zoom} />
               <MapCaption testID="map-credit">{getCredit(sources, visibleBounds, zoom)}</MapCaption>
             </View>
-            {hasDetailNotice && missingCause && <MissingDetailNotice cause={missingCause} />}
+            {isNoticeShown && missingCause && <MissingDetailNotice cause={missingCause} />}
             {children}
           </SnackbarAnchor>
         </>

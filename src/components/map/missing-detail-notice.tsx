@@ -1,24 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { MissingDetailCause } from "@/domain/map/detail-sources";
+import { useRuntime } from "@/hooks/use-runtime";
 import { MapNotice } from "./map-notice";
-
-const ICONS = {
-  notCovered: "map-search-outline",
-  tileSourceFailing: "cloud-off-outline",
-  zoomTooLow: "magnify-plus-outline",
-} as const;
 
 export function MissingDetailNotice({ cause }: { cause: MissingDetailCause }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const action = { label: t("map.layers.offlineMaps"), onPress: () => navigation.navigate("OfflineMaps") };
-  return (
-    <MapNotice
-      icon={ICONS[cause]}
-      message={t(`map.missingDetail.${cause}`)}
-      action={cause === "zoomTooLow" ? undefined : action}
-      testID="map-missing-detail"
-    />
-  );
+  const { map } = useRuntime();
+  const openMaps = { label: t("map.layers.offlineMaps"), onPress: () => navigation.navigate("OfflineMaps") };
+  const allowTileSource = { label: t("map.missingDetail.allowTileSource"), onPress: map.allowTileSourceInRegions };
+  const variants = {
+    notCovered: { icon: "map-search-outline", action: openMaps },
+    tileSourceNotAllowed: { icon: "map-search-outline", action: allowTileSource },
+    tileSourceFailing: { icon: "cloud-off-outline", action: openMaps },
+    zoomTooLow: { icon: "magnify-plus-outline" },
+  } as const;
+  return <MapNotice {...variants[cause]} message={t(`map.missingDetail.${cause}`)} testID="map-missing-detail" />;
 }

@@ -19,6 +19,7 @@ import { DestinationMap } from "./destination-map";
 import { DestinationRow } from "./destination-row";
 import { LocationBanner } from "./location-banner";
 import { NavigateLayout } from "./navigate-layout";
+import { ServerUseDialog } from "./server-use-dialog";
 import { StartButtons } from "./start-buttons";
 import { StartFailureBanner } from "./start-failure-banner";
 
@@ -96,6 +97,9 @@ export function SelectedDestination({ destination }: { destination: Destination 
       <DestinationPanel destination={destination} />
       <LocationBanner />
       {isMapBeside ? <DestinationFigures destination={destination} /> : map}
+      {request.state === "confirmingServerUse" && (
+        <ServerUseDialog onAnswer={request.onAnswer} onDismiss={navigation.cancelStart} />
+      )}
     </NavigateLayout>
   );
 }

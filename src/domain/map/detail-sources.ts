@@ -37,7 +37,7 @@ export interface DetailSource extends Pick<Region, "id" | "format" | "bounds" | 
 
 type Tileset = Pick<Region, "format" | "bounds" | "minZoom">;
 
-export type MissingDetailCause = "notCovered" | "tileSourceFailing" | "zoomTooLow";
+export type MissingDetailCause = "notCovered" | "tileSourceNotAllowed" | "tileSourceFailing" | "zoomTooLow";
 
 export interface MapFocus {
   center: Coordinates;

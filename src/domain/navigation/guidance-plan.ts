@@ -22,9 +22,10 @@ export function getOffRouteDistanceM(hAccM: number): number {
 /** A step without a maneuver. Traces and straight lines have no known junctions, so they have no turns. */
 export type Leg = Pick<Step, "endIndex" | "isOffPath">;
 
+type RouteDetails = Omit<Route, "polyline" | "totalM" | "fetchedAt">;
+
 export type PlanDetails = { destination: Destination; travelMode: Settings["travelMode"] } & (
-  | ({ kind: "route" } & Pick<Route, "steps" | "startName" | "startTurn" | "endGapM" | "durationMs" | "hardestGrade">)
-  | { kind: "trace" | "straightLine"; steps: Leg[]; isLoop?: boolean }
+  ({ kind: "route" } & RouteDetails) | { kind: "trace" | "straightLine"; steps: Leg[]; isLoop?: boolean }
 );
 
 /** What is being followed. It never changes: a reroute makes a new plan. */
@@ -56,13 +57,12 @@ export function createPlan(details: PlanDetails, vertices: readonly LineVertex[]
 }
 
 export function createRoutePlan(
-  { steps, startName, startTurn, endGapM, durationMs, hardestGrade, polyline }: Route,
+  { polyline, totalM, fetchedAt, ...routeDetails }: Route,
   destination: Destination,
   travelMode: Settings["travelMode"],
 ): GuidancePlan {
   // A route between identical points can consist of that one point.
   const vertices = createVertices(polyline.length > 1 ? polyline : [destination, destination]);
-  const routeDetails = { steps, startName, startTurn, endGapM, durationMs, hardestGrade };
   return createPlan({ kind: "route", destination, travelMode, ...routeDetails }, vertices);
 }
 

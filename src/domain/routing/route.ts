@@ -63,6 +63,7 @@ export interface Route {
   /** The hardest SAC grade on the route, 1 to 6, or null when unknown. */
   hardestGrade: number | null;
   fetchedAt: number;
+  isFromServer?: boolean;
 }
 
 export type RoutingFailure = "noConnection" | "noRoute" | "tooFar" | "tooDifficult" | "notConfigured" | "invalidReply";
@@ -73,6 +74,8 @@ export class RoutingError extends Error {
     message: string,
     /** For `tooDifficult`: the SAC grade that a route would need. */
     readonly requiredGrade: number | null = null,
+    /** For `tooDifficult`: the longest off-path leg that a route of `requiredGrade` would have. */
+    readonly offPathM: number | null = null,
   ) {
     super(message);
   }

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { followStateAtom, mapAssetsAtom, shownTraceAtom } from "@/atoms/map-atoms";
+import { followStateAtom, isTileSourceAllowedInRegionsAtom, mapAssetsAtom, shownTraceAtom } from "@/atoms/map-atoms";
 import { noticeAtom } from "@/atoms/notice-atoms";
 import type { Bounds } from "@/domain/geo/bounds";
 import type { MapFocus } from "@/domain/map/detail-sources";
@@ -23,6 +23,7 @@ interface MapService extends Pick<MapRenderer, "MapView" | "isPressSupported"> {
   watchActiveTrace: () => Unsubscribe;
   /** Keeps `tileSourceCheckAtom` up to date, which takes requests to the tile source. */
   watchTileSource: (getFocus: () => MapFocus) => Unsubscribe;
+  allowTileSourceInRegions: () => void;
 }
 
 export function createMapService(
@@ -72,6 +73,7 @@ export function createMapService(
     showStoredTrace: (traceId) => void enqueueTraceLoad(() => followStoredTrace(traceId)),
     showBounds: (bounds) => store.set(followStateAtom, { type: "showTarget", target: { kind: "bounds", bounds } }),
     loadAssets: () => enqueueAssetLoad(loadAssets),
+    allowTileSourceInRegions: () => store.set(isTileSourceAllowedInRegionsAtom, true),
     ...createActiveTraceReader(context),
     ...createTileSourceMonitor(context, regions),
   };

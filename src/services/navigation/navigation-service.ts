@@ -99,12 +99,27 @@ export async function createNavigationService(
     }
   }
 
+  /** Resolves to the user's answer, and rejects when `signal` aborts. */
+  async function askAboutServerUse(signal: AbortSignal): Promise<boolean> {
+    signal.throwIfAborted();
+    const isAllowed = await new Promise<boolean>((resolve) => {
+      subscribeToAbort(signal, () => resolve(false));
+      store.set(routeRequestAtom, { state: "confirmingServerUse", onAnswer: resolve });
+    });
+    signal.throwIfAborted();
+    store.set(routeRequestAtom, { state: "routing" });
+    return isAllowed;
+  }
+
   async function loadRoutePlan(destination: Destination, signal: AbortSignal): Promise<GuidancePlan> {
     const origin = await waitForFix(signal);
     signal.throwIfAborted();
     store.set(routeRequestAtom, { state: "routing" });
     const { travelMode } = store.get(settingsAtom);
-    const route = await dependencies.router.route(origin, destination, travelMode, store.get(languageAtom), signal);
+    const route = await dependencies.router.route(origin, destination, travelMode, store.get(languageAtom), {
+      signal,
+      confirmServerUse: () => askAboutServerUse(signal),
+    });
     return createRoutePlan(route, destination, travelMode);
   }
 

@@ -47,9 +47,14 @@ export function createRerouter(
     const { destination, travelMode } = plan;
     controller = new AbortController();
     const { signal } = controller;
+    // Nobody may be looking at the screen, so the server is used only if it has already routed this walk.
+    const confirmServerUse = () => Promise.resolve(plan.kind === "route" && plan.isFromServer === true);
     store.set(rerouteStateAtom, "routing");
     try {
-      const route = await router.route(fix, destination, travelMode, store.get(languageAtom), signal);
+      const route = await router.route(fix, destination, travelMode, store.get(languageAtom), {
+        signal,
+        confirmServerUse,
+      });
       if (signal.aborted) return;
       if (isDeclinedRoute(route, navState, fix)) {
         if (navState.state === "active") declinedRouteFix = fix;

@@ -8,7 +8,6 @@ import type { YieldOrAbort } from "@/domain/routing/graph/graph";
 import { createGraphSource, type GraphLimits } from "@/domain/routing/graph/graph-source";
 import { createTileCache, type TileCache } from "@/domain/routing/graph/tile-cache";
 import { describePath } from "@/domain/routing/maneuvers/describe-path";
-import { isWithinMapData } from "@/domain/routing/map-data";
 import { type Route, RoutingError } from "@/domain/routing/route";
 import { findWalkingPath } from "@/domain/routing/search/find-walking-path";
 import type { Language } from "@/domain/settings/language";
@@ -27,8 +26,6 @@ const COVERAGE_MARGIN_DEG = 0.0002;
 export interface OfflineRouter {
   /** True when a routable region contains `point`. */
   coversPoint: (point: Coordinates) => boolean;
-  /** False when one of `points` is in a part of a region's bounds that its data does not reach. */
-  hasMapData: (points: Coordinates[], signal?: AbortSignal) => Promise<boolean>;
   findWalkingRoute: (from: Coordinates, to: Coordinates, lang: Language, signal?: AbortSignal) => Promise<Route>;
 }
 
@@ -66,16 +63,6 @@ export function createOfflineRouter(
     coversPoint({ lat, lon }) {
       const marginDeg = COVERAGE_MARGIN_DEG;
       return listRoutableRegions([lon - marginDeg, lat - marginDeg, lon + marginDeg, lat + marginDeg]).length > 0;
-    },
-
-    async hasMapData(points, signal) {
-      const yieldOrAbort = createYielder(clock, signal);
-      const tiles = {
-        readTileVersions: (address: TileAddress) => readTileVersions(address, yieldOrAbort),
-        yieldOrAbort,
-      };
-      for (const point of points) if (!(await isWithinMapData(tiles, point))) return false;
-      return true;
     },
 
     async findWalkingRoute(from, to, lang, signal) {

@@ -1,5 +1,5 @@
-import type { Coordinates } from "@/domain/geo/coordinates";
-import { MAX_FEATURE_DISTANCE_M } from "@/domain/routing/map-data";
+import { max } from "d3-array";
+import { settingsAtom } from "@/atoms/settings-atoms";
 import { type Route, RoutingError } from "@/domain/routing/route";
 import type { Router } from "@/ports/router";
 import type { RegionService } from "@/services/regions/region-service";
@@ -7,6 +7,9 @@ import type { ServiceContext } from "@/services/service-context";
 import { logError } from "@/utils/log-error";
 import { createOfflineRouter } from "./offline-router";
 import { createValhallaRouter, type ValhallaRouter } from "./valhalla-router";
+
+/** A longer leg off the paths can mean that the region's data has ended, as it does at a national border. */
+const MAX_OFF_PATH_M = 200;
 
 type RoutingService = Router & Pick<ValhallaRouter, "testServer">;
 
@@ -17,8 +20,10 @@ function convertToRoutingError(error: unknown): RoutingError {
   return new RoutingError("noRoute", `reading a region failed: ${String(error)}`);
 }
 
-function hasLongOffPathLeg({ steps }: Route): boolean {
-  return steps.some(({ isOffPath, distanceM }) => isOffPath && distanceM > MAX_FEATURE_DISTANCE_M);
+/** The longest leg that follows no path. It is infinite when no route was found. */
+function getOffPathM(result: Route | RoutingError): number {
+  if (result instanceof RoutingError) return result.offPathM ?? Infinity;
+  return max(result.steps, ({ isOffPath, distanceM }) => (isOffPath ? distanceM : 0)) ?? 0;
 }
 
 /** Walks inside installed regions are routed on the device, and everything else by the server. */
@@ -26,47 +31,31 @@ export function createRoutingService(
   context: Pick<ServiceContext, "store" | "clock" | "scheduler" | "network">,
   { regions }: { regions: Pick<RegionService, "readStoredTile"> },
 ): RoutingService {
+  const { store, network } = context;
   const offlineRouter = createOfflineRouter(context, regions);
   const serverRouter = createValhallaRouter(context);
 
-  /** A failure can mean that the route has to leave the regions, and a long off-path leg that their data has ended. */
-  async function isServerNeeded(
-    result: Route | RoutingError,
-    ends: Coordinates[],
-    signal?: AbortSignal,
-  ): Promise<boolean> {
-    if (result instanceof RoutingError) {
-      if (result.failure !== "tooDifficult") return true;
-    } else if (!hasLongOffPathLeg(result)) {
-      return false;
-    }
-    try {
-      return !(await offlineRouter.hasMapData(ends, signal));
-    } catch (error) {
-      signal?.throwIfAborted();
-      logError(error);
-      return false;
-    }
+  async function isServerAvailable(): Promise<boolean> {
+    return store.get(settingsAtom).routerUrl !== "" && (await network.isOnline());
   }
 
   return {
     testServer: serverRouter.testServer,
 
-    async route(from, to, mode, lang, signal) {
-      const requestFromServer = () => serverRouter.route(from, to, mode, lang, signal);
+    async route(from, to, mode, lang, { signal, confirmServerUse } = {}) {
+      const requestFromServer = () => serverRouter.route(from, to, mode, lang, { signal });
       if (mode !== "walk" || ![from, to].every(offlineRouter.coversPoint)) return requestFromServer();
 
-      const deviceResult = await offlineRouter.findWalkingRoute(from, to, lang, signal).catch((error: unknown) => {
+      function convertFailure(error: unknown): RoutingError {
         signal?.throwIfAborted();
         return convertToRoutingError(error);
-      });
-      if (await isServerNeeded(deviceResult, [from, to], signal)) {
-        try {
-          return await requestFromServer();
-        } catch {
-          // If the server cannot help, the device's route or reason is the useful one.
-          signal?.throwIfAborted();
-        }
+      }
+
+      const deviceResult = await offlineRouter.findWalkingRoute(from, to, lang, signal).catch(convertFailure);
+      if (getOffPathM(deviceResult) > MAX_OFF_PATH_M && (await isServerAvailable()) && (await confirmServerUse?.())) {
+        const serverResult = await requestFromServer().catch(convertFailure);
+        const isServerBetter = getOffPathM(serverResult) < getOffPathM(deviceResult);
+        if (isServerBetter && !(serverResult instanceof RoutingError)) return serverResult;
       }
       if (deviceResult instanceof RoutingError) throw deviceResult;
       return deviceResult;

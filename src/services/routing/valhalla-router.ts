@@ -36,7 +36,7 @@ export function createValhallaRouter({
   }
 
   return {
-    async route(from, to, mode, lang, signal) {
+    async route(from, to, mode, lang, { signal } = {}) {
       const { routerUrl, maxHikingDifficulty } = store.get(settingsAtom);
       if (routerUrl === "") throw new RoutingError("notConfigured", "routerUrl is empty");
 
@@ -44,7 +44,7 @@ export function createValhallaRouter({
       const { status, body } = await requestJson(getEndpointUrl(routerUrl, "route"), request, signal);
       const rawRoute = parseRouteReply(status, body);
       assertSnapDistances(rawRoute, from, to, MAX_SNAP_DISTANCE_M[mode]);
-      return buildRoute(rawRoute, { from, to, lang, fetchedAt: clock.getTimeMs() });
+      return { ...buildRoute(rawRoute, { from, to, lang, fetchedAt: clock.getTimeMs() }), isFromServer: true };
     },
 
     testServer(routerUrl) {

@@ -49,29 +49,31 @@ function isCloserToEnds(path: Path | null, baseline: Path | null): path is Path 
   return Math.max(baseline.startGapM - path.startGapM, baseline.endGapM - path.endGapM) > MAX_SHORTFALL_M;
 }
 
-/** The lowest grade at which a path gets closer to the ends than `permittedPath`, or null when none does. */
-async function findRequiredGrade(request: PathRequest, permittedPath: Path | null, maxGrade: number) {
-  let requiredGrade = null;
-  for (let trialGrade = MAX_GRADE; trialGrade > maxGrade; trialGrade = requiredGrade - 1) {
+function getOffPathM({ startGapM, endGapM }: Path): number {
+  return Math.max(startGapM, endGapM);
+}
+
+/** The easiest path that gets closer to the ends than `permittedPath`, or null when none does. */
+async function findHarderPath(request: PathRequest, permittedPath: Path | null, maxGrade: number) {
+  let harderPath: (Path & { grade: number }) | null = null;
+  for (let trialGrade = MAX_GRADE; trialGrade > maxGrade; trialGrade = harderPath.grade - 1) {
     const path = await findPathWithinGrade(request, trialGrade);
     if (!isCloserToEnds(path, permittedPath)) break;
-    requiredGrade = Math.max(maxGrade + 1, getHardestGrade(path.traversals));
+    harderPath = { ...path, grade: Math.max(maxGrade + 1, getHardestGrade(path.traversals)) };
   }
-  return requiredGrade;
+  return harderPath;
 }
 
 /** The cheapest path within `maxGrade`. Rejects with `RoutingError`. */
 export async function findWalkingPath(request: PathRequest, maxGrade: number): Promise<Traversal[]> {
   const path = await findPathWithinGrade(request, maxGrade);
-  if (path && Math.max(path.startGapM, path.endGapM) <= MAX_SHORTFALL_M) return path.traversals;
+  if (path && getOffPathM(path) <= MAX_SHORTFALL_M) return path.traversals;
 
-  const requiredGrade = await findRequiredGrade(request, path, maxGrade);
-  if (requiredGrade !== null) {
-    throw new RoutingError(
-      "tooDifficult",
-      `requiredGrade ${requiredGrade} exceeds maxGrade ${maxGrade}`,
-      requiredGrade,
-    );
+  const harderPath = await findHarderPath(request, path, maxGrade);
+  if (harderPath) {
+    const { grade } = harderPath;
+    const message = `requiredGrade ${grade} exceeds maxGrade ${maxGrade}`;
+    throw new RoutingError("tooDifficult", message, grade, getOffPathM(harderPath));
   }
   if (!path) throw new RoutingError("noRoute", "no walkable way connects from and to");
   return path.traversals;

@@ -18,7 +18,7 @@ async function launchClient(settings: Partial<Settings> = {}) {
     network,
     routing,
     server: startFakeValhallaServer(network),
-    requestWalk: (signal?: AbortSignal) => routing.route(FROM, TO, "walk", "en", signal),
+    requestWalk: (signal?: AbortSignal) => routing.route(FROM, TO, "walk", "en", { signal }),
     setReply(status: number, body: unknown) {
       network.servers.set(FAKE_ROUTER_URL, async () => ({ status, body: strToU8(JSON.stringify(body)) }));
     },
