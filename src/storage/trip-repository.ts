@@ -54,13 +54,18 @@ const snapshotSchema = z.object({
     .catch(null),
 });
 
+interface StoredSnapshot extends TripSnapshot {
+  /** The keys of the latest fixes, which are not yet in `fixKeyBlocks`. */
+  recordedFixKeys: string[];
+}
+
 /** Null when no trip is stored or the stored one is unreadable. */
-export async function loadTripSnapshot(reader: SqlReader): Promise<TripSnapshot | null> {
+export async function loadTripSnapshot(reader: SqlReader): Promise<StoredSnapshot | null> {
   const [row] = await reader.query<{ snapshot: string }>("SELECT snapshot FROM trip");
   return parseStoredJson(row?.snapshot, snapshotSchema);
 }
 
-export async function saveTripSnapshot(transaction: SqlWriter, snapshot: TripSnapshot): Promise<void> {
+export async function saveTripSnapshot(transaction: SqlWriter, snapshot: StoredSnapshot): Promise<void> {
   await transaction.run("INSERT OR REPLACE INTO trip (id, snapshot) VALUES (1, ?)", [JSON.stringify(snapshot)]);
 }
 

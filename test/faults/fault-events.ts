@@ -17,6 +17,12 @@ export interface Movement {
   delivery: "single" | "duplicated" | "batched" | "lost";
 }
 
+/** Consecutive fixes that were delivered before. */
+export interface RepeatedBatch {
+  fixCount: number;
+  newerFixCount: number;
+}
+
 export interface ProcessDeath {
   /** Null: at once, whether or not a statement is running. */
   afterStatementCount: number | null;
@@ -30,6 +36,7 @@ export interface ProcessDeath {
 export type FaultEvent =
   | { type: "move"; movement: Movement }
   | { type: "lateFix"; newerFixCount: number }
+  | { type: "repeatedBatch"; batch: RepeatedBatch }
   | { type: "badFix"; badValues: Partial<Fix> }
   | { type: "button"; action: TripAction }
   | { type: "watchCommand"; action: TripAction }
@@ -100,8 +107,15 @@ function createEventArbitrary<Type extends FaultEvent["type"]>(
 
 const move = createEventArbitrary("move", 10, fc.record({ movement }));
 
+const repeatedBatch = createEventArbitrary(
+  "repeatedBatch",
+  2,
+  fc.record({ batch: fc.record({ fixCount: fc.integer({ min: 1, max: 120 }), newerFixCount: fc.nat(120) }) }),
+);
+
 const receiverFaults = [
   createEventArbitrary("lateFix", 2, fc.record({ newerFixCount: fc.nat(20) })),
+  repeatedBatch,
   createEventArbitrary("badFix", 2, fc.record({ badValues })),
   createEventArbitrary("clockChange", 1, fc.record({ offsetMs: clockOffsetMs, affectsFixes: fc.boolean() })),
 ];
@@ -139,6 +153,7 @@ const shortClockStep = fc.record({
 const timingEvent: fc.Arbitrary<FaultEvent> = fc.oneof(
   createEventArbitrary("move", 6, fc.record({ movement: shortMovement })),
   createEventArbitrary("lateFix", 5, fc.record({ newerFixCount: fc.nat(12) })),
+  repeatedBatch,
   createEventArbitrary("clockChange", 2, shortClockStep),
   createEventArbitrary("settings", 1, fc.record({ changes: autoPauseChange })),
   createEventArbitrary("button", 1, fc.constant({ action: "resume" })),

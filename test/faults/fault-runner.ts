@@ -72,6 +72,8 @@ export async function createFaultRunner(receiver: FaultyReceiver) {
         return receiver.deliverMovement(appProcess, event.movement);
       case "lateFix":
         return receiver.deliverLateFix(appProcess, event.newerFixCount);
+      case "repeatedBatch":
+        return receiver.deliverRepeatedBatch(appProcess, event.batch);
       case "badFix":
         return receiver.deliverBadFix(appProcess, event.badValues);
       case "button":

@@ -6,7 +6,7 @@ import type { Simulator } from "@dev/simulation/simulator";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
 import { createFix } from "@dev/trip/synthetic-fixes";
 import type { AppProcess } from "./app-process";
-import { MAX_MOVEMENT_FIX_COUNT, type Movement } from "./fault-events";
+import { MAX_MOVEMENT_FIX_COUNT, type Movement, type RepeatedBatch } from "./fault-events";
 
 export const STEADY_WALK: Movement = {
   fixCount: 30,
@@ -83,6 +83,14 @@ export function createFaultyReceiver() {
       if (!fix) return;
       if (recipientByFix.get(fix) !== simulator && hasAmbiguousTime(simulator, fix)) unorderableFixes.add(fix);
       await deliverFix(simulator, fix);
+    },
+    async deliverRepeatedBatch(simulator: Simulator, { fixCount, newerFixCount }: RepeatedBatch): Promise<void> {
+      const deliveredFixes = [...recipientByFix.keys()];
+      const endIndex = Math.max(deliveredFixes.length - newerFixCount, fixCount);
+      const batch = deliveredFixes.slice(endIndex - fixCount, endIndex);
+      // A process may have died before it committed them, and then they look like a step back.
+      for (const fix of batch) if (recipientByFix.get(fix) !== simulator) unorderableFixes.add(fix);
+      await Promise.all(batch.map((fix) => deliverFix(simulator, fix)));
     },
     deliverBadFix(simulator: Simulator, badValues: Partial<Fix>): Promise<void> {
       return simulator.adapters.locationProvider.emitFix({ ...measureFix(simulator, STEADY_WALK), ...badValues });

@@ -1,6 +1,6 @@
 import { pairs } from "d3-array";
 import { isOutOfSequence } from "@/domain/trip/time-sequence";
-import { estimateClockStepMs, isRegularInterval } from "./clock-step";
+import { estimateClockStepMs, isNextFix, isRegularInterval } from "./clock-step";
 import type { Fix } from "./fix";
 import { getFixKey } from "./fix-key";
 import { type ClockReading, MAX_FIX_AGE_MS, STALE_FIX_MS, STEADY_FIX_COUNT } from "./fix-timeline";
@@ -36,17 +36,29 @@ export function createBacklogSplitter(): BacklogSplitter {
   const runs: { fixes: Fix[]; earlierStepsMs: number }[] = [];
   const keptFixKeys = new Set<string>();
   /** A fix waits here for the ones that confirm its time. */
-  const pendingFixes: Fix[] = [];
+  const pendingFixes: { fix: Fix; fixKey: string }[] = [];
   let lastKeptFix: Fix | null = null;
   let totalStepMs = 0;
 
+  /** A run was a late batch, and not a step back, if `fix` continues the run before it instead. */
+  function dropLateRun(fix: Fix): void {
+    const earlierRun = runs.at(-2);
+    const earlierFix = earlierRun?.fixes.at(-1);
+    if (!earlierRun || !earlierFix || !lastKeptFix) return;
+    if (isRegularInterval(lastKeptFix.ts, fix.ts) || !isNextFix(earlierFix, fix)) return;
+    runs.pop();
+    totalStepMs = earlierRun.earlierStepsMs;
+    lastKeptFix = earlierFix;
+  }
+
   function flushFix(finalTimesMs: number[] = []): void {
-    const fix = pendingFixes.shift();
-    if (!fix) return;
-    const fixKey = getFixKey(fix);
-    const laterTimesMs = pendingFixes.map(({ ts }) => ts).concat(finalTimesMs);
+    const pending = pendingFixes.shift();
+    if (!pending) return;
+    const { fix, fixKey } = pending;
+    const laterTimesMs = pendingFixes.map((later) => later.fix.ts).concat(finalTimesMs);
     if (keptFixKeys.has(fixKey) || !isTimeConfirmed(lastKeptFix?.ts ?? -Infinity, fix.ts, laterTimesMs)) return;
 
+    dropLateRun(fix);
     const stepMs = lastKeptFix ? estimateClockStepMs(lastKeptFix, fix) : 0;
     totalStepMs += stepMs;
     const run = runs.at(-1);
@@ -59,8 +71,11 @@ export function createBacklogSplitter(): BacklogSplitter {
   return {
     addFix(rawFix) {
       const fix = sanitizeFix(rawFix);
-      if (!fix || isWeakFix(fix) || fix.ts === pendingFixes.at(-1)?.ts) return;
-      pendingFixes.push(fix);
+      if (!fix || isWeakFix(fix) || fix.ts === pendingFixes.at(-1)?.fix.ts) return;
+      const fixKey = getFixKey(fix);
+      // Duplicates must not confirm the time of a late fix.
+      if (keptFixKeys.has(fixKey)) return;
+      pendingFixes.push({ fix, fixKey });
       if (pendingFixes.length === STEADY_FIX_COUNT) flushFix();
     },
     finishRuns({ timeMs, monotonicMs }) {

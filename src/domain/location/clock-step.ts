@@ -42,3 +42,9 @@ export function estimateClockStepMs(previous: Fix, fix: Fix): number {
   const isConsecutive = travelMs <= MAX_CONSECUTIVE_TRAVEL_MS && isSameMotion(previous, fix);
   return intervalMs <= 0 || isConsecutive ? intervalMs - travelMs : 0;
 }
+
+/** True when `fix` is the very next one after `previous`, in both time and position. */
+export function isNextFix(previous: Fix, fix: Fix): boolean {
+  const reachM = ((fix.speedMps ?? 0) * MAX_CONSECUTIVE_TRAVEL_MS) / 1000 + previous.hAccM + fix.hAccM;
+  return isRegularInterval(previous.ts, fix.ts) && getDistanceM(previous, fix) <= reachM;
+}

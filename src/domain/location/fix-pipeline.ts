@@ -1,7 +1,6 @@
 import type { Sample } from "@/domain/trip/sample";
 import { deriveVelocity, updateSampleWindow } from "./derived-velocity";
 import type { Fix } from "./fix";
-import { addRecentFixKey, getFixKey } from "./fix-key";
 import {
   type ClockReading,
   type FixTimeline,
@@ -24,7 +23,6 @@ export interface AcceptedFix {
 }
 
 export interface FixPipeline {
-  deliveredFixKeys: string[];
   timeline: FixTimeline;
   jumpFilter: JumpFilter | null;
   recentSamples: Sample[];
@@ -33,14 +31,13 @@ export interface FixPipeline {
 }
 
 export const INITIAL_FIX_PIPELINE: FixPipeline = {
-  deliveredFixKeys: [],
   timeline: INITIAL_FIX_TIMELINE,
   jumpFilter: null,
   recentSamples: [],
   jumpedFixes: [],
 };
 
-type FixResult =
+export type FixResult =
   | { type: "rejected" }
   | { type: "weak"; hAccM: number }
   /** For display and guidance, but not for recording. */
@@ -58,20 +55,16 @@ function getJumpResult(jumpedFixes: AcceptedFix[]): FixResult {
   };
 }
 
-/** Decides whether a fix from the platform is used: by its values, accuracy, key, time and position, in that order. */
+/** Decides whether a fix from the platform is used: by its values, accuracy, time and position, in that order. */
 export function processFix(
-  previous: FixPipeline,
+  pipeline: FixPipeline,
   rawFix: Fix,
   now: ClockReading,
   maxAgeMs = MAX_FIX_AGE_MS,
 ): { pipeline: FixPipeline; result: FixResult } {
   const validFix = sanitizeFix(rawFix);
-  if (!validFix) return { pipeline: previous, result: REJECTED };
-  if (isWeakFix(validFix)) return { pipeline: previous, result: { type: "weak", hAccM: validFix.hAccM } };
-
-  const fixKey = getFixKey(validFix);
-  if (previous.deliveredFixKeys.includes(fixKey)) return { pipeline: previous, result: REJECTED };
-  const pipeline = { ...previous, deliveredFixKeys: addRecentFixKey(previous.deliveredFixKeys, fixKey) };
+  if (!validFix) return { pipeline, result: REJECTED };
+  if (isWeakFix(validFix)) return { pipeline, result: { type: "weak", hAccM: validFix.hAccM } };
 
   const { ts, ...values } = validFix;
   const { timeline, measuredAt } = resolveFixTime(pipeline.timeline, ts, now, maxAgeMs);

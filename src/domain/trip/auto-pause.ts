@@ -58,6 +58,5 @@ export function isEmptyPause({ sinceMs, lastPointMs, recentFixes }: AutoPausedPh
 export function moveToDeparture(origin: AcceptedFix, departureTimeMs: number): AcceptedFix {
   const { fix, sample } = origin;
   const ts = fix.ts + departureTimeMs - sample.timeMs;
-  const receiverTs = fix.receiverTs ?? fix.ts;
-  return { ...origin, fix: { ...fix, ts, receiverTs }, sample: { ...sample, timeMs: departureTimeMs } };
+  return { ...origin, fix: { ...fix, ts }, sample: { ...sample, timeMs: departureTimeMs } };
 }

@@ -1,15 +1,11 @@
-import { pairs } from "d3-array";
 import { getDistanceM } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
-import { getFixKey } from "@/domain/location/fix-key";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { STEADY_FIX_COUNT } from "@/domain/location/fix-timeline";
 import type { TripState } from "./trip-state";
 
 /** A fix that is farther behind the last recorded one means that the clock was set back. */
 const MAX_REDELIVERY_LAG_MS = 10_000;
-/** Five minutes at 1 Hz, which is more than the background task batches. */
-const MAX_REPEATED_FIX_COUNT = 300;
 
 /** Only the previous process knew the offset between the two clocks, so the receiver's own times are compared. */
 function getLagMs(lastFix: Fix, fix: Fix): number {
@@ -17,20 +13,11 @@ function getLagMs(lastFix: Fix, fix: Fix): number {
 }
 
 /** After process death, the background task can deliver the last fixes that the previous process recorded. */
-export function isAlreadyRecorded({ lastFix, recordedFixKeys, phase }: TripState, { fix }: AcceptedFix): boolean {
-  if (recordedFixKeys.includes(getFixKey(fix))) return true;
+export function isAlreadyRecorded({ lastFix, phase }: TripState, { fix }: AcceptedFix): boolean {
   if (!lastFix) return false;
   const isSegmentStart = phase.name === "running" && phase.segment.lastFix === null;
   const lagMs = getLagMs(lastFix, fix);
   return lagMs >= 0 && lagMs <= (isSegmentStart ? MAX_REDELIVERY_LAG_MS : 0);
-}
-
-/** The fixes at the start of `backlog` that lead up to a recorded one. They can outnumber `recordedFixKeys`. */
-export function countRepeatedFixes(recordedFixKeys: readonly string[], backlog: readonly AcceptedFix[]): number {
-  const fixes = backlog.slice(0, MAX_REPEATED_FIX_COUNT).map(({ fix }) => fix);
-  const firstRecordedIndex = fixes.findIndex((fix) => recordedFixKeys.includes(getFixKey(fix)));
-  const leadingFixes = fixes.slice(0, firstRecordedIndex + 1);
-  return pairs(leadingFixes).every(([earlier, later]) => earlier.ts < later.ts) ? leadingFixes.length : 0;
 }
 
 /**

@@ -1,5 +1,4 @@
 import { offsetCoordinates } from "@/domain/geo/coordinates";
-import { addRecentFixKey, getFixKey } from "@/domain/location/fix-key";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { extendAltitudeProfile } from "./altitude-profile";
 import type { Sample } from "./sample";
@@ -111,7 +110,6 @@ export function recordFix(state: TripState, accepted: AcceptedFix, logIntervalSe
     ...state,
     phase: { name: "running", segment: { ...segment, endMs, meter, lastFix: accepted } },
     lastFix: accepted.fix,
-    recordedFixKeys: addRecentFixKey(state.recordedFixKeys, getFixKey(accepted.fix)),
     altitudeProfile: meter.altimeter
       ? extendAltitudeProfile(state.altitudeProfile, distanceM, meter.altimeter.altitude.smoothedM)
       : state.altitudeProfile,

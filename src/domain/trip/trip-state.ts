@@ -59,8 +59,6 @@ export interface TripState {
   /** Null while idle. */
   trace: TraceDraft | null;
   lastFix: Fix | null;
-  /** The newest recorded fixes, which the next process must not record again. */
-  recordedFixKeys: string[];
   altitudeProfile: AltitudeProfile;
 }
 
@@ -80,7 +78,6 @@ export const INITIAL_TRIP_STATE: TripState = {
   isLogging: false,
   trace: null,
   lastFix: null,
-  recordedFixKeys: [],
   altitudeProfile: [],
 };
 

@@ -2,9 +2,10 @@ import { isAppActiveAtom } from "@/atoms/device-atoms";
 import { locationAccessAtom } from "@/atoms/location-atoms";
 import { createBacklogSplitter } from "@/domain/location/backlog-splitter";
 import type { Fix } from "@/domain/location/fix";
-import { type AcceptedFix, INITIAL_FIX_PIPELINE, processFix } from "@/domain/location/fix-pipeline";
+import { type AcceptedFix, type FixResult, INITIAL_FIX_PIPELINE, processFix } from "@/domain/location/fix-pipeline";
 import { type ClockReading, INITIAL_FIX_TIMELINE, MAX_FIX_AGE_MS } from "@/domain/location/fix-timeline";
 import { findLocationBlocker, isSameAccess } from "@/domain/location/location-access";
+import { createRepeatFilter, type RepeatFilter } from "@/domain/location/repeat-filter";
 import { DAY_MS } from "@/domain/units/durations";
 import type { LocationProvider } from "@/ports/location-provider";
 import type { Unsubscribe } from "@/ports/subscription";
@@ -29,7 +30,7 @@ interface FixEvent extends AcceptedFix {
   isProvisional: boolean;
 }
 
-export interface LocationService {
+export interface LocationService extends Pick<RepeatFilter, "restoreFixKeys" | "takeNewFixKeys"> {
   /** Updates run for as long as any request is held. A `background` request keeps them running with the screen off. */
   createRequest: (scope: UpdateScope) => UpdateRequest;
   /** Acquires a new request, and returns the function that releases it. */
@@ -57,6 +58,7 @@ export async function createLocationService(
   const { store, clock, scheduler } = context;
   const fixes = createEventEmitter<FixEvent>();
   const publisher = await createFixPublisher(context);
+  const repeatFilter = createRepeatFilter();
   let pipeline = INITIAL_FIX_PIPELINE;
   let hasFixSincePoll = false;
   let newestBacklogFix: AcceptedFix | undefined;
@@ -88,7 +90,8 @@ export async function createLocationService(
     }
   }
 
-  function filterFix(rawFix: Fix, now: ClockReading, maxAgeMs?: number) {
+  function filterFix(rawFix: Fix, now: ClockReading, maxAgeMs?: number): FixResult {
+    if (!repeatFilter.admitFix(rawFix)) return { type: "rejected" };
     const processed = processFix(pipeline, rawFix, now, maxAgeMs);
     pipeline = processed.pipeline;
     return processed.result;
@@ -96,7 +99,10 @@ export async function createLocationService(
 
   async function takeBacklog(lastCommitAt: number): Promise<AcceptedFix[]> {
     const splitter = createBacklogSplitter();
-    await forEachInSlices(clock, await locationProvider.takeWaitingFixes(), splitter.addFix);
+    const waitingFixes = await locationProvider.takeWaitingFixes();
+    await forEachInSlices(clock, waitingFixes.slice(repeatFilter.countSupersededFixes(waitingFixes)), (fix) => {
+      if (!repeatFilter.isRepeat(fix)) splitter.addFix(fix);
+    });
 
     const backlog: AcceptedFix[] = [];
     for (const run of splitter.finishRuns(readClock(clock))) {
@@ -140,6 +146,8 @@ export async function createLocationService(
     },
     canDeliverFixes: requests.canDeliverFixes,
     subscribeToFixes: fixes.subscribe,
+    restoreFixKeys: repeatFilter.restoreFixKeys,
+    takeNewFixKeys: repeatFilter.takeNewFixKeys,
     takeBacklog,
     startDelivery(recordFix) {
       // This fix can end guidance and release its request, so it waits until the trip holds one.

@@ -1,6 +1,6 @@
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
 import { MAX_FIX_AGE_MS } from "@/domain/location/fix-timeline";
-import { countRepeatedFixes, wasClockSetBack } from "@/domain/trip/redelivery";
+import { wasClockSetBack } from "@/domain/trip/redelivery";
 import { reduceTrip, type TripSettings } from "@/domain/trip/reduce-trip";
 import { openSegment } from "@/domain/trip/trip-segment";
 import {
@@ -35,8 +35,7 @@ export async function recoverTrip(
   settings: TripSettings,
 ): Promise<RestoredTrip> {
   const now = readClock(clock);
-  const repeatCount = countRepeatedFixes(snapshot.recordedFixKeys, backlog);
-  const { start, newFixes } = alignBacklog(snapshot, backlog.slice(repeatCount));
+  const { start, newFixes } = alignBacklog(snapshot, backlog);
   const [first, last] = [newFixes[0], newFixes.at(-1)];
   if (snapshot.status !== "recording" || !first || !last) return restoreTrip(snapshot, now);
   // Days later, a few fixes from just after the last commit are only what the previous process left unhandled.

@@ -5,7 +5,9 @@ import type { Trace } from "@/domain/traces/trace";
 import { reduceTrip, type TripEvent } from "@/domain/trip/reduce-trip";
 import { createTripSnapshot, restoreTrip } from "@/domain/trip/trip-snapshot";
 import { INITIAL_TRIP_STATE, selectTrace, selectTrip, type TripPhase, type TripUpdate } from "@/domain/trip/trip-state";
+import type { LocationService } from "@/services/location/location-service";
 import type { ServiceContext } from "@/services/service-context";
+import { loadFixKeys } from "@/storage/fix-key-repository";
 import { findTrace } from "@/storage/trace-repository";
 import { completeOrphanedTraces, loadTripSnapshot } from "@/storage/trip-repository";
 import { logError } from "@/utils/log-error";
@@ -29,10 +31,13 @@ interface TripRecorder {
 /** Owns the trip's state: restores it, reduces events into it, and keeps the atoms and the database in step with it. */
 export async function createTripRecorder(
   context: ServiceContext,
+  { restoreFixKeys, takeNewFixKeys }: LocationService,
   onTraceFinished: (trace: Trace) => void,
 ): Promise<TripRecorder> {
   const { store, database, clock } = context;
   const snapshot = await loadTripSnapshot(database);
+  const snapshotFixKeys = snapshot?.recordedFixKeys ?? [];
+  restoreFixKeys([...(await loadFixKeys(database)), ...snapshotFixKeys]);
   // A setting that changes during a long recovery does not apply to the waiting fixes.
   const launchSettings = store.get(settingsAtom);
   let state = INITIAL_TRIP_STATE;
@@ -41,6 +46,8 @@ export async function createTripRecorder(
 
   const writer = createTripWriter(context, {
     getSnapshot: () => createTripSnapshot(state, store.get(tripInterruptionAtom), clock.getTimeMs()),
+    snapshotFixKeys,
+    takeNewFixKeys,
     onTraceCommitted(trace) {
       committedTrace = trace;
       if (trace.status === "complete") onTraceFinished(trace);

@@ -60,7 +60,7 @@ export async function createTripService(
 ): Promise<TripService> {
   const { store, clock, scheduler } = context;
   const savedTraces = createEventEmitter<string>();
-  const recorder = await createTripRecorder(context, reportFinishedTrace);
+  const recorder = await createTripRecorder(context, location, reportFinishedTrace);
   const locationRequest = location.createRequest("background");
   let isRecovered = false;
 

@@ -1,9 +1,11 @@
 import pLimit from "p-limit";
 import { hasWriteFailedAtom } from "@/atoms/trip-atoms";
+import { MAX_FIX_KEY_COUNT } from "@/domain/location/fix-key";
 import { MIN_TRACE_POINT_COUNT, type Trace, type TracePoint } from "@/domain/traces/trace";
 import type { TripSnapshot } from "@/domain/trip/trip-snapshot";
 import type { SqlWriter } from "@/ports/sql-database";
 import type { ServiceContext } from "@/services/service-context";
+import { deleteFixKeys, MIN_BLOCK_KEY_COUNT, saveFixKeyBlock } from "@/storage/fix-key-repository";
 import { insertTracePoints } from "@/storage/trace-point-repository";
 import { deleteTrace, saveTrace, updateTraceTotals } from "@/storage/trace-repository";
 import { saveTripSnapshot } from "@/storage/trip-repository";
@@ -25,6 +27,9 @@ interface TripWriter {
 
 interface TripWriterOptions {
   getSnapshot: () => TripSnapshot;
+  /** The keys in the snapshot that the previous process stored. */
+  snapshotFixKeys: string[];
+  takeNewFixKeys: () => string[];
   onTraceCommitted: (trace: Trace) => void;
 }
 
@@ -40,14 +45,25 @@ async function writeTrace(transaction: SqlWriter, { trace, points }: TraceWrite)
   await insertTracePoints(transaction, trace.id, points);
 }
 
+/** Returns the keys that the next snapshot has to hold again. */
+async function writeSnapshot(transaction: SqlWriter, snapshot: TripSnapshot, fixKeys: string[]): Promise<string[]> {
+  let recordedFixKeys: string[] = [];
+  if (snapshot.status === "idle") await deleteFixKeys(transaction);
+  else if (fixKeys.length >= MIN_BLOCK_KEY_COUNT) await saveFixKeyBlock(transaction, fixKeys);
+  else recordedFixKeys = fixKeys;
+  await saveTripSnapshot(transaction, { ...snapshot, recordedFixKeys });
+  return recordedFixKeys;
+}
+
 export function createTripWriter(
   { store, database, scheduler }: ServiceContext,
-  { getSnapshot, onTraceCommitted }: TripWriterOptions,
+  { getSnapshot, snapshotFixKeys, takeNewFixKeys, onTraceCommitted }: TripWriterOptions,
 ): TripWriter {
   const enqueue = pLimit(1);
   const retryTimer = scheduler.createTimer();
   /** In order. There are several when a trip ends and another starts while the disk is full. */
   let stagedWrites: TraceWrite[] = [];
+  let stagedFixKeys = snapshotFixKeys;
   let hasChanges = false;
 
   function stageTrace(trace: Trace, points: readonly TracePoint[]): void {
@@ -66,13 +82,14 @@ export function createTripWriter(
     const snapshot = getSnapshot();
     const writes = stagedWrites;
     stagedWrites = [];
+    stagedFixKeys = [...stagedFixKeys, ...takeNewFixKeys()].slice(-MAX_FIX_KEY_COUNT);
     hasChanges = false;
     retryTimer.cancel();
 
     try {
-      await database.runTransaction(async (transaction) => {
+      stagedFixKeys = await database.runTransaction(async (transaction) => {
         for (const write of writes) await writeTrace(transaction, write);
-        await saveTripSnapshot(transaction, snapshot);
+        return writeSnapshot(transaction, snapshot, stagedFixKeys);
       });
     } catch (error) {
       stagedWrites = [...writes, ...stagedWrites];

@@ -8,6 +8,7 @@ import { CREATE_REGION_DOWNLOADS } from "./007-region-downloads";
 import { CREATE_NAVIGATION } from "./008-navigation";
 import { ADD_WAYPOINT_SEARCH } from "./009-waypoint-search";
 import { INDEX_WAYPOINT_DUPLICATES } from "./010-waypoint-duplicates";
+import { CREATE_FIX_KEYS } from "./011-fix-keys";
 
 /** `PRAGMA user_version` is the number of migrations applied. A released migration is never edited: append one. */
 export const MIGRATIONS: readonly string[] = [
@@ -21,4 +22,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_NAVIGATION,
   ADD_WAYPOINT_SEARCH,
   INDEX_WAYPOINT_DUPLICATES,
+  CREATE_FIX_KEYS,
 ];

@@ -1,13 +1,16 @@
 import { createFix, generateFixes, START_TIME_MS } from "@dev/trip/synthetic-fixes";
 import type { Fix } from "../fix";
 import { INITIAL_FIX_PIPELINE, processFix } from "../fix-pipeline";
+import { createRepeatFilter } from "../repeat-filter";
 
 const WALK = generateFixes([{ durationSec: 9, speedMps: 1.5, courseDeg: 90 }]);
 
 /** Delivers one fix per second, and returns the accepted ones. `getTimeMs` is the device's clock. */
 function acceptFixes(fixes: Fix[], getTimeMs = (index: number) => START_TIME_MS + index * 1000): Fix[] {
   let pipeline = INITIAL_FIX_PIPELINE;
+  const { admitFix } = createRepeatFilter();
   return fixes.flatMap((fix, index) => {
+    if (!admitFix(fix)) return [];
     const processed = processFix(pipeline, fix, { timeMs: getTimeMs(index), monotonicMs: index * 1000 });
     pipeline = processed.pipeline;
     return processed.result.type === "accepted" ? [processed.result.accepted.fix] : [];

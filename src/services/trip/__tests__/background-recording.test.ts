@@ -129,10 +129,11 @@ it("runs no more SQL late in a trip than early", async () => {
     return run.mock.calls.length + query.mock.calls.length;
   }
 
-  const earlyCount = await countStatements(125);
+  // 450 fixes, which fill a whole number of key blocks.
+  const earlyCount = await countStatements(625);
   await countStatements(2000);
 
-  expect(await countStatements(125)).toBe(earlyCount);
+  expect(await countStatements(625)).toBe(earlyCount);
 });
 
 it("keeps recording when subscribers throw", async () => {

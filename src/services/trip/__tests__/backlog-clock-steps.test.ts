@@ -138,9 +138,11 @@ it.each([
   expect(await readRecoveredTimes(await relaunchAfterWalk(fixes))).toEqual(WALK.map((fix) => fix.ts));
 });
 
-it("does not take a late fix for a step back", async () => {
-  const fixes = [...WALK.slice(0, 60), ...WALK.slice(61, 65), ...WALK.slice(60, 61), ...WALK.slice(65)];
-
+it.each([
+  ["a late fix", [...WALK.slice(0, 60), ...WALK.slice(61, 65), ...WALK.slice(60, 61), ...WALK.slice(65)]],
+  ["a late fix that duplicates follow", [...WALK.slice(0, 60), ...WALK.slice(61, 65), ...WALK.slice(60)]],
+  ["a late batch", [...WALK.slice(0, 30), ...WALK.slice(60, 90), ...WALK.slice(30, 60), ...WALK.slice(90)]],
+])("does not take %s for a step back", async (_, fixes) => {
   expect(getTrip(await relaunchAfterWalk(fixes))).toMatchObject(EXPECTED_TOTALS);
 });
 
