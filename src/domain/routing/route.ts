@@ -1,5 +1,6 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
+import type { EndGaps } from "./end-gaps";
 
 /** Where a route starts, and how the user is moving there if that is known. */
 export type RouteOrigin = Coordinates & Partial<Pick<Fix, "speedMps" | "courseDeg">>;
@@ -74,8 +75,8 @@ export class RoutingError extends Error {
     message: string,
     /** For `tooDifficult`: the SAC grade that a route would need. */
     readonly requiredGrade: number | null = null,
-    /** For `tooDifficult`: the longest off-path leg that a route of `requiredGrade` would have. */
-    readonly offPathM: number | null = null,
+    /** For `tooDifficult`: how near a route of `requiredGrade` would get to the ends. */
+    readonly endGaps: EndGaps | null = null,
   ) {
     super(message);
   }

@@ -1,5 +1,5 @@
-import { max } from "d3-array";
 import { settingsAtom } from "@/atoms/settings-atoms";
+import { type EndGaps, getLongestGapM, isCloserToEnds } from "@/domain/routing/end-gaps";
 import { type Route, RoutingError } from "@/domain/routing/route";
 import type { Router } from "@/ports/router";
 import type { RegionService } from "@/services/regions/region-service";
@@ -13,6 +13,8 @@ const MAX_OFF_PATH_M = 200;
 
 type RoutingService = Router & Pick<ValhallaRouter, "testServer">;
 
+type RoutingResult = Route | RoutingError;
+
 /** Any other error means that a region's file is damaged, or was deleted during the search. */
 function convertToRoutingError(error: unknown): RoutingError {
   if (error instanceof RoutingError) return error;
@@ -20,10 +22,26 @@ function convertToRoutingError(error: unknown): RoutingError {
   return new RoutingError("noRoute", `reading a region failed: ${String(error)}`);
 }
 
-/** The longest leg that follows no path. It is infinite when no route was found. */
-function getOffPathM(result: Route | RoutingError): number {
-  if (result instanceof RoutingError) return result.offPathM ?? Infinity;
-  return max(result.steps, ({ isOffPath, distanceM }) => (isOffPath ? distanceM : 0)) ?? 0;
+/** Null when no route was found at any grade. */
+function getEndGaps(result: RoutingResult): EndGaps | null {
+  if (result instanceof RoutingError) return result.endGaps;
+  const [firstStep] = result.steps;
+  return { startGapM: firstStep?.isOffPath ? firstStep.distanceM : 0, endGapM: result.endGapM };
+}
+
+function isIncomplete(result: RoutingResult): boolean {
+  const gaps = getEndGaps(result);
+  return !gaps || getLongestGapM(gaps) > MAX_OFF_PATH_M;
+}
+
+/** A server ends its route silently before a path that is too difficult, so it must not do worse at either end. */
+function chooseResult(deviceResult: RoutingResult, serverResult: RoutingResult): RoutingResult {
+  const deviceGaps = getEndGaps(deviceResult);
+  const serverGaps = getEndGaps(serverResult);
+  if (!deviceGaps) return serverResult;
+  const isServerBetter =
+    serverGaps && isCloserToEnds(serverGaps, deviceGaps) && !isCloserToEnds(deviceGaps, serverGaps);
+  return isServerBetter ? serverResult : deviceResult;
 }
 
 /** Walks inside installed regions are routed on the device, and everything else by the server. */
@@ -51,14 +69,12 @@ export function createRoutingService(
         return convertToRoutingError(error);
       }
 
-      const deviceResult = await offlineRouter.findWalkingRoute(from, to, lang, signal).catch(convertFailure);
-      if (getOffPathM(deviceResult) > MAX_OFF_PATH_M && (await isServerAvailable()) && (await confirmServerUse?.())) {
-        const serverResult = await requestFromServer().catch(convertFailure);
-        const isServerBetter = getOffPathM(serverResult) < getOffPathM(deviceResult);
-        if (isServerBetter && !(serverResult instanceof RoutingError)) return serverResult;
+      let result = await offlineRouter.findWalkingRoute(from, to, lang, signal).catch(convertFailure);
+      if (isIncomplete(result) && (await isServerAvailable()) && (await confirmServerUse?.())) {
+        result = chooseResult(result, await requestFromServer().catch(convertFailure));
       }
-      if (deviceResult instanceof RoutingError) throw deviceResult;
-      return deviceResult;
+      if (result instanceof RoutingError) throw result;
+      return result;
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
+import { type EndGaps, getLongestGapM, isCloserToEnds, MAX_SHORTFALL_M } from "../end-gaps";
 import { listEdges } from "../graph/edges";
 import type { Edge, GraphSource } from "../graph/graph";
 import { projectToGrid } from "../graph/grid";
@@ -12,13 +13,8 @@ import { snapToGraph } from "./snap-to-graph";
 const MAX_FRAGMENT_NODE_COUNT = 100;
 const MAX_SNAP_ATTEMPTS = 20;
 
-/** An off-path leg must not replace more than this of a way that is too difficult: it would cross the same terrain. */
-const MAX_SHORTFALL_M = 50;
-
-interface Path {
+interface Path extends EndGaps {
   traversals: Traversal[];
-  startGapM: number;
-  endGapM: number;
 }
 
 interface PathRequest {
@@ -44,21 +40,12 @@ async function findPathWithinGrade({ source, from, to }: PathRequest, maxGrade: 
   return null;
 }
 
-function isCloserToEnds(path: Path | null, baseline: Path | null): path is Path {
-  if (!path || !baseline) return path !== null;
-  return Math.max(baseline.startGapM - path.startGapM, baseline.endGapM - path.endGapM) > MAX_SHORTFALL_M;
-}
-
-function getOffPathM({ startGapM, endGapM }: Path): number {
-  return Math.max(startGapM, endGapM);
-}
-
 /** The easiest path that gets closer to the ends than `permittedPath`, or null when none does. */
 async function findHarderPath(request: PathRequest, permittedPath: Path | null, maxGrade: number) {
   let harderPath: (Path & { grade: number }) | null = null;
   for (let trialGrade = MAX_GRADE; trialGrade > maxGrade; trialGrade = harderPath.grade - 1) {
     const path = await findPathWithinGrade(request, trialGrade);
-    if (!isCloserToEnds(path, permittedPath)) break;
+    if (!path || !isCloserToEnds(path, permittedPath)) break;
     harderPath = { ...path, grade: Math.max(maxGrade + 1, getHardestGrade(path.traversals)) };
   }
   return harderPath;
@@ -67,13 +54,13 @@ async function findHarderPath(request: PathRequest, permittedPath: Path | null, 
 /** The cheapest path within `maxGrade`. Rejects with `RoutingError`. */
 export async function findWalkingPath(request: PathRequest, maxGrade: number): Promise<Traversal[]> {
   const path = await findPathWithinGrade(request, maxGrade);
-  if (path && getOffPathM(path) <= MAX_SHORTFALL_M) return path.traversals;
+  if (path && getLongestGapM(path) <= MAX_SHORTFALL_M) return path.traversals;
 
   const harderPath = await findHarderPath(request, path, maxGrade);
   if (harderPath) {
-    const { grade } = harderPath;
+    const { grade, startGapM, endGapM } = harderPath;
     const message = `requiredGrade ${grade} exceeds maxGrade ${maxGrade}`;
-    throw new RoutingError("tooDifficult", message, grade, getOffPathM(harderPath));
+    throw new RoutingError("tooDifficult", message, grade, { startGapM, endGapM });
   }
   if (!path) throw new RoutingError("noRoute", "no walkable way connects from and to");
   return path.traversals;

@@ -156,6 +156,24 @@ it("stays too difficult when the server's route would leave the paths before the
   expect(server.routeRequests).toHaveLength(1);
 });
 
+it("stays too difficult when the server improves only the start of the walk", async () => {
+  const { routing, server, confirmServerUse } = createService();
+  const from = getCoordinates([-1500, 0]);
+  server.createPolyline = () => [from, getCoordinates(ON_PATH)];
+
+  const route = routing.route(from, getCoordinates(ON_ALPINE_PATH), "walk", "en", { confirmServerUse });
+
+  await expect(route).rejects.toMatchObject({ failure: "tooDifficult" });
+  expect(server.routeRequests).toHaveLength(1);
+});
+
+it("reports an unreachable server for a walk that the device cannot route", async () => {
+  const { requestRoute, server } = createService();
+  server.behaviour = "refuse";
+
+  await expect(requestRoute(FAR_FROM_WAYS)).rejects.toMatchObject({ failure: "noConnection" });
+});
+
 describe("in airplane mode", () => {
   it.each([
     [OUTSIDE_REGION, "noConnection"],
