@@ -1,6 +1,6 @@
 import { pairs } from "d3-array";
 import { isOutOfSequence } from "@/domain/trip/time-sequence";
-import { estimateClockStepMs, isNextFix, isRegularInterval } from "./clock-step";
+import { canFollow, estimateClockStepMs, isRegularInterval, isShortInterval } from "./clock-step";
 import type { Fix } from "./fix";
 import { getFixKey } from "./fix-key";
 import { type ClockReading, MAX_FIX_AGE_MS, STALE_FIX_MS, STEADY_FIX_COUNT } from "./fix-timeline";
@@ -44,8 +44,8 @@ export function createBacklogSplitter(): BacklogSplitter {
   function dropLateRun(fix: Fix): void {
     const earlierRun = runs.at(-2);
     const earlierFix = earlierRun?.fixes.at(-1);
-    if (!earlierRun || !earlierFix || !lastKeptFix) return;
-    if (isRegularInterval(lastKeptFix.ts, fix.ts) || !isNextFix(earlierFix, fix)) return;
+    if (!earlierRun || !earlierFix || !lastKeptFix || isShortInterval(lastKeptFix.ts, fix.ts)) return;
+    if (!isRegularInterval(earlierFix.ts, fix.ts) || !canFollow(earlierFix, fix)) return;
     runs.pop();
     totalStepMs = earlierRun.earlierStepsMs;
     lastKeptFix = earlierFix;

@@ -19,6 +19,11 @@ export function isRegularInterval(previousMs: number, timeMs: number): boolean {
   return Math.abs(timeMs - previousMs - FIX_INTERVAL_MS) < FIX_INTERVAL_MS / 2;
 }
 
+/** True when at most a few fixes are missing between the two times. */
+export function isShortInterval(previousMs: number, timeMs: number): boolean {
+  return timeMs > previousMs && timeMs - previousMs < STALE_FIX_MS;
+}
+
 function estimateTravelMs(previous: Fix, fix: Fix): number {
   const speedMps = Math.max(previous.speedMps ?? 0, fix.speedMps ?? 0, MOVING_SPEED_MPS);
   return clamp(Math.round((1000 * getDistanceM(previous, fix)) / speedMps), FIX_INTERVAL_MS, MAX_TRAVEL_MS);
@@ -35,16 +40,17 @@ function isSameMotion(previous: Fix, fix: Fix): boolean {
  * back. A step forward differs from a real gap only when the user kept moving and yet covered no ground.
  */
 export function estimateClockStepMs(previous: Fix, fix: Fix): number {
-  const intervalMs = fix.ts - previous.ts;
-  if (intervalMs > 0 && intervalMs < STALE_FIX_MS) return 0;
+  if (isShortInterval(previous.ts, fix.ts)) return 0;
 
+  const intervalMs = fix.ts - previous.ts;
   const travelMs = estimateTravelMs(previous, fix);
   const isConsecutive = travelMs <= MAX_CONSECUTIVE_TRAVEL_MS && isSameMotion(previous, fix);
   return intervalMs <= 0 || isConsecutive ? intervalMs - travelMs : 0;
 }
 
-/** True when `fix` is the very next one after `previous`, in both time and position. */
-export function isNextFix(previous: Fix, fix: Fix): boolean {
-  const reachM = ((fix.speedMps ?? 0) * MAX_CONSECUTIVE_TRAVEL_MS) / 1000 + previous.hAccM + fix.hAccM;
-  return isRegularInterval(previous.ts, fix.ts) && getDistanceM(previous, fix) <= reachM;
+/** True when `fix` can directly follow `previous`, in both time and position. */
+export function canFollow(previous: Fix, fix: Fix): boolean {
+  const travelMs = fix.ts - previous.ts + MAX_CONSECUTIVE_TRAVEL_MS;
+  const reachM = ((fix.speedMps ?? 0) * travelMs) / 1000 + previous.hAccM + fix.hAccM;
+  return isShortInterval(previous.ts, fix.ts) && getDistanceM(previous, fix) <= reachM;
 }

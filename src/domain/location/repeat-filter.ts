@@ -1,4 +1,5 @@
 import { pairs } from "d3-array";
+import { canFollow } from "./clock-step";
 import type { Fix } from "./fix";
 import { addFixKey, getFixKey } from "./fix-key";
 import { isWeakFix } from "./fix-validation";
@@ -40,8 +41,9 @@ export function createRepeatFilter(): RepeatFilter {
     },
     countSupersededFixes(backlog) {
       const fixes = backlog.slice(0, MAX_BATCH_FIX_COUNT);
-      const leadingFixes = fixes.slice(0, fixes.findIndex(isRepeat) + 1);
-      return pairs(leadingFixes).every(([earlier, later]) => earlier.ts < later.ts) ? leadingFixes.length : 0;
+      const breakIndex = pairs(fixes, canFollow).indexOf(false);
+      const leadingFixes = breakIndex < 0 ? fixes : fixes.slice(0, breakIndex + 1);
+      return leadingFixes.findLastIndex(isRepeat) + 1;
     },
     takeNewFixKeys() {
       const fixKeys = [...newKeys];

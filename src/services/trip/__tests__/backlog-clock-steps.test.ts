@@ -146,6 +146,12 @@ it.each([
   expect(getTrip(await relaunchAfterWalk(fixes))).toMatchObject(EXPECTED_TOTALS);
 });
 
+it("does not take a step back for a late batch when a fix is missing where the clock catches up", async () => {
+  const fixes = stepClock(WALK, 60, -10_000).toSpliced(69, 1);
+
+  expect(await readRecoveredTimes(await relaunchAfterWalk(fixes))).toEqual(fixes.map((fix) => fix.ts));
+});
+
 it("does not take a cached fix from before process death for a step back", async () => {
   const app = await relaunchAfterWalk([...stepClock(WALK.slice(0, 1), 0, -HOUR_MS), ...WALK]);
 

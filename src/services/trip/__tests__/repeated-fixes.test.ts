@@ -1,8 +1,11 @@
+import { range } from "d3-array";
+import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import { MAX_FIX_KEY_COUNT } from "@/domain/location/fix-key";
 import { loadFixKeys } from "@/storage/fix-key-repository";
 import { loadTripSnapshot } from "@/storage/trip-repository";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
+import { createFix } from "@dev/trip/synthetic-fixes";
 import { getTrip, readPoints, relaunchWithFixes } from "./trip-fixtures";
 
 let app: SimulatedApp;
@@ -17,7 +20,8 @@ function relaunchWithBacklog(fixes: Fix[]): Promise<SimulatedApp> {
 }
 
 beforeEach(async () => {
-  app = await launchApp({ settings: { logIntervalSec: 1 } });
+  app = await launchApp();
+  await app.runtime.settings.updateSettings({ logIntervalSec: 1 });
   deliveredFixes = [];
   app.receiver.transformFix = (fix) => {
     deliveredFixes.push(fix);
@@ -53,6 +57,27 @@ it("does not take waiting fixes from two minutes before the last commit for a st
   const relaunchedApp = await relaunchWithBacklog(deliveredFixes.slice(0, 60));
 
   expect(getTrip(relaunchedApp).distanceM).toBe(getTrip(app).distanceM);
+});
+
+it("does not take new fixes among the repeated ones for a step back", async () => {
+  const undeliveredFixes = deliveredFixes.slice(20, 23).map((fix) => ({ ...fix, ts: fix.ts + 1 }));
+
+  const relaunchedApp = await relaunchWithBacklog(deliveredFixes.toSpliced(20, 3, ...undeliveredFixes));
+
+  expect(await readPoints(relaunchedApp)).toEqual(await readPoints(app));
+});
+
+it.each([3_600_000, 52_000])("keeps the fixes between a step back of %i ms and a late repeat", async (stepMs) => {
+  const lastFix = createFix(deliveredFixes.at(-1));
+  const newFixes = range(1, 101).map((index) => ({
+    ...lastFix,
+    ...offsetCoordinates(lastFix, index * 1.4, 0),
+    ts: lastFix.ts - stepMs + index * 1000,
+  }));
+
+  const relaunchedApp = await relaunchWithFixes(app, newFixes.toSpliced(50, 0, lastFix), lastFix.ts - stepMs + 100_000);
+
+  expect(getTrip(relaunchedApp).pointCount).toBe(getTrip(app).pointCount + newFixes.length);
 });
 
 it("does not record the repeated fixes of a pause after a relaunch", async () => {
