@@ -2,7 +2,6 @@ import { droppedPinAtom, followStateAtom, mapAssetsAtom } from "@/atoms/map-atom
 import type { LocationAccess } from "@/domain/location/location-access";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
-import { createNearbyDestination, startGuidance } from "@dev/navigation/start-guidance";
 import { SAMPLE_TILE_SOURCE_URL } from "@dev/regions/helsinki-region";
 import { getGridTileCenter, installTileGrid } from "@dev/regions/install-tile-grid";
 import { PNG_TILE_DATA } from "@dev/regions/sample-tiles";
@@ -40,21 +39,14 @@ const WALK_WITHOUT_REGION: Scenario = {
   isFreshInstall: true,
   settings: { tileSourceUrl: SAMPLE_TILE_SOURCE_URL },
 };
-
-async function installCornerRegion(app: SimulatedApp): Promise<void> {
-  await installTileGrid(app, [".#", "##"]);
-  await acquireFix(app);
-}
-
 const REGION_CORNER: Scenario = {
   tab: "Map",
   isFreshInstall: true,
   configure: ({ walker }) => (walker.position = getGridTileCenter(0, 0)),
-  prepare: installCornerRegion,
-};
-const REGION_CORNER_WITH_TILE_SOURCE: Scenario = {
-  ...REGION_CORNER,
-  settings: { tileSourceUrl: SAMPLE_TILE_SOURCE_URL },
+  async prepare(app) {
+    await installTileGrid(app, [".#", "##"]);
+    await acquireFix(app);
+  },
 };
 
 function createAccessScenario(access: Partial<LocationAccess>): Scenario {
@@ -80,23 +72,7 @@ export const mapPreview: FeaturePreview = {
     "map-layers": { ...STANDING, interactions: ["map-layers"] },
     "map-base": { ...STANDING, isFreshInstall: true },
     "map-region-corner": REGION_CORNER,
-    "map-region-corner-online": REGION_CORNER_WITH_TILE_SOURCE,
-    "map-region-corner-guidance": {
-      ...REGION_CORNER_WITH_TILE_SOURCE,
-      screen: { name: "Guidance" },
-      async prepare(app) {
-        await installCornerRegion(app);
-        await startGuidance(app);
-      },
-    },
-    "map-region-corner-destination": {
-      ...REGION_CORNER_WITH_TILE_SOURCE,
-      tab: "Navigate",
-      async prepare(app) {
-        await installCornerRegion(app);
-        app.runtime.destinations.selectDestination(createNearbyDestination(app));
-      },
-    },
+    "map-region-corner-online": { ...REGION_CORNER, settings: { tileSourceUrl: SAMPLE_TILE_SOURCE_URL } },
     "map-zoom-too-low": {
       tab: "Map",
       isFreshInstall: true,

@@ -38,7 +38,6 @@ interface Props extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointP
   insets?: MapInsets;
   /** `target` stays inside these. The default is `insets`. */
   cameraPadding?: MapInsets;
-  /** By default, only the notice that offers the tile source is shown. */
   hasDetailNotice?: boolean;
   hasWaypoints?: boolean;
   /** Keeps the snackbar above the scale bar, the credit and `children`. */
@@ -56,7 +55,7 @@ export function MapCanvas({
   overlays,
   insets = NO_INSETS,
   cameraPadding,
-  hasDetailNotice,
+  hasDetailNotice = false,
   hasWaypoints = false,
   hasSnackbarAnchor = false,
   onViewportChange,
@@ -85,7 +84,6 @@ export function MapCanvas({
     onViewportChange?.(newViewport);
   }
 
-  const isNoticeShown = hasDetailNotice ?? missingCause === "tileSourceNotAllowed";
   const isInteractive = viewProps.onGestureStart !== undefined;
   return (
     <View onLayout={layout.onLayout} style={styles.canvas}>
@@ -122,7 +120,7 @@ export function MapCanvas({
               <ScaleBar lat={center.lat} zoom={zoom} />
               <MapCaption testID="map-credit">{getCredit(sources, visibleBounds, zoom)}</MapCaption>
             </View>
-            {isNoticeShown && missingCause && <MissingDetailNotice cause={missingCause} />}
+            {hasDetailNotice && missingCause && <MissingDetailNotice cause={missingCause} />}
             {children}
           </SnackbarAnchor>
         </>
