@@ -5,6 +5,7 @@ import type { Feature, MultiPolygon, Polygon, Position } from "geojson";
 import { isPointInPolygon } from "geolib";
 import { feature, mesh } from "topojson-client";
 import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE, unwrapLongitude } from "@/domain/geo/angles";
+import finnishCityNames from "./finnish-city-names.json";
 
 type Topology = Omit<Parameters<typeof mesh>[0], "objects"> & {
   objects: Record<string, NonNullable<Parameters<typeof mesh>[1]>>;
@@ -85,15 +86,18 @@ function createCountryLabels(country: Feature): Feature[] {
 /** In descending population, which is the order in which the renderer places labels of equal `minZoom`. */
 function createCityLabels(): Feature[] {
   const districtFeatureCode = "PPLX";
+  const finnishNames = new Map(Object.entries(finnishCityNames));
   return cities
     .filter(({ featureCode }) => featureCode !== districtFeatureCode)
     .sort((a, b) => b.population - a.population)
-    .flatMap(({ name, featureCode, population, loc }): Feature[] => {
+    .flatMap(({ name, country, featureCode, population, loc }): Feature[] => {
       const minZoom =
         featureCode === "PPLC"
           ? CAPITAL_MIN_ZOOM
           : MIN_CITY_POPULATIONS.findIndex((minPopulation) => population >= minPopulation);
-      return minZoom < 0 ? [] : [{ type: "Feature", properties: { name, minZoom }, geometry: loc }];
+      const finnishName = finnishNames.get(`${name}, ${country}`);
+      const properties = { name, ...(finnishName && { "name:fi": finnishName }), minZoom };
+      return minZoom < 0 ? [] : [{ type: "Feature", properties, geometry: loc }];
     });
 }
 
