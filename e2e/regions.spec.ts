@@ -15,7 +15,7 @@ test("a map file is imported through the file picker", async ({ page }) => {
     page.getByTestId("import-region").click(),
   ]);
   await fileChooser.setFiles(path.join(__dirname, "../dev/regions/helsinki.mbtiles"));
-  await expect(page.getByTestId("region-row")).toContainText("Search and walking routes");
+  await expect(page.getByTestId("region-row")).toContainText("Search and routes");
   await expect(page.getByTestId("region-thumbnail")).toBeVisible();
 });
 
@@ -27,9 +27,7 @@ test("the visible area is downloaded as a routable region", async ({ page }) => 
   await expect(page.getByText("Esplanadi is ready to use offline.")).toBeVisible();
 
   await openOfflineMaps(page);
-  await expect(page.getByTestId("region-row").filter({ hasText: "Esplanadi" })).toContainText(
-    "Search and walking routes",
-  );
+  await expect(page.getByTestId("region-row").filter({ hasText: "Esplanadi" })).toContainText("Search and routes");
 });
 
 test("a stalled download is paused and discarded", async ({ page }) => {

@@ -78,10 +78,11 @@ export const mapPreview: FeaturePreview = {
       isFreshInstall: true,
       configure: ({ walker }) => (walker.position = getGridTileCenter(0, 0)),
       async prepare(app) {
-        await installTileGrid(app, ["####", "####"], PNG_TILE_DATA);
+        await installTileGrid(app, ["############", "############"], PNG_TILE_DATA);
         await app.runtime.trip.runCommand("start");
+        app.walker.speedMps = 6;
         await app.walkStraight(1500, 135);
-        await app.walkStraight(1500, 80);
+        await app.walkStraight(10_000, 85);
       },
       interactions: ["map-follow-activeTrace"],
     },

@@ -1,5 +1,6 @@
 import { regionDownloadsAtom, regionImportAtom } from "@/atoms/region-atoms";
 import type { RegionFailure } from "@/domain/regions/region-error";
+import { RESERVED_STORAGE_BYTES } from "@/domain/regions/region-limits";
 import { createScenarios } from "@dev/browser/create-scenarios";
 import type { Scenario } from "@dev/browser/feature-preview";
 import { OFFLINE_MAPS, PICKED_FILE_NAME, startStalledDownload } from "./region-scenarios";
@@ -16,6 +17,8 @@ function createDownloadScenario(failure: RegionFailure): Scenario {
     ...OFFLINE_MAPS,
     async prepare(app) {
       await startStalledDownload(app);
+      const { regionFiles } = app.adapters;
+      if (failure === "storageFull") regionFiles.capacityBytes -= regionFiles.getFreeBytes() - RESERVED_STORAGE_BYTES;
       app.runtime.store.set(regionDownloadsAtom, (downloads) =>
         downloads.map((download) => ({ ...download, status: "paused", failure })),
       );

@@ -62,7 +62,7 @@ describe("importing", () => {
     await importBytes(readFileSync(HELSINKI_REGION_PATH));
 
     expect(await screen.findByTestId("region-row", {}, { timeout: 30_000 })).toHaveTextContent(
-      /Helsinki\d+ kB · 1.0 × 1.7 kmSearch and walking routes/,
+      /Helsinki\d+ kB · 1.0 × 1.7 kmSearch and routes/,
     );
   });
 
@@ -84,7 +84,7 @@ describe("an installed raster map", () => {
   });
 
   it("is listed as not routable", () => {
-    expect(screen.getByText("Map only, no search or routes")).toBeOnTheScreen();
+    expect(screen.getByText("No search or routes")).toBeOnTheScreen();
   });
 
   it("is shown on the Map tab when tapped", async () => {
@@ -119,7 +119,7 @@ describe("Download this area", () => {
     await openDownloadDialog();
 
     expect(await screen.findByLabelText(/Estimated size \d+ kB/)).toBeOnTheScreen();
-    expect(screen.getByText(/Tiles: \d+ of at most 20,000/)).toBeOnTheScreen();
+    expect(screen.getByText(/Tiles: \d+ \(limit 20,000\)/)).toBeOnTheScreen();
   });
 
   it("asks to zoom in when the area is too large", async () => {
@@ -195,6 +195,16 @@ describe("Download this area", () => {
 
       expect(screen.getByTestId("download-card")).not.toHaveTextContent(/Resume/);
     });
+  });
+
+  it("leads to Settings after a refusal", async () => {
+    source.onFault = replyWithStatus(403);
+    await startInterruptedDownload();
+
+    await pressTestId("download-failure-action");
+
+    expect(await screen.findByText("Map tile source")).toBeOnTheScreen();
+    expect(screen.queryByTestId("download-progress")).not.toBeOnTheScreen();
   });
 
   it("completes when it is resumed after a refusal", async () => {

@@ -47,6 +47,8 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useAppTheme();
   const { content, fill, border } = VARIANT_COLORS[variant];
+  // A spinner beside the label would widen the button, and could move another one under the finger.
+  const isLabelCovered = isLoading && !icon;
   return (
     <Touchable
       onPress={() => onPress()}
@@ -61,9 +63,16 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
+      {isLoading && (
+        <ActivityIndicator color={colors[content]} aria-hidden style={isLabelCovered && StyleSheet.absoluteFill} />
+      )}
       {icon && !isLoading && <Icon name={icon} color={iconColor ?? content} />}
-      <Text variant="subtitle" color={content} maxFontSizeMultiplier={maxTextScale} style={styles.label}>
+      <Text
+        variant="subtitle"
+        color={content}
+        maxFontSizeMultiplier={maxTextScale}
+        style={[styles.label, isLabelCovered && styles.hidden]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -82,4 +91,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: LARGE_TOUCH_TARGET_SIZE },
   label: { flexShrink: 1, textAlign: "center" },
+  hidden: { opacity: 0 },
 });

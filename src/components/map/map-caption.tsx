@@ -4,7 +4,7 @@ import { FONTS } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/use-app-theme";
 
 /** 80 %, as the last two digits of a hexadecimal colour. */
-const BACKGROUND_ALPHA = "CC";
+export const BACKGROUND_ALPHA = "CC";
 
 /** Small text that stays readable on any map. */
 export function MapCaption({ children, testID }: { children: string; testID: string }) {

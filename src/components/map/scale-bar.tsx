@@ -6,7 +6,7 @@ import { getMetresPerPixel } from "@/domain/map/camera";
 import { getScaleBar } from "@/domain/map/scale-bar";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormatter } from "@/hooks/use-formatter";
-import { MapCaption } from "./map-caption";
+import { BACKGROUND_ALPHA, MapCaption } from "./map-caption";
 
 export function ScaleBar({ lat, zoom }: { lat: number; zoom: number }) {
   const { t } = useTranslation();
@@ -17,7 +17,9 @@ export function ScaleBar({ lat, zoom }: { lat: number; zoom: number }) {
   return (
     <View style={styles.scale}>
       <MapCaption testID="map-scale">{`${formatNumber(length)} ${t(`common.units.${unit}`)}`}</MapCaption>
-      <View style={[styles.bar, { width, borderColor: colors.text }]} />
+      <View
+        style={[styles.bar, { width, borderColor: colors.text, backgroundColor: colors.surface + BACKGROUND_ALPHA }]}
+      />
     </View>
   );
 }

@@ -32,7 +32,12 @@ export function StartButtons({ onStartRoute, onStartStraightLine }: Props) {
     return (
       <ButtonPair
         secondary={{ label: t("common.cancel"), onPress: navigation.cancelStart, testID: "cancel-start" }}
-        primary={{ label: t(`navigation.destination.${state}`), isLoading: true, onPress: onStartRoute }}
+        primary={{
+          label: t(`navigation.destination.${state}`),
+          icon: "navigation-variant",
+          isLoading: true,
+          onPress: onStartRoute,
+        }}
       />
     );
   }

@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/common/banner";
 import { ProgressStatus } from "@/components/common/progress-status";
+import { isFixableInSettings } from "@/domain/regions/region-error";
 import type { RegionDownload } from "@/domain/regions/region-transfer";
 import { countTiles } from "@/domain/regions/tile-pyramid";
 import { useRegionFormatter } from "@/hooks/use-region-formatter";
@@ -11,9 +13,11 @@ const MAX_INCOMPLETE_FRACTION = 0.99;
 
 export function DownloadProgressView({ download }: { download: RegionDownload }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatBytes, formatNumber, describeFailure } = useRegionFormatter();
   const { status, failure, completedTileCount } = download;
   const tileCount = countTiles(download.region);
+  const openSettings = { label: t("common.openSettings"), onPress: () => navigation.navigate("Settings") };
   return (
     <>
       <ProgressStatus
@@ -27,7 +31,13 @@ export function DownloadProgressView({ download }: { download: RegionDownload })
         })}
       />
       {failure && (
-        <Banner tone="warning" icon="alert-outline" message={describeFailure(failure)} testID="download-failure" />
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          message={describeFailure(failure)}
+          action={isFixableInSettings(failure) ? openSettings : undefined}
+          testID="download-failure"
+        />
       )}
     </>
   );

@@ -58,6 +58,7 @@ function ServerDialog({ settingKey, testServer, onClose }: Props & { onClose: ()
       <Button
         variant="secondary"
         label={t(result === "pending" ? "settings.servers.testing" : "settings.servers.test")}
+        icon="swap-vertical"
         isDisabled={!url}
         isLoading={result === "pending"}
         onPress={() => url && void testUrl(url)}

@@ -126,7 +126,7 @@ export function SplitsPanel({ trace, splits }: { trace: Trace; splits: Split[] }
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: 22 },
   fill: { flex: 1 },
-  distance: { width: 52 },
+  distance: { width: 60 },
   bar: { minWidth: SPACING.gap, height: SPACING.gap, borderRadius: SPACING.tight },
   cell: { textAlign: "right" },
   narrowCell: { width: "20%", minWidth: 68, maxWidth: 80 },

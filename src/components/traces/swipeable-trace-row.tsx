@@ -13,10 +13,10 @@ import { useAppTheme } from "@/hooks/use-app-theme";
 import type { TraceAction } from "./trace-actions";
 import { TraceRow } from "./trace-row";
 
-const SWIPE_ACTIONS = [
-  { name: "rename", icon: "pencil-outline", fill: "primary", content: "onPrimary" },
-  { name: "delete", icon: "trash-can-outline", fill: "error", content: "onError" },
-] as const;
+const RENAME_ACTION = { name: "rename", icon: "pencil-outline", fill: "primary", content: "onPrimary" } as const;
+/** The dark theme's primary colour is close to its error colour. */
+const DARK_RENAME_ACTION = { ...RENAME_ACTION, fill: "primaryContainer", content: "primary" } as const;
+const DELETE_ACTION = { name: "delete", icon: "trash-can-outline", fill: "error", content: "onError" } as const;
 
 interface Props {
   trace: TraceListItem;
@@ -40,7 +40,8 @@ export function SwipeableTraceRow({
   onAction,
 }: Props) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors, dark: isDark } = useAppTheme();
+  const swipeActions = [isDark ? DARK_RENAME_ACTION : RENAME_ACTION, DELETE_ACTION];
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   useEffect(() => {
@@ -62,7 +63,7 @@ export function SwipeableTraceRow({
   function renderActions() {
     return (
       <View aria-hidden={!isSwiped} style={styles.actions}>
-        {SWIPE_ACTIONS.map(({ name, icon, fill, content }) => (
+        {swipeActions.map(({ name, icon, fill, content }) => (
           <Touchable
             key={name}
             tabIndex={-1}
@@ -95,7 +96,7 @@ export function SwipeableTraceRow({
           trace={trace}
           onPress={ignoreWhileSwiped(onOpen)}
           accessibilityState={{ selected: isSelected }}
-          accessibilityActions={SWIPE_ACTIONS.map(({ name }) => ({ name, label: t(`common.${name}`) }))}
+          accessibilityActions={swipeActions.map(({ name }) => ({ name, label: t(`common.${name}`) }))}
           onAccessibilityAction={handleAccessibilityAction}
           testID={`trace-row-${trace.id}`}
         />

@@ -1,15 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from "react-native";
-import { Button } from "@/components/common/button";
 import { SectionLabel } from "@/components/common/section-label";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
 import type { Trace, TraceListItem } from "@/domain/traces/trace";
 import { useFormatter } from "@/hooks/use-formatter";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { useRuntime } from "@/hooks/use-runtime";
 import type { TraceListQuery } from "@/hooks/use-trace-list";
+import { EmptyListActions } from "./empty-list-actions";
 import { SwipeableTraceRow } from "./swipeable-trace-row";
 import { type TraceAction, TraceActions } from "./trace-actions";
 import { TraceListStatus } from "./trace-list-status";
@@ -98,18 +96,6 @@ export function TraceList({ list, selectedTraceId, onOpenTrace }: Props) {
       {request && (
         <TraceActions trace={request.trace} initialAction={request.action} onClose={() => setRequest(null)} />
       )}
-    </>
-  );
-}
-
-function EmptyListActions() {
-  const { t } = useTranslation();
-  const { gpx } = useRuntime();
-  const openTab = useOpenTab();
-  return (
-    <>
-      <Button label={t("traces.empty.openDashboard")} onPress={() => openTab("Dashboard")} />
-      <Button label={t("traces.empty.import")} variant="text" onPress={() => void gpx.importPickedFiles()} />
     </>
   );
 }

@@ -1,10 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { Button } from "@/components/common/button";
 import { Sheet } from "@/components/common/sheet";
 import { SPACING } from "@/constants/layout";
-import { useRuntime } from "@/hooks/use-runtime";
 import { useTraceList } from "@/hooks/use-trace-list";
+import { EmptyListActions } from "./empty-list-actions";
 import { TraceListStatus } from "./trace-list-status";
 import { TraceRow } from "./trace-row";
 import { TraceSearchField } from "./trace-search-field";
@@ -20,20 +18,12 @@ interface Props {
 
 /** Lists the stored traces, or says that there are none. Picking one calls `onPick`, then `onClose`. */
 export function TracePickerSheet({ title, onPick, onClose }: Props) {
-  const { t } = useTranslation();
-  const { gpx } = useRuntime();
   const list = useTraceList();
   const traceCount = list.value?.totals.traceCount ?? 0;
 
   function pickTrace(traceId: string) {
     onPick(traceId);
     onClose();
-  }
-
-  function importFiles() {
-    // The import's result leads to another screen, which this sheet would cover.
-    onClose();
-    void gpx.importPickedFiles();
   }
 
   return (
@@ -48,14 +38,7 @@ export function TracePickerSheet({ title, onPick, onClose }: Props) {
         renderItem={({ item }) => (
           <TraceRow trace={item} onPress={() => pickTrace(item.id)} testID={`pick-trace-${item.id}`} />
         )}
-        ListEmptyComponent={
-          <TraceListStatus
-            list={list}
-            emptyActions={
-              <Button label={t("traces.import")} icon="tray-arrow-down" variant="tonal" onPress={importFiles} />
-            }
-          />
-        }
+        ListEmptyComponent={<TraceListStatus list={list} emptyActions={<EmptyListActions onAction={onClose} />} />}
         onEndReached={list.loadMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -16,16 +16,17 @@ const ORDER_BY_COLUMN_COUNT = {
   3: ["distance", "duration", "average-speed", "ascent", "descent", "max-speed", "highest", "lowest", "average-pace"],
 } as const;
 
-/** "12 September 2026 · 10:29 – 14:10". The end has a date of its own when it falls on another day. */
+/** "12 September 2026 · 10:29–14:10". The end has a date of its own when it falls on another day. */
 function PeriodText({ startMs, endMs }: { startMs: number; endMs: number }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
   const formatDateAndTime = (timeMs: number) =>
     t("traces.dateAndTime", { date: formatDate(timeMs), time: formatTime(timeMs) });
-  const endText = formatDate(endMs) === formatDate(startMs) ? formatTime(endMs) : formatDateAndTime(endMs);
+  const endText =
+    formatDate(endMs) === formatDate(startMs) ? `–${formatTime(endMs)}` : ` – ${formatDateAndTime(endMs)}`;
   return (
     <Text variant="caption" color="secondaryText">
-      {`${formatDateAndTime(startMs)} – ${endText}`}
+      {formatDateAndTime(startMs) + endText}
     </Text>
   );
 }

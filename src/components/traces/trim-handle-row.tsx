@@ -25,7 +25,10 @@ export function TrimHandleRow({ name, timeMs, distanceM, pointCount, onMove }: P
   const { formatDay, formatDistance, formatTime } = useFormatter();
   const label = t(`traces.trim.${name}`);
   const distanceText = formatDistance(distanceM).text;
-  const valueText = timeMs === null ? distanceText : `${formatTime(timeMs)} · ${distanceText}`;
+  const valueText =
+    timeMs === null
+      ? distanceText
+      : t("traces.trim.timeAndDistance", { time: formatTime(timeMs), distance: distanceText });
   const buttonStep = Math.ceil(pointCount / STEP_COUNT.button);
   const accessibilityStep = Math.ceil(pointCount / STEP_COUNT.accessibility);
   return (
