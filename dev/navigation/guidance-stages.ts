@@ -49,6 +49,14 @@ export function createRouteStartStage(path: string) {
   };
 }
 
+/** The destination is outside the sample region, so the server routes the walk. Its path ends 500 m short. */
+export async function walkBeyondLastPath(app: SimulatedApp): Promise<void> {
+  const getPointSouth = (distanceM: number) => offsetCoordinates(app.walker.position, distanceM, 180);
+  app.walker.path = [];
+  await startGuidanceAlong(app, [getPointSouth(0), getPointSouth(100)], getPointSouth(600));
+  await walkUntil(app, ({ progressM }) => progressM > 120);
+}
+
 export async function leaveRoute(app: SimulatedApp): Promise<void> {
   app.walker.driftM = 60;
   await walkUntil(app, ({ state }) => state === "offRoute");

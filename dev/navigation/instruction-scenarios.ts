@@ -10,6 +10,7 @@ import {
   standStill,
   startTrace,
   turnFromRoute,
+  walkBeyondLastPath,
   walkTowardsTurn,
 } from "./guidance-stages";
 
@@ -43,7 +44,6 @@ const STEP_VARIANTS: Record<string, Partial<Step>> = {
   roundaboutOrdinal: { maneuver: "roundabout", exitNumber: 3, name: "Kaisaniemenkatu" },
   roundaboutNumbered: { maneuver: "roundabout", exitNumber: 7, name: null },
   offPath: { isOffPath: true, name: null },
-  offPathToDestination: { isOffPath: true, maneuver: "arrive" },
   offPathNamed: { isOffPath: true, name: "Kaisaniemenkatu" },
 };
 
@@ -71,6 +71,7 @@ export const INSTRUCTION_SCENARIOS = {
     editShownStep({ maneuver: "right" }),
     walkTowardsTurn,
   ]),
+  "instruction-off-path-to-destination": createGuidanceScenario([walkBeyondLastPath]),
   "instruction-off-path-steps": {
     ...createStepScenario({ isOffPath: true }),
     interactions: [{ optionalTestId: "open-steps" }],

@@ -1,4 +1,4 @@
-import type { Directions } from "@/domain/navigation/directions";
+import { type Directions, needsCompass } from "@/domain/navigation/directions";
 import { getArrowDeg } from "@/domain/navigation/target";
 import { useCompassHeading } from "./use-compass-heading";
 
@@ -10,9 +10,8 @@ export interface ArrowHeading {
 
 /** Null when `directions` has no bearing. The compass runs only while there is no course, as when standing still. */
 export function useArrowHeading(directions: Directions): ArrowHeading | null {
-  const hasBearing = "bearingDeg" in directions;
-  const compassHeadingDeg = useCompassHeading(hasBearing && directions.arrowDeg === null);
-  if (!hasBearing) return null;
+  const compassHeadingDeg = useCompassHeading(needsCompass(directions));
+  if (!("bearingDeg" in directions)) return null;
   if (directions.arrowDeg !== null) return { source: "course", arrowDeg: directions.arrowDeg };
 
   const arrowDeg = getArrowDeg(directions.bearingDeg, compassHeadingDeg);

@@ -22,7 +22,7 @@ export function useDirectionsText(directions: Directions, heading: ArrowHeading 
     case "noFix":
       return {
         headline: t(blocker ? "navigation.guidance.noLocation" : "navigation.guidance.noFix"),
-        instruction: t("navigation.guidance.noFixDetail"),
+        instruction: t(blocker ? "navigation.guidance.noLocationDetail" : "navigation.guidance.noFixDetail"),
         hasDistance: false,
       };
     case "wrongWay":

@@ -16,6 +16,8 @@ export function createDateFormatter(locale: string, uses24HourClock: boolean | n
     }),
     /** "Sat 12 Sep". */
     formatDay: createFormatFunction({ weekday: "short", day: "numeric", month: "short" }),
+    /** "12 Sept". */
+    formatDayAndMonth: createFormatFunction({ day: "numeric", month: "short" }),
     /** "12 September 2026". */
     formatDate: createFormatFunction({ day: "numeric", month: "long", year: "numeric" }),
     /** "September 2026". */

@@ -7,29 +7,28 @@ import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
 import { MAX_BAR_TEXT_SCALE } from "@/constants/typography";
 import type { Directions } from "@/domain/navigation/directions";
+import type { Guidance } from "@/domain/navigation/guidance";
 import { useArrowHeading } from "@/hooks/use-arrow-heading";
 import { useDirectionsText } from "@/hooks/use-directions-text";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { DirectionsSymbol } from "./directions-symbol";
-import { needsAlert } from "./directions-tone";
+import { getMutedTone } from "./directions-tone";
 
-function BarContent({ directions }: { directions: Directions }) {
+function BarContent({ directions, guidance }: { directions: Directions; guidance: Guidance }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const heading = useArrowHeading(directions);
   const { headline, instruction, hasDistance } = useDirectionsText(directions, heading);
-  const guidance = useLiveValue(guidanceAtom);
-  const isAlert = guidance !== null && needsAlert(directions, guidance);
+  const { fill, content } = getMutedTone(directions, guidance);
   const hasFix = directions.kind !== "noFix";
-  const normalColor = hasFix ? "primaryContainer" : "warningContainer";
   return (
     <AccessoryBar
       accessibilityHint={t("navigation.guidance.resume")}
       onPress={() => navigation.navigate("Guidance")}
       testID="guidance-bar"
-      color={isAlert ? "errorContainer" : normalColor}
+      color={fill}
     >
-      <DirectionsSymbol directions={directions} heading={heading} size={22} color={isAlert ? "error" : "primary"} />
+      <DirectionsSymbol directions={directions} heading={heading} size={22} color={content} />
       <View style={[styles.text, hasDistance && styles.textRow]}>
         <Text variant="control" isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.headline}>
           {headline}
@@ -52,7 +51,8 @@ function BarContent({ directions }: { directions: Directions }) {
 /** Stands above the tabs while guidance runs, and leads back to its screen. */
 export function GuidanceBar() {
   const directions = useLiveValue(directionsAtom);
-  return directions && <BarContent directions={directions} />;
+  const guidance = useLiveValue(guidanceAtom);
+  return directions && guidance && <BarContent directions={directions} guidance={guidance} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { directionsAtom } from "@/atoms/navigation-atoms";
+import { directionsAtom, guidanceAtom } from "@/atoms/navigation-atoms";
 import { Panel } from "@/components/common/panel";
 import { SnackbarAnchor } from "@/components/common/snackbar-anchor";
 import { SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
@@ -8,6 +8,7 @@ import type { Step } from "@/domain/routing/route";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { DirectionsArrow } from "./directions-arrow";
+import { getMutedTone } from "./directions-tone";
 import { GuidanceSummary } from "./guidance-summary";
 import { InstructionCard } from "./instruction-card";
 import { StepList } from "./step-list";
@@ -21,9 +22,12 @@ interface Props {
 
 function LargeArrow() {
   const directions = useLiveValue(directionsAtom);
+  const guidance = useLiveValue(guidanceAtom);
+  if (!directions || !guidance) return null;
+  const { content } = getMutedTone(directions, guidance);
   return (
     <View style={styles.largeArrow}>
-      {directions && <DirectionsArrow directions={directions} size={200} color="primary" hasCaption={false} />}
+      <DirectionsArrow directions={directions} size={200} color={content} hasCaption={false} />
     </View>
   );
 }

@@ -25,12 +25,12 @@ function ProgressSummary({ guidance }: { guidance: Guidance }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { navigation } = useRuntime();
-  const { formatDistance, formatRoundedDistance, formatTime, formatDay } = useFormatter();
+  const { formatDistance, formatRoundedDistance, formatTime, formatDayAndMonth } = useFormatter();
   const travelledM = useLiveValue(travelledDistanceAtom);
   const { hasLargeText } = useWindowLayout();
   const remainingMs = estimateRemainingMs(guidance);
   const arrivalTimeMs = useCurrentTime(1000) + remainingMs;
-  const arrival = remainingMs > MAX_TIME_ONLY_MS ? formatDay(arrivalTimeMs) : formatTime(arrivalTimeMs);
+  const arrival = remainingMs > MAX_TIME_ONLY_MS ? formatDayAndMonth(arrivalTimeMs) : formatTime(arrivalTimeMs);
 
   const remaining = (
     <Metric

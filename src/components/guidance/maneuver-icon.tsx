@@ -2,6 +2,7 @@ import Svg, { Circle, G, Path } from "react-native-svg";
 import { Icon, type IconName } from "@/components/common/icon";
 import type { ColorName } from "@/constants/palette";
 import type { Maneuver } from "@/domain/routing/route";
+import { MIN_FULL_TURN_DEG } from "@/domain/routing/steps/classify-turn";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { clamp } from "@/utils/clamp";
 
@@ -53,6 +54,13 @@ const SYMBOLS: Record<Exclude<Maneuver, "roundabout">, ArrowShape | IconName> = 
   arrive: "flag-checkered",
 };
 
+/** Null for a roundabout. The stairs icon has no direction, so a turn onto stairs is drawn as a turn. */
+function getSymbol(maneuver: Maneuver, turnDeg: number): ArrowShape | IconName | null {
+  if (maneuver === "stairs" && Math.abs(turnDeg) >= MIN_FULL_TURN_DEG)
+    return turnDeg > 0 ? SYMBOLS.right : SYMBOLS.left;
+  return maneuver === "roundabout" ? null : SYMBOLS[maneuver];
+}
+
 function RoundaboutArrow({ turnDeg, color }: { turnDeg: number; color: string }) {
   const exitDeg = clamp(turnDeg, -MAX_EXIT_ANGLE_DEG, MAX_EXIT_ANGLE_DEG);
   return (
@@ -86,7 +94,7 @@ interface Props {
 /** Decorative: the instruction beside it carries the meaning for screen readers. */
 export function ManeuverIcon({ maneuver, turnDeg, size, color }: Props) {
   const { colors } = useAppTheme();
-  const symbol = maneuver === "roundabout" ? null : SYMBOLS[maneuver];
+  const symbol = getSymbol(maneuver, turnDeg);
   if (typeof symbol === "string") return <Icon name={symbol} size={size} color={color} />;
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48" aria-hidden>

@@ -4,7 +4,8 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { directionsAtom, guidanceAtom, stepIndexAtom } from "@/atoms/navigation-atoms";
 import { Text } from "@/components/common/text";
 import { LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
-import type { Step } from "@/domain/routing/route";
+import { findStartTurn } from "@/domain/navigation/departure";
+import type { Step, Turn } from "@/domain/routing/route";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLiveValue } from "@/hooks/use-live-value";
@@ -17,6 +18,24 @@ const isFollowingRouteAtom = atom((get) => {
   return kind === "turn" || kind === "straightLine";
 });
 
+const startTurnAtom = atom((get) => {
+  const guidance = get(guidanceAtom);
+  return guidance && findStartTurn(guidance.plan, guidance.navState);
+});
+
+/** The card's distance, which before a start turn is shorter than the step's. */
+const currentDistanceAtom = atom((get) => {
+  const directions = get(directionsAtom);
+  return directions?.kind === "turn" ? directions.distToStepM : (get(guidanceAtom)?.navState.distToStepM ?? null);
+});
+
+/** `startTurn` lies within the first step. */
+function insertStartTurn(steps: Step[], startTurn: Turn | null): Turn[] {
+  const [firstStep, ...laterSteps] = steps;
+  if (!startTurn || !firstStep) return steps;
+  return [startTurn, { ...firstStep, distanceM: firstStep.distanceM - startTurn.distanceM }, ...laterSteps];
+}
+
 function StepDistance({ distanceM }: { distanceM: number | null }) {
   const { formatRoundedDistance } = useFormatter();
   return (
@@ -27,10 +46,10 @@ function StepDistance({ distanceM }: { distanceM: number | null }) {
 }
 
 function CurrentStepDistance() {
-  return <StepDistance distanceM={useLiveValue(guidanceAtom)?.navState.distToStepM ?? null} />;
+  return <StepDistance distanceM={useLiveValue(currentDistanceAtom)} />;
 }
 
-function StepRow({ step, isNext }: { step: Step; isNext: boolean }) {
+function StepRow({ step, isNext }: { step: Turn; isNext: boolean }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { hasLargeText } = useWindowLayout();
@@ -61,9 +80,10 @@ function StepRow({ step, isNext }: { step: Step; isNext: boolean }) {
 /** The steps that are still ahead, each with the distance to it from the one before. */
 export function StepList({ steps }: { steps: Step[] }) {
   const stepIndex = useLiveValue(stepIndexAtom);
+  const startTurn = useLiveValue(startTurnAtom);
   return (
     <FlatList
-      data={steps.slice(stepIndex)}
+      data={insertStartTurn(steps.slice(stepIndex), startTurn)}
       keyExtractor={(_step, index) => String(stepIndex + index)}
       renderItem={({ item, index }) => <StepRow step={item} isNext={index === 0} />}
       initialNumToRender={16}

@@ -1,11 +1,14 @@
 import { useAtomValue } from "jotai";
 import { useMemo, useState } from "react";
-import { guidancePlanAtom } from "@/atoms/navigation-atoms";
+import { directionsAtom, guidancePlanAtom } from "@/atoms/navigation-atoms";
 import { getLineBounds } from "@/domain/geo/bounds";
 import { NO_INSETS } from "@/domain/map/camera";
 import { getGuidanceTarget, getInitialCourseDeg } from "@/domain/map/guidance-camera";
+import { needsCompass } from "@/domain/navigation/directions";
 import { getReliableCourseDeg } from "@/domain/navigation/motion";
+import { useCompassHeading } from "@/hooks/use-compass-heading";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
+import { useLiveValue } from "@/hooks/use-live-value";
 import { FollowingMap } from "./following-map";
 import { MAP_CAPTIONS_INSET, MAP_CONTROLS_INSET, MAP_PIN_INSET } from "./map-layout";
 
@@ -18,8 +21,10 @@ interface Props {
 export function GuidanceMap({ camera, insets }: Props) {
   const { overlays, fix, routeLine } = useLiveOverlays();
   const plan = useAtomValue(guidancePlanAtom);
+  const directions = useLiveValue(directionsAtom);
+  const compassHeadingDeg = useCompassHeading(directions !== null && needsCompass(directions));
 
-  // The map keeps its direction while the user stands still.
+  // While the user stands still, the map turns with a compass arrow, or else keeps its direction.
   const [lastCourseDeg, setLastCourseDeg] = useState<number | null>(null);
   const courseDeg = getReliableCourseDeg(fix) ?? lastCourseDeg;
   if (courseDeg !== lastCourseDeg) setLastCourseDeg(courseDeg);
@@ -28,8 +33,9 @@ export function GuidanceMap({ camera, insets }: Props) {
   const target = getGuidanceTarget(camera, {
     position: fix,
     // Without a course or a compass, a bearing arrow has north up, and the map must agree.
-    courseDeg: courseDeg ?? (plan?.kind === "route" ? getInitialCourseDeg(routeLine) : 0),
+    courseDeg: compassHeadingDeg ?? courseDeg ?? (plan?.kind === "route" ? getInitialCourseDeg(routeLine) : 0),
     routeBounds,
+    distanceToRouteM: directions?.kind === "offRoute" ? directions.distanceM : 0,
     travelMode: plan?.travelMode ?? "walk",
   });
   const mapInsets = { ...NO_INSETS, ...insets };

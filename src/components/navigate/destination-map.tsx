@@ -5,7 +5,8 @@ import { MapPanel } from "@/components/map/map-panel";
 import { getLineBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { POSITION_ZOOM } from "@/domain/map/camera";
-import { createPointFeatures, NO_FEATURES } from "@/domain/map/overlay-features";
+import { createLabelledFeatures, createPointFeatures } from "@/domain/map/overlay-features";
+import type { Destination } from "@/domain/navigation/destination";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { usePositionZoom } from "@/hooks/use-position-zoom";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -16,7 +17,7 @@ const CAMERA_PADDING = { top: MAP_PIN_INSET, right: 20, bottom: MAP_CAPTIONS_INS
 const MIN_HEIGHT = 120;
 
 interface Props {
-  destinations: Coordinates[];
+  destinations: Destination[];
   onPress?: (point: Coordinates, zoom: number) => void;
 }
 
@@ -29,7 +30,8 @@ export function DestinationMap({ destinations, onPress }: Props) {
   const [firstPoint = null] = points;
   const zoom = usePositionZoom(firstPoint, Boolean(activeTraceBounds ?? routeLine));
   const bounds = points.length > 1 ? getLineBounds(points) : null;
-  const pins = { ...NO_FEATURES, features: destinations.flatMap((point) => createPointFeatures(point).features) };
+  const pins =
+    destinations.length > 1 ? createLabelledFeatures(destinations) : createPointFeatures(destinations[0] ?? null);
   return (
     <MapPanel minHeight={MIN_HEIGHT}>
       <FollowingMap

@@ -29,7 +29,7 @@ export function TraceDirectionSheet({ traceId, onClose }: { traceId: string; onC
 
   return (
     <Sheet
-      title={t("navigation.trace.directionTitle")}
+      title={t(isStarting ? "navigation.trace.follow" : "navigation.trace.directionTitle")}
       isPadded={false}
       onClose={cancelSheet}
       testID="trace-direction-sheet"

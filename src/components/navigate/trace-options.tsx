@@ -1,11 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { hasActiveTraceAtom } from "@/atoms/trip-atoms";
-import { Button } from "@/components/common/button";
+import { IconButton } from "@/components/common/icon-button";
 import { ListPanel } from "@/components/common/list-panel";
 import { ListRow } from "@/components/common/list-row";
 import { SectionLabel } from "@/components/common/section-label";
 import { TracePickerSheet } from "@/components/traces/trace-picker-sheet";
+import { SPACING } from "@/constants/layout";
 import { useGuidanceStart } from "@/hooks/use-guidance-start";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -21,7 +23,11 @@ function BackToStartRow() {
   if (!hasActiveTrace)
     return <ListRow {...rowProps} isDimmed subtitle={t("navigation.trace.backToStartUnavailable")} />;
   if (isStarting) {
-    const cancelButton = <Button label={t("common.cancel")} variant="text" onPress={navigation.cancelStart} />;
+    const cancelButton = (
+      <View style={styles.cancelButton}>
+        <IconButton icon="close" label={t("common.cancel")} onPress={navigation.cancelStart} />
+      </View>
+    );
     return <ListRow {...rowProps} subtitle={t("navigation.trace.loading")} trailing={cancelButton} />;
   }
   return (
@@ -61,3 +67,7 @@ export function TraceOptions() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cancelButton: { marginRight: -SPACING.screen },
+});

@@ -44,6 +44,10 @@ export function createPointFeatures(point: Coordinates | null): FeatureCollectio
   return point ? collectFeatures([createPoint(point)]) : NO_FEATURES;
 }
 
+export function createLabelledFeatures(points: (Coordinates & { label: string })[]): FeatureCollection {
+  return collectFeatures(points.map((point) => createPoint(point, { name: point.label })));
+}
+
 export function createTraceEndFeatures(segments: Coordinates[][]): FeatureCollection {
   const [start, end] = [segments[0]?.[0], segments.at(-1)?.at(-1)];
   if (!start || !end) return NO_FEATURES;

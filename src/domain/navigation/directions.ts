@@ -24,3 +24,8 @@ export type Directions =
   | (BearingArrow & { kind: "wrongWay" })
   | { kind: "noFix" }
   | { kind: "arrived" };
+
+/** True for a bearing arrow that has no course to be relative to, as when standing still. */
+export function needsCompass(directions: Directions): boolean {
+  return "bearingDeg" in directions && directions.arrowDeg === null;
+}

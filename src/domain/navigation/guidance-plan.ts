@@ -97,3 +97,11 @@ export function getStepStart(plan: GuidancePlan, stepIndex: number): LineVertex 
 export function getStepEnd(plan: GuidancePlan, stepIndex: number): LineVertex {
   return getStepStart(plan, stepIndex + 1);
 }
+
+/** The parts of the plan's line that are off the paths, or else those that are on them. */
+export function listSections({ steps, vertices }: GuidancePlan, { isOffPath }: Pick<Leg, "isOffPath">): LineVertex[][] {
+  const lastSteps = steps.filter((step, index) => step.isOffPath !== steps[index + 1]?.isOffPath);
+  return lastSteps.flatMap((step, index) =>
+    step.isOffPath === isOffPath ? [vertices.slice(lastSteps[index - 1]?.endIndex ?? 0, step.endIndex + 1)] : [],
+  );
+}

@@ -28,6 +28,8 @@ export function formatInstruction(t: TFunction, step: StepDescription, previousN
   const action = formatAction(t, step);
   const isJoin = step.isOffPath && maneuver !== "arrive";
   if (name === null) return isJoin ? t("routing.joinRoute", { action }) : action;
+  const isSameWay = name === previousName && !isJoin;
+  if (maneuver === "continue" && isSameWay) return t("routing.named.continueSameWay", { name });
   if (maneuver === "continue" || maneuver === "ferry") return t(`routing.named.${maneuver}`, { name });
-  return t(name === previousName && !isJoin ? "routing.named.sameWay" : "routing.named.turn", { action, name });
+  return t(isSameWay ? "routing.named.sameWay" : "routing.named.turn", { action, name });
 }

@@ -2,7 +2,7 @@ import { formatterAtom, settingsAtom } from "@/atoms/settings-atoms";
 import { getDistanceM } from "@/domain/geo/coordinates";
 import { HOUR_MS } from "@/domain/units/durations";
 import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
-import { startGuidance } from "@dev/navigation/start-guidance";
+import { startGuidance, startGuidanceAlong } from "@dev/navigation/start-guidance";
 import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { advanceTime, pressButton, pressTestId, renderApp } from "@test/render-app";
@@ -137,8 +137,8 @@ it.each([
 });
 
 it.each([
-  { caption: "Arrow by GPS course", path: parsePath("0,-100"), compassDeg: 45, rotate: "-90deg" },
-  { caption: "Arrow by compass", path: [], compassDeg: 45, rotate: "45deg" },
+  { caption: "Arrow follows GPS", path: parsePath("0,-100"), compassDeg: 45, rotate: "-90deg" },
+  { caption: "Arrow follows compass", path: [], compassDeg: 45, rotate: "45deg" },
   { caption: "North is up", path: [], compassDeg: null, rotate: "90deg" },
 ])("turns an arrow to the east by $rotate and says $caption", async ({ caption, path, compassDeg, rotate }) => {
   app.walker.path = path;
@@ -149,6 +149,41 @@ it.each([
 
   expect(screen.getByTestId("bearing-arrow")).toHaveStyle({ transform: [{ rotate }] });
   expect(screen.getByText(caption)).toBeOnTheScreen();
+});
+
+it("turns the map with a compass arrow", async () => {
+  app.adapters.compass.setHeading(45);
+  await startStraightLineEast(1000);
+
+  await openGuidance();
+
+  expect(app.adapters.mapRenderer.getProps().camera?.bearingDeg).toBe(45);
+});
+
+it("lists a turn just after the start as the current step", async () => {
+  await startGuidanceAlong(app, parsePath("0,0 0,10 200,10"), toCoordinates([200, 10]));
+  await openGuidance();
+
+  await pressTestId("open-steps");
+
+  const [firstRow, secondRow] = screen.getAllByTestId("step-row");
+  expect(firstRow).toHaveTextContent(/^Turn right\D*10 m$/);
+  expect(secondRow).toHaveTextContent(/^Arrive\D*200 m$/);
+});
+
+it("draws a leg off the paths apart from the rest of the route", async () => {
+  const [pathEnd, destination] = [toCoordinates([0, 100]), toCoordinates([0, 600])];
+  await startGuidanceAlong(app, parsePath("0,0 0,100"), destination);
+
+  await openGuidance();
+
+  const { route, offPathRoute } = app.adapters.mapRenderer.getProps().overlays;
+  const [joint, end] = [pathEnd, destination].map(({ lat, lon }): unknown => [
+    expect.closeTo(lon, 5),
+    expect.closeTo(lat, 5),
+  ]);
+  expect(route?.features).toMatchObject([{ geometry: { coordinates: [expect.anything(), joint] } }]);
+  expect(offPathRoute?.features).toMatchObject([{ geometry: { coordinates: [joint, end] } }]);
 });
 
 it("words the corrective turn by the compass while standing still", async () => {

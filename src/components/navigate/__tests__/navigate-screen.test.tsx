@@ -136,8 +136,8 @@ it("clears the recent destinations after confirmation", async () => {
 it.each([
   ["noRoute", /^No route found/],
   ["tooFar", /too far for one route/],
-  ["notConfigured", /^This route needs a routing server/],
-  ["tooDifficult", /graded T4, and your limit is T3/],
+  ["notConfigured", /^Add an offline map of this area/],
+  ["tooDifficult", /graded T4. Your limit is T3/],
 ] as const)("has a message of its own for %s", async (failure, expectedMessage) => {
   jest.spyOn(app.runtime.routing, "route").mockRejectedValue(new RoutingError(failure, failure, 4));
   app.runtime.destinations.selectDestination(LIBRARY);
@@ -163,7 +163,7 @@ it("closes the empty trace picker for an import", async () => {
   await openNavigate();
   await pressTestId("pick-trace");
 
-  await pressButton("Import GPX");
+  await pressButton("Import a GPX file");
 
   expect(screen.queryByTestId("trace-picker", { includeHiddenElements: true })).not.toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ describe("fitting bounds", () => {
 describe("guidance", () => {
   const position = { lat: 60, lon: 26 };
   const routeBounds: Bounds = [24, 60, 25, 61];
-  const subjects = { position, courseDeg: 90, routeBounds, travelMode: "walk" } as const;
+  const subjects = { position, courseDeg: 90, routeBounds, distanceToRouteM: 0, travelMode: "walk" } as const;
 
   it("turns the map to the course and lowers the position", () => {
     const target = { kind: "course", point: position, zoom: 16, courseDeg: 90 } as const;
@@ -67,6 +67,15 @@ describe("guidance", () => {
       bearingDeg: 90,
       padding: { top: 200 },
     });
+  });
+
+  it.each([
+    [0, 16.5],
+    [20, 16.5],
+    [80, 14.5],
+    [5000, 13],
+  ])("at %i m from the route, has zoom %d", (distanceToRouteM, zoom) => {
+    expect(getGuidanceTarget("courseUp", { ...subjects, distanceToRouteM })).toMatchObject({ zoom });
   });
 
   it("includes the position in the overview", () => {

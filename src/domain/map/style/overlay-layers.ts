@@ -9,6 +9,7 @@ export const OVERLAY_IDS = [
   "dimmedTrace",
   "storedTrace",
   "route",
+  "offPathRoute",
   "activeTraceHistory",
   "activeTraceTail",
   "traceEnds",
@@ -22,11 +23,12 @@ export const OVERLAY_IDS = [
 export type OverlayId = (typeof OVERLAY_IDS)[number];
 export type OverlayFeatures = Partial<Record<OverlayId, FeatureCollection>>;
 export type OverlayLayer = LayerTemplate & { source: OverlayId };
+type SymbolLayer = Extract<OverlayLayer, { type: "symbol" }>;
 
 const CASING_WIDTH = 2;
 
 /** Below this zoom, nearby waypoints overlap, and one's name would appear under another's icon. */
-const WAYPOINT_NAME_MIN_ZOOM = 10;
+const WAYPOINT_NAME_MIN_ZOOM = 11;
 
 /** The style has a hidden layer of this id, below which a renderer inserts `layer`. */
 export function getAnchorId(layer: OverlayLayer): string {
@@ -42,12 +44,29 @@ function createCasedLines(sources: OverlayId[], color: string, width: number, co
   ];
 }
 
-function createIconLayer(source: OverlayId, icon: string | Expression, anchor: "center" | "bottom"): OverlayLayer {
+function createIconLayer(source: OverlayId, icon: string | Expression, anchor: "center" | "bottom"): SymbolLayer {
   return {
     id: source,
     source,
     type: "symbol",
     layout: { "icon-image": icon, "icon-anchor": anchor, "icon-allow-overlap": true },
+  };
+}
+
+function addLabels(layer: SymbolLayer, text: Expression, color: string, colors: MapColors): SymbolLayer {
+  return {
+    ...layer,
+    layout: {
+      ...layer.layout,
+      "text-field": text,
+      // The Android bridge reads any array that starts with a string as an expression.
+      "text-font": ["literal", [MAP_FONTS.bold]],
+      "text-size": 12,
+      "text-anchor": "top",
+      "text-offset": [0, layer.layout?.["icon-anchor"] === "center" ? 1.15 : 0.2],
+      "text-optional": true,
+    },
+    paint: { "text-color": color, "text-halo-color": colors.halo, "text-halo-width": 1.5 },
   };
 }
 
@@ -103,34 +122,23 @@ export function createLineOverlayLayers(colors: MapColors): OverlayLayer[] {
         "icon-ignore-placement": true,
       },
     },
+    {
+      source: "offPathRoute",
+      ...createLineLayer("offPathRoute", {}, { color: colors.route, width: 6, dashes: [1.5, 1] }),
+    },
     ...createCasedLines(["activeTraceHistory", "activeTraceTail"], colors.activeTrace, 5, colors),
   ];
 }
 
 export function createMarkerOverlayLayers(colors: MapColors): OverlayLayer[] {
+  const waypointName: Expression = ["step", ["zoom"], "", WAYPOINT_NAME_MIN_ZOOM, ["get", "name"]];
   return [
     createIconLayer("traceEnds", ["get", "icon"], "center"),
-    {
-      id: "waypoints",
-      source: "waypoints",
-      type: "symbol",
-      layout: {
-        "icon-image": ["get", "icon"],
-        "icon-allow-overlap": true,
-        "text-field": ["step", ["zoom"], "", WAYPOINT_NAME_MIN_ZOOM, ["get", "name"]],
-        // The Android bridge reads any array that starts with a string as an expression.
-        "text-font": ["literal", [MAP_FONTS.bold]],
-        "text-size": 12,
-        "text-anchor": "top",
-        "text-offset": [0, 1.15],
-        "text-optional": true,
-      },
-      paint: { "text-color": colors.waypoint, "text-halo-color": colors.halo, "text-halo-width": 1.5 },
-    },
+    addLabels(createIconLayer("waypoints", ["get", "icon"], "center"), waypointName, colors.waypoint, colors),
     { id: "cursor-halo", source: "cursor", type: "circle", paint: getHaloPaint(colors.accent) },
     { id: "cursor", source: "cursor", type: "circle", paint: getDotPaint(colors.accent, colors.overlayCasing) },
     ...createPositionLayers(colors),
-    createIconLayer("destination", "destination", "bottom"),
+    addLabels(createIconLayer("destination", "destination", "bottom"), ["get", "name"], colors.accent, colors),
     createIconLayer("droppedPin", "dropped-pin", "bottom"),
   ];
 }

@@ -124,7 +124,7 @@ it("allows any way along the final off-path leg of a route that ends short", asy
 
   expect(getDirections(app)).toMatchObject({
     kind: "straightLine",
-    instruction: "No path here: go in a straight line",
+    instruction: "No path here. Follow the arrow",
     distanceM: expect.closeTo(200, 0),
   });
 });

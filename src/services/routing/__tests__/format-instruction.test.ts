@@ -16,6 +16,7 @@ describe.each<[Partial<StepDescription>, string, string]>([
   [{}, "Turn left", "Käänny vasemmalle"],
   [{ name: "Rue d'Ostende" }, "Turn left onto Rue d'Ostende", "Käänny vasemmalle: Rue d'Ostende"],
   [{ name: PREVIOUS_NAME }, "Turn left to stay on Kaivokatu", "Käänny vasemmalle, Kaivokatu jatkuu"],
+  [{ maneuver: "continue", name: PREVIOUS_NAME }, "Continue on Kaivokatu", "Jatka suoraan: Kaivokatu"],
   [{ maneuver: "continue", name: "Bulevardi" }, "Continue onto Bulevardi", "Jatka suoraan: Bulevardi"],
   [
     { maneuver: "roundabout", exitNumber: 3, name: "Ring I" },
