@@ -17,7 +17,7 @@ function addNotice(scenario: Scenario, messageKey: ParseKeys): Scenario {
     isClockStopped: true,
     async prepare(app) {
       await scenario.prepare?.(app);
-      app.runtime.store.set(noticeAtom, { message: i18n.t(messageKey, { name: "Nuuksio" }) });
+      app.runtime.store.set(noticeAtom, { message: i18n.t(messageKey, { name: "Helsinki" }) });
     },
   };
 }
@@ -29,7 +29,7 @@ export const NOTICE_SCENARIOS: Record<string, Scenario> = {
   "notice-trimmed": addNotice(TRACE_DETAIL, "traces.trim.done"),
   "notice-import-cancelled": addNotice({ tab: "Traces" }, "gpx.importCancelled"),
   "notice-nothing-to-export": addNotice({ tab: "Traces", isFreshInstall: true }, "gpx.nothingToExport"),
-  "notice-trace-too-short": addNotice(TRACE_DETAIL, "navigation.trace.tooShort"),
+  "notice-trace-too-short": addNotice({ tab: "Navigate" }, "navigation.trace.tooShort"),
   "notice-trace-unreadable": addNotice({ tab: "Navigate" }, "navigation.trace.unreadable"),
   "notice-stored-trace-failed": addNotice(MAP, "map.storedTrace.loadFailed"),
   "notice-region-installed": addNotice({ screen: { name: "OfflineMaps" } }, "regions.installed"),

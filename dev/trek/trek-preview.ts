@@ -125,7 +125,7 @@ export const trekPreview: FeaturePreview = {
       isClockStopped: true,
     },
     "waypoints-many": { ...MANY_WAYPOINTS, interactions: [HUT_SEARCH] },
-    "waypoints-truncated": { ...MANY_WAYPOINTS, interactions: [{ scrollToTestId: "waypoints-truncated" }] },
+    "waypoints-truncated": MANY_WAYPOINTS,
     "waypoints-delete-matches": { ...MANY_WAYPOINTS, interactions: [HUT_SEARCH, "waypoints-delete-matches"] },
     "waypoints-delete-all": { ...MANY_WAYPOINTS, interactions: ["waypoints-delete-all"] },
     "waypoints-no-match": { ...WAYPOINT_LIST, interactions: [{ testId: "waypoint-search", text: "sauna" }] },

@@ -24,7 +24,7 @@ export const bluetoothProblemAtom = atom((get) => {
 
 export const glassesScanAtom = atom<GlassesScan>({ state: "idle", results: [] });
 export const pairedGlassesAtom = atom<PairedGlasses | null>(null);
-export const pairingFailureAtom = atom<PairingFailure | null>(null);
+export const pairingFailureAtom = atom<{ failure: PairingFailure; deviceName: string } | null>(null);
 export const glassesConnectionAtom = atom<GlassesConnection>({ state: "disconnected" });
 export const glassesBatteryPercentAtom = atom<number | null>(null);
 

@@ -26,3 +26,6 @@ export const tripStatusAtom = atom((get) => {
   if (state === "running") return loggingEnabled ? "logging" : "running";
   return loggingEnabled ? "ready" : "notLogging";
 });
+
+/** A failed write takes precedence, so that the screen never says that it is logging meanwhile. */
+export const recordingStatusAtom = atom((get) => (get(hasWriteFailedAtom) ? "notSaved" : get(tripStatusAtom)));

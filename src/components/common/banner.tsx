@@ -11,6 +11,7 @@ import { Touchable } from "./touchable";
 
 const TONE_COLORS = {
   info: { content: "text", fill: "primaryContainer" },
+  success: { content: "success", fill: "background" },
   warning: { content: "warning", fill: "warningContainer" },
   error: { content: "error", fill: "errorContainer" },
 } satisfies Record<string, { content: ColorName; fill: ColorName }>;

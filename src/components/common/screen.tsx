@@ -3,7 +3,7 @@ import { type ReactNode, use } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SINGLE_COLUMN_MAX_WIDTH } from "@/constants/layout";
-import { ColumnFooter, ScrollingColumn } from "./scrolling-column";
+import { FixedColumn, ScrollingColumn } from "./scrolling-column";
 
 interface Props {
   header: ReactNode;
@@ -39,10 +39,7 @@ export function Screen({ header, children, footer, isScrollable = true, isFullWi
               {children}
             </ScrollingColumn>
           ) : (
-            <>
-              <View style={styles.fill}>{children}</View>
-              {Boolean(footer) && <ColumnFooter>{footer}</ColumnFooter>}
-            </>
+            <FixedColumn footer={footer}>{children}</FixedColumn>
           )}
         </View>
       </View>

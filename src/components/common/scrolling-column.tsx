@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { SnackbarAnchor } from "./snackbar-anchor";
 
@@ -27,11 +27,22 @@ export function ScrollingColumn({ children, footer, bottomInset = 0 }: Props) {
   );
 }
 
-export function ColumnFooter({ children }: { children: ReactNode }) {
+function ColumnFooter({ children }: { children: ReactNode }) {
   return <SnackbarAnchor style={styles.footer}>{children}</SnackbarAnchor>;
 }
 
+/** For `children` that scroll by themselves, as a virtualised list does. They get no padding. */
+export function FixedColumn({ children, footer }: Pick<Props, "children" | "footer">) {
+  return (
+    <>
+      <View style={styles.fill}>{children}</View>
+      {Boolean(footer) && <ColumnFooter>{footer}</ColumnFooter>}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tight },
   footer: { gap: SPACING.gap, marginHorizontal: SPACING.screen, marginTop: SPACING.tight, marginBottom: SPACING.gap },
 });

@@ -35,6 +35,7 @@ export function DashboardModal() {
           title={t("dashboard.resetDialog.title")}
           message={t(hasActiveTrace ? "dashboard.resetDialog.traceMessage" : "dashboard.resetDialog.tripMessage")}
           confirmLabel={t("dashboard.controls.reset")}
+          isDestructive={!hasActiveTrace}
           onConfirm={() => void trip.runCommand("reset")}
           onClose={closeModal}
         />

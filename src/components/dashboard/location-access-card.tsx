@@ -1,5 +1,7 @@
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { isTripActiveAtom } from "@/atoms/trip-atoms";
 import { Button } from "@/components/common/button";
 import { Panel } from "@/components/common/panel";
 import { StatusMessage } from "@/components/common/status-message";
@@ -16,13 +18,15 @@ const ICONS = {
 export function LocationAccessCard({ blocker }: { blocker: LocationBlocker }) {
   const { t } = useTranslation();
   const { resolveBlocker } = useLocationBlocker();
+  const isTripActive = useAtomValue(isTripActiveAtom);
   if (blocker === "undetermined") return <WelcomeCard onContinue={resolveBlocker} />;
+  const message = t(`dashboard.access.${blocker}.message`);
   return (
     <Panel isPadded={false} style={styles.card} testID="location-access-card">
       <StatusMessage
         icon={ICONS[blocker]}
         title={t(`dashboard.access.${blocker}.title`)}
-        message={t(`dashboard.access.${blocker}.message`)}
+        message={isTripActive ? t("dashboard.access.duringTrip", { message }) : message}
       >
         <Button isLarge label={t("common.openSettings")} onPress={resolveBlocker} testID="location-access-action" />
       </StatusMessage>

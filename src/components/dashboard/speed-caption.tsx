@@ -7,6 +7,7 @@ import { useLiveValue } from "@/hooks/use-live-value";
 
 interface Props {
   maxTextScale?: number;
+  warningVariant?: "control" | "screenTitle";
 }
 
 function Pace({ maxTextScale }: Props) {
@@ -19,7 +20,7 @@ function Pace({ maxTextScale }: Props) {
 }
 
 /** The pace, unless there is something more urgent to say. */
-export function SpeedCaption({ maxTextScale }: Props) {
+export function SpeedCaption({ maxTextScale, warningVariant = "control" }: Props) {
   const { t } = useTranslation();
   const blocker = useLiveValue(locationBlockerAtom);
   const gpsState = useLiveValue(gpsStateAtom);
@@ -37,7 +38,7 @@ export function SpeedCaption({ maxTextScale }: Props) {
   if (!warning) return <Pace maxTextScale={maxTextScale} />;
   return (
     <Text
-      variant="control"
+      variant={warningVariant}
       color="accent"
       maxFontSizeMultiplier={maxTextScale}
       // The accuracy of a weak fix changes every second.

@@ -5,7 +5,7 @@ import { isTabletAtom } from "@/atoms/device-atoms";
 import { glassesStateAtom } from "@/atoms/glasses-atoms";
 import { accuracyTextAtom, gpsStateAtom, locationBlockerAtom } from "@/atoms/location-atoms";
 import { dashboardModalAtom } from "@/atoms/overlay-atoms";
-import { tripStatusAtom } from "@/atoms/trip-atoms";
+import { recordingStatusAtom } from "@/atoms/trip-atoms";
 import { watchStateAtom } from "@/atoms/watch-atoms";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useOpenTab } from "@/hooks/use-open-tab";
@@ -25,6 +25,7 @@ const TRIP_APPEARANCES = {
   logging: { icon: "record-circle", color: "error" },
   paused: { icon: "pause-circle", color: "accent" },
   autoPaused: { icon: "pause-circle", color: "accent" },
+  notSaved: { icon: "alert", color: "error" },
 } as const;
 
 function GpsChip() {
@@ -38,7 +39,7 @@ function GpsChip() {
 
 function LoggingChip() {
   const { t } = useTranslation();
-  const status = useLiveValue(tripStatusAtom);
+  const status = useLiveValue(recordingStatusAtom);
   const openModal = useSetAtom(dashboardModalAtom);
   return (
     <StatusChip

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { measurementAtoms } from "@/atoms/measurement-atoms";
-import { hasWriteFailedAtom, tripStatusAtom } from "@/atoms/trip-atoms";
+import { recordingStatusAtom } from "@/atoms/trip-atoms";
 import { AccessoryBar } from "@/components/common/accessory-bar";
 import { Icon } from "@/components/common/icon";
 import { Text } from "@/components/common/text";
@@ -31,9 +31,7 @@ function TripTotals() {
 export function TripStatusBar() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const tripStatus = useLiveValue(tripStatusAtom);
-  const hasWriteFailed = useLiveValue(hasWriteFailedAtom);
-  const status = hasWriteFailed ? "notSaved" : tripStatus;
+  const status = useLiveValue(recordingStatusAtom);
 
   if (status === "ready" || status === "notLogging") return null;
   return (
@@ -41,7 +39,7 @@ export function TripStatusBar() {
       accessibilityHint={t("dashboard.openDashboard")}
       onPress={() => openTab("Dashboard")}
       testID="trip-status-bar"
-      color={hasWriteFailed ? "error" : "primary"}
+      color={status === "notSaved" ? "error" : "primary"}
       chevronColor="onPrimary"
     >
       <Icon name={ICONS[status]} size={18} color="onPrimary" />

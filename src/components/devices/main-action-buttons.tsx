@@ -2,12 +2,20 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { glassesScanAtom } from "@/atoms/glasses-atoms";
 import { Button } from "@/components/common/button";
+import { useLocationBlocker } from "@/hooks/use-location-blocker";
 import { useRuntime } from "@/hooks/use-runtime";
 
 export function ScanButton() {
   const { t } = useTranslation();
   const { glasses } = useRuntime();
   const { state } = useAtomValue(glassesScanAtom);
+  const { blocker, resolveBlocker } = useLocationBlocker();
+  if (state === "locationNeeded" && blocker) {
+    return (
+      <Button label={t("glasses.scan.locationNeeded.action")} icon="crosshairs-gps" isLarge onPress={resolveBlocker} />
+    );
+  }
+
   const isScanning = state === "scanning";
   const startLabel = t(state === "idle" ? "glasses.scan.start" : "glasses.scan.repeat");
   return (

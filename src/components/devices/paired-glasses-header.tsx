@@ -11,6 +11,7 @@ import type { PairedGlasses } from "@/domain/glasses/glasses";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useRuntime } from "@/hooks/use-runtime";
+import { preventLineBreaks } from "@/i18n/prevent-line-breaks";
 import { DeviceHeader } from "./device-header";
 
 const LOW_BATTERY_PERCENT = 15;
@@ -32,7 +33,7 @@ function useConnectionStatus(lastConnectedAt: number | null): { status: string; 
   if (lastConnectedAt === null) return { status: t("glasses.status.disconnected") };
   const isToday = formatDate(lastConnectedAt) === formatDate(timeMs);
   const time = isToday ? formatTime(lastConnectedAt) : formatDay(lastConnectedAt);
-  return { status: t("glasses.status.lastConnected", { time }) };
+  return { status: t("glasses.status.lastConnected", { time: preventLineBreaks(time) }) };
 }
 
 export function PairedGlassesHeader({ name, lastConnectedAt }: PairedGlasses) {

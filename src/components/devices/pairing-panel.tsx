@@ -2,12 +2,10 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { bluetoothProblemAtom, glassesScanAtom, pairingFailureAtom } from "@/atoms/glasses-atoms";
 import { Banner } from "@/components/common/banner";
-import { Button } from "@/components/common/button";
 import type { IconName } from "@/components/common/icon";
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import type { GlassesScan } from "@/domain/glasses/glasses";
-import { useLocationBlocker } from "@/hooks/use-location-blocker";
 import { BluetoothMessage } from "./bluetooth-message";
 import { DisplayMessage } from "./display-message";
 import { DisplayPreview } from "./display-preview";
@@ -22,7 +20,6 @@ const EMPTY_SCAN_ICONS = {
 
 function ScanContent({ state, results }: GlassesScan) {
   const { t } = useTranslation();
-  const { blocker, resolveBlocker } = useLocationBlocker();
   if (results.length > 0) return <ScanResults results={results} />;
   if (state === "scanning")
     return <DisplayMessage title={t("glasses.scan.searching")} message={t("glasses.scan.hint")} />;
@@ -39,11 +36,7 @@ function ScanContent({ state, results }: GlassesScan) {
       icon={EMPTY_SCAN_ICONS[state]}
       title={t(`glasses.scan.${state}.title`)}
       message={t(`glasses.scan.${state}.message`)}
-    >
-      {state === "locationNeeded" && blocker && (
-        <Button label={t("glasses.scan.locationNeeded.action")} variant="tonal" onPress={resolveBlocker} />
-      )}
-    </DisplayMessage>
+    />
   );
 }
 
@@ -56,7 +49,11 @@ export function PairingPanel() {
     <Panel>
       <DeviceHeader icon="sunglasses" name={t("glasses.title")} status={t("glasses.status.notPaired")} />
       {pairingFailure && (
-        <Banner tone="error" icon="alert-circle-outline" message={t(`glasses.pairingFailure.${pairingFailure}`)} />
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message={t(`glasses.pairingFailure.${pairingFailure.failure}`, { name: pairingFailure.deviceName })}
+        />
       )}
       {bluetoothProblem ? <BluetoothMessage problem={bluetoothProblem} /> : <ScanContent {...scan} />}
     </Panel>

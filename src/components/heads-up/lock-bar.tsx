@@ -13,6 +13,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { MAX_BAR_TEXT_SCALE } from "@/constants/typography";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useLocationBlockerNotice } from "@/hooks/use-location-blocker-notice";
+import { useWindowLayout } from "@/hooks/use-window-layout";
 
 const UNLOCK_PRESS_DURATION_MS = 800;
 
@@ -24,11 +25,12 @@ const routeWarningAtom = atom((get) => {
 function BarCaption() {
   const { t } = useTranslation();
   const routeWarning = useLiveValue(routeWarningAtom);
-  if (!routeWarning) return <SpeedCaption maxTextScale={MAX_BAR_TEXT_SCALE} />;
+  const variant = useWindowLayout().hasTwoColumns ? "screenTitle" : "control";
+  if (!routeWarning) return <SpeedCaption warningVariant={variant} maxTextScale={MAX_BAR_TEXT_SCALE} />;
   return (
     <Text
       role="alert"
-      variant="control"
+      variant={variant}
       color={routeWarning === "offRoute" ? "error" : "warning"}
       maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
     >

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/common/screen";
-import { ScrollingColumn } from "@/components/common/scrolling-column";
+import { FixedColumn, ScrollingColumn } from "@/components/common/scrolling-column";
 import { SIDE_COLUMN_WIDTH, SPACING } from "@/constants/layout";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 
@@ -10,19 +10,22 @@ interface Props {
   children: ReactNode;
   /** Stays at thumb height below the scrolling content. */
   footer?: ReactNode;
+  /** False when `children` scroll by themselves. */
+  isScrollable?: boolean;
   /** A `MapPanel`. Null keeps one column in any window. */
   sideMap: ReactNode;
   testID: string;
 }
 
 /** A scrolling column, with a map beside it when the window has room for two columns. */
-export function SideMapScreen({ header, children, footer, sideMap, testID }: Props) {
+export function SideMapScreen({ header, children, footer, isScrollable = true, sideMap, testID }: Props) {
   const hasTwoColumns = useWindowLayout().hasTwoColumns && sideMap !== null;
+  const Column = isScrollable ? ScrollingColumn : FixedColumn;
   return (
     <Screen header={header} isScrollable={false} isFullWidth={hasTwoColumns} testID={testID}>
       <View style={styles.columns}>
         <View style={hasTwoColumns ? styles.sideColumn : styles.fill}>
-          <ScrollingColumn footer={footer}>{children}</ScrollingColumn>
+          <Column footer={footer}>{children}</Column>
         </View>
         {hasTwoColumns && <View style={styles.mapColumn}>{sideMap}</View>}
       </View>

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Divider } from "react-native-paper";
 import { Panel } from "@/components/common/panel";
 import { SectionLabel } from "@/components/common/section-label";
 import { SwitchRow } from "@/components/common/switch-row";
@@ -37,6 +38,7 @@ export function NavigationSettings() {
           }))}
           testID="hiking-difficulty"
         />
+        <Divider bold />
         <SwitchRow
           title={t("settings.voice")}
           isOn={isVoiceEnabled}

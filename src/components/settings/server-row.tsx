@@ -66,7 +66,7 @@ function ServerDialog({ settingKey, testServer, onClose }: Props & { onClose: ()
       />
       {result && result !== "pending" && (
         <Banner
-          tone={result === "ok" ? "info" : "error"}
+          tone={result === "ok" ? "success" : "error"}
           icon={result === "ok" ? "check-circle-outline" : "alert-circle-outline"}
           message={t(`settings.servers.results.${result}`)}
         />

@@ -56,26 +56,26 @@ export function WaypointList({ list, searchText, onChangeSearchText }: Props) {
       renderItem={({ item }) => <WaypointRow waypoint={item} />}
       ListHeaderComponent={
         hasSearchField ? (
-          <TextField
-            isSearch
-            label={t("trek.waypoints.search")}
-            value={searchText}
-            onChangeText={onChangeSearchText}
-            maxLength={MAX_NAME_LENGTH}
-            autoCapitalize="none"
-            autoCorrect={false}
-            testID="waypoint-search"
-          />
+          <>
+            <TextField
+              isSearch
+              label={t("trek.waypoints.search")}
+              value={searchText}
+              onChangeText={onChangeSearchText}
+              maxLength={MAX_NAME_LENGTH}
+              autoCapitalize="none"
+              autoCorrect={false}
+              testID="waypoint-search"
+            />
+            {list.value?.isTruncated && (
+              <Text variant="caption" color="secondaryText" style={styles.truncation} testID="waypoints-truncated">
+                {t("trek.waypoints.truncated", { formattedCount: formatNumber(items.length) })}
+              </Text>
+            )}
+          </>
         ) : undefined
       }
       ListEmptyComponent={<ListStatus list={list} onClearSearch={() => onChangeSearchText("")} />}
-      ListFooterComponent={
-        list.value?.isTruncated ? (
-          <Text variant="caption" color="secondaryText" style={styles.footer} testID="waypoints-truncated">
-            {t("trek.waypoints.truncated", { formattedCount: formatNumber(items.length) })}
-          </Text>
-        ) : undefined
-      }
       windowSize={RENDER_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -86,5 +86,5 @@ export function WaypointList({ list, searchText, onChangeSearchText }: Props) {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tight },
-  footer: { padding: SPACING.screen, textAlign: "center" },
+  truncation: { paddingTop: SPACING.gap, paddingHorizontal: SPACING.tight },
 });

@@ -1,8 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/button";
-import { Screen } from "@/components/common/screen";
 import { StackHeader } from "@/components/common/screen-header";
+import { LiveMap } from "@/components/map/live-map";
+import { MapPanel } from "@/components/map/map-panel";
+import { SideMapScreen } from "@/components/map/side-map-screen";
 import { useLocationUpdates } from "@/hooks/use-location-updates";
 import { useMarkPosition } from "@/hooks/use-mark-position";
 import { useWaypointList } from "@/hooks/use-waypoint-list";
@@ -20,7 +22,13 @@ export function WaypointsScreen() {
     <DeleteWaypointsButton searchText={list.value.searchText} onDelete={() => setSearchText("")} />
   );
   return (
-    <Screen
+    <SideMapScreen
+      testID="waypoints-screen"
+      sideMap={
+        <MapPanel>
+          <LiveMap />
+        </MapPanel>
+      }
       isScrollable={false}
       header={<StackHeader title={t("trek.waypoints.title")} actions={deleteButton} />}
       footer={
@@ -35,6 +43,6 @@ export function WaypointsScreen() {
       }
     >
       <WaypointList list={list} searchText={searchText} onChangeSearchText={setSearchText} />
-    </Screen>
+    </SideMapScreen>
   );
 }

@@ -55,11 +55,13 @@ export async function createGlassesService(
   }
 
   function handleFailedAttempt(error: unknown): void {
-    const isPairing = store.get(pairedGlassesAtom)?.lastConnectedAt === null;
+    const glasses = store.get(pairedGlassesAtom);
+    const isPairing = glasses?.lastConnectedAt === null;
     if (!isPairing) return;
     endSession();
     store.set(pairedGlassesAtom, null);
-    store.set(pairingFailureAtom, error instanceof IncompatibleGlassesError ? error.failure : "unreachable");
+    const failure = error instanceof IncompatibleGlassesError ? error.failure : "unreachable";
+    store.set(pairingFailureAtom, { failure, deviceName: glasses.name });
   }
 
   function startSession(glasses: PairedGlasses): GlassesSession {

@@ -79,7 +79,7 @@ describe("pairing", () => {
   ])("disconnects with the failure %s", async (expectedFailure, emulatorOptions) => {
     const { store, transport } = await launchWithGlasses(emulatorOptions);
 
-    expect(store.get(pairingFailureAtom)).toBe(expectedFailure);
+    expect(store.get(pairingFailureAtom)?.failure).toBe(expectedFailure);
     expect(transport.isConnected).toBe(false);
   });
 
@@ -92,7 +92,7 @@ describe("pairing", () => {
     expect(store.get(glassesStateAtom)).toBe("connecting");
     await app.advanceTime(1);
     expect(store.get(glassesStateAtom)).toBe("notPaired");
-    expect(store.get(pairingFailureAtom)).toBe("unreachable");
+    expect(store.get(pairingFailureAtom)?.failure).toBe("unreachable");
   });
 
   it("can be cancelled while connecting", async () => {

@@ -20,7 +20,9 @@ it("refuses an oversized file without opening it", async () => {
 
   const { failures } = await importFiles(app, { "film 1.mp4": "" });
 
-  expect(failures).toMatchObject([{ fileName: "film 1.mp4", message: expect.stringContaining("larger than 4 GB") }]);
+  expect(failures).toMatchObject([
+    { fileName: "film 1.mp4", message: expect.stringContaining("larger than 4\u00a0GB") },
+  ]);
   expect(openFile).not.toHaveBeenCalled();
 });
 
