@@ -41,7 +41,11 @@ export function createRepeatFilter(): RepeatFilter {
     },
     countSupersededFixes(backlog) {
       const fixes = backlog.slice(0, MAX_BATCH_FIX_COUNT);
-      const breakIndex = pairs(fixes, canFollow).indexOf(false);
+      const firstRepeatIndex = fixes.findIndex(isRepeat);
+      // Earlier gaps and outliers do not matter. A repeat that does not follow its neighbour is late, and supersedes nothing.
+      const breakIndex = pairs(fixes).findIndex(([earlier, later], index) =>
+        index + 1 < firstRepeatIndex ? earlier.ts >= later.ts : !canFollow(earlier, later),
+      );
       const leadingFixes = breakIndex < 0 ? fixes : fixes.slice(0, breakIndex + 1);
       return leadingFixes.findLastIndex(isRepeat) + 1;
     },

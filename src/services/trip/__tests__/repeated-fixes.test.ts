@@ -67,6 +67,14 @@ it("does not take new fixes among the repeated ones for a step back", async () =
   expect(await readPoints(relaunchedApp)).toEqual(await readPoints(app));
 });
 
+it("drops new fixes that lead up to the repeated ones across a gap", async () => {
+  const undeliveredFixes = deliveredFixes.slice(0, 30).map((fix) => ({ ...fix, ts: fix.ts + 1 }));
+
+  const relaunchedApp = await relaunchWithBacklog([...undeliveredFixes.toSpliced(10, 10), ...deliveredFixes.slice(30)]);
+
+  expect(await readPoints(relaunchedApp)).toEqual(await readPoints(app));
+});
+
 it.each([3_600_000, 52_000])("keeps the fixes between a step back of %i ms and a late repeat", async (stepMs) => {
   const lastFix = createFix(deliveredFixes.at(-1));
   const newFixes = range(1, 101).map((index) => ({
