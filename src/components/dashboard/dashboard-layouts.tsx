@@ -5,8 +5,7 @@ import { locationBlockerAtom } from "@/atoms/location-atoms";
 import { Screen } from "@/components/common/screen";
 import { ScrollingColumn } from "@/components/common/scrolling-column";
 import { SnackbarAnchor } from "@/components/common/snackbar-anchor";
-import { LiveMap } from "@/components/map/live-map";
-import { MapPanel } from "@/components/map/map-panel";
+import { LiveMapPanel } from "@/components/map/live-map-panel";
 import { SideMapScreen } from "@/components/map/side-map-screen";
 import { PositionRow } from "@/components/position/position-row";
 import { SIDE_COLUMN_WIDTH, SINGLE_COLUMN_MAX_WIDTH, SPACING } from "@/constants/layout";
@@ -41,14 +40,6 @@ function StackedPanels({ width }: { width: number }) {
       <TotalsPanels width={width} />
       <PositionRow />
     </TripContent>
-  );
-}
-
-function LiveMapPanel({ minHeight }: { minHeight?: number }) {
-  return (
-    <MapPanel minHeight={minHeight}>
-      <LiveMap />
-    </MapPanel>
   );
 }
 

@@ -2,8 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/button";
 import { StackHeader } from "@/components/common/screen-header";
-import { LiveMap } from "@/components/map/live-map";
-import { MapPanel } from "@/components/map/map-panel";
+import { LiveMapPanel } from "@/components/map/live-map-panel";
 import { SideMapScreen } from "@/components/map/side-map-screen";
 import { useLocationUpdates } from "@/hooks/use-location-updates";
 import { useMarkPosition } from "@/hooks/use-mark-position";
@@ -24,11 +23,7 @@ export function WaypointsScreen() {
   return (
     <SideMapScreen
       testID="waypoints-screen"
-      sideMap={
-        <MapPanel>
-          <LiveMap />
-        </MapPanel>
-      }
+      sideMap={<LiveMapPanel />}
       isScrollable={false}
       header={<StackHeader title={t("trek.waypoints.title")} actions={deleteButton} />}
       footer={

@@ -37,7 +37,9 @@ function FollowingCamera({ camera, isMapLoaded }: { camera: MapCamera | null; is
     const options = toCameraOptions(camera);
     // iOS converts a zoom to an altitude with the previous pitch, so a new pitch is set first.
     if (camera.pitchDeg !== appliedPitchDegRef.current) cameraRef.current?.jumpTo(options);
-    cameraRef.current?.easeTo({ ...options, duration: CAMERA_ANIMATION_MS });
+    // Compass events restart the guidance camera's animation so often that one with a slow start would hardly move.
+    const easing = camera.pitchDeg > 0 ? "linear" : "ease";
+    cameraRef.current?.easeTo({ ...options, easing, duration: CAMERA_ANIMATION_MS });
     appliedPitchDegRef.current = camera.pitchDeg;
   }, [camera, isMapLoaded]);
 
