@@ -10,7 +10,6 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 const TONE_COLORS = {
-  info: { content: "text", fill: "primaryContainer" },
   success: { content: "success", fill: "background" },
   warning: { content: "warning", fill: "warningContainer" },
   error: { content: "error", fill: "errorContainer" },

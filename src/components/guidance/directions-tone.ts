@@ -6,8 +6,7 @@ const TONES = {
   normal: { fill: "primary", content: "onPrimary" },
   mutedNormal: { fill: "primaryContainer", content: "primary" },
   alert: { fill: "error", content: "onError" },
-  // The dark theme's error colour is too close to its primary colour to tell apart at a glance.
-  darkAlert: { fill: "errorContainer", content: "error" },
+  mutedAlert: { fill: "errorContainer", content: "error" },
   waiting: { fill: "warningContainer", content: "warning" },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
@@ -16,14 +15,19 @@ function needsAlert({ kind }: Directions, { navState }: Guidance): boolean {
   return (kind === "offRoute" && navState.hasJoined) || kind === "wrongWay";
 }
 
+function isWaiting({ kind }: Directions): boolean {
+  return kind === "noFix" || kind === "offRoute";
+}
+
 /** The colours of a panel that shows `directions`. */
 export function getTone(directions: Directions, guidance: Guidance, isDark: boolean) {
-  if (needsAlert(directions, guidance)) return isDark ? TONES.darkAlert : TONES.alert;
-  return directions.kind === "noFix" || directions.kind === "offRoute" ? TONES.waiting : TONES.normal;
+  // The dark theme's error colour is too close to its primary colour to tell apart at a glance.
+  if (needsAlert(directions, guidance)) return isDark ? TONES.mutedAlert : TONES.alert;
+  return isWaiting(directions) ? TONES.waiting : TONES.normal;
 }
 
 /** The same states in container colours, for a bar or for a symbol on a plain surface. */
 export function getMutedTone(directions: Directions, guidance: Guidance) {
-  const tone = getTone(directions, guidance, true);
-  return tone === TONES.normal ? TONES.mutedNormal : tone;
+  if (needsAlert(directions, guidance)) return TONES.mutedAlert;
+  return isWaiting(directions) ? TONES.waiting : TONES.mutedNormal;
 }
