@@ -149,7 +149,7 @@ describe("with paired glasses", () => {
       configure: ({ adapters }) => adapters.locationProvider.setAccess({ permission: "foreground" }),
     });
 
-    expect(screen.getByText(/no position while the phone is locked/)).toBeOnTheScreen();
+    expect(screen.getByText(/can’t get your position while the screen is locked/)).toBeOnTheScreen();
   });
 
   it("hides the directions layout on a tablet without cellular", async () => {

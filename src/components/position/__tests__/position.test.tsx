@@ -81,7 +81,7 @@ it("keeps the last known position, with its age, when the fix is lost", async ()
   await pressTestId("position-row");
 
   expect(screen.getByTestId("position-coordinates")).toHaveTextContent("60.16748° N 24.94775° E");
-  expect(screen.getByLabelText("Age 2 min")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Fix age 2 min")).toBeOnTheScreen();
 });
 
 it("shows how much daylight is left", async () => {
