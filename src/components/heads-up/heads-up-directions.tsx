@@ -31,8 +31,8 @@ export function HeadsUpDirections({ width, height, isStacked }: Props) {
 
   const { fill, content } = getTone(directions, guidance, dark);
   const arrowSize = isStacked ? Math.min(height * 0.38, width * 0.48) : Math.min(height * 0.62, width * 0.3);
-  const wordScale = directions.kind === "wrongWay" ? 0.28 : 0.22;
-  const fontSize = arrowSize * (hasDistance ? 0.52 : wordScale);
+  const textHeadlineScale = directions.kind === "wrongWay" ? 0.28 : 0.22;
+  const fontSize = arrowSize * (hasDistance ? 0.52 : textHeadlineScale);
   const instructionSize = Math.max(TEXT_VARIANTS.body.fontSize, arrowSize * 0.165);
   const textAlign = isStacked ? "center" : "left";
   return (

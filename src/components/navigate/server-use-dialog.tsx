@@ -14,7 +14,6 @@ export function ServerUseDialog({ onAnswer, onDismiss }: Props) {
       title={t("navigation.serverUse.title")}
       message={t("navigation.serverUse.message")}
       onDismiss={onDismiss}
-      testID="server-use-dialog"
       actions={[
         {
           label: t("navigation.serverUse.decline"),

@@ -100,7 +100,7 @@ export async function createNavigationService(
   }
 
   /** Resolves to the user's answer, and rejects when `signal` aborts. */
-  async function askAboutServerUse(signal: AbortSignal): Promise<boolean> {
+  async function promptForServerUse(signal: AbortSignal): Promise<boolean> {
     signal.throwIfAborted();
     const isAllowed = await new Promise<boolean>((resolve) => {
       subscribeToAbort(signal, () => resolve(false));
@@ -118,7 +118,7 @@ export async function createNavigationService(
     const { travelMode } = store.get(settingsAtom);
     const route = await dependencies.router.route(origin, destination, travelMode, store.get(languageAtom), {
       signal,
-      confirmServerUse: () => askAboutServerUse(signal),
+      confirmServerUse: () => promptForServerUse(signal),
     });
     return createRoutePlan(route, destination, travelMode);
   }

@@ -47,7 +47,7 @@ export function createRerouter(
     const { destination, travelMode } = plan;
     controller = new AbortController();
     const { signal } = controller;
-    // Nobody may be looking at the screen, so the server is used only if it has already routed this walk.
+    // A reroute can run in the background, where no prompt is possible, so `plan.isFromServer` decides.
     const confirmServerUse = () => Promise.resolve(plan.kind === "route" && plan.isFromServer === true);
     store.set(rerouteStateAtom, "routing");
     try {

@@ -29,7 +29,7 @@ function getEndGaps(result: RoutingResult): EndGaps | null {
   return { startGapM: firstStep?.isOffPath ? firstStep.distanceM : 0, endGapM: result.endGapM };
 }
 
-function isIncomplete(result: RoutingResult): boolean {
+function isRouteIncomplete(result: RoutingResult): boolean {
   const gaps = getEndGaps(result);
   return !gaps || getLongestGapM(gaps) > MAX_OFF_PATH_M;
 }
@@ -70,7 +70,7 @@ export function createRoutingService(
       }
 
       let result = await offlineRouter.findWalkingRoute(from, to, lang, signal).catch(convertFailure);
-      if (isIncomplete(result) && (await isServerAvailable()) && (await confirmServerUse?.())) {
+      if (isRouteIncomplete(result) && (await isServerAvailable()) && (await confirmServerUse?.())) {
         result = chooseResult(result, await requestFromServer().catch(convertFailure));
       }
       if (result instanceof RoutingError) throw result;

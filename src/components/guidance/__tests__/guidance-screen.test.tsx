@@ -178,12 +178,12 @@ it("draws a leg off the paths apart from the rest of the route", async () => {
   await openGuidance();
 
   const { route, offPathRoute } = app.adapters.mapRenderer.getProps().overlays;
-  const [joint, end] = [pathEnd, destination].map(({ lat, lon }): unknown => [
+  const [expectedPathEnd, expectedDestination] = [pathEnd, destination].map(({ lat, lon }): unknown => [
     expect.closeTo(lon, 5),
     expect.closeTo(lat, 5),
   ]);
-  expect(route?.features).toMatchObject([{ geometry: { coordinates: [expect.anything(), joint] } }]);
-  expect(offPathRoute?.features).toMatchObject([{ geometry: { coordinates: [joint, end] } }]);
+  expect(route?.features).toMatchObject([{ geometry: { coordinates: [expect.anything(), expectedPathEnd] } }]);
+  expect(offPathRoute?.features).toMatchObject([{ geometry: { coordinates: [expectedPathEnd, expectedDestination] } }]);
 });
 
 it("words the corrective turn by the compass while standing still", async () => {

@@ -137,7 +137,7 @@ it.each([
   ["noRoute", /^No route found/],
   ["tooFar", /too far for one route/],
   ["notConfigured", /^Add an offline map of this area/],
-  ["tooDifficult", /graded T4. Your limit is T3/],
+  ["tooDifficult", /graded T4\. Your limit is T3/],
 ] as const)("has a message of its own for %s", async (failure, expectedMessage) => {
   jest.spyOn(app.runtime.routing, "route").mockRejectedValue(new RoutingError(failure, failure, 4));
   app.runtime.destinations.selectDestination(LIBRARY);

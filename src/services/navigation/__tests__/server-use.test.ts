@@ -8,12 +8,12 @@ const SOUTH_WEST_DEG = 225;
 let app: SimulatedApp;
 let server: FakeValhallaServer;
 let hasStarted: Promise<boolean>;
-let answerQuestion: (isAllowed: boolean) => void;
+let answerPrompt: (isAllowed: boolean) => void;
 
 const getPlan = () => app.runtime.store.get(guidancePlanAtom);
 const leaveRoute = () => app.walkStraight(150, SOUTH_WEST_DEG);
 
-function waitForQuestion({ runtime: { store } }: SimulatedApp): Promise<typeof answerQuestion> {
+function waitForPrompt({ runtime: { store } }: SimulatedApp): Promise<typeof answerPrompt> {
   return new Promise((resolve) => {
     store.sub(routeRequestAtom, () => {
       const request = store.get(routeRequestAtom);
@@ -23,7 +23,7 @@ function waitForQuestion({ runtime: { store } }: SimulatedApp): Promise<typeof a
 }
 
 async function startWithAnswer(isAllowed: boolean): Promise<void> {
-  answerQuestion(isAllowed);
+  answerPrompt(isAllowed);
   await hasStarted;
 }
 
@@ -31,10 +31,10 @@ beforeEach(async () => {
   app = await launchApp({ settings: { routerUrl: FAKE_ROUTER_URL } });
   server = startFakeValhallaServer(app.adapters.network);
   await installRegionWithBlankCorner(app);
-  const question = waitForQuestion(app);
+  const prompt = waitForPrompt(app);
   hasStarted = app.runtime.navigation.startRoute(BLANK_CORNER);
   await app.advanceTime(1000);
-  answerQuestion = await question;
+  answerPrompt = await prompt;
 });
 
 describe("when the server's use is declined", () => {
@@ -77,9 +77,15 @@ describe("when the server's use is allowed", () => {
   });
 });
 
-it("starts nothing when the question is cancelled", async () => {
+it("starts nothing when the prompt is cancelled", async () => {
   app.runtime.navigation.cancelStart();
 
   expect(await hasStarted).toBe(false);
+});
+
+it("clears the route request when the prompt is cancelled", async () => {
+  app.runtime.navigation.cancelStart();
+  await hasStarted;
+
   expect(app.runtime.store.get(routeRequestAtom)).toEqual({ state: "none" });
 });

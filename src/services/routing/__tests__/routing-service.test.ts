@@ -108,8 +108,16 @@ describe("a walk that ends 1.5 km from the region's nearest way", () => {
     const { requestRoute, network, confirmServerUse } = createService();
     confirmServerUse.mockResolvedValue(false);
 
-    expectLengthM(await requestRoute(ON_BLANK_GROUND), 1900);
+    await requestRoute(ON_BLANK_GROUND);
+
     expect(network.requests).toEqual([]);
+  });
+
+  it("keeps the device's route when the server's use is declined", async () => {
+    const { requestRoute, confirmServerUse } = createService();
+    confirmServerUse.mockResolvedValue(false);
+
+    expectLengthM(await requestRoute(ON_BLANK_GROUND), 1900);
   });
 
   it("makes no request by default", async () => {
