@@ -83,7 +83,15 @@ export function searchTraces(reader: SqlReader, searchText: string, limit: numbe
 }
 
 export async function readTraceTotals(reader: SqlReader): Promise<TraceListTotals> {
-  const [totals] = await reader.query<TraceListTotals>("SELECT * FROM traceTotals");
+  // The triggers add an unknown value as 0. Each EXISTS stops at the first trace that has the value.
+  const [totals] = await reader.query<TraceListTotals>(
+    `SELECT traceCount, distanceM,
+       CASE WHEN EXISTS (SELECT 1 FROM traces WHERE status = 'complete' AND traces.durationMs IS NOT NULL)
+         THEN durationMs END AS durationMs,
+       CASE WHEN EXISTS (SELECT 1 FROM traces WHERE status = 'complete' AND altMaxM IS NOT NULL)
+         THEN ascentM END AS ascentM
+     FROM traceTotals`,
+  );
   if (!totals) throw new Error("traceTotals must have one row, found none");
   return totals;
 }

@@ -5,7 +5,7 @@ import { Panel } from "@/components/common/panel";
 import type { TraceListTotals } from "@/domain/traces/trace";
 import { HOUR_MS } from "@/domain/units/durations";
 import { useFormatter } from "@/hooks/use-formatter";
-import { createMeasurement } from "@/i18n/formatter";
+import { createMeasurement, UNAVAILABLE_VALUE } from "@/i18n/formatter";
 
 function getFractionDigits(value: number): number {
   return value < 100 ? 1 : 0;
@@ -15,8 +15,8 @@ export function TraceTotalsPanel({ totals }: { totals: TraceListTotals }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const distanceDigits = getFractionDigits(totals.distanceM / formatter.metresPerDistanceUnit);
-  const hours = totals.durationMs / HOUR_MS;
-  const hoursText = formatter.formatNumber(hours, getFractionDigits(hours));
+  const hours = totals.durationMs === null ? null : totals.durationMs / HOUR_MS;
+  const hoursText = hours === null ? UNAVAILABLE_VALUE : formatter.formatNumber(hours, getFractionDigits(hours));
   return (
     <Panel color="primaryContainer" style={styles.panel}>
       <Metric

@@ -67,8 +67,10 @@ export interface TraceListItem extends Trace {
 export interface TraceListTotals {
   traceCount: number;
   distanceM: number;
-  durationMs: number;
-  ascentM: number;
+  /** Null when no trace has times. */
+  durationMs: number | null;
+  /** Null when no trace has altitudes. */
+  ascentM: number | null;
 }
 
 export function clampAltitudeM(altM: number, { altMinM, altMaxM }: Trace): number {

@@ -39,6 +39,15 @@ it("shows the total distance", async () => {
   expect(await screen.findByTestId("total-distance")).toHaveTextContent("3.0");
 });
 
+it.each(["total-duration", "total-ascent"])("shows %s as unknown when no trace has that value", async (testId) => {
+  app = await launchApp();
+  await storeGeneratedTrace(app, { id: "planned", startTimeMs: null, getAltitudeM: () => null });
+
+  await openList();
+
+  expect(await screen.findByTestId(testId)).toHaveTextContent("—");
+});
+
 it("lists only the traces that match the search", async () => {
   await openList();
 

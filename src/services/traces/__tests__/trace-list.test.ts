@@ -86,6 +86,40 @@ describe("the totals", () => {
   });
 });
 
+describe("the totals of traces with missing data", () => {
+  beforeEach(async () => {
+    for (const traceId of await listTraceIds()) await app.runtime.traces.deleteTrace(traceId);
+  });
+
+  it("have no duration when no trace has times", async () => {
+    await storeGeneratedTrace(app, { id: "planned", startTimeMs: null });
+
+    expect((await loadTotals()).durationMs).toBeNull();
+  });
+
+  it("have no ascent when no trace has altitudes", async () => {
+    await storeGeneratedTrace(app, { id: "planned", getAltitudeM: () => null });
+
+    expect((await loadTotals()).ascentM).toBeNull();
+  });
+
+  it("have an ascent of 0 when the only trace with altitudes is level", async () => {
+    await storeGeneratedTrace(app, { id: "planned", getAltitudeM: () => null });
+    await storeGeneratedTrace(app, { id: "level", getAltitudeM: () => 12 });
+
+    expect((await loadTotals()).ascentM).toBe(0);
+  });
+
+  it("stay unknown during a recording", async () => {
+    await storeGeneratedTrace(app, { id: "planned", startTimeMs: null, getAltitudeM: () => null });
+
+    await app.runtime.trip.runCommand("start");
+    await app.walkStraight(50);
+
+    expect(await loadTotals()).toMatchObject({ durationMs: null, ascentM: null });
+  });
+});
+
 describe("renaming", () => {
   it.each([1, 60])("accepts %d characters", async (length) => {
     await app.runtime.traces.renameTrace("june", "ä".repeat(length));
