@@ -1,27 +1,27 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { DISABLED_OPACITY, LARGE_TOUCH_TARGET_SIZE, SPACING } from "@/constants/layout";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import { Icon, type IconName } from "./icon";
+import { IconButton } from "./icon-button";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-interface Props {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
   /** Short text at the row's end, such as a distance. With large text it comes below the subtitle. */
   detail?: string;
-  /** A control of its own beside the row. Without it or `detail`, a pressable row ends in a chevron. */
-  trailing?: ReactNode;
+  /** A button of its own at the row's end. Without it or `detail`, a pressable row ends in a chevron. */
+  closeButton?: { label: string; onPress: () => void; testID?: string };
   /** Dims a row whose action is unavailable. */
   isDimmed?: boolean;
   onPress?: () => void;
   testID?: string;
 }
 
-export function ListRow({ title, subtitle, icon, detail, trailing, isDimmed, onPress, testID }: Props) {
+export function ListRow({ title, subtitle, icon, detail, closeButton, isDimmed, onPress, testID }: ListRowProps) {
   const { hasLargeText } = useWindowLayout();
   const detailText = Boolean(detail) && (
     <Text variant="captionStrong" color="secondaryText" isTabular>
@@ -54,14 +54,18 @@ export function ListRow({ title, subtitle, icon, detail, trailing, isDimmed, onP
       {onPress ? (
         <Touchable onPress={() => onPress()} testID={testID} style={styles.content}>
           {content}
-          {trailing === undefined && !detail && <Icon name="chevron-right" color="secondaryText" />}
+          {!closeButton && !detail && <Icon name="chevron-right" color="secondaryText" />}
         </Touchable>
       ) : (
         <View testID={testID} style={styles.content}>
           {content}
         </View>
       )}
-      {trailing}
+      {closeButton && (
+        <View style={styles.closeButton}>
+          <IconButton icon="close" {...closeButton} />
+        </View>
+      )}
     </View>
   );
 }
@@ -76,6 +80,8 @@ const styles = StyleSheet.create({
     minHeight: LARGE_TOUCH_TARGET_SIZE,
     paddingVertical: 10,
   },
+  // Cancels the space around the icon, which then lines up with the row's padding.
+  closeButton: { marginRight: -SPACING.screen },
   dimmed: { opacity: DISABLED_OPACITY },
   text: { flex: 1 },
 });

@@ -1,10 +1,9 @@
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { lastKnownFixAtom } from "@/atoms/location-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
 import type { IconName } from "@/components/common/icon";
-import { ListRow } from "@/components/common/list-row";
+import { ListRow, type ListRowProps } from "@/components/common/list-row";
 import { formatCoordinates } from "@/domain/coordinates/format-coordinates";
 import { getDistanceM } from "@/domain/geo/coordinates";
 import type { Destination } from "@/domain/navigation/destination";
@@ -39,10 +38,8 @@ function useDestinationDetail(destination: Destination): string | undefined {
   return source === "address" ? undefined : formatCoordinates(destination, coordinateFormat).text;
 }
 
-interface Props {
+interface Props extends Pick<ListRowProps, "onPress" | "closeButton"> {
   destination: Destination;
-  onPress?: () => void;
-  trailing?: ReactNode;
   testID: string;
 }
 
@@ -53,8 +50,8 @@ export function DestinationRow({ destination, ...rowProps }: Props) {
   const fix = useLiveValue(lastKnownFixAtom);
   const subtitle = useDestinationDetail(destination);
   const distance = fix ? formatRoundedDistance(getDistanceM(fix, destination)).text : undefined;
-  // A distance column beside a trailing control, or an icon beside large text, would break a long name in mid-word.
-  const hasDistanceColumn = !rowProps.trailing;
+  // A distance column beside a close button, or an icon beside large text, would break a long name in mid-word.
+  const hasDistanceColumn = !rowProps.closeButton;
   return (
     <ListRow
       icon={hasLargeText ? undefined : ICONS[destination.placeKind ?? destination.source]}

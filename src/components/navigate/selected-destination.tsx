@@ -1,9 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { routeRequestAtom } from "@/atoms/navigation-atoms";
-import { IconButton } from "@/components/common/icon-button";
 import { Panel } from "@/components/common/panel";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
 import { SPACING } from "@/constants/layout";
@@ -41,16 +40,11 @@ function DestinationPanel({ destination }: { destination: Destination }) {
       <DestinationRow
         destination={destination}
         testID="selected-destination"
-        trailing={
-          <View style={styles.closeButton}>
-            <IconButton
-              icon="close"
-              label={t("navigation.destination.change")}
-              onPress={returnToSearch}
-              testID="change-destination"
-            />
-          </View>
-        }
+        closeButton={{
+          label: t("navigation.destination.change"),
+          onPress: returnToSearch,
+          testID: "change-destination",
+        }}
       />
       <SegmentedPicker
         label={t("settings.travelMode.title")}
@@ -105,6 +99,5 @@ export function SelectedDestination({ destination }: { destination: Destination 
 }
 
 const styles = StyleSheet.create({
-  closeButton: { marginRight: -SPACING.screen },
   travelMode: { marginHorizontal: SPACING.panel, marginBottom: SPACING.panel },
 });

@@ -1,13 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { hasActiveTraceAtom } from "@/atoms/trip-atoms";
-import { IconButton } from "@/components/common/icon-button";
 import { ListPanel } from "@/components/common/list-panel";
 import { ListRow } from "@/components/common/list-row";
 import { SectionLabel } from "@/components/common/section-label";
 import { TracePickerSheet } from "@/components/traces/trace-picker-sheet";
-import { SPACING } from "@/constants/layout";
 import { useGuidanceStart } from "@/hooks/use-guidance-start";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -23,12 +20,8 @@ function BackToStartRow() {
   if (!hasActiveTrace)
     return <ListRow {...rowProps} isDimmed subtitle={t("navigation.trace.backToStartUnavailable")} />;
   if (isStarting) {
-    const cancelButton = (
-      <View style={styles.cancelButton}>
-        <IconButton icon="close" label={t("common.cancel")} onPress={navigation.cancelStart} />
-      </View>
-    );
-    return <ListRow {...rowProps} subtitle={t("navigation.trace.loading")} trailing={cancelButton} />;
+    const cancelButton = { label: t("common.cancel"), onPress: navigation.cancelStart };
+    return <ListRow {...rowProps} subtitle={t("navigation.trace.loading")} closeButton={cancelButton} />;
   }
   return (
     <ListRow
@@ -67,7 +60,3 @@ export function TraceOptions() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  cancelButton: { marginRight: -SPACING.screen },
-});
