@@ -84,6 +84,7 @@ module.exports = defineConfig([
     rules: {
       eqeqeq: "error",
       "no-nested-ternary": "error",
+      "no-restricted-imports": ["error", { name: "zod", message: "It bundles every locale. Import zod/v3." }],
       // tsc checks imports, without parsing every dependency a second time.
       "import/default": "off",
       "import/export": "off",

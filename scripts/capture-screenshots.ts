@@ -3,7 +3,6 @@ import { parseArgs } from "node:util";
 import { type Browser, chromium, type ConsoleMessage, type Page } from "@playwright/test";
 import { cross, range } from "d3-array";
 import pLimit from "p-limit";
-import { z } from "zod";
 import { auditScreen } from "../e2e/audit-screen";
 import { findChromiumPath } from "../e2e/chromium";
 import { openScenario, selectColorScheme } from "../e2e/preview-page";
@@ -39,7 +38,11 @@ const { values, positionals: scenarioPatterns } = parseArgs({
 });
 
 function parseList<Value extends string>(text: string, allowedValues: Value[]): Value[] {
-  return z.array(z.literal(allowedValues)).parse(text.split(","));
+  return text.split(",").map((item) => {
+    const value = allowedValues.find((allowedValue) => allowedValue === item);
+    if (!value) throw new RangeError(`item must be one of ${allowedValues.join(", ")}, received ${item}`);
+    return value;
+  });
 }
 
 const sizes = parseList(values.sizes, Object.keys(DEVICES) as (keyof typeof DEVICES)[]);

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { parseAllDocuments } from "yaml";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { en } from "@/i18n/locales/en";
 import appConfig from "../app.json";
 

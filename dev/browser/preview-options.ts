@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 const previewOptionsSchema = z.object({
   scenario: z.string().default("helsinki-walk"),
@@ -7,7 +7,7 @@ const previewOptionsSchema = z.object({
   textScale: z.enum(["1", "2"]).default("1"),
   panel: z.enum(["on", "off"]).default("on"),
   /** The ISO 8601 time at which the scenario starts. The default is the present. */
-  time: z.iso.datetime().optional(),
+  time: z.string().datetime().optional(),
 });
 
 export type PreviewOptions = z.infer<typeof previewOptionsSchema>;

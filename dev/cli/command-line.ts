@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 /** npm runs scripts in the project's root, and records the caller's directory in INIT_CWD. */
 export function resolveArgumentPath(argumentPath: string): string {
@@ -14,7 +14,9 @@ export function resolveExistingPath(optionName: string, argumentPath: string): s
 }
 
 export function getErrorMessage(error: unknown): string {
-  if (error instanceof z.ZodError) return z.prettifyError(error);
+  if (error instanceof z.ZodError) {
+    return error.issues.map((issue) => `${issue.path.join(".") || "input"}: ${issue.message}`).join("\n");
+  }
   return error instanceof Error ? error.message : String(error);
 }
 

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { parseArgs } from "node:util";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { RoutingError } from "@/domain/routing/route";
 import type { OfflineRouter } from "@/services/routing/offline-router";
 import { openRegionFile } from "@dev/routing/open-region-file";
@@ -10,7 +10,7 @@ import { resolveArgumentPath, runCommand } from "./command-line";
 
 const USAGE = "Usage: npm run -s route -- --region AREA.mbtiles --pairs FILE.json";
 
-const pairsFileSchema = z.object({ pairs: z.array(z.looseObject({ index: z.number() })) });
+const pairsFileSchema = z.object({ pairs: z.array(z.object({ index: z.number() }).passthrough()) });
 const coordinatesSchema = z.object({ lat: z.number().min(-85).max(85), lon: z.number().min(-180).max(180) });
 const endsSchema = z.object({ from: coordinatesSchema, to: coordinatesSchema });
 

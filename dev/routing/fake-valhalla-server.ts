@@ -1,6 +1,6 @@
 import { encode } from "@mapbox/polyline";
 import { strToU8 } from "fflate";
-import { z } from "zod";
+import { z } from "zod/v3";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { projectToPlane, unprojectFromPlane } from "@/domain/geo/local-plane";
 import { measureLine } from "@/domain/routing/steps/measured-line";

@@ -2,7 +2,7 @@ import { spawn } from "node:child_process";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import { pipeline } from "node:stream/promises";
-import { z } from "zod";
+import { z } from "zod/v3";
 import type { Bounds } from "@/domain/geo/bounds";
 import { repairWays } from "./repair-ways";
 import { runOsmium } from "./run-osmium";

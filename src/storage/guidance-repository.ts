@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import type { LineVertex } from "@/domain/geo/line";
 import { destinationSchema } from "@/domain/navigation/destination";
 import type { GuidanceProgress } from "@/domain/navigation/guidance";
@@ -6,13 +6,13 @@ import { createPlan, type GuidancePlan, type PlanDetails } from "@/domain/naviga
 import type { Maneuver } from "@/domain/routing/route";
 import { settingsSchema } from "@/domain/settings/settings";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
-import { parseStoredJson } from "./stored-json";
+import { parseStoredJson, type StoredSchema } from "./stored-json";
 
 const VALUES_PER_VERTEX = 4;
 
 type SavedProgress = GuidanceProgress & { savedAt: number };
 
-const legSchema = z.object({ endIndex: z.int().min(0), isOffPath: z.boolean() });
+const legSchema = z.object({ endIndex: z.number().int().min(0), isOffPath: z.boolean() });
 
 const stepSchema = legSchema.extend({
   instruction: z.string(),
@@ -33,7 +33,7 @@ const turnSchema = stepSchema.omit({ durationMs: true, endIndex: true, endLat: t
 
 const sharedDetailsSchema = z.object({ destination: destinationSchema, travelMode: settingsSchema.shape.travelMode });
 
-const planDetailsSchema: z.ZodType<PlanDetails> = z.discriminatedUnion("kind", [
+const planDetailsSchema: StoredSchema<PlanDetails> = z.discriminatedUnion("kind", [
   sharedDetailsSchema.extend({
     kind: z.literal("route"),
     steps: z.array(stepSchema).min(1),

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import type { Fix } from "@/domain/location/fix";
 import type { KeyValueStore } from "@/ports/key-value-store";
 import { parseStoredJson } from "./stored-json";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { type Destination, destinationSchema } from "@/domain/navigation/destination";
 import type { KeyValueStore } from "@/ports/key-value-store";
 import { parseStoredJson } from "./stored-json";

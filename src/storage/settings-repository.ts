@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { pickValidSettings, type Settings } from "@/domain/settings/settings";
 import type { KeyValueStore } from "@/ports/key-value-store";
 import { parseStoredJson } from "./stored-json";

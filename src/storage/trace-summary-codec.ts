@@ -1,10 +1,11 @@
 import polyline from "@mapbox/polyline";
-import { z } from "zod";
+import { z } from "zod/v3";
 import type { OverviewVertex } from "@/domain/traces/overview";
 import type { ProfileSample } from "@/domain/traces/profile";
 import type { Split } from "@/domain/traces/splits";
 import type { TraceSummary } from "@/domain/traces/summary";
 import { createThumbnailPath } from "@/domain/traces/thumbnail";
+import { isNumberRow } from "@/utils/number-row";
 import { roundNumber } from "@/utils/round";
 import { parseStoredJson } from "./stored-json";
 
@@ -14,71 +15,84 @@ const MEASUREMENT_DIGITS = 2;
 
 // Rows are stored as rounded tuples and lines as encoded polylines, which are smaller and quicker to parse.
 
-const segmentRowSchema = z.object({ line: z.string(), seqDeltas: z.array(z.number()) });
+type SampleRow = [
+  seq: number,
+  lat: number,
+  lon: number,
+  distanceM: number,
+  altM: number | null,
+  speedMps: number | null,
+];
+type SplitRow = [distanceM: number, movingMs: number, ascentM: number, descentM: number];
 
-const segmentCodec = z.codec(segmentRowSchema, z.custom<OverviewVertex[]>(), {
-  decode({ line, seqDeltas }) {
-    let seq = 0;
-    return polyline.decode(line, COORDINATE_DIGITS).map(([lat, lon], index) => {
-      seq += seqDeltas[index] ?? 0;
-      return { seq, lat, lon };
-    });
-  },
-  encode(vertices) {
-    const positions = vertices.map(({ lat, lon }): [number, number] => [lat, lon]);
-    return {
-      line: polyline.encode(positions, COORDINATE_DIGITS),
-      seqDeltas: vertices.map(({ seq }, index) => seq - (vertices[index - 1]?.seq ?? 0)),
-    };
-  },
+const SAMPLE_VALUE_COUNT = 6;
+const REQUIRED_SAMPLE_VALUE_COUNT = 4;
+const SPLIT_VALUE_COUNT = 4;
+
+const numbersSchema = z.custom<number[]>((values) => Array.isArray(values) && values.every(Number.isFinite));
+
+const segmentSchema = z.object({ line: z.string(), seqDeltas: numbersSchema }).transform(({ line, seqDeltas }) => {
+  let seq = 0;
+  return polyline.decode(line, COORDINATE_DIGITS).map(([lat, lon], index) => {
+    seq += seqDeltas[index] ?? 0;
+    return { seq, lat, lon };
+  });
 });
 
-const sampleRowSchema = z.tuple([
-  z.number(),
-  z.number(),
-  z.number(),
-  z.number(),
-  z.number().nullable(),
-  z.number().nullable(),
-]);
+const sampleSchema = z
+  .custom<SampleRow>((row) => isNumberRow(row, SAMPLE_VALUE_COUNT, REQUIRED_SAMPLE_VALUE_COUNT))
+  .transform(([seq, lat, lon, distanceM, altM, speedMps]) => ({ seq, lat, lon, distanceM, altM, speedMps }));
 
-const sampleCodec = z.codec(sampleRowSchema, z.custom<ProfileSample>(), {
-  decode: ([seq, lat, lon, distanceM, altM, speedMps]) => ({ seq, lat, lon, distanceM, altM, speedMps }),
-  encode: ({ seq, lat, lon, distanceM, altM, speedMps }): z.infer<typeof sampleRowSchema> => [
+const splitSchema = z
+  .custom<SplitRow>((row) => isNumberRow(row, SPLIT_VALUE_COUNT))
+  .transform(([distanceM, movingMs, ascentM, descentM]) => ({ distanceM, movingMs, ascentM, descentM }));
+
+const summarySchema = z.object({
+  segments: z.array(segmentSchema),
+  profile: z.array(sampleSchema),
+  splits: z.object({ km: z.array(splitSchema), mi: z.array(splitSchema), nmi: z.array(splitSchema) }),
+});
+
+function encodeSegment(vertices: OverviewVertex[]): z.input<typeof segmentSchema> {
+  const positions = vertices.map(({ lat, lon }): [number, number] => [lat, lon]);
+  return {
+    line: polyline.encode(positions, COORDINATE_DIGITS),
+    seqDeltas: vertices.map(({ seq }, index) => seq - (vertices[index - 1]?.seq ?? 0)),
+  };
+}
+
+function encodeSample({ seq, lat, lon, distanceM, altM, speedMps }: ProfileSample): SampleRow {
+  return [
     seq,
     roundNumber(lat, COORDINATE_DIGITS),
     roundNumber(lon, COORDINATE_DIGITS),
     roundNumber(distanceM, MEASUREMENT_DIGITS),
     altM === null ? null : roundNumber(altM, MEASUREMENT_DIGITS),
     speedMps === null ? null : roundNumber(speedMps, MEASUREMENT_DIGITS),
-  ],
-});
+  ];
+}
 
-const splitRowSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
-
-const splitCodec = z.codec(splitRowSchema, z.custom<Split>(), {
-  decode: ([distanceM, movingMs, ascentM, descentM]) => ({ distanceM, movingMs, ascentM, descentM }),
-  encode: ({ distanceM, movingMs, ascentM, descentM }): z.infer<typeof splitRowSchema> => [
+function encodeSplit({ distanceM, movingMs, ascentM, descentM }: Split): SplitRow {
+  return [
     roundNumber(distanceM, MEASUREMENT_DIGITS),
     movingMs,
     roundNumber(ascentM, MEASUREMENT_DIGITS),
     roundNumber(descentM, MEASUREMENT_DIGITS),
-  ],
-});
+  ];
+}
 
-const summaryCodec = z.object({
-  segments: z.array(segmentCodec),
-  profile: z.array(sampleCodec),
-  splits: z.object({ km: z.array(splitCodec), mi: z.array(splitCodec), nmi: z.array(splitCodec) }),
-});
-
-export function encodeSummary(summary: TraceSummary): { thumbnailPath: string; summaryJson: string } {
-  return {
-    thumbnailPath: createThumbnailPath(summary.segments),
-    summaryJson: JSON.stringify(summaryCodec.encode(summary)),
+export function encodeSummary({ segments, profile, splits }: TraceSummary): {
+  thumbnailPath: string;
+  summaryJson: string;
+} {
+  const storedSummary: z.input<typeof summarySchema> = {
+    segments: segments.map(encodeSegment),
+    profile: profile.map(encodeSample),
+    splits: { km: splits.km.map(encodeSplit), mi: splits.mi.map(encodeSplit), nmi: splits.nmi.map(encodeSplit) },
   };
+  return { thumbnailPath: createThumbnailPath(segments), summaryJson: JSON.stringify(storedSummary) };
 }
 
 export function decodeSummary(summaryJson: string | undefined): TraceSummary | null {
-  return parseStoredJson(summaryJson, summaryCodec);
+  return parseStoredJson(summaryJson, summarySchema);
 }

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { MIN_TRACE_POINT_COUNT } from "@/domain/traces/trace";
 import type { TripSnapshot } from "@/domain/trip/trip-snapshot";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
@@ -27,12 +27,14 @@ const snapshotSchema = z.object({
       name: z.string(),
       createdAt: z.number(),
       closedTotals: totalsSchema,
-      pointCount: z.int(),
-      segmentIndex: z.int(),
+      pointCount: z.number().int(),
+      segmentIndex: z.number().int(),
     })
     .nullable(),
   closingPoints: z.array(
-    fixSchema.omit({ courseDeg: true }).extend({ ...runningTotalsShape, seq: z.int(), segment: z.int() }),
+    fixSchema
+      .omit({ courseDeg: true })
+      .extend({ ...runningTotalsShape, seq: z.number().int(), segment: z.number().int() }),
   ),
   // The trip can continue without these.
   carriedClimb: z

@@ -25,6 +25,10 @@ describe.each(["ios", "android"])("the %s release bundle", (platform) => {
     expect(sources.filter((source) => /react-native-paper\/(src|lib\/\w+)\/index\./.test(source))).toEqual([]);
   });
 
+  it("leaves out Zod 4, whose entry points import every locale", () => {
+    expect(sources.filter((source) => source.includes("/zod/v4/"))).toEqual([]);
+  });
+
   it("contains only the used icons", () => {
     expect(sources.filter((source) => /vector-icons\/.*(Fonts|glyphmaps)\//.test(source))).toEqual([]);
   });

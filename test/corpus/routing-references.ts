@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { decode } from "@mapbox/polyline";
-import { z } from "zod";
+import { z } from "zod/v3";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { getCorpusPath } from "./corpus-path";
 

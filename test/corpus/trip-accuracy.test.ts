@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { median } from "d3-array";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { getRelativeError } from "../relative-error";
 import { getCorpusPath } from "./corpus-path";
 
@@ -12,9 +12,9 @@ const resultSchema = z.strictObject({
   distanceM: z.number(),
   ascentM: z.number(),
   descentM: z.number(),
-  movingMs: z.int(),
+  movingMs: z.number().int(),
   maxSpeedMps: z.number(),
-  pointCount: z.int(),
+  pointCount: z.number().int(),
 });
 
 const truthText = readFileSync(getCorpusPath("fixes", "truth.json"), "utf8");

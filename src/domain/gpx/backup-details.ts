@@ -1,5 +1,6 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import type { Trace } from "@/domain/traces/trace";
+import { isNumberRow } from "@/utils/number-row";
 import { parseJson } from "@/utils/parse-json";
 import { roundNumber } from "@/utils/round";
 import type { PointDetails, TraceDetails } from "./gpx-content";
@@ -20,9 +21,9 @@ const traceDetailsSchema: z.ZodType<TraceDetails> = z.object({
   ascentM: totalSchema,
   descentM: totalSchema,
   maxSpeedMps: totalSchema,
-  altMaxM: z.number().nullable(),
-  altMinM: z.number().nullable(),
-  pointCount: z.int(),
+  altMaxM: z.number().finite().nullable(),
+  altMinM: z.number().finite().nullable(),
+  pointCount: z.number().int(),
   isUnfinished: z.boolean(),
 });
 
@@ -39,14 +40,10 @@ type PointValues = [
 const POINT_VALUE_COUNT = 7;
 const REQUIRED_POINT_VALUE_COUNT = 4;
 
-/** Runs for each point, where a zod schema would cost more than parsing the XML does. */
 function isPointValues(values: unknown): values is PointValues {
   return (
-    Array.isArray(values) &&
-    values.length === POINT_VALUE_COUNT &&
-    values.every((value, index) =>
-      value === null ? index >= REQUIRED_POINT_VALUE_COUNT : typeof value === "number" && Math.abs(value) <= MAX_TOTAL,
-    )
+    isNumberRow(values, POINT_VALUE_COUNT, REQUIRED_POINT_VALUE_COUNT) &&
+    values.every((value) => Math.abs(value ?? 0) <= MAX_TOTAL)
   );
 }
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { getDistanceM } from "@/domain/geo/coordinates";
 import { PLACE_KINDS } from "@/domain/places/place";
 

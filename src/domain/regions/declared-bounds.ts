@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import type { Bounds } from "@/domain/geo/bounds";
 
 const lonSchema = z.number().min(-360).max(360);

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { type Bounds, clipBounds, spansAllLongitudes } from "@/domain/geo/bounds";
 import { truncateName } from "@/domain/text/name";
 import { parseJson } from "@/utils/parse-json";

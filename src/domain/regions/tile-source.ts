@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { WORLD_BOUNDS } from "@/domain/geo/bounds";
 import { parseAttribution } from "./attribution";
 import { declaredBoundsSchema } from "./declared-bounds";
@@ -20,13 +20,14 @@ export interface TileSource extends Pick<
 export type TileStatus = "served" | "empty" | "failed";
 
 const zoomSchema = z
+  .number()
   .int()
   .min(0)
   .transform((zoom) => Math.min(zoom, MAX_TILE_ZOOM));
 
 /** TileJSON requires a client to treat an invalid optional value as absent. */
 const tileJsonSchema = z.object({
-  tiles: z.tuple([z.string().includes("{z}").includes("{x}").includes("{y}")], z.string()),
+  tiles: z.tuple([z.string().includes("{z}").includes("{x}").includes("{y}")]).rest(z.string()),
   scheme: z.enum(["xyz", "tms"]).catch("xyz"),
   format: z.string().catch(""),
   vector_layers: layerNamesSchema.catch([]),

@@ -1,7 +1,10 @@
-import { z } from "zod";
+import { z } from "zod/v3";
+
+/** Allows no backslash before the path, because URL parsers disagree on which host such a URL names. */
+const HTTP_URL_PATTERN = /^https?:\/\/+[^/\\?#]+([/?#]|$)/i;
 
 /** An empty string means that no server is configured. */
-export const serverUrlSchema = z.union([z.literal(""), z.url({ protocol: /^https?$/ })]);
+export const serverUrlSchema = z.union([z.literal(""), z.string().trim().url().regex(HTTP_URL_PATTERN)]);
 
 /** A server address as typed or pasted, with `https://` as the default scheme. Null when it is not an HTTP(S) URL. */
 export function parseServerUrl(text: string): string | null {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { MAX_GRADE } from "@/domain/routing/walking/describe-way";
 import { serverUrlSchema } from "./server-url";
 
@@ -12,11 +12,11 @@ export const settingsSchema = z.object({
   coordinateFormat: z.enum(["decimalDegrees", "degreesMinutes", "degreesMinutesSeconds", "utm", "mgrs", "tm35fin"]),
   travelMode: z.enum(["walk", "drive"]),
   /** The hardest permitted grade on the SAC hiking scale, T1 to T6. */
-  maxHikingDifficulty: z.int().min(1).max(MAX_GRADE),
+  maxHikingDifficulty: z.number().int().min(1).max(MAX_GRADE),
   voiceEnabled: z.boolean(),
   autoPauseKmh: z.number().min(AUTO_PAUSE_RANGE_KMH.min).max(AUTO_PAUSE_RANGE_KMH.max).nullable(),
   loggingEnabled: z.boolean(),
-  logIntervalSec: z.int().min(LOG_INTERVAL_RANGE_SEC.min).max(LOG_INTERVAL_RANGE_SEC.max),
+  logIntervalSec: z.number().int().min(LOG_INTERVAL_RANGE_SEC.min).max(LOG_INTERVAL_RANGE_SEC.max),
   glassesLayout: z.enum(["data", "dataAndDirections"]),
   theme: z.enum(["system", "light", "dark"]),
   routerUrl: serverUrlSchema,

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { TRIP_ACTIONS } from "@/domain/trip/trip";
 import { parseJson } from "@/utils/parse-json";
 
@@ -14,7 +14,7 @@ const commandSchema = z.object({
   commandId: z.string().min(1).max(64),
   action: z.enum(TRIP_ACTIONS),
   tripEpoch: z.string(),
-  phoneTimeMs: z.int(),
+  phoneTimeMs: z.number().int(),
 });
 
 const requestSchema = z.discriminatedUnion("type", [z.object({ type: z.literal("poll") }), commandSchema]);

@@ -1,6 +1,6 @@
 import { decode } from "@mapbox/polyline";
 import { cumsum } from "d3-array";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { type Coordinates, getDistanceM } from "@/domain/geo/coordinates";
 import type { RawManeuver, RawRoute } from "../raw-route";
 import { type Maneuver, RoutingError, type RoutingFailure } from "../route";
@@ -51,24 +51,24 @@ const FAILURES_BY_ERROR_CODE: Record<number, RoutingFailure> = {
 };
 
 const maneuverSchema = z.object({
-  type: z.int(),
-  begin_shape_index: z.int().nonnegative(),
+  type: z.number().int(),
+  begin_shape_index: z.number().int().nonnegative(),
   /** In seconds, up to the next maneuver. */
-  time: z.number().nonnegative(),
+  time: z.number().finite().nonnegative(),
   street_names: z.array(z.string()).optional(),
   begin_street_names: z.array(z.string()).optional(),
   ferry: z.boolean().optional(),
-  roundabout_exit_count: z.int().nonnegative().optional(),
+  roundabout_exit_count: z.number().int().nonnegative().optional(),
 });
 
 const routeReplySchema = z.object({
   trip: z.object({
-    summary: z.object({ time: z.number().nonnegative() }),
+    summary: z.object({ time: z.number().finite().nonnegative() }),
     legs: z.tuple([z.object({ shape: z.string(), maneuvers: z.array(maneuverSchema) })]),
   }),
 });
 
-const errorReplySchema = z.object({ error_code: z.int() });
+const errorReplySchema = z.object({ error_code: z.number().int() });
 const statusReplySchema = z.object({ version: z.string(), tileset_last_modified: z.number() });
 
 type ValhallaManeuver = z.infer<typeof maneuverSchema>;
@@ -109,7 +109,7 @@ export function parseRouteReply(status: number, body: unknown): RawRoute {
   if (status !== 200) throw createReplyError(status, body);
 
   const { data, error } = routeReplySchema.safeParse(body);
-  if (!data) throw new RoutingError("invalidReply", `reply is not a route: ${z.prettifyError(error)}`);
+  if (!data) throw new RoutingError("invalidReply", `reply is not a route: ${error.message}`);
 
   const [{ shape, maneuvers }] = data.trip.legs;
   const polyline = decode(shape, SHAPE_PRECISION).map(([lat, lon]) => ({ lat, lon }));

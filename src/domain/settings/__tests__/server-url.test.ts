@@ -9,6 +9,8 @@ it.each([
   ["http:/192.168.1.5:8002", null],
   ["http//router.test", null],
   ["https://https://router.test", null],
+  ["https://router.test\\@other.test", null],
+  ["https://router.test:port", null],
 ])("reads the server address %j as %j", (text, expectedUrl) => {
   expect(parseServerUrl(text)).toBe(expectedUrl);
 });

@@ -154,6 +154,14 @@ describe("a route reply", () => {
 
     await expect(requestWalk()).rejects.toMatchObject({ failure: "invalidReply" });
   });
+
+  it("is invalid with a time that overflows to infinity", async () => {
+    const { requestWalk, network } = await launchClient();
+    const json = JSON.stringify(createTripReply([])).replace('"time":90', '"time":1e999');
+    network.servers.set(FAKE_ROUTER_URL, async () => ({ status: 200, body: strToU8(json) }));
+
+    await expect(requestWalk()).rejects.toMatchObject({ failure: "invalidReply" });
+  });
 });
 
 describe("a failure", () => {
