@@ -165,6 +165,21 @@ test("marks a pin as the destination once it is sent to Navigate", async ({ page
   await expectRendered(page, /^destination$/);
 });
 
+test("draws a name above the outline that it crosses when a raster region is installed", async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openScenario(page, "regions-raster", { panel: "off" });
+
+  const listLayersFromTop = () =>
+    locateIdleMap(page, "offline-maps-screen").evaluate(({ map }: MapContainer) => {
+      const features = map
+        .queryRenderedFeatures()
+        .filter(({ layer, properties }) => layer.id === "regionAreas-outline" || properties.name === "Helsinki");
+      return [...new Set(features.map(({ layer }) => layer.type))];
+    });
+
+  await expect.poll(listLayersFromTop).toEqual(["symbol", "line"]);
+});
+
 test("keeps detail and overlays after a theme change", async ({ page }) => {
   await openScenario(page, "map-position");
 

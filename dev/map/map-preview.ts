@@ -2,8 +2,11 @@ import { droppedPinAtom, followStateAtom, mapAssetsAtom } from "@/atoms/map-atom
 import type { LocationAccess } from "@/domain/location/location-access";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
 import { recordHelsinkiWalk } from "@dev/dashboard/helsinki-walk";
+import { createMbtiles } from "@dev/regions/create-mbtiles";
 import { SAMPLE_TILE_SOURCE_URL } from "@dev/regions/helsinki-region";
+import { installRegion } from "@dev/regions/install-region";
 import { getGridTileCenter, installTileGrid } from "@dev/regions/install-tile-grid";
+import { startStalledDownload } from "@dev/regions/region-scenarios";
 import { PNG_TILE_DATA } from "@dev/regions/sample-tiles";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
@@ -85,6 +88,15 @@ export const mapPreview: FeaturePreview = {
         await app.walkStraight(10_000, 85);
       },
       interactions: ["map-follow-activeTrace"],
+    },
+    "map-region-outlines": {
+      screen: { name: "OfflineMaps" },
+      async prepare(app) {
+        const tileAroundHelsinki = { zoom: 10, x: 582, y: 296, data: PNG_TILE_DATA };
+        await installRegion(app, "Coastal chart.mbtiles", await createMbtiles([tileAroundHelsinki]));
+        await startStalledDownload(app);
+      },
+      isClockStopped: true,
     },
     "map-tile-source": WALK_WITHOUT_REGION,
     "map-tile-source-failing": {

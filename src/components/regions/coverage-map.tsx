@@ -4,7 +4,7 @@ import { MapPanel } from "@/components/map/map-panel";
 import { type Bounds, getLineBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { NO_INSETS } from "@/domain/map/camera";
-import { createLineFeatures } from "@/domain/map/overlay-features";
+import { createRegionAreaFeatures } from "@/domain/map/overlay-features";
 
 const CAMERA_PADDING = { ...NO_INSETS, bottom: MAP_CAPTIONS_INSET };
 
@@ -23,18 +23,17 @@ interface Props {
 
 /** The outlines of the offline maps, which show any gap between them. */
 export function CoverageMap({ installedAreas, incompleteAreas }: Props) {
-  const installedOutlines = installedAreas.map(createOutline);
-  const incompleteOutlines = incompleteAreas.map(createOutline);
-  const bounds = getLineBounds([...installedOutlines, ...incompleteOutlines].flat());
+  const areas = [
+    ...installedAreas.map((bounds) => ({ bounds, isInstalled: true })),
+    ...incompleteAreas.map((bounds) => ({ bounds, isInstalled: false })),
+  ];
+  const bounds = getLineBounds(areas.flatMap((area) => createOutline(area.bounds)));
   return (
     <MapPanel>
       <MapCanvas
         target={bounds && { kind: "bounds", bounds }}
         cameraPadding={CAMERA_PADDING}
-        overlays={{
-          storedTrace: createLineFeatures(installedOutlines),
-          dimmedTrace: createLineFeatures(incompleteOutlines),
-        }}
+        overlays={{ regionAreas: createRegionAreaFeatures(areas) }}
       />
     </MapPanel>
   );

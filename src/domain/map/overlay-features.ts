@@ -1,6 +1,7 @@
 import { range } from "d3-array";
-import type { Feature, FeatureCollection, GeoJsonProperties, Position } from "geojson";
+import type { Feature, FeatureCollection, GeoJsonProperties, Polygon, Position } from "geojson";
 import { unwrapLongitude } from "@/domain/geo/angles";
+import type { Bounds } from "@/domain/geo/bounds";
 import { type Coordinates, offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
@@ -37,6 +38,22 @@ export function createLineFeatures(segments: Coordinates[][]): FeatureCollection
         properties: {},
         geometry: { type: "LineString", coordinates: toPositions(segment) },
       })),
+  );
+}
+
+export function createBoundsPolygon([west, south, east, north]: Bounds): Polygon {
+  // prettier-ignore
+  const ring = [[west, south], [east, south], [east, north], [west, north], [west, south]];
+  return { type: "Polygon", coordinates: [ring] };
+}
+
+export function createRegionAreaFeatures(areas: { bounds: Bounds; isInstalled: boolean }[]): FeatureCollection {
+  return collectFeatures(
+    areas.map(({ bounds, isInstalled }) => ({
+      type: "Feature",
+      properties: { isInstalled },
+      geometry: createBoundsPolygon(bounds),
+    })),
   );
 }
 

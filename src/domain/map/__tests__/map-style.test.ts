@@ -111,6 +111,20 @@ it("draws a raster region above vector labels and below the route", () => {
   expectDrawingOrder(listLayerIds(RASTER_REGION, VECTOR_REGION), expectedIds);
 });
 
+it("draws the outlines of regions below every label and raster map", () => {
+  const { layers } = createStyle(ONLINE_SOURCE, VECTOR_REGION, RASTER_REGION).specification;
+  const textLayerIds = layers.filter(({ type }) => type === "symbol" || type === "raster").map(({ id }) => id);
+
+  expectDrawingOrder(
+    layers.map(({ id }) => id),
+    ["regionAreas-outline-anchor", ...textLayerIds],
+  );
+});
+
+it("tints regions above a raster map, which hides their outlines", () => {
+  expectDrawingOrder(listLayerIds(RASTER_REGION), ["region-raster/raster", "regionAreas-tint-anchor"]);
+});
+
 it("does not clip a region that crosses the antimeridian", () => {
   const { sources } = createStyle({ ...VECTOR_REGION, bounds: [177, -19, 182, -16] }).specification;
 

@@ -1,14 +1,21 @@
 import type { LayerSpecification, SourceSpecification, StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
-import type { Feature, Polygon } from "geojson";
+import type { Feature } from "geojson";
 import type { DetailSource } from "@/domain/map/detail-sources";
 import { BASE_MAX_ZOOM, type MapAssets } from "@/domain/map/map-assets";
+import { createBoundsPolygon } from "@/domain/map/overlay-features";
 import type { Language } from "@/domain/settings/language";
 import type { Settings } from "@/domain/settings/settings";
 import { BASE_COVER_MIN_ZOOM, createBaseLabelLayers, createBaseLayers } from "./base-layers";
 import { createLabelLayers } from "./label-layers";
 import type { LayerTemplate } from "./layer-builders";
 import { MAP_COLORS, type MapColors, type MapTheme } from "./map-colors";
-import { createLineOverlayLayers, createMarkerOverlayLayers, getAnchorId, type OverlayLayer } from "./overlay-layers";
+import {
+  createLineOverlayLayers,
+  createMarkerOverlayLayers,
+  createRegionAreaLayers,
+  getAnchorId,
+  type OverlayLayer,
+} from "./overlay-layers";
 import { createTerrainLayers } from "./terrain-layers";
 import { createTransportLayers } from "./transport-layers";
 
@@ -38,14 +45,8 @@ function createSource({ format, location, bounds, minZoom, maxZoom }: DetailSour
     : { type: "raster", ...location, ...range, tileSize: RASTER_TILE_SIZE };
 }
 
-function createCoveredArea({ bounds: [west, south, east, north] }: DetailSource): Polygon {
-  // prettier-ignore
-  const ring = [[west, south], [east, south], [east, north], [west, north], [west, south]];
-  return { type: "Polygon", coordinates: [ring] };
-}
-
 function createCoverageFeature(source: DetailSource): Feature {
-  return { type: "Feature", properties: { sourceId: source.id }, geometry: createCoveredArea(source) };
+  return { type: "Feature", properties: { sourceId: source.id }, geometry: createBoundsPolygon(source.bounds) };
 }
 
 /** OpenMapTiles has sea polygons but no land polygons, so land is painted over the base. */
@@ -77,11 +78,14 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
   const vectorSources = detailSources.filter(({ format }) => format === "vector");
   const vectorSourceIds = vectorSources.map(({ id }) => id);
   const availableSources = vectorSources.filter(({ isAvailable }) => isAvailable);
-  const coveredAreas = availableSources.filter(({ minZoom }) => minZoom <= BASE_COVER_MIN_ZOOM).map(createCoveredArea);
+  const coveredAreas = availableSources
+    .filter(({ minZoom }) => minZoom <= BASE_COVER_MIN_ZOOM)
+    .map(({ bounds }) => createBoundsPolygon(bounds));
+  const regionAreas = createRegionAreaLayers(colors);
   const lineOverlays = createLineOverlayLayers(colors);
   const markerOverlays = createMarkerOverlayLayers(colors);
 
-  const lineAnchors = lineOverlays.map(createAnchor);
+  const lineAnchors = [regionAreas.tint, ...lineOverlays].map(createAnchor);
   const labels = assignSources(createLabelLayers(colors, language, altitudeUnit), vectorSourceIds);
   const rasters = detailSources
     .filter(({ format }) => format === "raster")
@@ -106,11 +110,12 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
       ...assignSources(createBaseLayers(colors), ["base"]),
       ...availableSources.map((source) => createLandCover(source, colors)),
       ...assignSources([...createTerrainLayers(colors), ...createTransportLayers(colors)], vectorSourceIds),
+      createAnchor(regionAreas.outline),
       ...assignSources(createBaseLabelLayers(colors, language, coveredAreas), ["base"]),
       // Street names stay readable on a route, except that a raster map, which has its own labels, must cover ours.
       ...(rasters.length > 0 ? [...labels, ...rasters, ...lineAnchors] : [...lineAnchors, ...labels]),
       ...markerOverlays.map(createAnchor),
     ],
   };
-  return { specification, overlayLayers: [...lineOverlays, ...markerOverlays] };
+  return { specification, overlayLayers: [regionAreas.outline, regionAreas.tint, ...lineOverlays, ...markerOverlays] };
 }

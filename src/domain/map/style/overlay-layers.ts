@@ -6,6 +6,7 @@ import type { MapColors } from "./map-colors";
 
 /** In drawing order. Each is one GeoJSON source. */
 export const OVERLAY_IDS = [
+  "regionAreas",
   "dimmedTrace",
   "storedTrace",
   "route",
@@ -103,6 +104,16 @@ function createPositionLayers(colors: MapColors): OverlayLayer[] {
     { ...selectPart("dot"), type: "circle", paint: getDotPaint(colors.position, colors.positionRing) },
     { ...selectPart("stale-dot"), type: "circle", paint: getDotPaint(colors.inactive, colors.positionRing) },
   ];
+}
+
+/** The outline lies below all text, and so below raster maps. The tint shows a region's extent on those too. */
+export function createRegionAreaLayers(colors: MapColors): { outline: OverlayLayer; tint: OverlayLayer } {
+  const source = "regionAreas";
+  const color: Expression = ["case", ["get", "isInstalled"], colors.storedTrace, colors.inactive];
+  return {
+    outline: { source, ...createLineLayer("regionAreas-outline", {}, { color, width: 2 }) },
+    tint: { source, id: "regionAreas-tint", type: "fill", paint: { "fill-color": color, "fill-opacity": 0.08 } },
+  };
 }
 
 export function createLineOverlayLayers(colors: MapColors): OverlayLayer[] {
