@@ -4,9 +4,9 @@ const NUMBER_PATTERN = /[+-]?\d+(?:\.\d+)?\s*[°'"]?/g;
 const HEMISPHERE_PATTERN = /[NSEW]/;
 const UNIT_MARKS = ["°", "'", '"'];
 
-/** A comma between digits is a decimal mark, unless the text has decimal points or nothing else separates the pair. */
+/** A comma between digits is a decimal mark, unless one adjoins a decimal number or nothing else separates the pair. */
 function replaceDecimalCommas(text: string): string {
-  if (/\d\.\d/.test(text)) return text;
+  if (/\d,\d+\.\d|\d\.\d+,\d/.test(text)) return text;
   return text.replace(/^([+-]?\d+,\d{3,}),([+-]?\d+,\d{3,})$/, "$1 $2").replace(/(\d),(?=\d)/g, "$1.");
 }
 
@@ -61,8 +61,8 @@ function parseAngle(text: string): Angle | null {
 /** Rewrites "LAT -33.9 LON 18.4" as "S33.9 E18.4". */
 function replaceAxisLabels(text: string): string {
   return text
-    .replace(/LAT(?:ITUDE)?\.?\s*(-?)(?=[\d\s.,°'"]+(?:$|L))/, (_label, sign) => (sign ? "S" : "N"))
-    .replace(/(?:LONGITUDE|LONG|LON|LNG)\.?\s*(-?)(?=[\d\s.,°'"]+(?:$|[NS]\d))/, (_label, sign) => (sign ? "W" : "E"))
+    .replace(/LAT(?:ITUDE)?\.?\s*(-?)(?=[\d\s.,;/°'"]+(?:$|L))/, (_label, sign) => (sign ? "S" : "N"))
+    .replace(/(?:LONGITUDE|LONG|LON|LNG)\.?\s*(-?)(?=[\d\s.,;/°'"]+(?:$|[NS]\d))/, (_label, sign) => (sign ? "W" : "E"))
     .replace(/(?:LATITUDE|LAT|LONGITUDE|LONG|LON)\.?(?=[\d\s.,°'"]*[NSEW])/g, "")
     .trim();
 }

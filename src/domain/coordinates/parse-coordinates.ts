@@ -27,10 +27,13 @@ function normalizeText(text: string): string {
 }
 
 /** E is south in Finnish, so letters are translated only when the longitude's letter is Finnish too. */
-function translateFinnishLabels(text: string): string {
+function translateFinnishHemispheres(text: string): string {
   const letters = text.replace(/[^A-Z]/g, "");
-  if (/^(?:[PE][IL]|[IL][PE])$/.test(letters))
-    return text.replace(/[PEIL]/g, (letter) => FINNISH_HEMISPHERES[letter] ?? letter);
+  if (!/^(?:[PE][IL]|[IL][PE])$/.test(letters)) return text;
+  return text.replace(/[PEIL]/g, (letter) => FINNISH_HEMISPHERES[letter] ?? letter);
+}
+
+function translateFinnishLabels(text: string): string {
   return text
     .replace(/N ?\/ ?LAT/, "N")
     .replace(/E ?\/ ?LON/, "E")
@@ -41,9 +44,9 @@ function translateFinnishLabels(text: string): string {
 function parseText(text: string): ParsedCoordinates | null {
   const normalizedText = translateFinnishLabels(normalizeText(text));
   if (normalizedText.length > MAX_TEXT_LENGTH) return null;
-  return (
-    parseMgrs(normalizedText) ?? parseUtm(normalizedText) ?? parseTm35fin(normalizedText) ?? parseAngles(normalizedText)
-  );
+  // After a zone number, E, L and P are latitude bands.
+  const englishText = translateFinnishHemispheres(normalizedText);
+  return parseMgrs(normalizedText) ?? parseUtm(normalizedText) ?? parseTm35fin(englishText) ?? parseAngles(englishText);
 }
 
 /** Null when `text` does not look like coordinates, and so should be searched for as an address. */

@@ -38,8 +38,11 @@ function parseUtmPoint(text: string): UtmPoint | null {
 /** "35V 385700 6672126". The letter is a latitude band, but people also write N or S for the hemisphere. */
 export function parseUtm(text: string): ParsedCoordinates | null {
   const [, zoneText, letter, gridText = ""] = /^(\d{1,2}) ?(NORTH|SOUTH|[C-HJ-NP-X])[ ,;]*(.+)$/.exec(text) ?? [];
-  const utmPoint = parseUtmPoint(gridText.replace(/ NORTH$/, ""));
-  if (!letter || !utmPoint) return null;
+  if (!letter) return null;
+  const isSouthern = letter < "N" || letter.startsWith("S");
+  // Google Earth ends a southern northing with S.
+  const utmPoint = parseUtmPoint(gridText.replace(isSouthern ? / NORTH$|S$/ : / NORTH$/, ""));
+  if (!utmPoint) return null;
   const zoneNumber = Number(zoneText);
   if (zoneNumber < 1 || zoneNumber > MAX_ZONE_NUMBER || utmPoint.eastingM >= MAX_EASTING_M)
     return { error: "outOfRange" };
@@ -51,7 +54,7 @@ export function parseUtm(text: string): ParsedCoordinates | null {
   }
 
   const isHemisphere = letter.startsWith("N") || letter.startsWith("S");
-  const coordinates = letter < "N" || letter.startsWith("S") ? southern : northern;
+  const coordinates = isSouthern ? southern : northern;
   const isValid = isHemisphere ? isInsideUtm(coordinates) : isInsideBand(coordinates, letter);
   return isValid ? { coordinates } : { error: "outOfRange" };
 }

@@ -41,6 +41,12 @@ function parseGoogleMarker(path: string): ParsedCoordinates | null {
   return parseUrlPair(`${markerLat},${markerLon}`) ?? parseUrlPair(searchText);
 }
 
+/** Other countries' maps use `n` and `e` too, for grids whose numbers overlap those of ETRS-TM35FIN. */
+function parseKarttapaikkaMarker(path: string, parameters: URLSearchParams): ParsedCoordinates | null {
+  const isFinnishHost = /^[^/]*\.fi(?:\/|$)/i.test(path);
+  return isFinnishHost ? parseTm35fin(`N ${parameters.get("n") ?? ""} E ${parameters.get("e") ?? ""}`) : null;
+}
+
 /** The marker in a web map's link. Google's `@lat,lon` and OpenStreetMap's `#map` give only the view's centre. */
 export function parseMapUrl(text: string): ParsedCoordinates | null {
   const unpunctuatedText = text.replace(/[.,)]{1,2}(?=\s|$)/g, "");
@@ -50,7 +56,7 @@ export function parseMapUrl(text: string): ParsedCoordinates | null {
   const parameters = new URLSearchParams(queryString);
   const getParameter = (name: string) => parameters.get(name) ?? "";
   const openStreetMapMarker = parseUrlPair(`${getParameter("mlat")},${getParameter("mlon")}`);
-  const karttapaikkaMarker = parseTm35fin(`N ${getParameter("n")} E ${getParameter("e")}`);
+  const karttapaikkaMarker = parseKarttapaikkaMarker(path, parameters);
   const parameterMarker = POSITION_PARAMETERS.map(getParameter).map(parseUrlPair).find(Boolean);
   const marker = parseGoogleMarker(path) ?? openStreetMapMarker ?? karttapaikkaMarker ?? parameterMarker;
   return marker ?? parseLlMarker(path, parameters) ?? { error: "unreadableLink" };

@@ -19,9 +19,15 @@ it.each([
   "60,1699,24,9384",
   "60,1699; 24,9384",
   "60.1699\u00a0N,\u00a024.9384\u00a0E",
+  "60,1699 24.9384",
+  "N 60,1699 E 24.9384",
+  "N 60 10.194 E 24 56,304",
+  "N 60,10.194 E 24,56.304",
   "n60.1699 e24.9384",
   "24.9384E 60.1699N",
   "Lat: 60.1699, Lon: 24.9384",
+  "Lat: 60.1699; Lon: 24.9384",
+  "lon 24.9384 / lat 60.1699",
   "lng=24.9384 lat=60.1699",
   "Latitude 60.1699 N, Longitude 24.9384 E",
   "N 60° 10.194' E 024° 56.304'",
@@ -74,9 +80,16 @@ it.each([
   "-50° 56.538' -73° 24.408'",
   "50,9423° E, 73,4068° L",
   "18F 611930 4355383",
+  "18 F 611930.00 m E 4355383.00 m S",
   "18 south 611930 4355383",
 ])("reads %j as southern and western", (text) => {
   expect(measureErrorM(text, TORRES_DEL_PAINE)).toBeLessThan(2);
+});
+
+it("does not take the latitude band L for the Finnish letter for west", () => {
+  expect(parseCoordinates("18L 766000 E 8543500")).toEqual({
+    coordinates: { lat: expect.closeTo(-13.16, 1), lon: expect.closeTo(-72.55, 1) },
+  });
 });
 
 it("applies a minus sign to the minutes when the degrees are zero", () => {
@@ -102,6 +115,7 @@ it.each([
   ["geo:91,0", "outOfRange"],
   ["https://maps.google.com/maps?q=Kaivokatu+1&ll=60.2,24.8", "unreadableLink"],
   ["https://maps.apple.com/?daddr=Kaivokatu+1&ll=61.5,23.7", "unreadableLink"],
+  ["https://minkarta.lantmateriet.se/plats/3006/v2.0/?e=655800&n=7587300&z=10", "unreadableLink"],
   ["https://maps.app.goo.gl/abc123", "unreadableLink"],
   ["https://www.google.com/maps/@60.1699,24.9384,15z", "unreadableLink"],
 ])("rejects %j as %s", (text, error) => {
