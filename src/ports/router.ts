@@ -7,6 +7,8 @@ interface RouteOptions {
   signal?: AbortSignal;
   /** Decides whether a walk that the installed regions cannot complete is sent to the server. By default it is not. */
   confirmServerUse?: () => Promise<boolean>;
+  /** Routes a walk on the device even when an end is outside the installed regions. */
+  isOnDevice?: boolean;
 }
 
 export interface Router {

@@ -48,12 +48,13 @@ export function createRerouter(
     controller = new AbortController();
     const { signal } = controller;
     // A reroute can run in the background, where no prompt is possible, so `plan.isFromServer` decides.
-    const confirmServerUse = () => Promise.resolve(plan.kind === "route" && plan.isFromServer === true);
+    const isFromServer = plan.kind === "route" && plan.isFromServer === true;
     store.set(rerouteStateAtom, "routing");
     try {
       const route = await router.route(fix, destination, travelMode, store.get(languageAtom), {
         signal,
-        confirmServerUse,
+        isOnDevice: !isFromServer,
+        confirmServerUse: () => Promise.resolve(isFromServer),
       });
       if (signal.aborted) return;
       if (isDeclinedRoute(route, navState, fix)) {

@@ -60,9 +60,10 @@ export function createRoutingService(
   return {
     testServer: serverRouter.testServer,
 
-    async route(from, to, mode, lang, { signal, confirmServerUse } = {}) {
+    async route(from, to, mode, lang, { signal, confirmServerUse, isOnDevice = false } = {}) {
       const requestFromServer = () => serverRouter.route(from, to, mode, lang, { signal });
-      if (mode !== "walk" || ![from, to].every(offlineRouter.coversPoint)) return requestFromServer();
+      const usesDevice = mode === "walk" && (isOnDevice || [from, to].every(offlineRouter.coversPoint));
+      if (!usesDevice) return requestFromServer();
 
       function convertFailure(error: unknown): RoutingError {
         signal?.throwIfAborted();

@@ -1,7 +1,7 @@
-import { guidancePlanAtom, routeRequestAtom } from "@/atoms/navigation-atoms";
+import { guidancePlanAtom, rerouteStateAtom, routeRequestAtom } from "@/atoms/navigation-atoms";
 import { FAKE_ROUTER_URL, type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
-import { BLANK_CORNER, installRegionWithBlankCorner } from "@test/region-fixtures";
+import { BLANK_CORNER, getRegions, installRegionWithBlankCorner } from "@test/region-fixtures";
 
 const SOUTH_WEST_DEG = 225;
 
@@ -50,6 +50,15 @@ describe("when the server's use is declined", () => {
     await leaveRoute();
 
     expect(getPlan()).not.toBe(firstPlan);
+    expect(server.routeRequests).toEqual([]);
+  });
+
+  it("a reroute makes no request outside every region", async () => {
+    for (const { id } of getRegions(app)) await app.runtime.regions.deleteRegion(id);
+
+    await leaveRoute();
+
+    expect(app.runtime.store.get(rerouteStateAtom)).toBe("failed");
     expect(server.routeRequests).toEqual([]);
   });
 });
