@@ -1,3 +1,4 @@
+import type { Coordinates } from "@/domain/geo/coordinates";
 import { normalizeSearchText } from "@/domain/text/search-text";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { SqlReader, SqlValue, SqlWriter } from "@/ports/sql-database";
@@ -37,6 +38,11 @@ export async function findWaypoint(reader: SqlReader, waypointId: string): Promi
   const sql = `SELECT ${WAYPOINT_COLUMNS.join()} FROM waypoints WHERE id = ?`;
   const [waypoint] = await reader.query<Waypoint>(sql, [waypointId]);
   return waypoint ?? null;
+}
+
+export async function hasWaypointAt(reader: SqlReader, { lat, lon }: Coordinates): Promise<boolean> {
+  const rows = await reader.query("SELECT 1 FROM waypoints WHERE lat = ? AND lon = ? LIMIT 1", [lat, lon]);
+  return rows.length > 0;
 }
 
 export async function countWaypoints(reader: SqlReader): Promise<number> {

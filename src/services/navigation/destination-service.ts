@@ -1,22 +1,19 @@
-import pLimit from "p-limit";
 import {
   destinationSearchAtom,
   EMPTY_SEARCH,
   hasOpenedGeoUrlAtom,
   pendingContactAtom,
-  recentDestinationsAtom,
   type SearchFailure,
   selectedDestinationAtom,
 } from "@/atoms/destination-atoms";
 import { isNavigationSupportedAtom } from "@/atoms/device-atoms";
 import { splitGeoUrl } from "@/domain/coordinates/parse-links";
-import { addRecentDestination, type Destination } from "@/domain/navigation/destination";
+import type { Destination } from "@/domain/navigation/destination";
 import type { Contact, ContactPicker, PostalAddress } from "@/ports/contact-picker";
-import { reportSaveFailure } from "@/services/report-save-failure";
 import type { ServiceContext } from "@/services/service-context";
-import { loadRecentDestinations, saveRecentDestinations } from "@/storage/recent-destination-repository";
 import { logError } from "@/utils/log-error";
 import { createDestinationSearcher, type SearchDependencies } from "./destination-search";
+import { createRecentDestinations } from "./recent-destinations";
 
 /** No method rejects: a failure is reported through `destinationSearchAtom`. */
 interface DestinationService {
@@ -37,19 +34,12 @@ export async function createDestinationService(
   context: ServiceContext,
   { contactPicker, ...searchDependencies }: SearchDependencies & { contactPicker: ContactPicker },
 ): Promise<DestinationService> {
-  const { store, keyValueStore, device } = context;
+  const { store, device } = context;
   const searcher = createDestinationSearcher(context, searchDependencies);
-  const enqueueWrite = pLimit(1);
+  const recents = await createRecentDestinations(context, searchDependencies.waypoints);
 
   function selectDestination(destination: Destination | null): void {
     store.set(selectedDestinationAtom, destination);
-  }
-
-  function setRecents(recents: Destination[]): void {
-    store.set(recentDestinationsAtom, recents);
-    enqueueWrite(() => saveRecentDestinations(keyValueStore, recents)).catch((error) =>
-      reportSaveFailure(store, error),
-    );
   }
 
   function reportFailure(failure: SearchFailure): void {
@@ -85,7 +75,6 @@ export async function createDestinationService(
     await selectContactAddress(result.contact, address);
   }
 
-  store.set(recentDestinationsAtom, (await loadRecentDestinations(keyValueStore).catch(logError)) ?? []);
   device.subscribeToOpenedUrls((url) => {
     if (!splitGeoUrl(url)) return;
     selectDestination(null);
@@ -101,10 +90,10 @@ export async function createDestinationService(
     selectContactAddress,
     dismissContact: () => store.set(pendingContactAtom, null),
     completeSelection(destination) {
-      setRecents(addRecentDestination(store.get(recentDestinationsAtom), destination));
+      recents.addRecent(destination);
       selectDestination(null);
       store.set(destinationSearchAtom, EMPTY_SEARCH);
     },
-    clearRecents: () => setRecents([]),
+    clearRecents: recents.clearRecents,
   };
 }

@@ -227,6 +227,21 @@ describe("recent destinations", () => {
 
     expect(getRecents()).toEqual([]);
   });
+
+  it("lose a waypoint that is deleted, and keep the others", async () => {
+    const { waypoints, destinations } = app.runtime;
+    destinations.completeSelection(LIBRARY);
+    for (const [index, lat] of [61, 62].entries()) {
+      await waypoints.markMapPoint({ lat, lon: 25 });
+      await destinations.changeSearchText(`Waypoint ${index + 1}`);
+      getSearch().matches.forEach(destinations.completeSelection);
+    }
+
+    await waypoints.removeMatchingWaypoints("Waypoint 1");
+    await relaunchApp();
+
+    expect(getRecents().map(({ label }) => label)).toEqual(["Waypoint 2", LIBRARY.label]);
+  });
 });
 
 it("does not look up a geo link's address on a tablet without cellular hardware", async () => {
