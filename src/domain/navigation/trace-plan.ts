@@ -41,6 +41,12 @@ function isRecordingBreak(from: TracePoint, to: TracePoint): boolean {
   return to.hAccM !== null && from.ts !== null && to.ts !== null && to.ts - from.ts > MIN_SIGNAL_LOSS_MS;
 }
 
+/** A trace's totals leave out the change of altitude between its segments. */
+function getUncountedAscentM(from: TracePoint, to: TracePoint): number {
+  if (from.segment === to.segment || from.altM === null || to.altM === null) return 0;
+  return Math.max(to.altM - from.altM, 0);
+}
+
 function reverseVertices(vertices: readonly LineVertex[]): LineVertex[] {
   const end = getLastVertex(vertices);
   return vertices
@@ -75,11 +81,12 @@ export function createLegs(gapEndIndices: readonly number[], lastIndex: number):
 /** Keeps only the simplified line in memory, so a trace of any size can be followed. */
 export function createTracePlanBuilder(direction: TraceDirection): TracePlanBuilder {
   const isReversed = direction === "reverse";
-  const getClimbM = (point: TracePoint) => (isReversed ? point.descentM : point.ascentM);
   const vertices: LineVertex[] = [];
   const gapEndIndices: number[] = [];
   let run: TracePoint[] = [];
   let previousPoint: TracePoint | undefined;
+  let gapClimbM = 0;
+  const getClimbM = (point: TracePoint) => gapClimbM + (isReversed ? point.descentM : point.ascentM);
 
   function flushRun(): void {
     const keptPoints = simplifySegments([run], SIMPLIFICATION_TOLERANCE_M).flat();
@@ -87,10 +94,17 @@ export function createTracePlanBuilder(direction: TraceDirection): TracePlanBuil
     run = [];
   }
 
+  function addGap(earlierPoint: TracePoint, laterPoint: TracePoint): void {
+    gapEndIndices.push(vertices.length);
+    gapClimbM += isReversed
+      ? getUncountedAscentM(laterPoint, earlierPoint)
+      : getUncountedAscentM(earlierPoint, laterPoint);
+  }
+
   function addPoint(point: TracePoint): void {
     if (previousPoint && isRecordingBreak(previousPoint, point)) {
       flushRun();
-      if (getSegmentLengthM(previousPoint, point) > MIN_GAP_M) gapEndIndices.push(vertices.length);
+      if (getSegmentLengthM(previousPoint, point) > MIN_GAP_M) addGap(previousPoint, point);
     } else if (previousPoint?.distanceM === point.distanceM) {
       // The trace counted no distance for this point, so it is scatter during a rest.
       previousPoint = point;

@@ -8,7 +8,10 @@ import type { NavState } from "./nav-state";
 const DEFAULT_SPEED_MPS = { walk: 4.5 / KMH_PER_MPS, drive: 50 / KMH_PER_MPS };
 
 /** Naismith's rule: an hour for every 600 m of ascent. */
-const MS_PER_ASCENT_M = 6000;
+const SEC_PER_ASCENT_M = 6;
+
+/** The gradient is measured over this length, because the vertices of a trace can be metres apart. */
+const GRADIENT_LENGTH_M = 50;
 
 /** Faster than a run. */
 const MIN_RIDE_SPEED_MPS = 25 / KMH_PER_MPS;
@@ -31,12 +34,20 @@ function getPlannedSpeedMps(plan: GuidancePlan, stepIndex: number): number {
   return hasDuration ? totalM / (plan.durationMs / 1000) : DEFAULT_SPEED_MPS[plan.travelMode];
 }
 
+/** Includes the climb at the user's position. */
+function getPlannedPaceSecPerM(plan: GuidancePlan, { stepIndex, progressM }: NavState): number {
+  const behind = interpolateVertex(plan.vertices, progressM - GRADIENT_LENGTH_M / 2);
+  const ahead = interpolateVertex(plan.vertices, progressM + GRADIENT_LENGTH_M / 2);
+  const gradient = (ahead.ascentM - behind.ascentM) / GRADIENT_LENGTH_M;
+  return 1 / getPlannedSpeedMps(plan, stepIndex) + gradient * SEC_PER_ASCENT_M;
+}
+
 /** Rests, rides and the way to the line say nothing about how fast the remaining way will go. */
 export function smoothSpeedRatio({ plan, navState, speedRatio }: TimedProgress, fixSpeedMps: number | null): number {
   if (fixSpeedMps === null || fixSpeedMps < MIN_MOVING_SPEED_MPS) return speedRatio;
   const isRide = plan.travelMode === "walk" && fixSpeedMps >= MIN_RIDE_SPEED_MPS;
   if (isRide || !navState.hasJoined || navState.state === "offRoute") return speedRatio;
-  const fixRatio = fixSpeedMps / getPlannedSpeedMps(plan, navState.stepIndex);
+  const fixRatio = fixSpeedMps * getPlannedPaceSecPerM(plan, navState);
   return speedRatio + (fixRatio - speedRatio) / SPEED_SMOOTHING_FIX_COUNT;
 }
 
@@ -56,6 +67,6 @@ function getPlannedRemainingSec(plan: GuidancePlan, { stepIndex, progressM, rema
 /** A walker's recent `speedRatio` predicts the rest of the way. A driver's does not, because traffic changes. */
 export function estimateRemainingMs({ plan, navState, speedRatio }: TimedProgress): number {
   const isDrivingRoute = plan.kind === "route" && plan.travelMode === "drive";
-  const travelSec = getPlannedRemainingSec(plan, navState) / (isDrivingRoute ? 1 : speedRatio);
-  return travelSec * 1000 + getRemainingAscentM(plan, navState) * MS_PER_ASCENT_M;
+  const plannedSec = getPlannedRemainingSec(plan, navState) + getRemainingAscentM(plan, navState) * SEC_PER_ASCENT_M;
+  return (plannedSec * 1000) / (isDrivingRoute ? 1 : speedRatio);
 }

@@ -55,6 +55,17 @@ describe("a 1 km gap between segments", () => {
     });
   });
 
+  it.each([
+    { direction: "forward", endAltM: 700, ascentM: 200 },
+    { direction: "forward", endAltM: 300, ascentM: 0 },
+    { direction: "reverse", endAltM: 300, ascentM: 200 },
+    { direction: "reverse", endAltM: null, ascentM: 0 },
+  ] as const)("from 500 m to $endAltM m adds $ascentM m of ascent $direction", ({ direction, endAltM, ascentM }) => {
+    const points = pages.flat().map((point) => ({ ...point, altM: point.segment === 0 ? 500 : endAltM }));
+
+    expect(getLastVertex(buildTracePlan([points], direction).vertices).ascentM).toBe(ascentM);
+  });
+
   it("is off route for a walker who moves away from its far end", () => {
     expect(applyFixes(buildTracePlan(pages), generateWalkFixes("0,100 0,200 -100,200 -200,100")).state).toBe(
       "offRoute",

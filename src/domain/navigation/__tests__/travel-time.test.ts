@@ -4,7 +4,13 @@ import { buildRouteFromPolyline } from "@dev/routing/polyline-route";
 import { createGuidance, type Guidance, measureTravel, reduceGuidance } from "../guidance";
 import { createPlan, createRoutePlan, createStraightLinePlan } from "../guidance-plan";
 import { estimateRemainingMs } from "../travel-time";
-import { createFixAt, createTestPlan, generateWalkFixes } from "./guidance-fixtures";
+import {
+  buildTracePlan,
+  createFixAt,
+  createTestPlan,
+  createTraceSegment,
+  generateWalkFixes,
+} from "./guidance-fixtures";
 
 const routePlan = createTestPlan("0,0 0,4500");
 
@@ -25,6 +31,19 @@ it("adds an hour for 600 m of ascent to 4.5 km/h on a trace", () => {
   const plan = createPlan({ ...routePlan, kind: "trace" }, vertices);
 
   expect(getRemainingMinutes(createGuidance(plan))).toBeCloseTo(120, 1);
+});
+
+it("does not apply the slow speed of a climb to the level way after it", () => {
+  const points = createTraceSegment("0,0 0,6000").map((point) => ({
+    ...point,
+    ascentM: Math.min(point.distanceM / 5, 300),
+  }));
+  // 1.5 km and 300 m of ascent are planned to take 20 + 30 minutes.
+  const fixes = generateWalkFixes("0,0 0,1500", { speedMps: 1500 / (50 * 60) });
+
+  const guidance = fixes.reduce(applyFix, createGuidance(buildTracePlan([points])));
+
+  expect(getRemainingMinutes(guidance)).toBeCloseTo(60, -1);
 });
 
 it.each([0.8, 0.4])("adapts to a walker at %d m/s", (speedMps) => {
