@@ -29,7 +29,8 @@ function ProgressSummary({ guidance }: { guidance: Guidance }) {
   const travelledM = useLiveValue(travelledDistanceAtom);
   const { hasLargeText } = useWindowLayout();
   const remainingMs = estimateRemainingMs(guidance);
-  const arrivalTimeMs = useCurrentTime(1000) + remainingMs;
+  const timeMs = useCurrentTime(1000);
+  const arrivalTimeMs = timeMs + remainingMs;
   const arrival = remainingMs > MAX_TIME_ONLY_MS ? formatDayAndMonth(arrivalTimeMs) : formatTime(arrivalTimeMs);
 
   const remaining = (
@@ -56,7 +57,7 @@ function ProgressSummary({ guidance }: { guidance: Guidance }) {
       />
     </MetricGrid>
   );
-  const notes = <RouteNotes guidance={guidance} arrivalTimeMs={arrivalTimeMs} />;
+  const notes = <RouteNotes guidance={guidance} timeMs={timeMs} arrivalTimeMs={arrivalTimeMs} />;
   const endButton = (
     <Button
       label={t("navigation.guidance.end")}

@@ -4,7 +4,7 @@ import { Icon, type IconName } from "@/components/common/icon";
 import { Panel } from "@/components/common/panel";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
-import { isDarkAt } from "@/domain/daylight/daylight";
+import { findDarknessWarning } from "@/domain/daylight/daylight";
 import type { Guidance } from "@/domain/navigation/guidance";
 import { getRemainingAscentM } from "@/domain/navigation/travel-time";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -26,18 +26,19 @@ function RouteNote({ icon, text, isWarning = false }: { icon: IconName; text: st
 
 interface Props {
   guidance: Guidance;
+  timeMs: number;
   arrivalTimeMs: number;
 }
 
 /** What lies ahead: the climb, the hardest grade and darkness. */
-export function RouteNotes({ guidance: { plan, navState }, arrivalTimeMs }: Props) {
+export function RouteNotes({ guidance: { plan, navState }, timeMs, arrivalTimeMs }: Props) {
   const { t } = useTranslation();
   const { formatAltitude } = useFormatter();
   const ascentM = Math.round(getRemainingAscentM(plan, navState));
   const grade = plan.kind === "route" ? plan.hardestGrade : null;
-  const isAfterDark = plan.travelMode === "walk" && isDarkAt(plan.destination, arrivalTimeMs);
+  const darkness = plan.travelMode === "walk" ? findDarknessWarning(plan.destination, timeMs, arrivalTimeMs) : null;
 
-  if (ascentM === 0 && grade === null && !isAfterDark) return null;
+  if (ascentM === 0 && grade === null && darkness === null) return null;
   return (
     <View style={styles.notes}>
       {ascentM > 0 && (
@@ -53,7 +54,7 @@ export function RouteNotes({ guidance: { plan, navState }, arrivalTimeMs }: Prop
           isWarning={grade >= MIN_WARNING_GRADE}
         />
       )}
-      {isAfterDark && <RouteNote icon="weather-night" text={t("navigation.guidance.afterDark")} isWarning />}
+      {darkness && <RouteNote icon="weather-night" text={t(`navigation.guidance.${darkness}`)} isWarning />}
     </View>
   );
 }

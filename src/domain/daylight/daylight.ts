@@ -24,3 +24,14 @@ export function isDarkAt(coordinates: Coordinates, timeMs: number): boolean {
   const { state } = getDaylight(coordinates, timeMs);
   return state === "night" || state === "polarNight";
 }
+
+/** A walk that outlasts a short night arrives in daylight, but is partly in the dark. */
+export function findDarknessWarning(
+  destination: Coordinates,
+  timeMs: number,
+  arrivalTimeMs: number,
+): "afterDark" | "sunsetBeforeArrival" | null {
+  if (isDarkAt(destination, arrivalTimeMs)) return "afterDark";
+  const daylight = getDaylight(destination, timeMs);
+  return daylight.state === "day" && daylight.endsAt < arrivalTimeMs ? "sunsetBeforeArrival" : null;
+}

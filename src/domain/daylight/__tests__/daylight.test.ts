@@ -1,5 +1,5 @@
 import { getPosition } from "suncalc";
-import { getDaylight, isDarkAt } from "@/domain/daylight/daylight";
+import { findDarknessWarning, getDaylight, isDarkAt } from "@/domain/daylight/daylight";
 import { fc } from "@test/seeded-properties";
 
 const HELSINKI = { lat: 60.17, lon: 24.94 };
@@ -30,6 +30,16 @@ it("reports polar day at midnight", () => {
 
 it("reports polar night at noon", () => {
   expect(getDaylight(UTSJOKI, Date.parse("2026-12-21T12:00+02:00"))).toEqual({ state: "polarNight" });
+});
+
+it.each([
+  ["2026-06-21T22:30+03:00", null],
+  ["2026-06-21T23:30+03:00", "afterDark"],
+  ["2026-06-22T05:00+03:00", "sunsetBeforeArrival"],
+])("gives a midsummer evening's walk that arrives at %s the warning %s", (arrivalTime, expectedWarning) => {
+  const timeMs = Date.parse("2026-06-21T21:00+03:00");
+
+  expect(findDarknessWarning(HELSINKI, timeMs, Date.parse(arrivalTime))).toBe(expectedWarning);
 });
 
 it("agrees with the sun's altitude wherever the sun is not at the horizon", () => {
