@@ -1,7 +1,9 @@
 import { expect, type Page, test } from "@playwright/test";
 import { SPACING } from "@/constants/layout";
-import { openScenario } from "./preview-page";
+import type { MapContainer } from "@dev/map/browser-map-view";
+import { locateIdleMap, openScenario } from "./preview-page";
 
+const SMALL_PHONE = { width: 320, height: 568 };
 const LANDSCAPE_PHONE = { width: 844, height: 390 };
 
 function getEdgeY(page: Page, testId: string, edge: "top" | "bottom"): Promise<number> {
@@ -44,6 +46,28 @@ for (const { scenario, testId } of [
     await expect.poll(() => getEdgeY(page, "notice", "bottom")).toBe(buttonTop - SPACING.gap);
   });
 }
+
+test.describe("on a small phone, where the offline map is blank,", () => {
+  test.use({ viewport: SMALL_PHONE });
+
+  test("the guidance map's buttons stay above its notice", async ({ page }) => {
+    await openScenario(page, "map-blank-guidance", { panel: "off" });
+
+    const noticeTop = await getEdgeY(page, "map-missing-detail", "top");
+
+    expect(await getEdgeY(page, "toggle-voice", "bottom")).toBeLessThan(noticeTop);
+  });
+
+  test("the guidance map's position stays above its notice", async ({ page }) => {
+    await openScenario(page, "map-blank-guidance", { panel: "off" });
+
+    const positionY = await locateIdleMap(page, "guidance-screen").evaluate(
+      ({ map }: MapContainer) => map.project(window.taival.app.walker.position).y,
+    );
+
+    expect(positionY).toBeLessThan((await getEdgeY(page, "map-missing-detail", "top")) - SPACING.wide);
+  });
+});
 
 test("a notice moves to the bottom when a screen without bottom controls opens", async ({ page }) => {
   await openScenario(page, "dashboard-stopped", { panel: "off" });

@@ -11,6 +11,7 @@ import { PNG_TILE_DATA } from "@dev/regions/sample-tiles";
 import type { SimulatedApp } from "@dev/simulation/simulated-app";
 import { SAMPLE_TRACE_ID } from "@dev/traces/sample-traces";
 import { acquireFix } from "./acquire-fix";
+import { BLANK_REGION_SCENARIOS } from "./blank-region-scenarios";
 import { createBrowserMapRenderer } from "./browser-map-renderer";
 import { PAN_MAP } from "./pan-map";
 
@@ -59,6 +60,7 @@ function createAccessScenario(access: Partial<LocationAccess>): Scenario {
 export const mapPreview: FeaturePreview = {
   createAdapters: ({ adapters }) => ({ mapRenderer: createBrowserMapRenderer(adapters) }),
   scenarios: {
+    ...BLANK_REGION_SCENARIOS,
     "map-position": WALK,
     "map-active-trace": { ...WALK, interactions: ["map-follow-activeTrace"] },
     "map-no-active-trace": { ...STANDING, interactions: ["map-follow-activeTrace"] },

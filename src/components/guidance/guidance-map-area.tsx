@@ -12,6 +12,9 @@ import { useSetting } from "@/hooks/use-setting";
 /** Three buttons, with their gaps and padding. A shorter map has no room for an overview or its button. */
 const OVERVIEW_MIN_HEIGHT = 3 * TOUCH_TARGET_SIZE + 2 * (SPACING.gap + SPACING.screen);
 
+/** A notice, and a row of buttons with its padding. On a shorter map, the instruction and the position need the room. */
+const NOTICE_MIN_HEIGHT = 2 * TOUCH_TARGET_SIZE + 2 * SPACING.screen;
+
 interface Props {
   /** Floats above the top of the map. */
   children?: ReactNode;
@@ -28,16 +31,12 @@ export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
   const { height: topInset, onLayout } = useLayoutSize();
   const controlsLayout = useLayoutSize();
   const isMapShort = controlsLayout.height > 0 && controlsLayout.height < OVERVIEW_MIN_HEIGHT;
+  const areaLayout = useLayoutSize();
+  const hasRoomForNotice = areaLayout.height - topInset - bottomInset >= NOTICE_MIN_HEIGHT;
   const [isOverview, setIsOverview] = useState(false);
   const [isVoiceEnabled, setIsVoiceEnabled] = useSetting("voiceEnabled");
-  return (
-    <View style={styles.area}>
-      <View style={StyleSheet.absoluteFill}>
-        <GuidanceMap
-          camera={isOverview || hasArrived ? "overview" : "courseUp"}
-          insets={{ top: topInset, right: insets.right, bottom: bottomInset }}
-        />
-      </View>
+  const controls = (
+    <>
       <View
         onLayout={onLayout}
         style={[styles.top, { paddingTop: insets.top + SPACING.tight, marginRight: insets.right }]}
@@ -77,6 +76,16 @@ export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
           />
         )}
       </View>
+    </>
+  );
+  return (
+    <View onLayout={areaLayout.onLayout} style={styles.area} testID="guidance-map-area">
+      <GuidanceMap
+        camera={isOverview || hasArrived ? "overview" : "courseUp"}
+        insets={{ top: topInset, right: insets.right, bottom: bottomInset }}
+        controls={controls}
+        detailNotice={hasRoomForNotice ? "docked" : "none"}
+      />
     </View>
   );
 }

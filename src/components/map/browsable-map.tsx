@@ -70,7 +70,7 @@ export function BrowsableMap({ onViewportChange, children }: Props) {
       overlays={{ ...overlays, storedTrace, traceEnds, droppedPin: createPointFeatures(pin) }}
       insets={{ top, left, right, bottom: 0 }}
       cameraPadding={{ ...cardPadding, right: rightPadding }}
-      hasDetailNotice={!pin}
+      detailNotice={pin ? "none" : "floating"}
       hasWaypoints
       hasSnackbarAnchor
       onGestureStart={() => dispatchFollowEvent({ type: "gesture" })}

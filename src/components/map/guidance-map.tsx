@@ -10,15 +10,16 @@ import { useCompassHeading } from "@/hooks/use-compass-heading";
 import { useLiveOverlays } from "@/hooks/use-live-overlays";
 import { useLiveValue } from "@/hooks/use-live-value";
 import { FollowingMap } from "./following-map";
+import type { MapCanvasProps } from "./map-canvas";
 import { MAP_CAPTIONS_INSET, MAP_CONTROLS_INSET, MAP_PIN_INSET } from "./map-layout";
 
-interface Props {
+interface Props extends Pick<MapCanvasProps, "controls" | "detailNotice"> {
   camera: "courseUp" | "overview";
   insets: { top: number; right: number; bottom: number };
 }
 
 /** A map that fills its parent, with the route, destination and position. `insets` are covered by other views. */
-export function GuidanceMap({ camera, insets }: Props) {
+export function GuidanceMap({ camera, insets, ...canvasProps }: Props) {
   const { overlays, fix, routeLine } = useLiveOverlays();
   const plan = useAtomValue(guidancePlanAtom);
   const directions = useLiveValue(directionsAtom);
@@ -47,6 +48,7 @@ export function GuidanceMap({ camera, insets }: Props) {
   };
   return (
     <FollowingMap
+      {...canvasProps}
       target={target}
       overlays={overlays}
       insets={mapInsets}

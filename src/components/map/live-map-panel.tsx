@@ -8,14 +8,14 @@ import { MapPanel } from "./map-panel";
 export function LiveMapPanel({ minHeight }: { minHeight?: number }) {
   const { overlays, fix, routeLine, activeTraceBounds } = useLiveOverlays();
   const zoom = usePositionZoom(fix, Boolean(activeTraceBounds ?? routeLine));
-  // On a phone in landscape, the notice would cover most of the map.
+  // On a phone in landscape, a floating notice would cover the position.
   const { isShort } = useWindowLayout();
   return (
     <MapPanel minHeight={minHeight}>
       <FollowingMap
         target={fix && { kind: "point", point: fix, zoom }}
         overlays={overlays}
-        hasDetailNotice={!isShort}
+        detailNotice={isShort ? "docked" : "floating"}
       />
     </MapPanel>
   );

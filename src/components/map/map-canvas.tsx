@@ -1,12 +1,8 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { mapAssetsAtom } from "@/atoms/map-atoms";
-import { Button } from "@/components/common/button";
-import { LoadingMessage } from "@/components/common/loading-message";
 import { SnackbarAnchor } from "@/components/common/snackbar-anchor";
-import { StatusMessage } from "@/components/common/status-message";
 import { SPACING } from "@/constants/layout";
 import { extendBounds } from "@/domain/geo/bounds";
 import {
@@ -25,26 +21,34 @@ import { useStableValue } from "@/hooks/use-stable-value";
 import { useWaypointOverlay } from "@/hooks/use-waypoint-overlay";
 import { useWindowLayout } from "@/hooks/use-window-layout";
 import type { MapViewProps } from "@/ports/map-renderer";
+import { DockedDetailNotice } from "./docked-detail-notice";
+import { MapAssetsStatus } from "./map-assets-status";
 import { MapCaption } from "./map-caption";
 import { MAP_CARD_MAX_WIDTH } from "./map-layout";
 import { MissingDetailNotice } from "./missing-detail-notice";
 import { ScaleBar } from "./scale-bar";
 import { StyledMapView } from "./styled-map-view";
 
-interface Props extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointPress"> {
+/** A scrolling screen grows to keep this much of a map above a docked notice. */
+const HEIGHT_ABOVE_NOTICE = 140;
+
+export interface MapCanvasProps extends Pick<MapViewProps, "overlays" | "onPress" | "onWaypointPress"> {
   /** Null leaves the camera to the user. */
   target: CameraTarget | null;
   /** The scale bar, the credit and `children` stay inside these. */
   insets?: MapInsets;
   /** `target` stays inside these. The default is `insets`. */
   cameraPadding?: MapInsets;
-  hasDetailNotice?: boolean;
+  /** A floating notice gives every cause of missing detail. A docked one, below the map, only the tile source's. */
+  detailNotice?: "floating" | "docked" | "none";
   hasWaypoints?: boolean;
   /** Keeps the snackbar above the scale bar, the credit and `children`. */
   hasSnackbarAnchor?: boolean;
   /** Without it, the map ignores touches. */
   onGestureStart?: () => void;
   onViewportChange?: (viewport: MapViewport) => void;
+  /** Laid out in a column over the map, above a docked notice. */
+  controls?: ReactNode;
   /** Cards at the bottom of the map. */
   children?: ReactNode;
 }
@@ -55,14 +59,14 @@ export function MapCanvas({
   overlays,
   insets = NO_INSETS,
   cameraPadding,
-  hasDetailNotice = false,
+  detailNotice = "docked",
   hasWaypoints = false,
   hasSnackbarAnchor = false,
   onViewportChange,
+  controls,
   children,
   ...viewProps
-}: Props) {
-  const { t } = useTranslation();
+}: MapCanvasProps) {
   const { map } = useRuntime();
   const assets = useAtomValue(mapAssetsAtom);
   useEffect(() => void map.loadAssets(), [map]);
@@ -70,14 +74,21 @@ export function MapCanvas({
   const layout = useLayoutSize();
   const windowLayout = useWindowLayout();
   const size = layout.width > 0 ? layout : windowLayout;
-  const camera = useStableValue(target && resolveCamera(target, size, cameraPadding ?? insets));
+  const getCamera = (height: number) =>
+    target && resolveCamera(target, { width: size.width, height }, cameraPadding ?? insets);
 
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const { center, zoom } = camera ?? viewport ?? WORLD_CAMERA;
+  // The focus ignores a docked notice, which could otherwise lower the zoom, lose its cause and so blink on and off.
+  const { center, zoom } = getCamera(size.height) ?? viewport ?? WORLD_CAMERA;
   const visibleBounds = viewport?.bounds ?? extendBounds(null, center);
-  const focus = { center, zoom, browsedBounds: camera ? null : visibleBounds };
+  const focus = { center, zoom, browsedBounds: target ? null : visibleBounds };
   const { sources, missingCause } = useMapDetail(focus, target?.kind === "bounds" ? target.bounds : null);
   const waypoints = useWaypointOverlay(hasWaypoints ? visibleBounds : null);
+
+  const isTileSourceCause = missingCause === "tileSourceNotAllowed" || missingCause === "tileSourceFailing";
+  const dockedCause = detailNotice === "docked" && isTileSourceCause ? missingCause : null;
+  const noticeLayout = useLayoutSize();
+  const camera = useStableValue(getCamera(size.height - (dockedCause ? noticeLayout.height : 0)));
 
   function handleViewportChange(newViewport: MapViewport): void {
     setViewport(newViewport);
@@ -86,52 +97,46 @@ export function MapCanvas({
 
   const isInteractive = viewProps.onGestureStart !== undefined;
   return (
-    <View onLayout={layout.onLayout} style={styles.canvas}>
-      {assets === "pending" && (
-        <View testID="map-loading" style={StyleSheet.absoluteFill}>
-          <LoadingMessage />
-        </View>
-      )}
-      {assets === "failed" && (
-        <ScrollView nestedScrollEnabled contentContainerStyle={styles.failure}>
-          <StatusMessage icon="map-outline" title={t("map.assetsFailed.title")} message={t("map.assetsFailed.message")}>
-            <Button label={t("common.retry")} onPress={() => void map.loadAssets()} testID="map-retry" />
-          </StatusMessage>
-        </ScrollView>
-      )}
-      {typeof assets === "object" && (
-        <>
-          <View style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}>
-            <StyledMapView
-              {...viewProps}
-              overlays={{ ...overlays, waypoints }}
-              assets={assets}
-              detailSources={sources}
-              camera={camera}
-              isInteractive={isInteractive}
-              onViewportChange={handleViewportChange}
-            />
-          </View>
-          <SnackbarAnchor
-            isEnabled={hasSnackbarAnchor}
-            style={[styles.footer, { left: insets.left, right: insets.right, bottom: insets.bottom }]}
-          >
-            <View style={[styles.captions, styles.inert]}>
-              <ScaleBar lat={center.lat} zoom={zoom} />
-              <MapCaption testID="map-credit">{getCredit(sources, visibleBounds, zoom)}</MapCaption>
+    <View onLayout={layout.onLayout} style={styles.canvas} testID="map-canvas">
+      <View style={[styles.canvas, dockedCause && styles.aboveNotice]}>
+        {typeof assets === "string" ? (
+          <MapAssetsStatus status={assets} />
+        ) : (
+          <>
+            <View style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}>
+              <StyledMapView
+                {...viewProps}
+                overlays={{ ...overlays, waypoints }}
+                assets={assets}
+                detailSources={sources}
+                camera={camera}
+                isInteractive={isInteractive}
+                onViewportChange={handleViewportChange}
+              />
             </View>
-            {hasDetailNotice && missingCause && <MissingDetailNotice cause={missingCause} />}
-            {children}
-          </SnackbarAnchor>
-        </>
-      )}
+            <SnackbarAnchor
+              isEnabled={hasSnackbarAnchor}
+              style={[styles.footer, { left: insets.left, right: insets.right, bottom: insets.bottom }]}
+            >
+              <View style={[styles.captions, styles.inert]}>
+                <ScaleBar lat={center.lat} zoom={camera?.zoom ?? zoom} />
+                <MapCaption testID="map-credit">{getCredit(sources, visibleBounds, zoom)}</MapCaption>
+              </View>
+              {detailNotice === "floating" && missingCause && <MissingDetailNotice cause={missingCause} />}
+              {children}
+            </SnackbarAnchor>
+          </>
+        )}
+        {controls}
+      </View>
+      {dockedCause && <DockedDetailNotice cause={dockedCause} insets={insets} onLayout={noticeLayout.onLayout} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: "hidden" },
-  failure: { flexGrow: 1 },
+  canvas: { flexGrow: 1, flexShrink: 1, overflow: "hidden" },
+  aboveNotice: { height: HEIGHT_ABOVE_NOTICE },
   inert: { pointerEvents: "none" },
   footer: {
     position: "absolute",

@@ -14,5 +14,5 @@ export function MapPanel({ children, minHeight = 160 }: { children: ReactNode; m
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, borderWidth: 1, overflow: "hidden" },
+  panel: { flexGrow: 1, flexShrink: 1, borderWidth: 1, overflow: "hidden" },
 });

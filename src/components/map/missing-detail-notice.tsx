@@ -4,7 +4,7 @@ import type { MissingDetailCause } from "@/domain/map/detail-sources";
 import { useRuntime } from "@/hooks/use-runtime";
 import { MapNotice } from "./map-notice";
 
-export function MissingDetailNotice({ cause }: { cause: MissingDetailCause }) {
+export function MissingDetailNotice({ cause, isDocked }: { cause: MissingDetailCause; isDocked?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { map } = useRuntime();
@@ -16,5 +16,12 @@ export function MissingDetailNotice({ cause }: { cause: MissingDetailCause }) {
     tileSourceFailing: { icon: "cloud-off-outline", action: openMaps },
     zoomTooLow: { icon: "magnify-plus-outline" },
   } as const;
-  return <MapNotice {...variants[cause]} message={t(`map.missingDetail.${cause}`)} testID="map-missing-detail" />;
+  return (
+    <MapNotice
+      {...variants[cause]}
+      message={t(`map.missingDetail.${cause}`)}
+      isDocked={isDocked}
+      testID="map-missing-detail"
+    />
+  );
 }

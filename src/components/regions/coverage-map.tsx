@@ -33,6 +33,7 @@ export function CoverageMap({ installedAreas, incompleteAreas }: Props) {
       <MapCanvas
         target={bounds && { kind: "bounds", bounds }}
         cameraPadding={CAMERA_PADDING}
+        detailNotice="none"
         overlays={{ regionAreas: createRegionAreaFeatures(areas) }}
       />
     </MapPanel>
