@@ -1,4 +1,7 @@
+import { installedRegionsAtom } from "@/atoms/region-atoms";
 import { settingsAtom } from "@/atoms/settings-atoms";
+import { containsPoint } from "@/domain/geo/bounds";
+import type { Coordinates } from "@/domain/geo/coordinates";
 import { type EndGaps, getLongestGapM, isCloserToEnds } from "@/domain/routing/end-gaps";
 import { type Route, RoutingError } from "@/domain/routing/route";
 import type { Router } from "@/ports/router";
@@ -53,8 +56,15 @@ export function createRoutingService(
   const offlineRouter = createOfflineRouter(context, regions);
   const serverRouter = createValhallaRouter(context);
 
+  const isServerSet = () => store.get(settingsAtom).routerUrl !== "";
+
   async function isServerAvailable(): Promise<boolean> {
-    return store.get(settingsAtom).routerUrl !== "" && (await network.isOnline());
+    return isServerSet() && (await network.isOnline());
+  }
+
+  /** Unlike `coversPoint`, it includes regions that are not routable. */
+  function isInsideRegion(point: Coordinates): boolean {
+    return store.get(installedRegionsAtom).some(({ bounds }) => containsPoint(bounds, point));
   }
 
   return {
@@ -62,8 +72,13 @@ export function createRoutingService(
 
     async route(from, to, mode, lang, { signal, confirmServerUse, isOnDevice = false } = {}) {
       const requestFromServer = () => serverRouter.route(from, to, mode, lang, { signal });
-      const usesDevice = mode === "walk" && (isOnDevice || [from, to].every(offlineRouter.coversPoint));
-      if (!usesDevice) return requestFromServer();
+      if (mode !== "walk") return requestFromServer();
+
+      if (!isOnDevice && ![from, to].every(offlineRouter.coversPoint)) {
+        const isDeclined = isServerSet() && [from, to].every(isInsideRegion) && !(await confirmServerUse?.());
+        if (isDeclined) throw new RoutingError("noRoute", "the region is not routable, and server use was declined");
+        return requestFromServer();
+      }
 
       function convertFailure(error: unknown): RoutingError {
         signal?.throwIfAborted();

@@ -65,6 +65,14 @@ describe("the server", () => {
     expect(server.routeRequests).toHaveLength(1);
   });
 
+  it("receives no request from a region that is not routable when its use is declined", async () => {
+    const { requestRoute, network, confirmServerUse } = createService({ isRoutable: false });
+    confirmServerUse.mockResolvedValue(false);
+
+    await expect(requestRoute(ON_PATH)).rejects.toMatchObject({ failure: "noRoute" });
+    expect(network.requests).toEqual([]);
+  });
+
   it("receives no request for a walk that is too difficult", async () => {
     const { requestRoute, network } = createService();
 
