@@ -1,7 +1,11 @@
 import { normalizeSearchText } from "@/domain/text/search-text";
 
-/** An SQL condition that holds when `nameExpression` contains every word of `searchText`. `words` are its parameters. */
+/**
+ * An SQL condition that holds when `nameExpression` contains every word of `searchText`. `words` are its parameters.
+ * Apostrophes are ignored, because keyboards type different ones.
+ */
 export function createNameFilter(searchText: string, nameExpression: string): { condition: string; words: string[] } {
-  const words = normalizeSearchText(searchText).match(/\S+/g) ?? [];
-  return { condition: words.map(() => `instr(${nameExpression}, ?)`).join(" AND ") || "TRUE", words };
+  const words = normalizeSearchText(searchText).replace(/['’]/g, "").match(/\S+/g) ?? [];
+  const comparedName = `replace(replace(${nameExpression}, '''', ''), '’', '')`;
+  return { condition: words.map(() => `instr(${comparedName}, ?)`).join(" AND ") || "TRUE", words };
 }

@@ -32,12 +32,14 @@ export function removeApartmentTerms(terms: string[]): string[] {
 
 /** The settlement and its postcode follow a comma or end the text. They can also precede an address. */
 export function splitAtSettlement(text: string): { name: string; settlement: string } {
-  const [first = "", second] = text.split(",");
-  if (second === undefined) {
+  const [first = "", ...laterParts] = text.split(",");
+  if (laterParts.length === 0) {
     const words = text.trim().split(/\s+/);
     const settlementIndex = /^\d{4,}$/.test(words.at(-2) ?? "") && words.length > 3 ? -2 : -1;
     return { name: words.slice(0, settlementIndex).join(" "), settlement: words.slice(settlementIndex).join(" ") };
   }
+  // A postcode can stand between commas of its own.
+  const second = laterParts.find((part) => /[^\d\s]/.test(part)) ?? "";
   const isSettlementFirst = !/\d/.test(first) && /\D \d/.test(second.trim());
   return isSettlementFirst ? { name: second, settlement: first } : { name: first, settlement: second };
 }

@@ -43,7 +43,11 @@ export function createPlaceService({ store }: ServiceContext, { regions }: { reg
     const terms = splitSearchTerms(text).slice(0, MAX_TERM_COUNT);
     const places = await searchByTerms(terms, near);
     const buildingTerms = removeApartmentTerms(terms);
-    return places.length > 0 || buildingTerms.join() === terms.join() ? places : searchByTerms(buildingTerms, near);
+    if (buildingTerms.join() === terms.join()) return places;
+    // Terms match by prefix, so "5 B" also finds "50 B".
+    const houseNumber = buildingTerms.at(-1);
+    const hasBuilding = places.some(({ label }) => label.match(/\d+/g)?.some((number) => number === houseNumber));
+    return hasBuilding ? places : searchByTerms(buildingTerms, near);
   }
 
   /** For "Aleksanterinkatu 15, 00100 Helsinki". Tiles do not say which town an address is in, but distance does. */

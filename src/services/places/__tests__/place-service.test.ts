@@ -48,9 +48,17 @@ describe("in the Helsinki region", () => {
     "Helsinki, Mannerheimintie 1",
     "Mannerheimintie 1 F 93",
     "Mannerheimintie 1 as. 93, Helsinki",
+    "Mannerheimintie 1, 00100, Helsinki",
     "Mannerheimintie 1, 00100 Helsinki, Finland",
   ])("finds an address from %j", async (text) => {
     expect((await searchPlaces(text))[0]).toMatchObject({ label: "Mannerheimintie 1", kind: "address" });
+  });
+
+  it.each([
+    ["Aleksanterinkatu 5 B", "Aleksanterinkatu 5"],
+    ["Bulevardi 1 B 12", "Bulevardi 1"],
+  ])("does not take %j for a building with a longer number", async (text, expectedLabel) => {
+    expect((await searchLabels(text))[0]).toBe(expectedLabel);
   });
 
   it.each(["Mannerheimintie 1, Mikkeli", "Mannerheimintie 1 A 3 Mikkeli", "Mannerheimintie 1, 50100"])(

@@ -49,6 +49,13 @@ it("keeps the order of waypoints when one is renamed", async () => {
   expect(await searchNames()).toEqual(["Tent", "Car"]);
 });
 
+it.each(["Devil's", "Devil’s", "Devils"])("finds a name with either apostrophe from %s", async (searchText) => {
+  await storeWaypoint("Devil's Bridge");
+  await storeWaypoint("Devil’s Point");
+
+  expect(await searchNames({ searchText })).toEqual(["Devil's Bridge", "Devil’s Point"]);
+});
+
 it("reports one change for an import", async () => {
   const listener = jest.fn();
   app.runtime.waypoints.subscribeToChanges(listener);
