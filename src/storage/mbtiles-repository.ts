@@ -70,6 +70,10 @@ export async function saveTiles(transaction: SqlWriter, tiles: StoredTile[]): Pr
   }
 }
 
+export async function hasMetadata(reader: SqlReader): Promise<boolean> {
+  return Boolean(await getObjectType(reader, "metadata"));
+}
+
 export async function readMetadata(reader: SqlReader): Promise<MbtilesMetadata> {
   const rows = await reader.query<{ name: string; value: string }>(SELECT_METADATA);
   return Object.fromEntries(rows.map(({ name, value }) => [name, value]));

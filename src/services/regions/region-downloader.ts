@@ -14,11 +14,17 @@ import { parseName } from "@/domain/text/name";
 import { i18n } from "@/i18n";
 import { type Job, startJob } from "@/services/scheduler/job";
 import type { ServiceContext } from "@/services/service-context";
-import { createTileTable, listStoredAddresses, replaceMetadata, saveTiles } from "@/storage/mbtiles-repository";
+import {
+  createTileTable,
+  hasMetadata,
+  listStoredAddresses,
+  replaceMetadata,
+  saveTiles,
+} from "@/storage/mbtiles-repository";
 import { logError } from "@/utils/log-error";
 import type { RegionCatalog } from "./region-catalog";
 import type { RegionDirectory } from "./region-directory";
-import { scanTiles } from "./scan-tiles";
+import { scanTiles, summarizeTiles } from "./scan-tiles";
 import { DOWNLOAD_POLICY, type TileClient } from "./tile-client";
 
 /** Progress is committed after each batch, so an interruption loses at most this many tiles. */
@@ -92,7 +98,9 @@ export function createRegionDownloader(
   async function retryWithConfiguredSource(regionId: string, error: unknown, signal: AbortSignal): Promise<void> {
     const download = findDownload(regionId);
     const { tileSourceUrl } = store.get(settingsAtom);
-    if (!download || !isFixableInSettings(getRegionFailure(error))) throw error;
+    const failure = getRegionFailure(error);
+    const canBeWrongAddress = failure === "unreachable" || isFixableInSettings(failure);
+    if (!download || !canBeWrongAddress) throw error;
     if (tileSourceUrl === "" || tileSourceUrl === download.tileSourceUrl) throw error;
     const source = await tileClient.fetchTileSource(tileSourceUrl, DOWNLOAD_POLICY, signal);
     const { region } = download;
@@ -103,11 +111,19 @@ export function createRegionDownloader(
     await downloadTiles({ ...download, tileSourceUrl }, signal);
   }
 
-  async function installRegion(region: RegionDescription, signal: AbortSignal): Promise<void> {
-    const { encoding } = await scanTiles(region.id, { clock, directory, signal });
+  /** The metadata is written after the last tile, so a download that has it needs no connection. */
+  async function completeTileFile(download: DownloadProgress, signal: AbortSignal): Promise<void> {
+    const { region } = download;
     const tileDatabase = await directory.getTileDatabase(region.id);
+    if (await hasMetadata(tileDatabase)) return;
+    await downloadTiles(download, signal).catch((error) => retryWithConfiguredSource(region.id, error, signal));
+    const { encoding } = await summarizeTiles(tileDatabase);
     const metadata = { ...createMetadata(region, encoding), [DOWNLOAD_METADATA_KEY]: "1" };
     await tileDatabase.runTransaction((transaction) => replaceMetadata(transaction, metadata));
+  }
+
+  async function installRegion(region: RegionDescription, signal: AbortSignal): Promise<void> {
+    await scanTiles(region.id, { clock, directory, signal });
     await catalog.addCompleteRegion(region);
     store.set(noticeAtom, { message: i18n.t("regions.installed", { name: region.name }) });
   }
@@ -116,7 +132,7 @@ export function createRegionDownloader(
     const { region } = download;
     try {
       catalog.updateDownload(region.id, { status: "downloading", failure: null });
-      await downloadTiles(download, signal).catch((error) => retryWithConfiguredSource(region.id, error, signal));
+      await completeTileFile(download, signal);
       catalog.updateDownload(region.id, { status: "indexing" });
       await installRegion(region, signal);
     } catch (error) {

@@ -33,7 +33,9 @@ interface ScanOptions {
   onProgress?: (fraction: number) => void;
 }
 
-async function summarizeTiles(tiles: Database): Promise<TilesetSummary & { tileCount: number; isCompressed: boolean }> {
+export async function summarizeTiles(
+  tiles: Database,
+): Promise<TilesetSummary & { tileCount: number; isCompressed: boolean }> {
   const [firstTile] = await readTilePage(tiles, { tileCount: 1, byteCount: TILE_SIGNATURE_BYTES });
   const zoomLevels = await listZoomLevels(tiles);
   const lastLevel = zoomLevels.at(-1);

@@ -151,6 +151,23 @@ it("does not list a cancelled download after a relaunch", async () => {
   expect(getDownloads()).toEqual([]);
 });
 
+it("finishes without a connection a download that was paused during indexing", async () => {
+  const { store, regions } = app.runtime;
+  const unsubscribe = store.sub(regionDownloadsAtom, () => {
+    const [download] = getDownloads();
+    if (download?.status === "indexing") void regions.pauseDownload(download.region.id);
+  });
+  const regionId = await startAreaDownload(app, AREA, "Sarek");
+  await regions.resumeDownload(regionId);
+  unsubscribe();
+  expect(getDownloads()).toMatchObject([{ status: "paused" }]);
+  app.adapters.network.setOnline(false);
+
+  await Promise.all([regions.resumeDownload(regionId), app.advanceTime(ALL_ATTEMPTS_MS)]);
+
+  await expectCompleteRegion();
+});
+
 describe("after the tile source in Settings has changed", () => {
   const NEW_ORIGIN = "https://new-tiles.test";
 
@@ -168,6 +185,16 @@ describe("after the tile source in Settings has changed", () => {
     await selectNewTileSource();
 
     await app.runtime.regions.resumeDownload(regionId);
+
+    await expectCompleteRegion();
+  });
+
+  it("resumes from the new source when the original one is unreachable", async () => {
+    const regionId = await startFaultyDownload();
+    await app.advanceTime(ALL_ATTEMPTS_MS);
+    await selectNewTileSource();
+
+    await Promise.all([app.runtime.regions.resumeDownload(regionId), app.advanceTime(ALL_ATTEMPTS_MS)]);
 
     await expectCompleteRegion();
   });
