@@ -1,7 +1,8 @@
 import { en } from "@/i18n/locales/en";
 import { createScenarios } from "@dev/browser/create-scenarios";
 import type { FeaturePreview, Scenario } from "@dev/browser/feature-preview";
-import { type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
+import { replyWithStatus } from "@dev/regions/fake-tile-source";
+import { FAKE_ROUTER_URL, type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 
 const SETTINGS: Scenario = { screen: { name: "Settings" } };
 
@@ -11,6 +12,13 @@ function createServerTestScenario(behaviour: FakeValhallaServer["behaviour"]): S
     isClockStopped: true,
     configure: ({ adapters }) => (startFakeValhallaServer(adapters.network).behaviour = behaviour),
     interactions: ["router-url", "server-test"],
+  };
+}
+
+function createServerStatusScenario(status: number): Scenario {
+  return {
+    ...createServerTestScenario("ok"),
+    configure: ({ adapters }) => adapters.network.servers.set(FAKE_ROUTER_URL, replyWithStatus(status)),
   };
 }
 
@@ -39,6 +47,8 @@ export const settingsPreview: FeaturePreview = {
     "settings-server-testing": createServerTestScenario("stall"),
     "settings-server-working": createServerTestScenario("ok"),
     "settings-server-unreachable": createServerTestScenario("refuse"),
+    "settings-server-refused": createServerStatusScenario(403),
+    "settings-server-error": createServerStatusScenario(503),
     "settings-server-unexpected-reply": createServerTestScenario("invalidReply"),
     "settings-about": { screen: { name: "About" } },
     "settings-credits": { screen: { name: "About" }, interactions: [{ scrollToTestId: "credit-software" }] },

@@ -19,4 +19,14 @@ export function parseServerUrl(text: string): string | null {
 }
 
 /** `unexpectedReply`: something answered, but not the expected kind of server. */
-export type ServerTestResult = "ok" | "unreachable" | "unexpectedReply";
+export const SERVER_FAILURES = ["unreachable", "refused", "serverError", "unexpectedReply"] as const;
+
+type ServerFailure = (typeof SERVER_FAILURES)[number];
+
+export type ServerTestResult = "ok" | ServerFailure;
+
+/** The cause of an unusable reply that has the HTTP status `status`. */
+export function getStatusFailure(status: number): ServerFailure {
+  if (status === 401 || status === 403) return "refused";
+  return status === 408 || status === 429 || status >= 500 ? "serverError" : "unexpectedReply";
+}

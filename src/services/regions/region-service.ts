@@ -6,7 +6,7 @@ import { getRegionFailure } from "@/domain/regions/region-error";
 import type { RegionThumbnail } from "@/domain/regions/region-thumbnail";
 import type { DownloadEstimate, DownloadPlan } from "@/domain/regions/region-transfer";
 import type { TileSource, TileStatus } from "@/domain/regions/tile-source";
-import type { ServerTestResult } from "@/domain/settings/server-url";
+import { SERVER_FAILURES, type ServerTestResult } from "@/domain/settings/server-url";
 import type { RegionFileStore } from "@/ports/region-file-store";
 import type { SqlReader } from "@/ports/sql-database";
 import type { ServiceContext } from "@/services/service-context";
@@ -108,7 +108,7 @@ export async function createRegionService(
     testTileSource: (tileSourceUrl) =>
       loadTileSource(tileSourceUrl).then(
         () => "ok",
-        (error: unknown) => (getRegionFailure(error) === "unreachable" ? "unreachable" : "unexpectedReply"),
+        (error: unknown) => SERVER_FAILURES.find((failure) => failure === getRegionFailure(error)) ?? "unexpectedReply",
       ),
 
     async estimateDownload(visibleBounds, signal) {

@@ -4,6 +4,7 @@ import type { TileAddress } from "@/domain/regions/region";
 import { getRegionFailure, RegionError, type RegionFailure } from "@/domain/regions/region-error";
 import { getTileUrl, parseTileJson, type TileSource } from "@/domain/regions/tile-source";
 import { verifyTile } from "@/domain/regions/verify-tile";
+import { getStatusFailure } from "@/domain/settings/server-url";
 import type { HttpResponse } from "@/ports/network";
 import { createYielder } from "@/services/scheduler/yielder";
 import type { ServiceContext } from "@/services/service-context";
@@ -24,11 +25,6 @@ const MAX_CONCURRENT_REQUESTS = 4;
 /** Servers use either status for a tile that has no content. */
 const EMPTY_TILE_STATUSES = [204, 404];
 const TRANSIENT_FAILURES: RegionFailure[] = ["unreachable", "serverError"];
-
-function getStatusFailure(status: number): RegionFailure {
-  if (status === 401 || status === 403) return "refused";
-  return status === 408 || status === 429 || status >= 500 ? "serverError" : "unexpectedReply";
-}
 
 function rejectAsUnexpected(error: unknown): never {
   throw new RegionError("unexpectedReply", String(error));

@@ -4,7 +4,7 @@ import { MAX_SNAP_DISTANCE_M } from "@/domain/routing/raw-route";
 import { RoutingError } from "@/domain/routing/route";
 import { assertSnapDistances, isStatusReply, parseRouteReply } from "@/domain/routing/valhalla/valhalla-reply";
 import { createRouteRequest, getEndpointUrl } from "@/domain/routing/valhalla/valhalla-request";
-import type { ServerTestResult } from "@/domain/settings/server-url";
+import { getStatusFailure, type ServerTestResult } from "@/domain/settings/server-url";
 import type { Router } from "@/ports/router";
 import type { ServiceContext } from "@/services/service-context";
 import { parseJson } from "@/utils/parse-json";
@@ -49,7 +49,7 @@ export function createValhallaRouter({
 
     testServer(routerUrl) {
       return requestJson(getEndpointUrl(routerUrl, "status")).then(
-        ({ status, body }) => (isStatusReply(status, body) ? "ok" : "unexpectedReply"),
+        ({ status, body }) => (isStatusReply(status, body) ? "ok" : getStatusFailure(status)),
         () => "unreachable",
       );
     },

@@ -105,6 +105,12 @@ describe("testTileSource", () => {
     expect(await app.runtime.regions.testTileSource(FAKE_TILE_SOURCE_URL)).toBe("unexpectedReply");
   });
 
+  it("reports status 403 as refused", async () => {
+    app.adapters.network.servers.set(new URL(FAKE_TILE_SOURCE_URL).origin, replyWithStatus(403));
+
+    expect(await app.runtime.regions.testTileSource(FAKE_TILE_SOURCE_URL)).toBe("refused");
+  });
+
   it("reports a server as unreachable while offline", async () => {
     app.adapters.network.setOnline(false);
 

@@ -215,6 +215,16 @@ it.each([
   expect(await routing.testServer(FAKE_ROUTER_URL)).toBe(expectedResult);
 });
 
+it.each([
+  [401, "refused"],
+  [503, "serverError"],
+])("tests a server that replies with status %i as %s", async (status, expectedResult) => {
+  const { routing, setReply } = await launchClient();
+  setReply(status, {});
+
+  expect(await routing.testServer(FAKE_ROUTER_URL)).toBe(expectedResult);
+});
+
 it("announces a departure by ferry", async () => {
   const { requestWalk, setReply } = await launchClient();
   setReply(200, createTripReply([{ type: 1, begin_shape_index: 0, ferry: true }]));
