@@ -40,9 +40,15 @@ export async function findWaypoint(reader: SqlReader, waypointId: string): Promi
   return waypoint ?? null;
 }
 
-export async function hasWaypointAt(reader: SqlReader, { lat, lon }: Coordinates): Promise<boolean> {
-  const rows = await reader.query("SELECT 1 FROM waypoints WHERE lat = ? AND lon = ? LIMIT 1", [lat, lon]);
-  return rows.length > 0;
+/** The name of a waypoint at the given position, which is `preferredName` if any has that. Null when there is none. */
+export async function findWaypointName(
+  reader: SqlReader,
+  { lat, lon }: Coordinates,
+  preferredName: string,
+): Promise<string | null> {
+  const sql = "SELECT name FROM waypoints WHERE lat = ? AND lon = ? ORDER BY name = ? DESC LIMIT 1";
+  const [row] = await reader.query<{ name: string }>(sql, [lat, lon, preferredName]);
+  return row?.name ?? null;
 }
 
 export async function countWaypoints(reader: SqlReader): Promise<number> {

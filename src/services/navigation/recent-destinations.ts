@@ -5,7 +5,7 @@ import { reportSaveFailure } from "@/services/report-save-failure";
 import type { ServiceContext } from "@/services/service-context";
 import type { WaypointService } from "@/services/waypoints/waypoint-service";
 import { loadRecentDestinations, saveRecentDestinations } from "@/storage/recent-destination-repository";
-import { hasWaypointAt } from "@/storage/waypoint-repository";
+import { findWaypointName } from "@/storage/waypoint-repository";
 import { logError } from "@/utils/log-error";
 
 interface RecentDestinations {
@@ -27,15 +27,19 @@ export async function createRecentDestinations(
     );
   }
 
-  async function removeDeletedWaypoints(): Promise<void> {
-    for (const recent of getRecents()) {
-      const isDeleted = recent.source === "waypoint" && !(await hasWaypointAt(database, recent));
-      if (isDeleted) setRecents(getRecents().filter((otherRecent) => otherRecent !== recent));
-    }
+  /** Renames `recent` after its waypoint, or removes it when that has been deleted. */
+  async function refreshRecent(recent: Destination): Promise<void> {
+    const label = await findWaypointName(database, recent, recent.label);
+    if (label === recent.label) return;
+    const replacements = label === null ? [] : [{ ...recent, label }];
+    setRecents(getRecents().flatMap((otherRecent) => (otherRecent === recent ? replacements : otherRecent)));
   }
 
   store.set(recentDestinationsAtom, (await loadRecentDestinations(keyValueStore).catch(logError)) ?? []);
-  waypoints.subscribeToChanges(() => void removeDeletedWaypoints().catch(logError));
+  waypoints.subscribeToChanges(() => {
+    const waypointRecents = getRecents().filter(({ source }) => source === "waypoint");
+    Promise.all(waypointRecents.map(refreshRecent)).catch(logError);
+  });
 
   return {
     addRecent: (destination) => setRecents(addRecentDestination(getRecents(), destination)),

@@ -4,6 +4,7 @@ import {
   recentDestinationsAtom,
   selectedDestinationAtom,
 } from "@/atoms/destination-atoms";
+import { toWaypointDestination } from "@/domain/navigation/destination-matches";
 import { createGpx, createWaypointElement } from "@dev/gpx/sample-gpx";
 import { importFiles } from "@dev/gpx/transfer-files";
 import { CONTACT_PICK_RESULTS } from "@dev/navigation/fake-contact-picker";
@@ -228,19 +229,29 @@ describe("recent destinations", () => {
     expect(getRecents()).toEqual([]);
   });
 
-  it("lose a waypoint that is deleted, and keep the others", async () => {
-    const { waypoints, destinations } = app.runtime;
-    destinations.completeSelection(LIBRARY);
-    for (const [index, lat] of [61, 62].entries()) {
-      await waypoints.markMapPoint({ lat, lon: 25 });
-      await destinations.changeSearchText(`Waypoint ${index + 1}`);
-      getSearch().matches.forEach(destinations.completeSelection);
-    }
+  describe("that include a waypoint", () => {
+    const waypoint = { id: "camp", name: "Camp", symbol: "Flag", note: "", lat: 61, lon: 25, altM: null, createdAt: 0 };
 
-    await waypoints.removeMatchingWaypoints("Waypoint 1");
-    await relaunchApp();
+    beforeEach(async () => {
+      await app.runtime.waypoints.updateWaypoint(waypoint);
+      [LIBRARY, toWaypointDestination(waypoint)].forEach(app.runtime.destinations.completeSelection);
+    });
 
-    expect(getRecents().map(({ label }) => label)).toEqual(["Waypoint 2", LIBRARY.label]);
+    it("lose it when it is deleted", async () => {
+      await app.runtime.waypoints.removeWaypoint(waypoint.id);
+
+      await relaunchApp();
+
+      expect(getRecents()).toEqual([LIBRARY]);
+    });
+
+    it("show its new name when it is renamed", async () => {
+      await app.runtime.waypoints.updateWaypoint({ ...waypoint, name: "Flooded" });
+
+      await relaunchApp();
+
+      expect(getRecents()).toMatchObject([{ label: "Flooded" }, LIBRARY]);
+    });
   });
 });
 
