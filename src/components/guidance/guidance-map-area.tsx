@@ -43,10 +43,7 @@ export function GuidanceMapArea({ children, bottomInset, hasArrived }: Props) {
       >
         {children}
       </View>
-      <View
-        onLayout={controlsLayout.onLayout}
-        style={[styles.controls, { marginBottom: bottomInset, marginRight: insets.right }]}
-      >
+      <View onLayout={controlsLayout.onLayout} style={[styles.controls, { marginRight: insets.right }]}>
         <View style={styles.topControl}>
           <IconButton
             icon="arrow-collapse"

@@ -7,19 +7,20 @@ import { MissingDetailNotice } from "./missing-detail-notice";
 interface Props {
   cause: MissingDetailCause;
   insets: MapInsets;
-  /** Reports the height that the notice takes from the map. */
   onLayout: ViewProps["onLayout"];
 }
 
-/** A strip below a map. It overlaps the map's bottom inset and repeats it, so `insets` stay true for the map. */
+/** A strip below a map. It takes over the map's bottom inset. */
 export function DockedDetailNotice({ cause, insets: { left, right, bottom }, onLayout }: Props) {
   const { colors } = useAppTheme();
-  const insetStyle = { marginTop: -bottom, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  const insetStyle = { paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
-    <View style={[styles.strip, insetStyle, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
-      <View onLayout={onLayout} testID="map-docked-notice">
-        <MissingDetailNotice cause={cause} isDocked />
-      </View>
+    <View
+      onLayout={onLayout}
+      testID="map-docked-notice"
+      style={[styles.strip, insetStyle, { backgroundColor: colors.surface, borderColor: colors.divider }]}
+    >
+      <MissingDetailNotice cause={cause} isDocked />
     </View>
   );
 }

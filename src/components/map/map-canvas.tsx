@@ -47,7 +47,7 @@ export interface MapCanvasProps extends Pick<MapViewProps, "overlays" | "onPress
   /** Without it, the map ignores touches. */
   onGestureStart?: () => void;
   onViewportChange?: (viewport: MapViewport) => void;
-  /** Laid out in a column over the map, above a docked notice. */
+  /** Laid out in a column over the map, above the bottom inset or a docked notice. */
   controls?: ReactNode;
   /** Cards at the bottom of the map. */
   children?: ReactNode;
@@ -95,10 +95,11 @@ export function MapCanvas({
     onViewportChange?.(newViewport);
   }
 
+  const bottomInset = dockedCause ? 0 : insets.bottom;
   const isInteractive = viewProps.onGestureStart !== undefined;
   return (
     <View onLayout={layout.onLayout} style={styles.canvas} testID="map-canvas">
-      <View style={[styles.canvas, dockedCause && styles.aboveNotice]}>
+      <View style={[styles.canvas, { paddingBottom: bottomInset }, dockedCause && styles.aboveNotice]}>
         {typeof assets === "string" ? (
           <MapAssetsStatus status={assets} />
         ) : (
@@ -116,7 +117,7 @@ export function MapCanvas({
             </View>
             <SnackbarAnchor
               isEnabled={hasSnackbarAnchor}
-              style={[styles.footer, { left: insets.left, right: insets.right, bottom: insets.bottom }]}
+              style={[styles.footer, { left: insets.left, right: insets.right, bottom: bottomInset }]}
             >
               <View style={[styles.captions, styles.inert]}>
                 <ScaleBar lat={center.lat} zoom={camera?.zoom ?? zoom} />
