@@ -14,6 +14,7 @@ interface Props<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
   isFloating?: boolean;
+  /** No horizontal margin: Yoga resolves an option's `minWidth` against the picker's parent, and would wrap it. */
   style?: StyleProp<ViewStyle>;
   /** Each option's test id is `${testID}-${value}`. */
   testID: string;

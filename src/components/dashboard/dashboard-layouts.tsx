@@ -37,7 +37,7 @@ function StackedPanels({ width }: { width: number }) {
   return (
     <TripContent>
       <MainPanel width={width} />
-      <TotalsPanels width={width} />
+      <TotalsPanels />
       <PositionRow />
     </TripContent>
   );
@@ -101,7 +101,7 @@ export function PortraitTabletLayout({ safeAreaWidth, hasControls }: LayoutProps
             <PositionRow />
           </View>
           <View style={styles.half}>
-            <TotalsPanels width={panelWidth} />
+            <TotalsPanels />
           </View>
         </View>
         <LiveMapPanel />

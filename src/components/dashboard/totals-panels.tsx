@@ -5,13 +5,9 @@ import { useWindowLayout } from "@/hooks/use-window-layout";
 import { LiveAltitudeProfile } from "./live-altitude-profile";
 import { LiveMetric } from "./live-metric";
 
-const PAIRED_CELL_WIDTH_FRACTIONS = { normalText: 0.2, largeText: 0.47 };
-
-export function TotalsPanels({ width }: { width: number }) {
+export function TotalsPanels() {
   const { hasLargeText } = useWindowLayout();
-  const widthFraction = PAIRED_CELL_WIDTH_FRACTIONS[hasLargeText ? "largeText" : "normalText"];
-  // Not a percentage: Yoga would resolve it against the whole row instead of the pair, and wrap the second pair.
-  const pairedCellStyle = { flexGrow: 1, minWidth: (width - 2 * SPACING.panel) * widthFraction };
+  const altitudeCellStyle = hasLargeText ? styles.halfCell : styles.quarterCell;
   return (
     <>
       <Panel style={[styles.panel, styles.row]}>
@@ -21,14 +17,10 @@ export function TotalsPanels({ width }: { width: number }) {
       </Panel>
       <Panel style={[styles.panel, styles.altitudePanel]}>
         <View style={styles.row}>
-          <View style={styles.pair}>
-            <LiveMetric name="ascent" style={pairedCellStyle} testID="ascent-value" />
-            <LiveMetric name="descent" style={pairedCellStyle} testID="descent-value" />
-          </View>
-          <View style={styles.pair}>
-            <LiveMetric name="highest" style={pairedCellStyle} testID="highest-value" />
-            <LiveMetric name="lowest" style={pairedCellStyle} testID="lowest-value" />
-          </View>
+          <LiveMetric name="ascent" style={altitudeCellStyle} testID="ascent-value" />
+          <LiveMetric name="descent" style={altitudeCellStyle} testID="descent-value" />
+          <LiveMetric name="highest" style={altitudeCellStyle} testID="highest-value" />
+          <LiveMetric name="lowest" style={altitudeCellStyle} testID="lowest-value" />
         </View>
         <LiveAltitudeProfile />
       </Panel>
@@ -37,10 +29,12 @@ export function TotalsPanels({ width }: { width: number }) {
 }
 
 // Cells are equally wide until a value needs more than its share. Then the others give way, and finally wrap.
+// They are not nested in pairs: Yoga measures a row of growing cells at full width, which adds an empty line.
 const styles = StyleSheet.create({
   panel: { paddingVertical: SPACING.screen },
   altitudePanel: { flexGrow: 1 },
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
-  pair: { flexDirection: "row", flexGrow: 1, minWidth: "45%", gap: SPACING.gap },
+  halfCell: { flexGrow: 1, minWidth: "47%" },
   thirdCell: { flexGrow: 1, minWidth: "27%" },
+  quarterCell: { flexGrow: 1, minWidth: "20%" },
 });

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { routeRequestAtom } from "@/atoms/navigation-atoms";
 import { Panel } from "@/components/common/panel";
 import { SegmentedPicker } from "@/components/common/segmented-picker";
@@ -46,17 +46,18 @@ function DestinationPanel({ destination }: { destination: Destination }) {
           testID: "change-destination",
         }}
       />
-      <SegmentedPicker
-        label={t("settings.travelMode.title")}
-        options={settingsSchema.shape.travelMode.options.map((value) => ({
-          value,
-          label: t(`settings.travelMode.${value}`),
-        }))}
-        value={travelMode}
-        onChange={changeTravelMode}
-        style={styles.travelMode}
-        testID="navigate-mode"
-      />
+      <View style={styles.travelMode}>
+        <SegmentedPicker
+          label={t("settings.travelMode.title")}
+          options={settingsSchema.shape.travelMode.options.map((value) => ({
+            value,
+            label: t(`settings.travelMode.${value}`),
+          }))}
+          value={travelMode}
+          onChange={changeTravelMode}
+          testID="navigate-mode"
+        />
+      </View>
     </Panel>
   );
 }
@@ -99,5 +100,5 @@ export function SelectedDestination({ destination }: { destination: Destination 
 }
 
 const styles = StyleSheet.create({
-  travelMode: { marginHorizontal: SPACING.panel, marginBottom: SPACING.panel },
+  travelMode: { paddingHorizontal: SPACING.panel, paddingBottom: SPACING.panel },
 });
