@@ -24,7 +24,8 @@ export function TrimHandleRow({ name, timeMs, distanceM, pointCount, onMove }: P
   const { t } = useTranslation();
   const { formatDay, formatDistance, formatTime } = useFormatter();
   const label = t(`traces.trim.${name}`);
-  const distanceText = formatDistance(distanceM).text;
+  // With large text, the line would otherwise break between the number and its unit.
+  const distanceText = formatDistance(distanceM).text.replace(" ", "\u00A0");
   const valueText =
     timeMs === null
       ? distanceText
