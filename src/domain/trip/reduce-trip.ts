@@ -59,11 +59,13 @@ function splitSegment(state: TripState, timeMs: number): TripUpdate {
   return { state: openSegment(closed.state, Math.max(timeMs, endMs), earliestFixMs), points: closed.points };
 }
 
-function stopTrip(activeState: TripState, timeMs: number, endedAt: number): TripUpdate {
+function stopTrip(activeState: TripState, timeMs: number, stoppedAt: number): TripUpdate {
   const { state, points } = enterPhase(activeState, { name: "idle" }, timeMs);
   const trace = selectTrace(state);
   const update = { state: { ...state, trace: null }, points };
   if (!trace) return update;
+  // A paused trip can be stopped days after its last fix.
+  const endedAt = activeState.phase.name === "running" ? stoppedAt : (state.lastFix?.ts ?? stoppedAt);
   // The clock may have been set back during the trip.
   const earliestEnd = trace.createdAt + (trace.durationMs ?? 0);
   return { ...update, finishedTrace: { ...trace, status: "complete", endedAt: Math.max(endedAt, earliestEnd) } };
@@ -103,10 +105,8 @@ function reduceAutoPausedFix(
   const departureTimeMs = findDepartureTimeMs(recentFixes);
   if (departureTimeMs === null) return createUpdate({ ...state, phase: { ...phase, recentFixes } });
 
-  // A steep climb can be slower than the threshold, so the change of altitude during an auto-pause counts.
-  const carriedClimb = state.carriedClimb && { ...state.carriedClimb, isGapCounted: state.carriedClimb.isReliable };
   // Resuming from the departure keeps the first metres and their time.
-  const openState = openSegment({ ...state, carriedClimb }, Math.max(departureTimeMs, phase.sinceMs), departureTimeMs);
+  const openState = openSegment(state, Math.max(departureTimeMs, phase.sinceMs), departureTimeMs);
   const resumedState = isEmptyPause(phase, departureTimeMs)
     ? joinPreviousSegment(openState, departureTimeMs)
     : openState;

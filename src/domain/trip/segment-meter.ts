@@ -1,6 +1,6 @@
 import type { Coordinates } from "@/domain/geo/coordinates";
 import { advanceAltimeter, type Altimeter, type CarriedClimb, isSettled } from "./altimeter";
-import type { AltitudeReading } from "./filters/altitude-spike";
+import { type AltitudeReading, isAltitudeSpike } from "./filters/altitude-spike";
 import { addReportedSpeed, addStepSpeed, INITIAL_MAX_SPEED, type MaxSpeed } from "./filters/max-speed";
 import { getMinimumStepM } from "./filters/minimum-step";
 import { detectMotion, INITIAL_MOTION_DETECTOR, isInMotion, type MotionDetector } from "./filters/motion-detector";
@@ -92,8 +92,14 @@ export function getCarriedClimb(meter: SegmentMeter | null): CarriedClimb | null
 
   const { anchorM, trend } = meter.altimeter.counter;
   const [{ altM, timeMs }] = meter.altimeter.altitude.readings;
-  const isReliable = isSettled(meter.altimeter) && hasStep;
-  return { anchorM, trend, lastReading: { altM, timeMs }, isReliable, isGapCounted: false };
+  return { anchorM, trend, lastReading: { altM, timeMs }, isReliable: isSettled(meter.altimeter), isGapCounted: false };
+}
+
+/** Adds the change of altitude up to `sample`, which the next segment then counts. */
+export function extendCarriedClimb(carriedClimb: CarriedClimb | null, sample: Sample): CarriedClimb | null {
+  const reading = readAltitude(sample, null, false);
+  if (!carriedClimb?.isReliable || !reading || isAltitudeSpike(carriedClimb.lastReading, reading)) return carriedClimb;
+  return { ...carriedClimb, lastReading: { altM: reading.altM, timeMs: reading.timeMs } };
 }
 
 export function getSegmentTotals(meter: SegmentMeter | null, movingMs: number): Totals {

@@ -1,9 +1,11 @@
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
+import type { CarriedClimb } from "./altimeter";
 import { extendAltitudeProfile } from "./altitude-profile";
 import type { Sample } from "./sample";
 import {
   createSegmentMeter,
+  extendCarriedClimb,
   getCarriedClimb,
   getSegmentTotals,
   measureSample,
@@ -17,6 +19,11 @@ const LOG_INTERVAL_TOLERANCE_MS = 100;
 const MAX_EXTRAPOLATION_MS = 2000;
 
 export function openSegment(state: TripState, startMs: number, earliestFixMs = startMs): TripState {
+  // A steep climb can be slower than the threshold, so the change of altitude during an auto-pause counts.
+  const carriedClimb = state.carriedClimb && {
+    ...state.carriedClimb,
+    isGapCounted: state.phase.name === "autoPaused" && state.carriedClimb.isReliable,
+  };
   const segment = {
     startMs,
     endMs: startMs,
@@ -26,7 +33,7 @@ export function openSegment(state: TripState, startMs: number, earliestFixMs = s
     lastPointMs: null,
     slowSinceMs: null,
   };
-  return { ...state, phase: { name: "running", segment } };
+  return { ...state, carriedClimb, phase: { name: "running", segment } };
 }
 
 /** Makes a segment that has just been opened continue the trace's previous one, which ended with a point at `lastPointMs`. */
@@ -63,6 +70,12 @@ function logLastFix(state: TripState): TripUpdate {
   };
 }
 
+function getLatestClimb({ phase, carriedClimb }: TripState): CarriedClimb | null {
+  if (phase.name === "running") return getCarriedClimb(phase.segment.meter);
+  const autoPausedFix = phase.name === "autoPaused" ? phase.recentFixes.at(-1) : undefined;
+  return autoPausedFix ? extendCarriedClimb(carriedClimb, autoPausedFix.sample) : carriedClimb;
+}
+
 /** Logs the open segment's last point, adds its totals to the trip's and the trace's, and leaves the trip paused. */
 export function closeSegment(openState: TripState): TripUpdate {
   const { state, points } = logLastFix(openState);
@@ -75,7 +88,7 @@ export function closeSegment(openState: TripState): TripUpdate {
     trace = { ...trace, closedTotals: addTotals(trace.closedTotals, segmentTotals), segmentIndex };
   }
   const closedTotals = addTotals(state.closedTotals, segmentTotals);
-  const carriedClimb = phase.name === "running" ? getCarriedClimb(phase.segment.meter) : state.carriedClimb;
+  const carriedClimb = getLatestClimb(state);
   return { state: { ...state, phase: { name: "paused" }, closedTotals, carriedClimb, trace }, points };
 }
 

@@ -96,6 +96,56 @@ it("measures the same ascent when accuracy is poor during an auto-pause", async 
   expectFullAscent(getTrip(app));
 });
 
+describe("a climb of 60 m during an auto-pause", () => {
+  const SLOW_CLIMB_M = 60;
+
+  async function climbSlowly(app: SimulatedApp, ascentM: number): Promise<void> {
+    for (let climbedM = 0; climbedM < ascentM; climbedM += 1) {
+      app.walker.altM += 1;
+      await app.advanceTime(10_000);
+    }
+  }
+
+  async function startAutoPause(): Promise<SimulatedApp> {
+    const app = await startClimb({ autoPauseKmh: 1 });
+    await app.advanceTime(15_000);
+    return app;
+  }
+
+  async function expectSlowClimbAfterNextLeg(app: SimulatedApp): Promise<void> {
+    await app.walkStraight(LEG_M);
+    expectFullAscent({ ascentM: getTrip(app).ascentM - SLOW_CLIMB_M });
+  }
+
+  it("counts when a segment without a step interrupts it", async () => {
+    const app = await startAutoPause();
+
+    await climbSlowly(app, SLOW_CLIMB_M / 2);
+    await app.runtime.trip.runCommand("resume");
+    await climbSlowly(app, SLOW_CLIMB_M / 2);
+
+    await expectSlowClimbAfterNextLeg(app);
+  });
+
+  it("counts up to a manual pause", async () => {
+    const app = await startAutoPause();
+    await climbSlowly(app, SLOW_CLIMB_M);
+
+    await app.runtime.trip.runCommand("pause");
+    await climbSlowly(app, 20);
+    await app.runtime.trip.runCommand("resume");
+
+    await expectSlowClimbAfterNextLeg(app);
+  });
+
+  it("counts after process death", async () => {
+    const app = await startAutoPause();
+    await climbSlowly(app, SLOW_CLIMB_M);
+
+    await expectSlowClimbAfterNextLeg(await app.relaunchApp());
+  });
+});
+
 it("keeps unlogged altitudes out of a trace whose logging begins during an auto-pause", async () => {
   const app = await startClimb({ autoPauseKmh: 1, loggingEnabled: false });
   await app.advanceTime(15_000);

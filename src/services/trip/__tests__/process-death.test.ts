@@ -1,5 +1,6 @@
 import { range } from "d3-array";
 import { tripInterruptionAtom } from "@/atoms/trip-atoms";
+import { DAY_MS } from "@/domain/units/durations";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { createReceiverNoise } from "@dev/trip/receiver-noise";
 import { createFix } from "@dev/trip/synthetic-fixes";
@@ -30,6 +31,14 @@ it("keeps every committed point, and ends the segment with its last fix", async 
   const points = await readPoints(await app.relaunchApp());
 
   expect(points).toEqual([...committedPoints, expect.objectContaining({ ts: getTrip(app).lastFix?.ts, segment: 0 })]);
+});
+
+it("ends a trace at its last fix when it is stopped days after process death", async () => {
+  const app = await (await startWalk()).relaunchApp(3 * DAY_MS);
+
+  await app.runtime.trip.runCommand("stop");
+
+  expect(await readTraces(app)).toMatchObject([{ endedAt: getTrip(app).lastFix?.ts }]);
 });
 
 it("does not read the points to restore the trip", async () => {
