@@ -34,6 +34,16 @@ it("keeps only the distance when a poll wakes the phone 10 s after its last fix"
   });
 });
 
+it("refers the user to the phone while the trip cannot be saved", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const app = await walkWithWatch();
+
+  app.adapters.sqlDatabase.setDiskFull(true);
+  await app.walkStraight(10);
+
+  expect(await pollSnapshot(app)).toMatchObject({ status: "needsApp" });
+});
+
 it("does not report logging for a trip with logging off", async () => {
   const app = await walkWithWatch({ settings: { loggingEnabled: false } });
 
