@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import { DEFAULT_SETTINGS } from "@/domain/settings/settings";
 import { createFormatter } from "@/i18n/formatter";
-import { localeAtom, timeZoneAtom, uses24HourClockAtom } from "./device-atoms";
+import { languageAtom, localeAtom, timeZoneAtom, uses24HourClockAtom } from "./device-atoms";
 
 export const settingsAtom = atom(DEFAULT_SETTINGS);
 
@@ -11,3 +11,8 @@ export const formatterAtom = atom((get) => {
   get(timeZoneAtom);
   return createFormatter({ ...get(settingsAtom), locale: get(localeAtom), uses24HourClock: get(uses24HourClockAtom) });
 });
+
+/** A voice expects the number format of its language, which an English phone in Finland does not use. */
+export const speechFormatterAtom = atom((get) =>
+  createFormatter({ ...get(settingsAtom), locale: get(languageAtom), uses24HourClock: get(uses24HourClockAtom) }),
+);

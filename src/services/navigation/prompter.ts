@@ -1,5 +1,5 @@
 import { languageAtom } from "@/atoms/device-atoms";
-import { formatterAtom, settingsAtom } from "@/atoms/settings-atoms";
+import { settingsAtom, speechFormatterAtom } from "@/atoms/settings-atoms";
 import type { Fix } from "@/domain/location/fix";
 import { hasDepartedBackwards } from "@/domain/navigation/departure";
 import type { Guidance } from "@/domain/navigation/guidance";
@@ -36,7 +36,7 @@ export function createPrompter({ store, clock }: ServiceContext, announcer: Anno
 
   /** Units are written out, because speech engines misread abbreviations and do not inflect them in Finnish. */
   function formatSpokenDistance(distanceM: number): string {
-    const { value, lengthUnit } = store.get(formatterAtom).formatRoundedDistance(distanceM);
+    const { value, lengthUnit } = store.get(speechFormatterAtom).formatRoundedDistance(distanceM);
     return i18n.t(`navigation.speech.units.${lengthUnit}`, { value });
   }
 

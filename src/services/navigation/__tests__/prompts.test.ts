@@ -1,3 +1,4 @@
+import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { Fix } from "@/domain/location/fix";
 import { parsePath, toCoordinates } from "@dev/navigation/simulate-guidance";
 import { followGuidance, startGuidance } from "@dev/navigation/start-guidance";
@@ -25,6 +26,15 @@ it("speaks each turn in advance and again just before it", async () => {
     "In 200 metres: Arrive at your destination",
     "You have arrived",
   ]);
+});
+
+it("gives the English voice a decimal point in a region that writes a comma", async () => {
+  const app = await launchApp({ locale: "en-FI" });
+  const destination = { ...offsetCoordinates(app.walker.position, 12_500, 0), label: "Hut", source: "map" as const };
+
+  await Promise.all([app.runtime.navigation.startStraightLine(destination), app.advanceTime(3000)]);
+
+  expect(app.adapters.announcer.spokenTexts[0]).toContain("12.5 kilometres");
 });
 
 it("vibrates before each turn and on arrival, but does not speak, when muted", async () => {
