@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { parseAllDocuments } from "yaml";
 import { z } from "zod/v3";
+import { settingsSchema } from "@/domain/settings/settings";
 import { en } from "@/i18n/locales/en";
 import appConfig from "../app.json";
 
@@ -11,33 +12,44 @@ function listFiles(directory: string, extension: string): string[] {
     .map((filePath) => path.join(directory, filePath));
 }
 
-/** The test ids in the app's source. A template's substitutions match anything. */
-function listTestIdPatterns(): RegExp[] {
+const { speedUnit, altitudeUnit } = settingsSchema.shape;
+
+/** The ids that flows may use for each computed one, by its template or prefix in the source. `.*` is a trace's id. */
+const COMPUTED_TEST_IDS: Record<string, string[]> = {
+  "tab-${name}": Object.keys(en.common.tabs).map((name) => `tab-${name}`),
+  "trip-${pauseAction}": ["trip-pause", "trip-resume"],
+  "trace-row-${trace.id}": ["trace-row-.*"],
+  "swipe-${name}-${trace.id}": ["swipe-delete-.*"],
+  "speed-unit": speedUnit.options.map((unit) => `speed-unit-${unit}`),
+  "altitude-unit": altitudeUnit.options.map((unit) => `altitude-unit-${unit}`),
+  match: ["match-0"],
+};
+
+function listTestIds(): string[] {
   const source = listFiles("src", ".tsx")
     .map((filePath) => readFileSync(filePath, "utf8"))
     .join("\n");
-  const testIds = [...source.matchAll(/testID(?:=\{?|: )["`]([a-z][^"`]*)/g)].map(([, testId = ""]) => testId);
-  // These components append an option's value or a row's index to their own test id.
-  const prefixes = [...source.matchAll(/<(?:ChoiceSetting|DestinationList)\b[^]*?testID="([^"]+)"/g)].map(
-    ([, prefix]) => `${prefix}-\\w+`,
-  );
-  return [...testIds, ...prefixes].map((testId) => new RegExp(`^${testId.replace(/\$\{.*?\}/g, ".+")}$`));
+  const matches = [...source.matchAll(/testID(?:=\{?|: )["`]([a-z][^"`]*)/g)];
+  return matches.flatMap(([, testId = ""]) => COMPUTED_TEST_IDS[testId] ?? testId);
 }
 
-const testIdPatterns = listTestIdPatterns();
-
-const elementSchema = z.strictObject({
-  id: z
-    .string()
-    .refine((id) => testIdPatterns.some((pattern) => pattern.test(id)), "id must be a testID in src/")
-    .optional(),
-  text: z.string().optional(),
-  point: z.string().optional(),
-});
+const testIds = listTestIds();
 
 const translationSchema = z
   .string()
   .refine((text) => JSON.stringify(en).includes(JSON.stringify(text)), "text must be an English translation");
+
+/** A regular expression matches measured values, which only a run can check. */
+const textPatternSchema = z.string().regex(/[*[\\]/);
+
+const elementSchema = z.strictObject({
+  id: z
+    .string()
+    .refine((id) => testIds.includes(id), "id must be a testID in src/ or in COMPUTED_TEST_IDS")
+    .optional(),
+  text: z.union([translationSchema, textPatternSchema]).optional(),
+  point: z.string().optional(),
+});
 
 /** The commands in use. Maestro's published schema accepts misspelt keys. */
 function createFlowSchema(directory: string) {
