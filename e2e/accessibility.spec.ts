@@ -24,6 +24,14 @@ for (const scenario of MAIN_SCENARIOS) {
       await expect.poll(() => auditScreen(page)).toEqual([]);
     }
   });
+
+  test(`${scenario} passes the audit at 200 % text size in Finnish`, async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 844 });
+
+    await openScenario(page, scenario, { language: "fi", textScale: "2" });
+
+    await expect.poll(() => auditScreen(page)).toEqual([]);
+  });
 }
 
 for (const viewport of [

@@ -1,21 +1,13 @@
 import path from "node:path";
-import { parseArgs } from "node:util";
 import { type Browser, chromium, type ConsoleMessage, type Page } from "@playwright/test";
 import { cross, range } from "d3-array";
 import pLimit from "p-limit";
+import { runCommand } from "@dev/cli/command-line";
 import { auditScreen } from "../e2e/audit-screen";
 import { findChromiumPath } from "../e2e/chromium";
 import { openScenario, selectColorScheme } from "../e2e/preview-page";
 import { listUnshownKeys, readVisibleTexts } from "../e2e/text-coverage";
-
-const DEVICES = {
-  small: { width: 320, height: 568, insets: { top: 20 }, device: "phone" },
-  phone: { width: 390, height: 844, insets: { top: 47, bottom: 24 }, device: "phone" },
-  "large-text": { width: 390, height: 844, insets: { top: 47, bottom: 24 }, device: "phone" },
-  landscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 20 }, device: "phone" },
-  tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20 }, device: "tablet" },
-  "tablet-portrait": { width: 820, height: 1180, insets: { top: 24, bottom: 20 }, device: "tablet" },
-} as const;
+import { DEVICES, parseScreenshotOptions, type ScreenshotOptions } from "./screenshot-options";
 
 const ANIMATION_DURATION_MS = 600;
 const MAP_TIMEOUT_MS = 120_000;
@@ -23,42 +15,18 @@ const MAP_TIMEOUT_MS = 120_000;
 /** The scenarios of a batch share a page, which keeps the compiled bundle. A new page would double the time. */
 const BATCH_SIZE = 20;
 
-const { values, positionals: scenarioPatterns } = parseArgs({
-  allowPositionals: true,
-  options: {
-    url: { type: "string", default: "http://localhost:8081" },
-    sizes: { type: "string", default: "small,phone,tablet" },
-    languages: { type: "string", default: "en,fi" },
-    themes: { type: "string", default: "light,dark" },
-    workers: { type: "string", default: "3" },
-    "pixel-ratio": { type: "string", default: "1" },
-    "list-unshown": { type: "boolean", default: false },
-    "output-directory": { type: "string", default: "output/screenshots" },
-  },
-});
-
-function parseList<Value extends string>(text: string, allowedValues: Value[]): Value[] {
-  return text.split(",").map((item) => {
-    const value = allowedValues.find((allowedValue) => allowedValue === item);
-    if (!value) throw new RangeError(`item must be one of ${allowedValues.join(", ")}, received ${item}`);
-    return value;
-  });
-}
-
-const sizes = parseList(values.sizes, Object.keys(DEVICES) as (keyof typeof DEVICES)[]);
-const languages = parseList(values.languages, ["en", "fi"]);
-const themes = parseList(values.themes, ["light", "dark"]);
-
 /** The scenarios whose whole name matches one of the patterns on the command line, or all of them. */
-async function listScenarios(browser: Browser): Promise<string[]> {
+async function listScenarios(browser: Browser, { scenarioPatterns, url }: ScreenshotOptions): Promise<string[]> {
   if (scenarioPatterns.length > 0 && scenarioPatterns.every((pattern) => /^[\w-]+$/.test(pattern)))
     return scenarioPatterns;
-  const page = await browser.newPage({ baseURL: values.url });
+  const page = await browser.newPage({ baseURL: url });
   await openScenario(page, "fresh-install");
   const names = await page.evaluate(() => window.taival.scenarioNames);
   await page.close();
   const namePattern = new RegExp(`^(${scenarioPatterns.join("|") || ".*"})$`);
-  return names.filter((name) => namePattern.test(name));
+  const matchingNames = names.filter((name) => namePattern.test(name));
+  if (matchingNames.length === 0) throw new Error(`no scenario matches ${scenarioPatterns.join(" ")}`);
+  return matchingNames;
 }
 
 /**
@@ -78,13 +46,23 @@ async function waitUntilDrawn(page: Page): Promise<void> {
   } while (await loadingMap.isVisible());
 }
 
-interface Variant {
+/** The options, with one of their sizes and languages selected. */
+interface Variant extends ScreenshotOptions {
   size: keyof typeof DEVICES;
   language: "en" | "fi";
 }
 
+function reportFailure(message: string): void {
+  console.error(message);
+  process.exitCode = 1;
+}
+
 /** Returns the texts that the screenshots show. */
-async function captureScenario(page: Page, scenario: string, { size, language }: Variant): Promise<string[]> {
+async function captureScenario(
+  page: Page,
+  scenario: string,
+  { size, language, themes, outputDirectory }: Variant,
+): Promise<string[]> {
   function printConsoleError(message: ConsoleMessage): void {
     if (message.type() === "error") console.error(`${scenario}: ${message.text().slice(0, 300)}`);
   }
@@ -103,15 +81,14 @@ async function captureScenario(page: Page, scenario: string, { size, language }:
     for (const theme of themes) {
       await selectColorScheme(page, theme);
       await waitUntilDrawn(page);
-      const filePath = path.join(values["output-directory"], `${scenario}.${size}.${language}.${theme}.png`);
+      const filePath = path.join(outputDirectory, `${scenario}.${size}.${language}.${theme}.png`);
       await page.screenshot({ path: filePath });
       console.log(filePath);
-      for (const problem of await auditScreen(page)) console.error(`${path.basename(filePath)}: ${problem}`);
+      for (const problem of await auditScreen(page)) reportFailure(`${path.basename(filePath)}: ${problem}`);
     }
     return await readVisibleTexts(page);
   } catch (error) {
-    console.error(`${scenario}.${size}.${language}: ${String(error).slice(0, 600)}`);
-    process.exitCode = 1;
+    reportFailure(`${scenario}.${size}.${language}: ${String(error).slice(0, 600)}`);
     return [];
   } finally {
     page.off("console", printConsoleError);
@@ -121,9 +98,9 @@ async function captureScenario(page: Page, scenario: string, { size, language }:
 async function captureBatch(browser: Browser, scenarios: string[], variant: Variant): Promise<string[]> {
   const { width, height, insets } = DEVICES[variant.size];
   const page = await browser.newPage({
-    baseURL: values.url,
+    baseURL: variant.url,
     viewport: { width, height },
-    deviceScaleFactor: Number(values["pixel-ratio"]),
+    deviceScaleFactor: variant.pixelRatio,
     timezoneId: "Europe/Helsinki",
   });
   const devTools = await page.context().newCDPSession(page);
@@ -135,15 +112,16 @@ async function captureBatch(browser: Browser, scenarios: string[], variant: Vari
 }
 
 async function captureScreenshots(): Promise<void> {
+  const options = parseScreenshotOptions();
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
   try {
-    const scenarios = await listScenarios(browser);
-    const variants = sizes.flatMap((size) => languages.map((language) => ({ size, language })));
+    const scenarios = await listScenarios(browser, options);
+    const variants = cross(options.sizes, options.languages, (size, language) => ({ ...options, size, language }));
     const batches = range(0, scenarios.length, BATCH_SIZE).map((start) => scenarios.slice(start, start + BATCH_SIZE));
-    const texts = await pLimit(Number(values.workers)).map(cross(batches, variants), ([batch, variant]) =>
+    const texts = await pLimit(options.workerCount).map(cross(batches, variants), ([batch, variant]) =>
       captureBatch(browser, batch, variant),
     );
-    if (values["list-unshown"]) {
+    if (options.listsUnshownKeys) {
       for (const key of listUnshownKeys([...new Set(texts.flat())])) console.error(`no screenshot shows ${key}`);
     }
   } finally {
@@ -151,4 +129,4 @@ async function captureScreenshots(): Promise<void> {
   }
 }
 
-void captureScreenshots();
+runCommand(captureScreenshots, "Usage, while `npm run dev` runs: npm run screenshots -- [SCENARIO...] [--sizes LIST]");
