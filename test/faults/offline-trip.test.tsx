@@ -2,6 +2,8 @@ import { BLANK_CORNER, installRegionWithBlankCorner } from "@test/region-fixture
 import { act, screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { View } from "react-native";
+import { guidancePlanAtom } from "@/atoms/navigation-atoms";
+import { HOUR_MS } from "@/domain/units/durations";
 import type { MapRenderer } from "@/ports/map-renderer";
 import { followGuidance } from "@dev/navigation/start-guidance";
 import { FAKE_TILE_SOURCE_URL } from "@dev/regions/fake-tile-source";
@@ -37,9 +39,14 @@ async function requestRoute(searchText: string): Promise<void> {
 
 async function walkToDestination(app: SimulatedApp): Promise<void> {
   await screen.findByTestId("guidance-screen", {}, { timeout: ROUTING_TIMEOUT_MS });
+  const { store, clock } = app.runtime;
+  const firstPlan = store.get(guidancePlanAtom);
   await act(() => app.walkStraight(DETOUR.distanceM, DETOUR.courseDeg));
+  if (store.get(guidancePlanAtom) === firstPlan) throw new Error("DETOUR must cause a reroute");
+
   followGuidance(app);
-  while (app.walker.path.length > 0) await advanceTime(app, 30_000);
+  const deadlineMs = clock.getMonotonicMs() + HOUR_MS;
+  while (app.walker.path.length > 0 && clock.getMonotonicMs() < deadlineMs) await advanceTime(app, 30_000);
   await pressTestId("finish-navigation");
 }
 
