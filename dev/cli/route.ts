@@ -10,7 +10,7 @@ import { resolveArgumentPath, runCommand } from "./command-line";
 
 const USAGE = "Usage: npm run -s route -- --region AREA.mbtiles --pairs FILE.json";
 
-const pairsFileSchema = z.object({ pairs: z.array(z.object({ index: z.number() }).passthrough()) });
+const pairsFileSchema = z.object({ pairs: z.array(z.object({ index: z.number().finite() }).passthrough()) });
 const coordinatesSchema = z.object({ lat: z.number().min(-85).max(85), lon: z.number().min(-180).max(180) });
 const endsSchema = z.object({ from: coordinatesSchema, to: coordinatesSchema });
 

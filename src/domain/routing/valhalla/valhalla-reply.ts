@@ -58,7 +58,7 @@ const maneuverSchema = z.object({
   street_names: z.array(z.string()).optional(),
   begin_street_names: z.array(z.string()).optional(),
   ferry: z.boolean().optional(),
-  roundabout_exit_count: z.number().int().nonnegative().optional(),
+  roundabout_exit_count: z.number().int().safe().nonnegative().optional(),
 });
 
 const routeReplySchema = z.object({
