@@ -1,16 +1,7 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { packages } from "@/assets/licences/licences.json";
+import { listBundledSources, listPackages, PLATFORMS } from "../../scripts/licences/bundle-contents";
 
-/** The modules of a release bundle, as paths from the project's root. */
-function listBundledSources(platform: string): string[] {
-  const directory = `dist/_expo/static/js/${platform}`;
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith(".map"))
-    .flatMap(
-      (fileName) => (JSON.parse(readFileSync(`${directory}/${fileName}`, "utf8")) as { sources: string[] }).sources,
-    );
-}
-
-describe.each(["ios", "android"])("the %s release bundle", (platform) => {
+describe.each(PLATFORMS)("the %s release bundle", (platform) => {
   const sources = listBundledSources(platform);
 
   it("contains the platform adapters", () => {
@@ -37,5 +28,13 @@ describe.each(["ios", "android"])("the %s release bundle", (platform) => {
     expect(
       sources.filter((source) => /node_modules\/(sql\.js|maplibre-gl|react-native-web|react-dom)\//.test(source)),
     ).toEqual([]);
+  });
+
+  it("contains no package that is missing from the output of `npm run assets:licences`", () => {
+    const listedNames = packages.map(({ name }) => name);
+    const bundledNames = listPackages(sources).map(({ name }) => name);
+
+    expect(bundledNames).toContain("react-native");
+    expect(bundledNames.filter((name) => !listedNames.includes(name))).toEqual([]);
   });
 });
