@@ -5,6 +5,7 @@ import { replyWithStatus } from "@dev/regions/fake-tile-source";
 import { FAKE_ROUTER_URL, type FakeValhallaServer, startFakeValhallaServer } from "@dev/routing/fake-valhalla-server";
 
 const SETTINGS: Scenario = { screen: { name: "Settings" } };
+const LICENCES: Scenario = { screen: { name: "Licences" } };
 
 function createServerTestScenario(behaviour: FakeValhallaServer["behaviour"]): Scenario {
   return {
@@ -51,6 +52,20 @@ export const settingsPreview: FeaturePreview = {
     "settings-server-error": createServerStatusScenario(503),
     "settings-server-unexpected-reply": createServerTestScenario("invalidReply"),
     "settings-about": { screen: { name: "About" } },
-    "settings-credits": { screen: { name: "About" }, interactions: [{ scrollToTestId: "credit-software" }] },
+    "settings-credits": { screen: { name: "About" }, interactions: [{ scrollToTestId: "open-licences" }] },
+    "settings-licences": LICENCES,
+    "settings-licence-text": { ...LICENCES, interactions: ["licence-@mapbox/vector-tile"] },
+    "settings-licence-several-texts": { ...LICENCES, interactions: ["licence-@expo-google-fonts/inter"] },
+    "settings-licence-long-name": { ...LICENCES, interactions: ["licence-@react-native-async-storage/async-storage"] },
+    "settings-licence-no-text": {
+      ...LICENCES,
+      // The virtualised list mounts its last rows only after scrolling.
+      interactions: [
+        { scrollToTestId: "licence-d3-array" },
+        { scrollToTestId: "licence-geolib" },
+        { scrollToTestId: "licence-react-native" },
+        "licence-truncate-utf8-bytes",
+      ],
+    },
   },
 };

@@ -10,6 +10,7 @@ import { MapScreen } from "@/components/map/map-screen";
 import { NavigateScreen } from "@/components/navigate/navigate-screen";
 import { OfflineMapsScreen } from "@/components/regions/offline-maps-screen";
 import { AboutScreen } from "@/components/settings/about-screen";
+import { LicencesScreen } from "@/components/settings/licences-screen";
 import { SettingsScreen } from "@/components/settings/settings-screen";
 import { TraceDetailScreen } from "@/components/traces/trace-detail-screen";
 import { TracesScreen } from "@/components/traces/traces-screen";
@@ -51,6 +52,7 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
       <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
       <Stack.Screen name="TraceDetail" component={TraceDetailScreen} />
       {/* The start handle lies within the edge from which iOS swipes back. */}

@@ -12,6 +12,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   Settings: undefined;
   About: undefined;
+  Licences: undefined;
   OfflineMaps: undefined;
   TraceDetail: { traceId: string };
   TrimTrace: { traceId: string };

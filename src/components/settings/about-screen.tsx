@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -47,6 +48,7 @@ function IdentityPanel() {
 
 export function AboutScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { hasTwoColumns } = useWindowLayout();
   return (
     <Screen header={<StackHeader title={t("settings.about.title")} />} isFullWidth={hasTwoColumns}>
@@ -74,11 +76,16 @@ export function AboutScreen() {
               {CREDIT_TOPICS.map((topic) => (
                 <ListRow
                   key={topic}
-                  testID={`credit-${topic}`}
                   title={t(`settings.about.${topic}.title`)}
                   subtitle={t(`settings.about.${topic}.text`)}
                 />
               ))}
+              <ListRow
+                title={t("settings.licences.title")}
+                subtitle={t("settings.licences.hint")}
+                onPress={() => navigation.navigate("Licences")}
+                testID="open-licences"
+              />
             </ListPanel>
           </>
         }
