@@ -105,6 +105,10 @@ it("draws street names above the route and below the position", () => {
   expectDrawingOrder(listLayerIds(VECTOR_REGION), ["route-anchor", "region-vector/road-name", "position-dot-anchor"]);
 });
 
+it("draws the base's names above the route", () => {
+  expectDrawingOrder(listLayerIds(), ["route-anchor", "base/city"]);
+});
+
 it("draws a raster region above vector labels and below the route", () => {
   const expectedIds = ["region-vector/town", "region-raster/raster", "route-anchor"];
 

@@ -86,7 +86,10 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
   const markerOverlays = createMarkerOverlayLayers(colors);
 
   const lineAnchors = [regionAreas.tint, ...lineOverlays].map(createAnchor);
-  const labels = assignSources(createLabelLayers(colors, language, altitudeUnit), vectorSourceIds);
+  const labels = [
+    ...assignSources(createBaseLabelLayers(colors, language, coveredAreas), ["base"]),
+    ...assignSources(createLabelLayers(colors, language, altitudeUnit), vectorSourceIds),
+  ];
   const rasters = detailSources
     .filter(({ format }) => format === "raster")
     .map(({ id }): LayerSpecification => ({ id: `${id}/raster`, type: "raster", source: id }));
@@ -111,7 +114,6 @@ export function createMapStyle({ assets, theme, language, altitudeUnit, detailSo
       ...availableSources.map((source) => createLandCover(source, colors)),
       ...assignSources([...createTerrainLayers(colors), ...createTransportLayers(colors)], vectorSourceIds),
       createAnchor(regionAreas.outline),
-      ...assignSources(createBaseLabelLayers(colors, language, coveredAreas), ["base"]),
       // Street names stay readable on a route, except that a raster map, which has its own labels, must cover ours.
       ...(rasters.length > 0 ? [...labels, ...rasters, ...lineAnchors] : [...lineAnchors, ...labels]),
       ...markerOverlays.map(createAnchor),
