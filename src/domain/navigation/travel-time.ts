@@ -16,6 +16,9 @@ const GRADIENT_LENGTH_M = 50;
 /** Faster than a run. */
 const MIN_RIDE_SPEED_MPS = 25 / KMH_PER_MPS;
 
+/** About 1,400 m an hour, which a slow lift reaches and a walker does not. */
+const MIN_RIDE_CLIMB_MPS = 0.4;
+
 /** About ten minutes of fixes. */
 const SPEED_SMOOTHING_FIX_COUNT = 600;
 
@@ -34,20 +37,21 @@ function getPlannedSpeedMps(plan: GuidancePlan, stepIndex: number): number {
   return hasDuration ? totalM / (plan.durationMs / 1000) : DEFAULT_SPEED_MPS[plan.travelMode];
 }
 
-/** Includes the climb at the user's position. */
-function getPlannedPaceSecPerM(plan: GuidancePlan, { stepIndex, progressM }: NavState): number {
-  const behind = interpolateVertex(plan.vertices, progressM - GRADIENT_LENGTH_M / 2);
-  const ahead = interpolateVertex(plan.vertices, progressM + GRADIENT_LENGTH_M / 2);
-  const gradient = (ahead.ascentM - behind.ascentM) / GRADIENT_LENGTH_M;
-  return 1 / getPlannedSpeedMps(plan, stepIndex) + gradient * SEC_PER_ASCENT_M;
+/** Zero on a descent. */
+function getGradient({ vertices }: GuidancePlan, { progressM }: NavState): number {
+  const behind = interpolateVertex(vertices, progressM - GRADIENT_LENGTH_M / 2);
+  const ahead = interpolateVertex(vertices, progressM + GRADIENT_LENGTH_M / 2);
+  return (ahead.ascentM - behind.ascentM) / GRADIENT_LENGTH_M;
 }
 
 /** Rests, rides and the way to the line say nothing about how fast the remaining way will go. */
 export function smoothSpeedRatio({ plan, navState, speedRatio }: TimedProgress, fixSpeedMps: number | null): number {
   if (fixSpeedMps === null || fixSpeedMps < MIN_MOVING_SPEED_MPS) return speedRatio;
-  const isRide = plan.travelMode === "walk" && fixSpeedMps >= MIN_RIDE_SPEED_MPS;
+  const climbMps = fixSpeedMps * getGradient(plan, navState);
+  const isRide = plan.travelMode === "walk" && (fixSpeedMps >= MIN_RIDE_SPEED_MPS || climbMps >= MIN_RIDE_CLIMB_MPS);
   if (isRide || !navState.hasJoined || navState.state === "offRoute") return speedRatio;
-  const fixRatio = fixSpeedMps * getPlannedPaceSecPerM(plan, navState);
+  // The planned seconds that one second of travel covers.
+  const fixRatio = fixSpeedMps / getPlannedSpeedMps(plan, navState.stepIndex) + climbMps * SEC_PER_ASCENT_M;
   return speedRatio + (fixRatio - speedRatio) / SPEED_SMOOTHING_FIX_COUNT;
 }
 

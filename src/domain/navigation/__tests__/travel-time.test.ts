@@ -33,13 +33,16 @@ it("adds an hour for 600 m of ascent to 4.5 km/h on a trace", () => {
   expect(getRemainingMinutes(createGuidance(plan))).toBeCloseTo(120, 1);
 });
 
-it("does not apply the slow speed of a climb to the level way after it", () => {
+it.each([
+  // 1.5 km and 300 m of ascent are planned to take 20 + 30 minutes.
+  ["a climb on foot", 1500 / (50 * 60)],
+  ["a chairlift", 2.5],
+])("does not apply the speed of %s to the level way after it", (_description, speedMps) => {
   const points = createTraceSegment("0,0 0,6000").map((point) => ({
     ...point,
     ascentM: Math.min(point.distanceM / 5, 300),
   }));
-  // 1.5 km and 300 m of ascent are planned to take 20 + 30 minutes.
-  const fixes = generateWalkFixes("0,0 0,1500", { speedMps: 1500 / (50 * 60) });
+  const fixes = generateWalkFixes("0,0 0,1500", { speedMps });
 
   const guidance = fixes.reduce(applyFix, createGuidance(buildTracePlan([points])));
 
