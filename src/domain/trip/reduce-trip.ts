@@ -9,6 +9,7 @@ import {
   moveToDeparture,
 } from "./auto-pause";
 import { isAlreadyRecorded } from "./redelivery";
+import { extendCarriedClimb } from "./segment-meter";
 import { ZERO_TOTALS } from "./totals";
 import { closeSegment, joinPreviousSegment, openSegment, recordFix } from "./trip-segment";
 import {
@@ -65,7 +66,7 @@ function stopTrip(activeState: TripState, timeMs: number, stoppedAt: number): Tr
   const update = { state: { ...state, trace: null }, points };
   if (!trace) return update;
   // A paused trip can be stopped days after its last fix.
-  const endedAt = activeState.phase.name === "running" ? stoppedAt : (state.lastFix?.ts ?? stoppedAt);
+  const endedAt = activeState.phase.name === "paused" && state.lastFix ? state.lastFix.ts : stoppedAt;
   // The clock may have been set back during the trip.
   const earliestEnd = trace.createdAt + (trace.durationMs ?? 0);
   return { ...update, finishedTrace: { ...trace, status: "complete", endedAt: Math.max(endedAt, earliestEnd) } };
@@ -97,7 +98,7 @@ function reduceAutoPausedFix(
   settings: TripSettings,
 ): TripUpdate {
   if (accepted.relocatedFrom || isBelowAutoPauseSpeed(accepted.fix, settings.autoPauseKmh)) {
-    const carriedClimb = accepted.relocatedFrom ? null : state.carriedClimb;
+    const carriedClimb = accepted.relocatedFrom ? null : extendCarriedClimb(state.carriedClimb, accepted.sample);
     return createUpdate({ ...state, carriedClimb, phase: { ...phase, recentFixes: [accepted] } });
   }
 

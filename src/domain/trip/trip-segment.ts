@@ -1,11 +1,9 @@
 import { offsetCoordinates } from "@/domain/geo/coordinates";
 import type { AcceptedFix } from "@/domain/location/fix-pipeline";
-import type { CarriedClimb } from "./altimeter";
 import { extendAltitudeProfile } from "./altitude-profile";
 import type { Sample } from "./sample";
 import {
   createSegmentMeter,
-  extendCarriedClimb,
   getCarriedClimb,
   getSegmentTotals,
   measureSample,
@@ -70,12 +68,6 @@ function logLastFix(state: TripState): TripUpdate {
   };
 }
 
-function getLatestClimb({ phase, carriedClimb }: TripState): CarriedClimb | null {
-  if (phase.name === "running") return getCarriedClimb(phase.segment.meter);
-  const autoPausedFix = phase.name === "autoPaused" ? phase.recentFixes.at(-1) : undefined;
-  return autoPausedFix ? extendCarriedClimb(carriedClimb, autoPausedFix.sample) : carriedClimb;
-}
-
 /** Logs the open segment's last point, adds its totals to the trip's and the trace's, and leaves the trip paused. */
 export function closeSegment(openState: TripState): TripUpdate {
   const { state, points } = logLastFix(openState);
@@ -88,7 +80,8 @@ export function closeSegment(openState: TripState): TripUpdate {
     trace = { ...trace, closedTotals: addTotals(trace.closedTotals, segmentTotals), segmentIndex };
   }
   const closedTotals = addTotals(state.closedTotals, segmentTotals);
-  const carriedClimb = getLatestClimb(state);
+  const meter = phase.name === "running" ? phase.segment.meter : null;
+  const carriedClimb = meter ? getCarriedClimb(meter) : state.carriedClimb;
   return { state: { ...state, phase: { name: "paused" }, closedTotals, carriedClimb, trace }, points };
 }
 

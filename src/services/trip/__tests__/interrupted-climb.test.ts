@@ -131,6 +131,7 @@ describe("a climb of 60 m during an auto-pause", () => {
     const app = await startAutoPause();
     await climbSlowly(app, SLOW_CLIMB_M);
 
+    await app.runtime.trip.runCommand("resume");
     await app.runtime.trip.runCommand("pause");
     await climbSlowly(app, 20);
     await app.runtime.trip.runCommand("resume");
@@ -144,6 +145,19 @@ describe("a climb of 60 m during an auto-pause", () => {
 
     await expectSlowClimbAfterNextLeg(await app.relaunchApp());
   });
+});
+
+it("measures the same ascent when Resume ends a long auto-pause during a spike", async () => {
+  const app = await startClimb({ autoPauseKmh: 1 });
+  await app.advanceTime(120_000);
+
+  app.walker.altM += 40;
+  await app.runtime.trip.runCommand("resume");
+  await app.advanceTime(2000);
+  app.walker.altM -= 40;
+  await app.walkStraight(LEG_M);
+
+  expectFullAscent(getTrip(app));
 });
 
 it("keeps unlogged altitudes out of a trace whose logging begins during an auto-pause", async () => {
