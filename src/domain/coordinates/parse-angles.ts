@@ -4,9 +4,15 @@ const NUMBER_PATTERN = /[+-]?\d+(?:\.\d+)?\s*[°'"]?/g;
 const HEMISPHERE_PATTERN = /[NSEW]/;
 const UNIT_MARKS = ["°", "'", '"'];
 
-/** A comma between digits is a decimal mark, unless one adjoins a decimal number or nothing else separates the pair. */
+/** Beside decimal points, a comma is a decimal mark only if something else splits the pair, or three digits follow it. */
+function hasMixedDecimalMarks(text: string): boolean {
+  const adjoinsDecimalNumber = /\d,\d+\.\d|\d\.\d+,\d/.test(text);
+  return !adjoinsDecimalNumber && /[NSEW].+[NSEW]|[;/]|, |\d,\d{3}/.test(text);
+}
+
+/** A comma between digits is a decimal mark, unless the text has decimal points or nothing else separates the pair. */
 function replaceDecimalCommas(text: string): string {
-  if (/\d,\d+\.\d|\d\.\d+,\d/.test(text)) return text;
+  if (/\d\.\d/.test(text) && !hasMixedDecimalMarks(text)) return text;
   return text.replace(/^([+-]?\d+,\d{3,}),([+-]?\d+,\d{3,})$/, "$1 $2").replace(/(\d),(?=\d)/g, "$1.");
 }
 
@@ -67,11 +73,18 @@ function replaceAxisLabels(text: string): string {
     .trim();
 }
 
+/** A comma between digits that splits the numbers unevenly, as in "68,07 24.05", can be a decimal mark too. */
+function hasAmbiguousComma(text: string): boolean {
+  const [firstCount, secondCount] = splitPair(text).map((half) => half.match(NUMBER_PATTERN)?.length);
+  return /\d,\d/.test(text) && firstCount !== secondCount;
+}
+
 function parseAnglePair(text: string): ParsedCoordinates {
   const hasRepeatedPoint = /\.\d*\./.test(text);
   // Such a dash can be a separator or a minus sign.
   const hasAmbiguousDash = /\d-|-\s/.test(text);
-  const [first, second] = hasRepeatedPoint || hasAmbiguousDash ? [] : splitPair(text).map(parseAngle);
+  const isAmbiguous = hasRepeatedPoint || hasAmbiguousDash || hasAmbiguousComma(text);
+  const [first, second] = isAmbiguous ? [] : splitPair(text).map(parseAngle);
   if (!first || !second || (first.axis !== null && first.axis === second.axis)) return { error: "ambiguous" };
 
   const [lat, lon] =

@@ -92,12 +92,18 @@ it("does not take the latitude band L for the Finnish letter for west", () => {
   });
 });
 
+it("reads a comma between two angles of equal length as their separator", () => {
+  expect(parseCoordinates("46 30,8 22.5")).toEqual({ coordinates: { lat: 46.5, lon: 8.375 } });
+});
+
 it("applies a minus sign to the minutes when the degrees are zero", () => {
   expect(parseCoordinates("51 30, -0 30")).toEqual({ coordinates: { lat: 51.5, lon: -0.5 } });
 });
 
 it.each([
   ["60,24", "ambiguous"],
+  ["68,07 24.05", "ambiguous"],
+  ["60 10,24 56 18.2", "ambiguous"],
   ["60.1699", "ambiguous"],
   ["60 10 24", "ambiguous"],
   ["60.10.194 24.56.304", "ambiguous"],
