@@ -5,7 +5,9 @@ import { normalizeSearchText } from "@/domain/text/search-text";
  * Apostrophes are ignored, because keyboards type different ones.
  */
 export function createNameFilter(searchText: string, nameExpression: string): { condition: string; words: string[] } {
-  const words = normalizeSearchText(searchText).replace(/['’]/g, "").match(/\S+/g) ?? [];
+  const typedWords = normalizeSearchText(searchText).match(/\S+/g) ?? [];
+  // An empty word would match every name.
+  const words = typedWords.map((word) => word.replace(/['’]/g, "") || word);
   const comparedName = `replace(replace(${nameExpression}, '''', ''), '’', '')`;
   return { condition: words.map(() => `instr(${comparedName}, ?)`).join(" AND ") || "TRUE", words };
 }

@@ -16,7 +16,7 @@ export interface Waypoint extends Coordinates {
 }
 
 export interface WaypointSearch {
-  /** A name matches when it contains every word of this, ignoring case and diacritics. */
+  /** A name matches when it contains every word of this, ignoring case, diacritics and apostrophes. */
   searchText: string;
   /** The nearest waypoints come first. Without an origin, they are in the order in which they were added. */
   origin: Coordinates | null;

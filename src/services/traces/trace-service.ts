@@ -26,7 +26,7 @@ export interface TraceList {
 export interface TraceService {
   /** Stores the summaries of traces that another service has just committed as complete, and lists them. Never rejects. */
   registerTraces: (traceIds: string[]) => Promise<void>;
-  /** The newest `limit` traces whose names contain every word of `searchText`, ignoring case and diacritics. */
+  /** The newest `limit` traces whose names contain every word of `searchText`, ignoring case, diacritics and apostrophes. */
   listTraces: (searchText: string, limit: number) => Promise<TraceList>;
   /** Null when the trace does not exist. */
   loadDetail: (traceId: string) => Promise<TraceDetail | null>;

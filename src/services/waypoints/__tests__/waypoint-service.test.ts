@@ -56,6 +56,12 @@ it.each(["Devil's", "Devil’s", "Devils"])("finds a name with either apostrophe
   expect(await searchNames({ searchText })).toEqual(["Devil's Bridge", "Devil’s Point"]);
 });
 
+it("does not take a lone apostrophe for an empty search", async () => {
+  await storeWaypoint("Camp");
+
+  expect(await searchNames({ searchText: "'" })).toEqual([]);
+});
+
 it("reports one change for an import", async () => {
   const listener = jest.fn();
   app.runtime.waypoints.subscribeToChanges(listener);
