@@ -3,7 +3,7 @@ import { createPointFormatter } from "@/domain/gpx/gpx-writer";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
 import type { SqlReader } from "@/ports/sql-database";
 import { readTraceStarts, type TraceStart } from "@/storage/import-repository";
-import { findEndpoints, openPointCursor, readTracePoints } from "@/storage/trace-point-repository";
+import { openPointCursor, readTracePoints } from "@/storage/trace-point-repository";
 import type { Transfer } from "./transfer";
 
 /** When more traces share a first point, as routes from one trailhead do, their checksums narrow the candidates. */
@@ -62,7 +62,7 @@ async function computeChecksum(reader: SqlReader, traceId: string, transfer: Tra
 export function createDuplicateChecker(
   reader: SqlReader,
   transfer: Transfer,
-): (stagedTrace: Trace, isUnfinished: boolean) => Promise<boolean> {
+): (stagedTrace: Trace, firstPoint: TracePoint, isUnfinished: boolean) => Promise<boolean> {
   let startsByText: Map<string, TraceStart[]> | undefined;
   /** By the text of a first point, and then by checksum. Filled when a staged trace starts at that point. */
   const checksumIndexes = new Map<string, Map<number, TraceStart[]>>();
@@ -73,11 +73,9 @@ export function createDuplicateChecker(
     return index;
   }
 
-  async function listCandidates(traceId: string, isUnfinished: boolean): Promise<TraceStart[]> {
+  async function listCandidates(traceId: string, firstPoint: TracePoint, isUnfinished: boolean): Promise<TraceStart[]> {
     startsByText ??= await indexTraceStarts(reader, transfer);
-    const endpoints = await findEndpoints(reader, traceId);
-    if (!endpoints) return [];
-    const startText = formatPoint(endpoints.firstPoint);
+    const startText = formatPoint(firstPoint);
     const starts = startsByText.get(startText) ?? [];
     // An unfinished trace also matches a longer one, whose checksum differs.
     if (isUnfinished || starts.length <= MAX_COMPARED_TRACE_COUNT) return starts;
@@ -87,8 +85,8 @@ export function createDuplicateChecker(
     return index.get(await computeChecksum(reader, traceId, transfer)) ?? [];
   }
 
-  return async ({ id, pointCount }, isUnfinished) => {
-    for (const candidate of await listCandidates(id, isUnfinished)) {
+  return async ({ id, pointCount }, firstPoint, isUnfinished) => {
+    for (const candidate of await listCandidates(id, firstPoint, isUnfinished)) {
       const hasMatchingLength = isUnfinished ? candidate.pointCount >= pointCount : candidate.pointCount === pointCount;
       if (hasMatchingLength && (await isPrefixOf(reader, id, candidate.traceId, transfer))) return true;
     }

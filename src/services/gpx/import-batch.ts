@@ -59,9 +59,10 @@ export function createImportBatch(
 
     async addTrace(stagedTrace, { name, details }) {
       const trace = await stagedTrace.finishTrace(name, details);
-      if (!trace) return;
+      const firstPoint = stagedTrace.getFirstPoint();
+      if (!trace || !firstPoint) return;
       assertWithinLimit("traceCount", newTraces.length + duplicateTraceCount + 1);
-      if (await isDuplicateTrace(trace, details?.isUnfinished ?? false)) {
+      if (await isDuplicateTrace(trace, firstPoint, details?.isUnfinished ?? false)) {
         duplicateTraceCount += 1;
         // Purged at once, so that importing a backup again needs room for one trace rather than for all.
         await database.runTransaction((transaction) => saveTrace(transaction, { ...trace, status: "deleting" }));

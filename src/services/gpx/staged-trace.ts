@@ -43,6 +43,7 @@ const PLACEHOLDER_DETAILS: PointDetails = {
 export interface StagedTrace {
   addPoint: (point: ParsedPoint) => void;
   getPointCount: () => number;
+  getFirstPoint: () => TracePoint | null;
   storeFullPages: () => Promise<void>;
   /** Null, with nothing stored, when there are too few points for a trace. */
   finishTrace: (name: string, details: TraceDetails | null) => Promise<Trace | null>;
@@ -52,7 +53,8 @@ export function createStagedTrace(context: ServiceContext, transfer: Transfer): 
   const { database, clock } = context;
   const id = uuid.v4();
   const unstoredPoints: TracePoint[] = [];
-  const meter = createTraceMeter((point) => unstoredPoints.push(point));
+  const meter = createTraceMeter(bufferPoint);
+  let firstPoint: TracePoint | null = null;
   let isRowStored = false;
   let isFromBackup = false;
   let pointCount = 0;
@@ -60,10 +62,15 @@ export function createStagedTrace(context: ServiceContext, transfer: Transfer): 
   let firstTimeMs: number | null = null;
   let lastTimeMs: number | null = null;
 
+  function bufferPoint(point: TracePoint): void {
+    firstPoint ??= point;
+    unstoredPoints.push(point);
+  }
+
   function addPoint({ segment, lat, lon, altM, ts, details }: ParsedPoint): void {
     if (pointCount === 0) isFromBackup = details !== null;
     if (isFromBackup) {
-      unstoredPoints.push({ seq: pointCount, segment, lat, lon, altM, ts, ...(details ?? PLACEHOLDER_DETAILS) });
+      bufferPoint({ seq: pointCount, segment, lat, lon, altM, ts, ...(details ?? PLACEHOLDER_DETAILS) });
     } else {
       meter.addPoint({ segment, lat, lon, altM, ts, speedMps: null, hAccM: null, vAccM: null });
     }
@@ -119,5 +126,5 @@ export function createStagedTrace(context: ServiceContext, transfer: Transfer): 
     return isFromBackup && !isIntactBackup ? measureStoredPoints(name) : trace;
   }
 
-  return { addPoint, getPointCount: () => pointCount, storeFullPages, finishTrace };
+  return { addPoint, getPointCount: () => pointCount, getFirstPoint: () => firstPoint, storeFullPages, finishTrace };
 }

@@ -146,6 +146,14 @@ describe("a backup file that another program has edited", () => {
     expect((await getOnlyTrace(await restoreOnNewPhone(content))).distanceM).toBeCloseTo(1000, -2);
   });
 
+  it("is a duplicate when only its trace's totals have been removed", async () => {
+    const content = (await exportBackupLines())
+      .join("\n")
+      .replace(/<taival:traceDetails>.*<\/taival:traceDetails>/, "");
+
+    expect(await importFiles(app, { "walk.gpx": content })).toMatchObject({ traces: [], duplicateCount: 1 });
+  });
+
   it("is stored once when a point has been added", async () => {
     const lines = await exportBackupLines();
     lines.splice(lines.indexOf("</trkseg>"), 0, createPointElement(0));
