@@ -1,8 +1,14 @@
+import { pairs } from "d3-array";
 import type { TracePoint } from "@/domain/traces/trace";
 import type { Waypoint } from "@/domain/waypoints/waypoint";
 import type { SqlReader, SqlWriter } from "@/ports/sql-database";
 import { readRowPages } from "./row-pages";
-import { getWaypointValues, WAYPOINT_PLACEHOLDERS, WRITTEN_WAYPOINT_COLUMNS } from "./waypoint-repository";
+import {
+  countWaypoints,
+  getWaypointValues,
+  WAYPOINT_PLACEHOLDERS,
+  WRITTEN_WAYPOINT_COLUMNS,
+} from "./waypoint-repository";
 
 /** An export rounds coordinates by less than this. */
 const TOLERANCE_DEG = 1e-9;
@@ -36,17 +42,41 @@ export async function stageWaypoints(transaction: SqlWriter, waypoints: Waypoint
   );
 }
 
-/** Makes the traces and the staged waypoints visible, and returns the number of waypoints added. */
-export async function commitImport(transaction: SqlWriter, traceIds: string[]): Promise<number> {
+/** 0 when no waypoint is staged. */
+export async function findLastStagedRowid(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ rowid: number | null }>("SELECT max(rowid) AS rowid FROM stagedWaypoints");
+  return row?.rowid ?? 0;
+}
+
+/** SQLite selects all the rows before it inserts one, so the waypoints of one call are not compared with each other. */
+async function copyStagedWaypoints(transaction: SqlWriter, afterRowid: number, lastRowid: number): Promise<void> {
+  // `stageWaypoints` has already compared the first document's waypoints with all that precede them.
+  const duplicateFilter = afterRowid === 0 ? "" : `AND NOT EXISTS (${SELECT_DUPLICATES})`;
+  await transaction.run(
+    `INSERT INTO waypoints (${STAGED_COLUMNS}) SELECT ${STAGED_COLUMNS} FROM stagedWaypoints AS imported
+     WHERE rowid > ? AND rowid <= ? ${duplicateFilter}`,
+    [afterRowid, lastRowid],
+  );
+}
+
+/**
+ * Makes the traces and the staged waypoints visible, and returns the number of waypoints added. `boundaryRowids` has the
+ * last staged row of each document that another one follows. A duplicate of an earlier document's waypoint is skipped.
+ */
+export async function commitImport(
+  transaction: SqlWriter,
+  traceIds: string[],
+  boundaryRowids: number[],
+): Promise<number> {
   await transaction.run("UPDATE traces SET status = 'complete' WHERE id IN (SELECT value FROM json_each(?))", [
     JSON.stringify(traceIds),
   ]);
-  await transaction.runScript(
-    `INSERT INTO waypoints (${STAGED_COLUMNS}) SELECT ${STAGED_COLUMNS} FROM stagedWaypoints`,
-  );
-  const [row] = await transaction.query<{ count: number }>("SELECT count(*) AS count FROM stagedWaypoints");
+  const initialWaypointCount = await countWaypoints(transaction);
+  for (const [afterRowid, lastRowid] of pairs([0, ...boundaryRowids, Number.MAX_SAFE_INTEGER])) {
+    await copyStagedWaypoints(transaction, afterRowid, lastRowid);
+  }
   await transaction.runScript("DELETE FROM stagedWaypoints");
-  return row?.count ?? 0;
+  return (await countWaypoints(transaction)) - initialWaypointCount;
 }
 
 export async function hasUncommittedImport(reader: SqlReader): Promise<boolean> {

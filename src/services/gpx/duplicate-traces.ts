@@ -3,6 +3,7 @@ import { createPointFormatter } from "@/domain/gpx/gpx-writer";
 import type { Trace, TracePoint } from "@/domain/traces/trace";
 import type { SqlReader } from "@/ports/sql-database";
 import { readTraceStarts, type TraceStart } from "@/storage/import-repository";
+import { PAGE_SIZE } from "@/storage/row-pages";
 import { openPointCursor, readTracePoints } from "@/storage/trace-point-repository";
 import type { Transfer } from "./transfer";
 
@@ -34,16 +35,6 @@ function formatPoint(point: TracePoint): string {
   return createPointFormatter("standard")([point]);
 }
 
-/** Keyed by the first point's exported text, so that a file of many tracks does not compare each with every trace. */
-async function indexTraceStarts(reader: SqlReader, transfer: Transfer): Promise<Map<string, TraceStart[]>> {
-  const startsByText = new Map<string, TraceStart[]>();
-  await readTraceStarts(reader, async (starts) => {
-    for (const start of starts) addToGroup(startsByText, formatPoint(start), start);
-    await transfer.yieldOrAbort();
-  });
-  return startsByText;
-}
-
 /** The CRC-32 of the text that `isPrefixOf` compares. */
 async function computeChecksum(reader: SqlReader, traceId: string, transfer: Transfer): Promise<number> {
   const formatPage = createPointFormatter("standard");
@@ -55,17 +46,30 @@ async function computeChecksum(reader: SqlReader, traceId: string, transfer: Tra
   return checksum;
 }
 
-/**
- * Returns a function that says whether a stored trace has the same points and segments as a staged one, whatever its
- * name. Nothing is recorded about past imports, so a trace that has been deleted or trimmed can be imported again.
- */
-export function createDuplicateChecker(
-  reader: SqlReader,
-  transfer: Transfer,
-): (stagedTrace: Trace, firstPoint: TracePoint, isUnfinished: boolean) => Promise<boolean> {
-  let startsByText: Map<string, TraceStart[]> | undefined;
+interface DuplicateChecker {
+  /** Whether a stored or added trace has the same points and segments as `stagedTrace`, whatever its name. */
+  isDuplicate: (stagedTrace: Trace, firstPoint: TracePoint, isUnfinished: boolean) => Promise<boolean>;
+  /** Adds staged traces to those that `isDuplicate` compares with. */
+  addStarts: (starts: TraceStart[]) => Promise<void>;
+}
+
+/** Nothing is recorded about past imports, so a trace that has been deleted or trimmed can be imported again. */
+export function createDuplicateChecker(reader: SqlReader, transfer: Transfer): DuplicateChecker {
+  /** By the first point's exported text, so that a file of many tracks does not compare each with every trace. */
+  const startsByText = new Map<string, TraceStart[]>();
   /** By the text of a first point, and then by checksum. Filled when a staged trace starts at that point. */
   const checksumIndexes = new Map<string, Map<number, TraceStart[]>>();
+  let hasStoredStarts = false;
+
+  async function addStarts(starts: TraceStart[]): Promise<void> {
+    for (const [index, start] of starts.entries()) {
+      const startText = formatPoint(start);
+      addToGroup(startsByText, startText, start);
+      const checksumIndex = checksumIndexes.get(startText);
+      if (checksumIndex) addToGroup(checksumIndex, await computeChecksum(reader, start.traceId, transfer), start);
+      if ((index + 1) % PAGE_SIZE === 0) await transfer.yieldOrAbort();
+    }
+  }
 
   async function indexChecksums(starts: TraceStart[]): Promise<Map<number, TraceStart[]>> {
     const index = new Map<number, TraceStart[]>();
@@ -74,7 +78,8 @@ export function createDuplicateChecker(
   }
 
   async function listCandidates(traceId: string, firstPoint: TracePoint, isUnfinished: boolean): Promise<TraceStart[]> {
-    startsByText ??= await indexTraceStarts(reader, transfer);
+    if (!hasStoredStarts) await readTraceStarts(reader, addStarts);
+    hasStoredStarts = true;
     const startText = formatPoint(firstPoint);
     const starts = startsByText.get(startText) ?? [];
     // An unfinished trace also matches a longer one, whose checksum differs.
@@ -85,11 +90,16 @@ export function createDuplicateChecker(
     return index.get(await computeChecksum(reader, traceId, transfer)) ?? [];
   }
 
-  return async ({ id, pointCount }, firstPoint, isUnfinished) => {
-    for (const candidate of await listCandidates(id, firstPoint, isUnfinished)) {
-      const hasMatchingLength = isUnfinished ? candidate.pointCount >= pointCount : candidate.pointCount === pointCount;
-      if (hasMatchingLength && (await isPrefixOf(reader, id, candidate.traceId, transfer))) return true;
-    }
-    return false;
+  return {
+    addStarts,
+    async isDuplicate({ id, pointCount }, firstPoint, isUnfinished) {
+      for (const candidate of await listCandidates(id, firstPoint, isUnfinished)) {
+        const hasMatchingLength = isUnfinished
+          ? candidate.pointCount >= pointCount
+          : candidate.pointCount === pointCount;
+        if (hasMatchingLength && (await isPrefixOf(reader, id, candidate.traceId, transfer))) return true;
+      }
+      return false;
+    },
   };
 }

@@ -7,7 +7,7 @@ import type { Trace } from "@/domain/traces/trace";
 import { i18n } from "@/i18n";
 import type { ServiceContext } from "@/services/service-context";
 import type { TraceService } from "@/services/traces/trace-service";
-import { commitImport, stageWaypoints } from "@/storage/import-repository";
+import { commitImport, findLastStagedRowid, stageWaypoints, type TraceStart } from "@/storage/import-repository";
 import { saveTrace } from "@/storage/trace-repository";
 import { createDuplicateChecker } from "./duplicate-traces";
 import type { WaypointLimit } from "./gpx-documents";
@@ -22,6 +22,8 @@ interface ImportedContent {
 
 /** All that one file adds. It is written in many short transactions, and stays hidden until `commit`. */
 export interface ImportBatch {
+  /** A document's content is compared with that of earlier documents, as if they had been imported separately. */
+  startDocument: () => Promise<void>;
   startTrace: () => StagedTrace;
   addTrace: (stagedTrace: StagedTrace, track: ParsedTrack) => Promise<void>;
   addWaypoints: (waypoints: GpxWaypoint[]) => Promise<void>;
@@ -37,10 +39,13 @@ export function createImportBatch(
   waypointLimit: WaypointLimit,
 ): ImportBatch {
   const { database } = context;
-  const isDuplicateTrace = createDuplicateChecker(database, transfer);
+  const duplicateChecker = createDuplicateChecker(database, transfer);
   // Waypoint ids share this prefix: random ones would scatter the commit's writes over the whole index.
   const batchId = uuid.v4();
   const newTraces: Trace[] = [];
+  const documentTraceStarts: TraceStart[] = [];
+  const boundaryRowids: number[] = [];
+  let hasDocumentWaypoints = false;
   let duplicateTraceCount = 0;
   let stagedWaypointCount = 0;
   let latestTrace: StagedTrace | undefined;
@@ -51,6 +56,12 @@ export function createImportBatch(
   }
 
   return {
+    async startDocument() {
+      await duplicateChecker.addStarts(documentTraceStarts.splice(0));
+      if (hasDocumentWaypoints) boundaryRowids.push(await findLastStagedRowid(database));
+      hasDocumentWaypoints = false;
+    },
+
     startTrace() {
       maxEarlierPointCount = getMaxPointCount();
       latestTrace = createStagedTrace(context, transfer);
@@ -62,18 +73,21 @@ export function createImportBatch(
       const firstPoint = stagedTrace.getFirstPoint();
       if (!trace || !firstPoint) return;
       assertWithinLimit("traceCount", newTraces.length + duplicateTraceCount + 1);
-      if (await isDuplicateTrace(trace, firstPoint, details?.isUnfinished ?? false)) {
+      if (await duplicateChecker.isDuplicate(trace, firstPoint, details?.isUnfinished ?? false)) {
         duplicateTraceCount += 1;
         // Purged at once, so that importing a backup again needs room for one trace rather than for all.
         await database.runTransaction((transaction) => saveTrace(transaction, { ...trace, status: "deleting" }));
         await traces.purgeRemovedPoints();
       } else {
         newTraces.push(trace);
+        // A backup can hold two traces with the same points, and has to restore both.
+        if (!details) documentTraceStarts.push({ ...firstPoint, traceId: trace.id, pointCount: trace.pointCount });
       }
     },
 
     async addWaypoints(gpxWaypoints) {
       if (gpxWaypoints.length === 0) return;
+      hasDocumentWaypoints = true;
       const firstIndex = stagedWaypointCount;
       stagedWaypointCount += gpxWaypoints.length;
       assertWithinLimit(waypointLimit, stagedWaypointCount);
@@ -98,7 +112,9 @@ export function createImportBatch(
       }
       await transfer.yieldOrAbort();
       const traceIds = newTraces.map(({ id }) => id);
-      const waypointCount = await database.runTransaction((transaction) => commitImport(transaction, traceIds));
+      const waypointCount = await database.runTransaction((transaction) =>
+        commitImport(transaction, traceIds, boundaryRowids),
+      );
       const duplicateCount = duplicateTraceCount + stagedWaypointCount - waypointCount;
       return { traces: newTraces, waypointCount, duplicateCount };
     },

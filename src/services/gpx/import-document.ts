@@ -15,6 +15,7 @@ function getDefaultTraceName(path: string): string {
 
 /** Adds the content of one GPX document to `batch`. */
 export async function importDocument(batch: ImportBatch, path: string, slices: ByteStream): Promise<void> {
+  await batch.startDocument();
   const defaultName = getDefaultTraceName(path);
   const endedTracks: { stagedTrace: StagedTrace; track: ParsedTrack }[] = [];
   const waypoints: GpxWaypoint[] = [];

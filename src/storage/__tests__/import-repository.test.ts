@@ -27,7 +27,7 @@ beforeEach(async () => {
 
 async function countAddedWaypoints(changes: Partial<Waypoint>): Promise<number> {
   await stageWaypoints(connection, [{ ...HUT, id: "imported", ...changes }]);
-  return commitImport(connection, []);
+  return commitImport(connection, [], []);
 }
 
 describe("with a waypoint that was stored under schema 9", () => {

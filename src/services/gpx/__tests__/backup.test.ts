@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from "fflate";
 import { tripAtom } from "@/atoms/trip-atoms";
 import { IMPORT_LIMITS } from "@/domain/gpx/import-error";
 import { PAGE_SIZE } from "@/storage/row-pages";
-import { createPointElement } from "@dev/gpx/sample-gpx";
+import { createGpx, createPointElement, createWaypointElement } from "@dev/gpx/sample-gpx";
 import { exportBackup, importFiles, importWaypointGrid } from "@dev/gpx/transfer-files";
 import { launchApp, type SimulatedApp } from "@dev/simulation/simulated-app";
 import { storeGeneratedTrace } from "@dev/traces/generate-trace";
@@ -85,6 +85,12 @@ describe("restoring on a new phone", () => {
     await importWaypointGrid(app, waypointCount);
 
     expect(await countRowsAfterPurge(await restoreOnNewPhone())).toMatchObject({ waypoints: waypointCount });
+  });
+
+  it("restores both of two waypoints that have the same name and position", async () => {
+    await importFiles(app, { "huts.gpx": createGpx(createWaypointElement("Hut").repeat(2)) });
+
+    expect(await listWaypoints(await restoreOnNewPhone())).toHaveLength(2);
   });
 
   it("restores both of two traces that have the same points", async () => {

@@ -1,4 +1,5 @@
 import { range } from "d3-array";
+import { strToU8, zipSync } from "fflate";
 import { PAGE_SIZE } from "@/storage/row-pages";
 import { createGpx, createPointElement, createTrackElement, createWaypointElement } from "@dev/gpx/sample-gpx";
 import { exportTrace, importFiles } from "@dev/gpx/transfer-files";
@@ -23,6 +24,10 @@ async function countAddedTraces(content: string | Uint8Array): Promise<number> {
   return traces.length;
 }
 
+function createLoopElement(index: number): string {
+  return `<rte><rtept lat="68" lon="24"/><rtept lat="68.01" lon="${24 + index / 100}"/><rtept lat="68" lon="24"/></rte>`;
+}
+
 it("adds nothing from a file that is imported again", async () => {
   const rowCounts = await countRowsAfterPurge(app);
 
@@ -43,10 +48,6 @@ it("recognises a trace that was stored after a whole page of others", async () =
 });
 
 describe("with many stored loops that have the same start and length", () => {
-  function createLoopElement(index: number): string {
-    return `<rte><rtept lat="68" lon="24"/><rtept lat="68.01" lon="${24 + index / 100}"/><rtept lat="68" lon="24"/></rte>`;
-  }
-
   beforeEach(() => importFiles(app, { "loops.gpx": createGpx(range(50).map(createLoopElement).join("")) }));
 
   it("adds only a new loop", async () => {
@@ -118,4 +119,46 @@ it("recognises each of several waypoints whose latitudes differ by less than an 
   await importFiles(app, { "cairns.gpx": createGpx(createElements(1e-10).join("")) });
 
   expect((await importFiles(app, { "rounded.gpx": createGpx(createElements(0).join("")) })).duplicateCount).toBe(3);
+});
+
+describe("within one zip", () => {
+  const LEG = createTrackElement(5, "Leg", 1000);
+  const CAIRN = createWaypointElement("Cairn", 1000);
+  const SPRING = createWaypointElement("Spring", 2000);
+
+  function importZip(entryContents: string[]) {
+    const entries = entryContents.map((content, index) => [`${index}.gpx`, strToU8(createGpx(content))] as const);
+    return importFiles(app, { "trek.zip": zipSync(Object.fromEntries(entries)) });
+  }
+
+  it("skips a track that an earlier file has", async () => {
+    const result = await importZip([LEG, CAIRN, LEG.replace("Leg", "Copy")]);
+
+    expect(result).toMatchObject({ traces: [{ name: "Leg" }], duplicateCount: 1 });
+  });
+
+  it("skips the waypoints that earlier files have", async () => {
+    expect(await importZip([CAIRN, LEG, SPRING, CAIRN + SPRING])).toMatchObject({
+      waypointCount: 2,
+      duplicateCount: 2,
+    });
+  });
+
+  it("skips a repeated waypoint after a file whose waypoints are all stored", async () => {
+    const result = await importZip([createWaypointElement("Hut"), CAIRN, CAIRN]);
+
+    expect(result).toMatchObject({ waypointCount: 1, duplicateCount: 2 });
+  });
+
+  it("skips the repeats among many loops from one point", async () => {
+    expect((await importZip([...range(10), 0, 9].map(createLoopElement))).duplicateCount).toBe(2);
+  });
+
+  it("keeps a track that one file has twice", async () => {
+    expect((await importZip([CAIRN, LEG + LEG])).traces).toHaveLength(2);
+  });
+
+  it("keeps a waypoint that one file has twice", async () => {
+    expect((await importZip([SPRING, CAIRN + CAIRN])).waypointCount).toBe(3);
+  });
 });
