@@ -96,6 +96,12 @@ export function MapCanvas({
   }
 
   const bottomInset = dockedCause ? 0 : insets.bottom;
+  // Not a margin: Yoga would subtract it from the footer's `maxWidth`.
+  const footerOffsets = {
+    left: insets.left + SPACING.screen,
+    right: insets.right + SPACING.screen,
+    bottom: bottomInset,
+  };
   const isInteractive = viewProps.onGestureStart !== undefined;
   return (
     <View onLayout={layout.onLayout} style={styles.canvas} testID="map-canvas">
@@ -115,10 +121,7 @@ export function MapCanvas({
                 onViewportChange={handleViewportChange}
               />
             </View>
-            <SnackbarAnchor
-              isEnabled={hasSnackbarAnchor}
-              style={[styles.footer, { left: insets.left, right: insets.right, bottom: bottomInset }]}
-            >
+            <SnackbarAnchor isEnabled={hasSnackbarAnchor} style={[styles.footer, footerOffsets]}>
               <View style={[styles.captions, styles.inert]}>
                 <ScaleBar lat={center.lat} zoom={camera?.zoom ?? zoom} />
                 <MapCaption testID="map-credit">{getCredit(sources, visibleBounds, zoom)}</MapCaption>
@@ -143,7 +146,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     maxWidth: MAP_CARD_MAX_WIDTH,
     gap: SPACING.gap,
-    marginHorizontal: SPACING.screen,
     paddingBottom: SPACING.gap,
     pointerEvents: "box-none",
   },
