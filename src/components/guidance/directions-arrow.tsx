@@ -7,6 +7,8 @@ import type { Directions } from "@/domain/navigation/directions";
 import { useArrowHeading } from "@/hooks/use-arrow-heading";
 import { DirectionsSymbol } from "./directions-symbol";
 
+const CAPTION_MIN_WIDTH = 112;
+
 interface Props {
   directions: Directions;
   size: number;
@@ -19,11 +21,13 @@ interface Props {
 export function DirectionsArrow({ directions, size, color, hasCaption = true }: Props) {
   const { t } = useTranslation();
   const heading = useArrowHeading(directions);
+  // Not `minWidth`: Yoga would measure the caption at the narrower `width`, which adds an empty line.
+  const captionStyle = [styles.caption, { width: Math.max(size, CAPTION_MIN_WIDTH) }];
   return (
     <View style={styles.arrow}>
       <DirectionsSymbol directions={directions} heading={heading} size={size} color={color} />
       {heading && hasCaption && (
-        <Text variant="caption" color={color} maxFontSizeMultiplier={1.2} style={[styles.caption, { width: size }]}>
+        <Text variant="caption" color={color} maxFontSizeMultiplier={1.2} style={captionStyle}>
           {t(`navigation.guidance.arrowSource.${heading.source}`)}
         </Text>
       )}
@@ -33,5 +37,5 @@ export function DirectionsArrow({ directions, size, color, hasCaption = true }: 
 
 const styles = StyleSheet.create({
   arrow: { alignItems: "center", gap: SPACING.tight },
-  caption: { minWidth: 112, marginHorizontal: -SPACING.screen, textAlign: "center" },
+  caption: { marginHorizontal: -SPACING.screen, textAlign: "center" },
 });
