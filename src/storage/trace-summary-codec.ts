@@ -29,7 +29,12 @@ const SAMPLE_VALUE_COUNT = 6;
 const REQUIRED_SAMPLE_VALUE_COUNT = 4;
 const SPLIT_VALUE_COUNT = 4;
 
-const numbersSchema = z.custom<number[]>((values) => Array.isArray(values) && values.every(Number.isFinite));
+/** `z.array` would run a schema for each of thousands of items, which slows the opening of a long trace. */
+function createListSchema<Item>(isItem: (item: unknown) => boolean) {
+  return z.custom<Item[]>((items) => Array.isArray(items) && items.every(isItem));
+}
+
+const numbersSchema = createListSchema<number>(Number.isFinite);
 
 const segmentSchema = z.object({ line: z.string(), seqDeltas: numbersSchema }).transform(({ line, seqDeltas }) => {
   let seq = 0;
@@ -39,18 +44,22 @@ const segmentSchema = z.object({ line: z.string(), seqDeltas: numbersSchema }).t
   });
 });
 
-const sampleSchema = z
-  .custom<SampleRow>((row) => isNumberRow(row, SAMPLE_VALUE_COUNT, REQUIRED_SAMPLE_VALUE_COUNT))
-  .transform(([seq, lat, lon, distanceM, altM, speedMps]) => ({ seq, lat, lon, distanceM, altM, speedMps }));
+const sampleRowsSchema = createListSchema<SampleRow>((row) =>
+  isNumberRow(row, SAMPLE_VALUE_COUNT, REQUIRED_SAMPLE_VALUE_COUNT),
+);
 
-const splitSchema = z
-  .custom<SplitRow>((row) => isNumberRow(row, SPLIT_VALUE_COUNT))
-  .transform(([distanceM, movingMs, ascentM, descentM]) => ({ distanceM, movingMs, ascentM, descentM }));
+const profileSchema = sampleRowsSchema.transform((rows) =>
+  rows.map(([seq, lat, lon, distanceM, altM, speedMps]) => ({ seq, lat, lon, distanceM, altM, speedMps })),
+);
+
+const splitsSchema = createListSchema<SplitRow>((row) => isNumberRow(row, SPLIT_VALUE_COUNT)).transform((rows) =>
+  rows.map(([distanceM, movingMs, ascentM, descentM]) => ({ distanceM, movingMs, ascentM, descentM })),
+);
 
 const summarySchema = z.object({
   segments: z.array(segmentSchema),
-  profile: z.array(sampleSchema),
-  splits: z.object({ km: z.array(splitSchema), mi: z.array(splitSchema), nmi: z.array(splitSchema) }),
+  profile: profileSchema,
+  splits: z.object({ km: splitsSchema, mi: splitsSchema, nmi: splitsSchema }),
 });
 
 function encodeSegment(vertices: OverviewVertex[]): z.input<typeof segmentSchema> {
