@@ -5,6 +5,7 @@ import { IconButton } from "@/components/common/icon-button";
 import { Text } from "@/components/common/text";
 import { SPACING } from "@/constants/layout";
 import { useFormatter } from "@/hooks/use-formatter";
+import { preventLineBreaks } from "@/i18n/prevent-line-breaks";
 
 /** The buttons are finer than a finger on the timeline. A screen reader's swipes stand in for dragging. */
 const STEP_COUNT = { button: 1000, accessibility: 50 };
@@ -25,7 +26,7 @@ export function TrimHandleRow({ name, timeMs, distanceM, pointCount, onMove }: P
   const { formatDay, formatDistance, formatTime } = useFormatter();
   const label = t(`traces.trim.${name}`);
   // With large text, the line would otherwise break between the number and its unit.
-  const distanceText = formatDistance(distanceM).text.replace(" ", "\u00A0");
+  const distanceText = preventLineBreaks(formatDistance(distanceM).text);
   const valueText =
     timeMs === null
       ? distanceText

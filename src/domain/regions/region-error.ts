@@ -1,3 +1,5 @@
+import type { ServerFailure } from "@/domain/settings/server-url";
+
 export type RegionFailure =
   | "notMbtiles"
   | "truncated"
@@ -10,10 +12,7 @@ export type RegionFailure =
   | "storageFull"
   | "fileAccess"
   | "noTileSource"
-  | "unreachable"
-  | "refused"
-  | "serverError"
-  | "unexpectedReply"
+  | ServerFailure
   | "sourceChanged"
   | "outsideCoverage";
 

@@ -21,7 +21,7 @@ export function parseServerUrl(text: string): string | null {
 /** `unexpectedReply`: something answered, but not the expected kind of server. */
 export const SERVER_FAILURES = ["unreachable", "refused", "serverError", "unexpectedReply"] as const;
 
-type ServerFailure = (typeof SERVER_FAILURES)[number];
+export type ServerFailure = (typeof SERVER_FAILURES)[number];
 
 export type ServerTestResult = "ok" | ServerFailure;
 

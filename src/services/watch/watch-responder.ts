@@ -1,7 +1,7 @@
 import uuid from "react-native-uuid";
 import { liveFixAtom } from "@/atoms/location-atoms";
 import { measurementAtoms } from "@/atoms/measurement-atoms";
-import { hasTripTotalsAtom, hasWriteFailedAtom, isTripActiveAtom, tripAtom, tripStatusAtom } from "@/atoms/trip-atoms";
+import { hasTripTotalsAtom, isTripActiveAtom, recordingStatusAtom, tripAtom } from "@/atoms/trip-atoms";
 import {
   isCommandCurrent,
   MAX_COMMAND_AGE_MS,
@@ -38,8 +38,8 @@ export function createWatchResponder(
   }
 
   function getStatus(): WatchSnapshot["status"] {
-    if (store.get(hasWriteFailedAtom)) return "needsApp";
-    const tripStatus = store.get(tripStatusAtom);
+    const tripStatus = store.get(recordingStatusAtom);
+    if (tripStatus === "notSaved") return "needsApp";
     if (tripStatus === "paused" || tripStatus === "autoPaused") return tripStatus;
     if (!location.canDeliverFixes()) return "needsApp";
     if (!store.get(liveFixAtom)) return "waitingForGps";
