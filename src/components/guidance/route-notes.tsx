@@ -36,9 +36,10 @@ export function RouteNotes({ guidance: { plan, navState }, timeMs, arrivalTimeMs
   const { formatAltitude } = useFormatter();
   const ascentM = Math.round(getRemainingAscentM(plan, navState));
   const grade = plan.kind === "route" ? plan.hardestGrade : null;
-  const darkness = plan.travelMode === "walk" ? findDarknessWarning(plan.destination, timeMs, arrivalTimeMs) : null;
+  const darknessWarning =
+    plan.travelMode === "walk" ? findDarknessWarning(plan.destination, timeMs, arrivalTimeMs) : null;
 
-  if (ascentM === 0 && grade === null && darkness === null) return null;
+  if (ascentM === 0 && grade === null && darknessWarning === null) return null;
   return (
     <View style={styles.notes}>
       {ascentM > 0 && (
@@ -54,7 +55,9 @@ export function RouteNotes({ guidance: { plan, navState }, timeMs, arrivalTimeMs
           isWarning={grade >= MIN_WARNING_GRADE}
         />
       )}
-      {darkness && <RouteNote icon="weather-night" text={t(`navigation.guidance.${darkness}`)} isWarning />}
+      {darknessWarning && (
+        <RouteNote icon="weather-night" text={t(`navigation.guidance.${darknessWarning}`)} isWarning />
+      )}
     </View>
   );
 }

@@ -78,7 +78,7 @@ export function MapCanvas({
     target && resolveCamera(target, { width: size.width, height }, cameraPadding ?? insets);
 
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  // The focus ignores a docked notice, which could otherwise lower the zoom, lose its cause and so blink on and off.
+  // The focus ignores a docked notice, which could otherwise lower the zoom, lose its cause and so oscillate.
   const { center, zoom } = getCamera(size.height) ?? viewport ?? WORLD_CAMERA;
   const visibleBounds = viewport?.bounds ?? extendBounds(null, center);
   const focus = { center, zoom, browsedBounds: target ? null : visibleBounds };

@@ -39,9 +39,9 @@ function getPlannedSpeedMps(plan: GuidancePlan, stepIndex: number): number {
 
 /** Zero on a descent. */
 function getGradient({ vertices }: GuidancePlan, { progressM }: NavState): number {
-  const behind = interpolateVertex(vertices, progressM - GRADIENT_LENGTH_M / 2);
-  const ahead = interpolateVertex(vertices, progressM + GRADIENT_LENGTH_M / 2);
-  return (ahead.ascentM - behind.ascentM) / GRADIENT_LENGTH_M;
+  const startVertex = interpolateVertex(vertices, progressM - GRADIENT_LENGTH_M / 2);
+  const endVertex = interpolateVertex(vertices, progressM + GRADIENT_LENGTH_M / 2);
+  return (endVertex.ascentM - startVertex.ascentM) / GRADIENT_LENGTH_M;
 }
 
 /** Rests, rides and the way to the line say nothing about how fast the remaining way will go. */

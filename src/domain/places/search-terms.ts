@@ -38,7 +38,7 @@ export function splitAtSettlement(text: string): { name: string; settlement: str
     const settlementIndex = /^\d{4,}$/.test(words.at(-2) ?? "") && words.length > 3 ? -2 : -1;
     return { name: words.slice(0, settlementIndex).join(" "), settlement: words.slice(settlementIndex).join(" ") };
   }
-  // A postcode can stand between commas of its own.
+  // Skips a part that holds only a postcode.
   const second = laterParts.find((part) => /[^\d\s]/.test(part)) ?? "";
   const isSettlementFirst = !/\d/.test(first) && /\D \d/.test(second.trim());
   return isSettlementFirst ? { name: second, settlement: first } : { name: first, settlement: second };

@@ -59,10 +59,16 @@ describe.each([
   ["Navigate", openDestination],
   ["guidance", openGuidance],
 ])("where a region is blank, the map of %s", (_screenName, openScreen) => {
-  it("says so without making a request", async () => {
+  it("shows the notice", async () => {
     await openScreen();
 
     expect(await screen.findByText("The offline map is blank here")).toBeOnTheScreen();
+  });
+
+  it("makes no request", async () => {
+    await openScreen();
+    await screen.findByText("The offline map is blank here");
+
     expect(app.adapters.network.requests).toEqual([]);
   });
 

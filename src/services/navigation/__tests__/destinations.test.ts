@@ -237,7 +237,7 @@ describe("recent destinations", () => {
       [LIBRARY, toWaypointDestination(waypoint)].forEach(app.runtime.destinations.completeSelection);
     });
 
-    it("lose it when it is deleted", async () => {
+    it("exclude it after it is deleted", async () => {
       await app.runtime.waypoints.removeWaypoint(waypoint.id);
 
       await relaunchApp();
